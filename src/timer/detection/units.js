@@ -1,0 +1,11 @@
+export function convertDbToAmplitude (db) {
+  return 10 ** (db / 20)
+}
+
+export function convertAmplitudeToDb (amplitude) {
+  return 20 * Math.log10(amplitude)
+}
+
+export function convertMsToSamples (durationMs, sampleRate) {
+  return Math.round(durationMs * sampleRate / 1000)
+}

@@ -1,0 +1,69 @@
+import { getAmplitude, getSampleCount, normalizePeak } from './levels.js'
+import { createRandomGenerator } from './random.js'
+
+// Global lookups are slow inside Jest's sandbox, and these run once per sample.
+const { PI, exp, min, sin } = Math
+
+const TONE_FADE_MS = 2
+
+function generateSamples (sampleRate, durationMs, getSample) {
+  const samples = new Float32Array(getSampleCount(durationMs, sampleRate))
+  for (let index = 0; index < samples.length; index++) samples[index] = getSample(index * 1000 / sampleRate)
+  return samples
+}
+
+function applyLowPass (samples, sampleRate, cutoffHz) {
+  const coefficient = 1 - exp(-2 * PI * cutoffHz / sampleRate)
+  let output = 0
+  return samples.map(sample => (output += coefficient * (sample - output)))
+}
+
+/** White noise whose magnitude never exceeds `peakDb`. */
+export function createNoise ({ sampleRate, durationMs, peakDb = -60, seed = 1 }) {
+  const getNextRandom = createRandomGenerator(seed)
+  const amplitude = getAmplitude(peakDb)
+  return generateSamples(sampleRate, durationMs, () => amplitude * getNextRandom())
+}
+
+/** A sine with 2 ms fades. Spread START_TONE or PAR_TONE into the options for the app's tones. */
+export function createTone ({ sampleRate, frequencyHz, durationMs, peakDb = -12 }) {
+  const amplitude = getAmplitude(peakDb)
+  return generateSamples(sampleRate, durationMs, timeMs => {
+    const fadeGain = min(1, timeMs / TONE_FADE_MS, (durationMs - timeMs) / TONE_FADE_MS)
+    return amplitude * fadeGain * sin(2 * PI * frequencyHz * timeMs / 1000)
+  })
+}
+
+/** A clap or trigger click: noise that starts at the first sample and decays with the time constant `decayMs`. */
+export function createImpulse ({ sampleRate, peakDb = -6, decayMs = 6, seed = 1 }) {
+  const getNextRandom = createRandomGenerator(seed)
+  return normalizePeak(generateSamples(sampleRate, 10 * decayMs, timeMs => getNextRandom() * exp(-timeMs / decayMs)), peakDb)
+}
+
+/**
+ * A gunshot in a room: an impulse, then a duller tail that starts `tailDb` below it and falls 60 dB in `rt60Ms`.
+ * A `peakDb` above 0 overloads the microphone once `mixSignal` clips it.
+ */
+export function createReverberantShot ({ sampleRate, peakDb = 6, rt60Ms = 1000, tailDb = -10, seed = 1 }) {
+  const getNextRandom = createRandomGenerator(seed + 1)
+  const decay = generateSamples(sampleRate, rt60Ms, timeMs => getNextRandom() * min(1, timeMs / 10) * getAmplitude(-60 * timeMs / rt60Ms))
+  const tail = normalizePeak(applyLowPass(decay, sampleRate, 3000), tailDb)
+  const direct = createImpulse({ sampleRate, peakDb: 0, seed })
+  return normalizePeak(tail.map((sample, index) => sample + (direct[index] ?? 0)), peakDb)
+}
+
+/** A gust on the microphone: rumble below 100 Hz that swells and fades. */
+export function createWind ({ sampleRate, durationMs, peakDb = -10, seed = 1 }) {
+  const getNextRandom = createRandomGenerator(seed)
+  const gust = generateSamples(sampleRate, durationMs, timeMs => getNextRandom() * sin(PI * timeMs / durationMs))
+  return normalizePeak(applyLowPass(applyLowPass(gust, sampleRate, 100), sampleRate, 100), peakDb)
+}
+
+/** A spoken vowel: harmonics of `pitchHz` up to 3 kHz, with a 25 ms attack and a 60 ms release. */
+export function createVowel ({ sampleRate, durationMs = 220, pitchHz = 140, peakDb = -12 }) {
+  return normalizePeak(generateSamples(sampleRate, durationMs, timeMs => {
+    let sum = 0
+    for (let harmonic = 1; harmonic * pitchHz < 3000; harmonic++) sum += sin(2 * PI * harmonic * pitchHz * timeMs / 1000) / harmonic
+    return sum * min(1, timeMs / 25, (durationMs - timeMs) / 60)
+  }), peakDb)
+}
