@@ -1,3 +1,4 @@
+export * from './api.js'
 export * from './fields.js'
 export * from './limits.js'
 export * from './records.js'
