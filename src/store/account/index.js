@@ -1,0 +1,2 @@
+export * from './accountSlice.js'
+export * from './actions/restoreAccount.js'

@@ -1,0 +1,27 @@
+import { miniSerializeError } from '@reduxjs/toolkit'
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react'
+
+import { TABLE_NAMES } from './recordTables.js'
+
+/** The cache of what mounted screens have read from SQLite. Its tags are table names; each domain injects its endpoints. */
+export const databaseApi = createApi({
+  reducerPath: 'database',
+  baseQuery: fakeBaseQuery(),
+  tagTypes: [...Object.values(TABLE_NAMES), 'outbox', 'properties', 'photoFiles', 'runEnvelopes', 'calibrations'],
+  keepUnusedDataFor: 0,
+  endpoints: () => ({})
+})
+
+/** Defines an endpoint that calls `readData(database, argument, platform)`, and again after each commit to `tableNames`. */
+export function createSqlQuery (tableNames, readData) {
+  return {
+    providesTags: tableNames,
+    async queryFn (argument, { extra }) {
+      try {
+        return { data: await readData(extra.databaseManager.getDatabase(), argument, extra.platform) }
+      } catch (error) {
+        return { error: miniSerializeError(error) }
+      }
+    }
+  }
+}

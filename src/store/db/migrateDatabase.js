@@ -1,0 +1,20 @@
+import { MIGRATIONS } from './migrations.js'
+
+export const SYNC_CURSOR_PROPERTY = 'syncCursor'
+
+/** Applies each pending migration in its own transaction, so an interrupted launch resumes at a whole version. */
+export async function migrateDatabase (connection, migrations = MIGRATIONS) {
+  const [{ user_version: storedVersion }] = await connection.query('PRAGMA user_version', [])
+  if (storedVersion > migrations.length) {
+    const message = `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`
+    throw Object.assign(new Error(message), { code: 'database_too_new' })
+  }
+  for (let version = storedVersion + 1; version <= migrations.length; version++) {
+    await connection.executeBatch([
+      ...migrations[version - 1].map(sql => [sql, []]),
+      // The next pull starts over, to fetch the fields that the previous schema could not hold.
+      ['DELETE FROM properties WHERE name = ?', [SYNC_CURSOR_PROPERTY]],
+      [`PRAGMA user_version = ${version}`, []]
+    ])
+  }
+}

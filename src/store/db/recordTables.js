@@ -1,0 +1,35 @@
+import { RECORD_SCHEMAS } from '@beepmark/protocol'
+
+import { getDrillKey } from '../../tools/drillNames.js'
+import { getRunMetrics } from '../../tools/runMetrics.js'
+
+export const TABLE_NAMES = { firearm: 'firearms', drill: 'drills', session: 'sessions', run: 'runs', photo: 'photos' }
+
+const JSON_FIELDS = new Set(['setup', 'shots', 'score', 'reloadShots', 'transitionShots'])
+const BOOLEAN_FIELDS = new Set(['archived', 'isStartEstimated'])
+
+const FIELD_NAMES = Object.fromEntries(Object.entries(RECORD_SCHEMAS).map(([entity, schema]) => [entity, Object.keys(schema.shape)]))
+
+const DERIVED_COLUMN_GETTERS = {
+  session: session => ({ drillKey: getDrillKey(session.drillType) }),
+  run: getRunMetrics
+}
+
+/** Converts a validated record to the column values of its row, derived columns included. */
+export function encodeRecord (entity, record) {
+  const row = { deleted: 0, ...DERIVED_COLUMN_GETTERS[entity]?.(record) }
+  for (const name of FIELD_NAMES[entity]) {
+    row[name] = JSON_FIELDS.has(name) && record[name] !== null ? JSON.stringify(record[name]) : record[name]
+  }
+  return row
+}
+
+/** Converts a `SELECT *` row to the record that protocol/ describes. */
+export function decodeRecord (entity, row) {
+  const record = {}
+  for (const name of FIELD_NAMES[entity]) {
+    if (JSON_FIELDS.has(name)) record[name] = JSON.parse(row[name])
+    else record[name] = BOOLEAN_FIELDS.has(name) ? Boolean(row[name]) : row[name]
+  }
+  return record
+}

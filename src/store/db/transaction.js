@@ -1,0 +1,84 @@
+import { RECORD_SCHEMAS } from '@beepmark/protocol'
+
+import { createOutboxRow } from './outbox.js'
+import { TABLE_NAMES, encodeRecord } from './recordTables.js'
+import { createReplaceStatements } from './sql.js'
+
+export const SERVER_OFFSET_PROPERTY = 'serverOffsetMs'
+
+const WRITTEN_TABLE_PATTERN = /^(?:INSERT (?:OR \w+ )?INTO|UPDATE|DELETE FROM) (\w+)/
+
+/**
+ * Collects the writes of one SQLite transaction into `changes`. The reading methods of `reader` see the state
+ * before the transaction, which no other writer can alter meanwhile.
+ */
+export function createTransaction (reader, { clock, createId }) {
+  const changes = { statements: [], tableNames: new Set(), properties: {}, hasLocalEdit: false }
+
+  function executeSql (sql, parameters = []) {
+    // Android binds typed parameters only if the statement's first character starts its keyword.
+    const statement = sql.trim()
+    changes.tableNames.add(WRITTEN_TABLE_PATTERN.exec(statement)[1])
+    changes.statements.push([statement, parameters])
+  }
+
+  function replaceRows (tableName, rows) {
+    for (const [sql, parameters] of createReplaceStatements(tableName, rows)) executeSql(sql, parameters)
+  }
+
+  function setProperty (name, value) {
+    replaceRows('properties', [{ name, value: JSON.stringify(value) }])
+    changes.properties[name] = value
+  }
+
+  /** Writes validated records without outbox items, as sync does when it adopts the server's copy. */
+  function storeRecords (entity, records) {
+    replaceRows(TABLE_NAMES[entity], records.map(record => encodeRecord(entity, record)))
+  }
+
+  function queueRecords (entity, op, records) {
+    replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record })))
+  }
+
+  /** The server's estimated time, and at least 1 ms after each of `previousTimestamps`. */
+  function createTimestamp (...previousTimestamps) {
+    const serverTimeMs = clock.getTime() + (reader.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
+    return new Date(Math.max(serverTimeMs, ...previousTimestamps.filter(Boolean).map(text => Date.parse(text) + 1))).toISOString()
+  }
+
+  function writeLocalEdits (entity, fieldSets, updatedAt) {
+    const schema = RECORD_SCHEMAS[entity]
+    const records = fieldSets.map(fields => schema.parse({ createdAt: updatedAt, ...fields, id: fields.id ?? createId(), updatedAt }))
+    storeRecords(entity, records)
+    queueRecords(entity, 'upsert', records)
+    changes.hasLocalEdit = true
+    return records
+  }
+
+  /** Validates and writes new records with their outbox items. `id` and `createdAt` are optional. */
+  function insertRecords (entity, fieldSets) {
+    return writeLocalEdits(entity, fieldSets, createTimestamp())
+  }
+
+  /** Merges `fields` over the record with that id, or creates one. A deleted record is restored only from complete `fields`. */
+  async function saveRecord (entity, fields) {
+    if (!fields.id) return insertRecords(entity, [fields])[0]
+    const storedRecord = await reader.getRecord(entity, fields.id)
+    const [tombstone] = storedRecord ? [] : await reader.query(`SELECT updatedAt FROM ${TABLE_NAMES[entity]} WHERE id = ?`, [fields.id])
+    const updatedAt = createTimestamp((storedRecord ?? tombstone ?? fields).updatedAt)
+    return writeLocalEdits(entity, [{ ...storedRecord, ...fields }], updatedAt)[0]
+  }
+
+  /** Marks a record as deleted; sync purges the row once the server has confirmed. */
+  function deleteRecord (entity, record) {
+    const updatedAt = createTimestamp(record.updatedAt)
+    executeSql(`UPDATE ${TABLE_NAMES[entity]} SET deleted = 1, updatedAt = ? WHERE id = ?`, [updatedAt, record.id])
+    queueRecords(entity, 'delete', [{ ...record, updatedAt }])
+    changes.hasLocalEdit = true
+  }
+
+  const transaction = {
+    ...reader, executeSql, replaceRows, setProperty, storeRecords, queueRecords, createTimestamp, insertRecords, saveRecord, deleteRecord
+  }
+  return { transaction, changes }
+}

@@ -1,0 +1,14 @@
+import { runTransaction } from '../../db/index.js'
+
+/** Creates a firearm, or changes the one with `fields.id`. */
+export const saveFirearm = fields => runTransaction(transaction => transaction.saveRecord('firearm', fields))
+
+/** Deletes a firearm. Rejects with code 'firearm_in_use' while a session refers to it. */
+export const deleteFirearm = firearmId => runTransaction(async transaction => {
+  const sessions = await transaction.findRecords('session', 'firearmId = ? LIMIT 1', [firearmId])
+  if (sessions.length > 0) {
+    throw Object.assign(new Error(`Firearm ${firearmId} is referenced by session ${sessions[0].id}`), { code: 'firearm_in_use' })
+  }
+  const firearm = await transaction.getRecord('firearm', firearmId)
+  if (firearm) transaction.deleteRecord('firearm', firearm)
+})

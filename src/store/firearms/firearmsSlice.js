@@ -1,0 +1,19 @@
+import { createSqlQuery, databaseApi } from '../db/index.js'
+
+/** Every firearm by name, archived ones last, each with its `sessionCount`. */
+export async function getFirearms (database) {
+  const [firearms, usageRows] = await Promise.all([
+    database.findRecords('firearm', '1 ORDER BY archived, name COLLATE NOCASE, id'),
+    database.query('SELECT firearmId, COUNT(*) AS sessionCount FROM sessions WHERE deleted = 0 GROUP BY firearmId')
+  ])
+  const sessionCounts = new Map(usageRows.map(row => [row.firearmId, row.sessionCount]))
+  return firearms.map(firearm => ({ ...firearm, sessionCount: sessionCounts.get(firearm.id) ?? 0 }))
+}
+
+export const firearmsSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    firearms: build.query(createSqlQuery(['firearms', 'sessions'], getFirearms))
+  })
+})
+
+export const { useFirearmsQuery } = firearmsSlice

@@ -1,0 +1,2 @@
+export * from './actions/editFirearm.js'
+export * from './firearmsSlice.js'

@@ -1,0 +1,33 @@
+import { fromByteArray } from 'base64-js'
+
+import { applyShots } from '../../../tools/shots.js'
+import { runTransaction } from '../../db/index.js'
+
+/**
+ * Saves a new run from `fields.shots` (`[{ timeMs, peakDb }]`), deriving its splits, times and status.
+ * `envelope` is stored on this device only. `session` is the caller's copy of the parent: if a pull deleted the
+ * parent during the run, it is restored so that the run stays visible.
+ */
+export const saveRun = (fields, { envelope, session } = {}) => runTransaction(async (transaction, { platform }) => {
+  if (session && !await transaction.getRecord('session', session.id)) await transaction.saveRecord('session', session)
+
+  const shots = fields.shots.map(shot => ({ id: platform.createId(), ...shot }))
+  const run = await transaction.saveRecord('run', applyShots(fields, shots))
+  if (envelope) {
+    transaction.replaceRows('runEnvelopes', [
+      { runId: run.id, binMs: envelope.binMs, levels: fromByteArray(envelope.levels), candidates: JSON.stringify(envelope.candidates) }
+    ])
+  }
+  return run
+})
+
+/** Deletes a run and returns it for `restoreRun`, or null if it was already deleted. */
+export const deleteRun = runId => runTransaction(async transaction => {
+  const run = await transaction.getRecord('run', runId)
+  if (run) transaction.deleteRecord('run', run)
+  return run
+})
+
+/** Undoes `deleteRun`, unless the run's session has been deleted since. */
+export const restoreRun = run => runTransaction(async transaction =>
+  await transaction.getRecord('session', run.sessionId) && transaction.saveRecord('run', run))

@@ -1,0 +1,2 @@
+export * from './actions/saveRun.js'
+export * from './runsSlice.js'

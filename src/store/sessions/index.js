@@ -1,0 +1,5 @@
+export * from './actions/editSession.js'
+export * from './actions/startSession.js'
+export * from './sessionFilter.js'
+export * from './sessionQueries.js'
+export * from './sessionsSlice.js'

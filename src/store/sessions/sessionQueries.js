@@ -1,0 +1,37 @@
+import { timerSetupSchema } from '@beepmark/protocol'
+
+export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
+export const DEFAULT_DRILL_TYPE = 'Practice'
+
+async function attachFirearm (database, session) {
+  return session ? { ...session, firearm: await database.getRecord('firearm', session.firearmId) } : null
+}
+
+/** The session with its `firearm` (or null), or null if the session is missing or deleted. */
+export async function getSession (database, sessionId) {
+  return attachFirearm(database, await database.getRecord('session', sessionId))
+}
+
+export async function getLatestSession (database) {
+  const [session] = await database.findRecords('session', '1 ORDER BY date DESC, id DESC LIMIT 1')
+  return attachFirearm(database, session)
+}
+
+/** What Quick Start reuses: the set-up of the session last started on this device, else of the latest session. */
+export async function getQuickStartTemplate (database) {
+  const session = await getSession(database, database.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId) ?? await getLatestSession(database)
+  const firearm = session?.firearm?.archived === false ? session.firearm : null
+  return {
+    firearm,
+    firearmId: firearm?.id ?? null,
+    drillType: session?.drillType ?? DEFAULT_DRILL_TYPE,
+    mode: session?.mode ?? 'live',
+    setup: session?.setup ?? timerSetupSchema.parse({})
+  }
+}
+
+/** Each drill name in use as `{ drillKey, drillType }`, in its latest spelling, most recent first. */
+export function getDrillNames (database) {
+  return database.query(`
+    SELECT drillKey, drillType, MAX(date) AS lastDate FROM sessions WHERE deleted = 0 GROUP BY drillKey ORDER BY lastDate DESC`)
+}

@@ -1,0 +1,13 @@
+import { createSqlQuery, databaseApi } from '../db/index.js'
+import { getDrillNames, getLatestSession, getQuickStartTemplate, getSession } from './sessionQueries.js'
+
+export const sessionsSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    session: build.query(createSqlQuery(['sessions', 'firearms'], getSession)),
+    latestSession: build.query(createSqlQuery(['sessions', 'firearms'], getLatestSession)),
+    quickStartTemplate: build.query(createSqlQuery(['sessions', 'firearms'], getQuickStartTemplate)),
+    drillNames: build.query(createSqlQuery(['sessions'], getDrillNames))
+  })
+})
+
+export const { useSessionQuery, useLatestSessionQuery, useQuickStartTemplateQuery, useDrillNamesQuery } = sessionsSlice

@@ -1,0 +1,39 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const THEME_NAMES = ['dark', 'light']
+export const SENSITIVITY_SETTING_NAMES = { live: 'liveSensitivity', dry: 'drySensitivity' }
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    guideSeen: false,
+    liveSensitivity: 5,
+    drySensitivity: 10,
+    delayMinMs: 1500,
+    delayMaxMs: 3000,
+    beepVolume: 1,
+    theme: 'dark',
+    // Time from the beep request to its onset in the microphone stream, as last measured; null before any run.
+    beepLatencyMs: null
+  },
+  reducers: {
+    /** Merges `payload`. Moving one end of the delay range past the other takes the other along. */
+    updateSettings (state, { payload }) {
+      Object.assign(state, payload)
+      if ('delayMinMs' in payload) state.delayMaxMs = Math.max(state.delayMinMs, state.delayMaxMs)
+      else state.delayMinMs = Math.min(state.delayMinMs, state.delayMaxMs)
+    }
+  },
+  selectors: {
+    selectSettings: settings => settings,
+    selectThemeName: settings => settings.theme,
+    selectIsGuideSeen: settings => settings.guideSeen,
+    selectDefaultSensitivity: (settings, mode) => settings[SENSITIVITY_SETTING_NAMES[mode]],
+    selectAreSettingsLoaded: settings => settings._persist.rehydrated
+  }
+})
+
+export const { updateSettings } = settingsSlice.actions
+export const {
+  selectSettings, selectThemeName, selectIsGuideSeen, selectDefaultSensitivity, selectAreSettingsLoaded
+} = settingsSlice.selectors

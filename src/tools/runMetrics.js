@@ -1,0 +1,35 @@
+import { getHitFactor, getParResult } from './scoring.js'
+import { getCountedShots, getIntervalType, getShotCountDifference } from './shots.js'
+
+const sumSplits = shots => shots.reduce((sumMs, shot) => sumMs + shot.splitMs, 0)
+
+/**
+ * The per-run figures that statistics aggregate; they are stored as columns beside the run.
+ * split* covers every interval after the first shot, and sameTarget* those that are neither reload nor transition.
+ */
+export function getRunMetrics (run) {
+  const shots = getCountedShots(run)
+  const splitShots = shots.slice(1)
+  const shotCountDifference = getShotCountDifference(run)
+
+  // With a missing or extra shot, the drill's shot numbers no longer identify the reload and the transitions.
+  const hasReliableTypes = shotCountDifference === 0 || run.reloadShots.length + run.transitionShots.length === 0
+  const [sameTargetShots, transitionShots, reloadShots] = ['split', 'transition', 'reload']
+    .map(type => hasReliableTypes ? splitShots.filter((shot, index) => getIntervalType(run, index + 1) === type) : [])
+
+  return {
+    shotCount: shots.length,
+    hasTooFewShots: shotCountDifference < 0,
+    splitCount: splitShots.length,
+    splitSumMs: sumSplits(splitShots),
+    bestSplitMs: splitShots.length > 0 ? Math.min(...splitShots.map(shot => shot.splitMs)) : null,
+    sameTargetCount: sameTargetShots.length,
+    sameTargetSumMs: sumSplits(sameTargetShots),
+    transitionCount: transitionShots.length,
+    transitionSumMs: sumSplits(transitionShots),
+    reloadCount: reloadShots.length,
+    reloadSumMs: sumSplits(reloadShots),
+    hitFactor: getHitFactor(run),
+    isParMade: getParResult(run)?.isMade ?? null
+  }
+}

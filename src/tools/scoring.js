@@ -1,0 +1,32 @@
+import { HIT_TYPES } from '@beepmark/protocol'
+
+import { toCentiseconds } from './time.js'
+
+const COMMON_POINTS = { alpha: 5, steel: 5, miss: -10, noShoot: -10, procedural: -10 }
+const POINTS_BY_POWER_FACTOR = {
+  major: { ...COMMON_POINTS, charlie: 4, delta: 2 },
+  minor: { ...COMMON_POINTS, charlie: 3, delta: 1 }
+}
+
+/** Comstock points after penalties, never below zero. */
+export function getPoints (score) {
+  const points = POINTS_BY_POWER_FACTOR[score.powerFactor]
+  return Math.max(0, HIT_TYPES.reduce((sum, hitType) => sum + score[hitType] * points[hitType], 0))
+}
+
+/** Points divided by the time to two decimals, or null if the run has no score or no time. */
+export function getHitFactor ({ score, totalMs }) {
+  const centiseconds = toCentiseconds(totalMs ?? 0)
+  return score && centiseconds > 0 ? getPoints(score) * 100 / centiseconds : null
+}
+
+export function formatHitFactor (hitFactor) {
+  return hitFactor.toFixed(4)
+}
+
+/** Compares the displayed total with the par. Returns `{ isMade, marginMs }` with marginMs >= 0, or null without both. */
+export function getParResult ({ parMs, totalMs, status }) {
+  if (parMs === null || totalMs === null || status !== 'complete') return null
+  const differenceMs = (toCentiseconds(totalMs) - toCentiseconds(parMs)) * 10
+  return { isMade: differenceMs <= 0, marginMs: Math.abs(differenceMs) }
+}

@@ -1,0 +1,18 @@
+const SECONDS_PATTERN = /^(\d*)(?:[.,](\d*))?\s*(?:s|secs?|seconds?)?$/i
+
+/** Rounds to the hundredths that a shot timer reports. Comparisons that the shooter can see use this value. */
+export function toCentiseconds (timeMs) {
+  return Math.round(timeMs / 10)
+}
+
+/** Formats a time as seconds with two decimals: 1245 gives '1.25'. */
+export function formatSeconds (timeMs) {
+  return (toCentiseconds(timeMs) / 100).toFixed(2)
+}
+
+/** Parses seconds as typed ('1.25', '1,25', '.9', '2 s') into whole milliseconds, or returns null. */
+export function parseSeconds (text) {
+  const [, whole, fraction] = SECONDS_PATTERN.exec(text.trim()) ?? []
+  if (!whole && !fraction) return null
+  return Math.round(Number(`${whole || 0}.${fraction || 0}e3`))
+}

@@ -1,0 +1,7 @@
+export * from './fakeClock.js'
+export * from './fakeFiles.js'
+export * from './fakePlatform.js'
+export * from './fakeSecureTokenStore.js'
+export * from './fakeSqlite.js'
+export * from './recordBuilders.js'
+export * from './testStore.js'
