@@ -1,0 +1,51 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { convertMsToSamples } from './detection/units.js'
+import { convertAmplitudeToLevel, getPeakAmplitude } from './levels.js'
+
+const BASE_BIN_MS = 10
+const MAX_BIN_COUNT = 600
+const MAX_BYTE_LEVEL = 255
+const MAX_CANDIDATE_COUNT = 30
+const TRAILING_MS = 1000
+
+/** Records peak levels and near-miss impulses from time zero, in constant memory. It retains no audio. */
+export function createEnvelopeRecorder ({ sampleRate }) {
+  const baseLevels = new Uint8Array(LIMITS.maxRunMs / BASE_BIN_MS)
+  const candidates = []
+  let sampleCount = 0
+  let binIndex = 0
+
+  function processSamples (samples) {
+    for (let offset = 0; offset < samples.length && binIndex < baseLevels.length;) {
+      const binEndOffset = convertMsToSamples((binIndex + 1) * BASE_BIN_MS, sampleRate) - sampleCount
+      const endOffset = Math.min(binEndOffset, samples.length)
+      const level = Math.round(MAX_BYTE_LEVEL * convertAmplitudeToLevel(getPeakAmplitude(samples, offset, endOffset)))
+      baseLevels[binIndex] = Math.max(baseLevels[binIndex], level)
+      if (endOffset === binEndOffset) binIndex++
+      offset = endOffset
+    }
+    sampleCount += samples.length
+  }
+
+  /** Adds `{ timeMs, peakDb }`. Beyond MAX_CANDIDATE_COUNT, the lowest peak is dropped. */
+  function addCandidate (candidate) {
+    if (candidates.push(candidate) > MAX_CANDIDATE_COUNT) candidates.sort((a, b) => b.peakDb - a.peakDb).pop()
+  }
+
+  /** Returns `{ binMs, levels, candidates }` up to `endMs`, without the silence that follows the last impulse. */
+  function getEnvelope ({ endMs, lastShotMs }) {
+    const runCandidates = candidates.filter(candidate => candidate.timeMs <= endMs).sort((a, b) => a.timeMs - b.timeMs)
+    const lastImpulseMs = Math.max(lastShotMs ?? endMs, ...runCandidates.map(candidate => candidate.timeMs))
+    const baseBinCount = Math.floor(Math.min(endMs, lastImpulseMs + TRAILING_MS) / BASE_BIN_MS)
+    const mergeCount = Math.max(1, Math.ceil(baseBinCount / MAX_BIN_COUNT))
+    const levels = new Uint8Array(Math.ceil(baseBinCount / mergeCount))
+    for (let index = 0; index < baseBinCount; index++) {
+      const mergedIndex = Math.floor(index / mergeCount)
+      levels[mergedIndex] = Math.max(levels[mergedIndex], baseLevels[index])
+    }
+    return { binMs: mergeCount * BASE_BIN_MS, levels, candidates: runCandidates }
+  }
+
+  return { processSamples, addCandidate, getEnvelope }
+}

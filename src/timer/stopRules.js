@@ -1,0 +1,41 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { PAR_TONE } from './tones.js'
+
+const SILENCE_TIMEOUT_MS = 10_000
+
+// The sound of a tap on Stop can arrive before its touch event. The run stays open this long after
+// its final shot so that the event can still cut that sound out.
+const FINAL_SHOT_HOLD_MS = 100
+
+// A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot.
+// The short timeouts end a dry-fire repetition before the shooter racks the slide.
+const REPETITION_TIMEOUTS = { afterParMs: 2000, silenceMs: 5000 }
+const SHORT_REPETITION_TIMEOUTS = { afterParMs: 500, silenceMs: 1000 }
+
+/** Returns the shot count at which a run ends by itself. */
+export function getShotLimit ({ mode, shotMode, expectedShotCount, isAutoStopEnabled, isRepetition }) {
+  if (shotMode === 'single') return 1
+  // Dry fire has no make-up shots: in a repetition, a sound after the expected count is the slide.
+  const shouldStopAtExpectedCount = isAutoStopEnabled || (isRepetition && mode === 'dry')
+  return (shouldStopAtExpectedCount && expectedShotCount) || LIMITS.shotsPerRun
+}
+
+function getRepetitionDeadlineMs ({ mode, parMs, expectedShotCount }, shotCount, lastShotMs) {
+  const isDryFireComplete = mode === 'dry' && shotCount > 0 && (Boolean(parMs) || !expectedShotCount)
+  const { afterParMs, silenceMs } = isDryFireComplete ? SHORT_REPETITION_TIMEOUTS : REPETITION_TIMEOUTS
+  return Math.max((parMs ?? 0) + afterParMs, lastShotMs + silenceMs)
+}
+
+function getUnboundedDeadlineMs (options, shots) {
+  const lastShotMs = shots.at(-1)?.timeMs ?? 0
+  if (options.isParOnly) return options.parMs + PAR_TONE.durationMs
+  if (shots.length >= getShotLimit(options)) return lastShotMs + FINAL_SHOT_HOLD_MS
+  if (options.isRepetition) return getRepetitionDeadlineMs(options, shots.length, lastShotMs)
+  return shots.length > 0 ? lastShotMs + SILENCE_TIMEOUT_MS : Infinity
+}
+
+/** Returns the time from the beep at which a run with `shots` ends, unless another shot or Stop comes first. */
+export function getDeadlineMs (options, shots) {
+  return Math.min(getUnboundedDeadlineMs(options, shots), LIMITS.maxRunMs)
+}
