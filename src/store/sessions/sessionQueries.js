@@ -1,7 +1,9 @@
 import { timerSetupSchema } from '@beepmark/protocol'
 
+import { DEFAULT_DRILL_TYPE } from '../../tools/drillNames.js'
+
 export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
-export const DEFAULT_DRILL_TYPE = 'Practice'
+export { DEFAULT_DRILL_TYPE }
 
 async function attachFirearm (database, session) {
   return session ? { ...session, firearm: await database.getRecord('firearm', session.firearmId) } : null
