@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
   unauthorized: 401,
   account_deleted: 401,
   upload_url_invalid: 403,
+  quota_exceeded: 403,
   not_found: 404,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -1,0 +1,76 @@
+import pg from 'pg'
+
+import { ApiError } from '../http/errors.js'
+import { addDefaultRole } from './databaseUrl.js'
+
+// The timeouts let an overloaded server answer 503 before the app's 15 s timeout.
+const POOL_OPTIONS = {
+  application_name: 'beepmark',
+  max: 10,
+  keepAlive: true,
+  idleTimeoutMillis: 60_000,
+  connectionTimeoutMillis: 4000,
+  statement_timeout: 10_000,
+  query_timeout: 11_000,
+  // Releases the user lock of a replica that vanished without closing its connection.
+  idle_in_transaction_session_timeout: 30_000
+}
+
+// Connection exception, transaction rollback, insufficient resources, operator intervention,
+// system error, read-only transaction (after a failover) and idle transaction timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|58|25006|25P03)/
+
+/** A connection pool whose transient failures are thrown as the ApiError `unavailable`. */
+export function connectDatabase (databaseUrl) {
+  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: addDefaultRole(databaseUrl) })
+
+  // A lost connection emits 'error' on the pool while idle and on the client while checked out. The pool
+  // discards that client and its queries reject, so the listeners only prevent an uncaught exception.
+  pool.on('error', () => {})
+  pool.on('connect', client => client.on('error', () => {}))
+
+  async function runWithConnection (callback) {
+    const client = await pool.connect().catch(cause => {
+      throw createUnavailableError(cause)
+    })
+    let transientError
+    async function query (text, values) {
+      if (transientError) throw transientError
+      try {
+        return await client.query(text, values)
+      } catch (error) {
+        if (error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code)) throw error
+        transientError = createUnavailableError(error)
+        throw transientError
+      }
+    }
+    try {
+      return await callback({ query })
+    } finally {
+      // Given an error, the pool closes the connection, which rolls back its transaction.
+      client.release(transientError)
+    }
+  }
+
+  return {
+    query: (text, values) => runWithConnection(connection => connection.query(text, values)),
+
+    runTransaction: callback => runWithConnection(async connection => {
+      await connection.query('BEGIN ISOLATION LEVEL READ COMMITTED')
+      try {
+        const result = await callback(connection)
+        await connection.query('COMMIT')
+        return result
+      } catch (error) {
+        await connection.query('ROLLBACK')
+        throw error
+      }
+    }),
+
+    close: () => pool.end()
+  }
+}
+
+function createUnavailableError (cause) {
+  return new ApiError('unavailable', 'The database is unavailable or overloaded; retry later.', { cause })
+}

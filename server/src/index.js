@@ -1,0 +1,7 @@
+export { DEFAULT_THROTTLE_LIMITS } from './accounts/throttles.js'
+export { createServer } from './createServer.js'
+export { connectDatabase } from './database/connectDatabase.js'
+export { addDefaultRole } from './database/databaseUrl.js'
+export { migrateDatabase } from './database/migrateDatabase.js'
+export { createFilePhotoStore } from './photos/filePhotoStore.js'
+export { rotateSyncEpoch } from './sync/syncEpoch.js'

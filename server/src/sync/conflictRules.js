@@ -1,0 +1,45 @@
+import { parseRecord } from './itemValidation.js'
+import { TABLES } from './tables.js'
+
+// Each rule returns `{ record }` to store, `{ error }`, or STALE to leave the stored record as it is.
+// `stored` is the current record or tombstone, if any, and `isNewer` is the outcome of the updatedAt comparison.
+const STALE = {}
+
+export function resolveUpsert (item, { stored, isNewer }, { serverTime, parents, requiredFirearmIds }) {
+  // A session of this request references a firearm whose tombstone has no text; this outdated copy supplies it.
+  const isRestoredAsArchived = !isNewer && stored.deleted && item.entity === 'firearm' && requiredFirearmIds.has(item.entityId)
+  if (!isNewer && !isRestoredAsArchived) return STALE
+
+  const fields = { ...stored, ...item.payload, id: item.entityId, updatedAt: capUpdatedAt(item, stored, serverTime) }
+  if (isRestoredAsArchived) fields.archived = true
+  if (item.entity === 'photo') fields.remoteKey = stored?.remoteKey ?? null
+
+  const { record, error } = parseRecord(item.entity, fields)
+  if (error) return { error }
+  const parentError = checkParent(item.entity, record, parents)
+  return parentError ? { error: parentError } : { record }
+}
+
+export function resolveDelete (item, { stored, isNewer }, { serverTime, referencedIds }) {
+  if (!isNewer) return STALE
+  const updatedAt = capUpdatedAt(item, stored, serverTime)
+  if (!referencedIds.has(item.entityId)) return { record: { id: item.entityId, sessionId: stored?.sessionId, updatedAt, deleted: true } }
+  return item.entity === 'firearm' ? { record: { ...stored, archived: true, updatedAt } } : STALE
+}
+
+// A device whose clock is ahead wins once, but does not block later edits. The stored value never decreases.
+function capUpdatedAt (item, stored, serverTime) {
+  const cappedUpdatedAt = item.updatedAt < serverTime ? item.updatedAt : serverTime
+  return stored && stored.updatedAt > cappedUpdatedAt ? stored.updatedAt : cappedUpdatedAt
+}
+
+function checkParent (entity, record, parents) {
+  const reference = TABLES[entity].parent
+  const parentId = reference && record[reference.field]
+  if (!parentId) return null
+
+  const parent = parents.get(parentId)
+  if (!parent) return { code: 'parent_unknown', message: `${reference.field} ${parentId} is unknown; push that ${reference.entity} first.` }
+  if (parent.deleted) return { code: 'parent_deleted', message: `${reference.field} ${parentId} is deleted; restore that ${reference.entity} first.` }
+  return null
+}

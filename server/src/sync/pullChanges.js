@@ -1,0 +1,52 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { buildRecordSql, buildTimestampSql } from './recordSql.js'
+import { TABLES } from './tables.js'
+
+// 500 of the largest records are 6 MB, which a slow link cannot transfer within the app's 15 s timeout.
+const MAX_PAGE_BYTE_COUNT = 1024 * 1024
+
+// One row past the page tells whether more follow.
+const ORDER_AND_LIMIT = `ORDER BY changed_at LIMIT ${LIMITS.pullRecordCount + 1}`
+
+const buildBranchSql = table => `(
+  SELECT changed_at, (SELECT to_json(change)::text FROM (SELECT
+    '${table.entity}' AS entity,
+    id AS "entityId",
+    CASE WHEN deleted THEN 'delete' ELSE 'upsert' END AS op,
+    ${buildRecordSql(table)} AS payload,
+    ${buildTimestampSql('updated_at')} AS "updatedAt"
+  ) change) AS change_json
+  FROM ${table.name} WHERE user_id = $1 AND changed_at > $2 ${ORDER_AND_LIMIT}
+)`
+
+// One statement, so that every table is read from the same snapshot.
+const PAGE_SQL = `${Object.values(TABLES).map(buildBranchSql).join(' UNION ALL ')} ${ORDER_AND_LIMIT}`
+
+const STATE_SQL = 'SELECT epoch, clock_timestamp(), (SELECT last_changed_at > $2 FROM users WHERE id = $1) AS has_changes FROM sync_state'
+
+/** Returns the response body as JSON text. PostgreSQL serializes the changes, which are never parsed here. */
+export async function pullChanges ({ database }, userId, since) {
+  const { rows: [state] } = await database.query(STATE_SQL, [userId, since])
+  const rows = state.has_changes ? (await database.query(PAGE_SQL, [userId, since])).rows : []
+  const pageRows = selectPageRows(rows)
+
+  const metadataJson = JSON.stringify({
+    nextSince: pageRows.at(-1)?.changed_at ?? since,
+    hasMore: pageRows.length < rows.length,
+    serverTime: state.clock_timestamp,
+    syncEpoch: state.epoch
+  })
+  return `{"changes":[${pageRows.map(row => row.change_json).join()}],${metadataJson.slice(1)}`
+}
+
+function selectPageRows (rows) {
+  const pageRows = []
+  let byteCount = 0
+  for (const row of rows) {
+    byteCount += Buffer.byteLength(row.change_json)
+    if (pageRows.length === LIMITS.pullRecordCount || byteCount > MAX_PAGE_BYTE_COUNT) break
+    pageRows.push(row)
+  }
+  return pageRows
+}

@@ -1,0 +1,102 @@
+import { ENTITIES, ITEM_ERROR_STATUSES } from '@beepmark/protocol'
+
+import { getPhotoKey } from '../photos/photoKeys.js'
+import { queueRemovals } from '../photos/removalQueue.js'
+import { resolveDelete, resolveUpsert } from './conflictRules.js'
+import { parseId, parseItem } from './itemValidation.js'
+import { countRecords, findReferencedIds, loadRecords } from './recordQueries.js'
+import { TABLES } from './tables.js'
+import { runUserTransaction } from './userTransaction.js'
+
+// Upserts go parents first and deletes children first, whatever their order in the request.
+const PHASES = [
+  ...ENTITIES.map(entity => ({ entity, op: 'upsert' })),
+  ...ENTITIES.toReversed().map(entity => ({ entity, op: 'delete' }))
+]
+
+/** Applies the push items `inputs` in one transaction and returns the response body. */
+export async function pushChanges ({ database, photoQuota }, userId, inputs) {
+  const items = inputs.map(parseItem)
+  const sessionPayloads = selectItems(items, { entity: 'session', op: 'upsert' }).map(item => item.payload)
+  const push = {
+    photoQuota,
+    requiredFirearmIds: new Set(getParentIds('session', sessionPayloads)),
+    errors: new Map(),
+    // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
+    versions: Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
+  }
+
+  const serverTime = await runUserTransaction(database, userId, async transaction => {
+    for (const phase of PHASES) {
+      const phaseItems = selectItems(items, phase)
+      if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
+    }
+    return transaction.serverTime
+  })
+  return { results: items.map(item => buildResult(item, push)), serverTime }
+}
+
+async function applyItems (transaction, push, { entity, op }, items) {
+  const versions = push.versions[entity]
+  const unloadedIds = items.map(item => item.entityId).filter(id => !versions.has(id))
+  for (const [id, record] of await loadRecords(transaction, entity, unloadedIds)) versions.set(id, { record })
+
+  const createResolver = op === 'upsert' ? createUpsertResolver : createDeleteResolver
+  const resolveItem = await createResolver(transaction, entity, items, push)
+  const changedRecords = new Map()
+  for (const item of items) {
+    const { record: stored, appliedItem } = versions.get(item.entityId) ?? {}
+    // Duplicates of one id are also compared with each other, since the stored updatedAt may be capped.
+    const isNewer = [stored, appliedItem].every(other => !other || item.updatedAt > other.updatedAt)
+    const { record, error } = resolveItem(item, { stored, isNewer })
+    if (error) push.errors.set(item, error)
+    if (record) {
+      versions.set(record.id, { record, appliedItem: item })
+      changedRecords.set(record.id, record)
+    }
+  }
+
+  await transaction.saveRecords(entity, [...changedRecords.values()])
+  if (entity === 'photo' && op === 'delete') {
+    await queueRemovals(transaction, [...changedRecords.keys()].map(id => getPhotoKey(transaction.userId, id)))
+  }
+}
+
+async function createUpsertResolver (transaction, entity, items, { photoQuota, requiredFirearmIds, versions }) {
+  // A payload that omits its parent's id inherits the stored record's.
+  const children = [...items.map(item => item.payload), ...Array.from(versions[entity].values(), version => version.record)]
+  const parents = await loadRecords(transaction, TABLES[entity].parent?.entity, getParentIds(entity, children))
+  const context = { serverTime: transaction.serverTime, parents, requiredFirearmIds }
+  let remainingCount = entity === 'photo' ? photoQuota.photoCount - await countRecords(transaction, entity) : Infinity
+
+  return (item, version) => {
+    const resolution = resolveUpsert(item, version, context)
+    const isAddition = resolution.record && (!version.stored || version.stored.deleted)
+    if (isAddition && remainingCount-- <= 0) {
+      return { error: { code: 'quota_exceeded', message: `The account has reached its quota of ${photoQuota.photoCount} photos.` } }
+    }
+    return resolution
+  }
+}
+
+async function createDeleteResolver (transaction, entity, items) {
+  const referencedIds = await findReferencedIds(transaction, entity, items.map(item => item.entityId))
+  return (item, version) => resolveDelete(item, version, { serverTime: transaction.serverTime, referencedIds })
+}
+
+function selectItems (items, { entity, op }) {
+  return items.filter(item => item.entity === entity && item.op === op)
+}
+
+function getParentIds (entity, children) {
+  const { parent } = TABLES[entity]
+  return parent ? [...new Set(children.map(child => child[parent.field]))].map(parseId).filter(Boolean) : []
+}
+
+function buildResult (item, { errors, versions }) {
+  const { entity, entityId } = item
+  const error = item.error ?? errors.get(item)
+  if (error) return { entityId, status: ITEM_ERROR_STATUSES[error.code], error }
+  const { record, appliedItem } = versions[entity].get(entityId)
+  return { entityId, status: appliedItem === item ? 'applied' : 'stale', record }
+}

@@ -1,0 +1,49 @@
+// Array and jsonb values travel as text and are cast per row, because unnest flattens nested arrays.
+// The array literals hold only validated numbers, booleans and UUIDs, and are bound as parameters.
+const TEXT_ENCODERS = {
+  jsonb: JSON.stringify,
+  'smallint[]': numbers => `{${numbers.join()}}`,
+  'shot[]': shots => `{${shots.map(encodeShot).join()}}`
+}
+
+function encodeShot ({ id, peakDb, timeMs, splitMs, index, removed }) {
+  return `"(${id},${peakDb ?? ''},${timeMs},${splitMs},${index},${removed})"`
+}
+
+/** The SQL expression that formats the timestamptz `expression` as Date.prototype.toISOString does. */
+export function buildTimestampSql (expression) {
+  return `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+}
+
+/** The SQL expression for a row of `table` as the JSON of its record or tombstone. */
+export function buildRecordSql (table) {
+  const tombstoneColumns = table.columns.filter(({ field }) => ['id', 'sessionId', 'updatedAt', 'deleted'].includes(field))
+  return `CASE WHEN deleted THEN json_strip_nulls(${buildObjectSql(tombstoneColumns)}) ELSE ${buildObjectSql(table.columns)} END`
+}
+
+function buildObjectSql (columns) {
+  const selectList = columns.map(({ field, name, type }) => `${type === 'timestamptz' ? buildTimestampSql(name) : name} AS "${field}"`)
+  return `(SELECT to_json(record) FROM (SELECT ${selectList.join()}) record)`
+}
+
+/** The query parameter for `column` of `record`. A tombstone lacks most fields, which clears their columns. */
+export function encodeValue (record, { field, type }) {
+  const value = record[field] ?? null
+  return value !== null && TEXT_ENCODERS[type] ? TEXT_ENCODERS[type](value) : value
+}
+
+/** One statement that upserts `records`, whose changed_at values count up by 1 ms from `firstChangedAt`. */
+export function buildUpsertQuery (table, { userId, firstChangedAt, records }) {
+  const { columns } = table
+  const names = columns.map(column => column.name)
+  const parameters = columns.map(({ type }, index) => `$${index + 3}::${TEXT_ENCODERS[type] ? 'text' : type}[]`)
+  return {
+    text: `
+      INSERT INTO ${table.name} (user_id, changed_at, ${names.join()})
+      SELECT $1, $2::timestamptz + (row_number - 1) * interval '1 ms', ${columns.map(({ name, type }) => `${name}::${type}`).join()}
+      FROM unnest(${parameters.join()}) WITH ORDINALITY AS input (${names.join()}, row_number)
+      ON CONFLICT (user_id, id) DO UPDATE SET ${['changed_at', ...names].map(name => `${name} = excluded.${name}`).join()}
+    `,
+    values: [userId, firstChangedAt, ...columns.map(column => records.map(record => encodeValue(record, column)))]
+  }
+}
