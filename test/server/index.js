@@ -1,0 +1,3 @@
+export * from './apiClient.js'
+export * from './testDatabase.js'
+export * from './testServer.js'
