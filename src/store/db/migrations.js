@@ -31,6 +31,11 @@ export const MIGRATIONS = [
       updatedAt TEXT NOT NULL, reloadShots TEXT NOT NULL, transitionShots TEXT NOT NULL, score TEXT, shots TEXT NOT NULL
     )`,
     'CREATE INDEX runsBySession ON runs (sessionId, deleted, beepAt, id)',
+    // Covers every statistic, so that aggregates never read the wide rows that hold the shots.
+    `CREATE INDEX runMetricsBySession ON runs (
+      sessionId, deleted, status, firstShotMs, isStartEstimated, totalMs, hasTooFewShots, hitFactor, shotCount, isParMade,
+      splitCount, splitSumMs, bestSplitMs, sameTargetCount, sameTargetSumMs, transitionCount, transitionSumMs, reloadCount, reloadSumMs
+    )`,
     `CREATE TABLE photos (
       id TEXT PRIMARY KEY NOT NULL, sessionId TEXT NOT NULL, remoteKey TEXT, width INTEGER NOT NULL, height INTEGER NOT NULL,
       createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL, deleted INTEGER NOT NULL
@@ -40,11 +45,12 @@ export const MIGRATIONS = [
     // One item per record. sessionId is the session that the item counts against in History.
     `CREATE TABLE outbox (
       id TEXT PRIMARY KEY NOT NULL, entity TEXT NOT NULL, entityId TEXT NOT NULL, sessionId TEXT, op TEXT NOT NULL,
-      updatedAt TEXT NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, nextTryAt TEXT,
+      pushOrder INTEGER NOT NULL, updatedAt TEXT NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, nextTryAt TEXT,
       state TEXT NOT NULL DEFAULT 'pending', errorCode TEXT, errorMessage TEXT, payload TEXT NOT NULL,
       UNIQUE (entity, entityId)
     )`,
     'CREATE INDEX outboxBySession ON outbox (sessionId, state)',
+    'CREATE INDEX outboxBySchedule ON outbox (state, nextTryAt, pushOrder)',
 
     // Device-only data has its own tables, so that replacing a synced record cannot overwrite it.
     'CREATE TABLE properties (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
@@ -53,6 +59,7 @@ export const MIGRATIONS = [
       attempts INTEGER NOT NULL DEFAULT 0, nextTryAt TEXT,
       state TEXT NOT NULL DEFAULT 'pending', errorCode TEXT, errorMessage TEXT
     )`,
+    'CREATE INDEX photoFilesBySchedule ON photoFiles (state, nextTryAt)',
     'CREATE TABLE runEnvelopes (runId TEXT PRIMARY KEY NOT NULL, binMs REAL NOT NULL, levels TEXT NOT NULL, candidates TEXT NOT NULL)',
     // firearmId is '' for sessions without a firearm.
     'CREATE TABLE calibrations (firearmId TEXT NOT NULL, mode TEXT NOT NULL, sensitivity INTEGER NOT NULL, PRIMARY KEY (firearmId, mode))'

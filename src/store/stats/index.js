@@ -1,0 +1,3 @@
+export * from './personalBests.js'
+export * from './statsSlice.js'
+export * from './summaryStats.js'
