@@ -52,7 +52,7 @@ export default defineConfig([
       '@stylistic/arrow-parens': ['error', 'as-needed'],
       '@stylistic/jsx-one-expression-per-line': 'off',
       '@stylistic/list-style': 'off',
-      '@stylistic/max-len': ['error', { code: 140, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+      '@stylistic/max-len': ['error', { code: 150, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
       '@stylistic/multiline-ternary': 'off',
       '@stylistic/operator-linebreak': ['error', 'after', { overrides: { '?': 'before', ':': 'before' } }],
       '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],

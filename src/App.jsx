@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { I18nextProvider } from 'react-i18next'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context'
+import { Provider, useSelector } from 'react-redux'
+
+import { i18n } from './i18n/index.js'
+import { PlatformContext } from './platformContext.js'
+import { ScreenErrorBoundary } from './screens/components/ErrorScreen.jsx'
+import { LaunchGate } from './screens/components/LaunchGate.jsx'
+import { Navigator } from './screens/Navigator.jsx'
+import { createStore } from './store/index.js'
+import { selectThemeName } from './store/settings/index.js'
+import { ThemeProvider, ToastHost } from './ui/index.js'
+
+/** `platform` is described in docs/platform.md. An entry point that needs the store passes its own as `store`. */
+export function App ({ platform, store: providedStore }) {
+  const [store] = useState(() => providedStore ?? createStore(platform))
+  return (
+    <PlatformContext value={platform}>
+      <Provider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ThemedApp />
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </I18nextProvider>
+      </Provider>
+    </PlatformContext>
+  )
+}
+
+function ThemedApp () {
+  const themeName = useSelector(selectThemeName)
+  return (
+    <ThemeProvider themeName={themeName}>
+      <ScreenErrorBoundary>
+        <LaunchGate>
+          <Navigator />
+        </LaunchGate>
+      </ScreenErrorBoundary>
+      <ToastHost />
+    </ThemeProvider>
+  )
+}

@@ -1,0 +1,7 @@
+import common from './common.json'
+import home from './home.json'
+
+export const en = {
+  common,
+  home
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useFirearmsQuery } from '../../store/firearms/index.js'
+import { useLatestSessionQuery } from '../../store/sessions/index.js'
+import { useStyles } from '../../styles/index.js'
+import { Icon, Screen } from '../../ui/index.js'
+import { QueryBoundary } from '../components/QueryBoundary.jsx'
+import { HomeActions } from './components/HomeActions.jsx'
+import { PromptCard } from './components/PromptCard.jsx'
+
+export function HomeScreen ({ navigation }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const queries = [useLatestSessionQuery(), useFirearmsQuery()]
+  const logo = <View style={styles.logo}><Icon name="timer-outline" color="highlight" size="large" /></View>
+
+  return (
+    <Screen title={t('common.appName')} headerLeft={logo} footer={<HomeActions />}>
+      <QueryBoundary queries={queries}>
+        {(session, firearms) => (
+          <>
+            {firearms.length === 0 && (
+              <PromptCard
+                icon="pistol"
+                title={t('home.firstFirearm.title')}
+                message={t('home.firstFirearm.message')}
+                onPress={() => navigation.navigate('FirearmForm')}
+              />
+            )}
+            {!session && (
+              <PromptCard
+                icon="timer-play-outline"
+                title={t('home.firstSession.title')}
+                message={t('home.firstSession.message')}
+                onPress={() => navigation.navigate('NewSession')}
+              />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  )
+}
+
+function createStyles ({ tapTarget }) {
+  return { logo: { width: tapTarget, alignItems: 'center' } }
+}

@@ -1,0 +1,2 @@
+export * from './themeContext.js'
+export * from './themes.js'

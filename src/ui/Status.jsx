@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, View } from 'react-native'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { Card } from './Card.jsx'
+import { Icon } from './Icon.jsx'
+import { IconText } from './IconText.jsx'
+import { Text } from './Text.jsx'
+
+const NOTICE_TONES = {
+  info: { icon: 'information-outline', color: 'text' },
+  success: { icon: 'check-circle-outline', color: 'success' },
+  error: { icon: 'alert-circle-outline', color: 'danger' }
+}
+
+/** Fills the free space of a screen that has nothing to show, and says what to do next. */
+export function EmptyState ({ icon, title, message, children }) {
+  const styles = useStyles(createStyles)
+  return (
+    <View style={styles.centered}>
+      <Icon name={icon} color="highlight" size="huge" />
+      <Text variant="title" align="center">{title}</Text>
+      {Boolean(message) && <Text color="secondary" align="center">{message}</Text>}
+      {children}
+    </View>
+  )
+}
+
+export function LoadingState () {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const styles = useStyles(createStyles)
+  return (
+    <View style={styles.centered}>
+      <ActivityIndicator size="large" color={theme.colors.highlight} aria-label={t('common.loading')} />
+    </View>
+  )
+}
+
+/** An inline message. `tone` is 'info', 'success' or 'error'; `children` are its buttons. */
+export function Notice ({ tone = 'info', message, children }) {
+  return (
+    <Card role={tone === 'error' ? 'alert' : 'status'} style={useStyles(createStyles).notice}>
+      <IconText {...NOTICE_TONES[tone]}>{message}</IconText>
+      {children}
+    </Card>
+  )
+}
+
+/** `progress` is 0 to 1. */
+export function ProgressBar ({ label, progress }) {
+  const styles = useStyles(createStyles)
+  const percentage = Math.round(progress * 100)
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.track}>
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
+    </View>
+  )
+}
+
+function createStyles ({ colors, unit }) {
+  return {
+    centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: unit, paddingVertical: unit * 2 },
+    notice: { gap: unit },
+    track: { width: '100%', height: unit * 2, borderRadius: unit, overflow: 'hidden', backgroundColor: colors.divider },
+    fill: { height: '100%', backgroundColor: colors.highlight }
+  }
+}

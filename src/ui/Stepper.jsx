@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useStyles } from '../styles/index.js'
+import { clampNumber } from '../tools/numbers.js'
+import { IconButton } from './Button.jsx'
+import { Text } from './Text.jsx'
+
+export function Stepper ({ label, value, min, max, step = 1, formatValue = String, onChange }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const stepValue = direction => onChange(clampNumber(value + direction * step, min, max))
+
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      <Text variant="label" style={styles.label}>{label}</Text>
+      <IconButton isFilled icon="minus" label={t('common.decrease', { label })} disabled={value <= min} onPress={() => stepValue(-1)} />
+      <Text variant="title" align="center" aria-live="polite" style={styles.value}>{formatValue(value)}</Text>
+      <IconButton isFilled icon="plus" label={t('common.increase', { label })} disabled={value >= max} onPress={() => stepValue(1)} />
+    </View>
+  )
+}
+
+function createStyles ({ unit }) {
+  return {
+    row: { flexDirection: 'row', alignItems: 'center' },
+    label: { flex: 1, paddingRight: unit },
+    value: { minWidth: unit * 10, paddingHorizontal: unit / 2 }
+  }
+}
