@@ -1,0 +1,40 @@
+import { createRoot } from 'react-dom/client'
+import { App } from '../../src/App.jsx'
+import { createStore } from '../../src/store/index.js'
+import { createAudioScene } from './audio/audioScene.js'
+import { createSimulatedMicrophone } from './audio/simulatedMicrophone.js'
+import { createDevControls } from './devControls.js'
+import { loadFonts } from './fonts.js'
+import { acquireLifetimeLock } from './locks.js'
+import { DevPanel } from './panel/DevPanel.jsx'
+import { createPreviewPlatform } from './platform/index.js'
+import { clock, timers } from './platform/timers.js'
+import { createSimulation } from './simulation.js'
+
+const TAB_CONFLICT_TIMEOUT_MS = 1000
+
+/** SQLite's storage admits one tab at a time, so a second tab waits for the first to close. */
+async function waitForExclusiveTab () {
+  const message = document.getElementById('tab-conflict')
+  const timerId = setTimeout(() => message.toggleAttribute('hidden', false), TAB_CONFLICT_TIMEOUT_MS)
+  await acquireLifetimeLock('beepmark-tab')
+  clearTimeout(timerId)
+  message.remove()
+}
+
+async function startPreview () {
+  await waitForExclusiveTab()
+
+  const simulation = createSimulation()
+  const audioScene = createAudioScene({ simulation, clock })
+  const simulatedMicrophone = createSimulatedMicrophone({ simulation, audioScene, timers })
+  const platform = createPreviewPlatform({ apiUrl: import.meta.env.API_URL, simulation, audioScene, simulatedMicrophone })
+  const store = createStore(platform)
+  window.beepmarkDev = createDevControls({ store, platform, simulation, audioScene, simulatedMicrophone })
+
+  await loadFonts()
+  createRoot(document.getElementById('app')).render(<App platform={platform} store={store} />)
+  createRoot(document.getElementById('dev-panel')).render(<DevPanel controls={window.beepmarkDev} />)
+}
+
+startPreview()

@@ -1,0 +1,3 @@
+export async function readBlob (uri) {
+  return (await fetch(uri)).blob()
+}
