@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test'
+export * from '../../fakes/recordBuilders.js'
+export { VIEWPORTS, createLaunchOptions } from './browser.js'
+export { test } from './fixtures.js'
+export { checkLayout } from './layout/checkLayout.js'
