@@ -1,28 +1,34 @@
 import { configureStore } from '@reduxjs/toolkit'
 import { persistReducer, persistStore } from 'redux-persist'
 
-import { accountSlice } from './account/index.js'
+import { accountSlice, createApiClientManager } from './account/index.js'
 import { createDatabaseManager, databaseApi } from './db/index.js'
 import { settingsSlice } from './settings/index.js'
+import { createSyncManager, syncSlice } from './sync/index.js'
+import { timerSlice } from './timer/index.js'
 
 export function createStore (platform) {
   const databaseManager = createDatabaseManager(platform)
+  const services = { platform, databaseManager, apiClientManager: createApiClientManager(platform) }
 
   const store = configureStore({
     reducer: {
       account: accountSlice.reducer,
       // With a timeout, a slow read would replace the stored settings with the defaults.
       settings: persistReducer({ key: 'settings', storage: platform.settingsStorage, timeout: 0 }, settingsSlice.reducer),
+      sync: syncSlice.reducer,
+      timer: timerSlice.reducer,
       [databaseApi.reducerPath]: databaseApi.reducer
     },
     middleware: getDefaultMiddleware => getDefaultMiddleware({
-      thunk: { extraArgument: { platform, databaseManager } },
+      thunk: { extraArgument: services },
       // Both checks walk the whole state on every action, which delays shots in development builds.
       immutableCheck: false,
       serializableCheck: false
     }).concat(databaseApi.middleware)
   })
 
+  services.syncManager = createSyncManager(store, services)
   persistStore(store)
   databaseManager.subscribe(({ tableNames }) => store.dispatch(databaseApi.util.invalidateTags(tableNames)))
   return store

@@ -1,1 +1,5 @@
+export * from './actions/openCalibration.js'
+export * from './actions/openTimer.js'
+export { retryFailedSaves } from './actions/saveTimedRun.js'
+export * from './calibrationsSlice.js'
 export * from './timerSlice.js'

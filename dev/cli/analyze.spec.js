@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { WaveFile } from 'wavefile'
+
+import { START_TONE } from '../../src/timer/tones.js'
+import { createImpulse, createTone, mixSignal } from '../../test/signals/index.js'
+
+const directory = mkdtempSync(join(tmpdir(), 'beepmark-analyze-'))
+const wavPath = join(directory, 'run.wav')
+
+const runAnalyze = (...args) => spawnSync(process.execPath, ['dev/cli/analyze.js', ...args], { encoding: 'utf8' })
+const matchTime = timeMs => expect.closeTo(timeMs, -1)
+
+beforeAll(() => {
+  const sampleRate = 44_100
+  const shots = [1500, 1750].map(startMs => ({ startMs, samples: createImpulse({ sampleRate, peakDb: -6 }) }))
+  const sounds = [{ startMs: 500, samples: createTone({ sampleRate, ...START_TONE, peakDb: -30 }) }, ...shots]
+  const channel = Array.from(mixSignal({ sampleRate, durationMs: 2000, sounds }), sample => Math.round(sample * 0x7FFF))
+  const wav = new WaveFile()
+  wav.fromScratch(2, sampleRate, '16', [channel, channel])
+  writeFileSync(wavPath, wav.toBuffer())
+})
+
+afterAll(() => rmSync(directory, { recursive: true }))
+
+test('prints the beep and the shots counted from it', () => {
+  const { stdout, status } = runAnalyze('--mode', 'live', '--sensitivity', '5', '--beep-request-ms', '300', wavPath)
+  expect(status).toBe(0)
+  expect(JSON.parse(stdout)).toEqual({
+    file: wavPath,
+    beepMs: matchTime(500),
+    shots: [
+      { timeMs: matchTime(1000), splitMs: 0, peakDb: expect.closeTo(-6, 0) },
+      { timeMs: matchTime(1250), splitMs: matchTime(250), peakDb: expect.closeTo(-6, 0) }
+    ]
+  })
+})
+
+test('names each missing or unreadable file, and still analyzes the others from their first sample', () => {
+  const { stdout, stderr, status } = runAnalyze('--mode', 'live', '--sensitivity', '5', 'missing.wav', 'package.json', wavPath)
+  expect(status).toBe(1)
+  expect(stderr).toMatch(/file=missing\.wav.*\n.*file=package\.json/)
+  expect(JSON.parse(stdout)).toMatchObject({ beepMs: 0, shots: [{ timeMs: matchTime(1500) }, { timeMs: matchTime(1750) }] })
+})
+
+test('names an invalid option and prints the usage', () => {
+  const { stderr, status } = runAnalyze('--mode', 'live', '--sensitivity', '11', wavPath)
+  expect(status).toBe(2)
+  expect(stderr).toMatch(/--sensitivity=11.*\nusage:/)
+})
