@@ -1,2 +1,6 @@
 export * from './accountSlice.js'
 export * from './actions/restoreAccount.js'
+export * from './actions/signIn.js'
+export * from './actions/signOut.js'
+export * from './apiClientManager.js'
+export * from './httpRequest.js'

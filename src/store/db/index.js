@@ -1,6 +1,7 @@
 export { createSqlQuery, databaseApi } from './databaseApi.js'
 export { createDatabaseManager, runTransaction } from './databaseManager.js'
 export { SYNC_CURSOR_PROPERTY } from './migrateDatabase.js'
+export { getPhotoDirectory, getPhotoPath, savePhotoFile } from './photoFiles.js'
 export { TABLE_NAMES, decodeRecord } from './recordTables.js'
 export { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from './sql.js'
 export { SYNC_STATE_TABLES, getSyncStatesBySessionId } from './syncStates.js'

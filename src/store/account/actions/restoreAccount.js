@@ -1,14 +1,13 @@
-import { databaseApi } from '../../db/index.js'
-import { setSignedIn, setSignedOut } from '../accountSlice.js'
+import { setSignedOut } from '../accountSlice.js'
+import { activateAccount } from './accountLifecycle.js'
 
-/** Opens the database of the user whose credentials are in the keystore. It needs no network. */
-export const restoreAccount = () => async (dispatch, getState, { platform, databaseManager }) => {
-  const credentials = await platform.secureTokenStore.load()
-  if (!credentials) {
-    dispatch(setSignedOut())
-    return
-  }
-  await databaseManager.openDatabase(credentials.user.id)
-  dispatch(databaseApi.util.resetApiState())
-  dispatch(setSignedIn(credentials.user))
+/**
+ * Opens the account whose credentials are in the keystore. It needs no network. If the keystore or the database
+ * fails, it rejects and changes nothing, so that it can be dispatched again.
+ */
+export const restoreAccount = () => async (dispatch, getState, { platform }) => {
+  const credentials = await platform.secureTokenStore.load().catch(error => {
+    throw Object.assign(new Error(`Reading the keystore failed: ${error.message}`), { code: 'keystore_unavailable' })
+  })
+  await dispatch(credentials ? activateAccount(credentials) : setSignedOut())
 }

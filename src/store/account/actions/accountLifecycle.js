@@ -1,0 +1,40 @@
+import { databaseApi, getPhotoDirectory } from '../../db/index.js'
+import { setSignedIn, setSignedOut } from '../accountSlice.js'
+
+/** Returns to Sign-in and keeps the log. The database stays open, so that closing screens can still save typed text. */
+const expireSignIn = () => async (dispatch, getState, { platform, apiClientManager }) => {
+  await apiClientManager.closeClient()
+  try {
+    await platform.secureTokenStore.clear()
+  } finally {
+    dispatch(setSignedOut('sign_in_expired'))
+  }
+}
+
+/** Opens the database and the API client of `credentials.user`. */
+export const activateAccount = credentials => async (dispatch, getState, { databaseManager, apiClientManager }) => {
+  await databaseManager.openDatabase(credentials.user.id)
+  await apiClientManager.openClient(credentials, code => dispatch(code === 'account_deleted' ? eraseAccount(code) : expireSignIn()))
+  dispatch(databaseApi.util.resetApiState())
+  dispatch(setSignedIn(credentials.user))
+}
+
+/**
+ * Removes the signed-in user's database, photos and credentials from this device, and returns those credentials.
+ * They are removed last: after a failure or a crash the user is still signed in, and no data is left without an owner.
+ */
+export const eraseAccount = signOutReason => async (dispatch, getState, { platform, databaseManager, apiClientManager }) => {
+  const client = apiClientManager.getClient()
+  if (!client) return null
+  await apiClientManager.closeClient()
+  try {
+    await databaseManager.removeDatabase(client.userId)
+    await platform.files.remove(getPhotoDirectory(client.userId))
+    await platform.secureTokenStore.clear()
+  } catch (error) {
+    await dispatch(activateAccount(client.getCredentials()))
+    throw error
+  }
+  dispatch(setSignedOut(signOutReason))
+  return client.getCredentials()
+}

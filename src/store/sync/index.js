@@ -1,0 +1,5 @@
+export * from './actions/downloadPhoto.js'
+export * from './actions/runSync.js'
+export * from './syncManager.js'
+export * from './syncQueries.js'
+export * from './syncSlice.js'

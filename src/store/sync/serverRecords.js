@@ -1,0 +1,33 @@
+import { SERVER_RECORD_SCHEMAS, changeSchema } from '@beepmark/protocol'
+
+const UNREADABLE_IDS_PROPERTY = 'unreadableRecordIds'
+const MAX_UNREADABLE_ID_COUNT = 100
+
+/** The validated record or tombstone, or null if this release cannot read it. */
+export function parseServerRecord (entity, entityId, payload) {
+  const { data: record } = SERVER_RECORD_SCHEMAS[entity].safeParse(payload)
+  return record?.id === entityId ? record : null
+}
+
+/** Converts a pulled change to `{ entity, entityId, record }`, where `record` is null if it is unreadable. */
+export function parseChange (rawChange) {
+  const { data: change } = changeSchema.safeParse(rawChange)
+  if (!change) return { entity: null, entityId: String(rawChange?.entityId), record: null }
+  return { entity: change.entity, entityId: change.entityId, record: parseServerRecord(change.entity, change.entityId, change.payload) }
+}
+
+const getUnreadableIds = database => database.getProperty(UNREADABLE_IDS_PROPERTY) ?? []
+
+export const hasUnreadableRecords = database => getUnreadableIds(database).length > 0
+
+/** Remembers the unreadable records among `changes`, and forgets those that have become readable. */
+export function trackUnreadableRecords (transaction, changes) {
+  const previousIds = getUnreadableIds(transaction)
+  const ids = new Set(previousIds)
+  for (const { entityId, record } of changes) {
+    if (record) ids.delete(entityId)
+    else ids.add(entityId)
+  }
+  const nextIds = [...ids].slice(0, MAX_UNREADABLE_ID_COUNT)
+  if (nextIds.join() !== previousIds.join()) transaction.setProperty(UNREADABLE_IDS_PROPERTY, nextIds)
+}
