@@ -1,0 +1,56 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { processInBatches, scaleProgress } from '../../../tools/csv/index.js'
+import { applyShots } from '../../../tools/shots.js'
+import { runTransaction } from '../../db/index.js'
+import { planImport, summarizePlan } from '../planImport.js'
+import { createProgressReporter } from '../progress.js'
+
+// The commit reports no progress, and takes the rest of the bar.
+const COMMIT_START_FRACTION = 0.8
+
+function createSessionRecord ({ id, firearmId, drillType, mode, timeMs, location, notes, setup }) {
+  return { id, firearmId, drillType, mode, date: new Date(timeMs).toISOString(), location, notes, setup }
+}
+
+function createRunRecord ({ run, index, session, sessionId }) {
+  // A shot's id has to be unique within its run only.
+  const shots = [...run.shotTimesMs, ...run.removedShotTimesMs].map((timeMs, shotIndex) =>
+    ({ id: String(shotIndex).padStart(8, '0') + run.id.slice(8), timeMs, removed: shotIndex >= run.shotTimesMs.length }))
+  return {
+    ...run,
+    sessionId,
+    // The offset keeps the file's order among runs that have no time of their own.
+    beepAt: run.beepAt ?? new Date((run.rowTimeMs ?? session.timeMs) + index).toISOString(),
+    shots: applyShots({}, shots).shots
+  }
+}
+
+/** Adds the notes of new rows to a session that an earlier import created. */
+async function appendNotes (transaction, sessionId, notes) {
+  const session = await transaction.getRecord('session', sessionId)
+  const newLines = notes.split('\n').filter(line => !session.notes.includes(line))
+  const joinedNotes = [session.notes, ...newLines].filter(Boolean).join('\n').slice(0, LIMITS.notesLength)
+  if (joinedNotes !== session.notes) await transaction.saveRecord('session', { id: sessionId, notes: joinedNotes })
+}
+
+/** Adds what the log lacks of a preview's `sessions`, in one transaction, and returns the summary of what was added. */
+export const importSessions = (sessions, taskOptions) => runTransaction(async (transaction, { platform }) => {
+  const reportProgress = createProgressReporter(platform, taskOptions)
+  // A pull may have changed the log since the preview.
+  const plan = await planImport(transaction, sessions, scaleProgress(reportProgress, 0, 0.05))
+  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) => runs.map(entry => ({ ...entry, session, sessionId })))
+
+  function insertInBatches (entity, items, createRecord, startFraction, endFraction) {
+    const insertBatch = batch => transaction.insertRecords(entity, batch.map(createRecord))
+    return processInBatches(items, insertBatch, scaleProgress(reportProgress, startFraction, endFraction))
+  }
+
+  await insertInBatches('firearm', plan.newFirearms, firearm => firearm, 0.05, 0.05)
+  await insertInBatches('session', plan.newSessions, createSessionRecord, 0.05, 0.1)
+  for (const { session, sessionId, isNewSession } of plan.additions) {
+    if (!isNewSession && session.notes) await appendNotes(transaction, sessionId, session.notes)
+  }
+  await insertInBatches('run', newRuns, createRunRecord, 0.1, COMMIT_START_FRACTION)
+  return summarizePlan(plan)
+})

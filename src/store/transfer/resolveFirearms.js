@@ -1,0 +1,47 @@
+import { getFirearmKey } from '../../tools/csv/index.js'
+import { deriveId } from './importIds.js'
+
+const UNKNOWN_VALUE = 'Unknown'
+
+/**
+ * Finds or creates the firearm of each session draft, and returns `{ firearmIds, newFirearms }` with one id or null per draft.
+ * The name decides. An exported id only separates firearms that share a name.
+ */
+export function resolveFirearms (sessions, storedFirearms) {
+  const firearmsById = new Map()
+  const firearmsByKey = new Map()
+  const storedIds = new Set(storedFirearms.map(firearm => firearm.id))
+
+  function registerFirearm (firearm) {
+    const key = getFirearmKey(firearm.name)
+    firearmsById.set(firearm.id, firearm)
+    firearmsByKey.set(key, [...firearmsByKey.get(key) ?? [], firearm])
+    return firearm
+  }
+
+  function resolveFirearm ({ firearmName, firearmId, caliber, division, isFirearmArchived }) {
+    if (!firearmName) return null
+    const key = getFirearmKey(firearmName)
+    const candidates = (firearmsByKey.get(key) ?? []).filter(({ id }) => !firearmId || id === firearmId || storedIds.has(id))
+    const id = firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key)
+    return candidates.find(firearm => firearm.id === firearmId) ??
+      candidates.find(firearm => firearm.caliber === caliber && firearm.division === division) ??
+      candidates[0] ??
+      // An earlier import created this firearm, and the user has renamed it since.
+      firearmsById.get(id) ??
+      registerFirearm({
+        id, name: firearmName, caliber: caliber || UNKNOWN_VALUE, division: division || UNKNOWN_VALUE, archived: isFirearmArchived
+      })
+  }
+
+  // Firearms with exported ids come first, so that rows added to an export by hand join them.
+  sessions.filter(session => session.firearmId).forEach(resolveFirearm)
+  const firearmIds = sessions.map(session => {
+    const firearm = resolveFirearm(session)
+    for (const name of firearm && !storedIds.has(firearm.id) ? ['caliber', 'division'] : []) {
+      if (firearm[name] === UNKNOWN_VALUE && session[name]) firearm[name] = session[name]
+    }
+    return firearm?.id ?? null
+  })
+  return { firearmIds, newFirearms: [...firearmsById.values()].filter(firearm => !storedIds.has(firearm.id)) }
+}

@@ -1,0 +1,21 @@
+import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createSessionFilter } from '../sessions/index.js'
+
+/** What an export with `filter` contains. `firearmName` and `drillType` name the filter's values. */
+export async function getExportSummary (database, filter) {
+  const { condition, parameters } = createSessionFilter(filter)
+  const [summary] = await database.query(`
+    SELECT COUNT(*) AS sessionCount, MIN(date) AS firstDate, MAX(date) AS lastDate, MIN(drillType) AS drillType,
+      TOTAL((SELECT COUNT(*) FROM runs WHERE runs.sessionId = sessions.id AND runs.deleted = 0)) AS runCount
+    FROM sessions WHERE ${condition}`, parameters)
+  const firearm = await database.getRecord('firearm', filter?.firearmId)
+  return { ...summary, firearmName: firearm?.name ?? null, drillType: filter?.drillKey ? summary.drillType : null }
+}
+
+export const transferSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    exportSummary: build.query(createSqlQuery(['sessions', 'runs', 'firearms'], getExportSummary))
+  })
+})
+
+export const { useExportSummaryQuery } = transferSlice

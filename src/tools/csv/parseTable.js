@@ -1,0 +1,50 @@
+import { DEFAULT_DRILL_TYPE } from '../drillNames.js'
+import { processItems, scaleProgress } from './batches.js'
+import { CsvError } from './csvError.js'
+import { createDateColumnType } from './dateColumn.js'
+import { getImportedColumns, getMissingColumnCode } from './headers.js'
+import { createRunDraft, isSummaryRow, parseCells } from './parseRow.js'
+import { addRowToSession } from './sessionDrafts.js'
+
+export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor' }
+
+/**
+ * Parses a table's rows into `{ sessions, errors, defaultedKeys }`: session drafts with their runs, `{ row, code, details }`
+ * for each bad row, and the keys of `defaults` that some row needed. Rejects with a CsvError if a required column
+ * is not assigned, or if day and month are ambiguous and `dateOrder` is not given.
+ */
+export async function parseTable (table, { columnKeys, dateOrder, defaults = IMPORT_DEFAULTS }, onProgress) {
+  const missingColumnCode = getMissingColumnCode(columnKeys)
+  if (missingColumnCode) throw new CsvError(missingColumnCode)
+
+  const columns = getImportedColumns(table, columnKeys)
+  const dateColumn = columns.find(column => column.key === 'date')
+  dateColumn.type = await createDateColumnType(table, dateColumn, dateOrder, scaleProgress(onProgress, 0, 0.2))
+
+  const sessionsByKey = new Map()
+  const defaultedKeys = new Set()
+  const errors = []
+
+  function addRow ({ number, cells }) {
+    const values = isSummaryRow(cells, dateColumn.columnIndex) ? {} : parseCells(table, columns, cells)
+    if (Object.keys(values).length === 0) return
+    if (!values.date) throw new CsvError('missingDate')
+    const run = createRunDraft(values, defaults.powerFactor)
+    if (run) run.rowNumber = number
+    addRowToSession(sessionsByKey, values, run, defaults)
+    if (!values.mode) defaultedKeys.add('mode')
+    if (!values.drillType) defaultedKeys.add('drillType')
+    if (run?.score && !values.powerFactor) defaultedKeys.add('powerFactor')
+  }
+
+  await processItems(table.rows, row => {
+    try {
+      addRow(row)
+    } catch (error) {
+      if (!(error instanceof CsvError)) throw error
+      errors.push({ row: row.number, code: error.code, details: error.details })
+    }
+  }, scaleProgress(onProgress, 0.2, 1))
+
+  return { sessions: [...sessionsByKey.values()], errors, defaultedKeys: [...defaultedKeys] }
+}

@@ -1,0 +1,49 @@
+import Papa from 'papaparse'
+
+import { matchDate } from './cells/dates.js'
+import { findHeaderCandidates } from './headers.js'
+import { CSV_LIMITS } from './limits.js'
+
+// A tie goes to the earlier delimiter, because commas also occur inside numbers.
+const DELIMITERS = ['\t', ';', '|', ',']
+const PREVIEW_LENGTH = 64 * 1024
+const PREVIEW_ROW_COUNT = 50
+
+export const isFilledCell = cell => cell.trim() !== ''
+
+function describeRow (cells, index) {
+  const filledCells = cells.slice(0, CSV_LIMITS.columnCount).filter(isFilledCell)
+  const hasDate = filledCells.some(matchDate)
+  const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => findHeaderCandidates(cell).length > 0).length
+  return { index, hasDate, knownHeaderCount, cellCount: filledCells.length }
+}
+
+function findMaximum (items, getScore) {
+  return items.reduce((best, item) => getScore(item) > getScore(best) ? item : best)
+}
+
+function evaluateDelimiter (text, delimiter) {
+  const rows = Papa.parse(text, { delimiter, newline: '\n' }).data
+    .map((cells, index) => [cells, index])
+    .filter(([cells]) => cells.some(isFilledCell))
+    .slice(0, PREVIEW_ROW_COUNT)
+    .map(([cells, index]) => describeRow(cells, index))
+  if (rows.length === 0) return { delimiter, headerIndex: -1, score: 0 }
+
+  const { index, knownHeaderCount } = findMaximum(rows, row => row.knownHeaderCount)
+  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, score: 1 + knownHeaderCount }
+
+  // Without known headers, the header is the last row of several cells above the first date.
+  const multiCellRows = rows.filter(row => row.cellCount > 1)
+  const dataIndex = multiCellRows.findIndex(row => row.hasDate)
+  if (dataIndex >= 0) return { delimiter, headerIndex: multiCellRows[dataIndex - 1]?.index ?? -1, score: 2 }
+  return { delimiter, headerIndex: (multiCellRows[0] ?? rows[0]).index, score: multiCellRows.length > 0 ? 1 : 0 }
+}
+
+/**
+ * Finds `{ delimiter, headerIndex }`; `headerIndex` is -1 without a header. Papa Parse's own guess compares cell counts,
+ * which title rows and decimal commas mislead, so the delimiter that reveals the most known headers wins.
+ */
+export function detectTableLayout (text) {
+  return findMaximum(DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)), layout => layout.score)
+}
