@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { usePlatform } from '../../../platformContext.js'
+import { usePreviousAverageFirstShotQuery, useSessionStatsQuery } from '../../../store/stats/index.js'
+import { useStyles } from '../../../styles/index.js'
+import { formatRecentDay } from '../../../tools/dates.js'
+import { formatSeconds, toCentiseconds } from '../../../tools/time.js'
+import { Card, Text, TimeText } from '../../../ui/index.js'
+import { QueryBoundary } from '../../components/QueryBoundary.jsx'
+import { TrendText } from '../../components/TrendText.jsx'
+
+function AverageComparison ({ averageMs, previousAverageMs }) {
+  const { t } = useTranslation()
+  // The difference of the displayed averages, so that it matches what the shooter would subtract.
+  const changeMs = (toCentiseconds(averageMs) - toCentiseconds(previousAverageMs)) * 10
+  const direction = ['faster', 'same', 'slower'][Math.sign(changeMs) + 1]
+  return (
+    <TrendText change={changeMs} isImprovement={changeMs < 0}>
+      {t(`stats.lastSession.${direction}`, { seconds: formatSeconds(Math.abs(changeMs)) })}
+    </TrendText>
+  )
+}
+
+export function LastSessionCard ({ session, onPress }) {
+  const { t } = useTranslation()
+  const { clock } = usePlatform()
+  const styles = useStyles(createStyles)
+  const queries = [useSessionStatsQuery(session.id), usePreviousAverageFirstShotQuery(session.id)]
+
+  return (
+    <QueryBoundary queries={queries}>
+      {(stats, previousAverageMs) => (
+        <Card onPress={onPress}>
+          <Text color="secondary">{t('stats.lastSession.title', { day: formatRecentDay(session.date, clock.getTime(), t) })}</Text>
+          <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
+          <Text color="secondary">
+            {[session.firearm?.name, t(`common.modeLong.${session.mode}`), t('common.runCount', { count: stats.savedRunCount })]
+              .filter(Boolean).join(' · ')}
+          </Text>
+          {stats.bestFirstShotMs !== null && (
+            <>
+              <View style={styles.figures}>
+                <View style={styles.figure}>
+                  <Text color="secondary">{t('stats.bestFirstShot')}</Text>
+                  <TimeText timeMs={stats.bestFirstShotMs} color="highlight" isEstimated={stats.isBestFirstShotEstimated} />
+                </View>
+                <View style={styles.figure}>
+                  <Text color="secondary">{t('stats.lastSession.average')}</Text>
+                  <TimeText timeMs={stats.averageFirstShotMs} />
+                </View>
+              </View>
+              {previousAverageMs !== null && <AverageComparison averageMs={stats.averageFirstShotMs} previousAverageMs={previousAverageMs} />}
+            </>
+          )}
+        </Card>
+      )}
+    </QueryBoundary>
+  )
+}
+
+function createStyles ({ unit }) {
+  return {
+    figures: { flexDirection: 'row', flexWrap: 'wrap', marginTop: unit / 2, marginBottom: -unit / 2 },
+    figure: { minWidth: '50%', paddingRight: unit }
+  }
+}
