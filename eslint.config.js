@@ -6,6 +6,8 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 
+import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } from './test/phone/hermesMissingBuiltIns.js'
+
 const SPEC_FILES = ['**/*.spec.{js,jsx}']
 
 // The directories that each directory may import from; see docs/architecture.md.
@@ -37,6 +39,19 @@ const HERMES_GLOBALS = [
   'AbortController', 'TextDecoder', 'TextEncoder', 'console',
   'setTimeout', 'clearTimeout', 'requestAnimationFrame', 'cancelAnimationFrame'
 ]
+
+const HERMES_MESSAGE = 'Hermes does not implement it.'
+const HERMES_RULES = {
+  'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE }))],
+  'no-restricted-properties': ['error', ...[
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) => properties.map(property => ({ object, property }))),
+    ...[...new Set(Object.values(MISSING_METHODS).flat())].map(property => ({ property }))
+  ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }))],
+  'no-restricted-syntax': ['error', {
+    selector: 'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name=/^(entries|keys|values|matchAll)$/][callee.object.name!="Object"]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array first.'
+  }]
+}
 
 export default defineConfig([
   globalIgnores(['android/', 'ios/', 'build/', 'coverage/', 'test-results/', '.dev-data/']),
@@ -74,6 +89,7 @@ export default defineConfig([
     ignores: SPEC_FILES,
     rules: { 'import-x/no-restricted-paths': ['error', { zones: importZones }] }
   },
+  { files: ['src/**', 'protocol/**'], ignores: SPEC_FILES, rules: HERMES_RULES },
   {
     files: ['src/screens/**'],
     ignores: SPEC_FILES,
@@ -91,7 +107,7 @@ export default defineConfig([
     }
   },
   { files: ['src/**'], languageOptions: { globals: Object.fromEntries(HERMES_GLOBALS.map(name => [name, 'readonly'])) } },
-  { files: ['src/platform/**'], languageOptions: { globals: { fetch: 'readonly', performance: 'readonly' } } },
+  { files: ['src/platform/**'], languageOptions: { globals: { __DEV__: 'readonly', performance: 'readonly' } } },
   {
     files: ['*.config.{js,cjs}', 'server/**', ...TOOLING_DIRECTORIES.map(directory => `${directory}/**`), ...SPEC_FILES],
     languageOptions: { globals: globals.node }

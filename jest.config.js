@@ -15,17 +15,28 @@ const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`]
 }
 
+const reactNativeConfig = {
+  ...sharedConfig,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js']
+}
+
+// These run once per platform, over mocked native modules.
+const PHONE_SPECS = ['**/src/platform/**/*.spec.{js,jsx}', '**/test/phone/**/*.spec.jsx']
+const PHONE_SPEC_EXCLUSIONS = PHONE_SPECS.map(pattern => `!${pattern}`)
+
 export default {
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', '!**/src/platform/**'] },
-    {
-      ...sharedConfig,
-      displayName: 'react-native',
-      testMatch: ['**/*.spec.jsx', '**/src/platform/**/*.spec.js'],
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js']
-    }
+    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', ...PHONE_SPEC_EXCLUSIONS] },
+    { ...reactNativeConfig, displayName: 'react-native', testMatch: ['**/*.spec.jsx', ...PHONE_SPEC_EXCLUSIONS] },
+    ...['ios', 'android'].map(platformName => ({
+      ...reactNativeConfig,
+      displayName: platformName,
+      testMatch: PHONE_SPECS,
+      haste: { defaultPlatform: platformName, platforms: [platformName, 'native'] },
+      setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules/setup.js']
+    }))
   ]
 }

@@ -1,0 +1,31 @@
+import { writeFileSync } from 'node:fs'
+import { pathToFileURL } from 'node:url'
+import { NativeModules, Platform } from 'react-native'
+
+import { fileSystem } from '../../test/phone/nativeModules/index.js'
+import { documentPicker } from './documentPicker.js'
+
+const { pick } = NativeModules.RNDocumentPicker
+const CONTENT_URI = 'content://com.android.providers.downloads.documents/document/msf%3A42'
+
+describe('documentPicker', () => {
+  it('reads an encoded file URI on iOS and a content URI on Android', async () => {
+    const path = `${fileSystem.externalDirectory}/Übung 1.csv`
+    writeFileSync(path, 'a,b')
+    fileSystem.contentPaths.set(CONTENT_URI, path)
+    const uri = Platform.select({ ios: pathToFileURL(path).href, android: CONTENT_URI })
+    pick.mockResolvedValueOnce([{ uri, name: 'Übung 1.csv', size: 3, type: 'application/octet-stream' }])
+
+    const document = await documentPicker.pickDocument()
+
+    expect(document).toMatchObject({ name: 'Übung 1.csv', byteCount: 3 })
+    expect(Buffer.from(await document.readBytes()).toString()).toBe('a,b')
+  })
+
+  it('returns null when cancelled, and rejects on other errors', async () => {
+    pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' }).mockRejectedValueOnce({ code: 'ASYNC_OP_IN_PROGRESS' })
+
+    expect(await documentPicker.pickDocument()).toBeNull()
+    await expect(documentPicker.pickDocument()).rejects.toMatchObject({ code: 'ASYNC_OP_IN_PROGRESS' })
+  })
+})

@@ -1,0 +1,29 @@
+// react-native-fs operations on absolute paths, shared by the adapters that handle files.
+import { fromByteArray, toByteArray } from 'base64-js'
+import RNFS from 'react-native-fs'
+
+const FILE_SCHEME = 'file://'
+
+export const convertPathToUri = path => FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/')
+
+/** react-native-fs does not percent-decode file URIs. It reads Android's content URIs as they are. */
+export const convertUriToPath = uri => uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri
+
+export const readFileBytes = async path => toByteArray(await RNFS.readFile(path, 'base64'))
+
+export async function removePath (path) {
+  if (await RNFS.exists(path)) await RNFS.unlink(path)
+}
+
+/** Creates the parent directory of `path`, and removes an existing file, which iOS refuses to move or copy over. */
+export async function prepareDestination (path) {
+  await RNFS.mkdir(path.slice(0, path.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true })
+  await removePath(path)
+}
+
+/** Writes a file that the system may purge, and returns its path. */
+export async function writeCacheFile (fileName, bytes) {
+  const path = `${RNFS.CachesDirectoryPath}/${fileName}`
+  await RNFS.writeFile(path, fromByteArray(bytes), 'base64')
+  return path
+}
