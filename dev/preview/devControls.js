@@ -1,6 +1,7 @@
 import { restoreAccount, selectAccountStatus } from '../../src/store/account/index.js'
 import { TABLE_NAMES, runTransaction } from '../../src/store/db/index.js'
 import { selectAreSettingsLoaded, selectSettings, updateSettings } from '../../src/store/settings/index.js'
+import { loadDemoData } from '../demoData/index.js'
 import { decodeWav } from './audio/format.js'
 import { fetchSignInCode, requestTestLogin } from './devApi.js'
 import { isKeepAwakeActive } from './platform/keepAwake.js'
@@ -38,6 +39,7 @@ export function createDevControls ({ store, platform, simulation, audioScene, si
         return [tableName, transaction.insertRecords(entity, fieldSets)]
       })
     ))),
+    loadDemoData: () => store.dispatch(loadDemoData()),
     findRecords: (entity, clause, parameters) => getDatabase().findRecords(entity, clause, parameters),
     queryDatabase: (sql, parameters) => getDatabase().query(sql, parameters),
 

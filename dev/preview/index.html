@@ -8,12 +8,10 @@
     <link rel="stylesheet" href="./preview.css">
   </head>
   <body>
-    <div id="phone">
-      <div id="app"></div>
-      <div id="system-overlay"></div>
-      <p id="tab-conflict" role="alert" hidden>Beepmark is open in another tab. Close that tab to continue here.</p>
-    </div>
-    <aside id="dev-panel" aria-label="Dev panel"></aside>
+    <div id="app"></div>
+    <div id="system-overlay"></div>
+    <p id="tab-conflict" role="alert" hidden>Beepmark is open in another tab. Close that tab to continue here.</p>
+    <aside id="dev-panel" aria-label="Dev panel" popover="manual"></aside>
     <script type="module" src="./main.jsx"></script>
   </body>
 </html>

@@ -22,6 +22,14 @@ async function waitForExclusiveTab () {
   message.remove()
 }
 
+function showDevPanel (controls) {
+  const panel = document.getElementById('dev-panel')
+  panel.showPopover()
+  // The focus trap of an open Modal listens on the document, and would take the focus back from the panel.
+  window.addEventListener('focus', event => event.composedPath().includes(panel) && event.stopPropagation(), { capture: true })
+  createRoot(panel).render(<DevPanel controls={controls} />)
+}
+
 async function startPreview () {
   await waitForExclusiveTab()
 
@@ -34,7 +42,7 @@ async function startPreview () {
 
   await loadFonts()
   createRoot(document.getElementById('app')).render(<App platform={platform} store={store} />)
-  createRoot(document.getElementById('dev-panel')).render(<DevPanel controls={window.beepmarkDev} />)
+  showDevPanel(window.beepmarkDev)
 }
 
 startPreview()

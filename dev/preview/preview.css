@@ -1,28 +1,28 @@
-html, body {
-  height: 100%;
-  margin: 0;
-  overflow: hidden;
-}
-
-body {
+html {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 48px;
+  height: 100%;
+  overflow: hidden;
   background: #202226;
   font-family: Roboto-Regular, sans-serif;
   /* Each font file is its own family, as on the phone. */
   font-synthesis: none;
 }
 
-#phone {
-  position: relative;
+/* The body is the phone's screen, because react-native-web appends each Modal to it. */
+body {
   flex: none;
   width: 100%;
   height: 100%;
+  margin: 0;
   background: #000;
-  /* Clips the app and makes the frame the containing block of its fixed-position elements. */
+  /* Clips the app and makes the body the containing block of its fixed-position elements. */
   contain: strict;
+}
+
+body :not(#dev-panel) {
+  scrollbar-width: none;
 }
 
 #app {
@@ -30,10 +30,6 @@ body {
   flex-direction: column;
   height: 100%;
   isolation: isolate;
-}
-
-#app * {
-  scrollbar-width: none;
 }
 
 #tab-conflict {
@@ -48,25 +44,33 @@ body {
   display: none;
 }
 
-@media (min-width: 600px) {
+@media (min-width: 720px) {
+  html {
+    --phone-width: 390px;
+    --gap: min(48px, 3vw);
+    --panel-width: min(340px, 100vw - var(--phone-width) - 3 * var(--gap));
+
+    padding-right: calc(var(--gap) + var(--panel-width));
+  }
+
+  body, #dev-panel {
+    height: min(844px, 100vh - 24px);
+  }
+
   body {
-    gap: min(48px, 3vw);
-    padding: 0 16px;
-  }
-
-  #phone, #dev-panel {
-    height: min(844px, 100% - 24px);
-  }
-
-  #phone {
-    width: 390px;
+    width: var(--phone-width);
     border-radius: 16px;
     box-shadow: 0 0 0 6px #4a4e55;
   }
 
+  /* As a popover, the panel is in the top layer and outside the body's containment. */
   #dev-panel {
     display: block;
-    flex: 0 1 340px;
-    overflow-y: auto;
+    left: calc((100vw + var(--phone-width) + var(--gap) - var(--panel-width)) / 2);
+    width: var(--panel-width);
+    margin: auto 0;
+    padding: 0;
+    border: 0;
+    background: none;
   }
 }

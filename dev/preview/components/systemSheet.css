@@ -1,6 +1,8 @@
 .system-sheet-backdrop {
   position: absolute;
   inset: 0;
+  /* Above react-native-web's Modal. */
+  z-index: 10000;
   display: flex;
   align-items: flex-end;
   background: rgb(0 0 0 / 60%);

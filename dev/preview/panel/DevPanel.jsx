@@ -5,7 +5,7 @@ import { MicrophoneSection } from './MicrophoneSection.jsx'
 import './devPanel.css'
 
 // The breakpoint at which preview.css frames the phone.
-const wideWindowQuery = matchMedia('(min-width: 600px)')
+const wideWindowQuery = matchMedia('(min-width: 720px)')
 
 function subscribeToWindowWidth (listener) {
   wideWindowQuery.addEventListener('change', listener)

@@ -52,7 +52,11 @@ export function createFiles ({ simulation }) {
       return uriByPath.get(path)
     },
 
-    readBytes: async path => new Uint8Array(await (await getFile(path)).arrayBuffer()),
+    async readBytes (path) {
+      const file = await getFile(path).catch(ignoreNotFound)
+      if (!file) throw new Error(`ENOENT: no such file or directory, open '${path}'`)
+      return new Uint8Array(await file.arrayBuffer())
+    },
 
     writeBytes: writeFile,
 

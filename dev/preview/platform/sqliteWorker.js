@@ -6,6 +6,9 @@ const MAX_CACHED_STATEMENT_COUNT = 200
 // A database needs a file for itself, its journal and any temporary tables.
 const FILES_PER_DATABASE = 4
 
+// SQLite otherwise warns at each start that its other, unused VFS needs cross-origin isolation.
+globalThis.sqlite3ApiConfig = { warn: console.debug }
+
 // After a reload, the previous page's worker holds the pool's file handles until it has ended.
 const poolPromise = acquireLifetimeLock('beepmark-sqlite')
   .then(() => initializeSqlite())

@@ -6,13 +6,13 @@ import { readBlob } from './blobs.js'
 /** Returns the platform's `shareSheet` and `systemSettings`, which draw over the app as the operating system does. */
 export function createSystemSheets ({ simulation }) {
   const overlayRoot = createRoot(document.getElementById('system-overlay'))
-  const appElement = document.getElementById('app')
 
   async function showSheet (Sheet, props) {
-    appElement.inert = true
+    const appElements = document.querySelectorAll('body > div:not(#system-overlay)')
+    for (const element of appElements) element.inert = true
     const result = await new Promise(resolve => overlayRoot.render(<Sheet {...props} onClose={resolve} />))
     overlayRoot.render(null)
-    appElement.inert = false
+    for (const element of appElements) element.inert = false
     return result
   }
 

@@ -25,6 +25,7 @@ const VIOLATING_CASES = [
   ['primary-action', 'a primary action at the top', '<button data-testid="primary-action">Go</button>'],
   ['primary-action', 'a primary action below the fold', '<button data-testid="primary-action" style="margin-top: 900px">Go</button>'],
   ['text-size', '19 pt text', '<p style="font-size: 19px">Small</p>'],
+  ['text-size', 'small text in a dialog', '<div role="dialog" aria-modal="true"><small>Delete?</small></div>'],
   ['text-size', 'a small field value', '<input aria-label="Name" value="Small" style="font-size: 16px">'],
   ['text-size', 'text that a transform shrinks', '<div style="transform: scale(0.75)"><p>Label</p></div>'],
   ['text-size', 'SVG text that its viewBox shrinks', '<svg width="100" viewBox="0 0 200 200"><text y="50" font-size="30" fill="#fff">A</text></svg>'],
@@ -41,6 +42,7 @@ const VIOLATING_CASES = [
   ['horizontal-overflow', 'a box wider than its vertical scroller', '<div class="scroller"><div style="width: 500px; height: 9px"></div></div>'],
   ['clipped-text', 'a clipped time', '<div style="width: 90px; overflow: hidden; font-size: 64px">119.99</div>'],
   ['clipped-text', 'a time with an ellipsis', '<div class="ellipsis" style="font-size: 64px">119.99</div>'],
+  ['clipped-text', 'a time wider than its field', '<input aria-label="Time" data-testid="time" value="119.99" style="width: 90px; font-size: 64px">'],
   ['clipped-text', 'a time on two lines', '<div style="width: 120px; overflow-wrap: anywhere; font-size: 64px">119.99</div>'],
   ['clipped-text', 'an app label with an ellipsis', `<div class="ellipsis">${APP_STRINGS.find(text => /^[\w ]{12,}$/.test(text))}</div>`],
   ['clipped-text', 'a second line outside a fixed height', '<div style="width: 80px; height: 24px"><div>First second</div></div>']
@@ -53,6 +55,7 @@ const CONFORMING_CASES = [
   ['user text with an ellipsis', '<div class="ellipsis">A very long firearm name</div>'],
   ['a horizontal scroller', '<div style="overflow: auto hidden"><p style="width: 900px; text-align: right">Chip</p></div>'],
   ['the share card', '<div role="img" data-testid="share-card"><small>1.23</small></div>'],
+  ['the screen behind a dialog', '<small>Small</small><div role="dialog" aria-modal="true">Delete?</div>'],
   ['a covered screen', '<div aria-hidden="true" style="height: 90vh"><small>Small</small></div>']
 ]
 

@@ -55,7 +55,7 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
     const hasEllipsis = (textOverflow === 'ellipsis' || webkitLineClamp !== 'none') &&
       words.flat().some(line => line.right > bounds.right + 0.1 || line.top + line.height / 2 > bounds.bottom)
     if (isTime || isAppString) {
-      if (hasEllipsis) return 'is truncated'
+      if (hasEllipsis || (element.matches('input') && element.scrollWidth > element.clientWidth)) return 'is truncated'
       if (words.some(lines => lines.at(-1)?.top > lines[0]?.top + TOLERANCE)) return 'breaks inside a word'
     }
     const axis = [HORIZONTAL, VERTICAL].find(axis => isOutsideContainer(element, hasEllipsis ? [bounds] : words.flat(), axis))

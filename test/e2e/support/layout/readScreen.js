@@ -4,13 +4,18 @@ export function readScreen (appStrings) {
   const FIELD_SELECTOR = 'input:not([type=checkbox], [type=radio], [type=range]), select, textarea'
   const CONTROL_SELECTOR = `button, a[href], input, select, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role=${role}]`)}`
   const ICON_PATTERN = /\p{Private_Use}/gu
+  // Select lays an almost transparent picker over its visible text.
+  const MIN_VISIBLE_OPACITY = 0.02
+
+  const dialog = [...document.querySelectorAll('[aria-modal=true]:not([inert] *)')].at(-1)
 
   const getAncestry = element => element ? [element, ...getAncestry(element.parentElement)] : []
   const getOpacity = element => getAncestry(element).reduce((opacity, ancestor) => opacity * getComputedStyle(ancestor).opacity, 1)
   const removeIcons = text => text.replace(ICON_PATTERN, '').trim()
 
-  // A small aria-hidden element is decoration, which is still on display.
   function isExcluded (element) {
+    if (dialog && !dialog.contains(element) && !element.contains(dialog)) return true
+    // A small aria-hidden element is decoration, which is still on display.
     const isCoveredScreen = element.ariaHidden === 'true' && element.getBoundingClientRect().height > innerHeight * 0.75
     return isCoveredScreen || element.matches('[inert], option, [role=img][data-testid=share-card]')
   }
@@ -25,7 +30,8 @@ export function readScreen (appStrings) {
     if (element.matches(FIELD_SELECTOR)) {
       const content = element.selectedOptions?.[0]?.text ?? element.value
       const placeholder = element.placeholder && { element, content: element.placeholder, style: getComputedStyle(element, '::placeholder') }
-      return [{ element, content, style: getComputedStyle(element) }, placeholder].filter(Boolean).map(text => ({ ...text, nodes: [] }))
+      const value = { element, content, style: getComputedStyle(element), isTime: element.matches('[data-testid=time]') }
+      return [value, placeholder].filter(Boolean).map(text => ({ ...text, nodes: [] }))
     }
     const nodes = [...element.childNodes].filter(node => node.nodeType === Node.TEXT_NODE)
     const content = nodes.map(node => node.data).join('').trim()
@@ -55,7 +61,7 @@ export function readScreen (appStrings) {
   const elements = collectElements(document.body)
   return {
     elements,
-    texts: elements.flatMap(readTexts),
+    texts: elements.flatMap(readTexts).filter(text => getOpacity(text.element) >= MIN_VISIBLE_OPACITY),
     controls: elements.filter(element => element.matches(CONTROL_SELECTOR) && !element.closest('[aria-hidden=true]')),
     primaryActions: elements.filter(element => element.matches('[data-testid=primary-action]')),
     describeElement,
