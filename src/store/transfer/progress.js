@@ -1,15 +1,15 @@
 const YIELD_INTERVAL_MS = 60
 
 /**
- * Returns the progress callback for a long task. At intervals it reports to `onProgress` and yields to the event loop, so that
- * the screen renders and takes input. It throws an error with code 'cancelled' once `signal` is aborted.
+ * Returns the progress callback for a long task. At intervals it calls `onProgress({ progress })` and yields to the event loop,
+ * so that the screen renders and takes input. It throws an error with code 'cancelled' once `signal` is aborted.
  */
 export function createProgressReporter ({ clock }, { onProgress, signal } = {}) {
   let lastYieldMs = -Infinity
 
   return async function reportProgress (fraction) {
     if (clock.getMonotonicTime() - lastYieldMs >= YIELD_INTERVAL_MS) {
-      onProgress?.(fraction)
+      onProgress?.({ progress: fraction })
       await new Promise(resolve => setTimeout(resolve))
       lastYieldMs = clock.getMonotonicTime()
     }

@@ -52,5 +52,6 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
     if (!isNewSession && session.notes) await appendNotes(transaction, sessionId, session.notes)
   }
   await insertInBatches('run', newRuns, createRunRecord, 0.1, COMMIT_START_FRACTION)
+  taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })
   return summarizePlan(plan)
 })
