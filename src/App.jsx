@@ -1,8 +1,8 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context'
-import { Provider, useSelector } from 'react-redux'
+import { Provider, useDispatch, useSelector } from 'react-redux'
 
 import { i18n } from './i18n/index.js'
 import { PlatformContext } from './platformContext.js'
@@ -11,6 +11,7 @@ import { LaunchGate } from './screens/components/LaunchGate.jsx'
 import { Navigator } from './screens/Navigator.jsx'
 import { createStore } from './store/index.js'
 import { selectThemeName } from './store/settings/index.js'
+import { startSync } from './store/sync/index.js'
 import { ThemeProvider, ToastHost } from './ui/index.js'
 
 /** `platform` is described in docs/platform.md. An entry point that needs the store passes its own as `store`. */
@@ -32,7 +33,9 @@ export function App ({ platform, store: providedStore }) {
 }
 
 function ThemedApp () {
+  const dispatch = useDispatch()
   const themeName = useSelector(selectThemeName)
+  useEffect(() => dispatch(startSync()), [dispatch])
   return (
     <ThemeProvider themeName={themeName}>
       <ScreenErrorBoundary>

@@ -7,6 +7,8 @@ import { selectAreSettingsLoaded } from '../../store/settings/index.js'
 import { LoadingState, Screen } from '../../ui/index.js'
 import { ErrorScreen } from './ErrorScreen.jsx'
 
+const ERROR_MESSAGE_KEYS = { database_too_new: 'common.errors.databaseTooNew', keystore_unavailable: 'account.keystoreUnavailable' }
+
 /** Renders `children` once the device settings and the account have loaded. */
 export function LaunchGate ({ children }) {
   const { t } = useTranslation()
@@ -20,7 +22,7 @@ export function LaunchGate ({ children }) {
   }, [dispatch, error])
 
   if (error) {
-    const message = t(error.code === 'database_too_new' ? 'common.errors.databaseTooNew' : 'common.errors.launchMessage')
+    const message = t(ERROR_MESSAGE_KEYS[error.code] ?? 'common.errors.launchMessage')
     return <ErrorScreen title={t('common.errors.launchTitle')} message={message} onRetry={() => setError(null)} />
   }
   return areSettingsLoaded && accountStatus !== 'loading' ? children : <Screen><LoadingState /></Screen>

@@ -4,8 +4,11 @@ export const REQUEST_TIMEOUT_MS = 15_000
 
 /** `status` is the HTTP status if the error came from our server, and null for every other failure. */
 export function createRequestError (code, message, status = null) {
-  return Object.assign(new Error(message), { code, status })
+  return Object.assign(new Error(message), { name: 'RequestError', code, status })
 }
+
+/** The code of a request error. Any other failure of sync or sign-in comes from the device's storage. */
+export const getErrorCode = error => error.name === 'RequestError' ? error.code : 'storage_failure'
 
 export const createCancellationError = () => createRequestError('cancelled', 'The request was cancelled')
 

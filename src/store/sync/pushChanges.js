@@ -20,16 +20,16 @@ async function sendBatch (cycle, { items, body }) {
   if (results.length !== items.length || !items.every((item, index) => isResultOf(item, results[index]))) {
     throw createRequestError('invalid_response', `${results.length} push results do not match the ${items.length} items sent`)
   }
-  return results.map(({ status, record, error }, index) => {
+  return results.map(({ status, record, error: { code, message } = UNREADABLE_RECORD_ERROR }, index) => {
     const item = items[index]
-    const isAcknowledged = status === 'applied' || status === 'stale'
-    return { item, status, error, record: isAcknowledged ? parseServerRecord(item.entity, item.entityId, record) : null }
+    const storedRecord = ['applied', 'stale'].includes(status) && parseServerRecord(item.entity, item.entityId, record)
+    return storedRecord ? { item, status, record: storedRecord } : { item, status, error: createRequestError(code, message) }
   })
 }
 
 async function storeResults ({ database, platform }, results) {
   await database.runTransaction(async transaction => {
-    for (const { item, status, error = UNREADABLE_RECORD_ERROR } of results.filter(result => !result.record)) {
+    for (const { item, status, error } of results.filter(result => result.error)) {
       if (status === 'rejected') recordRefusal(transaction, createItemFilter([item]), error)
       else recordFailedAttempt(transaction, createItemFilter([item]), error, platform.clock.getTime())
     }

@@ -1,3 +1,5 @@
+import { getErrorCode } from '../account/index.js'
+
 // A row of either table is due (state 'pending', no nextTryAt), backing off (state 'pending' with nextTryAt),
 // exhausted (state 'error' after MAX_ATTEMPT_COUNT attempts) or refused (state 'error' with fewer).
 export const QUEUE_TABLES = ['outbox', 'photoFiles']
@@ -20,7 +22,7 @@ export function recordFailedAttempt (transaction, { tableName, condition, parame
       state = CASE WHEN attempts + 1 >= ${MAX_ATTEMPT_COUNT} THEN 'error' ELSE 'pending' END,
       nextTryAt = CASE WHEN attempts + 1 >= ${MAX_ATTEMPT_COUNT} THEN NULL ${backoffCases} ELSE ? END,
       errorCode = ?, errorMessage = ?
-    WHERE ${condition}`, [...nextTryTimestamps, String(error.code ?? 'unknown'), error.message, ...parameters])
+    WHERE ${condition}`, [...nextTryTimestamps, getErrorCode(error), error.message, ...parameters])
 }
 
 /** Marks the matching rows `error` at once. */

@@ -1,3 +1,4 @@
+import { getErrorCode } from '../account/index.js'
 import { selectIsRunActive } from '../timer/index.js'
 import { createPhotoDownloader } from './photos/photoDownloader.js'
 import { createOrphanFileRemover } from './photos/removePhotoFiles.js'
@@ -41,7 +42,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
     } catch (error) {
       if (signals.some(signal => signal.aborted)) return Infinity
       failureCount++
-      publishState({ failure: { errorCode: error.code ?? null, errorMessage: error.message } })
+      publishState({ failure: { errorCode: getErrorCode(error), errorMessage: error.message } })
     } finally {
       publishState({ isSyncing: false, progress: null })
     }
