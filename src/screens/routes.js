@@ -1,5 +1,19 @@
 import { ExportScreen } from './ExportScreen/ExportScreen.jsx'
 import { CalibrationScreen } from './CalibrationScreen/CalibrationScreen.jsx'
+import { DrillFormScreen } from './DrillFormScreen/DrillFormScreen.jsx'
+import { DrillsScreen } from './DrillsScreen/DrillsScreen.jsx'
+import { EditSessionScreen } from './EditSessionScreen/EditSessionScreen.jsx'
+import { FirearmFormScreen } from './FirearmFormScreen/FirearmFormScreen.jsx'
+import { FirearmsScreen } from './FirearmsScreen/FirearmsScreen.jsx'
+import { GuideScreen } from './GuideScreen/GuideScreen.jsx'
+import { HistoryScreen } from './HistoryScreen/HistoryScreen.jsx'
+import { ManualRunScreen } from './ManualRunScreen/ManualRunScreen.jsx'
+import { NewSessionScreen } from './NewSessionScreen/NewSessionScreen.jsx'
+import { PhotoViewerScreen } from './PhotoViewerScreen/PhotoViewerScreen.jsx'
+import { RunDetailScreen } from './RunDetailScreen/RunDetailScreen.jsx'
+import { ScoreRunScreen } from './ScoreRunScreen/ScoreRunScreen.jsx'
+import { SessionDetailScreen } from './SessionDetailScreen/SessionDetailScreen.jsx'
+import { SettingsScreen } from './SettingsScreen/SettingsScreen.jsx'
 import { HomeScreen } from './HomeScreen/HomeScreen.jsx'
 import { TimerScreen } from './TimerScreen/TimerScreen.jsx'
 import { TimerSetupScreen } from './TimerSetupScreen/TimerSetupScreen.jsx'
@@ -15,6 +29,20 @@ export const SIGNED_OUT_SCREENS = {
 }
 
 export const SIGNED_IN_SCREENS = {
+  DrillForm: DrillFormScreen,
+  Drills: DrillsScreen,
+  EditSession: EditSessionScreen,
+  FirearmForm: FirearmFormScreen,
+  Firearms: FirearmsScreen,
+  Guide: GuideScreen,
+  History: HistoryScreen,
+  ManualRun: ManualRunScreen,
+  NewSession: NewSessionScreen,
+  PhotoViewer: PhotoViewerScreen,
+  RunDetail: RunDetailScreen,
+  ScoreRun: ScoreRunScreen,
+  SessionDetail: SessionDetailScreen,
+  Settings: SettingsScreen,
   Home: HomeScreen,
   Timer: TimerScreen,
   TimerSetup: TimerSetupScreen,

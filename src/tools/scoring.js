@@ -1,5 +1,6 @@
-import { HIT_TYPES } from '@beepmark/protocol'
+import { HIT_TYPES, LIMITS } from '@beepmark/protocol'
 
+import { clampNumber } from './numbers.js'
 import { toCentiseconds } from './time.js'
 
 const COMMON_POINTS = { alpha: 5, steel: 5, miss: -10, noShoot: -10, procedural: -10 }
@@ -29,4 +30,13 @@ export function getParResult ({ parMs, totalMs, status }) {
   if (parMs === null || totalMs === null || status !== 'complete') return null
   const differenceMs = (toCentiseconds(totalMs) - toCentiseconds(parMs)) * 10
   return { isMade: differenceMs <= 0, marginMs: Math.abs(differenceMs) }
+}
+
+// Each of these is what became of a shot that could have been an A. The other penalties come on top of the hits.
+const ALPHA_ALTERNATIVES = ['charlie', 'delta', 'steel', 'miss']
+
+/** Sets one count of `score`. A C, D, steel or miss is taken from the A hits, and returns to them. */
+export function setHitCount (score, hitType, count) {
+  const alphaChange = ALPHA_ALTERNATIVES.includes(hitType) ? score[hitType] - count : 0
+  return { ...score, alpha: clampNumber(score.alpha + alphaChange, 0, LIMITS.shotsPerRun), [hitType]: count }
 }

@@ -1,3 +1,8 @@
+export const MIN_TYPED_TIME_MS = 10
+
+// A shot this close to an impulse is that impulse, even if its time was typed or adjusted.
+const SAME_IMPULSE_TOLERANCE_MS = 40
+
 export function getCountedShots (run) {
   return run.shots.filter(shot => !shot.removed)
 }
@@ -35,4 +40,9 @@ export function getIntervalType (run, shotIndex) {
 export function getShotCountDifference (run) {
   const shotCount = getCountedShots(run).length
   return run.expectedShotCount === null || shotCount === 0 ? 0 : shotCount - run.expectedShotCount
+}
+
+/** The near-miss impulses (`[{ timeMs }]`) that are not yet among the run's shots, counted or removed. */
+export function getUnusedCandidates (run, candidates) {
+  return candidates.filter(candidate => run.shots.every(shot => Math.abs(shot.timeMs - candidate.timeMs) > SAME_IMPULSE_TOLERANCE_MS))
 }

@@ -10,7 +10,7 @@ import { Field } from './Field.jsx'
 import { ValueBox } from './ValueBox.jsx'
 
 /** The system picker for `options` (`[{ value, label }]`). Values are compared with ===, and may be null. */
-export function Select ({ label, isLabelHidden, options, value, onChange }) {
+export function Select ({ label, isLabelHidden, options, value, action, onChange }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const [isWheelOpen, setIsWheelOpen] = useState(false)
@@ -33,7 +33,7 @@ export function Select ({ label, isLabelHidden, options, value, onChange }) {
   )
 
   return (
-    <Field label={isLabelHidden ? null : label}>
+    <Field label={isLabelHidden ? null : label} action={action}>
       {hasWheel
         ? <ValueBox text={text} icon="menu-down" aria-label={`${label}: ${text}`} onPress={() => setIsWheelOpen(true)} />
         : <View><ValueBox text={text} icon="menu-down" />{picker}</View>}

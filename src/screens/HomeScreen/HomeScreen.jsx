@@ -6,7 +6,10 @@ import { useLatestSessionQuery } from '../../store/sessions/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Icon, Screen } from '../../ui/index.js'
 import { QueryBoundary } from '../components/QueryBoundary.jsx'
+import { SyncProgress } from '../components/SyncProgress.jsx'
+import { SyncStatusButton } from '../components/SyncStatusButton.jsx'
 import { HomeActions } from './components/HomeActions.jsx'
+import { LastSessionCard } from './components/LastSessionCard.jsx'
 import { PromptCard } from './components/PromptCard.jsx'
 
 export function HomeScreen ({ navigation }) {
@@ -16,10 +19,12 @@ export function HomeScreen ({ navigation }) {
   const logo = <View style={styles.logo}><Icon name="timer-outline" color="highlight" size="large" /></View>
 
   return (
-    <Screen title={t('common.appName')} headerLeft={logo} footer={<HomeActions />}>
+    <Screen title={t('common.appName')} headerLeft={logo} headerRight={<SyncStatusButton />} footer={<HomeActions />}>
+      <SyncProgress />
       <QueryBoundary queries={queries}>
         {(session, firearms) => (
           <>
+            {session && <LastSessionCard session={session} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })} />}
             {firearms.length === 0 && (
               <PromptCard
                 icon="pistol"

@@ -7,17 +7,17 @@ const MAX_SUGGESTION_COUNT = 16
 
 const toSearchKey = text => text.trim().toLowerCase()
 
-/** A text field of a `useRecordForm` form. Typing narrows `suggestions`; `onSuggestionPress(text)` follows a choice. */
-export function FormTextField ({ control, name, label, suggestions = [], onSuggestionPress, ...textFieldProps }) {
+/** A text field of a `useRecordForm` form. Typing narrows `suggestions`; `onValueChange(text, { isSuggestion })` follows each change. */
+export function FormTextField ({ control, name, label, suggestions = [], onValueChange, ...textFieldProps }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name })
   const searchKey = toSearchKey(field.value)
   const selectedSuggestion = suggestions.find(text => toSearchKey(text) === searchKey)
   const matches = selectedSuggestion ? suggestions : suggestions.filter(text => toSearchKey(text).includes(searchKey))
 
-  function handleSuggestion (text) {
+  function changeValue (text, isSuggestion) {
     field.onChange(text)
-    onSuggestionPress?.(text)
+    onValueChange?.(text, { isSuggestion })
   }
 
   return (
@@ -27,7 +27,7 @@ export function FormTextField ({ control, name, label, suggestions = [], onSugge
         label={label}
         value={field.value}
         error={fieldState.error?.message}
-        onChangeText={field.onChange}
+        onChangeText={text => changeValue(text, false)}
         onBlur={field.onBlur}
         {...textFieldProps}
       />
@@ -35,7 +35,7 @@ export function FormTextField ({ control, name, label, suggestions = [], onSugge
         label={t('common.suggestions', { label })}
         options={matches.slice(0, MAX_SUGGESTION_COUNT).map(text => ({ value: text, label: text }))}
         value={selectedSuggestion}
-        onChange={handleSuggestion}
+        onChange={text => changeValue(text, true)}
       />
     </>
   )

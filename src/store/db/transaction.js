@@ -77,8 +77,25 @@ export function createTransaction (reader, { clock, createId }) {
     changes.hasLocalEdit = true
   }
 
+  /** Deletes the record with `id` and returns it, or returns null if it is already deleted. */
+  async function deleteRecordById (entity, id) {
+    const record = await reader.getRecord(entity, id)
+    if (record) deleteRecord(entity, record)
+    return record
+  }
+
   const transaction = {
-    ...reader, executeSql, replaceRows, setProperty, storeRecords, queueRecords, createTimestamp, insertRecords, saveRecord, deleteRecord
+    ...reader,
+    executeSql,
+    replaceRows,
+    setProperty,
+    storeRecords,
+    queueRecords,
+    createTimestamp,
+    insertRecords,
+    saveRecord,
+    deleteRecord,
+    deleteRecordById
   }
   return { transaction, changes }
 }

@@ -1,6 +1,8 @@
 import { toByteArray } from 'base64-js'
 
+import { isMinorOnlyDivision } from '../../tools/firearms.js'
 import { createSqlQuery, databaseApi } from '../db/index.js'
+import { getSession } from '../sessions/index.js'
 
 /** A session's runs, oldest first, each with its 1-based `number`. */
 export async function getSessionRuns (database, sessionId) {
@@ -22,12 +24,24 @@ export async function getRunEnvelope (database, runId) {
   return row ? { binMs: row.binMs, levels: Array.from(toByteArray(row.levels)), candidates: JSON.parse(row.candidates) } : null
 }
 
+/** The power factor of the latest scored run with the session's firearm; 'minor' without one, and in minor-only divisions. */
+export async function getDefaultPowerFactor (database, sessionId) {
+  const firearm = (await getSession(database, sessionId))?.firearm
+  if (!firearm || isMinorOnlyDivision(firearm.division)) return 'minor'
+  const [row] = await database.query(`
+    SELECT score FROM sessions JOIN runs ON sessionId = sessions.id
+    WHERE firearmId = ? AND sessions.deleted = 0 AND runs.deleted = 0 AND hitFactor IS NOT NULL
+    ORDER BY date DESC, sessions.id DESC, beepAt DESC LIMIT 1`, [firearm.id])
+  return row ? JSON.parse(row.score).powerFactor : 'minor'
+}
+
 export const runsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     sessionRuns: build.query(createSqlQuery(['runs'], getSessionRuns)),
     run: build.query(createSqlQuery(['runs'], getRun)),
+    defaultPowerFactor: build.query(createSqlQuery(['sessions', 'firearms'], getDefaultPowerFactor)),
     runEnvelope: build.query(createSqlQuery(['runEnvelopes'], getRunEnvelope))
   })
 })
 
-export const { useSessionRunsQuery, useRunQuery, useRunEnvelopeQuery } = runsSlice
+export const { useSessionRunsQuery, useRunQuery, useDefaultPowerFactorQuery, useRunEnvelopeQuery } = runsSlice

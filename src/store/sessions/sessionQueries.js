@@ -32,6 +32,12 @@ export async function getQuickStartTemplate (database) {
   }
 }
 
+/** The locations of the latest sessions, most recent first. */
+export async function getRecentLocations (database) {
+  const rows = await database.query('SELECT location FROM sessions WHERE deleted = 0 ORDER BY date DESC LIMIT 100')
+  return [...new Set(rows.map(row => row.location).filter(Boolean))]
+}
+
 /** Each drill name in use as `{ drillKey, drillType }`, in its latest spelling, most recent first. */
 export function getDrillNames (database) {
   return database.query(`

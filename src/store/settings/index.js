@@ -1,1 +1,2 @@
+export * from './actions/playTestBeep.js'
 export * from './settingsSlice.js'

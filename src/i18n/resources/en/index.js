@@ -1,5 +1,13 @@
 import account from './account.json'
 import common from './common.json'
+import drills from './drills.json'
+import firearms from './firearms.json'
+import guide from './guide.json'
+import history from './history.json'
+import photos from './photos.json'
+import run from './run.json'
+import session from './session.json'
+import settings from './settings.json'
 import home from './home.json'
 import stats from './stats.json'
 import sync from './sync.json'
@@ -9,6 +17,14 @@ import transfer from './transfer.json'
 export const en = {
   account,
   common,
+  drills,
+  firearms,
+  guide,
+  history,
+  photos,
+  run,
+  session,
+  settings,
   sync,
   timer,
   stats,

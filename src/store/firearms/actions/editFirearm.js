@@ -9,6 +9,5 @@ export const deleteFirearm = firearmId => runTransaction(async transaction => {
   if (sessions.length > 0) {
     throw Object.assign(new Error(`Firearm ${firearmId} is referenced by session ${sessions[0].id}`), { code: 'firearm_in_use' })
   }
-  const firearm = await transaction.getRecord('firearm', firearmId)
-  if (firearm) transaction.deleteRecord('firearm', firearm)
+  return transaction.deleteRecordById('firearm', firearmId)
 })

@@ -2,14 +2,14 @@ import { fromByteArray } from 'base64-js'
 
 import { applyShots } from '../../../tools/shots.js'
 import { runTransaction } from '../../db/index.js'
+import { restoreSessionIfDeleted } from '../../sessions/index.js'
 
 /**
  * Saves a new run from `fields.shots` (`[{ timeMs, peakDb }]`), deriving its splits, times and status.
- * `envelope` is stored on this device only. `session` is the caller's copy of the parent: if a pull deleted the
- * parent during the run, it is restored so that the run stays visible.
+ * `envelope` is stored on this device only. `session` is the caller's copy of the parent.
  */
 export const saveRun = (fields, { envelope, session } = {}) => runTransaction(async (transaction, { platform }) => {
-  if (session && !await transaction.getRecord('session', session.id)) await transaction.saveRecord('session', session)
+  if (session) await restoreSessionIfDeleted(transaction, session)
 
   const shots = fields.shots.map(shot => ({ id: platform.createId(), ...shot }))
   const run = await transaction.saveRecord('run', applyShots(fields, shots))
@@ -22,11 +22,7 @@ export const saveRun = (fields, { envelope, session } = {}) => runTransaction(as
 })
 
 /** Deletes a run and returns it for `restoreRun`, or null if it was already deleted. */
-export const deleteRun = runId => runTransaction(async transaction => {
-  const run = await transaction.getRecord('run', runId)
-  if (run) transaction.deleteRecord('run', run)
-  return run
-})
+export const deleteRun = runId => runTransaction(transaction => transaction.deleteRecordById('run', runId))
 
 /** Undoes `deleteRun`, unless the run's session has been deleted since. */
 export const restoreRun = run => runTransaction(async transaction =>

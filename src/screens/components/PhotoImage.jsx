@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react'
+import { Image } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { downloadPhoto, selectIsOnline } from '../../store/sync/index.js'
+import { LoadingState } from '../../ui/index.js'
+
+/** Fills its parent with `photo`, downloading it first if necessary. It shows `fallback` while there is no file to show. */
+export function PhotoImage ({ photo, label, resizeMode, fallback }) {
+  const dispatch = useDispatch()
+  const isOnline = useSelector(selectIsOnline)
+  const [uri, setUri] = useState(undefined)
+
+  useEffect(() => {
+    dispatch(downloadPhoto(photo.id)).then(setUri, () => setUri(null))
+  }, [dispatch, photo.id, photo.remoteKey, isOnline])
+
+  if (uri === undefined) return <LoadingState />
+  if (uri === null) return fallback
+  // resizeMethod makes Android decode at the displayed size; twenty 2048 px bitmaps would take 250 MB.
+  return <Image source={{ uri }} aria-label={label} resizeMode={resizeMode} resizeMethod="resize" style={IMAGE_STYLE} />
+}
+
+const IMAGE_STYLE = { width: '100%', height: '100%' }

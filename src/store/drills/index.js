@@ -1,0 +1,2 @@
+export * from './actions/editDrill.js'
+export * from './drillsSlice.js'

@@ -1,0 +1,43 @@
+import { SYNC_STATE_TABLES, createSqlQuery, databaseApi, getSyncStatesBySessionId } from '../db/index.js'
+import { createSessionFilter } from '../sessions/index.js'
+import { getStatsBySessionId } from '../stats/index.js'
+
+export const HISTORY_PAGE_SIZE = 25
+
+const FIRST_PAGE_CURSOR = { date: '9999', id: '' }
+
+/** The sessions that match `filter` and precede `cursor` (`{ date, id }`), newest first, with their figures and sync state. */
+export async function getHistoryPage (database, filter, cursor = FIRST_PAGE_CURSOR) {
+  const { condition, parameters } = createSessionFilter(filter)
+  const sessions = await database.query(`
+    SELECT sessions.id AS id, drillType, date, mode, firearms.name AS firearmName
+    FROM sessions LEFT JOIN firearms ON firearms.id = firearmId
+    WHERE ${condition} AND date <= ? AND (date < ? OR sessions.id < ?)
+    ORDER BY date DESC, sessions.id DESC LIMIT ${HISTORY_PAGE_SIZE}`, [...parameters, cursor.date, cursor.date, cursor.id])
+
+  const sessionIds = sessions.map(session => session.id)
+  const [stats, syncStatuses] = await Promise.all([getStatsBySessionId(database, sessionIds), getSyncStatesBySessionId(database, sessionIds)])
+  return sessions.map(session => ({ ...session, stats: stats[session.id], syncStatus: syncStatuses[session.id] }))
+}
+
+async function getSessionSyncStatus (database, sessionId) {
+  return (await getSyncStatesBySessionId(database, [sessionId]))[sessionId]
+}
+
+export const historySlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    history: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: FIRST_PAGE_CURSOR,
+        getNextPageParam: page => page.length < HISTORY_PAGE_SIZE ? undefined : { date: page.at(-1).date, id: page.at(-1).id }
+      },
+      ...createSqlQuery(
+        ['sessions', 'runs', 'firearms', ...SYNC_STATE_TABLES],
+        (database, { queryArg, pageParam }) => getHistoryPage(database, queryArg, pageParam)
+      )
+    }),
+    sessionSyncStatus: build.query(createSqlQuery(SYNC_STATE_TABLES, getSessionSyncStatus))
+  })
+})
+
+export const { useHistoryInfiniteQuery, useSessionSyncStatusQuery } = historySlice

@@ -1,0 +1,36 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { getPhotoPath, runTransaction, savePhotoFile } from '../../db/index.js'
+import { restoreSessionIfDeleted } from '../../sessions/index.js'
+import { getSessionPhotos } from '../photosSlice.js'
+
+const JPEG_QUALITY = 0.8
+
+async function getRemainingPhotoCount (database, sessionId) {
+  const remainingCount = LIMITS.photosPerSession - (await getSessionPhotos(database, sessionId)).length
+  if (remainingCount > 0) return remainingCount
+  throw Object.assign(new Error(`Session ${sessionId} already has ${LIMITS.photosPerSession} photos`), { code: 'photo_limit' })
+}
+
+/**
+ * Lets the user take or choose photos (`source` is 'camera' or 'library') and attaches them to `session`.
+ * Each is saved on its own, so a failure keeps the earlier ones. Rejects with code 'photo_limit' at the limit.
+ */
+export const addPhotos = (session, source) => async (dispatch, getState, { platform, databaseManager }) => {
+  const database = databaseManager.getDatabase()
+  const images = await platform.imagePicker.pickImages({ source, limit: await getRemainingPhotoCount(database, session.id) })
+
+  for (const image of images) {
+    const { uri, width, height } = await platform.imageResizer.resizeImage(image.uri, { maxEdgePx: LIMITS.photoEdgePx, quality: JPEG_QUALITY })
+    await database.runTransaction(async transaction => {
+      await getRemainingPhotoCount(transaction, session.id)
+      await restoreSessionIfDeleted(transaction, session)
+      const photo = await transaction.saveRecord('photo', { sessionId: session.id, width, height })
+      await platform.files.importFile(uri, getPhotoPath(database.userId, photo.id))
+      savePhotoFile(transaction, photo.id)
+    })
+  }
+}
+
+/** Sync removes the file when it purges the record. */
+export const deletePhoto = photoId => runTransaction(transaction => transaction.deleteRecordById('photo', photoId))

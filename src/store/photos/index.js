@@ -1,0 +1,2 @@
+export * from './actions/editPhotos.js'
+export * from './photosSlice.js'

@@ -1,0 +1,13 @@
+import { createSqlQuery, databaseApi } from '../db/index.js'
+
+export function getSessionPhotos (database, sessionId) {
+  return database.findRecords('photo', 'sessionId = ? ORDER BY createdAt, id', [sessionId])
+}
+
+export const photosSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    sessionPhotos: build.query(createSqlQuery(['photos'], getSessionPhotos))
+  })
+})
+
+export const { useSessionPhotosQuery } = photosSlice

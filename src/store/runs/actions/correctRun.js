@@ -1,0 +1,23 @@
+import { applyShots, getCountedShots } from '../../../tools/shots.js'
+import { toCentiseconds } from '../../../tools/time.js'
+import { runTransaction } from '../../db/index.js'
+
+/** Adds `shot`, or merges it over the shot with its id. Rejects with code 'duplicate_shot_time' if another counted shot has that time. */
+const saveShot = (runId, shot) => runTransaction(async (transaction, { platform }) => {
+  const run = await transaction.getRecord('run', runId)
+  const savedShot = { id: platform.createId(), ...run.shots.find(({ id }) => id === shot.id), ...shot }
+  const otherShots = run.shots.filter(({ id }) => id !== savedShot.id)
+
+  const isAtSameTime = ({ timeMs }) => toCentiseconds(timeMs) === toCentiseconds(savedShot.timeMs)
+  if (!savedShot.removed && getCountedShots({ shots: otherShots }).some(isAtSameTime)) {
+    throw Object.assign(new Error(`Run ${runId} already has a shot at timeMs ${savedShot.timeMs}`), { code: 'duplicate_shot_time' })
+  }
+  return transaction.saveRecord('run', applyShots(run, [...otherShots, savedShot]))
+})
+
+export const addShot = (runId, { timeMs, peakDb }) => saveShot(runId, { timeMs, peakDb })
+export const setShotTime = (runId, shotId, timeMs) => saveShot(runId, { id: shotId, timeMs })
+export const setShotRemoved = (runId, shotId, removed) => saveShot(runId, { id: shotId, removed })
+
+/** A null `score` removes the run's score. */
+export const setRunScore = (runId, score) => runTransaction(transaction => transaction.saveRecord('run', { id: runId, score }))

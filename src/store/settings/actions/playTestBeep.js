@@ -1,0 +1,15 @@
+import { createToneWav } from '../../../timer/index.js'
+import { selectSettings } from '../settingsSlice.js'
+
+// Covers the 250 ms beep and the output latency of Bluetooth hearing protection.
+const PLAYBACK_DURATION_MS = 1000
+
+export const playTestBeep = () => async (dispatch, getState, { platform }) => {
+  const tone = await platform.tonePlayer.load(createToneWav(null))
+  try {
+    await tone.play(selectSettings(getState()).beepVolume)
+    await new Promise(resolve => platform.timers.setTimeout(resolve, PLAYBACK_DURATION_MS))
+  } finally {
+    tone.release()
+  }
+}

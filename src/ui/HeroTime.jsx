@@ -1,0 +1,79 @@
+import { LIMITS } from '@beepmark/protocol'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Text as NativeText, TextInput, View } from 'react-native'
+import Animated, {
+  Easing, ReduceMotion, useAnimatedProps, useAnimatedReaction, useAnimatedStyle, useDerivedValue, useSharedValue, withTiming
+} from 'react-native-reanimated'
+
+import { useStyles, useTheme } from '../styles/index.js'
+import { formatSeconds } from '../tools/time.js'
+import { Text } from './Text.jsx'
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
+
+// Five characters fill a 360 pt screen at this size, and six fill it at the theme's hero size.
+const ENLARGED_FONT_SIZE = 140
+const MAX_ENLARGED_LENGTH = 5
+
+/** The Timer's main display, holding `timeMs`. `isEstimated` adds the mark of an estimated start. */
+export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const styles = useStyles(createStyles)
+  const text = formatSeconds(timeMs)
+  const isEnlarged = text.length + (isEstimated ? 1 : 0) <= MAX_ENLARGED_LENGTH
+
+  return (
+    <View role="group" aria-label={label} style={styles.row}>
+      {Boolean(isEstimated) && <Text variant="label" color={color} role="img" aria-label={t('common.estimatedStart')}>≈</Text>}
+      <NativeText testID="time" allowFontScaling={false} style={[styles.digits, isEnlarged && styles.enlarged, { color: theme.colors[color] }]}>
+        {text}
+      </NativeText>
+    </View>
+  )
+}
+
+/**
+ * The main display while it counts up from `zeroTimeMs` on `clock`'s monotonic time. It runs on the UI thread without
+ * rendering. When `zeroTimeMs` is corrected to a later time, the display pauses instead of running backwards.
+ */
+export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
+  const styles = useStyles(createStyles)
+  const { fontSize } = styles.digits
+  const elapsedMs = useSharedValue(0)
+  const displayedMs = useSharedValue(0)
+
+  useEffect(() => {
+    const startMs = clock.getMonotonicTime() - zeroTimeMs
+    elapsedMs.set(startMs)
+    elapsedMs.set(withTiming(LIMITS.maxRunMs, { duration: LIMITS.maxRunMs - startMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }))
+  }, [clock, elapsedMs, zeroTimeMs])
+
+  useAnimatedReaction(() => elapsedMs.get(), timeMs => displayedMs.set(Math.max(displayedMs.get(), timeMs)))
+  const text = useDerivedValue(() => (displayedMs.get() / 1000).toFixed(2))
+  const animatedProps = useAnimatedProps(() => ({ text: text.get() }))
+  const sizeStyle = useAnimatedStyle(() => ({ fontSize: text.get().length <= MAX_ENLARGED_LENGTH ? ENLARGED_FONT_SIZE : fontSize }))
+
+  return (
+    <View style={styles.row}>
+      <AnimatedTextInput
+        readOnly
+        aria-label={label}
+        allowFontScaling={false}
+        defaultValue={formatSeconds(0)}
+        animatedProps={animatedProps}
+        style={[styles.digits, styles.input, sizeStyle]}
+      />
+    </View>
+  )
+}
+
+function createStyles ({ colors, type }) {
+  return {
+    row: { height: ENLARGED_FONT_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    digits: { ...type.hero, lineHeight: ENLARGED_FONT_SIZE, color: colors.text, textAlign: 'center', includeFontPadding: false },
+    enlarged: { fontSize: ENLARGED_FONT_SIZE },
+    input: { width: '100%', height: ENLARGED_FONT_SIZE, padding: 0 }
+  }
+}
