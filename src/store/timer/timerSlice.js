@@ -13,7 +13,7 @@ const IDLE_STATE = {
   restEndTimeMs: null
 }
 
-// `pendingSaves` holds `{ fields, envelope, session, hasFailed }` for each ended run until it is in the database.
+// `pendingSaves` holds `{ fields, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
 const initialState = { ...IDLE_STATE, pendingSaves: [] }
 
 export const timerSlice = createSlice({
@@ -26,11 +26,11 @@ export const timerSlice = createSlice({
     enterRest: (state, { payload: restEndTimeMs }) => ({ ...state, phase: 'resting', restEndTimeMs }),
     enterIdle: state => ({ ...state, ...IDLE_STATE }),
     addPendingSave (state, { payload }) {
-      state.pendingSaves.push({ ...payload, hasFailed: false })
+      state.pendingSaves.push({ ...payload, isSaving: true, hasFailed: false })
     },
-    setSaveFailed (state, { payload: { runId, hasFailed } }) {
+    updatePendingSave (state, { payload: { runId, ...changes } }) {
       const pendingSave = state.pendingSaves.find(save => save.fields.id === runId)
-      if (pendingSave) pendingSave.hasFailed = hasFailed
+      if (pendingSave) Object.assign(pendingSave, changes)
     },
     removePendingSave (state, { payload: runId }) {
       state.pendingSaves = state.pendingSaves.filter(save => save.fields.id !== runId)

@@ -1,7 +1,7 @@
 import { createShotDetector } from './shotDetector.js'
 import { MAX_SENSITIVITY, MIN_SENSITIVITY, getThresholdDb } from './thresholds.js'
 
-const CALIBRATION_SHOT_COUNT = 3
+export const CALIBRATION_SHOT_COUNT = 3
 
 /**
  * Listens to three shots and proposes the sensitivity that separates them from the surroundings.

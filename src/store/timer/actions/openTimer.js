@@ -11,8 +11,8 @@ const { enterIdle, enterRest, enterStandby, updateRunProgress } = timerSlice.act
 /**
  * Opens the microphone and returns the Timer's controller. A single run is a series of one repetition.
  *
- * `onSeriesEnd({ runIds, failure })` lists the runs that were kept; `failure` is null, 'interrupted' or 'toneFailed'.
- * `onStatusChange` and `onLevel` are those of `openMicrophoneStream`.
+ * `onSeriesEnd({ runIds, failure })` lists the runs that were kept; `failure` is null, 'interrupted',
+ * 'restInterrupted' or 'toneFailed'. `onStatusChange` and `onLevel` are those of `openMicrophoneStream`.
  */
 export const openTimer = ({ onStatusChange, onLevel, onSeriesEnd }) => (dispatch, getState, { platform }) => {
   const { clock, timers } = platform
@@ -30,7 +30,7 @@ export const openTimer = ({ onStatusChange, onLevel, onSeriesEnd }) => (dispatch
       // A player that is paused by backgrounding would resume its tone in the foreground.
       toneCache.releaseTones()
       if (activeRun) activeRun.interruptRun(reason)
-      else if (series) endSeries('interrupted')
+      else if (series) endSeries('restInterrupted')
     }
   })
 

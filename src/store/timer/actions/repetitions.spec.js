@@ -40,7 +40,7 @@ test('the rest starts at the par tone when the shot comes earlier', async () => 
 
 test.each([
   ['Stop', null, timer => timer.controller.stopSeries()],
-  ['an interruption', 'interrupted', timer => timer.platform.appState.setActive(false)]
+  ['an interruption', 'restInterrupted', timer => timer.platform.appState.setActive(false)]
 ])('%s during the rest ends the series and keeps the finished repetitions', async (name, failure, endSeries) => {
   const timer = await createTestTimer({ setup: { shotMode: 'single', repetitionCount: 5 }, shotTimesMs: [800] })
   timer.pressStart()

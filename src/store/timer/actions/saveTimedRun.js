@@ -1,7 +1,7 @@
 import { runsSlice, saveRun } from '../../runs/index.js'
 import { selectPendingSaves, timerSlice } from '../timerSlice.js'
 
-const { addPendingSave, removePendingSave, setSaveFailed } = timerSlice.actions
+const { addPendingSave, removePendingSave, updatePendingSave } = timerSlice.actions
 
 // The Timer shows a pending run until the list has it, so the list is updated without waiting for its refetch.
 const appendToRunList = run => runsSlice.util.updateQueryData('sessionRuns', run.sessionId, runs => {
@@ -9,20 +9,20 @@ const appendToRunList = run => runsSlice.util.updateQueryData('sessionRuns', run
 })
 
 const attemptSave = ({ fields, envelope, session }) => async dispatch => {
-  dispatch(setSaveFailed({ runId: fields.id, hasFailed: false }))
+  dispatch(updatePendingSave({ runId: fields.id, isSaving: true }))
   try {
     dispatch(appendToRunList(await dispatch(saveRun(fields, { envelope, session }))))
     dispatch(removePendingSave(fields.id))
     return true
   } catch {
-    dispatch(setSaveFailed({ runId: fields.id, hasFailed: true }))
+    dispatch(updatePendingSave({ runId: fields.id, isSaving: false, hasFailed: true }))
     return false
   }
 }
 
 /** Tries each failed save again, and resolves to whether all succeeded. */
 export const retryFailedSaves = () => async (dispatch, getState) => {
-  const failedSaves = selectPendingSaves(getState()).filter(save => save.hasFailed)
+  const failedSaves = selectPendingSaves(getState()).filter(save => save.hasFailed && !save.isSaving)
   return (await Promise.all(failedSaves.map(save => dispatch(attemptSave(save))))).every(Boolean)
 }
 
