@@ -19,7 +19,8 @@ export function getRunMetrics (run) {
 
   return {
     shotCount: shots.length,
-    hasTooFewShots: shotCountDifference < 0,
+    // The total of a run with too few shots is not a time for the drill.
+    validTotalMs: shotCountDifference < 0 ? null : run.totalMs,
     splitCount: splitShots.length,
     splitSumMs: sumSplits(splitShots),
     bestSplitMs: splitShots.length > 0 ? Math.min(...splitShots.map(shot => shot.splitMs)) : null,

@@ -1,5 +1,6 @@
 import { migrateDatabase } from './migrateDatabase.js'
 import { TABLE_NAMES, decodeRecord } from './recordTables.js'
+import { REFRESH_SESSION_TOTALS } from './sessionTotals.js'
 import { createTransaction } from './transaction.js'
 
 export const getDatabaseName = userId => `beepmark-${userId}.db`
@@ -59,6 +60,7 @@ export async function openDatabase ({ platform, userId, onCommit }) {
       assertOpen()
       const { transaction, changes } = createTransaction(reader, platform)
       const result = await callback(transaction)
+      if (changes.tableNames.has('runs')) changes.statements.push([REFRESH_SESSION_TOTALS, []])
       if (changes.statements.length > 0) {
         await connection.executeBatch(changes.statements)
         Object.assign(properties, changes.properties)

@@ -1,3 +1,5 @@
+import { SESSION_TOTALS_SCHEMA } from './sessionTotals.js'
+
 // Each entry is one schema version: the statements that lead to it from the previous one. A released
 // entry never changes. All SQL runs on SQLite 3.9, the version in Android 7.
 export const MIGRATIONS = [
@@ -19,11 +21,12 @@ export const MIGRATIONS = [
     'CREATE INDEX sessionsByDate ON sessions (deleted, date, id)',
     'CREATE INDEX sessionsByFirearm ON sessions (firearmId, deleted, date, id)',
     'CREATE INDEX sessionsByDrill ON sessions (drillKey, deleted, date, id)',
+    'CREATE INDEX comparableSessions ON sessions (drillKey, firearmId, mode, deleted, date, id)',
     `CREATE TABLE runs (
       id TEXT PRIMARY KEY NOT NULL, deleted INTEGER NOT NULL, sessionId TEXT NOT NULL, shotMode TEXT NOT NULL,
       sensitivity INTEGER, startDelayMs INTEGER, beepAt TEXT NOT NULL, firstShotMs INTEGER, totalMs INTEGER,
       status TEXT NOT NULL, source TEXT NOT NULL, isStartEstimated INTEGER NOT NULL, expectedShotCount INTEGER, parMs INTEGER,
-      shotCount INTEGER NOT NULL, hasTooFewShots INTEGER NOT NULL,
+      shotCount INTEGER NOT NULL, validTotalMs INTEGER,
       splitCount INTEGER NOT NULL, splitSumMs INTEGER NOT NULL, bestSplitMs INTEGER,
       sameTargetCount INTEGER NOT NULL, sameTargetSumMs INTEGER NOT NULL,
       transitionCount INTEGER NOT NULL, transitionSumMs INTEGER NOT NULL,
@@ -31,11 +34,12 @@ export const MIGRATIONS = [
       updatedAt TEXT NOT NULL, reloadShots TEXT NOT NULL, transitionShots TEXT NOT NULL, score TEXT, shots TEXT NOT NULL
     )`,
     'CREATE INDEX runsBySession ON runs (sessionId, deleted, beepAt, id)',
-    // Covers every statistic, so that aggregates never read the wide rows that hold the shots.
+    // Covers the per-run values of the quartiles, so that they never read the wide rows that hold the shots.
     `CREATE INDEX runMetricsBySession ON runs (
-      sessionId, deleted, status, firstShotMs, isStartEstimated, totalMs, hasTooFewShots, hitFactor, shotCount, isParMade,
-      splitCount, splitSumMs, bestSplitMs, sameTargetCount, sameTargetSumMs, transitionCount, transitionSumMs, reloadCount, reloadSumMs
+      sessionId, deleted, status, firstShotMs, validTotalMs, hitFactor,
+      sameTargetCount, sameTargetSumMs, transitionCount, transitionSumMs, reloadCount, reloadSumMs
     )`,
+    ...SESSION_TOTALS_SCHEMA,
     `CREATE TABLE photos (
       id TEXT PRIMARY KEY NOT NULL, sessionId TEXT NOT NULL, remoteKey TEXT, width INTEGER NOT NULL, height INTEGER NOT NULL,
       createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL, deleted INTEGER NOT NULL

@@ -1,6 +1,6 @@
 import { getDrillKey } from '../../tools/drillNames.js'
 import { NO_FIREARM, createSessionFilter } from '../sessions/index.js'
-import { COMPLETE_RUNS } from './runMetricSql.js'
+import { SESSION_TOTALS } from './metrics.js'
 import { getSessionStats } from './summaryStats.js'
 
 /** The WHERE condition for the sessions with the same drill, firearm and mode as `session`. */
@@ -14,8 +14,7 @@ export async function getPreviousAverageFirstShotMs (database, sessionId) {
   if (!session) return null
   const { condition, parameters } = createComparableSessionFilter(session)
   const [previousSession] = await database.query(`
-    SELECT sessions.id AS id FROM ${COMPLETE_RUNS}
-    WHERE ${condition} AND sessions.date <= ? AND (sessions.date < ? OR sessions.id < ?) AND firstShotMs IS NOT NULL
-    ORDER BY sessions.date DESC, sessions.id DESC LIMIT 1`, [...parameters, session.date, session.date, session.id])
+    SELECT id FROM ${SESSION_TOTALS} WHERE ${condition} AND date <= ? AND (date < ? OR id < ?) AND firstShotCount > 0
+    ORDER BY date DESC, id DESC LIMIT 1`, [...parameters, session.date, session.date, session.id])
   return previousSession ? (await getSessionStats(database, previousSession.id)).averageFirstShotMs : null
 }

@@ -1,3 +1,7 @@
+export * from './comparableSessions.js'
+export { METRIC_NAMES, isTimeMetric } from './metrics.js'
+export * from './metricStats.js'
 export * from './personalBests.js'
+export * from './practiceVolume.js'
 export * from './statsSlice.js'
 export * from './summaryStats.js'

@@ -1,17 +1,32 @@
 import { createSqlQuery, databaseApi } from '../db/index.js'
 import { getPreviousAverageFirstShotMs } from './comparableSessions.js'
-import { getPersonalBestsForRun } from './personalBests.js'
-import { getSessionStats, getStats } from './summaryStats.js'
+import { getMetricStats } from './metricStats.js'
+import { getPersonalBests, getPersonalBestsForRun } from './personalBests.js'
+import { getPracticeVolume } from './practiceVolume.js'
+import { getDefaultMode, getSessionStats, getStats } from './summaryStats.js'
 
-const STATS_TABLES = ['sessions', 'runs']
+const createStatsQuery = readData => createSqlQuery(['sessions', 'runs'], readData)
 
 export const statsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
-    stats: build.query(createSqlQuery(STATS_TABLES, getStats)),
-    sessionStats: build.query(createSqlQuery(STATS_TABLES, getSessionStats)),
-    previousAverageFirstShot: build.query(createSqlQuery(STATS_TABLES, getPreviousAverageFirstShotMs)),
-    personalBestsForRun: build.query(createSqlQuery(STATS_TABLES, getPersonalBestsForRun))
+    sessionStats: build.query(createStatsQuery(getSessionStats)),
+    previousAverageFirstShot: build.query(createStatsQuery(getPreviousAverageFirstShotMs)),
+    personalBestsForRun: build.query(createStatsQuery(getPersonalBestsForRun)),
+    defaultStatsMode: build.query(createStatsQuery(getDefaultMode)),
+    stats: build.query(createStatsQuery(getStats)),
+    metricStats: build.query(createStatsQuery(getMetricStats)),
+    personalBests: build.query(createStatsQuery(getPersonalBests)),
+    practiceVolume: build.query(createStatsQuery(getPracticeVolume))
   })
 })
 
-export const { useStatsQuery, useSessionStatsQuery, usePreviousAverageFirstShotQuery, usePersonalBestsForRunQuery } = statsSlice
+export const {
+  useSessionStatsQuery,
+  usePreviousAverageFirstShotQuery,
+  usePersonalBestsForRunQuery,
+  useDefaultStatsModeQuery,
+  useStatsQuery,
+  useMetricStatsQuery,
+  usePersonalBestsQuery,
+  usePracticeVolumeQuery
+} = statsSlice

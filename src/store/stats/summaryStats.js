@@ -1,52 +1,68 @@
 import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from '../db/index.js'
-import { createSessionFilter } from '../sessions/index.js'
-import { AVERAGE_SPLIT, COMPLETE_RUNS, METRICS, SAVED_RUNS } from './runMetricSql.js'
+import { createSessionFilter, getLatestSession } from '../sessions/index.js'
+import { SESSION_TOTALS } from './metrics.js'
+
+/** The number of sessions that Stats needs to show its figures and a trend. */
+export const MIN_SESSION_COUNT = 2
 
 const SUMMARY_COLUMNS = `
-  COUNT(*) AS runCount,
-  MIN(firstShotMs) AS bestFirstShotMs,
-  MIN(firstShotMs) IS NOT MIN(CASE WHEN isStartEstimated = 0 THEN firstShotMs END) AS isBestFirstShotEstimated,
-  ${METRICS.firstShot.average} AS averageFirstShotMs,
-  ${AVERAGE_SPLIT} AS averageSplitMs,
+  TOTAL(runCount > 0) AS sessionCount,
+  TOTAL(savedRunCount) AS savedRunCount,
+  TOTAL(runCount) AS runCount,
+  MIN(bestFirstShotMs) AS bestFirstShotMs,
+  MIN(bestFirstShotMs) IS NOT MIN(CASE WHEN isBestFirstShotEstimated = 0 THEN bestFirstShotMs END) AS isBestFirstShotEstimated,
+  TOTAL(firstShotSumMs) / SUM(firstShotCount) AS averageFirstShotMs,
+  TOTAL(splitSumMs) / SUM(splitCount) AS averageSplitMs,
   MIN(bestSplitMs) AS bestSplitMs,
-  COUNT(isParMade) AS parRunCount,
-  TOTAL(isParMade) AS parMadeCount`
+  MIN(bestTotalMs) AS bestTotalMs,
+  TOTAL(parRunCount) AS parRunCount,
+  TOTAL(parMadeCount) AS parMadeCount`
 
+// sessionCount counts the sessions with a complete run, runCount the complete runs, and savedRunCount the runs of any status.
 const EMPTY_SUMMARY = {
+  sessionCount: 0,
+  savedRunCount: 0,
   runCount: 0,
   bestFirstShotMs: null,
   isBestFirstShotEstimated: false,
   averageFirstShotMs: null,
   averageSplitMs: null,
   bestSplitMs: null,
+  bestTotalMs: null,
   parRunCount: 0,
   parMadeCount: 0
 }
 
 const decodeSummary = row => ({ ...row, isBestFirstShotEstimated: Boolean(row.isBestFirstShotEstimated) })
 
-/** The figures of the complete runs in the sessions that match `filter`, with the fields of EMPTY_SUMMARY. */
+/** The figures of the sessions that match `filter`, with the fields of EMPTY_SUMMARY. */
 export async function getStats (database, filter) {
   const { condition, parameters } = createSessionFilter(filter)
-  const [row] = await database.query(`SELECT ${SUMMARY_COLUMNS} FROM ${COMPLETE_RUNS} WHERE ${condition}`, parameters)
+  const [row] = await database.query(`SELECT ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE ${condition}`, parameters)
   return decodeSummary(row)
 }
 
-/** The figures of `getStats` for each of `sessionIds`, plus `savedRunCount`, which includes noShots and aborted runs. */
+/** The figures of `getStats` for each of `sessionIds`. */
 export async function getStatsBySessionId (database, sessionIds) {
-  const statsBySessionId = Object.fromEntries(sessionIds.map(sessionId => [sessionId, { ...EMPTY_SUMMARY, savedRunCount: 0 }]))
+  const statsBySessionId = Object.fromEntries(sessionIds.map(sessionId => [sessionId, EMPTY_SUMMARY]))
   for (const chunk of splitIntoChunks(sessionIds, MAX_VARIABLE_COUNT)) {
     // The unary plus keeps the planner on the primary key instead of an index that starts with `deleted`.
-    const clause = `WHERE +sessions.deleted = 0 AND sessions.id IN (${createPlaceholders(chunk)}) GROUP BY sessions.id`
-    const [summaryRows, countRows] = await Promise.all([
-      database.query(`SELECT sessions.id AS id, ${SUMMARY_COLUMNS} FROM ${COMPLETE_RUNS} ${clause}`, chunk),
-      database.query(`SELECT sessions.id AS id, COUNT(*) AS savedRunCount FROM ${SAVED_RUNS} ${clause}`, chunk)
-    ])
-    for (const { id, ...figures } of [...summaryRows.map(decodeSummary), ...countRows]) Object.assign(statsBySessionId[id], figures)
+    const rows = await database.query(`
+      SELECT id, ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE +deleted = 0 AND id IN (${createPlaceholders(chunk)}) GROUP BY id`, chunk)
+    for (const { id, ...row } of rows) statsBySessionId[id] = decodeSummary(row)
   }
   return statsBySessionId
 }
 
 export async function getSessionStats (database, sessionId) {
   return (await getStatsBySessionId(database, [sessionId]))[sessionId]
+}
+
+/** The mode that Stats opens on: the latest session's if that mode has enough sessions, otherwise null for both modes. */
+export async function getDefaultMode (database) {
+  const session = await getLatestSession(database)
+  if (!session) return null
+  const { condition, parameters } = createSessionFilter({ mode: session.mode })
+  const rows = await database.query(`SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND runCount > 0 LIMIT ${MIN_SESSION_COUNT}`, parameters)
+  return rows.length === MIN_SESSION_COUNT ? session.mode : null
 }
