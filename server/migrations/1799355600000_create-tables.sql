@@ -68,7 +68,6 @@ CREATE TABLE firearms (
   caliber varchar(20) CHECK (caliber <> ''),
   division varchar(30) CHECK (division <> ''),
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, changed_at),
   CONSTRAINT firearms_content_check CHECK (CASE WHEN deleted
     THEN num_nonnulls(created_at, archived, name, caliber, division) = 0
     ELSE num_nulls(created_at, archived, name, caliber, division) = 0 END)
@@ -93,7 +92,6 @@ CREATE TABLE drills (
   reload_shots smallint[],
   transition_shots smallint[],
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, changed_at),
   CONSTRAINT drills_content_check CHECK (CASE WHEN deleted
     THEN num_nonnulls(created_at, name, description) = 0
     ELSE num_nulls(created_at, name, description, distance_unit, repetition_count, reload_shots, transition_shots) = 0 END)
@@ -116,13 +114,11 @@ CREATE TABLE sessions (
   notes varchar(4000),
   setup jsonb,
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, changed_at),
   FOREIGN KEY (user_id, firearm_id) REFERENCES firearms,
   CONSTRAINT sessions_content_check CHECK (CASE WHEN deleted
     THEN num_nonnulls(created_at, date, mode, drill_type, location, notes, setup, firearm_id) = 0
     ELSE num_nulls(created_at, date, mode, drill_type, location, notes, setup) = 0 END)
 );
-CREATE INDEX ON sessions (firearm_id, user_id);
 
 CREATE TYPE shot_mode AS ENUM ('single', 'multi');
 CREATE TYPE run_status AS ENUM ('complete', 'noShots', 'aborted');
@@ -162,13 +158,11 @@ CREATE TABLE runs (
   score jsonb,
   shots shot[] CHECK (cardinality(shots) <= 100),
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, changed_at),
   FOREIGN KEY (user_id, session_id) REFERENCES sessions,
   CONSTRAINT runs_content_check CHECK (CASE WHEN deleted
     THEN num_nonnulls(beep_at, first_shot_ms, total_ms, score, shots) = 0
     ELSE num_nulls(session_id, beep_at, shot_mode, status, source, is_start_estimated, reload_shots, transition_shots, shots) = 0 END)
 );
-CREATE INDEX ON runs (session_id, user_id);
 
 CREATE TABLE photos (
   user_id uuid NOT NULL REFERENCES users,
@@ -184,13 +178,23 @@ CREATE TABLE photos (
   deleted boolean NOT NULL,
   remote_key varchar(200),
   PRIMARY KEY (user_id, id),
-  UNIQUE (user_id, changed_at),
   FOREIGN KEY (user_id, session_id) REFERENCES sessions,
   CONSTRAINT photos_content_check CHECK (CASE WHEN deleted
     THEN num_nonnulls(created_at, width, height, remote_key) = 0
     ELSE num_nulls(session_id, created_at, width, height) = 0 END)
 );
-CREATE INDEX ON photos (session_id, user_id);
+
+-- Each predicate limits its index to queries that filter on that column. Without it, the planner serves
+-- primary key lookups and foreign key checks from these indexes when it expects few rows per user,
+-- and then reads a large log in full for every row.
+CREATE UNIQUE INDEX ON firearms (user_id, changed_at) WHERE changed_at IS NOT NULL;
+CREATE UNIQUE INDEX ON drills (user_id, changed_at) WHERE changed_at IS NOT NULL;
+CREATE UNIQUE INDEX ON sessions (user_id, changed_at) WHERE changed_at IS NOT NULL;
+CREATE UNIQUE INDEX ON runs (user_id, changed_at) WHERE changed_at IS NOT NULL;
+CREATE UNIQUE INDEX ON photos (user_id, changed_at) WHERE changed_at IS NOT NULL;
+CREATE INDEX ON sessions (firearm_id, user_id) WHERE firearm_id IS NOT NULL;
+CREATE INDEX ON runs (session_id, user_id) WHERE session_id IS NOT NULL;
+CREATE INDEX ON photos (session_id, user_id) WHERE session_id IS NOT NULL;
 
 -- The photo store keys that await removal: a deleted photo's file or a deleted user's directory.
 CREATE TABLE photo_removals (

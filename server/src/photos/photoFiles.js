@@ -6,7 +6,7 @@ import { cancelRemoval } from './removalQueue.js'
 
 /** Returns the user's photo record. An unknown, a deleted and another user's photo give the same `not_found`. */
 export async function loadPhoto ({ query }, { userId, photoId }) {
-  const photo = (await loadRecords({ query, userId }, 'photo', [photoId])).get(photoId)
+  const photo = (await loadRecords({ query, userId }, [{ entity: 'photo', entityId: photoId }]))[0]?.record
   if (!photo || photo.deleted) throw new ApiError('not_found', 'The photo record does not exist.')
   return photo
 }

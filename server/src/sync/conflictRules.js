@@ -5,18 +5,19 @@ import { TABLES } from './tables.js'
 // `stored` is the current record or tombstone, if any, and `isNewer` is the outcome of the updatedAt comparison.
 const STALE = {}
 
-export function resolveUpsert (item, { stored, isNewer }, { serverTime, parents, requiredFirearmIds }) {
+export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions, requiredFirearmIds }) {
   // A session of this request references a firearm whose tombstone has no text; this outdated copy supplies it.
   const isRestoredAsArchived = !isNewer && stored.deleted && item.entity === 'firearm' && requiredFirearmIds.has(item.entityId)
   if (!isNewer && !isRestoredAsArchived) return STALE
 
-  const fields = { ...stored, ...item.payload, id: item.entityId, updatedAt: capUpdatedAt(item, stored, serverTime) }
+  const previous = stored?.deleted ? undefined : stored
+  const fields = { ...previous, ...item.payload, id: item.entityId, updatedAt: capUpdatedAt(item, stored, serverTime) }
   if (isRestoredAsArchived) fields.archived = true
-  if (item.entity === 'photo') fields.remoteKey = stored?.remoteKey ?? null
+  if (item.entity === 'photo') fields.remoteKey = previous?.remoteKey ?? null
 
   const { record, error } = parseRecord(item.entity, fields)
   if (error) return { error }
-  const parentError = checkParent(item.entity, record, parents)
+  const parentError = checkParent(TABLES[item.entity].parent, record, previous, versions)
   return parentError ? { error: parentError } : { record }
 }
 
@@ -33,12 +34,12 @@ function capUpdatedAt (item, stored, serverTime) {
   return stored && stored.updatedAt > cappedUpdatedAt ? stored.updatedAt : cappedUpdatedAt
 }
 
-function checkParent (entity, record, parents) {
-  const reference = TABLES[entity].parent
+function checkParent (reference, record, previous, versions) {
   const parentId = reference && record[reference.field]
-  if (!parentId) return null
+  // The parent of a stored, non-deleted record cannot have been deleted.
+  if (!parentId || parentId === previous?.[reference.field]) return null
 
-  const parent = parents.get(parentId)
+  const parent = versions[reference.entity].get(parentId)?.record
   if (!parent) return { code: 'parent_unknown', message: `${reference.field} ${parentId} is unknown; push that ${reference.entity} first.` }
   if (parent.deleted) return { code: 'parent_deleted', message: `${reference.field} ${parentId} is deleted; restore that ${reference.entity} first.` }
   return null

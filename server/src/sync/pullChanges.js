@@ -21,21 +21,24 @@ const buildBranchSql = table => `(
 )`
 
 // One statement, so that every table is read from the same snapshot.
-const PAGE_SQL = `${Object.values(TABLES).map(buildBranchSql).join(' UNION ALL ')} ${ORDER_AND_LIMIT}`
-
-const STATE_SQL = 'SELECT epoch, clock_timestamp(), (SELECT last_changed_at > $2 FROM users WHERE id = $1) AS has_changes FROM sync_state'
+// An empty page is one row without a change.
+const PAGE_SQL = `
+  SELECT epoch, ${buildTimestampSql('now()')} AS server_time, ${buildTimestampSql('changed_at')} AS cursor, change_json
+  FROM sync_state LEFT JOIN (${Object.values(TABLES).map(buildBranchSql).join(' UNION ALL ')} ${ORDER_AND_LIMIT}) page ON true
+  ORDER BY changed_at
+`
 
 /** Returns the response body as JSON text. PostgreSQL serializes the changes, which are never parsed here. */
 export async function pullChanges ({ database }, userId, since) {
-  const { rows: [state] } = await database.query(STATE_SQL, [userId, since])
-  const rows = state.has_changes ? (await database.query(PAGE_SQL, [userId, since])).rows : []
-  const pageRows = selectPageRows(rows)
+  const { rows } = await database.query(PAGE_SQL, [userId, since])
+  const changeRows = rows.filter(row => row.change_json)
+  const pageRows = selectPageRows(changeRows)
 
   const metadataJson = JSON.stringify({
-    nextSince: pageRows.at(-1)?.changed_at ?? since,
-    hasMore: pageRows.length < rows.length,
-    serverTime: state.clock_timestamp,
-    syncEpoch: state.epoch
+    nextSince: pageRows.at(-1)?.cursor ?? since,
+    hasMore: pageRows.length < changeRows.length,
+    serverTime: rows[0].server_time,
+    syncEpoch: rows[0].epoch
   })
   return `{"changes":[${pageRows.map(row => row.change_json).join()}],${metadataJson.slice(1)}`
 }

@@ -17,16 +17,19 @@ const PHASES = [
 /** Applies the push items `inputs` in one transaction and returns the response body. */
 export async function pushChanges ({ database, photoQuota }, userId, inputs) {
   const items = inputs.map(parseItem)
-  const sessionPayloads = selectItems(items, { entity: 'session', op: 'upsert' }).map(item => item.payload)
+  const parentKeys = listParentKeys(items)
   const push = {
     photoQuota,
-    requiredFirearmIds: new Set(getParentIds('session', sessionPayloads)),
+    requiredFirearmIds: new Set(parentKeys.filter(key => key.entity === 'firearm').map(key => key.entityId)),
     errors: new Map(),
     // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
     versions: Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
   }
 
   const serverTime = await runUserTransaction(database, userId, async transaction => {
+    for (const { entity, record } of await loadRecords(transaction, [...items, ...parentKeys])) {
+      push.versions[entity].set(record.id, { record })
+    }
     for (const phase of PHASES) {
       const phaseItems = selectItems(items, phase)
       if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
@@ -38,9 +41,6 @@ export async function pushChanges ({ database, photoQuota }, userId, inputs) {
 
 async function applyItems (transaction, push, { entity, op }, items) {
   const versions = push.versions[entity]
-  const unloadedIds = items.map(item => item.entityId).filter(id => !versions.has(id))
-  for (const [id, record] of await loadRecords(transaction, entity, unloadedIds)) versions.set(id, { record })
-
   const createResolver = op === 'upsert' ? createUpsertResolver : createDeleteResolver
   const resolveItem = await createResolver(transaction, entity, items, push)
   const changedRecords = new Map()
@@ -63,10 +63,7 @@ async function applyItems (transaction, push, { entity, op }, items) {
 }
 
 async function createUpsertResolver (transaction, entity, items, { photoQuota, requiredFirearmIds, versions }) {
-  // A payload that omits its parent's id inherits the stored record's.
-  const children = [...items.map(item => item.payload), ...Array.from(versions[entity].values(), version => version.record)]
-  const parents = await loadRecords(transaction, TABLES[entity].parent?.entity, getParentIds(entity, children))
-  const context = { serverTime: transaction.serverTime, parents, requiredFirearmIds }
+  const context = { serverTime: transaction.serverTime, versions, requiredFirearmIds }
   let remainingCount = entity === 'photo' ? photoQuota.photoCount - await countRecords(transaction, entity) : Infinity
 
   return (item, version) => {
@@ -88,9 +85,11 @@ function selectItems (items, { entity, op }) {
   return items.filter(item => item.entity === entity && item.op === op)
 }
 
-function getParentIds (entity, children) {
-  const { parent } = TABLES[entity]
-  return parent ? [...new Set(children.map(child => child[parent.field]))].map(parseId).filter(Boolean) : []
+function listParentKeys (items) {
+  return Object.values(TABLES).filter(table => table.parent).flatMap(({ entity, parent }) => {
+    const references = new Set(selectItems(items, { entity, op: 'upsert' }).map(item => item.payload[parent.field]))
+    return [...references].map(parseId).filter(Boolean).map(entityId => ({ entity: parent.entity, entityId }))
+  })
 }
 
 function buildResult (item, { errors, versions }) {

@@ -1,15 +1,17 @@
 import { buildRecordSql } from './recordSql.js'
 import { getColumnName, TABLES } from './tables.js'
 
-/** Returns a Map from id to the user's stored record or tombstone. */
-export async function loadRecords ({ query, userId }, entity, ids) {
-  if (ids.length === 0) return new Map()
-  const table = TABLES[entity]
-  const { rows } = await query(
-    `SELECT ${buildRecordSql(table)} AS record FROM ${table.name} WHERE user_id = $1 AND id = ANY($2)`,
-    [userId, [...new Set(ids)]]
-  )
-  return new Map(rows.map(({ record }) => [record.id, record]))
+// A subquery per id is always a primary key lookup; `id = ANY(...)` may be planned as a scan of the user's rows.
+const LOAD_SQL = Object.values(TABLES).map((table, index) => `
+  SELECT '${table.entity}' AS entity, record FROM unnest($${index + 2}::uuid[]) AS record_id, LATERAL (
+    SELECT ${buildRecordSql(table)} AS record FROM ${table.name} WHERE user_id = $1 AND id = record_id LIMIT 1
+  ) stored_row
+`).join('UNION ALL')
+
+/** Returns `{ entity, record }` for each of `keys` (`{ entity, entityId }`) that has a stored record or tombstone. */
+export async function loadRecords ({ query, userId }, keys) {
+  const idLists = Object.keys(TABLES).map(entity => [...new Set(keys.filter(key => key.entity === entity).map(key => key.entityId))])
+  return (await query(LOAD_SQL, [userId, ...idLists])).rows
 }
 
 /** Returns the Set of those `ids` that a non-deleted child references. */

@@ -32,18 +32,18 @@ export function encodeValue (record, { field, type }) {
   return value !== null && TEXT_ENCODERS[type] ? TEXT_ENCODERS[type](value) : value
 }
 
-/** One statement that upserts `records`, whose changed_at values count up by 1 ms from `firstChangedAt`. */
-export function buildUpsertQuery (table, { userId, firstChangedAt, records }) {
-  const { columns } = table
+/**
+ * One statement that upserts a batch and advances users.last_changed_at. $1 is the user id, $2 is the changed_at
+ * that precedes the batch, and one array per column follows. Each row's changed_at is 1 ms after the previous one.
+ */
+export function buildUpsertSql ({ name: tableName, columns }) {
   const names = columns.map(column => column.name)
-  const parameters = columns.map(({ type }, index) => `$${index + 3}::${TEXT_ENCODERS[type] ? 'text' : type}[]`)
-  return {
-    text: `
-      INSERT INTO ${table.name} (user_id, changed_at, ${names.join()})
-      SELECT $1, $2::timestamptz + (row_number - 1) * interval '1 ms', ${columns.map(({ name, type }) => `${name}::${type}`).join()}
-      FROM unnest(${parameters.join()}) WITH ORDINALITY AS input (${names.join()}, row_number)
-      ON CONFLICT (user_id, id) DO UPDATE SET ${['changed_at', ...names].map(name => `${name} = excluded.${name}`).join()}
-    `,
-    values: [userId, firstChangedAt, ...columns.map(column => records.map(record => encodeValue(record, column)))]
-  }
+  const arrays = columns.map(({ type }, index) => `$${index + 3}::${TEXT_ENCODERS[type] ? 'text' : type}[]`)
+  return `
+    WITH updated_user AS (UPDATE users SET last_changed_at = $2::timestamptz + cardinality(${arrays[0]}) * interval '1 ms' WHERE id = $1)
+    INSERT INTO ${tableName} (user_id, changed_at, ${names.join()})
+    SELECT $1, $2 + row_number * interval '1 ms', ${columns.map(({ name, type }) => `${name}::${type}`).join()}
+    FROM unnest(${arrays.join()}) WITH ORDINALITY AS input (${names.join()}, row_number)
+    ON CONFLICT (user_id, id) DO UPDATE SET ${['changed_at', ...names].map(name => `${name} = excluded.${name}`).join()}
+  `
 }

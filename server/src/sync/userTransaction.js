@@ -1,6 +1,8 @@
 import { createAccountDeletedError } from '../http/errors.js'
-import { buildUpsertQuery } from './recordSql.js'
+import { buildUpsertSql, encodeValue } from './recordSql.js'
 import { TABLES } from './tables.js'
+
+const UPSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.entity, buildUpsertSql(table)]))
 
 /**
  * Runs `callback({ query, userId, serverTime, saveRecords })` in a transaction that holds the user's row lock.
@@ -16,21 +18,15 @@ export function runUserTransaction (database, userId, callback) {
     )
     if (!user) throw createAccountDeletedError()
 
-    const firstChangedAtMs = Math.max(user.clock_timestamp.getTime(), user.last_changed_at.getTime() + 1)
-    const getChangedAt = rowIndex => new Date(firstChangedAtMs + rowIndex).toISOString()
-    let changedRowCount = 0
+    let lastChangedAtMs = Math.max(user.clock_timestamp.getTime() - 1, user.last_changed_at.getTime())
 
     async function saveRecords (entity, records) {
       if (records.length === 0) return
-      const firstChangedAt = getChangedAt(changedRowCount)
-      changedRowCount += records.length
-      await query(buildUpsertQuery(TABLES[entity], { userId, firstChangedAt, records }))
+      const arrays = TABLES[entity].columns.map(column => records.map(record => encodeValue(record, column)))
+      await query(UPSERT_SQL[entity], [userId, new Date(lastChangedAtMs).toISOString(), ...arrays])
+      lastChangedAtMs += records.length
     }
 
-    const result = await callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
-    if (changedRowCount > 0) {
-      await query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [userId, getChangedAt(changedRowCount - 1)])
-    }
-    return result
+    return callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
   })
 }
