@@ -45,7 +45,12 @@ export function createApiClient (baseUrl, credentials) {
     requestUploadUrl,
     sendRequest: (method, path, options) => sendRequest(method, `${baseUrl}${path}`, { accessToken, ...options }),
     pushItems: async items => (await requestJson('POST', `${baseUrl}/sync/push`, { accessToken, json: items })).results,
-    uploadPhoto: async (photo, body) => sendPhoto((await requestUploadUrl(photo)).uploadUrl, body),
+
+    // Sent to baseUrl, as the proxy at PUBLIC_URL would forward it.
+    async uploadPhoto (photo, body) {
+      const { pathname, search } = new URL((await requestUploadUrl(photo)).uploadUrl)
+      return sendPhoto(`${baseUrl}${pathname}${search}`, body)
+    },
 
     async pullChanges (since) {
       const changes = []

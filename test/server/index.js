@@ -1,3 +1,5 @@
 export * from './apiClient.js'
+export * from './pushItems.js'
+export * from './serverProcess.js'
 export * from './testDatabase.js'
 export * from './testServer.js'

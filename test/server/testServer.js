@@ -5,7 +5,8 @@ import path from 'node:path'
 
 import { startDevServer } from '../../dev/server/index.js'
 import { rotateSyncEpoch } from '../../server/src/index.js'
-import { requestJson } from './apiClient.js'
+import { createApiClient, requestJson } from './apiClient.js'
+import { startServerProcess, TEST_TOKEN_SECRET } from './serverProcess.js'
 import { createTestDatabase } from './testDatabase.js'
 
 /**
@@ -17,19 +18,25 @@ export async function startTestServer (options) {
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'beepmark-photos-'))
   const removeData = () => Promise.all([dropDatabase(), rm(photoDirectory, { recursive: true, force: true })])
 
-  const server = await startDevServer({ databaseUrl, photoDirectory, port: 0, printLine: () => {}, ...options }).catch(async error => {
+  const defaultOptions = { databaseUrl, photoDirectory, port: 0, tokenSecret: TEST_TOKEN_SECRET, printLine: () => {} }
+  const server = await startDevServer({ ...defaultOptions, ...options }).catch(async error => {
     await removeData()
     throw error
   })
   const { url, database } = server
+
+  /** Returns `{ accessToken, refreshToken, user }` of a new device; of a new user too if `email` is omitted. */
+  const signIn = (email = `${randomUUID()}@example.com`) => requestJson('POST', `${url}/dev/test-login`, { json: { email } })
 
   return {
     url,
     database,
     databaseUrl,
     photoDirectory,
-    /** Returns `{ accessToken, refreshToken, user }` of a new device; of a new user too if `email` is omitted. */
-    signIn: (email = `${randomUUID()}@example.com`) => requestJson('POST', `${url}/dev/test-login`, { json: { email } }),
+    signIn,
+    createClient: async email => createApiClient(url, await signIn(email)),
+    /** Starts a production server process that shares the database, the photos and the tokens. The caller stops it. */
+    startReplica: variables => startServerProcess({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory, ...variables }),
     readSignInCode: async email => (await requestJson('GET', `${url}/dev/sign-in-code?${new URLSearchParams({ email })}`)).code,
     rotateSyncEpoch: () => rotateSyncEpoch(database),
     close: () => server.close().finally(removeData)
