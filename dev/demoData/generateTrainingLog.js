@@ -3,9 +3,10 @@ import { setHours } from 'date-fns/setHours'
 import { startOfDay } from 'date-fns/startOfDay'
 import { subDays } from 'date-fns/subDays'
 
+import { BUILT_IN_DRILLS, createDrillSetup, findDrillByName } from '../../src/tools/drills.js'
 import { generateRun } from './generateRun.js'
 import { createRandomSource } from './randomSource.js'
-import { DRILL_SETUPS, FIREARMS, LOCATIONS, NOTES, TRAINING_CYCLE } from './trainingPlan.js'
+import { FIREARMS, LOCATIONS, NOTES, TRAINING_CYCLE } from './trainingPlan.js'
 
 const SESSION_INTERVAL_MS = 20 * 60_000
 const RUN_INTERVAL_MS = 45_000
@@ -44,7 +45,7 @@ export function generateTrainingLog ({ seed, endTimeMs, dayCount, cycleCount, mi
       const sessionTimeMs = startTimeMs + sessionIndex * SESSION_INTERVAL_MS
       const date = new Date(sessionTimeMs).toISOString()
       const runCount = random.getInteger(minRunCount, maxRunCount)
-      const drillSetup = DRILL_SETUPS[drillType]
+      const drillSetup = createDrillSetup({}, findDrillByName(BUILT_IN_DRILLS, drillType))
       const isParOnly = hasParOnlySessions && drillType === day.parOnlyDrillType
       const session = sessionSchema.parse({
         id: random.createId(),
@@ -54,7 +55,7 @@ export function generateTrainingLog ({ seed, endTimeMs, dayCount, cycleCount, mi
         date,
         mode,
         notes: random.getFraction() < 0.3 ? random.pickItem(NOTES) : '',
-        setup: { ...drillSetup, shotMode: drillSetup.expectedShotCount === 1 ? 'single' : 'multi', isParOnly, repetitionCount: isParOnly ? runCount : 1 },
+        setup: { ...drillSetup, isParOnly, repetitionCount: isParOnly ? runCount : 1 },
         createdAt: date,
         updatedAt: date
       })

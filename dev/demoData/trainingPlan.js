@@ -4,20 +4,6 @@ export const FIREARMS = [
   { name: 'Glock 17', caliber: '9mm', division: 'Production', archived: true, powerFactor: 'minor', timeFactor: 1.02 }
 ]
 
-export const DRILL_SETUPS = {
-  Draw: { expectedShotCount: 1, distance: 7, parMs: 1500 },
-  Pair: { expectedShotCount: 2, distance: 7, parMs: 1800 },
-  'Bill Drill': { expectedShotCount: 6, distance: 7, parMs: 3000 },
-  'Blake Drill': { expectedShotCount: 6, transitionShots: [3, 5], distance: 7, parMs: 3000 },
-  'One-Reload-One': { expectedShotCount: 2, reloadShots: [2], distance: 7, parMs: 3500 },
-  'Four Aces': { expectedShotCount: 4, reloadShots: [3], distance: 7, parMs: 4000 },
-  'Six-Reload-Six': { expectedShotCount: 12, reloadShots: [7], distance: 7, parMs: 7000 },
-  'El Presidente': { expectedShotCount: 12, reloadShots: [7], transitionShots: [3, 5, 9, 11], distance: 10, parMs: 10_000 },
-  'Strong Hand': { expectedShotCount: 6, transitionShots: [3, 5], distance: 7, parMs: 4500 },
-  'Weak Hand': { expectedShotCount: 6, transitionShots: [3, 5], distance: 7, parMs: 5500 },
-  'Plate Rack': { expectedShotCount: 6, transitionShots: [2, 3, 4, 5, 6], distance: 10, parMs: 5000 }
-}
-
 /** How much slower than on a close target a drill's first shot and later intervals are. */
 export const DRILL_TIME_FACTORS = {
   'El Presidente': { firstShot: 1.12, interval: 1.3 },

@@ -14,6 +14,8 @@ import { RunDetailScreen } from './RunDetailScreen/RunDetailScreen.jsx'
 import { ScoreRunScreen } from './ScoreRunScreen/ScoreRunScreen.jsx'
 import { SessionDetailScreen } from './SessionDetailScreen/SessionDetailScreen.jsx'
 import { SettingsScreen } from './SettingsScreen/SettingsScreen.jsx'
+import { ShareCardScreen } from './ShareCardScreen/ShareCardScreen.jsx'
+import { StatsScreen } from './StatsScreen/StatsScreen.jsx'
 import { HomeScreen } from './HomeScreen/HomeScreen.jsx'
 import { TimerScreen } from './TimerScreen/TimerScreen.jsx'
 import { TimerSetupScreen } from './TimerSetupScreen/TimerSetupScreen.jsx'
@@ -43,6 +45,8 @@ export const SIGNED_IN_SCREENS = {
   ScoreRun: ScoreRunScreen,
   SessionDetail: SessionDetailScreen,
   Settings: SettingsScreen,
+  ShareCard: ShareCardScreen,
+  Stats: StatsScreen,
   Home: HomeScreen,
   Timer: TimerScreen,
   TimerSetup: TimerSetupScreen,

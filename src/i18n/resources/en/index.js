@@ -9,6 +9,7 @@ import run from './run.json'
 import session from './session.json'
 import settings from './settings.json'
 import home from './home.json'
+import shareCard from './shareCard.json'
 import stats from './stats.json'
 import sync from './sync.json'
 import timer from './timer.json'
@@ -27,6 +28,7 @@ export const en = {
   settings,
   sync,
   timer,
+  shareCard,
   stats,
   home,
   transfer

@@ -10,6 +10,14 @@ import { Card, Text, TimeText } from '../../../ui/index.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { TrendText } from '../../components/TrendText.jsx'
 
+function describeSession (session, { runCount, savedRunCount }, t) {
+  // History counts every saved run and Stats only the timed ones, so a difference is spelled out.
+  const runsText = runCount > 0 && runCount < savedRunCount
+    ? t('stats.lastSession.timedRuns', { runCount, savedRunCount })
+    : t('common.runCount', { count: savedRunCount })
+  return [session.firearm?.name, t(`common.modeLong.${session.mode}`), runsText].filter(Boolean).join(' · ')
+}
+
 function AverageComparison ({ averageMs, previousAverageMs }) {
   const { t } = useTranslation()
   // The difference of the displayed averages, so that it matches what the shooter would subtract.
@@ -34,10 +42,7 @@ export function LastSessionCard ({ session, onPress }) {
         <Card onPress={onPress}>
           <Text color="secondary">{t('stats.lastSession.title', { day: formatRecentDay(session.date, clock.getTime(), t) })}</Text>
           <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
-          <Text color="secondary">
-            {[session.firearm?.name, t(`common.modeLong.${session.mode}`), t('common.runCount', { count: stats.savedRunCount })]
-              .filter(Boolean).join(' · ')}
-          </Text>
+          <Text color="secondary">{describeSession(session, stats, t)}</Text>
           {stats.bestFirstShotMs !== null && (
             <>
               <View style={styles.figures}>

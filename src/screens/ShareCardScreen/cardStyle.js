@@ -1,0 +1,8 @@
+import { THEMES } from '../../styles/index.js'
+
+// The card is drawn in the pixels of its PNG, and looks the same in both themes.
+export const CARD_SIZE = { widthPx: 1080, heightPx: 1920 }
+export const CARD_MARGIN = 80
+export const CONTENT_WIDTH = CARD_SIZE.widthPx - 2 * CARD_MARGIN
+export const CARD_COLORS = THEMES.dark.colors
+export const PANEL_RADIUS = 36

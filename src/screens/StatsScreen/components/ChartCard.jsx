@@ -1,0 +1,40 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { METRIC_NAMES, MIN_SESSION_COUNT, isTimeMetric } from '../../../store/stats/index.js'
+import { useTheme } from '../../../styles/index.js'
+import { Card, EmptyState, Select } from '../../../ui/index.js'
+import { TrendText } from '../../components/TrendText.jsx'
+import { getTrend } from '../chartLayout.js'
+import { formatCount, formatMetricValue } from '../statsText.js'
+import { TrendChart } from './TrendChart.jsx'
+
+function TrendSummary ({ metric, points }) {
+  const { t } = useTranslation()
+  const [startValue, endValue] = useMemo(() => getTrend(points.map(point => point.value)), [points])
+  const amount = formatMetricValue(metric, Math.abs(endValue - startValue))
+  const change = Number(amount) === 0 ? 0 : endValue - startValue
+  const directions = isTimeMetric(metric) ? ['faster', 'steady', 'slower'] : ['lower', 'steady', 'higher']
+  const direction = directions[Math.sign(change) + 1]
+
+  return (
+    <TrendText change={change} isImprovement={direction === 'faster' || direction === 'higher'}>
+      {t(`stats.trend.${direction}`, { amount, sessionCount: formatCount(points.length) })}
+    </TrendText>
+  )
+}
+
+/** `metricStats` belongs to the previous metric until the query for `selectedMetric` has returned. */
+export function ChartCard ({ metricStats: { metric, points }, selectedMetric, onMetricChange }) {
+  const { t } = useTranslation()
+  const options = METRIC_NAMES.map(name => ({ value: name, label: t(`stats.metrics.${name}.chartTitle`) }))
+
+  return (
+    <Card style={{ paddingBottom: useTheme().unit / 2 }}>
+      <Select isLabelHidden label={t('stats.chart.metric')} options={options} value={selectedMetric} onChange={onMetricChange} />
+      {points.length < MIN_SESSION_COUNT
+        ? <EmptyState icon="chart-line" title={t('stats.chart.emptyTitle')} message={t(`stats.metrics.${metric}.emptyMessage`)} />
+        : <><TrendSummary metric={metric} points={points} /><TrendChart metric={metric} points={points} /></>}
+    </Card>
+  )
+}
