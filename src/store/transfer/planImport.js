@@ -5,37 +5,42 @@ import { resolveFirearms } from './resolveFirearms.js'
 
 const CLOCK_TOLERANCE_MS = 60_000
 
+const getRunIds = sessions => new Set(sessions.flatMap(session => session.runs.map(run => run.id)))
+
 async function loadLogIndex (database) {
   const [sessionRows, runRows] = await Promise.all([
     database.query(`
       SELECT sessions.id, date, drillType, mode, firearms.name AS firearmName
       FROM sessions LEFT JOIN firearms ON firearms.id = sessions.firearmId WHERE sessions.deleted = 0`),
-    database.query('SELECT id, sessionId FROM runs WHERE deleted = 0')
+    database.query('SELECT id, sessionId, source FROM runs WHERE deleted = 0')
   ])
   const groupKeysBySessionId = new Map(sessionRows.map(row => [row.id, getGroupKey({ ...row, timeMs: Date.parse(row.date) })]))
   const sessionIdsByGroupKey = new Map()
   for (const [id, groupKey] of groupKeysBySessionId) sessionIdsByGroupKey.set(groupKey, [...sessionIdsByGroupKey.get(groupKey) ?? [], id])
   const sessionIdsByRunId = new Map(runRows.filter(row => groupKeysBySessionId.has(row.sessionId)).map(row => [row.id, row.sessionId]))
   const datesBySessionId = new Map(sessionRows.map(row => [row.id, row.date]))
-  return { datesBySessionId, groupKeysBySessionId, sessionIdsByGroupKey, sessionIdsByRunId }
+  return { runRows, datesBySessionId, groupKeysBySessionId, sessionIdsByGroupKey, sessionIdsByRunId }
 }
 
 /**
- * Run ids ignore the default mode and drill, so a file is recognized whichever defaults the user picks. In a file that is
- * mostly new, an equal row that was imported under other defaults is a different run, and gets an id of its own.
+ * Run ids ignore the default mode and drill, so a file is recognized whichever defaults the user picks. An id that is stored
+ * in another group is the same run only if the file is mostly known and holds that whole session. Otherwise a row
+ * of another sheet happens to be equal, and gets an id of its own.
  */
-function resolveIdCollisions (sessions, { groupKeysBySessionId, sessionIdsByRunId }) {
-  const runs = sessions.flatMap(session => session.runs)
-  const storedRunCount = runs.filter(run => sessionIdsByRunId.has(run.id)).length
-  if (storedRunCount === 0 || storedRunCount > runs.length / 2) return sessions
+function resolveIdCollisions (sessions, { runRows, groupKeysBySessionId, sessionIdsByRunId }) {
+  const fileRunIds = getRunIds(sessions)
+  const knownRunCount = runRows.filter(row => fileRunIds.has(row.id)).length
+  const partialSessionIds = new Set(runRows.filter(row => row.source === 'import' && !fileRunIds.has(row.id)).map(row => row.sessionId))
+
+  function isCollision (run, groupKey) {
+    const sessionId = sessionIdsByRunId.get(run.id)
+    if (!sessionId || run.hasExportedId || run.rowKey === groupKey || groupKeysBySessionId.get(sessionId) === groupKey) return false
+    return knownRunCount <= fileRunIds.size / 2 || partialSessionIds.has(sessionId)
+  }
 
   return sessions.map(session => ({
     ...session,
-    runs: session.runs.map(run => {
-      const storedGroupKey = groupKeysBySessionId.get(sessionIdsByRunId.get(run.id))
-      const isCollision = storedGroupKey && storedGroupKey !== session.groupKey && run.rowKey !== session.groupKey && !run.hasExportedId
-      return isCollision ? { ...run, id: deriveId(run.id, session.groupKey) } : run
-    })
+    runs: session.runs.map(run => isCollision(run, session.groupKey) ? { ...run, id: deriveId(run.id, session.groupKey) } : run)
   }))
 }
 
@@ -71,7 +76,7 @@ function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKe
 export async function planImport (database, sessionDrafts, onProgress) {
   const logIndex = await loadLogIndex(database)
   const sessions = resolveIdCollisions(sessionDrafts, logIndex)
-  const findEqualRun = createContentMatcher(database, logIndex, new Set(sessions.flatMap(session => session.runs.map(run => run.id))))
+  const findEqualRun = createContentMatcher(database, logIndex, getRunIds(sessions))
   const additions = []
   let existingRunCount = 0
 

@@ -34,6 +34,7 @@ export function resolveFirearms (sessions, storedFirearms) {
       })
   }
 
+  storedFirearms.forEach(registerFirearm)
   // Firearms with exported ids come first, so that rows added to an export by hand join them.
   sessions.filter(session => session.firearmId).forEach(resolveFirearm)
   const firearmIds = sessions.map(session => {

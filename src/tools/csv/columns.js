@@ -40,7 +40,7 @@ export const EXPORT_COLUMNS = [
     'totaltime finaltime runtime stringtime stagetime rawtime overalltime elapsedtime time overall elapsed lastshot seconds zeit'),
   defineUserColumn('shotTimesMs', 'Shot times', shotTimesType, 'shottime times'),
   defineUserColumn('location', 'Location', createTextType(LIMITS.locationLength), 'venue place where rangename club range'),
-  defineUserColumn('notes', 'Notes', createTextType(LIMITS.notesLength, { isVerbatim: true }),
+  defineUserColumn('notes', 'Notes', createTextType(LIMITS.notesLength, { isMultiline: true }),
     'note sessionnotes comments comment remarks'),
   defineUserColumn('caliber', 'Caliber', createTextType(LIMITS.caliberLength), 'calibre cal cartridge kaliber'),
   defineUserColumn('division', 'Division', createTextType(LIMITS.divisionLength), 'div'),

@@ -26,9 +26,10 @@ function assertCellCount ({ delimiter, headerCellCount }, columns, cells) {
 /** Parses a row's non-empty cells into an object by column key. */
 export function parseCells (table, columns, cells) {
   assertCellCount(table, columns, cells)
+  const isExportedRow = columns.some(({ key, columnIndex }) => key === 'sessionId' && cells[columnIndex])
   const values = {}
   for (const column of columns) {
-    const text = getCellText(cells[column.columnIndex] ?? '', column.type)
+    const text = getCellText(cells[column.columnIndex] ?? '', column.type, isExportedRow)
     if (text === '') continue
     try {
       const value = column.type.parse(text, column)

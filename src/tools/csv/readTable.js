@@ -1,5 +1,6 @@
 import Papa from 'papaparse'
 
+import { collapseSpaces } from './cells/text.js'
 import { CsvError } from './csvError.js'
 import { CSV_LIMITS, assertByteCount } from './limits.js'
 import { detectTableLayout, isFilledCell } from './tableLayout.js'
@@ -17,7 +18,7 @@ function decodeText (bytes) {
 
 function formatHeader (headerCell = '', unitCell = '') {
   const [, unit] = UNIT_CELL_PATTERN.exec(unitCell)
-  return (unit ? `${headerCell} (${unit})` : headerCell).replace(/\s+/g, ' ')
+  return collapseSpaces(unit ? `${headerCell} (${unit})` : headerCell)
 }
 
 /** Calls `onRow(cells, index)` for every row, and awaits `onProgress` between chunks. */

@@ -2,6 +2,7 @@ import { LIMITS } from '@beepmark/protocol'
 
 import { getDrillKey } from '../drillNames.js'
 import { convertToTimeMs, matchDate } from './cells/dates.js'
+import { collapseSpaces } from './cells/text.js'
 import { COLUMNS_BY_KEY } from './columns.js'
 import { CsvError } from './csvError.js'
 
@@ -13,8 +14,6 @@ const JOINED_TEXT_FIELDS = [
   { key: 'location', separator: ', ', maxLength: LIMITS.locationLength },
   { key: 'notes', separator: '\n', maxLength: LIMITS.notesLength }
 ]
-
-const collapseSpaces = text => text.replace(/\s+/g, ' ')
 
 /** The key under which firearm names are equal: letter case and the kind and number of spaces are ignored. */
 export const getFirearmKey = name => getDrillKey(collapseSpaces(name))
@@ -36,8 +35,7 @@ function getExportedTimeMs ({ sessionTimestamp, date }) {
 }
 
 function joinText (session, values, { key, separator, maxLength }) {
-  // Only exported text keeps its surrounding white space.
-  const text = values.sessionId ? values[key] : values[key]?.trim()
+  const text = values[key]
   if (!text || (separator + session[key] + separator).includes(separator + text + separator)) return session[key]
   const joinedText = session[key] ? session[key] + separator + text : text
   if (joinedText.length > maxLength) throw new CsvError('sessionTextTooLong', { column: COLUMNS_BY_KEY[key].header, max: maxLength })
@@ -52,9 +50,8 @@ export function addRowToSession (sessionsByKey, values, run, defaults) {
   const timeOfDay = values.timeOfDay ?? values.date.timeOfDay
   const timeMs = convertToTimeMs(values.date.day, timeOfDay)
   const { sessionId = null, mode = defaults.mode } = values
-  // A no-break or double space in a typed name would start a second firearm or drill.
-  const [firearmName, drillType] = [values.firearmName || null, values.drillType || defaults.drillType]
-    .map(name => name && !sessionId ? collapseSpaces(name) : name)
+  const firearmName = values.firearmName || null
+  const drillType = values.drillType || defaults.drillType
   const groupKey = getGroupKey({ timeMs, firearmName, drillType, mode })
   const key = groupKey + (sessionId ?? '')
   const session = sessionsByKey.get(key) ??

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDrillNamesQuery } from '../../../store/sessions/index.js'
 import { Button, ButtonRow, Dialog } from '../../../ui/index.js'
 import { FormTextField } from '../../components/FormTextField.jsx'
-import { useRecordForm } from '../../components/useRecordForm.jsx'
+import { useRecordForm } from '../../components/useRecordForm.js'
 
 const schema = sessionSchema.pick({ drillType: true })
 

@@ -5,17 +5,19 @@ import { LIMITS, idSchema, timerSetupSchema, timestampSchema } from '@beepmark/p
 import { CsvError } from '../csvError.js'
 import { matchDate, matchTimeOfDay } from './dates.js'
 import { formatDuration, parseDuration, parseDurationList } from './durations.js'
-import { escapeText, normalizeKeyword, unescapeText } from './text.js'
+import { collapseSpaces, escapeText, normalizeKeyword, unescapeText } from './text.js'
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|#?n\/?a|nan|null|none)$/i
 const DEFAULT_SETUP = timerSetupSchema.parse({})
 
-/** Returns the text to parse, which is empty if the cell holds no value. */
-export function getCellText (cell, type) {
-  if (type.isVerbatim) return cell
+/** Returns the text to parse, which is empty if the cell holds no value. Text in an exported row is taken exactly. */
+export function getCellText (cell, type, isExportedRow = false) {
+  if (cell === '' || (type.isText && isExportedRow)) return cell
   const text = cell.trim()
-  if (type.isText) return text
-  return PLACEHOLDER_PATTERN.test(text) ? '' : text.replace(/^'|[″”]$/g, '').normalize('NFKC')
+  if (PLACEHOLDER_PATTERN.test(text)) return ''
+  if (type.isMultiline) return text
+  // A no-break or double space in a typed name would start a second firearm or drill.
+  return type.isText ? collapseSpaces(text) : text.replace(/^'|[″”]$/g, '').normalize('NFKC')
 }
 
 function createMatchedType (errorCode, matchText) {
@@ -29,12 +31,12 @@ function createMatchedType (errorCode, matchText) {
   }
 }
 
-export function createTextType (maxLength, { isVerbatim = false } = {}) {
+export function createTextType (maxLength, { isMultiline = false } = {}) {
   return {
     isText: true,
-    isVerbatim,
+    isMultiline,
     parse (cellText) {
-      const text = isVerbatim ? unescapeText(cellText) : unescapeText(cellText).trim()
+      const text = isMultiline ? unescapeText(cellText) : unescapeText(cellText).trim()
       if (text.length > maxLength) throw new CsvError('textTooLong', { max: maxLength })
       return text
     },

@@ -3,6 +3,7 @@ import { isValid } from 'date-fns/isValid'
 import { parse } from 'date-fns/parse'
 
 import { CsvError } from '../csvError.js'
+import { collapseSpaces } from './text.js'
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst']
 
@@ -30,7 +31,7 @@ function createTimeOfDay ([, hours, minutes = 0, seconds = 0, fraction = '', mer
 }
 
 function normalizeDateText (text) {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[\u2010-\u2015\u2212]/g, '-').trim()
+  return collapseSpaces(text.normalize('NFKC')).toLowerCase().replace(/[\u2010-\u2015\u2212]/g, '-').trim()
 }
 
 /** Returns `{ clockMs, offsetMs }`, or null. `offsetMs` is null for local time. */

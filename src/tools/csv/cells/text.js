@@ -28,6 +28,10 @@ export function unescapeText (text) {
   return sanitizeText(text.startsWith("'") && isEscapeRequired(text) ? text.slice(1) : text)
 }
 
+export function collapseSpaces (text) {
+  return text.replace(/\s+/g, ' ')
+}
+
 /** Reduces a header or keyword to lowercase letters and digits without accents. */
 export function normalizeKeyword (text) {
   return text.normalize('NFKD').toLowerCase().replace(/[^a-z0-9]/g, '')
