@@ -198,6 +198,6 @@ CREATE INDEX ON photos (session_id, user_id) WHERE session_id IS NOT NULL;
 
 -- The photo store keys that await removal: a deleted photo's file or a deleted user's directory.
 CREATE TABLE photo_removals (
-  key text PRIMARY KEY,
+  key text COLLATE "C" PRIMARY KEY,
   next_attempt_at timestamptz NOT NULL DEFAULT now()
 );

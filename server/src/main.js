@@ -1,5 +1,3 @@
-import { once } from 'node:events'
-
 import { createSmtpMailer } from './accounts/smtpMailer.js'
 import { readConfig } from './config.js'
 import { connectDatabase, createFilePhotoStore, createServer, migrateDatabase } from './index.js'
@@ -21,11 +19,12 @@ await runCommand(async () => {
     server.log.warn('TRUSTED_PROXIES is not set, so all clients behind the TLS proxy share one sign-in throttle')
   }
 
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')])
+  // The listeners stay registered, because npm and a process manager may both forward the signal.
+  const stopSignal = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve))
   await server.listen({ host, port, listenTextResolver: () => `listening on port ${server.server.address().port}` })
     .catch(wrapError('Cannot listen on HOST and PORT.'))
 
-  const [signal] = await stopSignal
+  const signal = await stopSignal
   server.log.info({ signal }, 'shutting down')
   await server.close()
   await database.close()

@@ -29,12 +29,12 @@ export function startServerProcess (variables) {
 }
 
 /** Waits until the spawned server `child` listens. Returns `{ url, pid, getOutput, stop }`. */
-export async function waitForServer (child) {
+export async function waitForServer (child, sendSignal = signal => child.kill(signal)) {
   const chunks = []
   const getOutput = () => Buffer.concat(chunks).toString()
   for (const stream of [child.stdout, child.stderr]) stream.on('data', chunk => chunks.push(chunk))
 
-  const killChild = () => child.kill()
+  const killChild = () => sendSignal('SIGTERM')
   process.once('exit', killChild)
   const exit = once(child, 'close').then(([exitCode]) => exitCode).finally(() => process.off('exit', killChild))
 
@@ -54,7 +54,7 @@ export async function waitForServer (child) {
     getOutput,
     /** Sends `signal` and returns the exit status. */
     stop (signal = 'SIGTERM') {
-      child.kill(signal)
+      sendSignal(signal)
       return exit
     }
   }

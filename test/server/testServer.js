@@ -19,7 +19,8 @@ export async function startTestServer (options) {
   const removeData = () => Promise.all([dropDatabase(), rm(photoDirectory, { recursive: true, force: true })])
 
   const defaultOptions = { databaseUrl, photoDirectory, port: 0, tokenSecret: TEST_TOKEN_SECRET, printLine: () => {} }
-  const server = await startDevServer({ ...defaultOptions, ...options }).catch(async error => {
+  const startInstance = overrides => startDevServer({ ...defaultOptions, ...options, ...overrides })
+  const server = await startInstance().catch(async error => {
     await removeData()
     throw error
   })
@@ -37,6 +38,8 @@ export async function startTestServer (options) {
     createClient: async email => createApiClient(url, await signIn(email)),
     /** Starts a production server process that shares the database, the photos and the tokens. The caller stops it. */
     startReplica: variables => startServerProcess({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory, ...variables }),
+    /** Likewise, but in this process, with `overrides` for startDevServer. The caller closes it. */
+    startDevReplica: startInstance,
     readSignInCode: async email => (await requestJson('GET', `${url}/dev/sign-in-code?${new URLSearchParams({ email })}`)).code,
     rotateSyncEpoch: () => rotateSyncEpoch(database),
     close: () => server.close().finally(removeData)

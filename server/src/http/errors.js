@@ -20,6 +20,8 @@ export function sendError (error, request, reply) {
   const { code, message, statusCode, retryAfterSeconds } = convertError(error, request)
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed')
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer')
+  // Fastify would close the connection, and a client that is still sending would see a reset instead of the 413.
+  if (statusCode === 413) reply.removeHeader('connection')
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds)
   return reply.code(statusCode).type('application/json').send({ code, message })
 }

@@ -2,9 +2,10 @@ export async function queueRemovals (transaction, keys) {
   await transaction.query('INSERT INTO photo_removals (key) SELECT unnest($1::text[]) ON CONFLICT DO NOTHING', [keys])
 }
 
-/** Waits for a removal of `key` that is in progress, so that a file written afterwards is safe. */
+/** Dequeues `key` and the keys under it. Waits for a removal in progress, so that a file written afterwards is safe. */
 export async function cancelRemoval (transaction, key) {
-  await transaction.query('DELETE FROM photo_removals WHERE key = $1', [key])
+  // '~' sorts after every character of a key.
+  await transaction.query('DELETE FROM photo_removals WHERE key BETWEEN $1 AND $2', [key, `${key}/~`])
 }
 
 /** Processes the removal of `key`, or by default any that is due. Returns false if there was none. */

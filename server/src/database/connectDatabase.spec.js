@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict'
+import { readdir } from 'node:fs/promises'
+import { after, test } from 'node:test'
+
+import {
+  assertError, assertPush, buildLinkedUpserts, createApiClient, createTestDatabase, interruptPush, startDatabaseProxy, startTestServer
+} from '../../../test/server/index.js'
+import { migrateDatabase } from './migrateDatabase.js'
+
+const server = await startTestServer({ logging: { level: 'silent' } })
+after(server.close)
+
+for (const functionName of ['pg_terminate_backend', 'pg_cancel_backend']) {
+  test(`a push interrupted by ${functionName} gets 503, stores nothing and succeeds when repeated`, async () => {
+    const client = await server.createClient()
+    const items = Object.values(buildLinkedUpserts())
+
+    const response = await interruptPush(
+      server.database,
+      () => client.sendRequest('POST', '/sync/push', { json: items }),
+      backendPid => server.database.query(`SELECT ${functionName}($1)`, [backendPid])
+    )
+    assertError(response, 'unavailable')
+    assert.deepEqual(await client.pullChanges(), [])
+    await assertPush(client, items)
+  })
+}
+
+test('while PostgreSQL restarts, routes answer 503 and never 401, and the server then recovers by itself', async t => {
+  const proxy = await startDatabaseProxy(server.databaseUrl)
+  const replica = await server.startDevReplica({ databaseUrl: proxy.url })
+  t.after(() => replica.close().finally(proxy.stop))
+  const client = createApiClient(replica.url, await server.signIn())
+  const items = Object.values(buildLinkedUpserts())
+  const sendPush = () => client.sendRequest('POST', '/sync/push', { json: items })
+  // Leaves idle connections in the pool, which fail differently from the busy one.
+  await Promise.all([client.pullPage(), client.pullPage(), client.pullPage()])
+
+  assertError(await interruptPush(server.database, sendPush, proxy.stop), 'unavailable')
+  assertError(await client.sendRequest('GET', '/health'), 'unavailable')
+  assertError(await client.sendRequest('GET', '/sync/pull'), 'unavailable')
+  assertError(await client.sendRequest('POST', '/auth/refresh', { json: { refreshToken: client.refreshToken } }), 'unavailable')
+
+  await proxy.start()
+  assert.equal((await client.sendRequest('GET', '/health')).status, 200)
+  await assertPush(client, items)
+})
+
+test('a transaction that throws is rolled back, and a constraint violation is not reported as an outage', async () => {
+  await assert.rejects(server.database.runTransaction(async transaction => {
+    await transaction.query('DELETE FROM sync_state')
+    await transaction.query('INSERT INTO sync_state (is_singleton) VALUES (false)')
+  }), { code: '23514' })
+  assert.equal((await server.database.query('SELECT FROM sync_state')).rowCount, 1)
+})
+
+test('replicas that start together apply each migration once', async t => {
+  const { url, drop } = await createTestDatabase()
+  t.after(drop)
+  const migrationNames = await Promise.all([1, 2, 3, 4].map(() => migrateDatabase(url)))
+  assert.deepEqual(migrationNames.flat().map(name => `${name}.sql`), await readdir(new URL('../../migrations', import.meta.url)))
+})

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict'
+import { execFile } from 'node:child_process'
+import { after, test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { promisify } from 'node:util'
+
+import { changeSchema, INITIAL_SINCE, LIMITS, pullResponseSchema, SERVER_RECORD_SCHEMAS } from '@beepmark/protocol'
+
+import {
+  assertPush, buildDelete, buildLinkedUpserts, buildUpsert, createApiClient, getTimestamp, startTestServer
+} from '../../../test/server/index.js'
+
+const server = await startTestServer()
+after(server.close)
+
+const listIds = changes => changes.map(change => change.entityId)
+
+test('changes match the protocol, and an empty page returns since unchanged', async () => {
+  const client = await server.createClient()
+  const emptyPage = pullResponseSchema.parse((await client.sendRequest('GET', '/sync/pull')).body)
+  assert.deepEqual([emptyPage.changes, emptyPage.nextSince, emptyPage.hasMore], [[], INITIAL_SINCE, false])
+
+  await assertPush(client, [...Object.values(buildLinkedUpserts()), buildDelete(buildUpsert('drill'), getTimestamp(1))])
+  const page = await client.pullPage()
+  assert.equal(page.changes.length, 6)
+  for (const change of page.changes) {
+    assert.deepEqual(changeSchema.parse(change), change)
+    assert.deepEqual(SERVER_RECORD_SCHEMAS[change.entity].parse(change.payload), change.payload)
+    assert.equal(change.updatedAt, change.payload.updatedAt)
+  }
+  assert.equal((await client.pullPage(page.nextSince)).nextSince, page.nextSince)
+})
+
+test('since is server time, so an old edit that is uploaded late is still pulled', async () => {
+  const client = await server.createClient()
+  await assertPush(client, [buildUpsert('firearm', { updatedAt: getTimestamp(1000) })])
+  const { nextSince } = await client.pullPage()
+
+  const lateItem = buildUpsert('firearm', { updatedAt: getTimestamp(1) })
+  await assertPush(client, [lateItem])
+  assert.deepEqual(listIds(await client.pullChanges(nextSince)), [lateItem.entityId])
+})
+
+test('changed_at advances 1 ms per row when the database clock has stepped back', async () => {
+  const client = await server.createClient()
+  const cursor = '2999-01-01T00:00:00.000Z'
+  await server.database.query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [client.user.id, cursor])
+
+  await assertPush(client, Object.values(buildLinkedUpserts()))
+  await assertPush(client, [buildUpsert('drill'), buildUpsert('drill')])
+  const page = await client.pullPage(cursor)
+  assert.deepEqual([page.changes.length, page.nextSince], [7, '2999-01-01T00:00:00.007Z'])
+})
+
+test('pages hold at most 500 records across entities, with none repeated or skipped', async () => {
+  const client = await server.createClient()
+  const batches = ['session', 'firearm', 'session', 'drill'].map(entity => Array.from({ length: 250 }, () => buildUpsert(entity)))
+  for (const batch of batches) await assertPush(client, batch)
+
+  const firstPage = await client.pullPage()
+  const secondPage = await client.pullPage(firstPage.nextSince)
+  assert.deepEqual([firstPage.changes.length, firstPage.hasMore, secondPage.hasMore], [LIMITS.pullRecordCount, true, false])
+  assert.deepEqual(listIds([...firstPage.changes, ...secondPage.changes]), listIds(batches.flat()))
+})
+
+test('a page of large records ends near 1 MB, so that a slow link can finish it', async () => {
+  const client = await server.createClient()
+  const items = Array.from({ length: 120 }, () => buildUpsert('session', { notes: '的'.repeat(LIMITS.notesLength) }))
+  await assertPush(client, items)
+
+  const { headers, body } = await client.sendRequest('GET', '/sync/pull')
+  assert.ok(body.hasMore && Number(headers.get('content-length')) < 1_100_000)
+  assert.deepEqual(listIds(await client.pullChanges()), listIds(items))
+})
+
+test('syncEpoch is constant until the operator\'s command rotates it', async () => {
+  const client = await server.createClient()
+  const { syncEpoch } = await client.pullPage()
+  assert.equal((await client.pullPage()).syncEpoch, syncEpoch)
+
+  const commandPath = fileURLToPath(new URL('../rotateEpoch.js', import.meta.url))
+  const { stdout } = await promisify(execFile)(process.execPath, [commandPath], { env: { ...process.env, DATABASE_URL: server.databaseUrl } })
+  const { syncEpoch: rotatedEpoch } = await client.pullPage()
+  assert.notEqual(rotatedEpoch, syncEpoch)
+  assert.ok(stdout.includes(rotatedEpoch))
+})
+
+test('a reader that pulls while four writers push through two server processes misses no row', async t => {
+  const replicas = await Promise.all([server.startReplica(), server.startReplica()])
+  t.after(() => Promise.all(replicas.map(replica => replica.stop())))
+  const credentials = await server.signIn()
+  const getClient = index => createApiClient(replicas[index % 2].url, credentials)
+
+  const pushedIds = []
+  async function runWriter (writerIndex) {
+    for (let batchIndex = 0; batchIndex < 25; batchIndex++) {
+      // Mixed sizes let a short transaction start after a long one and, without the user lock, commit before it.
+      const groupCount = (batchIndex + writerIndex) % 5 === 0 ? 40 : 1
+      const items = Array.from({ length: groupCount }, () => Object.values(buildLinkedUpserts())).flat()
+      await assertPush(getClient(writerIndex), items)
+      pushedIds.push(...listIds(items))
+    }
+  }
+
+  const pulledIds = []
+  let isWriting = true
+  async function runReader () {
+    let since
+    for (let pullIndex = 0; isWriting; pullIndex++) {
+      const page = await getClient(pullIndex).pullPage(since)
+      pulledIds.push(...listIds(page.changes))
+      since = page.nextSince
+    }
+    assert.ok(pulledIds.length > 0)
+    pulledIds.push(...listIds(await getClient(0).pullChanges(since)))
+  }
+
+  const writers = Promise.all([0, 1, 2, 3].map(runWriter)).finally(() => {
+    isWriting = false
+  })
+  await Promise.all([writers, runReader()])
+  assert.equal(pushedIds.length, 4400)
+  assert.deepEqual(pulledIds.sort(), pushedIds.sort())
+})
