@@ -36,7 +36,7 @@ export default {
       displayName: platformName,
       testMatch: PHONE_SPECS,
       haste: { defaultPlatform: platformName, platforms: [platformName, 'native'] },
-      setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules/setup.js']
+      setupFilesAfterEnv: ['<rootDir>/test/phone/removeMissingBuiltIns.js', '<rootDir>/test/phone/nativeModules/setup.js']
     }))
   ]
 }

@@ -1,0 +1,138 @@
+import { buildFirearm, buildRun } from '../../../test/fakes/index.js'
+import { createMockServer, runBeforeResponse } from '../../../test/msw/index.js'
+import { createTestDevice, syncDevices } from '../../../test/sync/index.js'
+import { deleteFirearm } from '../firearms/index.js'
+import { deleteRun, restoreRun, saveRun } from '../runs/index.js'
+import { deleteSession } from '../sessions/index.js'
+
+const ONE_DAY_MS = 24 * 3600_000
+
+let server, first, second
+
+beforeEach(async () => {
+  server = createMockServer()
+  first = await createTestDevice(server)
+  second = await createTestDevice(server)
+})
+
+async function syncBetweenPullAndPush (outerDevice, innerDevice) {
+  server.addFault('GET /sync/pull', runBeforeResponse(innerDevice.syncNow), 1)
+  await outerDevice.syncNow()
+}
+
+const ARRIVAL_ORDERS = [
+  ['first syncs before second', () => syncDevices(first, second)],
+  ['second syncs before first', () => syncDevices(second, first)],
+  ['first syncs between second\'s pull and push', () => syncBetweenPullAndPush(second, first)],
+  ['second syncs between first\'s pull and push', () => syncBetweenPullAndPush(first, second)]
+]
+
+async function readConvergedLog () {
+  await syncDevices(first, second, first)
+  const log = await first.readLog()
+  expect(await second.readLog()).toEqual(log)
+  expect([...await first.readTable('outbox'), ...await second.readTable('outbox')]).toEqual([])
+  return log
+}
+
+async function shareSession (fields) {
+  const records = await first.addSession(fields)
+  await syncDevices(first, second)
+  await server.clock.advanceTime(1000)
+  return records
+}
+
+async function editNotes (device, session, notes) {
+  await device.saveRecord('session', { id: session.id, notes })
+  await server.clock.advanceTime(1000)
+}
+
+describe.each(ARRIVAL_ORDERS)('conflicts when %s', (title, deliverChanges) => {
+  it('keeps the newer of two edits', async () => {
+    const { session } = await shareSession()
+    await editNotes(first, session, 'Older')
+    await editNotes(second, session, 'Newer')
+    await deliverChanges()
+    expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+  })
+
+  it('keeps a deleted session, with its notes, for the runs that the deleting device never saw', async () => {
+    const { session } = await shareSession({ notes: 'Grip' })
+    const newRun = await second.saveRecord('run', buildRun({ sessionId: session.id }))
+    await server.clock.advanceTime(1000)
+    await first.dispatch(deleteSession(session.id))
+    await deliverChanges()
+    expect(await readConvergedLog()).toMatchObject({ session: [{ id: session.id, notes: 'Grip' }], run: [newRun] })
+  })
+
+  it('deletes a session whose run was edited before the delete', async () => {
+    const { session, runs } = await shareSession()
+    await second.saveRecord('run', { id: runs[0].id, parMs: 2000 })
+    await server.clock.advanceTime(1000)
+    await first.dispatch(deleteSession(session.id))
+    await deliverChanges()
+    expect(await readConvergedLog()).toMatchObject({ session: [], run: [] })
+  })
+
+  it('archives a deleted firearm that the other device has used', async () => {
+    const firearm = await first.saveRecord('firearm', buildFirearm())
+    await syncDevices(first, second)
+    await second.addSession({ firearmId: firearm.id })
+    await first.dispatch(deleteFirearm(firearm.id))
+    await deliverChanges()
+    expect(await readConvergedLog()).toMatchObject({ firearm: [{ name: firearm.name, archived: true }], session: [{ firearmId: firearm.id }] })
+  })
+})
+
+describe('tombstones', () => {
+  it('keeps device-only data while its record changes, and purges it with the record', async () => {
+    const firearm = await first.saveRecord('firearm', buildFirearm())
+    const { session } = await first.addSession({ runCount: 0, firearmId: firearm.id })
+    const envelope = { binMs: 10, levels: new Uint8Array(4), candidates: [] }
+    const run = await first.dispatch(saveRun(buildRun({ sessionId: session.id }), { envelope }))
+    await first.getDatabase().runTransaction(transaction =>
+      transaction.replaceRows('calibrations', [{ firearmId: firearm.id, mode: 'live', sensitivity: 4 }]))
+    const countRows = async () => (await Promise.all(['firearms', 'sessions', 'runs', 'runEnvelopes', 'calibrations'].map(first.readTable)))
+      .map(rows => rows.length)
+
+    await syncDevices(first, second)
+    await second.saveRecord('run', { id: run.id, parMs: 2000 })
+    await syncDevices(second, first)
+    expect(await countRows()).toEqual([1, 1, 1, 1, 1])
+
+    await second.dispatch(deleteSession(session.id))
+    await second.dispatch(deleteFirearm(firearm.id))
+    await syncDevices(second, first)
+    expect(await countRows()).toEqual([0, 0, 0, 0, 0])
+  })
+
+  it('restores a run by Undo after its delete has synced', async () => {
+    const { runs } = await shareSession()
+    const run = await first.dispatch(deleteRun(runs[0].id))
+    await syncDevices(first, second)
+    await server.clock.advanceTime(1000)
+    await first.dispatch(restoreRun(run))
+    expect((await readConvergedLog()).run).toMatchObject([{ id: run.id, shots: run.shots }])
+  })
+})
+
+describe('clock skew', () => {
+  it.each([ONE_DAY_MS, -ONE_DAY_MS])('orders offline edits by server time when one clock is off by %d ms', async clockSkewMs => {
+    first.clockSkewMs = clockSkewMs
+    const { session } = await shareSession()
+    for (const [olderDevice, newerDevice] of [[first, second], [second, first]]) {
+      await editNotes(olderDevice, session, 'Older')
+      await editNotes(newerDevice, session, 'Newer')
+      expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+    }
+  })
+
+  it('resets a queued timestamp more than 60 s ahead to the server time', async () => {
+    await first.syncNow()
+    first.clockSkewMs = ONE_DAY_MS
+    await first.saveRecord('firearm', buildFirearm())
+    await first.syncNow()
+    const [item] = JSON.parse(server.getRequests('POST /sync/push')[0].body)
+    expect(Date.parse(item.updatedAt)).toBe(server.clock.getTime())
+  })
+})

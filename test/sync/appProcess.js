@@ -1,0 +1,47 @@
+const waitForever = () => new Promise(() => {})
+
+/**
+ * One run of the app on `devicePlatform`. Once it is killed, none of its storage or network calls starts or returns.
+ * A step is a write or a request.
+ */
+export function createAppProcess (devicePlatform) {
+  let isKilled = false
+  let remainingStepCount = Infinity
+  let reportKill = null
+
+  function killNow () {
+    isKilled = true
+    reportKill?.()
+  }
+
+  const guardCall = (method, isStep) => async (...parameters) => {
+    if (isStep && remainingStepCount-- <= 0) killNow()
+    if (isKilled) return waitForever()
+    return method(...parameters).finally(() => isKilled && waitForever())
+  }
+
+  function guardMethods (target, { reads, steps }) {
+    // The method is looked up on each call, so that a test can replace it after the launch.
+    const guardMethod = name => guardCall(async (...parameters) => target[name](...parameters), steps.includes(name))
+    return Object.fromEntries([...reads, ...steps].map(name => [name, guardMethod(name)]))
+  }
+
+  const sqlite = guardMethods(devicePlatform.sqlite, { reads: ['open'], steps: ['remove'] })
+
+  return {
+    platform: {
+      ...devicePlatform,
+      ...guardMethods(devicePlatform, { reads: [], steps: ['fetch'] }),
+      sqlite: { ...sqlite, open: async name => guardMethods(await sqlite.open(name), { reads: ['query', 'close'], steps: ['executeBatch'] }) },
+      files: guardMethods(devicePlatform.files, { reads: ['getUri', 'readBytes', 'listFiles'], steps: ['writeBytes', 'importFile', 'remove'] }),
+      secureTokenStore: guardMethods(devicePlatform.secureTokenStore, { reads: ['load'], steps: ['save', 'clear'] })
+    },
+    isKilled: () => isKilled,
+    killNow,
+    /** Kills the app when it starts the step after the next `stepCount`, and resolves then. */
+    killAfterSteps: stepCount => new Promise(resolve => {
+      remainingStepCount = stepCount
+      reportKill = resolve
+    })
+  }
+}
