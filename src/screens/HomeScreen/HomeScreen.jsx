@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import { useLatestSessionQuery } from '../../store/sessions/index.js'
+import { selectSyncProgress } from '../../store/sync/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Icon, Screen } from '../../ui/index.js'
 import { QueryBoundary } from '../components/QueryBoundary.jsx'
@@ -16,6 +18,8 @@ export function HomeScreen ({ navigation }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const queries = [useLatestSessionQuery(), useFirearmsQuery()]
+  // While a new device is still fetching the log, an empty table does not mean an empty log.
+  const isPulling = useSelector(state => selectSyncProgress(state)?.phase === 'pull')
   const logo = <View style={styles.logo}><Icon name="timer-outline" color="highlight" size="large" /></View>
 
   return (
@@ -25,7 +29,7 @@ export function HomeScreen ({ navigation }) {
         {(session, firearms) => (
           <>
             {session && <LastSessionCard session={session} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })} />}
-            {firearms.length === 0 && (
+            {firearms.length === 0 && !isPulling && (
               <PromptCard
                 icon="pistol"
                 title={t('home.firstFirearm.title')}
@@ -33,7 +37,7 @@ export function HomeScreen ({ navigation }) {
                 onPress={() => navigation.navigate('FirearmForm')}
               />
             )}
-            {!session && (
+            {!session && !isPulling && (
               <PromptCard
                 icon="timer-play-outline"
                 title={t('home.firstSession.title')}

@@ -14,7 +14,7 @@ export function SyncStatusButton () {
     <IconButton
       {...SYNC_STATUS_APPEARANCES[status]}
       label={t('sync.statusButton', { status: t(`sync.status.${status}`) })}
-      onPress={() => navigation.navigate('Settings')}
+      onPress={() => navigation.navigate('Settings', { isAccountRequested: true })}
     />
   )
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg'
+import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
 import { useTheme } from '../../../styles/index.js'
 import { Card } from '../../../ui/index.js'
@@ -28,7 +28,7 @@ export function EnvelopeChart ({ envelope, shots, candidates }) {
           <Svg width="100%" height="100%">
             <Path d={bars.map(bar => createBarPath(bar.x, Math.max(2, bar.size * PLOT_HEIGHT))).join('')} stroke={colors.text} strokeWidth={2} />
             <Path d={candidateXs.map(x => createBarPath(x, PLOT_HEIGHT)).join('')} stroke={colors.outline} strokeWidth={2} strokeDasharray="4 4" />
-            {shotMarkers.map(({ number, x }) => <Rect key={number} x={x - 1} y={LABEL_HEIGHT} width={2} height={PLOT_HEIGHT} fill={colors.highlight} />)}
+            <Path d={shotMarkers.map(({ x }) => createBarPath(x, PLOT_HEIGHT)).join('')} stroke={colors.highlight} strokeWidth={2} />
             {shotMarkers.filter(marker => marker.isLabelled).map(({ number, x }) => (
               <SvgText key={number} x={x} y={fontSize} textAnchor="middle" fontFamily={fontFamily} fontSize={fontSize} fill={colors.highlight}>
                 {number}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { signOut } from '../../../store/account/index.js'
+import { selectFailedSaveCount } from '../../../store/timer/index.js'
 import { Button, Dialog, Notice } from '../../../ui/index.js'
 import { useAccountAction } from '../../components/useAccountAction.js'
 import { useSyncStatus } from '../../components/useSyncStatus.js'
@@ -13,7 +14,7 @@ export function SignOutDialog ({ onDismiss }) {
   const dispatch = useDispatch()
   const { summary } = useSyncStatus()
   const signOutAction = useAccountAction(() => dispatch(signOut()))
-  const unsyncedCount = summary ? summary.pendingCount + summary.errorCount : 0
+  const unsyncedCount = useSelector(selectFailedSaveCount) + (summary ? summary.pendingCount + summary.errorCount : 0)
   const hasUnsyncedItems = unsyncedCount > 0
   const defaultMessage = t(summary ? 'account.signOut.message' : 'account.signOut.unknownMessage')
 
