@@ -1,3 +1,4 @@
+import { PAR_TONE } from '../tones.js'
 import { REFRACTORY_MS, getThresholdDb } from './thresholds.js'
 import { convertAmplitudeToDb, convertMsToSamples } from './units.js'
 
@@ -13,6 +14,10 @@ export function createShotDetector ({ sampleRate, mode, sensitivity }) {
   const frames = []
   let [previous, energy, peak, sampleCount] = [0, 0, 0, 0]
   let nextShotIndex = Infinity
+  let nextCandidateIndex = 0
+  let secondPrevious = 0
+  const notchCoefficient = 2 * Math.cos(2 * Math.PI * PAR_TONE.frequencyHz / sampleRate)
+  let notchedEnergy = 0
 
   function detectImpulse () {
     const before = frames.slice(0, -AFTER_FRAME_COUNT)
@@ -21,7 +26,13 @@ export function createShotDetector ({ sampleRate, mode, sensitivity }) {
     const getMeanEnergy = items => items.reduce((sum, frame) => sum + frame.energy, 0) / items.length
     const isRising = Math.min(after[0].energy, getMeanEnergy(after)) > MIN_ENERGY_RATIO * getMeanEnergy(before)
     const peakDb = convertAmplitudeToDb(Math.max(...after.map(frame => frame.peak)))
-    if (onsetIndex < nextShotIndex || !isRising || peakDb <= getThresholdDb(sensitivity)) return []
+    if (after.reduce((sum, frame) => sum + frame.notchedEnergy, 0) < 0.05 * after.length * getMeanEnergy(after)) return []
+    if (onsetIndex < nextShotIndex || !isRising || peakDb <= getThresholdDb(sensitivity) - 6) return []
+    if (peakDb <= getThresholdDb(sensitivity)) {
+      if (onsetIndex < nextCandidateIndex) return []
+      nextCandidateIndex = onsetIndex + convertMsToSamples(REFRACTORY_MS[mode], sampleRate)
+      return [{ onsetIndex, peakDb, isShot: false }]
+    }
     nextShotIndex = onsetIndex + convertMsToSamples(REFRACTORY_MS[mode], sampleRate)
     return [{ onsetIndex, peakDb, isShot: true }]
   }
@@ -31,10 +42,12 @@ export function createShotDetector ({ sampleRate, mode, sensitivity }) {
     for (const sample of samples) {
       energy += (sample - previous) ** 2
       peak = Math.max(peak, Math.abs(sample))
+      notchedEnergy += (sample - notchCoefficient * previous + secondPrevious) ** 2
+      secondPrevious = previous
       previous = sample
       if (++sampleCount % frameLength > 0) continue
-      if (frames.push({ energy, peak }) > BEFORE_FRAME_COUNT + AFTER_FRAME_COUNT) frames.shift()
-      energy = peak = 0
+      if (frames.push({ energy, peak, notchedEnergy }) > BEFORE_FRAME_COUNT + AFTER_FRAME_COUNT) frames.shift()
+      energy = peak = notchedEnergy = 0
       impulses.push(...detectImpulse())
     }
     return impulses
