@@ -79,8 +79,6 @@ export const tombstoneSchema = z.object({
   deleted: z.literal(true)
 })
 
-export const deletePayloadSchema = tombstoneSchema.pick({ id: true, sessionId: true })
-
 /** By entity name, the schema of a pull change's `payload` and of a push result's `record`. */
 export const SERVER_RECORD_SCHEMAS = Object.fromEntries(ENTITIES.map(entity => [
   entity,
@@ -90,12 +88,13 @@ export const SERVER_RECORD_SCHEMAS = Object.fromEntries(ENTITIES.map(entity => [
 /**
  * A push item or a pull change. `payload` is validated separately by entity, so that one invalid
  * record fails alone. `entityId` and `updatedAt` take precedence over their copies in `payload`.
+ * A delete needs no payload.
  */
 export const changeSchema = z.object({
   entity: z.enum(ENTITIES),
   entityId: idSchema,
   op: z.enum(OPERATIONS),
-  payload: z.looseObject({}),
+  payload: z.looseObject({}).nullish(),
   updatedAt: timestampSchema
 })
 
@@ -114,7 +113,9 @@ export const pushResultSchema = z.object({
 
 export const pushResponseSchema = z.object({ results: z.array(pushResultSchema), serverTime: timestampSchema })
 
-export const pullQuerySchema = z.object({ since: timestampSchema.default(INITIAL_SINCE) })
+export const pullQuerySchema = z.object({
+  since: z.string().max(64).optional().describe('The previous page\'s nextSince, in any ISO 8601 form. Omit it to read from the start.')
+})
 
 export const pullResponseSchema = z.object({
   // Each element is validated separately with changeSchema.

@@ -63,13 +63,14 @@ CREATE TABLE firearms (
   updated_at timestamptz NOT NULL,
   created_at timestamptz,
   deleted boolean NOT NULL,
+  -- On a tombstone, true once a pushed session has referenced it.
   archived boolean,
   name varchar(40) CHECK (name <> ''),
   caliber varchar(20) CHECK (caliber <> ''),
   division varchar(30) CHECK (division <> ''),
   PRIMARY KEY (user_id, id),
   CONSTRAINT firearms_content_check CHECK (CASE WHEN deleted
-    THEN num_nonnulls(created_at, archived, name, caliber, division) = 0
+    THEN num_nonnulls(created_at, name, caliber, division) = 0
     ELSE num_nulls(created_at, archived, name, caliber, division) = 0 END)
 );
 

@@ -62,6 +62,8 @@ export async function createServer ({
   server.setValidatorCompiler(validatorCompiler)
   server.setSerializerCompiler(serializerCompiler)
   server.removeContentTypeParser('text/plain')
+  // Many clients send Content-Type: application/json with every request, and Fastify would refuse the empty body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true })
   server.setErrorHandler(sendError)
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path.')

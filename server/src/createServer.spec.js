@@ -120,7 +120,7 @@ describe('a malformed request', () => {
       ['POST', '/sync/push', { body: oversizedBody, headers: JSON_HEADERS }, 'payload_too_large', /2097152/],
       ['POST', '/sync/push', { body: Readable.from([oversizedBody, oversizedBody]), headers: JSON_HEADERS }, 'payload_too_large', /2097152/],
       ['POST', '/sync/push', { body: '[]' }, 'unsupported_media_type', /Content-Type/],
-      ['GET', '/sync/pull?since=0000-01-01T00:00:00Z', {}, 'invalid_request', /since/],
+      ['GET', '/sync/pull?since=2020-13-01T00:00:00Z', {}, 'invalid_request', /since/],
       ['POST', '/auth/code', { json: { email: 'a@example.com\r\nBcc: b@example.com' } }, 'invalid_request', /email/],
       ['POST', '/auth/code', { json: { email: 'a@example.com, b@example.com' } }, 'invalid_request', /email/],
       ['POST', '/auth/code', { body: oversizedBody, headers: JSON_HEADERS }, 'payload_too_large', /4096/],

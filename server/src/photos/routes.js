@@ -41,8 +41,8 @@ export async function registerPhotoRoutes (server, { services }) {
 // A plugin of its own, because content type parsers apply per plugin.
 async function registerUploadRoute (server, { services }) {
   server.removeAllContentTypeParsers()
-  // Leaves the body unread, for the handler to stream to disk.
-  server.addContentTypeParser(PHOTO_CONTENT_TYPE, async () => {})
+  // Leaves the body unread, for the handler to stream to disk. The JPEG signature decides, not the Content-Type.
+  server.addContentTypeParser('*', async () => {})
 
   server.put('/photos/:id/content', {
     schema: {

@@ -6,12 +6,14 @@ import { TABLES } from './tables.js'
 const STALE = {}
 
 export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions, requiredFirearmIds }) {
-  // A session of this request references a firearm whose tombstone has no text; this outdated copy supplies it.
-  const isRestoredAsArchived = !isNewer && stored.deleted && item.entity === 'firearm' && requiredFirearmIds.has(item.entityId)
+  // A pushed session references this firearm, whose tombstone has no text; the outdated copy supplies it.
+  const isRestoredAsArchived = !isNewer && stored.deleted && requiredFirearmIds.has(item.entityId)
   if (!isNewer && !isRestoredAsArchived) return STALE
 
   const previous = stored?.deleted ? undefined : stored
   const fields = { ...previous, ...item.payload, id: item.entityId, updatedAt: capUpdatedAt(item, stored, serverTime) }
+  // null clears a field: the schema then supplies its default, such as null, '' or [].
+  for (const field in fields) fields[field] ??= undefined
   if (isRestoredAsArchived) fields.archived = true
   if (item.entity === 'photo') fields.remoteKey = previous?.remoteKey ?? null
 

@@ -120,17 +120,24 @@ describe('a deleted firearm that a session references', () => {
     assert.deepEqual(await pullRecord(firearm), record)
   })
 
-  test('becomes archived when the delete arrives first, with its text from the session\'s device', async () => {
-    const otherFirearm = buildUpsert('firearm')
-    const otherSession = buildUpsert('session', { firearmId: otherFirearm.entityId })
-    await assertPush(client, [otherFirearm])
-    await assertPush(client, buildDeletes([otherFirearm], 5))
-    await assertPush(client, [otherSession], ['retry'])
-    await assertPush(client, [otherFirearm], ['stale'])
+  for (const isSameRequest of [true, false]) {
+    test(`becomes archived when the delete arrives first, with its text from ${isSameRequest ? 'the same' : 'a later'} request`, async () => {
+      const otherFirearm = buildUpsert('firearm')
+      const otherSession = buildUpsert('session', { firearmId: otherFirearm.entityId })
+      await assertPush(client, [otherFirearm])
+      await assertPush(client, buildDeletes([otherFirearm], 5))
+      await assertPush(client, [otherFirearm], ['stale'])
 
-    await assertPush(client, [otherFirearm, otherSession])
-    assert.deepEqual(await pullRecord(otherFirearm), { ...otherFirearm.payload, archived: true, updatedAt: getTimestamp(5), deleted: false })
-  })
+      if (isSameRequest) {
+        await assertPush(client, [otherFirearm, otherSession])
+      } else {
+        await assertPush(client, [otherSession], ['retry'])
+        await assertPush(client, [otherFirearm])
+        await assertPush(client, [otherSession])
+      }
+      assert.deepEqual(await pullRecord(otherFirearm), { ...otherFirearm.payload, archived: true, updatedAt: getTimestamp(5), deleted: false })
+    })
+  }
 
   test('is deleted once no session references it', async () => {
     await assertPush(client, [buildDelete(firearm, getTimestamp(2)), buildEdit(session, getTimestamp(1), { firearmId: null })])

@@ -11,8 +11,13 @@ export function parseId (value) {
 
 /** Validates a push item apart from its payload's fields. Returns the item, or `{ entityId, error }`. */
 export function parseItem (input) {
-  const { data, error } = compiledChangeSchema.safeParse(input)
-  return data ?? { entityId: parseId(input?.entityId), error: describeError(error, 'item') }
+  const { data: item, error } = compiledChangeSchema.safeParse(input)
+  if (error) return { entityId: parseId(input?.entityId), error: describeError(error, 'item') }
+  if (item.op === 'upsert' && !item.payload) {
+    return { entityId: item.entityId, error: { code: 'invalid_item', message: 'item.payload: An upsert requires an object' } }
+  }
+  // A soft-deleted record that is sent as an upsert must not be stored as a live one.
+  return item.payload?.deleted === true ? { ...item, op: 'delete' } : item
 }
 
 /** Returns `{ record }` or `{ error }`. Unknown fields are dropped. */

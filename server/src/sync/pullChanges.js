@@ -1,5 +1,6 @@
 import { LIMITS } from '@beepmark/protocol'
 
+import { parseCursor } from './cursor.js'
 import { buildRecordSql, buildTimestampSql } from './recordSql.js'
 import { TABLES } from './tables.js'
 
@@ -30,7 +31,7 @@ const PAGE_SQL = `
 
 /** Returns the response body as JSON text. PostgreSQL serializes the changes, which are never parsed here. */
 export async function pullChanges ({ database }, userId, since) {
-  const { rows } = await database.query(PAGE_SQL, [userId, since])
+  const { rows } = await database.query(PAGE_SQL, [userId, parseCursor(since)])
   const changeRows = rows.filter(row => row.change_json)
   const pageRows = selectPageRows(changeRows)
 

@@ -7,7 +7,7 @@ import { promisify } from 'node:util'
 import { changeSchema, INITIAL_SINCE, LIMITS, pullResponseSchema, SERVER_RECORD_SCHEMAS } from '@beepmark/protocol'
 
 import {
-  assertPush, buildDelete, buildLinkedUpserts, buildUpsert, createApiClient, getTimestamp, startTestServer
+  assertError, assertPush, buildDelete, buildLinkedUpserts, buildUpsert, createApiClient, getTimestamp, startTestServer
 } from '../../../test/server/index.js'
 
 const server = await startTestServer()
@@ -39,6 +39,29 @@ test('since is server time, so an old edit that is uploaded late is still pulled
   const lateItem = buildUpsert('firearm', { updatedAt: getTimestamp(1) })
   await assertPush(client, [lateItem])
   assert.deepEqual(listIds(await client.pullChanges(nextSince)), [lateItem.entityId])
+})
+
+test('since is accepted in any ISO 8601 form, percent-encoded or not', async () => {
+  const client = await server.createClient()
+  await server.database.query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [client.user.id, '2099-12-31T23:59:59.999Z'])
+  // Their changed_at values are 2100-01-01T00:00:00.000Z and 1 ms later.
+  await assertPush(client, [buildUpsert('drill'), buildUpsert('drill')])
+  const sendPull = since => client.sendRequest('GET', `/sync/pull?since=${since}`)
+
+  const sinceValuesByChangeCount = [
+    ['2100-01-01T00:00:00.001Z', '2100-01-02', '9999-12-31T23:59:59-12:00'],
+    [
+      '2100-01-01T00:00:00Z', '2100-01-01T00:00:00.000999Z', '2100-01-01T00:00:00,0Z', '2100-01-01T00:00Z', '2100-01-01T00:00:00',
+      '2100-01-01T02:00:00%2B02:00', '2100-01-01T02:00:00+02:00', '2100-01-01T05:30+0530', '2099-12-31T19:00-05', '2099-12-31T24:00:00Z',
+      '21000101T000000Z', '2100-01-01', '2100-01', '2100-001', '2099-W53-5'
+    ],
+    ['', '1970-01-01', '1970-01-01T00:00:00+01:00', '0000-01-01T00:00:00Z']
+  ]
+  for (const [expectedCount, sinceValues] of sinceValuesByChangeCount.entries()) {
+    for (const since of sinceValues) assert.equal((await sendPull(since)).body.changes?.length, expectedCount, since)
+  }
+  assert.equal((await sendPull('2100-01-02')).body.nextSince, '2100-01-02')
+  for (const since of ['yesterday', '12', '12:30', '1700000000000', '2100-02-30']) assertError(await sendPull(since), 'invalid_request')
 })
 
 test('changed_at advances 1 ms per row when the database clock has stepped back', async () => {

@@ -3,6 +3,7 @@ import { ENTITIES, ITEM_ERROR_STATUSES } from '@beepmark/protocol'
 import { getPhotoKey } from '../photos/photoKeys.js'
 import { queueRemovals } from '../photos/removalQueue.js'
 import { resolveDelete, resolveUpsert } from './conflictRules.js'
+import { findRequiredFirearmIds, flagRequiredFirearms } from './firearmTombstones.js'
 import { parseId, parseItem } from './itemValidation.js'
 import { countRecords, findReferencedIds, loadRecords } from './recordQueries.js'
 import { TABLES } from './tables.js'
@@ -20,7 +21,6 @@ export async function pushChanges ({ database, photoQuota }, userId, inputs) {
   const parentKeys = listParentKeys(items)
   const push = {
     photoQuota,
-    requiredFirearmIds: new Set(parentKeys.filter(key => key.entity === 'firearm').map(key => key.entityId)),
     errors: new Map(),
     // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
     versions: Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
@@ -30,6 +30,8 @@ export async function pushChanges ({ database, photoQuota }, userId, inputs) {
     for (const { entity, record } of await loadRecords(transaction, [...items, ...parentKeys])) {
       push.versions[entity].set(record.id, { record })
     }
+    const firearmIds = parentKeys.filter(key => key.entity === 'firearm').map(key => key.entityId)
+    await flagRequiredFirearms(transaction, firearmIds.filter(id => push.versions.firearm.get(id)?.record.deleted))
     for (const phase of PHASES) {
       const phaseItems = selectItems(items, phase)
       if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
@@ -62,7 +64,8 @@ async function applyItems (transaction, push, { entity, op }, items) {
   }
 }
 
-async function createUpsertResolver (transaction, entity, items, { photoQuota, requiredFirearmIds, versions }) {
+async function createUpsertResolver (transaction, entity, items, { photoQuota, versions }) {
+  const requiredFirearmIds = entity === 'firearm' ? await findRequiredFirearmIds(transaction) : new Set()
   const context = { serverTime: transaction.serverTime, versions, requiredFirearmIds }
   let remainingCount = entity === 'photo' ? photoQuota.photoCount - await countRecords(transaction, entity) : Infinity
 

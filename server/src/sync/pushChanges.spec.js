@@ -110,9 +110,9 @@ test('text that resembles SQL or an array literal is stored as typed', async () 
   assert.deepEqual((await pullRecords()).map(record => record.notes), texts)
 })
 
-test('userId, deleted, remoteKey and the device-only fields of a payload are ignored', async () => {
+test('userId, remoteKey and the device-only fields of a payload are ignored', async () => {
   const items = Object.values(buildLinkedUpserts())
-  const extraFields = { userId: randomUUID(), deleted: true, syncState: 'pending', uploadState: 'local', localUri: 'a.jpg', remoteKey: 'b.jpg' }
+  const extraFields = { userId: randomUUID(), syncState: 'pending', uploadState: 'local', localUri: 'a.jpg', remoteKey: 'b.jpg' }
   await assertPush(client, items.map(item => buildEdit(item, item.updatedAt, extraFields)))
   assert.deepEqual(await pullRecords(), items.map(item => ({ ...item.payload, deleted: false })))
 })
@@ -127,6 +127,20 @@ test('an omitted field keeps its stored value, and only null clears one', async 
     { ...session.payload, notes: 'Windy', updatedAt, deleted: false },
     { ...run.payload, sensitivity: null, updatedAt, deleted: false }
   ])
+})
+
+test('null empties optional text and lists, and is rejected for a required field', async () => {
+  const session = buildUpsert('session', { location: 'Bay 3', notes: 'Windy' })
+  const drill = buildUpsert('drill', { reloadShots: [4] })
+  await assertPush(client, [session, drill])
+
+  const results = await assertPush(client, [
+    buildEdit(session, getTimestamp(1), { location: null, notes: null }),
+    buildEdit(drill, getTimestamp(1), { reloadShots: null }),
+    buildEdit(drill, getTimestamp(2), { name: null })
+  ], ['applied', 'applied', 'rejected'])
+  assert.deepEqual([results[0].record.location, results[0].record.notes, results[1].record.reloadShots], ['', '', []])
+  assert.match(results[2].error.message, /^payload\.name: /)
 })
 
 test('a run\'s shots are replaced as a whole, so two devices\' lists never mix', async () => {

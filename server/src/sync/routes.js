@@ -1,5 +1,5 @@
 import {
-  changeSchema, deletePayloadSchema, ENTITIES, LIMITS, pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema,
+  changeSchema, ENTITIES, INITIAL_SINCE, LIMITS, pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema,
   pushResultSchema, RECORD_SCHEMAS, SERVER_RECORD_SCHEMAS
 } from '@beepmark/protocol'
 import { z } from 'zod'
@@ -10,7 +10,7 @@ import { pushChanges } from './pushChanges.js'
 const describeChange = getPayloadSchema =>
   z.union(ENTITIES.map(entity => changeSchema.extend({ entity: z.literal(entity), payload: getPayloadSchema(entity) })))
 
-const pushItemSchema = describeChange(entity => z.union([RECORD_SCHEMAS[entity].partial(), deletePayloadSchema]))
+const pushItemSchema = describeChange(entity => RECORD_SCHEMAS[entity].partial().nullish())
 const resultSchema = pushResultSchema.extend({ record: z.union(Object.values(SERVER_RECORD_SCHEMAS)).optional() })
 const pullChangeSchema = describeChange(entity => SERVER_RECORD_SCHEMAS[entity])
 
@@ -30,7 +30,7 @@ export async function registerSyncRoutes (server, { services }) {
     schema: { summary: 'Read a page of the changes after a cursor', querystring: pullQuerySchema },
     config: { documentedSchema: { response: { 200: pullResponseSchema.extend({ changes: z.array(pullChangeSchema) }) } } }
   }, async (request, reply) => {
-    const body = await pullChanges(services, request.device.userId, request.query.since)
+    const body = await pullChanges(services, request.device.userId, request.query.since || INITIAL_SINCE)
     return reply.type('application/json').send(body)
   })
 }
