@@ -11,7 +11,8 @@ import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './routes.js'
 const Stack = createNativeStackNavigator()
 
 // The native header's buttons are smaller than 64 pt, so each Screen draws its own.
-const SCREEN_OPTIONS = { headerShown: false }
+// iOS 26 goes back on a swipe anywhere by default, which takes a slider's drag and lets a stray touch end a run.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
 
 const renderScreenLayout = ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
 

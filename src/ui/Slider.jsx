@@ -26,8 +26,9 @@ export function Slider ({ label, value, min, max, step = 1, formatValue = String
     changeValue(min + Math.round(fraction * (max - min) / step) * step)
   }
 
-  const panGesture = usePanGesture({ runOnJS: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: handleTouch })
-  const tapGesture = useTapGesture({ runOnJS: true, maxDistance: DRAG_THRESHOLD * 2, onActivate: handleTouch })
+  // With `runOnJS`, Reanimated would still serialize `handleTouch`, which freezes `widthRef` in a debug build.
+  const panGesture = usePanGesture({ disableReanimated: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: handleTouch })
+  const tapGesture = useTapGesture({ disableReanimated: true, maxDistance: DRAG_THRESHOLD * 2, onActivate: handleTouch })
   const gesture = useCompetingGestures(panGesture, tapGesture)
 
   return (
