@@ -3,7 +3,7 @@ import { expose } from 'comlink'
 import { acquireLifetimeLock } from '../locks.js'
 
 const MAX_CACHED_STATEMENT_COUNT = 200
-// A database needs a file for itself, its journal and any temporary tables.
+// A database needs a file for itself, its log and any temporary tables.
 const FILES_PER_DATABASE = 4
 
 // SQLite otherwise warns at each start that its other, unused VFS needs cross-origin isolation.
@@ -40,7 +40,8 @@ function executeStatement (connection, sql, parameters = []) {
   const rows = []
   try {
     if (parameters.length > 0) statement.bind(parameters)
-    while (statement.step()) rows.push(statement.get({}))
+    const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : []
+    while (statement.step()) rows.push(Object.fromEntries(statement.get([]).map((value, index) => [columnNames[index], value])))
     statement.reset(true)
     return rows
   } catch (error) {
@@ -55,7 +56,11 @@ expose({
   async open (name) {
     const pool = await poolPromise
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE)
-    connections.set(++lastConnectionId, { database: new pool.OpfsSAHPoolDb(`/${name}`), statements: new Map() })
+    const database = new pool.OpfsSAHPoolDb(`/${name}`)
+    // This VFS always reports a reserved lock, so a rollback journal is never replayed after a reload mid-transaction.
+    // Recovery from a write-ahead log does work, and without shared memory it requires exclusive locking.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL')
+    connections.set(++lastConnectionId, { database, statements: new Map() })
     return lastConnectionId
   },
 
@@ -76,6 +81,6 @@ expose({
   async remove (name) {
     const pool = await poolPromise
     pool.unlink(`/${name}`)
-    pool.unlink(`/${name}-journal`)
+    pool.unlink(`/${name}-wal`)
   }
 })

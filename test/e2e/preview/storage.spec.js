@@ -32,6 +32,24 @@ test('records and files survive a restart, and a full disk rejects both', async 
   expect(await page.evaluate(() => window.beepmarkDev.platform.files.readBytes('test/a.bin'))).toEqual(Uint8Array.of(1))
 })
 
+test('a restart in the middle of a transaction leaves none of its writes', async ({ device, page }) => {
+  await page.evaluate(async () => {
+    const numbers = 'WITH RECURSIVE numbers (value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM numbers)'
+    const connection = await window.beepmarkDev.platform.sqlite.open('test.db')
+    // A small page cache makes the update reach the file before the commit, which the endless query prevents.
+    await connection.query('PRAGMA cache_size = 1')
+    await connection.executeBatch([[`CREATE TABLE items AS ${numbers} SELECT 0 AS isUpdated, zeroblob(1000) FROM numbers LIMIT 200`]])
+    connection.executeBatch([['UPDATE items SET isUpdated = 1'], [`${numbers} SELECT count(*) FROM numbers`]])
+  })
+  await page.waitForTimeout(300)
+  await device.restartApp()
+
+  expect(await page.evaluate(async () => {
+    const connection = await window.beepmarkDev.platform.sqlite.open('test.db')
+    return connection.query('SELECT count(*) AS rowCount, sum(isUpdated) AS updatedCount FROM items')
+  })).toEqual([{ rowCount: 200, updatedCount: 0 }])
+})
+
 test('a second tab says why it waits, and starts once the first is closed', async ({ device, page }) => {
   const secondTab = await device.context.newPage()
   await secondTab.goto(page.url())
