@@ -12,24 +12,28 @@ async function getRemainingPhotoCount (database, sessionId) {
   throw Object.assign(new Error(`Session ${sessionId} already has ${LIMITS.photosPerSession} photos`), { code: 'photo_limit' })
 }
 
+async function attachImage ({ database, platform }, session, image) {
+  const { uri, width, height } = await platform.imageResizer.resizeImage(image.uri, { maxEdgePx: LIMITS.photoEdgePx, quality: JPEG_QUALITY })
+  await database.runTransaction(async transaction => {
+    await getRemainingPhotoCount(transaction, session.id)
+    await restoreSessionIfDeleted(transaction, session)
+    const photo = await transaction.saveRecord('photo', { sessionId: session.id, width, height })
+    await platform.files.importFile(uri, getPhotoPath(database.userId, photo.id))
+    savePhotoFile(transaction, photo.id)
+  })
+}
+
 /**
  * Lets the user take or choose photos (`source` is 'camera' or 'library') and attaches them to `session`.
- * Each is saved on its own, so a failure keeps the earlier ones. Rejects with code 'photo_limit' at the limit.
+ * Each is saved on its own, so a failure costs only that one. Rejects with the first failure: code 'photo_limit' at the limit.
  */
 export const addPhotos = (session, source) => async (dispatch, getState, { platform, databaseManager }) => {
   const database = databaseManager.getDatabase()
   const images = await platform.imagePicker.pickImages({ source, limit: await getRemainingPhotoCount(database, session.id) })
 
-  for (const image of images) {
-    const { uri, width, height } = await platform.imageResizer.resizeImage(image.uri, { maxEdgePx: LIMITS.photoEdgePx, quality: JPEG_QUALITY })
-    await database.runTransaction(async transaction => {
-      await getRemainingPhotoCount(transaction, session.id)
-      await restoreSessionIfDeleted(transaction, session)
-      const photo = await transaction.saveRecord('photo', { sessionId: session.id, width, height })
-      await platform.files.importFile(uri, getPhotoPath(database.userId, photo.id))
-      savePhotoFile(transaction, photo.id)
-    })
-  }
+  const errors = []
+  for (const image of images) await attachImage({ database, platform }, session, image).catch(error => errors.push(error))
+  if (errors.length > 0) throw errors[0]
 }
 
 /** Sync removes the file when it purges the record. */
