@@ -1,6 +1,7 @@
 import { HIT_TYPES, LIMITS } from '@beepmark/protocol'
 
 import { clampNumber } from './numbers.js'
+import { getShotCountDifference } from './shots.js'
 import { toCentiseconds } from './time.js'
 
 const COMMON_POINTS = { alpha: 5, steel: 5, miss: -10, noShoot: -10, procedural: -10 }
@@ -25,11 +26,17 @@ export function formatHitFactor (hitFactor) {
   return hitFactor.toFixed(4)
 }
 
-/** Compares the displayed total with the par. Returns `{ isMade, marginMs }` with marginMs >= 0, or null without both. */
-export function getParResult ({ parMs, totalMs, status }) {
+/**
+ * Compares the displayed total with the par. Returns `{ isMade, marginMs }` with marginMs >= 0, or null without both.
+ * It is also null for a Multi Shot run that is within the par but has fewer shots than expected.
+ */
+export function getParResult (run) {
+  const { parMs, totalMs, status, shotMode } = run
   if (parMs === null || totalMs === null || status !== 'complete') return null
   const differenceMs = (toCentiseconds(totalMs) - toCentiseconds(parMs)) * 10
-  return { isMade: differenceMs <= 0, marginMs: Math.abs(differenceMs) }
+  const isMade = differenceMs <= 0
+  if (isMade && shotMode === 'multi' && getShotCountDifference(run) < 0) return null
+  return { isMade, marginMs: Math.abs(differenceMs) }
 }
 
 // Each of these is what became of a shot that could have been an A. The other penalties come on top of the hits.
