@@ -16,7 +16,7 @@ export function Tile ({ label, timeMs, value, color, isEstimated, children, ...c
       {value === undefined
         ? <TimeText timeMs={timeMs} color={color} isEstimated={isEstimated} />
         : <Text variant="time" color={color}>{value}</Text>}
-      {children}
+      {Boolean(children) && <View style={styles.details}>{children}</View>}
     </Card>
   )
 }
@@ -35,6 +35,7 @@ function createStyles ({ unit }) {
   return {
     // Without right padding, a four-digit time still fits half of a 360 pt screen.
     tile: { flexGrow: 1, gap: 0, paddingRight: 0, paddingTop: unit * 1.25, paddingBottom: unit / 2 },
+    details: { paddingRight: unit * 1.5, paddingBottom: unit },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -unit / 2 },
     cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: unit / 2 }
   }

@@ -10,6 +10,7 @@ import { Icon, Screen } from '../../ui/index.js'
 import { QueryBoundary } from '../components/QueryBoundary.jsx'
 import { SyncProgress } from '../components/SyncProgress.jsx'
 import { SyncStatusButton } from '../components/SyncStatusButton.jsx'
+import { UnsavedRunsNotice } from '../components/UnsavedRunsNotice.jsx'
 import { HomeActions } from './components/HomeActions.jsx'
 import { LastSessionCard } from './components/LastSessionCard.jsx'
 import { PromptCard } from './components/PromptCard.jsx'
@@ -24,6 +25,7 @@ export function HomeScreen ({ navigation }) {
 
   return (
     <Screen title={t('common.appName')} headerLeft={logo} headerRight={<SyncStatusButton />} footer={<HomeActions />}>
+      <UnsavedRunsNotice />
       <SyncProgress />
       <QueryBoundary queries={queries}>
         {(session, firearms) => (

@@ -12,6 +12,7 @@ import { useStyles } from '../../styles/index.js'
 import { Button, ButtonRow, DeleteButton, IconButton, Screen, SectionTitle, Text } from '../../ui/index.js'
 import { RecordBoundary } from '../components/RecordBoundary.jsx'
 import { RunRow } from '../components/RunRow.jsx'
+import { UnsavedRunsNotice } from '../components/UnsavedRunsNotice.jsx'
 import { useAction } from '../components/useAction.js'
 import { NotesSection } from './components/NotesSection.jsx'
 import { PhotoSection } from './components/PhotoSection.jsx'
@@ -50,6 +51,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
 
   const listHeader = (
     <View style={styles.section}>
+      <UnsavedRunsNotice />
       <SessionSummary session={session} stats={stats} />
       <SectionTitle>{t('session.runs')}</SectionTitle>
       {runs.length === 0 && <Text color="secondary">{t('session.noRuns')}</Text>}

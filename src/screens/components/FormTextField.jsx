@@ -7,13 +7,15 @@ const MAX_SUGGESTION_COUNT = 16
 
 const toSearchKey = text => text.trim().toLowerCase()
 
-/** A text field of a `useRecordForm` form. Typing narrows `suggestions`; `onValueChange(text, { isSuggestion })` follows each change. */
+/** A text field of a `useRecordForm` form. The `suggestions` that match come first; `onValueChange(text, { isSuggestion })` follows each change. */
 export function FormTextField ({ control, name, label, suggestions = [], onValueChange, ...textFieldProps }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name })
   const searchKey = toSearchKey(field.value)
   const selectedSuggestion = suggestions.find(text => toSearchKey(text) === searchKey)
-  const matches = selectedSuggestion ? suggestions : suggestions.filter(text => toSearchKey(text).includes(searchKey))
+  // A selection keeps the order, so that the chips do not move under the finger.
+  const matches = selectedSuggestion ? [] : suggestions.filter(text => toSearchKey(text).includes(searchKey))
+  const orderedSuggestions = [...new Set([...matches, ...suggestions])]
 
   function changeValue (text, isSuggestion) {
     field.onChange(text)
@@ -33,7 +35,7 @@ export function FormTextField ({ control, name, label, suggestions = [], onValue
       />
       <ChipRow
         label={t('common.suggestions', { label })}
-        options={matches.slice(0, MAX_SUGGESTION_COUNT).map(text => ({ value: text, label: text }))}
+        options={orderedSuggestions.slice(0, MAX_SUGGESTION_COUNT).map(text => ({ value: text, label: text }))}
         value={selectedSuggestion}
         onChange={text => changeValue(text, true)}
       />
