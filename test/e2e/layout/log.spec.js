@@ -1,5 +1,6 @@
 import {
-  buildFirearm, buildRun, buildSession, checkLayout, chooseFiles, createTargetPhoto, expect, fillField, openLastSession, pressButton, test
+  buildFirearm, buildRun, buildSession, checkLayout, chooseFiles, createTargetPhoto, expect, fillField, getPicker, getVisibleText,
+  openLastSession, pressButton, test
 } from '../support/index.js'
 
 const createText = length => 'Wide Championship Warm-up With Movement, Bay '.repeat(100).slice(0, length - 1) + 'W'
@@ -16,7 +17,7 @@ async function insertLongestRecords (device) {
 }
 
 async function checkScreen (page, name, visibleText) {
-  await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible()
+  await expect(getVisibleText(page, visibleText).first()).toBeVisible()
   await checkLayout(page, name)
 }
 
@@ -45,7 +46,7 @@ test('Home, History and Firearms with the longest text', async ({ page, device }
   await checkScreen(page, 'home-long', 'Best first shot')
   await pressButton(page, 'History')
   await checkScreen(page, 'history-long', '3 runs')
-  await page.getByRole('combobox', { name: 'Firearm' }).selectOption({ label: 'No firearm' })
+  await getPicker(page, 'Firearm').selectOption({ label: 'No firearm' })
   await checkScreen(page, 'history-no-match', 'Nothing matches')
   await pressButton(page, 'Back')
 

@@ -35,3 +35,16 @@ export async function chooseFiles (page, buttonName, files) {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)])
   await fileChooser.setFiles(files)
 }
+
+/** Screens below the frontmost one stay in the DOM, so plain text locators can match them too. */
+export function getVisibleText (page, text) {
+  return page.getByText(text).filter({ visible: true })
+}
+
+export function getPicker (page, name) {
+  return page.getByRole('combobox', { name, exact: true })
+}
+
+export function chooseOption (page, name) {
+  return page.getByRole('radio', { name, exact: true }).click()
+}

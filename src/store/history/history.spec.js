@@ -1,0 +1,44 @@
+import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../test/fakes/index.js'
+import { NO_FIREARM } from '../sessions/index.js'
+import { HISTORY_PAGE_SIZE, getHistoryPage } from './index.js'
+
+it('pages newest first through sessions that share a date, without a gap or a repeat', async () => {
+  const { database } = await createTestStore()
+  const sessions = Array.from({ length: HISTORY_PAGE_SIZE * 2 + 3 }, (_, index) => buildSession({ date: new Date(index % 4).toISOString() }))
+  await database.runTransaction(transaction => transaction.insertRecords('session', sessions))
+
+  const rows = []
+  for (let pageIndex = 0; pageIndex < 3; pageIndex++) rows.push(...await getHistoryPage(database, {}, rows.at(-1)))
+  const getSortKey = ({ date, id }) => date + id
+  expect(rows.map(getSortKey)).toEqual(sessions.map(getSortKey).sort().reverse())
+})
+
+it('filters by firearm, by no firearm and by drill in any letter case', async () => {
+  const { database, saveRecord } = await createTestStore()
+  const { id: firearmId } = await saveRecord('firearm', buildFirearm())
+  for (const fields of [{ firearmId, drillType: 'Draw' }, { firearmId, drillType: 'Pair' }, { drillType: 'DRAW' }]) {
+    await saveRecord('session', buildSession(fields))
+  }
+  const findDrillTypes = async filter => (await getHistoryPage(database, filter)).map(row => row.drillType).sort()
+
+  expect(await findDrillTypes({ firearmId })).toEqual(['Draw', 'Pair'])
+  expect(await findDrillTypes({ firearmId: NO_FIREARM })).toEqual(['DRAW'])
+  expect(await findDrillTypes({ drillKey: 'draw' })).toEqual(['DRAW', 'Draw'])
+  expect(await findDrillTypes({ firearmId, drillKey: 'draw' })).toEqual(['Draw'])
+})
+
+it("shows a synced session as pending while one of its runs is, and as that run's error", async () => {
+  const { database, saveRecord } = await createTestStore()
+  const executeSql = sql => database.runTransaction(transaction => transaction.executeSql(sql))
+  const getSyncStatus = async () => (await getHistoryPage(database, {}))[0].syncStatus
+  const session = await saveRecord('session', buildSession())
+  await executeSql('DELETE FROM outbox')
+  expect(await getSyncStatus()).toMatchObject({ syncState: 'synced' })
+
+  await saveRecord('run', buildRun({ sessionId: session.id }))
+  expect(await getSyncStatus()).toMatchObject({ syncState: 'pending' })
+
+  await executeSql("UPDATE outbox SET state = 'error', errorCode = 'invalid_item'")
+  await saveRecord('run', buildRun({ sessionId: session.id }))
+  expect(await getSyncStatus()).toMatchObject({ syncState: 'error', errorCode: 'invalid_item' })
+})

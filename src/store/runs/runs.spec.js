@@ -1,0 +1,106 @@
+import fc from 'fast-check'
+
+import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../test/fakes/index.js'
+import { getCountedShots } from '../../tools/shots.js'
+import { deleteSession } from '../sessions/index.js'
+import {
+  addShot, deleteRun, getDefaultPowerFactor, getRunEnvelope, getSessionRuns, restoreRun, saveManualRun, saveRun, setShotRemoved, setShotTime
+} from './index.js'
+
+const getSplitsMs = run => getCountedShots(run).map(shot => shot.splitMs)
+
+async function createStoreWithRun (runFields) {
+  const testStore = await createTestStore()
+  const session = await testStore.saveRecord('session', buildSession())
+  const run = await testStore.saveRecord('run', buildRun({ sessionId: session.id, timesMs: [1200, 1450, 1800], ...runFields }))
+  return { ...testStore, session, run }
+}
+
+describe('correcting a run', () => {
+  it('recomputes the splits without a removed shot, and gives the original ones when it is restored', async () => {
+    const { dispatch, run } = await createStoreWithRun()
+    expect(getSplitsMs(await dispatch(setShotRemoved(run.id, run.shots[1].id, true)))).toEqual([0, 600])
+    expect((await dispatch(setShotRemoved(run.id, run.shots[1].id, false))).shots).toEqual(run.shots)
+  })
+
+  it('makes a run without its only shot noShots', async () => {
+    const { dispatch, run } = await createStoreWithRun({ timesMs: [1200] })
+    expect(await dispatch(setShotRemoved(run.id, run.shots[0].id, true))).toMatchObject({ status: 'noShots', firstShotMs: null, totalMs: null })
+  })
+
+  it('keeps an interrupted run out of the statistics', async () => {
+    const { dispatch, run } = await createStoreWithRun({ status: 'aborted' })
+    expect((await dispatch(addShot(run.id, { timeMs: 2000 }))).status).toBe('aborted')
+  })
+
+  it('refuses a second shot at a time that is already shown', async () => {
+    const { dispatch, run } = await createStoreWithRun({ timesMs: [1203] })
+    await expect(dispatch(addShot(run.id, { timeMs: 1200 }))).rejects.toMatchObject({ code: 'duplicate_shot_time' })
+  })
+
+  it('keeps the order, splits, first shot and total consistent through any sequence of corrections', async () => {
+    const { dispatch, saveRecord, session } = await createStoreWithRun()
+    const correctionArbitrary = fc.record({
+      type: fc.constantFrom('add', 'move', 'toggle'),
+      shotIndex: fc.nat(),
+      timeMs: fc.integer({ min: 1, max: 5000 }).map(stepCount => stepCount * 20)
+    })
+
+    await fc.assert(fc.asyncProperty(fc.uniqueArray(correctionArbitrary, { selector: ({ timeMs }) => timeMs }), async corrections => {
+      let run = await saveRecord('run', buildRun({ sessionId: session.id, timesMs: [1210, 1450] }))
+      for (const { type, shotIndex, timeMs } of corrections) {
+        const { id, removed } = run.shots[shotIndex % run.shots.length]
+        const actions = { add: addShot(run.id, { timeMs }), move: setShotTime(run.id, id, timeMs), toggle: setShotRemoved(run.id, id, !removed) }
+        run = await dispatch(actions[type])
+      }
+
+      const timesMs = getCountedShots(run).map(shot => shot.timeMs).sort((a, b) => a - b)
+      expect(getCountedShots(run))
+        .toMatchObject(timesMs.map((timeMs, index) => ({ index, timeMs, splitMs: timeMs - (timesMs[index - 1] ?? timeMs) })))
+      expect(run).toMatchObject({ firstShotMs: timesMs[0] ?? null, totalMs: timesMs.at(-1) ?? null })
+    }), { seed: 1, numRuns: 25 })
+  })
+})
+
+describe('saving and deleting a run', () => {
+  it('keeps the envelope on the device, out of the outbox', async () => {
+    const { database, dispatch, session } = await createStoreWithRun()
+    const envelope = { binMs: 10, levels: Uint8Array.of(0, 200, 40), candidates: [{ timeMs: 900, peakDb: -25 }] }
+    const run = await dispatch(saveRun(buildRun({ sessionId: session.id }), { envelope }))
+
+    expect(await getRunEnvelope(database, run.id)).toEqual({ ...envelope, levels: [0, 200, 40] })
+    expect(await database.query('SELECT payload FROM outbox WHERE entityId = ?', [run.id])).toEqual([{ payload: JSON.stringify(run) }])
+  })
+
+  it('restores a session that was deleted during the run, so that the run stays visible', async () => {
+    const { database, dispatch, session } = await createStoreWithRun()
+    await dispatch(deleteSession(session.id))
+    const run = await dispatch(saveRun(buildRun({ sessionId: session.id }), { session }))
+
+    expect(await database.getRecord('session', session.id)).toMatchObject({ drillType: session.drillType })
+    expect(await getSessionRuns(database, session.id)).toMatchObject([{ id: run.id, number: 1 }])
+  })
+
+  it('undoes a deletion with a newer timestamp, which wins over the tombstone on the server', async () => {
+    const { database, dispatch, run } = await createStoreWithRun()
+    const deletedRun = await dispatch(deleteRun(run.id))
+    const [tombstone] = await database.query('SELECT updatedAt FROM runs WHERE deleted = 1')
+
+    const restoredRun = await dispatch(restoreRun(deletedRun))
+    expect(restoredRun.shots).toEqual(run.shots)
+    expect(restoredRun.updatedAt > tombstone.updatedAt).toBe(true)
+  })
+
+  it('invents no first shot for a typed total', async () => {
+    const { dispatch, session } = await createStoreWithRun()
+    expect(await dispatch(saveManualRun({ session, times: { firstShotMs: null, totalMs: 6500 } })))
+      .toMatchObject({ source: 'manual', status: 'complete', firstShotMs: null, totalMs: 6500, shots: [], sensitivity: null, startDelayMs: null })
+  })
+})
+
+it.each([['Limited', 'major'], ['Production', 'minor']])('after a run scored major, a firearm in %s defaults to %s', async (division, expected) => {
+  const { database, saveRecord, session } = await createStoreWithRun({ score: { powerFactor: 'major', alpha: 3 } })
+  const firearm = await saveRecord('firearm', buildFirearm({ division }))
+  await saveRecord('session', { id: session.id, firearmId: firearm.id })
+  expect(await getDefaultPowerFactor(database, session.id)).toBe(expected)
+})

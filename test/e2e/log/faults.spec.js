@@ -1,0 +1,29 @@
+import { buildRun, buildSession, expect, fillField, getTile, getVisibleText, openLastSession, pressButton, test } from '../support/index.js'
+
+test('a screen that throws says so, and the rest of the app keeps working', async ({ device, page }) => {
+  const session = buildSession()
+  await device.configure({ isAirplaneMode: true })
+  await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })
+  // Only Run Detail reads reloadShots, and it expects an array.
+  await page.evaluate(() => window.beepmarkDev.dispatch((dispatch, getState, { databaseManager }) =>
+    databaseManager.getDatabase().runTransaction(transaction => transaction.executeSql("UPDATE runs SET reloadShots = 'null'"))))
+  device.allowConsoleError(/reading 'includes'/)
+
+  await openLastSession(page)
+  await pressButton(page, /^Run 1/)
+  await expect(getVisibleText(page, 'This screen stopped working. Everything you saved is safe.')).toBeVisible()
+  await pressButton(page, 'Back')
+  await expect(getTile(page, 'Best first shot')).toContainText('1.20')
+})
+
+test('a form that cannot be saved on a full disk says why and keeps its text for another try', async ({ device, page }) => {
+  await pressButton(page, 'New Session')
+  await fillField(page, 'Drill', 'Doubles')
+  await device.configure({ isDiskFull: true })
+  await pressButton(page, 'Start')
+  await expect(getVisibleText(page, 'That was not saved. Check that the phone has free storage')).toBeVisible()
+
+  await device.configure({ isDiskFull: false })
+  await pressButton(page, 'Start')
+  await expect.poll(() => device.findRecords('session')).toMatchObject([{ drillType: 'Doubles' }])
+})
