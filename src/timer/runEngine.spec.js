@@ -103,9 +103,9 @@ describe('a run ends', () => {
     expect(analyzeScene({ shotTimesMs: [800, 1100, 1400] }, { expectedShotCount: 2, ...options }).shots).toHaveLength(shotCount)
   })
 
-  test('in a live repetition only after a slow reload', () => {
-    const options = { isRepetition: true, expectedShotCount: 2, parMs: 2000 }
-    expect(analyzeScene({ shotTimesMs: [1000, 5500], durationMs: 11_000 }, options)).toMatchObject({ times: ['1.00', '5.50'], hasEnded: true })
+  test.each([[2, 13_500], [null, 20_500]])('in a live repetition of %s expected shots at %i ms, after a 9.5 s reload', (expectedShotCount, endMs) => {
+    const result = analyzeScene({ shotTimesMs: [1000, 10_500], durationMs: 21_000 }, { isRepetition: true, expectedShotCount, parMs: 2000 })
+    expect(result).toMatchObject({ times: ['1.00', '10.50'], endMs: expect.closeTo(endMs, -1), hasEnded: true })
   })
 })
 

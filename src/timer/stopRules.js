@@ -8,10 +8,13 @@ const SILENCE_TIMEOUT_MS = 10_000
 // its final shot so that the event can still cut that sound out.
 const FINAL_SHOT_HOLD_MS = 100
 
-// A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot.
-// The short timeouts end a dry-fire repetition before the shooter racks the slide.
-const REPETITION_TIMEOUTS = { afterParMs: 2000, silenceMs: 5000 }
-const SHORT_REPETITION_TIMEOUTS = { afterParMs: 500, silenceMs: 1000 }
+// A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot or the beep.
+const REPETITION_TIMEOUTS = {
+  // An incomplete string outlasts a fumbled reload or a malfunction; a complete one waits for a make-up shot.
+  live: { incomplete: { afterParMs: 2000, silenceMs: SILENCE_TIMEOUT_MS }, complete: { afterParMs: 0, silenceMs: 3000 } },
+  // A complete repetition ends before the shooter racks the slide.
+  dry: { incomplete: { afterParMs: 2000, silenceMs: 5000 }, complete: { afterParMs: 500, silenceMs: 1000 } }
+}
 
 /** Returns the shot count at which a run ends by itself. */
 export function getShotLimit ({ mode, shotMode, expectedShotCount, isAutoStopEnabled, isRepetition }) {
@@ -21,10 +24,15 @@ export function getShotLimit ({ mode, shotMode, expectedShotCount, isAutoStopEna
   return (shouldStopAtExpectedCount && expectedShotCount) || LIMITS.shotsPerRun
 }
 
-function getRepetitionDeadlineMs ({ mode, parMs, expectedShotCount }, shotCount, lastShotMs) {
-  const isDryFireComplete = mode === 'dry' && shotCount > 0 && (Boolean(parMs) || !expectedShotCount)
-  const { afterParMs, silenceMs } = isDryFireComplete ? SHORT_REPETITION_TIMEOUTS : REPETITION_TIMEOUTS
-  return Math.max((parMs ?? 0) + afterParMs, lastShotMs + silenceMs)
+function isRepetitionComplete ({ mode, parMs, expectedShotCount }, shotCount) {
+  if (mode === 'live') return Boolean(expectedShotCount) && shotCount >= expectedShotCount
+  // A striker pistol clicks once whatever the expected count, so the par ends the repetition.
+  return shotCount > 0 && (Boolean(parMs) || !expectedShotCount)
+}
+
+function getRepetitionDeadlineMs (options, shotCount, lastShotMs) {
+  const { afterParMs, silenceMs } = REPETITION_TIMEOUTS[options.mode][isRepetitionComplete(options, shotCount) ? 'complete' : 'incomplete']
+  return Math.max((options.parMs ?? 0) + afterParMs, lastShotMs + silenceMs)
 }
 
 function getUnboundedDeadlineMs (options, shots) {

@@ -17,7 +17,7 @@ test('one Start runs twenty dry-fire draws, and racking the slide in the rest is
 })
 
 test.each([null, 1500])('a repetition with parMs=%s ends by itself when nothing is heard', async parMs => {
-  const timer = await createTestTimer({ setup: { repetitionCount: 2, restMs: 1000, parMs } })
+  const timer = await createTestTimer({ mode: 'dry', setup: { repetitionCount: 2, restMs: 1000, parMs } })
   timer.pressStart()
   expect(await timer.waitForRuns()).toMatchObject([{ status: 'noShots' }, { status: 'noShots' }])
   expect(timer.platform.clock.getMonotonicTime()).toBeLessThan(20_000)
@@ -50,4 +50,15 @@ test.each([
   expect(await timer.waitForRuns()).toMatchObject([{ status: 'complete' }, { status: 'complete' }])
   expect(timer.outcomes).toMatchObject([{ failure }])
   expect(timer.audio.playTimesMs).toHaveLength(2)
+})
+
+test.each(['stalled', 'zeros'])('a call (%s input) aborts its repetition, keeps the earlier ones and plays no more tones', async inputState => {
+  const timer = await createTestTimer({ setup: { shotMode: 'single', repetitionCount: 5, parMs: 5000 }, shotTimesMs: [2500] })
+  timer.pressStart()
+  await timer.advanceUntil(state => state.phase === 'running' && state.repetitionIndex === 1)
+  timer.audio.inputState = inputState
+  await timer.advanceTime(20_000)
+  expect(await timer.waitForRuns()).toMatchObject([{ status: 'complete' }, { status: 'aborted' }])
+  expect(timer.outcomes).toMatchObject([{ failure: 'interrupted' }])
+  expect([timer.audio.playTimesMs.length, timer.audio.loadedPlayerCount]).toEqual([2, 0])
 })
