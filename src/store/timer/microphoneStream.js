@@ -39,11 +39,12 @@ export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuf
     onInterruption('noAudio')
   }
 
-  function checkBufferTimeout (isRecheck) {
-    const remainingMs = connection.deadlineMs - clock.getMonotonicTime()
-    if (remainingMs > 0) setTimer(() => checkBufferTimeout(false), Math.ceil(remainingMs))
-    else if (isRecheck) handleMissingAudio()
-    else setTimer(() => checkBufferTimeout(true), TIMEOUT_RECHECK_MS)
+  function checkBufferTimeout (expiredDeadlineMs) {
+    const { deadlineMs } = connection
+    const remainingMs = deadlineMs - clock.getMonotonicTime()
+    if (remainingMs > 0) setTimer(checkBufferTimeout, Math.ceil(remainingMs))
+    else if (deadlineMs === expiredDeadlineMs) handleMissingAudio()
+    else setTimer(() => checkBufferTimeout(deadlineMs), TIMEOUT_RECHECK_MS)
   }
 
   function handleBuffer ({ samples, sampleRate }) {
@@ -83,7 +84,7 @@ export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuf
       attempt.handle = await microphone.open(buffer => connection === attempt && handleBuffer(buffer))
       if (connection !== attempt) return attempt.handle.close()
       attempt.deadlineMs = clock.getMonotonicTime() + FIRST_BUFFER_TIMEOUT_MS
-      setTimer(() => checkBufferTimeout(false), BUFFER_TIMEOUT_MS)
+      setTimer(checkBufferTimeout, BUFFER_TIMEOUT_MS)
     } catch {
       if (connection === attempt) handleMissingAudio()
     }
