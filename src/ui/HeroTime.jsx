@@ -69,9 +69,10 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
   )
 }
 
-function createStyles ({ colors, type }) {
+function createStyles ({ colors, type, unit }) {
   return {
-    row: { height: ENLARGED_FONT_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    // Digits leave the top and bottom of their line empty.
+    row: { marginVertical: -unit, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
     digits: { ...type.hero, lineHeight: ENLARGED_FONT_SIZE, color: colors.text, textAlign: 'center', includeFontPadding: false },
     enlarged: { fontSize: ENLARGED_FONT_SIZE },
     input: { width: '100%', height: ENLARGED_FONT_SIZE, padding: 0 }

@@ -7,6 +7,8 @@ import { convertDbToLevel, getThresholdDb } from '../../timer/index.js'
 
 // The meter jumps to a peak and falls slowly, so that a single shot stays readable.
 const FALL_MS = 400
+// In a silent room the start of the bar still shows that it is a meter.
+const MIN_VISIBLE_LEVEL = 0.04
 
 /** Shows the shared value `level` (0 to 1) without rendering, and marks the threshold of `sensitivity` unless that is null. */
 export function LevelMeter ({ level, sensitivity }) {
@@ -22,7 +24,7 @@ export function LevelMeter ({ level, sensitivity }) {
 
   const fillStyle = useAnimatedStyle(() => ({
     backgroundColor: displayedLevel.get() > thresholdLevel ? danger : success,
-    transform: [{ translateX: `${(displayedLevel.get() - 1) * 100}%` }]
+    transform: [{ translateX: `${(Math.max(MIN_VISIBLE_LEVEL, displayedLevel.get()) - 1) * 100}%` }]
   }))
 
   return (

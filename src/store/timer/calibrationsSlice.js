@@ -1,4 +1,5 @@
 import { createSqlQuery, databaseApi, runTransaction } from '../db/index.js'
+import { overrideSensitivity } from './timerSlice.js'
 
 const getFirearmKey = firearmId => firearmId ?? ''
 
@@ -8,8 +9,11 @@ export async function getCalibratedSensitivity (database, { firearmId, mode }) {
   return row?.sensitivity ?? null
 }
 
-export const saveCalibration = ({ firearmId, mode, sensitivity }) => runTransaction(transaction =>
-  transaction.replaceRows('calibrations', [{ firearmId: getFirearmKey(firearmId), mode, sensitivity }]))
+/** Stores a calibration, which replaces a value set with the slider. */
+export const saveCalibration = ({ firearmId, mode, sensitivity }) => async dispatch => {
+  await dispatch(runTransaction(transaction => transaction.replaceRows('calibrations', [{ firearmId: getFirearmKey(firearmId), mode, sensitivity }])))
+  dispatch(overrideSensitivity({ firearmId, mode, sensitivity: null }))
+}
 
 export const deleteCalibration = ({ firearmId, mode }) => runTransaction(transaction =>
   transaction.executeSql('DELETE FROM calibrations WHERE firearmId = ? AND mode = ?', [getFirearmKey(firearmId), mode]))

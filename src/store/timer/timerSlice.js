@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { setSignedOut } from '../account/accountSlice.js'
+import { setSignedIn, setSignedOut } from '../account/accountSlice.js'
+import { SENSITIVITY_SETTING_NAMES, updateSettings } from '../settings/settingsSlice.js'
 
 const IDLE_STATE = {
   // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream) or 'resting' (between repetitions)
@@ -13,8 +14,15 @@ const IDLE_STATE = {
   restEndTimeMs: null
 }
 
-// `pendingSaves` holds `{ fields, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
-const initialState = { ...IDLE_STATE, pendingSaves: [] }
+const initialState = {
+  ...IDLE_STATE,
+  // The owner of `pendingSaves`.
+  userId: null,
+  // `{ fields, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
+  pendingSaves: [],
+  // Values set with the slider, by mode and firearm id. They carry over to the next drill.
+  sensitivityOverrides: { live: {}, dry: {} }
+}
 
 export const timerSlice = createSlice({
   name: 'timer',
@@ -34,17 +42,33 @@ export const timerSlice = createSlice({
     },
     removePendingSave (state, { payload: runId }) {
       state.pendingSaves = state.pendingSaves.filter(save => save.fields.id !== runId)
+    },
+    /** A null `sensitivity` removes the override. */
+    overrideSensitivity (state, { payload: { firearmId, mode, sensitivity } }) {
+      state.sensitivityOverrides[mode][firearmId] = sensitivity
     }
   },
-  extraReducers: builder => builder.addCase(setSignedOut, () => initialState),
+  extraReducers: builder => builder
+    // An expired sign-in keeps the log on the device, so it also keeps the runs that are not saved yet.
+    .addCase(setSignedOut, (state, { payload: reason }) => reason === 'sign_in_expired' ? state : initialState)
+    .addCase(setSignedIn, (state, { payload: user }) => user.id === state.userId ? state : { ...initialState, userId: user.id })
+    .addCase(updateSettings, (state, { payload: changes }) => {
+      for (const [mode, settingName] of Object.entries(SENSITIVITY_SETTING_NAMES)) {
+        if (settingName in changes) state.sensitivityOverrides[mode] = {}
+      }
+    }),
   selectors: {
     selectTimer: timer => timer,
     selectTimerPhase: timer => timer.phase,
     /** True from Start until the run, or the series of repetitions, has ended. */
     selectIsRunActive: timer => timer.phase !== 'idle',
     selectPendingSaves: timer => timer.pendingSaves,
-    selectFailedSaveCount: timer => timer.pendingSaves.filter(save => save.hasFailed).length
+    selectFailedSaveCount: timer => timer.pendingSaves.filter(save => save.hasFailed).length,
+    selectSensitivityOverride: (timer, { firearmId, mode }) => timer.sensitivityOverrides[mode][firearmId] ?? null
   }
 })
 
-export const { selectTimer, selectTimerPhase, selectIsRunActive, selectPendingSaves, selectFailedSaveCount } = timerSlice.selectors
+export const { overrideSensitivity } = timerSlice.actions
+export const {
+  selectTimer, selectTimerPhase, selectIsRunActive, selectPendingSaves, selectFailedSaveCount, selectSensitivityOverride
+} = timerSlice.selectors

@@ -8,8 +8,8 @@ import { PersonalBest } from './PersonalBest.jsx'
 
 const METRICS = ['firstShot', 'total']
 
-/** Sums up a series of repetitions, once all of its `runs` are saved. */
-export function SeriesSummaryDialog ({ runs, repetitionCount, onDismiss }) {
+/** Sums up a series of repetitions, once all of its `runs` are saved. `failure` is why it ended early, or null. */
+export function SeriesSummaryDialog ({ runs, failure, setup: { repetitionCount, isParOnly }, onDismiss }) {
   const { t } = useTranslation()
   const hasPendingSave = useSelector(state => selectPendingSaves(state).length > 0)
   if (hasPendingSave) return null
@@ -22,6 +22,7 @@ export function SeriesSummaryDialog ({ runs, repetitionCount, onDismiss }) {
       actions={<Button variant="primary" label={t('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
+      {failure !== null && <IconText role="alert" icon="alert-circle-outline" color="danger">{t(`timer.failure.${failure}`)}</IconText>}
       {summary.parRunCount > 0 && (
         <IconText icon="flag-checkered" variant="label">
           {t('timer.summary.parMade', { count: summary.parMadeCount, total: summary.parRunCount })}
@@ -34,7 +35,7 @@ export function SeriesSummaryDialog ({ runs, repetitionCount, onDismiss }) {
           <Tile label={t(`timer.summary.average.${metric}`)} {...summary[metric].average} />
         </TileGrid>
       ))}
-      {metrics.length === 0 && <Text>{t('timer.summary.untimed')}</Text>}
+      {metrics.length === 0 && <Text>{t(isParOnly ? 'timer.untimed' : 'timer.noShots')}</Text>}
     </Dialog>
   )
 }

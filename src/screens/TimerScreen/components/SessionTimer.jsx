@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { openTimer, selectIsRunActive } from '../../../store/timer/index.js'
-import { IconButton, Screen, hideToast, showToast } from '../../../ui/index.js'
+import { IconButton, Screen, showToast } from '../../../ui/index.js'
 import { MicrophoneNotice } from '../../components/MicrophoneNotice.jsx'
 import { UnsavedRunsNotice } from '../../components/UnsavedRunsNotice.jsx'
 import { useMicrophoneController } from '../../components/useMicrophoneController.js'
@@ -23,18 +23,17 @@ export function SessionTimer ({ session, runs }) {
   const listRef = useRef(null)
   const isRunActive = useSelector(selectIsRunActive)
   const { sensitivity, setSensitivity, isLoading } = useSensitivity(session)
-  const [seriesRunIds, setSeriesRunIds] = useState([])
+  const [endedSeries, setEndedSeries] = useState(null)
 
   const { controllerRef, level, status } = useMicrophoneController(openTimer, useMemo(() => ({
     onSeriesEnd ({ runIds, failure }) {
-      if (failure) showToast(t(`timer.failure.${failure}`))
-      else setSeriesRunIds(runIds)
+      if (runIds.length > 1 || failure === 'restInterrupted') setEndedSeries({ runIds, failure })
+      else if (failure) showToast(t(`timer.failure.${failure}`))
     }
   }), [t]))
 
   function handleStart () {
-    hideToast()
-    setSeriesRunIds([])
+    setEndedSeries(null)
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
     controllerRef.current.startSeries({ session, sensitivity })
   }
@@ -67,11 +66,12 @@ export function SessionTimer ({ session, runs }) {
         </RunList>
       </Screen>
       {session.setup.isFlashEnabled && <BeepFlash />}
-      {seriesRunIds.length > 1 && (
+      {endedSeries && (
         <SeriesSummaryDialog
-          runs={runs.filter(run => seriesRunIds.includes(run.id))}
-          repetitionCount={session.setup.repetitionCount}
-          onDismiss={() => setSeriesRunIds([])}
+          runs={runs.filter(run => endedSeries.runIds.includes(run.id))}
+          failure={endedSeries.failure}
+          setup={session.setup}
+          onDismiss={() => setEndedSeries(null)}
         />
       )}
     </>

@@ -28,6 +28,8 @@ export function TimerDisplay ({ session, lastSavedRun }) {
   const endedRun = phase === 'idle' || phase === 'resting' ? lastRun : undefined
   const run = endedRun ?? applyShots({}, shots)
   const countedShots = getCountedShots(run)
+  // A typed or imported run can have a time without shots.
+  const isShotCountUnknown = run.status === 'complete' && countedShots.length === 0
   const { repetitionCount } = session.setup
 
   return (
@@ -50,7 +52,7 @@ export function TimerDisplay ({ session, lastSavedRun }) {
         <CountProgress label={t('timer.repetition')} count={repetitionIndex + 1} total={repetitionCount} />
       )}
       <TileGrid>
-        <Tile label={t('timer.shots')} value={countedShots.length} />
+        <Tile label={t('timer.shots')} value={isShotCountUnknown ? undefined : countedShots.length} />
         <Tile label={t('timer.lastSplit')} timeMs={countedShots.length > 1 ? countedShots.at(-1).splitMs : null} />
       </TileGrid>
     </>

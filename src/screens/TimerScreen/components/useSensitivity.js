@@ -1,19 +1,18 @@
-import { useState } from 'react'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { selectDefaultSensitivity } from '../../../store/settings/index.js'
-import { useCalibratedSensitivityQuery } from '../../../store/timer/index.js'
+import { overrideSensitivity, selectSensitivityOverride, useCalibratedSensitivityQuery } from '../../../store/timer/index.js'
 
-/** The slider's value: the calibrated sensitivity, else the default. A manual change holds until the next calibration. */
+/** The slider's value for a firearm and mode: the one last set with it, else the calibrated one, else the mode's default. */
 export function useSensitivity ({ firearmId, mode }) {
+  const dispatch = useDispatch()
+  const overriddenSensitivity = useSelector(state => selectSensitivityOverride(state, { firearmId, mode }))
+  const { data: calibratedSensitivity, isLoading } = useCalibratedSensitivityQuery({ firearmId, mode })
   const defaultSensitivity = useSelector(state => selectDefaultSensitivity(state, mode))
-  const { data: calibratedSensitivity, fulfilledTimeStamp, isLoading } = useCalibratedSensitivityQuery({ firearmId, mode })
-  const [override, setOverride] = useState(null)
-  const isOverridden = override !== null && override.fulfilledTimeStamp === fulfilledTimeStamp
 
   return {
-    sensitivity: isOverridden ? override.sensitivity : calibratedSensitivity ?? defaultSensitivity,
-    setSensitivity: sensitivity => setOverride({ sensitivity, fulfilledTimeStamp }),
+    sensitivity: overriddenSensitivity ?? calibratedSensitivity ?? defaultSensitivity,
+    setSensitivity: sensitivity => dispatch(overrideSensitivity({ firearmId, mode, sensitivity })),
     isLoading
   }
 }

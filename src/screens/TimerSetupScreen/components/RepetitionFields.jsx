@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatSeconds } from '../../../tools/time.js'
 import { Field, SectionTitle, SegmentedControl, Stepper } from '../../../ui/index.js'
-import { SecondsRow } from './SecondsRow.jsx'
+import { SecondsRow } from '../../components/SecondsRow.jsx'
 
 const PRESET_OPTIONS = [1, 5, 10, 20].map(value => ({ value, label: String(value) }))
 const PAR_STEP_INCREMENT_MS = 10

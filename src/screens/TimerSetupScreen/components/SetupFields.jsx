@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { SectionTitle, SegmentedControl, Stepper, SwitchRow } from '../../../ui/index.js'
+import { ParField } from '../../components/ParField.jsx'
+import { SecondsRow } from '../../components/SecondsRow.jsx'
 import { RepetitionFields } from './RepetitionFields.jsx'
-import { SecondsRow } from './SecondsRow.jsx'
 import { useSetupEditor } from './useSetupEditor.js'
 
-const DEFAULT_PAR_MS = 1500
 const DEFAULT_MIN_FIRST_SHOT_MS = 600
 
 /** The fields of `session.setup`, each saved as it changes. `children` continue the last list. */
@@ -25,15 +25,7 @@ export function SetupFields ({ session, children }) {
         {...bindField('shotMode')}
       />
       <View>
-        <SecondsRow
-          label={t('timer.setup.par')}
-          hint={t('timer.setup.parHint')}
-          valueMs={setup.parMs}
-          defaultMs={DEFAULT_PAR_MS}
-          minMs={LIMITS.minParMs}
-          maxMs={LIMITS.maxParMs}
-          onChange={parMs => changeSetup({ parMs, isParOnly: setup.isParOnly && parMs !== null })}
-        />
+        <ParField value={setup.parMs} onChange={parMs => changeSetup({ parMs, isParOnly: setup.isParOnly && parMs !== null })} />
         {setup.parMs !== null && <SwitchRow label={t('timer.setup.parOnly')} description={t('timer.setup.parOnlyHint')} {...bindField('isParOnly')} />}
       </View>
 

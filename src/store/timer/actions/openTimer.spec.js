@@ -1,5 +1,6 @@
 import { createTestTimer } from '../../../../test/fakes/testTimer.js'
 import { formatSeconds } from '../../../tools/time.js'
+import { selectUser, setSignedIn, setSignedOut } from '../../account/accountSlice.js'
 import { getRunEnvelope } from '../../runs/index.js'
 import { updateSettings } from '../../settings/index.js'
 import { retryFailedSaves, selectFailedSaveCount, selectPendingSaves } from '../index.js'
@@ -208,6 +209,17 @@ describe('a failed save', () => {
     await Promise.all([timer.dispatch(retryFailedSaves()), timer.dispatch(retryFailedSaves())])
     expect((await timer.waitForRuns()).map(formatShotTimes)).toEqual([['1.20']])
     expect(selectPendingSaves(timer.store.getState())).toEqual([])
+  })
+
+  test('outlasts an expired sign-in, and never reaches another account', async () => {
+    const { dispatch, store } = await createTimerWithFailedSave()
+    const owner = selectUser(store.getState())
+    const failedSaveCounts = [owner, { ...owner, id: 'another-user' }].map(user => {
+      dispatch(setSignedOut('sign_in_expired'))
+      dispatch(setSignedIn(user))
+      return selectFailedSaveCount(store.getState())
+    })
+    expect(failedSaveCounts).toEqual([1, 0])
   })
 
   test('is tried again with the next run', async () => {

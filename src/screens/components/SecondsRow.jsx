@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button, ListRow, SecondsDialog, Text, TimeText } from '../../../ui/index.js'
+import { Button, ListRow, SecondsDialog, Text, TimeText } from '../../ui/index.js'
 
 /** A time that is set in a dialog. With `defaultMs` it is optional: null is "Off", and the dialog then opens on `defaultMs`. */
 export function SecondsRow ({ label, hint, valueMs, defaultMs, minMs, maxMs, onChange }) {

@@ -1,0 +1,17 @@
+import { createTestStore } from '../../../test/fakes/index.js'
+import { updateSettings } from '../settings/index.js'
+import { overrideSensitivity, saveCalibration, selectSensitivityOverride } from './index.js'
+
+test("the slider's value holds per firearm and mode, until a calibration or a new default replaces it", async () => {
+  const { dispatch, store } = await createTestStore()
+  const keys = [{ firearmId: null, mode: 'live' }, { firearmId: 'a', mode: 'live' }, { firearmId: 'a', mode: 'dry' }]
+  const getOverrides = () => keys.map(key => selectSensitivityOverride(store.getState(), key))
+  keys.forEach((key, index) => dispatch(overrideSensitivity({ ...key, sensitivity: index + 1 })))
+
+  dispatch(updateSettings({ beepLatencyMs: 80 }))
+  expect(getOverrides()).toEqual([1, 2, 3])
+  await dispatch(saveCalibration({ ...keys[1], sensitivity: 7 }))
+  expect(getOverrides()).toEqual([1, null, 3])
+  dispatch(updateSettings({ drySensitivity: 9 }))
+  expect(getOverrides()).toEqual([1, null, null])
+})
