@@ -1,0 +1,83 @@
+import { buildFirearm, buildRun, buildSession, checkLayout, expect, test } from '../support/index.js'
+import { NO_DELAY_SETTINGS, openTimer } from '../support/timerPage.js'
+
+test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
+
+test('the Timer keeps the layout rules when empty, with runs, running and after each failure', async ({ device, page }) => {
+  const firearm = buildFirearm({ name: 'Shadow 2' })
+  const { id: sessionId } = buildSession()
+  const insertRun = (second, fields) =>
+    device.insertRecords({ runs: [buildRun({ sessionId, beepAt: `2020-01-01T00:00:0${second}.000Z`, ...fields })] })
+  await device.insertRecords({ firearms: [firearm] })
+  const timer = await openTimer(device, { id: sessionId, firearmId: firearm.id })
+  await checkLayout(page, 'timer-empty')
+
+  await insertRun(1, { timesMs: [1200, 119_990], isStartEstimated: true })
+  await expect(timer.time).toHaveText('119.99')
+  await checkLayout(page, 'timer-longest-time')
+
+  await insertRun(2, { timesMs: [1200, 1450, 1700, 1930, 2180, 2410] })
+  await insertRun(3, { timesMs: [1120, 1360, 1580, 1810, 2030, 2240], parMs: 2500 })
+  await expect(page.getByText('Personal best')).toBeVisible()
+  await checkLayout(page, 'timer-runs')
+
+  await device.setScript({ clapTimesMs: Array.from({ length: 30 }, (_, index) => 500 + 3000 * index) })
+  await timer.startButton.click()
+  await expect(timer.elapsedTime).toBeVisible()
+  await checkLayout(page, 'timer-running')
+
+  await device.configure({ isDiskFull: true })
+  await timer.stopButton.click()
+  await expect(timer.getButton('Save again')).toBeVisible()
+  await device.configure({ permission: 'denied' })
+  await expect(timer.getButton('Open settings')).toBeVisible()
+  await checkLayout(page, 'timer-failures')
+})
+
+test('repetitions and their summary keep the layout rules', async ({ device, page }) => {
+  await device.queueScripts([{ clapTimesMs: [500, 750] }, { clapTimesMs: [450, 650] }])
+  await page.clock.install()
+  const setup = { repetitionCount: 100, restMs: 60_000, parMs: 700, expectedShotCount: 2, isAutoStopEnabled: true }
+  const timer = await openTimer(device, { setup })
+  await device.updateSettings({ delayMinMs: 6000 })
+  await timer.startButton.click()
+  await device.updateSettings(NO_DELAY_SETTINGS)
+  await checkLayout(page, 'timer-standby')
+
+  await page.clock.fastForward(6000)
+  await expect(page.getByText(/^Rest \d+$/)).toBeVisible()
+  await checkLayout(page, 'timer-rest')
+
+  await page.clock.fastForward(setup.restMs)
+  await expect(timer.getButton('Run 2')).toBeVisible()
+  await device.configure({ call: 'ios' })
+  await expect(page.getByRole('dialog')).toContainText(/2 of 100 repetitions.*Repetitions interrupted/)
+  await checkLayout(page, 'timer-summary')
+})
+
+test('Timer setup and Calibration keep the layout rules', async ({ device, page }) => {
+  const setup = { parMs: 12_500, parStepMs: -50, repetitionCount: 20, restMs: 120_000, expectedShotCount: 6, minFirstShotMs: 600 }
+  const timer = await openTimer(device, { setup })
+  await timer.getButton('Timer setup').click()
+  await checkLayout(page, 'timer-setup')
+
+  await timer.getButton('Par time').click()
+  await page.getByRole('textbox').fill('99999')
+  await timer.getButton('Save').click()
+  await expect(page.getByText('Enter a time from 0.40 to 60.00 seconds.')).toBeVisible()
+  await checkLayout(page, 'timer-setup-par')
+  await timer.getButton('Turn off').click()
+
+  await timer.getButton('Calibrate sensitivity').click()
+  await checkLayout(page, 'calibration')
+  await timer.getButton('Listen').click()
+  await expect(page.getByText('Fire three shots', { exact: true })).toBeVisible()
+  await checkLayout(page, 'calibration-listening')
+
+  await device.playScript({ clapTimesMs: [100, 500, 900] })
+  await expect(timer.getButton('Use sensitivity')).toBeVisible()
+  await checkLayout(page, 'calibration-proposal')
+  await device.playScript({ clapTimesMs: [100, 500, 900] })
+  await expect(page.getByText('No sensitivity separates')).toBeVisible()
+  await checkLayout(page, 'calibration-no-separation')
+})
