@@ -26,6 +26,17 @@ for (const functionName of ['pg_terminate_backend', 'pg_cancel_backend']) {
   })
 }
 
+test('a push whose first or last write fails is never acknowledged and stores nothing', async () => {
+  const client = await server.createClient()
+  for (const tableName of ['firearms', 'photos']) {
+    await server.database.query(`ALTER TABLE ${tableName} ADD CONSTRAINT failing_check CHECK (false) NOT VALID`)
+    const response = await client.sendRequest('POST', '/sync/push', { json: Object.values(buildLinkedUpserts()) })
+    await server.database.query(`ALTER TABLE ${tableName} DROP CONSTRAINT failing_check`)
+    assertError(response, 'internal_error')
+    assert.deepEqual(await client.pullChanges(), [])
+  }
+})
+
 test('while PostgreSQL restarts, routes answer 503 and never 401, and the server then recovers by itself', async t => {
   const proxy = await startDatabaseProxy(server.databaseUrl)
   const replica = await server.startDevReplica({ databaseUrl: proxy.url })

@@ -15,8 +15,8 @@ const PHASES = [
   ...ENTITIES.toReversed().map(entity => ({ entity, op: 'delete' }))
 ]
 
-/** Applies the push items `inputs` in one transaction and returns the response body. */
-export async function pushChanges ({ database, photoQuota }, userId, inputs) {
+/** Applies the push items `inputs` in one transaction and returns the response body as JSON bytes. */
+export function pushChanges ({ database, photoQuota }, userId, inputs) {
   const items = inputs.map(parseItem)
   const parentKeys = listParentKeys(items)
   const push = {
@@ -26,7 +26,7 @@ export async function pushChanges ({ database, photoQuota }, userId, inputs) {
     versions: Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
   }
 
-  const serverTime = await runUserTransaction(database, userId, async transaction => {
+  return runUserTransaction(database, userId, async transaction => {
     for (const { entity, record } of await loadRecords(transaction, [...items, ...parentKeys])) {
       push.versions[entity].set(record.id, { record })
     }
@@ -36,9 +36,9 @@ export async function pushChanges ({ database, photoQuota }, userId, inputs) {
       const phaseItems = selectItems(items, phase)
       if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
     }
-    return transaction.serverTime
+    // Serialized while PostgreSQL executes the last write.
+    return Buffer.from(JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime }))
   })
-  return { results: items.map(item => buildResult(item, push)), serverTime }
 }
 
 async function applyItems (transaction, push, { entity, op }, items) {

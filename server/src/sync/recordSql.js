@@ -6,6 +6,11 @@ const TEXT_ENCODERS = {
   'shot[]': shots => `{${shots.map(encodeShot).join()}}`
 }
 
+// Values of the other types are never empty and never contain DELIMITER, so a column of them travels as one
+// delimited string, with '' for null. That saves quoting each element here and unquoting it in PostgreSQL.
+const FREE_TEXT_TYPES = ['text', 'jsonb']
+const DELIMITER = '|'
+
 function encodeShot ({ id, peakDb, timeMs, splitMs, index, removed }) {
   return `"(${id},${peakDb ?? ''},${timeMs},${splitMs},${index},${removed})"`
 }
@@ -32,13 +37,21 @@ export function encodeValue (record, { field, type }) {
   return value !== null && TEXT_ENCODERS[type] ? TEXT_ENCODERS[type](value) : value
 }
 
+/** The parameter of buildUpsertSql for `column` of all `records`. */
+export function encodeColumn (records, column) {
+  const values = records.map(record => encodeValue(record, column))
+  return FREE_TEXT_TYPES.includes(column.type) ? values : values.join(DELIMITER)
+}
+
 /**
  * One statement that upserts a batch and advances users.last_changed_at. $1 is the user id, $2 is the changed_at
- * that precedes the batch, and one array per column follows. Each row's changed_at is 1 ms after the previous one.
+ * that precedes the batch, and one parameter per column follows. Each row's changed_at is 1 ms after the previous one.
  */
 export function buildUpsertSql ({ name: tableName, columns }) {
   const names = columns.map(column => column.name)
-  const arrays = columns.map(({ type }, index) => `$${index + 3}::${TEXT_ENCODERS[type] ? 'text' : type}[]`)
+  // A lone null becomes an empty array, which unnest pads with null.
+  const arrays = columns.map(({ type }, index) =>
+    FREE_TEXT_TYPES.includes(type) ? `$${index + 3}::text[]` : `string_to_array($${index + 3}, '${DELIMITER}', '')`)
   return `
     WITH updated_user AS (UPDATE users SET last_changed_at = $2::timestamptz + cardinality(${arrays[0]}) * interval '1 ms' WHERE id = $1)
     INSERT INTO ${tableName} (user_id, changed_at, ${names.join()})

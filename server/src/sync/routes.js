@@ -7,6 +7,8 @@ import { z } from 'zod'
 import { pullChanges } from './pullChanges.js'
 import { pushChanges } from './pushChanges.js'
 
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8'
+
 const describeChange = getPayloadSchema =>
   z.union(ENTITIES.map(entity => changeSchema.extend({ entity: z.literal(entity), payload: getPayloadSchema(entity) })))
 
@@ -24,13 +26,16 @@ export async function registerSyncRoutes (server, { services }) {
         response: { 200: pushResponseSchema.extend({ results: z.array(resultSchema) }) }
       }
     }
-  }, request => pushChanges(services, request.device.userId, request.body))
+  }, async (request, reply) => {
+    const body = await pushChanges(services, request.device.userId, request.body)
+    return reply.type(JSON_CONTENT_TYPE).send(body)
+  })
 
   server.get('/sync/pull', {
     schema: { summary: 'Read a page of the changes after a cursor', querystring: pullQuerySchema },
     config: { documentedSchema: { response: { 200: pullResponseSchema.extend({ changes: z.array(pullChangeSchema) }) } } }
   }, async (request, reply) => {
     const body = await pullChanges(services, request.device.userId, request.query.since || INITIAL_SINCE)
-    return reply.type('application/json').send(body)
+    return reply.type(JSON_CONTENT_TYPE).send(body)
   })
 }

@@ -1,5 +1,5 @@
 import { createAccountDeletedError } from '../http/errors.js'
-import { buildUpsertSql, encodeValue } from './recordSql.js'
+import { buildUpsertSql, encodeColumn } from './recordSql.js'
 import { TABLES } from './tables.js'
 
 const UPSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.entity, buildUpsertSql(table)]))
@@ -8,9 +8,18 @@ const UPSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.
  * Runs `callback({ query, userId, serverTime, saveRecords })` in a transaction that holds the user's row lock.
  * Every record write goes through saveRecords, so a user's changed_at values are unique and increase
  * in commit order, and a pull cursor never passes a row that is yet to commit.
+ *
+ * saveRecords resolves once its statement is sent, so that the caller works while PostgreSQL writes.
+ * The next statement and the commit wait for that write, and reject if it failed.
  */
 export function runUserTransaction (database, userId, callback) {
-  return database.runTransaction(async ({ query }) => {
+  return database.runTransaction(async connection => {
+    let pendingWrite
+    async function query (text, values) {
+      await pendingWrite
+      return connection.query(text, values)
+    }
+
     // The outer query reads the clock after the lock is granted.
     const { rows: [user] } = await query(
       'SELECT last_changed_at, clock_timestamp() FROM (SELECT last_changed_at FROM users WHERE id = $1 FOR UPDATE) locked_user',
@@ -22,11 +31,18 @@ export function runUserTransaction (database, userId, callback) {
 
     async function saveRecords (entity, records) {
       if (records.length === 0) return
-      const arrays = TABLES[entity].columns.map(column => records.map(record => encodeValue(record, column)))
-      await query(UPSERT_SQL[entity], [userId, new Date(lastChangedAtMs).toISOString(), ...arrays])
+      const columnValues = TABLES[entity].columns.map(column => encodeColumn(records, column))
+      await pendingWrite
+      pendingWrite = connection.query(UPSERT_SQL[entity], [userId, new Date(lastChangedAtMs).toISOString(), ...columnValues])
+      // Prevents an unhandled rejection before the next `await pendingWrite`.
+      pendingWrite.catch(() => {})
       lastChangedAtMs += records.length
     }
 
-    return callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
+    try {
+      return await callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
+    } finally {
+      await pendingWrite
+    }
   })
 }
