@@ -45,6 +45,8 @@ const HERMES_RULES = {
   'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE }))],
   'no-restricted-properties': ['error', ...[
     ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) => properties.map(property => ({ object, property }))),
+    // React Native's AbortSignal polyfill predates this method.
+    { property: 'throwIfAborted' },
     ...[...new Set(Object.values(MISSING_METHODS).flat())].map(property => ({ property }))
   ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }))],
   'no-restricted-syntax': ['error', {

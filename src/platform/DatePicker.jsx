@@ -1,12 +1,6 @@
-import { StyleSheet } from 'react-native'
 import NativeDatePicker from 'react-native-date-picker'
 
 /** Mount one at a time: on Android, unmounting removes the listeners of every instance. */
 export function DatePicker ({ date, mode, theme, onDateChange }) {
-  return <NativeDatePicker date={date} mode={mode} theme={theme} onDateChange={onDateChange} style={styles.picker} />
+  return <NativeDatePicker date={date} mode={mode} theme={theme} onDateChange={onDateChange} />
 }
-
-const styles = StyleSheet.create({
-  // The native view has a fixed width.
-  picker: { alignSelf: 'center' }
-})

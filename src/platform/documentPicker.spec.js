@@ -19,7 +19,7 @@ describe('documentPicker', () => {
     const document = await documentPicker.pickDocument()
 
     expect(document).toMatchObject({ name: 'Übung 1.csv', byteCount: 3 })
-    expect(Buffer.from(await document.readBytes()).toString()).toBe('a,b')
+    expect(new TextDecoder().decode(await document.readBytes())).toBe('a,b')
   })
 
   it('returns null when cancelled, and rejects on other errors', async () => {

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { readdirSync } from 'node:fs'
 import { setImmediate as flushEvents } from 'node:timers/promises'
 

@@ -6,6 +6,9 @@ export const sqliteDatabases = new Map()
 
 let sqlJsPromise
 
+/** Compiling it takes real time, so a test on fake timers awaits this first. */
+export const loadSqlJs = () => sqlJsPromise ??= initSqlJs()
+
 beforeEach(() => {
   sqliteDatabases.clear()
 })
@@ -32,7 +35,7 @@ function executeStatement (database, { sql, params }) {
 
 export const SQLite = {
   open: jest.fn(async ({ name }, onSuccess) => {
-    const { Database } = await (sqlJsPromise ??= initSqlJs())
+    const { Database } = await loadSqlJs()
     if (!sqliteDatabases.has(name)) sqliteDatabases.set(name, new Database())
     onSuccess('Database opened')
   }),
