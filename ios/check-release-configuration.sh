@@ -4,7 +4,9 @@ set -eu
 
 [ "$CONFIGURATION" = Release ] || exit 0
 
-if ! grep -Eqs "^API_URL=[\"']?https://[^[:space:]\"']+" "$SRCROOT/../.env.production"; then
+# As in react-native-config, the last assignment wins.
+assignment=$(grep -Es '^(export +)?API_URL *=' "$SRCROOT/../.env.production" | tail -n 1)
+if ! echo "${assignment#*=}" | grep -Eq "^ *[\"']?https://[^[:space:]\"']"; then
   echo "error: API_URL in .env.production must be an https:// address. See docs/phone.md." >&2
   exit 1
 fi

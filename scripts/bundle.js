@@ -27,7 +27,7 @@ function checkBundleSources (bundlePath) {
   // Guards the check below against a change in how Metro writes source paths.
   assert.ok(sourcePaths.includes('index.js'), `${bundlePath}.map does not list index.js`)
 
-  const excludedPaths = sourcePaths.filter(path => EXCLUDED_DIRECTORIES.includes(path.split(sep)[0]))
+  const excludedPaths = sourcePaths.filter(path => EXCLUDED_DIRECTORIES.includes(path.split(sep)[0]) || /\.spec\.jsx?$/.test(path))
   assert.ok(excludedPaths.length === 0, `${bundlePath} contains files that must not ship: ${excludedPaths.join(', ')}`)
 }
 

@@ -13,11 +13,16 @@ describe('getApiUrl', () => {
     expect(getApiUrl()).toBe('https://api.example.com/v1')
   })
 
-  it('defaults to the local API only in a debug build', () => {
-    delete Config.API_URL
-    expect(getApiUrl).toThrow()
+  it.each([undefined, '', 'http://192.168.1.20:3000'])('refuses %p in a release build, so that tokens never travel unencrypted', apiUrl => {
+    Config.API_URL = apiUrl
 
+    expect(getApiUrl).toThrow('API_URL must be an https:// address')
+  })
+
+  it('defaults to the local API in a debug build', () => {
+    delete Config.API_URL
     globalThis.__DEV__ = true
+
     expect(getApiUrl()).toBe('http://localhost:3000')
   })
 })
