@@ -1,6 +1,9 @@
 import { extent, mean, quantile, range, sum, tickStep } from 'd3-array'
 
-const MAX_TICK_COUNT = 5
+// tickStep rounds a step by a factor of at most 1.59, so this count gives two to six ticks.
+const TICK_INTERVAL_COUNT = 3.2
+const AXIS_PADDING_FRACTION = 0.05
+const MIN_AXIS_SPAN_HUNDREDTHS = 3
 const MIN_OUTLIER_SAMPLE_SIZE = 8
 
 /** Maps a domain onto a range linearly. An empty domain maps to the middle of the range. */
@@ -21,16 +24,16 @@ export function getInlierExtent (values) {
   return extent(values.filter(value => value >= lowerQuartile - margin && value <= upperQuartile + margin))
 }
 
-/** Two to five round `ticks` that enclose non-negative `[min, max]`, and the `decimalCount` (at most 2) that tells them apart. */
-export function getAxisTicks ([min, max]) {
-  // Whole hundredths keep the ticks free of rounding errors.
-  const start = Math.floor(min * 100 + 1e-6)
-  const end = Math.max(start + 1, Math.ceil(max * 100 - 1e-6))
-  for (let intervalCount = MAX_TICK_COUNT - 1; ; intervalCount--) {
-    const step = Math.max(1, tickStep(start, end, intervalCount))
-    const ticks = range(Math.floor(start / step), Math.ceil(end / step) + 1).map(multiple => multiple * step / 100)
-    if (ticks.length <= MAX_TICK_COUNT) return { ticks, decimalCount: [100, 10].filter(limit => step < limit).length }
-  }
+/** The `domain` of an axis around non-negative `[min, max]`, and the round `ticks` within it as `[{ value, label }]`. */
+export function createAxis ([min, max]) {
+  // Steps of whole hundredths keep the ticks free of rounding errors.
+  const span = (max - min) * 100
+  const padding = Math.max(span * AXIS_PADDING_FRACTION, (MIN_AXIS_SPAN_HUNDREDTHS - span) / 2)
+  const [start, end] = [Math.max(0, min * 100 - padding), max * 100 + padding]
+  const step = Math.max(1, tickStep(start, end, TICK_INTERVAL_COUNT))
+  const decimalCount = [100, 10].filter(limit => step < limit).length
+  const values = range(Math.ceil(start / step), Math.floor(end / step) + 1).map(multiple => multiple * step / 100)
+  return { domain: [start / 100, end / 100], ticks: values.map(value => ({ value, label: value.toFixed(decimalCount) })) }
 }
 
 /** The least-squares line through at least two evenly spaced `values`, as its values at the first and the last. */

@@ -1,8 +1,6 @@
 import { formatDate } from '../../tools/dates.js'
 import { formatSeconds } from '../../tools/time.js'
 
-const formatTime = timeMs => timeMs === null ? '–' : formatSeconds(timeMs)
-
 /**
  * Everything that the card shows, or null if the session has no time. The drawing receives nothing else, so the
  * session's location and notes cannot reach it.
@@ -12,6 +10,7 @@ export function createCardContent ({ session, stats, runs }, t) {
   const hasFirstShots = stats.bestFirstShotMs !== null
   if (!session || (!hasFirstShots && stats.bestTotalMs === null)) return null
   const fieldName = hasFirstShots ? 'firstShotMs' : 'totalMs'
+  const timeNames = (hasFirstShots ? ['averageFirstShot', 'bestSplit', 'bestTotal'] : ['averageTotal']).filter(name => stats[`${name}Ms`] !== null)
 
   return {
     drillType: session.drillType,
@@ -20,12 +19,11 @@ export function createCardContent ({ session, stats, runs }, t) {
     date: formatDate(session.date),
     headline: {
       label: t(hasFirstShots ? 'stats.bestFirstShot' : 'stats.bestTotal'),
-      value: `${stats.isBestFirstShotEstimated ? '≈' : ''}${formatTime(stats.bestFirstShotMs ?? stats.bestTotalMs)}`
+      value: `${stats.isBestFirstShotEstimated ? '≈' : ''}${formatSeconds(stats.bestFirstShotMs ?? stats.bestTotalMs)}`
     },
     figures: [
       { label: t('stats.runs'), value: String(stats.runCount) },
-      { label: t('stats.averageFirstShot'), value: formatTime(stats.averageFirstShotMs) },
-      { label: t('stats.bestSplit'), value: formatTime(stats.bestSplitMs) }
+      ...timeNames.map(name => ({ label: t(`stats.${name}`), value: formatSeconds(stats[`${name}Ms`]) }))
     ],
     chart: {
       title: t(`shareCard.chartTitle.${fieldName}`),

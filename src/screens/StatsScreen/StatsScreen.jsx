@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { usePlatform } from '../../platformContext.js'
 import { useFirearmsQuery } from '../../store/firearms/index.js'
@@ -23,7 +24,7 @@ const MIN_HEIGHT_FOR_PINNED_FILTERS = 720
 function FilteredStats ({ defaultMode, firearms }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const areFiltersPinned = useSafeAreaFrame().height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_PINNED_FILTERS
+  const areFiltersPinned = useWindowDimensions().height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_PINNED_FILTERS
   const now = usePlatform().clock.getTime()
   const [selection, setSelection] = useState({ mode: defaultMode, firearmId: null, drillKey: null, dateRange: createDefaultDateRange(now) })
   const [metric, setMetric] = useState('firstShot')

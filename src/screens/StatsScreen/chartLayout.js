@@ -1,6 +1,7 @@
-import { least, max, mean, sort } from 'd3-array'
+import { extent, least, max, mean, sort } from 'd3-array'
 
-import { createLinearScale, fitTrendLine, getAxisTicks, getInlierExtent } from '../../tools/chartScales.js'
+import { createAxis, createLinearScale, fitTrendLine, getInlierExtent } from '../../tools/chartScales.js'
+import { clampNumber } from '../../tools/numbers.js'
 
 export const CHART_HEIGHT = 180
 
@@ -21,7 +22,7 @@ const MAX_CANDIDATE_COUNT = 5
  */
 export function getTrend (values) {
   const [minValue, maxValue] = getInlierExtent(values)
-  return fitTrendLine(values.map(value => Math.min(maxValue, Math.max(minValue, value))))
+  return fitTrendLine(values.map(value => clampNumber(value, minValue, maxValue)))
 }
 
 function averageAdjacentPoints (points) {
@@ -38,16 +39,14 @@ function averageAdjacentPoints (points) {
 export function createChartLayout ({ points, unitSize, width }) {
   const values = points.map(point => point.value / unitSize)
   const trendValues = getTrend(values).map(value => Math.max(0, value))
-  const visibleValues = [...getInlierExtent(values), ...trendValues]
-  const { ticks, decimalCount } = getAxisTicks([Math.min(...visibleValues), Math.max(...visibleValues)])
-  const labels = ticks.map(tick => tick.toFixed(decimalCount))
+  const { domain, ticks } = createAxis(extent([...getInlierExtent(values), ...trendValues]))
 
-  const plotLeft = max(labels, label => label.length) * AXIS_CHARACTER_WIDTH + 6
+  const plotLeft = max(ticks, tick => tick.label.length) * AXIS_CHARACTER_WIDTH + 6
   const getX = createLinearScale([0, points.length - 1], [plotLeft + POINT_INSET, width - POINT_INSET])
-  const getY = createLinearScale([ticks[0], ticks.at(-1)], [PLOT_BOTTOM, PLOT_TOP])
+  const getY = createLinearScale(domain, [PLOT_BOTTOM, PLOT_TOP])
   const plottedPoints = points.map((point, index) => {
     const unclampedY = getY(values[index])
-    const y = Math.min(PLOT_BOTTOM, Math.max(PLOT_TOP, unclampedY))
+    const y = clampNumber(unclampedY, PLOT_TOP, PLOT_BOTTOM)
     return { ...point, x: getX(index), y, isOffScale: Math.abs(y - unclampedY) > 1 }
   })
   const isDense = points.length > MAX_CONNECTED_POINT_COUNT
@@ -56,7 +55,7 @@ export function createChartLayout ({ points, unitSize, width }) {
     width,
     plotLeft,
     isDense,
-    ticks: ticks.map((tick, index) => ({ y: getY(tick), label: labels[index] })),
+    ticks: ticks.map(({ value, label }) => ({ y: getY(value), label })),
     points: plottedPoints,
     linePoints: isDense ? averageAdjacentPoints(plottedPoints) : plottedPoints,
     trendPoints: [0, points.length - 1].map((pointIndex, index) => ({ x: getX(pointIndex), y: getY(trendValues[index]) }))
@@ -64,12 +63,12 @@ export function createChartLayout ({ points, unitSize, width }) {
 }
 
 /**
- * The points that a tap at `{ x, y }` may mean, newest first: the closest few under the finger, else the closest one.
- * A keyboard gives no position, which selects the latest points.
+ * The points that a tap at `position` may mean, newest first: the closest few under the finger, else the closest one.
+ * A keyboard gives a null `position`, which selects the latest points.
  */
-export function findTappedPoints (points, { x, y }) {
-  if (Number.isNaN(x + y)) return points.slice(-MAX_CANDIDATE_COUNT).reverse()
-  const getDistance = point => Math.hypot(point.x - x, point.y - y)
+export function findTappedPoints (points, position) {
+  if (!position) return points.slice(-MAX_CANDIDATE_COUNT).reverse()
+  const getDistance = point => Math.hypot(point.x - position.x, point.y - position.y)
   const coveredPoints = sort(points.filter(point => getDistance(point) <= FINGER_RADIUS), getDistance).slice(0, MAX_CANDIDATE_COUNT)
   return coveredPoints.length > 0 ? sort(coveredPoints, point => -point.x) : [least(points, getDistance)]
 }

@@ -4,13 +4,24 @@
 export const REFRESH_SESSION_TOTALS = 'DELETE FROM staleSessions'
 
 const SAVED_RUNS = 'runs WHERE sessionId = OLD.sessionId AND deleted = 0'
+const COMPLETE_RUNS = `${SAVED_RUNS} AND status = 'complete'`
+
+// A drill without an expected shot count is taken to have its session's most frequent one, usualShotCount.
+const HAS_ALL_SHOTS = '(shotCount = 0 OR shotCount >= IFNULL(expectedShotCount, usualShotCount))'
+
+/** By metric, a run's value if it can be a personal best, else NULL. The total of a single shot is only its first-shot time. */
+export const BEST_CANDIDATE_SQL = {
+  firstShot: 'CASE WHEN isStartEstimated = 0 THEN firstShotMs END',
+  total: `CASE WHEN isStartEstimated = 0 AND ${HAS_ALL_SHOTS} AND shotCount <> 1 THEN totalMs END`,
+  hitFactor: `CASE WHEN isStartEstimated = 0 AND ${HAS_ALL_SHOTS} THEN hitFactor END`
+}
 
 /** Part of schema version 1: a later change to a total needs a migration that also recomputes the table. */
 export const SESSION_TOTALS_SCHEMA = [
   `CREATE TABLE sessionTotals (
     sessionId TEXT PRIMARY KEY NOT NULL, savedRunCount INTEGER, parOnlyRunCount INTEGER, roundCount INTEGER, runCount INTEGER,
-    firstShotCount INTEGER, firstShotSumMs INTEGER, bestFirstShotMs INTEGER, isBestFirstShotEstimated INTEGER,
-    totalCount INTEGER, totalSumMs INTEGER, bestTotalMs INTEGER, isBestTotalEstimated INTEGER,
+    usualShotCount INTEGER, firstShotCount INTEGER, firstShotSumMs INTEGER, bestFirstShotMs INTEGER, bestMeasuredFirstShotMs INTEGER,
+    totalCount INTEGER, totalSumMs INTEGER, bestTotalMs INTEGER,
     hitFactorCount INTEGER, hitFactorSum REAL, bestHitFactor REAL,
     splitCount INTEGER, splitSumMs INTEGER, bestSplitMs INTEGER, sameTargetCount INTEGER, sameTargetSumMs INTEGER,
     transitionCount INTEGER, transitionSumMs INTEGER, reloadCount INTEGER, reloadSumMs INTEGER,
@@ -34,16 +45,18 @@ export const SESSION_TOTALS_SCHEMA = [
         TOTAL(CASE WHEN shotCount = 0 AND status = 'complete' THEN expectedShotCount ELSE shotCount END)
       FROM ${SAVED_RUNS}
     ), (
-      SELECT COUNT(*),
-        COUNT(firstShotMs), SUM(firstShotMs), MIN(firstShotMs),
-        MIN(firstShotMs) IS NOT MIN(CASE WHEN isStartEstimated = 0 THEN firstShotMs END),
-        COUNT(validTotalMs), SUM(validTotalMs), MIN(validTotalMs),
-        MIN(validTotalMs) IS NOT MIN(CASE WHEN isStartEstimated = 0 THEN validTotalMs END),
-        COUNT(hitFactor), SUM(hitFactor), MAX(hitFactor),
+      SELECT COUNT(*), usualShotCount,
+        COUNT(firstShotMs), SUM(firstShotMs), MIN(firstShotMs), MIN(${BEST_CANDIDATE_SQL.firstShot}),
+        COUNT(validTotalMs), SUM(validTotalMs), MIN(${BEST_CANDIDATE_SQL.total}),
+        COUNT(hitFactor), SUM(hitFactor), MAX(${BEST_CANDIDATE_SQL.hitFactor}),
         SUM(splitCount), SUM(splitSumMs), MIN(bestSplitMs), SUM(sameTargetCount), SUM(sameTargetSumMs),
         SUM(transitionCount), SUM(transitionSumMs), SUM(reloadCount), SUM(reloadSumMs),
         COUNT(isParMade), SUM(isParMade)
-      FROM ${SAVED_RUNS} AND status = 'complete'
+      FROM (
+        SELECT MAX(shotCount) AS usualShotCount FROM (
+          SELECT shotCount FROM ${COMPLETE_RUNS} AND shotCount > 0 GROUP BY shotCount ORDER BY COUNT(*) DESC, shotCount DESC LIMIT 1
+        )
+      ) CROSS JOIN ${COMPLETE_RUNS}
     ) WHERE savedRunCount > 0;
   END`
 ]

@@ -3,12 +3,12 @@ import { bisectRight, cumsum } from 'd3-array'
 import { createSessionFilter } from '../sessions/index.js'
 import { JOIN_COMPLETE_RUNS, METRICS, SESSION_TOTALS } from './metrics.js'
 
-/** Each session's average of `metric` as `[{ sessionId, date, mode, value }]`, oldest first. */
+/** Each session's average of `metric` as `[{ sessionId, date, mode, drillKey, value }]`, oldest first. */
 function getSessionAverages (database, { filter, metric }) {
   const { sum, count } = METRICS[metric]
   const { condition, parameters } = createSessionFilter(filter)
   return database.query(`
-    SELECT sessionId, date, mode, 1.0 * ${sum} / ${count} AS value FROM ${SESSION_TOTALS}
+    SELECT sessionId, date, mode, drillKey, 1.0 * ${sum} / ${count} AS value FROM ${SESSION_TOTALS}
     WHERE ${condition} AND ${count} > 0 ORDER BY date, id`, parameters)
 }
 

@@ -13,26 +13,12 @@ function defineIntervalMetric (prefix) {
  * expressions on `sessionTotals`. A time is in milliseconds and better when lower; a hit factor is better when higher.
  */
 export const METRICS = {
-  firstShot: {
-    isTime: true,
-    runValue: 'firstShotMs',
-    sum: 'firstShotSumMs',
-    count: 'firstShotCount',
-    best: 'bestFirstShotMs',
-    isBestEstimated: 'isBestFirstShotEstimated'
-  },
+  firstShot: { isTime: true, runValue: 'firstShotMs', sum: 'firstShotSumMs', count: 'firstShotCount', best: 'bestMeasuredFirstShotMs' },
   split: defineIntervalMetric('sameTarget'),
   transition: defineIntervalMetric('transition'),
   reload: defineIntervalMetric('reload'),
-  total: {
-    isTime: true,
-    runValue: 'validTotalMs',
-    sum: 'totalSumMs',
-    count: 'totalCount',
-    best: 'bestTotalMs',
-    isBestEstimated: 'isBestTotalEstimated'
-  },
-  hitFactor: { isTime: false, runValue: 'hitFactor', sum: 'hitFactorSum', count: 'hitFactorCount', best: 'bestHitFactor', isBestEstimated: '0' }
+  total: { isTime: true, runValue: 'validTotalMs', sum: 'totalSumMs', count: 'totalCount', best: 'bestTotalMs' },
+  hitFactor: { isTime: false, runValue: 'hitFactor', sum: 'hitFactorSum', count: 'hitFactorCount', best: 'bestHitFactor' }
 }
 
 export const METRIC_NAMES = Object.keys(METRICS)

@@ -10,11 +10,12 @@ const SUMMARY_COLUMNS = `
   TOTAL(savedRunCount) AS savedRunCount,
   TOTAL(runCount) AS runCount,
   MIN(bestFirstShotMs) AS bestFirstShotMs,
-  MIN(bestFirstShotMs) IS NOT MIN(CASE WHEN isBestFirstShotEstimated = 0 THEN bestFirstShotMs END) AS isBestFirstShotEstimated,
+  MIN(bestFirstShotMs) IS NOT MIN(bestMeasuredFirstShotMs) AS isBestFirstShotEstimated,
   TOTAL(firstShotSumMs) / SUM(firstShotCount) AS averageFirstShotMs,
   TOTAL(splitSumMs) / SUM(splitCount) AS averageSplitMs,
   MIN(bestSplitMs) AS bestSplitMs,
   MIN(bestTotalMs) AS bestTotalMs,
+  TOTAL(totalSumMs) / SUM(totalCount) AS averageTotalMs,
   TOTAL(parRunCount) AS parRunCount,
   TOTAL(parMadeCount) AS parMadeCount`
 
@@ -29,6 +30,7 @@ const EMPTY_SUMMARY = {
   averageSplitMs: null,
   bestSplitMs: null,
   bestTotalMs: null,
+  averageTotalMs: null,
   parRunCount: 0,
   parMadeCount: 0
 }

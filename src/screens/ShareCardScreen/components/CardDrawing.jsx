@@ -2,16 +2,12 @@ import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 
 import { FONTS } from '../../../styles/index.js'
-import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, PANEL_RADIUS } from '../cardStyle.js'
+import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, getFigureWidth } from '../cardStyle.js'
 import { CardChart } from './CardChart.jsx'
 import { CardText } from './CardText.jsx'
+import { CardTiles } from './CardTiles.jsx'
 
 const RIGHT_EDGE = CARD_MARGIN + CONTENT_WIDTH
-const TILE_GAP = 20
-const TILE_WIDTH = (CONTENT_WIDTH - 2 * TILE_GAP) / 3
-const TILE_PADDING = 30
-// The advance of a Roboto Condensed Bold digit, in em.
-const DIGIT_WIDTH = 0.51
 
 // The D, C and A zones of a cardboard target, in centimeters from its top center.
 const TARGET_ZONES = [
@@ -19,20 +15,6 @@ const TARGET_ZONES = [
   'M-7.5 0h15l7.5 19v14.5l-10 11.5h-10l-10 -11.5v-14.5z',
   'M-2.5 2.5h5l5 16.5v8.5l-5 7.5h-5l-5 -7.5v-8.5z'
 ]
-
-const fitFontSize = (text, width, maxFontSize) => Math.min(maxFontSize, Math.floor(width / (text.length * DIGIT_WIDTH)))
-
-function FigureTile ({ label, value, index }) {
-  return (
-    <G transform={`translate(${CARD_MARGIN + index * (TILE_WIDTH + TILE_GAP)} 1070)`}>
-      <Rect width={TILE_WIDTH} height={220} rx={PANEL_RADIUS} fill={CARD_COLORS.card} />
-      <CardText x={TILE_PADDING} y={64}>{label}</CardText>
-      <CardText x={TILE_PADDING} y={182} color="text" fontFamily={FONTS.time} fontSize={fitFontSize(value, TILE_WIDTH - 1.5 * TILE_PADDING, 116)}>
-        {value}
-      </CardText>
-    </G>
-  )
-}
 
 function BrandBand () {
   const { t } = useTranslation()
@@ -52,9 +34,9 @@ function BrandBand () {
 /** Fills its parent. Svg truncates a numeric size to whole points, which would leave an unpainted edge in the PNG. */
 export function CardDrawing ({ content: { mode, date, headline, figures, chart } }) {
   const { t } = useTranslation()
-  const headlineFontSize = fitFontSize(headline.value, CONTENT_WIDTH - 40, 340)
-  // The decimal point is about half as wide as a digit.
-  const unitX = CARD_MARGIN + (headline.value.length - 0.4) * DIGIT_WIDTH * headlineFontSize
+  const headlineWidth = getFigureWidth(headline.value)
+  const headlineFontSize = Math.min(340, Math.floor((CONTENT_WIDTH - 70) / headlineWidth))
+  const unitX = CARD_MARGIN + headlineWidth * headlineFontSize
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}>
@@ -71,7 +53,7 @@ export function CardDrawing ({ content: { mode, date, headline, figures, chart }
       <CardText x={CARD_MARGIN - 10} y={1004} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>{headline.value}</CardText>
       <CardText x={unitX} y={1004} color="accent" fontFamily={FONTS.time} fontSize={130}>{t('shareCard.secondsUnit')}</CardText>
 
-      {figures.map((figure, index) => <FigureTile key={figure.label} index={index} {...figure} />)}
+      <G transform={`translate(${CARD_MARGIN} 1074)`}><CardTiles figures={figures} /></G>
       <G transform={`translate(${CARD_MARGIN} 1310)`}><CardChart {...chart} /></G>
       <BrandBand />
     </Svg>

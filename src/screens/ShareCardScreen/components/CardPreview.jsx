@@ -4,7 +4,7 @@ import { PixelRatio, View } from 'react-native'
 
 import { useStyles } from '../../../styles/index.js'
 import { describeCard } from '../cardContent.js'
-import { CARD_SIZE } from '../cardStyle.js'
+import { CARD_COLORS, CARD_SIZE } from '../cardStyle.js'
 import { CardDrawing } from './CardDrawing.jsx'
 import { CardNames } from './CardNames.jsx'
 
@@ -30,7 +30,7 @@ export function CardPreview ({ content, cardRef }) {
         style={[styles.frame, { width: size.width * scale, height: size.height * scale }]}
       >
         <View style={[size, styles.scaler, { transform: [{ scale }] }]}>
-          <View ref={cardRef} collapsable={false} style={size}>
+          <View ref={cardRef} collapsable={false} style={[size, styles.card]}>
             <CardDrawing content={content} />
             <CardNames drillType={content.drillType} firearmName={content.firearmName} pointsPerPixel={pointsPerPixel} />
           </View>
@@ -46,6 +46,7 @@ function createStyles ({ colors, radius }) {
     container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     frame: { position: 'absolute', overflow: 'hidden', borderRadius: radius },
     scaler: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+    card: { backgroundColor: CARD_COLORS.background },
     border: { flex: 1, borderWidth: 2, borderRadius: radius, borderColor: colors.divider }
   }
 }

@@ -19,12 +19,12 @@ function PersonalBestCard ({ entry: { drillType, firearmId, mode, bests }, firea
       <Text variant="title" color="highlight">{drillType}</Text>
       <Text color="secondary">{getFirearmName(firearms, firearmId, t)} · {t(`common.modeLong.${mode}`)}</Text>
       <View>
-        {bests.map(({ metric, value, isEstimated, sessionId, date }) => (
+        {bests.map(({ metric, value, sessionId, date }) => (
           <ListRow
             key={metric}
             title={t(`stats.metrics.${metric}.name`)}
             subtitle={formatDate(date)}
-            right={<MetricValue metric={metric} value={value} isEstimated={isEstimated} />}
+            right={<MetricValue metric={metric} value={value} />}
             onPress={() => navigation.navigate('SessionDetail', { sessionId })}
           />
         ))}

@@ -31,7 +31,7 @@ export function TrendChart ({ metric, points }) {
   function handlePress ({ nativeEvent: { pageX, pageY } }) {
     viewRef.current.measure((...frame) => {
       const [left, top] = frame.slice(4)
-      const candidates = findTappedPoints(layout.points, { x: pageX - left, y: pageY - top })
+      const candidates = findTappedPoints(layout.points, pageX || pageY ? { x: pageX - left, y: pageY - top } : null)
       if (candidates.length === 1) openSession(candidates[0])
       else setTappedPoints(candidates)
     })

@@ -1,0 +1,42 @@
+import { LIMITS } from '@beepmark/protocol'
+import { pairs } from 'd3-array'
+import fc from 'fast-check'
+
+import { CHART_HEIGHT, createChartLayout, findTappedPoints, getTrend } from './chartLayout.js'
+
+const WIDTH = 300
+const LABEL_HEIGHT = 20
+
+const createLayout = timesMs => createChartLayout({ points: timesMs.map((value, index) => ({ index, value })), unitSize: 1000, width: WIDTH })
+
+test('any times give at least two distinct axis labels that do not overlap, and everything stays inside the chart', () => {
+  const times = fc.tuple(fc.nat(LIMITS.maxRunMs / 2), fc.constantFrom(0, 3, 40, 700, LIMITS.maxRunMs / 2))
+    .chain(([min, span]) => fc.array(fc.integer({ min, max: min + span }), { minLength: 2, maxLength: 40, size: 'max' }))
+
+  fc.assert(fc.property(times, timesMs => {
+    const { ticks, points, linePoints, trendPoints, plotLeft } = createLayout(timesMs)
+    return ticks.length >= 2 &&
+      pairs(ticks).every(([lower, upper]) => lower.label !== upper.label && lower.y - upper.y >= LABEL_HEIGHT) &&
+      [...points, ...linePoints, ...trendPoints].every(({ x, y }) => x > plotLeft && x < WIDTH && y > 0 && y < CHART_HEIGHT)
+  }), { seed: 3, numRuns: 500 })
+})
+
+test('the line of 2,000 sessions follows a few averages', () => {
+  const { points, linePoints } = createLayout(Array.from({ length: 2000 }, (_, index) => 1500 + index % 7 * 30))
+  expect([points.length, linePoints.length]).toEqual([2000, 16])
+})
+
+test('one forgotten timer is drawn off the scale and does not reverse the trend', () => {
+  const timesMs = [1600, 1560, 1520, 1480, 1440, 1400, 1360, 1320, 1280, 60_000, 1200]
+  const [startMs, endMs] = getTrend(timesMs)
+  expect(endMs).toBeLessThan(startMs)
+  expect(createLayout(timesMs).points.filter(point => point.isOffScale)).toMatchObject([{ index: 9 }])
+})
+
+test('a tap selects the points under the finger, else the nearest, and a keyboard selects the latest', () => {
+  const { points } = createLayout(Array.from({ length: 20 }, () => 1500))
+  const findIndexes = position => findTappedPoints(points, position).map(point => point.index)
+  expect(findIndexes(points[10])).toEqual([11, 10, 9])
+  expect(findIndexes({ x: points[10].x, y: points[10].y - 50 })).toEqual([10])
+  expect(findIndexes(null)).toEqual([19, 18, 17, 16, 15])
+})

@@ -1,0 +1,61 @@
+import { createTestStore } from '../../../test/fakes/index.js'
+import { describeTypedRun, saveSessions } from '../../../test/stats/sessionBuilders.js'
+import { updateSession } from '../sessions/index.js'
+import { getDefaultMode, getMetricStats, getPreviousAverageFirstShotMs, getStats } from './index.js'
+
+let database, dispatch
+
+beforeEach(async () => {
+  ({ database, dispatch } = await createTestStore())
+})
+
+test('averages weigh each run and each split equally, and skip runs that lack the value', async () => {
+  await saveSessions(database, [
+    { runs: [[1000, 1200, 1400, 1600], [1100], describeTypedRun({ totalMs: 300 }), [], { timesMs: [100, 110], status: 'aborted' }] },
+    { runs: [[1800, 2400]] }
+  ])
+  expect(await getStats(database))
+    .toMatchObject({ sessionCount: 2, runCount: 4, bestFirstShotMs: 1000, averageFirstShotMs: 1300, averageSplitMs: 300 })
+})
+
+test('par success compares displayed times, among the timed runs that have a par', async () => {
+  const parRuns = [{ timesMs: [1400] }, { timesMs: [1504] }, { timesMs: [1505] }, { timesMs: [] }, { timesMs: [900], status: 'aborted' }]
+  await saveSessions(database, [{ runs: [[1000], ...parRuns.map(run => ({ ...run, parMs: 1500 }))] }])
+  expect(await getStats(database)).toMatchObject({ parRunCount: 3, parMadeCount: 2 })
+})
+
+test('naming the drill separates its reload from the chart’s splits, and leaves the average split alone', async () => {
+  const { sessions } = await saveSessions(database, [{ drillType: 'Practice', runs: [[1000, 1200, 2600, 2800]] }])
+  await dispatch(updateSession(sessions[0].id, { drillType: 'Four Aces' }))
+
+  expect(await getMetricStats(database, { metric: 'split' })).toMatchObject({ points: [{ value: 200 }] })
+  expect(await getMetricStats(database, { metric: 'reload' })).toMatchObject({ points: [{ value: 1400 }] })
+  expect(await getStats(database)).toMatchObject({ averageSplitMs: 600 })
+})
+
+test('consistency is the median and the width of the middle half, which one fumble does not move', async () => {
+  await saveSessions(database, [{ runs: [[1000], [1100], [1200], [1350], [9000]] }])
+  expect(await getMetricStats(database, { metric: 'firstShot' })).toMatchObject({ consistency: { median: 1200, spread: 250 } })
+})
+
+test.each([
+  [[], null],
+  [['live', 'live', 'dry'], null],
+  [['dry', 'live', 'dry'], 'dry']
+])('after sessions in the modes %j, Stats opens on %s', async (modes, expectedMode) => {
+  await saveSessions(database, modes.map((mode, index) => ({ ageInDays: modes.length - index, mode, runs: [[1200]] })))
+  expect(await getDefaultMode(database)).toBe(expectedMode)
+})
+
+test('Home compares with the previous timed session of the same drill, firearm and mode', async () => {
+  const { sessions } = await saveSessions(database, [
+    { ageInDays: 5, runs: [[1900]] },
+    { ageInDays: 4, drillType: 'BILL DRILL', runs: [[1400], [1600]] },
+    { ageInDays: 3, mode: 'dry', runs: [[900]] },
+    { ageInDays: 2, drillType: 'Draw', runs: [[1000]] },
+    { ageInDays: 1, runs: [[]] },
+    { runs: [[1300]] }
+  ])
+  expect(await getPreviousAverageFirstShotMs(database, sessions[5].id)).toBe(1500)
+  expect(await getPreviousAverageFirstShotMs(database, sessions[0].id)).toBeNull()
+})
