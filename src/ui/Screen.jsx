@@ -1,24 +1,39 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useContext } from 'react'
+import { useContext, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/index.js'
 import { IconButton } from './Button.jsx'
 import { Text } from './Text.jsx'
 
+// The keyboard shrinks the scroll view, and only Android then keeps the focused field inside it.
+function scrollToFocusedField (scrollView) {
+  const field = TextInput.State.currentlyFocusedInput()
+  if (!field || !scrollView?.contains(field)) return
+  const hiddenHeight = field.getBoundingClientRect().bottom - scrollView.getBoundingClientRect().bottom
+  if (hiddenHeight > 0) scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight })
+}
+
 /**
  * The frame of a screen: a header if it has a `title`, padded content that scrolls, and a `footer` pinned above the
  * keyboard and the safe area. `headerLeft` replaces the Back button. With `isScrollable={false}` the content fills the
- * remaining height, for a screen that brings its own list.
+ * remaining height, for a screen that brings its own list; `scrollRef` is then that list's ref, if the list has a text field.
  */
-export function Screen ({ title, headerLeft, headerRight, footer, isScrollable = true, scrollRef, children }) {
+export function Screen ({ title, headerLeft, headerRight, footer, isScrollable = true, scrollRef: providedScrollRef, children }) {
   const { t } = useTranslation()
   const navigation = useContext(NavigationContext)
   const styles = useStyles(createStyles)
   const backButton = navigation?.canGoBack() && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
   const leftContent = headerLeft ?? backButton
+  const defaultScrollRef = useRef(null)
+  const scrollRef = providedScrollRef ?? defaultScrollRef
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedField(scrollRef.current?.getNativeScrollRef()))
+    return () => subscription.remove()
+  }, [scrollRef])
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>

@@ -56,7 +56,8 @@ function createStyles ({ colors, radius, tapTarget, type, unit }) {
     },
     body: getFont(type.body),
     time: { ...getFont(type.time), textAlign: 'center' },
-    multiline: { minHeight: tapTarget * 2.5, paddingVertical: unit * 1.5, textAlignVertical: 'top' },
+    // A native input grows with its text unless its height is fixed, and the caret would pass behind the keyboard.
+    multiline: { height: tapTarget * 2.5, paddingVertical: unit * 1.5, textAlignVertical: 'top' },
     focused: { borderColor: colors.highlight },
     invalid: { borderColor: colors.danger }
   }

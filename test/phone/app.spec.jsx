@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
 import { INITIAL_SINCE, LIMITS } from '@beepmark/protocol'
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import ReactNative, { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
+import ReactNative, { DeviceEventEmitter, NativeModules, Platform, ScrollView, TextInput } from 'react-native'
 
 import { i18n } from '../../src/i18n/index.js'
 import { SIGNED_IN_SCREENS } from '../../src/screens/routes.js'
@@ -205,6 +205,23 @@ describe('forms', () => {
     await pressButton('common.save')
 
     expect(selectRows('SELECT firearmId, date FROM sessions')).toContainEqual({ firearmId: null, date })
+  })
+
+  it.each(['FirearmForm', 'SessionDetail'])('scrolls a focused field of %s out from behind the keyboard', async routeName => {
+    await openScreen(routeName, await launchAppWithLog())
+    const scrollView = Object.assign(screen.UNSAFE_getAllByType(ScrollView)[0].instance, {
+      scrollTop: 40,
+      contains: () => true,
+      getBoundingClientRect: () => ({ bottom: 400 }),
+      getNativeScrollRef: () => scrollView,
+      scrollTo: jest.fn()
+    })
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({ getBoundingClientRect: () => ({ bottom: 650 }) })
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }))
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
+
+    expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 290 }]])
   })
 })
 

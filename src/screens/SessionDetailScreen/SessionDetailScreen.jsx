@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -39,6 +39,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
+  const listRef = useRef(null)
   const [isExpanded, setIsExpanded] = useState(false)
   const visibleRuns = isExpanded ? runs : runs.slice(0, COLLAPSED_RUN_COUNT)
   const { id: sessionId, firearmId, location, mode } = session
@@ -82,8 +83,9 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
   const editButton = <IconButton icon="pencil-outline" label={t('session.editTitle')} onPress={() => openScreen('EditSession')} />
 
   return (
-    <Screen title={t('session.detailTitle')} isScrollable={false} headerRight={editButton} footer={footer}>
+    <Screen title={t('session.detailTitle')} isScrollable={false} scrollRef={listRef} headerRight={editButton} footer={footer}>
       <FlashList
+        ref={listRef}
         data={visibleRuns}
         renderItem={renderRun}
         keyExtractor={getRunId}
