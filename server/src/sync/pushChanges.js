@@ -45,6 +45,7 @@ async function applyItems (transaction, push, { entity, op }, items) {
   const versions = push.versions[entity]
   const createResolver = op === 'upsert' ? createUpsertResolver : createDeleteResolver
   const resolveItem = await createResolver(transaction, entity, items, push)
+  const areAllNew = !items.some(item => versions.has(item.entityId))
   const changedRecords = new Map()
   for (const item of items) {
     const { record: stored, appliedItem } = versions.get(item.entityId) ?? {}
@@ -58,7 +59,7 @@ async function applyItems (transaction, push, { entity, op }, items) {
     }
   }
 
-  await transaction.saveRecords(entity, [...changedRecords.values()])
+  await transaction.saveRecords(entity, [...changedRecords.values()], { areAllNew })
   if (entity === 'photo' && op === 'delete') {
     await queueRemovals(transaction, [...changedRecords.keys()].map(id => getPhotoKey(transaction.userId, id)))
   }

@@ -37,17 +37,17 @@ export function encodeValue (record, { field, type }) {
   return value !== null && TEXT_ENCODERS[type] ? TEXT_ENCODERS[type](value) : value
 }
 
-/** The parameter of buildUpsertSql for `column` of all `records`. */
+/** The parameter of buildInsertSql for `column` of all `records`. */
 export function encodeColumn (records, column) {
   const values = records.map(record => encodeValue(record, column))
   return FREE_TEXT_TYPES.includes(column.type) ? values : values.join(DELIMITER)
 }
 
 /**
- * One statement that upserts a batch and advances users.last_changed_at. $1 is the user id, $2 is the changed_at
+ * One statement that inserts a batch and advances users.last_changed_at. $1 is the user id, $2 is the changed_at
  * that precedes the batch, and one parameter per column follows. Each row's changed_at is 1 ms after the previous one.
  */
-export function buildUpsertSql ({ name: tableName, columns }) {
+export function buildInsertSql ({ name: tableName, columns }) {
   const names = columns.map(column => column.name)
   // A lone null becomes an empty array, which unnest pads with null.
   const arrays = columns.map(({ type }, index) =>
@@ -57,6 +57,11 @@ export function buildUpsertSql ({ name: tableName, columns }) {
     INSERT INTO ${tableName} (user_id, changed_at, ${names.join()})
     SELECT $1, $2 + row_number * interval '1 ms', ${columns.map(({ name, type }) => `${name}::${type}`).join()}
     FROM unnest(${arrays.join()}) WITH ORDINALITY AS input (${names.join()}, row_number)
-    ON CONFLICT (user_id, id) DO UPDATE SET ${['changed_at', ...names].map(name => `${name} = excluded.${name}`).join()}
   `
+}
+
+/** As buildInsertSql, but existing rows are replaced. */
+export function buildUpsertSql (table) {
+  const names = ['changed_at', ...table.columns.map(column => column.name)]
+  return `${buildInsertSql(table)} ON CONFLICT (user_id, id) DO UPDATE SET ${names.map(name => `${name} = excluded.${name}`).join()}`
 }

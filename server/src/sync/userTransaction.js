@@ -1,7 +1,8 @@
 import { createAccountDeletedError } from '../http/errors.js'
-import { buildUpsertSql, encodeColumn } from './recordSql.js'
+import { buildInsertSql, buildUpsertSql, encodeColumn } from './recordSql.js'
 import { TABLES } from './tables.js'
 
+const INSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.entity, buildInsertSql(table)]))
 const UPSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.entity, buildUpsertSql(table)]))
 
 /**
@@ -29,11 +30,13 @@ export function runUserTransaction (database, userId, callback) {
 
     let lastChangedAtMs = Math.max(user.clock_timestamp.getTime() - 1, user.last_changed_at.getTime())
 
-    async function saveRecords (entity, records) {
+    // `areAllNew` says that no record has a row yet, which saves PostgreSQL the conflict check.
+    async function saveRecords (entity, records, { areAllNew = false } = {}) {
       if (records.length === 0) return
+      const text = areAllNew ? INSERT_SQL[entity] : UPSERT_SQL[entity]
       const columnValues = TABLES[entity].columns.map(column => encodeColumn(records, column))
       await pendingWrite
-      pendingWrite = connection.query(UPSERT_SQL[entity], [userId, new Date(lastChangedAtMs).toISOString(), ...columnValues])
+      pendingWrite = connection.query(text, [userId, new Date(lastChangedAtMs).toISOString(), ...columnValues])
       // Prevents an unhandled rejection before the next `await pendingWrite`.
       pendingWrite.catch(() => {})
       lastChangedAtMs += records.length
