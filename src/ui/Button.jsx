@@ -1,5 +1,5 @@
 import { Children } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, View, useWindowDimensions } from 'react-native'
 
 import { useStyles, useTheme } from '../styles/index.js'
 import { Icon } from './Icon.jsx'
@@ -17,6 +17,8 @@ export function Button ({ label, caption, icon, variant = 'secondary', isLarge, 
   const styles = useStyles(createStyles)
   const appearance = disabled ? 'disabled' : variant
   const color = CONTENT_COLORS[appearance]
+  // With a large system font, the icon would break a word in a half-width button.
+  const isIconShown = useWindowDimensions().fontScale < 1.2 && Boolean(icon)
 
   return (
     <Touchable
@@ -27,7 +29,7 @@ export function Button ({ label, caption, icon, variant = 'secondary', isLarge, 
       {...touchableProps}
     >
       <View style={styles.labelRow}>
-        {isLoading ? <ActivityIndicator color={theme.colors[color]} aria-hidden /> : icon && <Icon name={icon} color={color} />}
+        {isLoading ? <ActivityIndicator color={theme.colors[color]} aria-hidden /> : isIconShown && <Icon name={icon} color={color} />}
         <Text variant={isLarge ? 'display' : 'label'} color={color} align="center" style={styles.label}>{label}</Text>
       </View>
       {Boolean(caption) && <Text color={color} align="center" numberOfLines={1}>{caption}</Text>}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { View, useWindowDimensions } from 'react-native'
 
 import { useStyles } from '../styles/index.js'
 import { clampNumber } from '../tools/numbers.js'
@@ -10,10 +10,12 @@ export function Stepper ({ label, value, min, max, step = 1, formatValue = Strin
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const stepValue = direction => onChange(clampNumber(value + direction * step, min, max))
+  // With a large system font, a word such as "Repetitions" does not fit beside the buttons.
+  const isLabelAbove = useWindowDimensions().fontScale > 1
 
   return (
-    <View role="group" aria-label={label} style={styles.row}>
-      <Text variant="label" style={styles.label}>{label}</Text>
+    <View role="group" aria-label={label} style={[styles.row, isLabelAbove && styles.wrappingRow]}>
+      <Text variant="label" style={isLabelAbove ? styles.fullWidthLabel : styles.label}>{label}</Text>
       <IconButton isFilled icon="minus" label={t('common.decrease', { label })} disabled={value <= min} onPress={() => stepValue(-1)} />
       <Text variant="title" align="center" aria-live="polite" style={styles.value}>{formatValue(value)}</Text>
       <IconButton isFilled icon="plus" label={t('common.increase', { label })} disabled={value >= max} onPress={() => stepValue(1)} />
@@ -24,6 +26,8 @@ export function Stepper ({ label, value, min, max, step = 1, formatValue = Strin
 function createStyles ({ unit }) {
   return {
     row: { flexDirection: 'row', alignItems: 'center' },
+    wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+    fullWidthLabel: { width: '100%' },
     label: { flex: 1, paddingRight: unit },
     value: { minWidth: unit * 10, paddingHorizontal: unit / 2 }
   }
