@@ -1,60 +1,103 @@
 import { PAR_TONE } from '../tones.js'
+import { MAX_ECHO_DELAY_MS, isEcho } from './echoRules.js'
+import { createFrameHistory } from './frameHistory.js'
+import { createFrameSplitter } from './frameSplitter.js'
+import { isImpulse } from './impulseRules.js'
+import { createNoiseTracker } from './noiseTracker.js'
+import { ATTACK_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
+import { LOOKAHEAD_MS, measureSound } from './soundMeter.js'
 import { REFRACTORY_MS, getThresholdDb } from './thresholds.js'
-import { convertAmplitudeToDb, convertMsToSamples } from './units.js'
+import { convertDbToAmplitude, convertMsToSamples } from './units.js'
 
+/** The most audio that must follow an onset before it is reported. */
 export const MAX_DETECTION_LATENCY_MS = 60
 
-const BEFORE_FRAME_COUNT = 40
-const AFTER_FRAME_COUNT = 10
-const MIN_ENERGY_RATIO = 5
+// An impulse up to this far below the threshold is reported as a near miss.
+const NEAR_MISS_DB = 6
+// So is an apparent echo up to this far below its shot.
+const NEAR_MISS_ECHO_DROP_DB = 15
 
-/** Finds shots. `processSamples` returns `[{ onsetIndex, peakDb, isShot }]`; nothing counts before `setStart`. */
-export function createShotDetector ({ sampleRate, mode, sensitivity }) {
-  const frameLength = convertMsToSamples(1, sampleRate)
-  const frames = []
-  let [previous, energy, peak, sampleCount] = [0, 0, 0, 0]
-  let nextShotIndex = Infinity
-  let nextCandidateIndex = 0
-  let secondPrevious = 0
-  const notchCoefficient = 2 * Math.cos(2 * Math.PI * PAR_TONE.frequencyHz / sampleRate)
-  let notchedEnergy = 0
+// The par tone's filter doubles the CPU time, so it runs only from just before the tone until its reverberation has faded.
+const PAR_FILTER_LEAD_MS = 50
+const PAR_REVERBERATION_MS = 500
+// With no beep heard, a wireless speaker may play the tones this much later than estimated.
+const MAX_START_ERROR_MS = 1000
 
-  function detectImpulse () {
-    const before = frames.slice(0, -AFTER_FRAME_COUNT)
-    const after = frames.slice(-AFTER_FRAME_COUNT)
-    const onsetIndex = sampleCount - AFTER_FRAME_COUNT * frameLength
-    const getMeanEnergy = items => items.reduce((sum, frame) => sum + frame.energy, 0) / items.length
-    const isRising = Math.min(after[0].energy, getMeanEnergy(after)) > MIN_ENERGY_RATIO * getMeanEnergy(before)
-    const peakDb = convertAmplitudeToDb(Math.max(...after.map(frame => frame.peak)))
-    if (after.reduce((sum, frame) => sum + frame.notchedEnergy, 0) < 0.05 * after.length * getMeanEnergy(after)) return []
-    if (onsetIndex < nextShotIndex || !isRising || peakDb <= getThresholdDb(sensitivity) - 6) return []
-    if (peakDb <= getThresholdDb(sensitivity)) {
-      if (onsetIndex < nextCandidateIndex) return []
-      nextCandidateIndex = onsetIndex + convertMsToSamples(REFRACTORY_MS[mode], sampleRate)
-      return [{ onsetIndex, peakDb, isShot: false }]
-    }
-    nextShotIndex = onsetIndex + convertMsToSamples(REFRACTORY_MS[mode], sampleRate)
-    return [{ onsetIndex, peakDb, isShot: true }]
+/**
+ * Finds shots in a stream; docs/detection.md explains how. `processSamples` returns `[{ onsetIndex, peakDb, isShot }]`,
+ * where `isShot` is false for a near miss. Nothing is reported before `setStart`. `thresholdDb` overrides `sensitivity`.
+ */
+export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb = getThresholdDb(sensitivity) }) {
+  const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
+  const refractoryLength = getSampleCount(REFRACTORY_MS[mode])
+  const minPeak = convertDbToAmplitude(thresholdDb - NEAR_MISS_DB)
+  const history = createFrameHistory({ sampleRate })
+  const findRise = createRiseFinder(history)
+  const noiseTracker = createNoiseTracker(history, { thresholdDb, delayMs: LOOKAHEAD_MS + ATTACK_MS })
+  const reports = []
+  let minReportIndex = Infinity
+  let minNearMissIndex = 0
+  let lastShot = null
+
+  function getContext ({ onsetFrame }) {
+    const previousShot = lastShot && onsetFrame - lastShot.onsetFrame < MAX_ECHO_DELAY_MS[mode] ? lastShot : null
+    return { mode, previousShot, isAfterQuiet: noiseTracker.isQuietBefore(onsetFrame), noiseDb: noiseTracker.getNoiseDb() }
   }
+
+  function reportShot (sound) {
+    lastShot = { ...sound, timbre: sound.getTimbre() }
+    noiseTracker.excludeSound(sound.onsetIndex)
+    reports.push({ onsetIndex: sound.onsetIndex, peakDb: sound.peakDb, isShot: true })
+  }
+
+  function reportNearMiss ({ onsetIndex, peakDb }) {
+    if (onsetIndex < minNearMissIndex || peakDb <= thresholdDb - NEAR_MISS_DB) return
+    minNearMissIndex = onsetIndex + refractoryLength
+    reports.push({ onsetIndex, peakDb, isShot: false })
+  }
+
+  function classifySound (sound) {
+    if (sound.onsetIndex < (lastShot ? lastShot.onsetIndex + refractoryLength : minReportIndex)) return
+    const context = getContext(sound)
+    if (!isImpulse(sound, context)) return
+
+    const { previousShot, isAfterQuiet } = context
+    if (previousShot && !isAfterQuiet && isEcho(sound, previousShot)) {
+      if (previousShot.levelDb - sound.levelDb < NEAR_MISS_ECHO_DROP_DB) reportNearMiss(sound)
+    } else if (sound.peakDb > thresholdDb) {
+      reportShot(sound)
+    } else {
+      reportNearMiss(sound)
+    }
+  }
+
+  const splitIntoFrames = createFrameSplitter(history.frameLength, samples => {
+    history.addFrame(samples)
+    noiseTracker.trackFrame()
+    const frameCount = history.getFrameCount()
+    const riseFrame = findRise(frameCount - LOOKAHEAD_MS + RISE_SEPARATION_MS)
+    if (riseFrame !== null && history.getPeak(riseFrame - ATTACK_MS, frameCount) > minPeak) classifySound(measureSound(history, riseFrame))
+  })
 
   function processSamples (samples) {
-    const impulses = []
-    for (const sample of samples) {
-      energy += (sample - previous) ** 2
-      peak = Math.max(peak, Math.abs(sample))
-      notchedEnergy += (sample - notchCoefficient * previous + secondPrevious) ** 2
-      secondPrevious = previous
-      previous = sample
-      if (++sampleCount % frameLength > 0) continue
-      if (frames.push({ energy, peak, notchedEnergy }) > BEFORE_FRAME_COUNT + AFTER_FRAME_COUNT) frames.shift()
-      energy = peak = notchedEnergy = 0
-      impulses.push(...detectImpulse())
-    }
-    return impulses
+    splitIntoFrames(samples)
+    return reports.splice(0)
   }
 
-  function setStart ({ countFromIndex }) {
-    nextShotIndex = countFromIndex
+  /**
+   * Counts impulses from `countFromIndex`. Call it before the samples at time zero are processed. With `beepIndex` null,
+   * time zero is only known to lie between those processed so far and about `countFromIndex`.
+   */
+  function setStart ({ beepIndex = null, countFromIndex, parMs = null }) {
+    minReportIndex = countFromIndex
+    if (beepIndex !== null) noiseTracker.excludeSound(beepIndex)
+    if (parMs === null) return
+    const minZeroIndex = beepIndex ?? history.getFrameCount() * history.frameLength
+    const maxZeroIndex = beepIndex ?? countFromIndex + getSampleCount(MAX_START_ERROR_MS)
+    history.setParToneRange(
+      minZeroIndex + getSampleCount(parMs - PAR_FILTER_LEAD_MS),
+      maxZeroIndex + getSampleCount(parMs + PAR_TONE.durationMs + PAR_REVERBERATION_MS)
+    )
   }
 
   return { processSamples, setStart }

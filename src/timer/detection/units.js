@@ -9,3 +9,11 @@ export function convertAmplitudeToDb (amplitude) {
 export function convertMsToSamples (durationMs, sampleRate) {
   return Math.round(durationMs * sampleRate / 1000)
 }
+
+export function convertPowerToDb (power) {
+  return 10 * Math.log10(power)
+}
+
+export function convertDbToPower (db) {
+  return 10 ** (db / 10)
+}

@@ -1,0 +1,68 @@
+import { convertDbToPower } from './units.js'
+
+// A rise compares the attack after an instant with the background before it.
+export const ATTACK_MS = 5
+export const BACKGROUND_MS = 30
+
+const MIN_REPORTED_RISE_DB = 3
+// One frame's peak fluctuates more by chance than the slope power of ATTACK_MS does.
+const PEAK_RISE_DIVISOR = 4
+/** A rise is reported once no larger one has followed it for this long. */
+export const RISE_SEPARATION_MS = 10
+const ONSET_SEARCH_BEFORE_MS = 3
+export const ONSET_SEARCH_AFTER_MS = 12
+// Anything this far below the impulse is a precursor, such as the sear's release, and not its onset.
+const PRECURSOR_DB = 18
+// The onset frame is the first that has risen this far, or halfway if the whole rise is smaller.
+const ONSET_RISE_DB = 10
+// The onset sample is the first with this share of the frame's steepest slope.
+const ONSET_SLOPE_SHARE = 0.25
+
+/** Returns the ratio of the slope power just after `frame` to that of the background before it. */
+export function getSlopeRise ({ getSlopePower }, frame) {
+  return getSlopePower(frame, frame + ATTACK_MS) / getSlopePower(frame - BACKGROUND_MS, frame)
+}
+
+/** The same ratio for the peak. It finds the impulses that are too dull or too short to raise the slope power above hiss. */
+export function getPeakRise ({ getPeakPower }, frame) {
+  return getPeakPower(frame, frame + 1) / getPeakPower(frame - BACKGROUND_MS, frame) / PEAK_RISE_DIVISOR
+}
+
+/** Returns a function that takes each frame index in turn and returns the frame of a local maximum of the rise, or null. */
+export function createRiseFinder (history) {
+  const minRise = convertDbToPower(MIN_REPORTED_RISE_DB)
+  let maxRise = minRise
+  let maxRiseFrame = null
+
+  return function findRise (frame) {
+    const rise = Math.max(getSlopeRise(history, frame), getPeakRise(history, frame))
+    if (rise > maxRise) {
+      maxRise = rise
+      maxRiseFrame = frame
+    }
+    if (maxRiseFrame === null || frame < maxRiseFrame + RISE_SEPARATION_MS) return null
+    const riseFrame = maxRiseFrame
+    maxRise = minRise
+    maxRiseFrame = null
+    return riseFrame
+  }
+}
+
+function findOnsetFrame (getPower, riseFrame) {
+  const backgroundPower = getPower(riseFrame - BACKGROUND_MS, riseFrame)
+  const powers = []
+  for (let frame = riseFrame - ONSET_SEARCH_BEFORE_MS; frame < riseFrame + ONSET_SEARCH_AFTER_MS; frame++) powers.push(getPower(frame, frame + 1))
+  const maxPower = Math.max(...powers)
+  const risenPower = Math.min(backgroundPower * convertDbToPower(ONSET_RISE_DB), Math.sqrt(backgroundPower * maxPower), maxPower)
+  const onsetPower = Math.max(risenPower, maxPower / convertDbToPower(PRECURSOR_DB))
+  return riseFrame - ONSET_SEARCH_BEFORE_MS + powers.findIndex(power => power >= onsetPower)
+}
+
+/** Returns `{ onsetFrame, onsetIndex }` of the sound whose power, as `getPower` reads it, rises at `riseFrame`. */
+export function locateOnset (history, getPower, riseFrame) {
+  const onsetFrame = findOnsetFrame(getPower, riseFrame)
+  const samples = history.getSamples(onsetFrame - 1, onsetFrame + 1).subarray(history.frameLength - 1)
+  const slopes = samples.subarray(1).map((sample, index) => Math.abs(sample - samples[index]))
+  const minSlope = ONSET_SLOPE_SHARE * Math.max(...slopes)
+  return { onsetFrame, onsetIndex: onsetFrame * history.frameLength + slopes.findIndex(slope => slope >= minSlope) }
+}
