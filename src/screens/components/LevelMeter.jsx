@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated, { Easing, useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -11,7 +12,7 @@ const FALL_MS = 400
 const MIN_VISIBLE_LEVEL = 0.04
 
 /** Shows the shared value `level` (0 to 1) without rendering, and marks the threshold of `sensitivity` unless that is null. */
-export function LevelMeter ({ level, sensitivity }) {
+export const LevelMeter = memo(function LevelMeter ({ level, sensitivity }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { danger, success } = useTheme().colors
@@ -35,7 +36,7 @@ export function LevelMeter ({ level, sensitivity }) {
       {sensitivity !== null && <View style={[styles.marker, { left: `${thresholdLevel * 100}%` }]} />}
     </View>
   )
-}
+})
 
 function createStyles ({ colors, unit }) {
   return {

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 
 /**
  * Keeps the controller of `openController` (`openTimer` or `openCalibration`) open while the screen is focused.
- * `callbacks` must keep its identity between renders. `status` is null until the permission is known.
+ * `callbacks` must keep its identity between renders. `fault` is 'denied', 'failed' or null.
  */
 export function useMicrophoneController (openController, callbacks) {
   const dispatch = useDispatch()
@@ -18,5 +18,5 @@ export function useMicrophoneController (openController, callbacks) {
     return controllerRef.current.close
   }, [callbacks, dispatch, level, openController]))
 
-  return { controllerRef, level, status }
+  return { controllerRef, level, isOpen: status === 'open', fault: status === 'open' ? null : status }
 }

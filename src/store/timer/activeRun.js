@@ -9,7 +9,7 @@ const STOP_CUT_MS = 50
  * `onProgress({ zeroTimeMs, shots, isFinishing })` follows each change from the beep on. `onEnd({ result, beepAt,
  * zeroTimeMs, failure })` is called once; `result` is the engine's, and `failure` is null, 'interrupted' or 'toneFailed'.
  */
-export function startActiveRun ({ clock, timers }, { options, playerPromise, onProgress, onEnd }) {
+export function startActiveRun ({ clock, timers }, { options, loadPlayer, onProgress, onEnd }) {
   let engine = null
   let streamClock = null
   // The stream's index of the engine's first sample.
@@ -45,9 +45,9 @@ export function startActiveRun ({ clock, timers }, { options, playerPromise, onP
 
   async function playTones () {
     const [player] = await Promise.all([
-      playerPromise,
-      new Promise(resolve => { timerId = timers.setTimeout(resolve, options.startDelayMs) }),
-      new Promise(resolve => { resolveFirstBuffer = resolve })
+      // The beep needs a live stream. Generating its WAV only then also lets the screen answer Start first.
+      new Promise(resolve => { resolveFirstBuffer = resolve }).then(loadPlayer),
+      new Promise(resolve => { timerId = timers.setTimeout(resolve, options.startDelayMs) })
     ])
     if (hasEnded) return
     request = { timeMs: clock.getMonotonicTime(), epochMs: clock.getTime() }

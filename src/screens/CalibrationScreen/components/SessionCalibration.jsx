@@ -16,7 +16,7 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const [progress, setProgress] = useState(null)
-  const { controllerRef, level, status } = useMicrophoneController(openCalibration, useMemo(() => ({ onProgress: setProgress }), []))
+  const { controllerRef, level, isOpen, fault } = useMicrophoneController(openCalibration, useMemo(() => ({ onProgress: setProgress }), []))
   const { data: savedSensitivity = null } = useCalibratedSensitivityQuery({ firearmId, mode })
   const sensitivity = progress?.sensitivity ?? null
 
@@ -36,7 +36,7 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
         variant={!progress || progress.reason === 'noSeparation' ? 'primary' : 'secondary'}
         icon={progress ? 'refresh' : 'microphone'}
         label={t(progress ? 'timer.calibration.restart' : 'timer.calibration.listen')}
-        disabled={status !== 'open'}
+        disabled={!isOpen}
         onPress={() => controllerRef.current.startListening(mode)}
       />
       {sensitivity !== null && (
@@ -57,7 +57,7 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
     <Screen title={t('timer.calibration.title')} footer={footer}>
       <Text color="secondary" align="center">{`${t(`common.modeLong.${mode}`)} · ${firearm?.name ?? t('common.noFirearm')}`}</Text>
       <LevelMeter level={level} sensitivity={progress ? sensitivity : savedSensitivity} />
-      <MicrophoneNotice status={status} />
+      <MicrophoneNotice fault={fault} />
       {progress
         ? <CalibrationProgress progress={progress} mode={mode} />
         : <EmptyState icon="waveform" title={t('timer.calibration.heading')} message={t(`timer.calibration.instructions.${mode}`)} />}

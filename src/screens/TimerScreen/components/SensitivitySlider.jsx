@@ -1,14 +1,27 @@
 import { LIMITS } from '@beepmark/protocol'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
+import { selectIsRunActive } from '../../../store/timer/index.js'
 import { Slider } from '../../../ui/index.js'
 import { LevelMeter } from '../../components/LevelMeter.jsx'
+import { useSensitivity } from './useSensitivity.js'
 
-export function SensitivitySlider ({ level, ...sliderProps }) {
+export const SensitivitySlider = memo(function SensitivitySlider ({ session, level }) {
   const { t } = useTranslation()
+  const { sensitivity, setSensitivity } = useSensitivity(session)
+  const isRunActive = useSelector(selectIsRunActive)
   return (
-    <Slider label={t('timer.sensitivity')} min={LIMITS.minSensitivity} max={LIMITS.maxSensitivity} {...sliderProps}>
-      <LevelMeter level={level} sensitivity={sliderProps.value} />
+    <Slider
+      label={t('timer.sensitivity')}
+      value={sensitivity}
+      min={LIMITS.minSensitivity}
+      max={LIMITS.maxSensitivity}
+      disabled={isRunActive}
+      onChange={setSensitivity}
+    >
+      <LevelMeter level={level} sensitivity={sensitivity} />
     </Slider>
   )
-}
+})

@@ -1,24 +1,19 @@
-import { useNavigation } from '@react-navigation/native'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectIsRunActive, selectPendingSaves } from '../../../store/timer/index.js'
+import { selectIsRunActive } from '../../../store/timer/index.js'
 import { useStyles } from '../../../styles/index.js'
-import { Button, ButtonRow } from '../../../ui/index.js'
+import { Button } from '../../../ui/index.js'
 import { describeSetup } from '../../components/describeSetup.js'
-import { useRunDeletion } from '../../components/useRunDeletion.js'
+import { SessionActions } from './SessionActions.jsx'
 import { useDoubleTapGuard } from './useDoubleTapGuard.js'
 
 export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const styles = useStyles(createStyles)
-  const handleDelete = useRunDeletion()
   const isRunActive = useSelector(selectIsRunActive)
-  // While the run on display is not in the list, `lastRun` is an earlier one.
-  const hasPendingSave = useSelector(state => selectPendingSaves(state).some(save => save.session.id === session.id))
   // A second tap would cancel the run that the first one started, start another, or delete an earlier run.
   const isGuarded = useDoubleTapGuard(isRunActive ? 'activeRun' : lastRun?.id)
   const isStopPressRef = useRef(false)
@@ -39,13 +34,10 @@ export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
 
   return (
     <View style={[styles.root, isGuarded && styles.guarded]}>
-      {!isRunActive && (
-        <ButtonRow>
-          <Button label={t('timer.deleteLastRun')} disabled={!lastRun || hasPendingSave} onPress={() => handleDelete(lastRun)} />
-          <Button label={t('timer.endSession')} onPress={() => navigation.popTo('SessionDetail', { sessionId: session.id })} />
-        </ButtonRow>
-      )}
-      <View style={styles.mainRow}>
+      <View style={isRunActive && styles.hidden}>
+        <SessionActions sessionId={session.id} lastRun={lastRun} />
+      </View>
+      <View style={isRunActive ? styles.stopRow : styles.startRow}>
         <Button
           isLarge
           testID="primary-action"
@@ -63,12 +55,16 @@ export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
   )
 }
 
-function createStyles ({ colors, unit }) {
+function createStyles ({ colors, tapTarget, unit }) {
+  // The height is the same with and without a caption, and leaves room for the slider on a 640 pt screen.
+  const startHeight = unit * 11
   return {
     root: { gap: unit },
     guarded: { pointerEvents: 'none' },
-    // The height is the same with and without a caption, and leaves room for the slider on a 640 pt screen.
-    mainRow: { flexDirection: 'row', minHeight: unit * 11 },
+    hidden: { display: 'none' },
+    startRow: { flexDirection: 'row', minHeight: startHeight },
+    // Stop takes the whole footer, so that it can be pressed without looking.
+    stopRow: { flexDirection: 'row', minHeight: tapTarget + unit + startHeight },
     mainButton: { paddingVertical: 0 },
     stopButton: { borderWidth: unit / 2, borderColor: colors.danger }
   }

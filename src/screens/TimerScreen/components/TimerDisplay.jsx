@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -16,6 +17,16 @@ function getTimeColor (run) {
   if (!parResult) return 'text'
   return parResult.isMade ? 'success' : 'danger'
 }
+
+const ShotTiles = memo(function ShotTiles ({ shotCount, lastSplitMs }) {
+  const { t } = useTranslation()
+  return (
+    <TileGrid>
+      <Tile label={t('timer.shots')} value={shotCount} />
+      <Tile label={t('timer.lastSplit')} timeMs={lastSplitMs} />
+    </TileGrid>
+  )
+})
 
 /** The figures of the run in progress, or else of the session's last run. */
 export function TimerDisplay ({ session, lastSavedRun }) {
@@ -51,10 +62,10 @@ export function TimerDisplay ({ session, lastSavedRun }) {
       {phase !== 'idle' && repetitionCount > 1 && (
         <CountProgress label={t('timer.repetition')} count={repetitionIndex + 1} total={repetitionCount} />
       )}
-      <TileGrid>
-        <Tile label={t('timer.shots')} value={isShotCountUnknown ? undefined : countedShots.length} />
-        <Tile label={t('timer.lastSplit')} timeMs={countedShots.length > 1 ? countedShots.at(-1).splitMs : null} />
-      </TileGrid>
+      <ShotTiles
+        shotCount={isShotCountUnknown ? undefined : countedShots.length}
+        lastSplitMs={countedShots.length > 1 ? countedShots.at(-1).splitMs : null}
+      />
     </>
   )
 }

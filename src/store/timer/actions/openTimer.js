@@ -76,7 +76,7 @@ export const openTimer = ({ onStatusChange, onLevel, onSeriesEnd }) => (dispatch
     const options = createRunOptions({ session, settings: selectSettings(getState()), sensitivity, repetitionIndex })
     activeRun = startActiveRun(platform, {
       options,
-      playerPromise: toneCache.loadTones(options.parMs),
+      loadPlayer: () => toneCache.loadTones(options.parMs),
       onProgress: progress => dispatch(updateRunProgress(progress)),
       onEnd: outcome => handleRunEnd(options, outcome)
     })
