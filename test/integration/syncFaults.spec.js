@@ -77,6 +77,40 @@ describe('sync faults against the real server', () => {
     assert.ok(stepCount >= 10, `The cycle had only ${stepCount} steps`)
   })
 
+  it('keeps the stored pages and the unsent runs when the disk fills up during a pull, and resumes once there is room', async () => {
+    const { apiClient, device, otherDevice } = await createAccount()
+    await otherDevice.addSession({ runCount: 600 })
+    await otherDevice.syncNow()
+    await device.addSession({ runCount: 2 })
+    device.platform.sqlite.onStatement = () => {
+      if (device.getSyncState().progress?.completedCount > 0) throw new Error('database or disk is full')
+    }
+    await device.syncNow()
+    assert.equal(device.getSyncState().failure.errorCode, 'storage_failure')
+    assert.equal((await device.readLog()).run.length, 499 + 2)
+
+    device.platform.sqlite.onStatement = null
+    await device.syncNow()
+    const serverLog = await readServerLog(apiClient)
+    assert.equal(serverLog.run.length, 602)
+    await assertConverged(device, serverLog)
+  })
+
+  it('reports a photo whose file is missing, syncs everything else, and recovers when that photo is deleted', async () => {
+    const { apiClient, device } = await createAccount()
+    const { session } = await device.addSession()
+    const [missingPhoto, photo] = [await addPhoto(device, session), await addPhoto(device, session)]
+    await device.platform.files.remove(device.getPhotoPath(missingPhoto.id))
+    await device.syncNow()
+    const { pendingCount, itemFailures } = await device.getSyncSummary()
+    assert.deepEqual([pendingCount, itemFailures.map(failure => failure.errorCode)], [0, ['photo_file_missing']])
+    assert.deepEqual((await apiClient.sendRequest('GET', `/photos/${photo.id}/content`)).body, photo.bytes)
+
+    await device.deleteRecord('photo', missingPhoto)
+    await device.syncNow()
+    await assertConverged(device, await readServerLog(apiClient))
+  })
+
   it('refills a restored server with a log of several pages', async () => {
     const { apiClient, device } = await createAccount()
     const restoreBackup = await server.backUpRecords(apiClient.user.id)

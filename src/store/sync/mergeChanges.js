@@ -74,12 +74,13 @@ async function queueMissingUploads (transaction, photos) {
 
 /**
  * Applies the server's copies from one pull page or push response. Each change is `{ entity, entityId, record }`, and a
- * push result adds the `outboxId` that it acknowledges.
+ * push result adds the `outboxId` that it acknowledges and `isUnchanged`, which spares rewriting the row.
  */
 export async function mergeChanges (transaction, changes) {
   trackUnreadableRecords(transaction, changes)
   // A transaction does not read its own writes, so children are merged first and tracked here.
   const replacedIds = new Set()
+  const unchangedRecords = new Set(changes.filter(change => change.isUnchanged).map(change => change.record))
 
   for (const entity of [...ENTITIES].reverse()) {
     const entityChanges = changes.filter(change => change.entity === entity && change.record)
@@ -87,7 +88,7 @@ export async function mergeChanges (transaction, changes) {
     deleteRows(transaction, { tableName: 'outbox' }, outboxIds)
 
     const liveRecords = records.filter(record => !record.deleted)
-    transaction.storeRecords(entity, liveRecords)
+    transaction.storeRecords(entity, liveRecords.filter(record => !unchangedRecords.has(record)))
     if (entity === 'photo') await queueMissingUploads(transaction, liveRecords)
 
     const tombstones = records.filter(record => record.deleted)

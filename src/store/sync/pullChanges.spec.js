@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
 import { buildFirearm } from '../../../test/fakes/index.js'
-import { createMockServer, runBeforeResponse } from '../../../test/msw/index.js'
+import { createMockServer, dropRequest, runBeforeResponse } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
+import { getStats } from '../stats/index.js'
 import { getSyncStatus } from './syncStatus.js'
 
 const PULL = 'GET /sync/pull'
@@ -31,6 +32,24 @@ describe('pull', () => {
     expect([...completedCounts]).toEqual([undefined, 0, 500])
     expect(await reader.readLog()).toEqual(await writer.readLog())
     expect(await getReaderStatus()).toBe('synced')
+  })
+
+  it('resumes after the last stored page, and counts no run until its session has arrived', async () => {
+    const { session } = await writer.addSession({ runCount: 600 })
+    await writer.syncNow()
+    await writer.saveRecord('session', { id: session.id, notes: 'Grip' })
+    await writer.syncNow()
+    server.addFault(PULL, runBeforeResponse(() => server.addFault(PULL, dropRequest, 1)), 1)
+    await reader.syncNow()
+    expect(await reader.readTable('runs')).toHaveLength(500)
+    expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 0 })
+    expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: true })
+
+    const requestCount = server.getRequests(PULL).length
+    await reader.syncNow()
+    expect(server.getRequests(PULL)).toHaveLength(requestCount + 1)
+    expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 600 })
+    expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: false })
   })
 
   it('keeps an edit made while the page was in flight', async () => {

@@ -1,7 +1,10 @@
+import { createPlaceholders } from '../db/index.js'
 import { DUE_CONDITION } from './retries.js'
 
 export const MAX_BATCH_ITEM_COUNT = 500
 const MAX_BATCH_BYTE_COUNT = 256 * 1024
+// An upper bound for the JSON around an item's payload.
+const ITEM_OVERHEAD_BYTE_COUNT = 150
 
 // The server keeps a deleted parent that still has children, so a parent's delete must not overtake their items.
 const BLOCKED_DELETE_CONDITION = `op = 'delete' AND CASE entity
@@ -9,21 +12,32 @@ const BLOCKED_DELETE_CONDITION = `op = 'delete' AND CASE entity
   WHEN 'firearm' THEN EXISTS (SELECT 1 FROM outbox AS other WHERE state = 'pending' AND nextTryAt IS NOT NULL AND sessionId IS NOT NULL)
   ELSE 0 END`
 
-/** The next due outbox items in push order, as many as fit one request, and that request's `body`. */
-export async function readPushBatch (database) {
+/** The ids of the next due outbox items in push order, as many as fit one request. */
+async function findBatchIds (database) {
   const rows = await database.query(`
-    SELECT id, entity, entityId, op, updatedAt, payload FROM outbox
+    SELECT id, LENGTH(CAST(payload AS BLOB)) AS payloadByteCount FROM outbox
     WHERE ${DUE_CONDITION} AND NOT (${BLOCKED_DELETE_CONDITION})
     ORDER BY pushOrder LIMIT ${MAX_BATCH_ITEM_COUNT}`)
 
-  const encoder = new TextEncoder()
-  const itemTexts = []
-  let byteCount = 1
-  for (const { entity, entityId, op, updatedAt, payload } of rows) {
-    const itemText = JSON.stringify({ entity, entityId, op, payload: JSON.parse(payload), updatedAt })
-    byteCount += encoder.encode(itemText).length + 1
-    if (byteCount > MAX_BATCH_BYTE_COUNT && itemTexts.length > 0) break
-    itemTexts.push(itemText)
+  const ids = []
+  let byteCount = 0
+  for (const { id, payloadByteCount } of rows) {
+    byteCount += payloadByteCount + ITEM_OVERHEAD_BYTE_COUNT
+    if (byteCount > MAX_BATCH_BYTE_COUNT && ids.length > 0) break
+    ids.push(id)
   }
-  return { items: rows.slice(0, itemTexts.length), body: `[${itemTexts.join()}]` }
+  return ids
 }
+
+// `payload` is JSON text already, and no other value can contain a character that needs escaping.
+function formatItem ({ entity, entityId, op, payload, updatedAt }) {
+  return `{"entity":"${entity}","entityId":"${entityId}","op":"${op}","payload":${payload},"updatedAt":"${updatedAt}"}`
+}
+
+/** The outbox `items` of the next push request, and its `body`. The transaction keeps edits from coming between the two queries. */
+export const readPushBatch = database => database.runTransaction(async transaction => {
+  const ids = await findBatchIds(transaction)
+  const items = await transaction.query(
+    `SELECT id, entity, entityId, op, updatedAt, payload FROM outbox WHERE id IN (${createPlaceholders(ids)}) ORDER BY pushOrder, rowid`, ids)
+  return { items, body: `[${items.map(formatItem).join()}]` }
+})

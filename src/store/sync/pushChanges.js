@@ -27,14 +27,22 @@ async function sendBatch (cycle, { items, body }) {
   })
 }
 
+/** True if the server's `record` equals the local row, of which `item` is a copy. */
+function matchesItem ({ deleted, ...record }, item) {
+  return record.updatedAt === item.updatedAt && JSON.stringify(record) === item.payload
+}
+
+function createChange ({ item, record }) {
+  return { entity: item.entity, entityId: item.entityId, record, outboxId: item.id, isUnchanged: matchesItem(record, item) }
+}
+
 async function storeResults ({ database, platform }, results) {
   await database.runTransaction(async transaction => {
     for (const { item, status, error } of results.filter(result => result.error)) {
       if (status === 'rejected') recordRefusal(transaction, createItemFilter([item]), error)
       else recordFailedAttempt(transaction, createItemFilter([item]), error, platform.clock.getTime())
     }
-    await mergeChanges(transaction, results.filter(result => result.record)
-      .map(({ item, record }) => ({ entity: item.entity, entityId: item.entityId, record, outboxId: item.id })))
+    await mergeChanges(transaction, results.filter(result => result.record).map(createChange))
   })
 
   const orphanItems = results.filter(result => result.status === 'retry').map(result => result.item)

@@ -4,6 +4,7 @@ import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
 import { deleteFirearm } from '../firearms/index.js'
 import { deleteRun } from '../runs/index.js'
 import { deleteSession } from '../sessions/index.js'
+import { timerSlice } from '../timer/index.js'
 
 const PUSH = 'POST /sync/push'
 
@@ -45,6 +46,23 @@ describe('push', () => {
     await device.syncNow()
     expect(await device.getRecord('firearm', id)).toMatchObject({ name: 'Renamed' })
     expect(getServerRecord(id)).toMatchObject({ name: 'Renamed' })
+  })
+
+  it('does not rewrite a record that the server stored unchanged, so that no screen reloads it', async () => {
+    await device.addSession()
+    const statements = []
+    device.platform.sqlite.onStatement = sql => statements.push(sql)
+    await device.syncNow()
+    expect(statements).toEqual(Array(2).fill(expect.stringMatching(/^DELETE FROM outbox/)))
+  })
+
+  it('saves and sends a run whose save had failed when the user taps Sync now', async () => {
+    const { session } = await device.addSession({ runCount: 0 })
+    const fields = buildRun({ sessionId: session.id })
+    device.dispatch(timerSlice.actions.addPendingSave({ fields, session }))
+    device.dispatch(timerSlice.actions.updatePendingSave({ runId: fields.id, isSaving: false, hasFailed: true }))
+    await device.syncNow()
+    expect(getServerRecord(fields.id)).toMatchObject({ totalMs: fields.totalMs })
   })
 
   it('repeats a push whose response was lost, and changes nothing by it', async () => {

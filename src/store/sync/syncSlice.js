@@ -6,6 +6,8 @@ const IDLE_STATE = {
   isSyncing: false,
   // `{ phase, completedCount, totalCount }` during a first or long sync. A pull's totalCount is unknown, and null.
   progress: null,
+  // True from the start of a first or long pull until its last page, across failed cycles.
+  isLogIncomplete: false,
   // `{ errorCode, errorMessage }` if the last cycle failed.
   failure: null,
   lastSyncedAt: null
@@ -21,9 +23,10 @@ export const syncSlice = createSlice({
   selectors: {
     selectSyncState: sync => sync,
     selectIsOnline: sync => sync.isOnline,
+    selectLastSyncedAt: sync => sync.lastSyncedAt,
     selectSyncProgress: sync => sync.progress
   }
 })
 
 export const { updateSyncState } = syncSlice.actions
-export const { selectSyncState, selectIsOnline, selectSyncProgress } = syncSlice.selectors
+export const { selectSyncState, selectIsOnline, selectLastSyncedAt, selectSyncProgress } = syncSlice.selectors

@@ -5,7 +5,7 @@ import { createOrphanFileRemover } from './photos/removePhotoFiles.js'
 import { resetInterruptedUploads } from './photos/uploadPhotos.js'
 import { RETRY_SCOPES, getBackoffDelayMs, getNextTryTimeMs, releaseQueueRows } from './retries.js'
 import { runSyncCycle } from './syncCycle.js'
-import { selectIsOnline, selectSyncProgress, updateSyncState } from './syncSlice.js'
+import { selectIsOnline, updateSyncState } from './syncSlice.js'
 
 export const selectCanSync = state => selectIsOnline(state) && !selectIsRunActive(state)
 
@@ -25,7 +25,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
   }
 
   function reportProgress (progress) {
-    if (progress !== selectSyncProgress(store.getState())) publishState({ progress })
+    publishState({ progress, isLogIncomplete: progress?.phase === 'pull' })
   }
 
   /** Returns the delay after which another cycle has work to retry, or Infinity. */
