@@ -18,10 +18,12 @@ export const MIGRATIONS = [
       date TEXT NOT NULL, mode TEXT NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
       location TEXT NOT NULL, setup TEXT NOT NULL, notes TEXT NOT NULL
     )`,
-    'CREATE INDEX sessionsByDate ON sessions (deleted, date, id)',
-    'CREATE INDEX sessionsByFirearm ON sessions (firearmId, deleted, date, id)',
-    'CREATE INDEX sessionsByDrill ON sessions (drillKey, deleted, date, id)',
-    'CREATE INDEX comparableSessions ON sessions (drillKey, firearmId, mode, deleted, date, id)',
+    // Each starts with `deleted`: without statistics, the planner takes any index that does over one that only saves a sort.
+    // The columns after `id` cover the filters and results of Stats.
+    'CREATE INDEX sessionsByDate ON sessions (deleted, date, id, mode, firearmId, drillKey)',
+    'CREATE INDEX sessionsByFirearm ON sessions (deleted, firearmId, date, id, mode, drillKey)',
+    'CREATE INDEX sessionsByDrill ON sessions (deleted, drillKey, date, id, mode, firearmId)',
+    'CREATE INDEX comparableSessions ON sessions (deleted, drillKey, firearmId, mode, date, id, drillType)',
     `CREATE TABLE runs (
       id TEXT PRIMARY KEY NOT NULL, deleted INTEGER NOT NULL, sessionId TEXT NOT NULL, shotMode TEXT NOT NULL,
       sensitivity INTEGER, startDelayMs INTEGER, beepAt TEXT NOT NULL, firstShotMs INTEGER, totalMs INTEGER,

@@ -40,6 +40,13 @@ export async function getRecentLocations (database) {
 
 /** Each drill name in use as `{ drillKey, drillType }`, in its latest spelling, most recent first. */
 export function getDrillNames (database) {
+  // The recursion seeks from one drillKey to the next, where GROUP BY would read every session.
   return database.query(`
-    SELECT drillKey, drillType, MAX(date) AS lastDate FROM sessions WHERE deleted = 0 GROUP BY drillKey ORDER BY lastDate DESC`)
+    SELECT drillKey, drillType, date AS lastDate FROM sessions WHERE rowid IN (
+      WITH RECURSIVE drillKeys (currentKey) AS (
+        SELECT '' UNION ALL
+        SELECT (SELECT MIN(drillKey) FROM sessions WHERE deleted = 0 AND drillKey > currentKey) FROM drillKeys WHERE currentKey IS NOT NULL
+      )
+      SELECT (SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY date DESC LIMIT 1) FROM drillKeys
+    ) ORDER BY date DESC`)
 }

@@ -46,10 +46,10 @@ export function CardDrawing ({ content: { mode, date, headline, figures, chart }
       </G>
 
       <Rect x={CARD_MARGIN} y={120} width={260} height={84} rx={42} fill={CARD_COLORS.accent} />
-      <CardText x={CARD_MARGIN + 130} y={178} color="onAccent" fontFamily={FONTS.bold} fontSize={44} textAnchor="middle">{mode}</CardText>
+      <CardText x={CARD_MARGIN + 130} y={178} color="onAccent" fontFamily={FONTS.title} fontSize={44} textAnchor="middle">{mode}</CardText>
       <CardText x={RIGHT_EDGE} y={178} fontSize={44} textAnchor="end">{date}</CardText>
 
-      <CardText x={CARD_MARGIN} y={724} color="text" fontFamily={FONTS.bold} fontSize={52}>{headline.label}</CardText>
+      <CardText x={CARD_MARGIN} y={724} color="text" fontFamily={FONTS.title} fontSize={52}>{headline.label}</CardText>
       <CardText x={CARD_MARGIN - 10} y={1004} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>{headline.value}</CardText>
       <CardText x={unitX} y={1004} color="accent" fontFamily={FONTS.time} fontSize={130}>{t('shareCard.secondsUnit')}</CardText>
 
