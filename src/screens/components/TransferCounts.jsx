@@ -11,8 +11,8 @@ export function TransferCounts ({ summary: { runCount, sessionCount, firstDate, 
   return (
     <>
       <TileGrid>
-        <Tile label={t('transfer.runs')} value={runCount} color="highlight" />
-        <Tile label={t('transfer.sessions')} value={sessionCount} />
+        <Tile label={t('transfer.runs')} value={t('transfer.count', { value: runCount })} color="highlight" />
+        <Tile label={t('transfer.sessions')} value={t('transfer.count', { value: sessionCount })} />
       </TileGrid>
       <IconText icon="calendar-range">{first === last ? first : t('transfer.dateRange', { first, last })}</IconText>
     </>

@@ -39,7 +39,8 @@ export async function assignIds (sessions, onProgress) {
   const occurrenceCounts = new Map()
 
   await processItems(sessions, session => {
-    if (!hasExportedId(session)) session.id = deriveId('session', session.key)
+    session.hasExportedId = hasExportedId(session)
+    if (!session.hasExportedId) session.id = deriveId('session', session.key)
   }, scaleProgress(onProgress, 0, 0.1))
 
   await processItems(runs, run => {

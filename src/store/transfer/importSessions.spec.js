@@ -3,7 +3,7 @@ import { clearLog, importText, previewText } from '../../../test/transfer/storeT
 import { CSV_LIMITS, IMPORT_DEFAULTS } from '../../tools/csv/index.js'
 import { getSessionRuns } from '../runs/index.js'
 import { deleteSession, updateSession } from '../sessions/index.js'
-import { getStats } from '../stats/index.js'
+import { getMetricStats, getStats } from '../stats/index.js'
 import { importSessions, readImportFile } from './index.js'
 
 const TEXT = 'Date,Gun,Draw,Time,Notes\n2026-03-25,P320,1.2,3,windy\n2026-03-25,P320,1.2,3,\n2026-03-25,P320,,0.5,\n'
@@ -34,6 +34,13 @@ test('equal rows are separate runs in file order, and each record is queued for 
 test('a row with only a total adds nothing to the first-shot or split statistics', async () => {
   await importText(device, TEXT)
   expect(await getStats(device.database, {})).toMatchObject({ runCount: 3, bestFirstShotMs: 1200, averageFirstShotMs: 1200, averageSplitMs: null })
+})
+
+test('rows that name a known drill get its reload, and one with too few shots is no best total', async () => {
+  await importText(device, 'Date,Drill,Shot times\n2026-03-25,four aces,1 1.2 2.6 2.8\n2026-03-26,four aces,1 1.2')
+  expect(await getMetricStats(device.database, { metric: 'reload' })).toMatchObject({ points: [{ value: 1400 }] })
+  expect(await getStats(device.database)).toMatchObject({ bestTotalMs: 2800, parRunCount: 0 })
+  expect((await device.database.findRecords('session'))[0].setup).toMatchObject({ expectedShotCount: 4, reloadShots: [3], parMs: null })
 })
 
 test('a firearm of the catalog is reused whatever its letter case', async () => {

@@ -8,7 +8,7 @@ import {
 
 const runTimeType = createDurationType(0, LIMITS.maxRunMs)
 const hitCountType = createIntegerType(0, LIMITS.shotsPerRun)
-const modeType = createKeywordType('invalidMode', { live: /^(?:live(?:fire)?|lf?|range)$/, dry: /^(?:dry(?:fire|practice)?|df?)$/ })
+const modeType = createKeywordType('invalidMode', { live: /^(?:live(?:fire|firing)?|lf?|range)$/, dry: /^(?:dry(?:fire|firing|practice)?|df?)$/ })
 const powerFactorType = createKeywordType('invalidPowerFactor', { minor: /^min(?:or)?$/, major: /^maj(?:or)?$/ })
 const statusType = createKeywordType('invalidValue', { complete: /^completed?$/, noShots: /^noshots$/, aborted: /^aborted$/ })
 const sourceType = createKeywordType('invalidValue', { timer: /^timer$/, manual: /^manual$/, import: /^import$/ })

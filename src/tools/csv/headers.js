@@ -28,6 +28,12 @@ export function findHeaderCandidates (header) {
     .find(candidates => candidates.length > 0) ?? []
 }
 
+/** Whether `cells` name a date column and a time column, as the header of a table of runs does. */
+export function isHeaderRow (cells) {
+  const keys = cells.flatMap(findHeaderCandidates).map(({ column }) => column.key)
+  return getMissingColumnCode(keys) === null
+}
+
 export function getHeaderUnit (header) {
   return /(?:[^a-z]|shot|time|times|total|draw|par)(?:ms|msecs?|milliseconds?)[^a-z]*$/i.test(header) ? 'ms' : 's'
 }

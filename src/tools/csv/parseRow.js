@@ -28,8 +28,14 @@ export function parseCells (table, columns, cells) {
   assertCellCount(table, columns, cells)
   const isExportedRow = columns.some(({ key, columnIndex }) => key === 'sessionId' && cells[columnIndex])
   const values = {}
+  let emptyShotColumn = null
   for (const column of columns) {
     const text = getCellText(cells[column.columnIndex] ?? '', column.type, isExportedRow)
+    if (column.key === 'shotTimesMs') {
+      // Closing the gap would turn a later shot into the first, or two splits into one.
+      if (text === '') emptyShotColumn ??= column
+      else if (emptyShotColumn) throw new CsvError('missingShot', { column: emptyShotColumn.header })
+    }
     if (text === '') continue
     try {
       const value = column.type.parse(text, column)
@@ -84,7 +90,7 @@ export function createRunDraft (values, defaultPowerFactor) {
     shotMode: values.shotMode ?? (isSingleShot ? 'single' : 'multi'),
     source: values.source ?? 'import',
     score: getScore(values, defaultPowerFactor),
-    beepAt: values.beepAt,
+    beepTimeMs: values.beepAt?.timeMs,
     parMs: values.parMs,
     expectedShotCount: values.expectedShotCount,
     reloadShots: values.reloadShots,

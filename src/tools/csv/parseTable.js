@@ -2,7 +2,7 @@ import { DEFAULT_DRILL_TYPE } from '../drillNames.js'
 import { processItems, scaleProgress } from './batches.js'
 import { CsvError } from './csvError.js'
 import { createDateColumnType } from './dateColumn.js'
-import { getImportedColumns, getMissingColumnCode } from './headers.js'
+import { getImportedColumns, getMissingColumnCode, isHeaderRow } from './headers.js'
 import { createRunDraft, isSummaryRow, parseCells } from './parseRow.js'
 import { addRowToSession } from './sessionDrafts.js'
 
@@ -24,8 +24,12 @@ export async function parseTable (table, { columnKeys, dateOrder, defaults = IMP
   const sessionsByKey = new Map()
   const defaultedKeys = new Set()
   const errors = []
+  let otherHeaderRow = null
 
   function addRow ({ number, cells }) {
+    // Below a different header the columns have other meanings, although their cells may still parse.
+    if (!/\d\d/.test(cells[dateColumn.columnIndex]) && isHeaderRow(cells)) otherHeaderRow ??= number
+    if (otherHeaderRow) throw new CsvError('otherTable', { row: otherHeaderRow })
     const values = isSummaryRow(cells, dateColumn.columnIndex) ? {} : parseCells(table, columns, cells)
     if (Object.keys(values).length === 0) return
     if (!values.date) throw new CsvError('missingDate')

@@ -28,6 +28,8 @@ describe('a file as people save it', () => {
     ['units in the cells', CLEAN_TEXT.replace(/\d\.\d+/g, '$& s')],
     ['a row of units', insertBelowHeader(',,,,ms,(ms)').replace(/\d\.\d+/g, seconds => seconds * 1000)],
     ['spaces around cells and trailing delimiters', CLEAN_TEXT.replaceAll(',', ' , ').replaceAll('\n', ',\n')],
+    ['a space before quoted cells', CLEAN_TEXT.replace(/[^,\n]+/g, '"$&"').replaceAll(',', ', ')],
+    ['a code fence', ['```csv', CLEAN_TEXT, '```'].join('\n')],
     ['no-break spaces', CLEAN_TEXT.replaceAll(' ', '\u00a0')],
     ['other spellings', CLEAN_TEXT.replace('Live', 'LIVE FIRE').replace('Dry', 'dry-fire').replace('0.9,', '.9,n/a')],
     ['a dash for no firearm', CLEAN_TEXT.replace('Dry,,', 'Dry,-,')],
@@ -97,6 +99,29 @@ test('no time is invented, and shot times give the first shot and the total', as
     { firstShotMs: null, totalMs: 2000, shotTimesMs: [] },
     { firstShotMs: 1253, totalMs: 1500, shotTimesMs: [1253, 1500] }
   ])
+})
+
+test('an empty cell between shot columns is a bad row, and not a faster first shot or a longer split', async () => {
+  expect(await parseText('Date,Shot 1,Shot 2,Shot 3\n2026-03-25,,1.4,1.6\n2026-03-25,1.2,,1.6\n2026-03-25,1.2,1.4,')).toMatchObject({
+    errors: ['Shot 1', 'Shot 2'].map(column => ({ code: 'missingShot', details: { column } })),
+    sessions: [{ runs: [{ shotTimesMs: [1200, 1400] }] }]
+  })
+})
+
+test('the rows of a second table with other columns are left out, and not read by the first header', async () => {
+  expect(await parseText('Date,Total\n2026-03-25,2.5\n\nDate,Draw\n2026-03-26,1.1')).toMatchObject({
+    errors: [4, 5].map(row => ({ row, code: 'otherTable', details: { row: 4 } })),
+    sessions: [{ runs: [{ totalMs: 2500 }] }]
+  })
+})
+
+test.each([
+  '2026-03-25T10:00:07.123+01:00', '2026-03-25 10:00:07.123000+0100'
+])('an exported row that another program has rewritten keeps its text and the instant %s', async timestamp => {
+  const timeMs = Date.parse('2026-03-25T09:00:07.123Z')
+  expect(await parseText(`Date, Drill, Total, Beepmark session time, Beepmark run time, Beepmark session ID
+    3/25/26 10:00, '=1+1, 2, ${timestamp}, ${timestamp}, 00000000-0000-4000-8000-000000000001`))
+    .toMatchObject({ errors: [], sessions: [{ timeMs, drillType: '=1+1', runs: [{ beepTimeMs: timeMs }] }] })
 })
 
 test('rows group by day, firearm, drill and mode wherever they stand, and their notes are joined', async () => {

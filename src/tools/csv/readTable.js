@@ -55,14 +55,16 @@ export async function readTable (bytes, onProgress) {
   // UTF-16 without a byte order mark is valid UTF-8 in which every other character is NUL.
   if (text.slice(0, 16).includes('\0')) throw new CsvError('notUtf8')
 
-  const { delimiter, headerIndex } = detectTableLayout(text)
+  const { delimiter, headerIndex, isPadded } = detectTableLayout(text)
+  // Papa Parse takes a quotation mark after a space as part of the cell.
+  const tableText = isPadded ? text.replaceAll(`${delimiter} "`, `${delimiter}"`) : text
   const rows = []
   let headerCells = []
   let columnCount = 0
 
   const isHeader = cells => headerCells.length > 0 && headerCells.every((header, index) => header === (cells[index] ?? '').trim())
 
-  await parseInChunks(text, delimiter, (cells, index) => {
+  await parseInChunks(tableText, delimiter, (cells, index) => {
     if (index < headerIndex || !cells.some(isFilledCell) || isHeader(cells)) return
     if (cells.length > columnCount) columnCount = Math.max(columnCount, cells.findLastIndex(isFilledCell) + 1)
     if (columnCount > CSV_LIMITS.columnCount) throw new CsvError('tooManyColumns', { max: CSV_LIMITS.columnCount })

@@ -15,7 +15,7 @@ function describeRow (cells, index) {
   const filledCells = cells.slice(0, CSV_LIMITS.columnCount).filter(isFilledCell)
   const hasDate = filledCells.some(matchDate)
   const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => findHeaderCandidates(cell).length > 0).length
-  return { index, hasDate, knownHeaderCount, cellCount: filledCells.length }
+  return { index, hasDate, knownHeaderCount, cellCount: filledCells.length, isPadded: cells.slice(1).every(cell => cell.startsWith(' ')) }
 }
 
 function findMaximum (items, getScore) {
@@ -30,8 +30,8 @@ function evaluateDelimiter (text, delimiter) {
     .map(([cells, index]) => describeRow(cells, index))
   if (rows.length === 0) return { delimiter, headerIndex: -1, score: 0 }
 
-  const { index, knownHeaderCount } = findMaximum(rows, row => row.knownHeaderCount)
-  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, score: 1 + knownHeaderCount }
+  const { index, knownHeaderCount, isPadded } = findMaximum(rows, row => row.knownHeaderCount)
+  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, isPadded, score: 1 + knownHeaderCount }
 
   // Without known headers, the header is the last row of several cells above the first date.
   const multiCellRows = rows.filter(row => row.cellCount > 1)
@@ -41,8 +41,9 @@ function evaluateDelimiter (text, delimiter) {
 }
 
 /**
- * Finds `{ delimiter, headerIndex }`; `headerIndex` is -1 without a header. Papa Parse's own guess compares cell counts,
- * which title rows and decimal commas mislead, so the delimiter that reveals the most known headers wins.
+ * Finds `{ delimiter, headerIndex, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set if a space follows
+ * each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and decimal commas mislead,
+ * so the delimiter that reveals the most known headers wins.
  */
 export function detectTableLayout (text) {
   return findMaximum(DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)), layout => layout.score)

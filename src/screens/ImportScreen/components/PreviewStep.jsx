@@ -23,10 +23,10 @@ export function PreviewStep ({ flow }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { sessions, errors, summary: { runCount, sessionCount } } = flow.preview
-  const amount = runCount > 0 ? t('common.runCount', { count: runCount }) : t('common.sessionCount', { count: sessionCount })
+  const importLabel = t(runCount > 0 ? 'transfer.preview.importRuns' : 'transfer.preview.importSessions', { count: runCount || sessionCount })
 
   const action = sessionCount > 0
-    ? <Button variant="primary" icon="tray-arrow-down" label={t('transfer.preview.import', { amount })} onPress={flow.startImport} />
+    ? <Button variant="primary" icon="tray-arrow-down" label={importLabel} onPress={flow.startImport} />
     : <Button variant="primary" icon="folder-open-outline" label={t('transfer.import.chooseAnother')} onPress={flow.chooseFile} />
 
   const header = (

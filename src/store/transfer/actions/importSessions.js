@@ -1,27 +1,35 @@
 import { LIMITS } from '@beepmark/protocol'
 
 import { processInBatches, scaleProgress } from '../../../tools/csv/index.js'
+import { createPlainSetup, findDrillByName, getDrillStructure } from '../../../tools/drills.js'
 import { applyShots } from '../../../tools/shots.js'
 import { runTransaction } from '../../db/index.js'
+import { getDrills } from '../../drills/index.js'
 import { planImport, summarizePlan } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
 // The commit reports no progress, and takes the rest of the bar.
 const COMMIT_START_FRACTION = 0.8
 
-function createSessionRecord ({ id, firearmId, drillType, mode, timeMs, location, notes, setup }) {
+// A spreadsheet's row takes the shot count, reloads and transitions of the drill that it names, as a session started
+// in the app does. An exported record has its own.
+function createSessionRecord (session, drill) {
+  const { id, firearmId, drillType, mode, timeMs, location, notes, hasExportedId } = session
+  const setup = session.setup ?? createPlainSetup({}, hasExportedId ? null : drill)
   return { id, firearmId, drillType, mode, date: new Date(timeMs).toISOString(), location, notes, setup }
 }
 
-function createRunRecord ({ run, index, session, sessionId }) {
+function createRunRecord ({ run, index, session, sessionId }, drill) {
+  const hasOwnStructure = run.hasExportedId || Boolean(run.expectedShotCount ?? run.reloadShots ?? run.transitionShots)
   // A shot's id has to be unique within its run only.
   const shots = [...run.shotTimesMs, ...run.removedShotTimesMs].map((timeMs, shotIndex) =>
     ({ id: String(shotIndex).padStart(8, '0') + run.id.slice(8), timeMs, removed: shotIndex >= run.shotTimesMs.length }))
   return {
     ...run,
+    ...getDrillStructure(hasOwnStructure ? run : drill),
     sessionId,
     // The offset keeps the file's order among runs that have no time of their own.
-    beepAt: run.beepAt ?? new Date((run.rowTimeMs ?? session.timeMs) + index).toISOString(),
+    beepAt: new Date(run.beepTimeMs ?? (run.rowTimeMs ?? session.timeMs) + index).toISOString(),
     shots: applyShots({}, shots).shots
   }
 }
@@ -40,6 +48,8 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
   // A pull may have changed the log since the preview.
   const plan = await planImport(transaction, sessions, scaleProgress(reportProgress, 0, 0.05))
   const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) => runs.map(entry => ({ ...entry, session, sessionId })))
+  const drills = await getDrills(transaction)
+  const drillsByType = new Map(sessions.map(({ drillType }) => [drillType, findDrillByName(drills, drillType)]))
 
   function insertInBatches (entity, items, createRecord, startFraction, endFraction) {
     const insertBatch = batch => transaction.insertRecords(entity, batch.map(createRecord))
@@ -47,11 +57,11 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
   }
 
   await insertInBatches('firearm', plan.newFirearms, firearm => firearm, 0.05, 0.05)
-  await insertInBatches('session', plan.newSessions, createSessionRecord, 0.05, 0.1)
+  await insertInBatches('session', plan.newSessions, session => createSessionRecord(session, drillsByType.get(session.drillType)), 0.05, 0.1)
   for (const { session, sessionId, isNewSession } of plan.additions) {
     if (!isNewSession && session.notes) await appendNotes(transaction, sessionId, session.notes)
   }
-  await insertInBatches('run', newRuns, createRunRecord, 0.1, COMMIT_START_FRACTION)
+  await insertInBatches('run', newRuns, entry => createRunRecord(entry, drillsByType.get(entry.session.drillType)), 0.1, COMMIT_START_FRACTION)
   taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })
   return summarizePlan(plan)
 })

@@ -1,13 +1,13 @@
 // A cell type has `parse(text, options)`, which receives non-empty text and throws a CsvError, and `format(value, locale)`.
 
-import { LIMITS, idSchema, timerSetupSchema, timestampSchema } from '@beepmark/protocol'
+import { LIMITS, idSchema, timerSetupSchema } from '@beepmark/protocol'
 
 import { CsvError } from '../csvError.js'
-import { matchDate, matchTimeOfDay } from './dates.js'
+import { convertToTimeMs, matchDate, matchTimeOfDay } from './dates.js'
 import { formatDuration, parseDuration, parseDurationList } from './durations.js'
 import { collapseSpaces, escapeText, normalizeKeyword, unescapeText } from './text.js'
 
-const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|#?n\/?a|nan|null|none)$/i
+const PLACEHOLDER_PATTERN = /^(?:[-–—?`]*|#?n\/?a|nan|null|none)$/i
 const DEFAULT_SETUP = timerSetupSchema.parse({})
 
 /** Returns the text to parse, which is empty if the cell holds no value. Text in an exported row is taken exactly. */
@@ -36,7 +36,7 @@ export function createTextType (maxLength, { isMultiline = false } = {}) {
     isText: true,
     isMultiline,
     parse (cellText) {
-      const text = isMultiline ? unescapeText(cellText) : unescapeText(cellText).trim()
+      const text = isMultiline ? unescapeText(cellText) : unescapeText(cellText.trim()).trim()
       if (text.length > maxLength) throw new CsvError('textTooLong', { max: maxLength })
       return text
     },
@@ -91,8 +91,12 @@ export const dateType = createMatchedType('invalidDate', matchDate)
 export const timeOfDayType = createMatchedType('invalidTimeOfDay', matchTimeOfDay)
 export const idType = createMatchedType('invalidValue', text => idSchema.safeParse(text).data)
 
-/** An ISO 8601 timestamp, parsed to its own text so that the UTC offset is preserved. */
-export const timestampType = createMatchedType('invalidValue', text => timestampSchema.safeParse(text).success ? text : null)
+/** An unambiguous date with a time and a UTC offset, parsed to `{ day, timeOfDay, timeMs }`. */
+export const timestampType = createMatchedType('invalidValue', text => {
+  const { days, timeOfDay } = matchDate(text) ?? {}
+  if (!timeOfDay || timeOfDay.offsetMs === null || days.length > 1) return null
+  return { day: days[0], timeOfDay, timeMs: convertToTimeMs(days[0], timeOfDay) }
+})
 
 export const flagType = {
   ...createMatchedType('invalidValue', text => /^(?:yes|no)$/i.test(text) ? /^y/i.test(text) : null),
