@@ -15,27 +15,21 @@ const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`]
 }
 
-const reactNativeConfig = {
-  ...sharedConfig,
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js']
-}
-
 // These run once per platform, over mocked native modules.
-const PHONE_SPECS = ['**/src/platform/**/*.spec.{js,jsx}', '**/test/phone/**/*.spec.jsx']
-const PHONE_SPEC_EXCLUSIONS = PHONE_SPECS.map(pattern => `!${pattern}`)
+const PHONE_SPECS = ['**/src/platform/**/*.spec.js', '**/*.spec.jsx']
 
 export default {
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', ...PHONE_SPEC_EXCLUSIONS] },
-    { ...reactNativeConfig, displayName: 'react-native', testMatch: ['**/*.spec.jsx', ...PHONE_SPEC_EXCLUSIONS] },
+    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', ...PHONE_SPECS.map(pattern => `!${pattern}`)] },
     ...['ios', 'android'].map(platformName => ({
-      ...reactNativeConfig,
+      ...sharedConfig,
       displayName: platformName,
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: PHONE_SPECS,
       haste: { defaultPlatform: platformName, platforms: [platformName, 'native'] },
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/phone/removeMissingBuiltIns.js', '<rootDir>/test/phone/nativeModules/setup.js']
     }))
   ]

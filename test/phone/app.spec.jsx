@@ -253,7 +253,7 @@ describe('files', () => {
 
     await openScreen('Import')
     await pressButton('transfer.import.choose')
-    await pressButton('transfer.preview.import', { amount: '1 run' })
+    await pressButton('transfer.preview.importRuns', { count: 1 })
     await openScreen('Export')
     await pressButton('transfer.export.share')
 
