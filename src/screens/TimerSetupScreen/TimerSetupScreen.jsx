@@ -21,7 +21,7 @@ export function TimerSetupScreen ({ navigation, route: { params: { sessionId } }
       {session => (
         <Screen title={t('timer.setup.title')} footer={renderFooter(session)}>
           <SetupFields session={session}>
-            <CalibrationRow session={session} />
+            <CalibrationRow sessionId={sessionId} />
             <ListRow
               title={t('timer.setup.manualRun')}
               subtitle={t('timer.setup.manualRunHint')}

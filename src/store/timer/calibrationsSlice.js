@@ -3,9 +3,11 @@ import { overrideSensitivity } from './timerSlice.js'
 
 const getFirearmKey = firearmId => firearmId ?? ''
 
-/** The sensitivity calibrated on this device for a firearm (or for none) and mode, or null. */
-export async function getCalibratedSensitivity (database, { firearmId, mode }) {
-  const [row] = await database.query('SELECT sensitivity FROM calibrations WHERE firearmId = ? AND mode = ?', [getFirearmKey(firearmId), mode])
+/** The sensitivity calibrated on this device for a session's firearm (or for none) and mode, or null. */
+export async function getCalibratedSensitivity (database, sessionId) {
+  const [row] = await database.query(`
+    SELECT sensitivity FROM sessions JOIN calibrations USING (mode)
+    WHERE sessions.id = ? AND calibrations.firearmId = COALESCE(sessions.firearmId, ?)`, [sessionId, getFirearmKey(null)])
   return row?.sensitivity ?? null
 }
 

@@ -17,7 +17,7 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
   const navigation = useNavigation()
   const [progress, setProgress] = useState(null)
   const { controllerRef, level, isOpen, fault } = useMicrophoneController(openCalibration, useMemo(() => ({ onProgress: setProgress }), []))
-  const { data: savedSensitivity = null } = useCalibratedSensitivityQuery({ firearmId, mode })
+  const { data: savedSensitivity = null } = useCalibratedSensitivityQuery(sessionId)
   const sensitivity = progress?.sensitivity ?? null
 
   const [handleForget] = useAction(() => dispatch(deleteCalibration({ firearmId, mode })))

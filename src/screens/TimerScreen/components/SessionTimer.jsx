@@ -15,7 +15,7 @@ import { useSensitivity } from './useSensitivity.js'
 export function SessionTimer ({ session, runs }) {
   const { t } = useTranslation()
   const listRef = useRef(null)
-  const { sensitivity, isLoading } = useSensitivity(session)
+  const { sensitivity } = useSensitivity(session)
   const [endedSeries, setEndedSeries] = useState(null)
 
   const { controllerRef, level, isOpen, fault } = useMicrophoneController(openTimer, useMemo(() => ({
@@ -40,7 +40,7 @@ export function SessionTimer ({ session, runs }) {
         isScrollable={false}
         headerLeft={<BackButton onStop={handleStop} />}
         headerRight={<SetupButton sessionId={session.id} />}
-        footer={<TimerActions session={session} lastRun={runs.at(-1)} isReady={isOpen && !isLoading} onStart={handleStart} onStop={handleStop} />}
+        footer={<TimerActions session={session} lastRun={runs.at(-1)} isReady={isOpen} onStart={handleStart} onStop={handleStop} />}
       >
         <TimerContent listRef={listRef} session={session} runs={runs} level={level} microphoneFault={fault} />
       </Screen>

@@ -37,7 +37,7 @@ export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
       <View style={isRunActive && styles.hidden}>
         <SessionActions sessionId={session.id} lastRun={lastRun} />
       </View>
-      <View style={isRunActive ? styles.stopRow : styles.startRow}>
+      <View style={styles.mainRow}>
         <Button
           isLarge
           testID="primary-action"
@@ -55,16 +55,13 @@ export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
   )
 }
 
-function createStyles ({ colors, tapTarget, unit }) {
-  // The height is the same with and without a caption, and leaves room for the slider on a 640 pt screen.
-  const startHeight = unit * 11
+function createStyles ({ colors, unit }) {
   return {
     root: { gap: unit },
     guarded: { pointerEvents: 'none' },
     hidden: { display: 'none' },
-    startRow: { flexDirection: 'row', minHeight: startHeight },
-    // Stop takes the whole footer, so that it can be pressed without looking.
-    stopRow: { flexDirection: 'row', minHeight: tapTarget + unit + startHeight },
+    // Stop is no taller than Start, so that a late tap on it cannot land on Delete last run.
+    mainRow: { flexDirection: 'row', minHeight: unit * 11 },
     mainButton: { paddingVertical: 0 },
     stopButton: { borderWidth: unit / 2, borderColor: colors.danger }
   }
