@@ -1,5 +1,5 @@
 import { buildFirearm, buildRun, buildSession, checkLayout, expect, test } from '../support/index.js'
-import { NO_DELAY_SETTINGS, openTimer } from '../support/timerPage.js'
+import { NO_DELAY_SETTINGS, openCalibration, openTimer } from '../support/timerPage.js'
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
@@ -27,10 +27,10 @@ test('the Timer keeps the layout rules when empty, with runs, running and after 
   await checkLayout(page, 'timer-running')
 
   await device.configure({ isDiskFull: true })
-  await timer.stopButton.click()
-  await expect(timer.getButton('Save again')).toBeVisible()
   await device.configure({ permission: 'denied' })
+  await expect(timer.getButton('Save again')).toBeVisible()
   await expect(timer.getButton('Open settings')).toBeVisible()
+  await expect(page.getByText('Interrupted. Not in your stats.')).toBeVisible()
   await checkLayout(page, 'timer-failures')
 })
 
@@ -80,4 +80,30 @@ test('Timer setup and Calibration keep the layout rules', async ({ device, page 
   await device.playScript({ clapTimesMs: [100, 500, 900] })
   await expect(page.getByText('No sensitivity separates')).toBeVisible()
   await checkLayout(page, 'calibration-no-separation')
+})
+
+test('a dry-fire calibration and par-only practice keep the layout rules', async ({ device, page }) => {
+  await page.clock.install()
+  const timer = await openTimer(device, { mode: 'dry', setup: { parMs: 500, isParOnly: true } })
+  await timer.startButton.click()
+  await expect(page.getByText('Logged as practice')).toBeVisible()
+  await checkLayout(page, 'timer-par-only')
+
+  await openCalibration(timer)
+  await timer.getButton('Listen').click()
+  for (const clickCount of [1, 2, 3]) {
+    await expect(page.getByText('Press the trigger', { exact: true })).toBeVisible()
+    await device.playScript({ clapTimesMs: [300], peakDb: -25 })
+    if (clickCount === 3) break
+    await expect(timer.getGroup('Shots heard')).toContainText(`${clickCount} / 3`)
+    if (clickCount === 1) await checkLayout(page, 'calibration-rack')
+    await page.clock.fastForward(3000)
+  }
+  await timer.getButton('Use sensitivity').click()
+
+  await openCalibration(timer)
+  await expect(timer.getButton('Forget sensitivity')).toBeVisible()
+  await checkLayout(page, 'calibration-saved')
+  await timer.getButton('Forget sensitivity').click()
+  await expect(timer.getButton('Forget sensitivity')).toBeHidden()
 })

@@ -32,6 +32,11 @@ export async function openTimer (device, sessionFields) {
   return timer
 }
 
+export async function openCalibration (timer) {
+  await timer.getButton('Timer setup').click()
+  await timer.getButton('Calibrate sensitivity').click()
+}
+
 /** Pauses the installed clock. The target time must still be in the future when a busy page receives it. */
 export async function pauseClock (page) {
   await page.clock.pauseAt(await page.evaluate(() => Date.now()) + 20_000)

@@ -90,7 +90,8 @@ test('a double tap acts once on Delete last run, Start and Stop, and Undo outlas
   await device.updateSettings({ delayMinMs: 6000 })
   await page.clock.install()
   const timer = await openTimer(device, { id: sessionId })
-  await device.insertRecords({ runs: [buildRun({ sessionId }), buildRun({ sessionId })] })
+  const runs = [1, 2].map(number => buildRun({ sessionId, timesMs: [number * 1000], beepAt: `2020-01-01T00:00:0${number}.000Z` }))
+  await device.insertRecords({ runs })
   await expect(timer.getButton('Run 2')).toBeVisible()
   await pauseClock(page)
 
@@ -98,13 +99,13 @@ test('a double tap acts once on Delete last run, Start and Stop, and Undo outlas
   async function tapTwice (button, result) {
     const { x, y } = await button.boundingBox()
     await page.mouse.click(x + 30, y + 30)
-    await expect(result).toBeVisible()
+    await expect.poll(() => page.clock.runFor(20).then(() => result.isVisible())).toBe(true)
     await page.clock.runFor(200)
     await page.mouse.click(x + 30, y + 30)
     await page.clock.runFor(600)
     await expect(result).toBeVisible()
   }
-  await tapTwice(timer.getButton('Delete last run'), page.getByText('Run 2 deleted'))
+  await tapTwice(timer.getButton('Delete last run'), timer.time.filter({ hasText: '1.00' }))
   await tapTwice(timer.startButton, page.getByText('Stand by'))
   await tapTwice(timer.stopButton, timer.startButton)
 

@@ -1,6 +1,6 @@
 import { getThresholdDb } from '../../../src/timer/index.js'
 import { expect, test } from '../support/index.js'
-import { NO_DELAY_SETTINGS, expectShotTimes, openTimer, waitForRuns } from '../support/timerPage.js'
+import { NO_DELAY_SETTINGS, expectShotTimes, openCalibration, openTimer, waitForRuns } from '../support/timerPage.js'
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
@@ -38,8 +38,7 @@ test('one tap runs twenty hands-free draws against a par of 1.25 that was set wi
 test('calibration rejects a neighbor 15 dB quieter, and the Timer opens on it after a restart', async ({ device, page }) => {
   await page.clock.install()
   const timer = await openTimer(device)
-  await timer.getButton('Timer setup').click()
-  await timer.getButton('Calibrate sensitivity').click()
+  await openCalibration(timer)
   await timer.getButton('Listen').click()
   await expect(page.getByText('Fire three shots', { exact: true })).toBeVisible()
   await device.playScript({ clapTimesMs: [300, 1100, 1900], peakDb: -2 })
