@@ -8,6 +8,8 @@ import { Button, Notice, Screen, Text, TextField } from '../../ui/index.js'
 import { useAccountAction } from '../components/useAccountAction.js'
 import { useSignInField } from './components/useSignInField.js'
 
+const CODE_PLACEHOLDER = '-'.repeat(LIMITS.signInCodeLength)
+
 export function SignInCodeScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -29,9 +31,19 @@ export function SignInCodeScreen ({ navigation, route }) {
     <Screen title={t('account.code.title')} footer={<Button variant="primary" label={t('account.code.submit')} {...buttonProps} />}>
       <View>
         <Text color="secondary">{t('account.code.message', { length: LIMITS.signInCodeLength })}</Text>
-        <Text variant="label">{email}</Text>
+        <Text variant="label" numberOfLines={2}>{email}</Text>
       </View>
-      <TextField autoFocus isLabelHidden variant="time" label={t('account.code.label')} inputMode="numeric" autoComplete="one-time-code" {...fieldProps} />
+      <TextField
+        autoFocus
+        isLabelHidden
+        variant="time"
+        label={t('account.code.label')}
+        hint={t('account.code.hint')}
+        placeholder={CODE_PLACEHOLDER}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...fieldProps}
+      />
       {resendAction.errorMessage && <Notice tone="error" message={resendAction.errorMessage} />}
       {isResent && !fieldProps.error && <Notice tone="success" message={t('account.code.resent')} />}
       <Button icon="email-sync-outline" label={t('account.code.resend')} isLoading={resendAction.isPending} onPress={resendAction.runAction} />

@@ -2,18 +2,19 @@ import { useEffect, useState } from 'react'
 import { Image } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { downloadPhoto, selectIsOnline } from '../../store/sync/index.js'
+import { downloadPhoto, selectLastSyncedAt } from '../../store/sync/index.js'
 import { LoadingState } from '../../ui/index.js'
 
 /** Fills its parent with `photo`, downloading it first if necessary. It shows `fallback` while there is no file to show. */
 export function PhotoImage ({ photo, label, resizeMode, fallback }) {
   const dispatch = useDispatch()
-  const isOnline = useSelector(selectIsOnline)
+  const lastSyncedAt = useSelector(selectLastSyncedAt)
   const [uri, setUri] = useState(undefined)
 
+  // A completed cycle shows that the server is reachable, so a failed download is repeated then.
   useEffect(() => {
     dispatch(downloadPhoto(photo.id)).then(setUri, () => setUri(null))
-  }, [dispatch, photo.id, photo.remoteKey, isOnline])
+  }, [dispatch, photo.id, photo.remoteKey, lastSyncedAt])
 
   if (uri === undefined) return <LoadingState />
   if (uri === null) return fallback

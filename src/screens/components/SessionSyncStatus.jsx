@@ -23,7 +23,7 @@ export function SessionSyncStatus ({ syncState, errorCode }) {
 
 function createStyles ({ unit }) {
   return {
-    row: { width: '100%', flexDirection: 'row', gap: unit },
+    row: { width: '100%', flexDirection: 'row', gap: unit, paddingVertical: unit / 2 },
     reason: { flex: 1 }
   }
 }

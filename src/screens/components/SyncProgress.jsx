@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectSyncProgress } from '../../store/sync/index.js'
-import { Card, IconText, ProgressBar, Text } from '../../ui/index.js'
+import { selectSyncState } from '../../store/sync/index.js'
+import { Card, IconText, Notice, ProgressBar, Text } from '../../ui/index.js'
+import { describeInterruption } from './syncMessages.js'
 
-/** A banner for a first or long sync. It renders nothing at other times. */
+/** A banner for a first or long sync, and for an interrupted one, whose partial log would look like data loss. */
 export function SyncProgress () {
   const { t } = useTranslation()
-  const progress = useSelector(selectSyncProgress)
+  const { progress, isLogIncomplete, ...syncState } = useSelector(selectSyncState)
+  const reason = isLogIncomplete && !progress?.completedCount && describeInterruption(syncState, t)
+  if (reason) return <Notice message={t('sync.progress.interrupted', { reason })} />
   if (!progress) return null
 
   const { phase, completedCount, totalCount } = progress

@@ -12,3 +12,8 @@ export const SYNC_STATUS_APPEARANCES = {
 export function describeSyncError (errorCode, t) {
   return t([`account.errors.${errorCode}`, `sync.reasons.${errorCode}`, 'sync.reasons.unknown'])
 }
+
+/** Explains why sync is not running, or returns null. */
+export function describeInterruption ({ isOnline, failure }, t) {
+  return isOnline ? failure && describeSyncError(failure.errorCode, t) : t('sync.offlineHint')
+}

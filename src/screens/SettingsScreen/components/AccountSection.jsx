@@ -20,8 +20,8 @@ export function AccountSection () {
     <>
       <SectionTitle>{t('account.title')}</SectionTitle>
       <Card>
-        <Text variant="label">{user.displayName}</Text>
-        <Text color="secondary">{user.email}</Text>
+        <Text variant="label" numberOfLines={1}>{user.displayName}</Text>
+        <Text color="secondary" numberOfLines={3}>{user.email}</Text>
       </Card>
       <Card><SyncDetails /></Card>
       <SyncNowButton />

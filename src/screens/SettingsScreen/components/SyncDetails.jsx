@@ -1,39 +1,49 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { usePlatform } from '../../../platformContext.js'
+import { useStyles } from '../../../styles/index.js'
 import { formatRecentDay, formatTimeOfDay } from '../../../tools/dates.js'
 import { IconText, Text } from '../../../ui/index.js'
-import { SYNC_STATUS_APPEARANCES, describeSyncError } from '../../components/syncMessages.js'
+import { SYNC_STATUS_APPEARANCES, describeInterruption, describeSyncError } from '../../components/syncMessages.js'
 import { useSyncStatus } from '../../components/useSyncStatus.js'
 
-function describeCounts ({ summary, lastSyncedAt }, { clock, locale }, t) {
+function describeCounts ({ status, summary, lastSyncedAt }, { clock, locale }, t) {
   return [
-    lastSyncedAt && t('sync.lastSynced', { day: formatRecentDay(lastSyncedAt, clock.getTime(), t), time: formatTimeOfDay(lastSyncedAt, locale) }),
+    status === 'failed' && t('sync.retryHint'),
+    summary?.errorCount > 0 && t('sync.errorCount', { count: summary.errorCount }),
     summary?.pendingCount > 0 && t('sync.pendingCount', { count: summary.pendingCount }),
-    summary?.errorCount > 0 && t('sync.errorCount', { count: summary.errorCount })
-  ]
+    lastSyncedAt && t('sync.lastSynced', { day: formatRecentDay(lastSyncedAt, clock.getTime(), t), time: formatTimeOfDay(lastSyncedAt, locale) })
+  ].filter(Boolean)
 }
 
-function describeReasons ({ summary, isOnline, failure }, t) {
-  return [
+function describeReasons ({ summary, ...syncState }, t) {
+  const reasons = new Set([
     ...summary?.itemFailures.map(({ errorCode }) => describeSyncError(errorCode, t)) ?? [],
     summary?.hasUnreadableRecords && t('sync.reasons.unreadable_record'),
-    isOnline ? failure && describeSyncError(failure.errorCode, t) : t('sync.offlineHint')
-  ]
+    describeInterruption(syncState, t)
+  ])
+  return [...reasons].filter(Boolean)
 }
 
 /** The sync status in words, with the reason for everything that is not synced. */
 export function SyncDetails ({ areCountsHidden }) {
   const { t } = useTranslation()
   const platform = usePlatform()
+  const styles = useStyles(createStyles)
   const syncStatus = useSyncStatus()
   const { status } = syncStatus
-  const lines = [...areCountsHidden ? [] : describeCounts(syncStatus, platform, t), ...describeReasons(syncStatus, t)]
+  const countLines = areCountsHidden ? [] : describeCounts(syncStatus, platform, t)
 
   return (
-    <>
+    <View style={styles.details}>
       <IconText {...SYNC_STATUS_APPEARANCES[status]} variant="label" role="status">{t(`sync.status.${status}`)}</IconText>
-      {[...new Set(lines.filter(Boolean))].map(line => <Text key={line} color="secondary">{line}</Text>)}
-    </>
+      {describeReasons(syncStatus, t).map(reason => <Text key={reason}>{reason}</Text>)}
+      {countLines.length > 0 && <View>{countLines.map(line => <Text key={line} color="secondary">{line}</Text>)}</View>}
+    </View>
   )
+}
+
+function createStyles ({ unit }) {
+  return { details: { gap: unit } }
 }
