@@ -4,8 +4,6 @@ import { createRandomGenerator } from './random.js'
 // Global lookups are slow inside Jest's sandbox, and these run once per sample.
 const { PI, exp, min, sin } = Math
 
-const TONE_FADE_MS = 2
-
 function generateSamples (sampleRate, durationMs, getSample) {
   const samples = new Float32Array(getSampleCount(durationMs, sampleRate))
   for (let index = 0; index < samples.length; index++) samples[index] = getSample(index * 1000 / sampleRate)
@@ -25,11 +23,11 @@ export function createNoise ({ sampleRate, durationMs, peakDb = -60, seed = 1 })
   return generateSamples(sampleRate, durationMs, () => amplitude * getNextRandom())
 }
 
-/** A sine with 2 ms fades. Spread START_TONE or PAR_TONE into the options for the app's tones. */
-export function createTone ({ sampleRate, frequencyHz, durationMs, peakDb = -12 }) {
+/** A sine with linear fades. Spread START_TONE or PAR_TONE into the options for the app's tones. */
+export function createTone ({ sampleRate, frequencyHz, durationMs, peakDb = -12, fadeMs = 2 }) {
   const amplitude = getAmplitude(peakDb)
   return generateSamples(sampleRate, durationMs, timeMs => {
-    const fadeGain = min(1, timeMs / TONE_FADE_MS, (durationMs - timeMs) / TONE_FADE_MS)
+    const fadeGain = min(1, timeMs / fadeMs, (durationMs - timeMs) / fadeMs)
     return amplitude * fadeGain * sin(2 * PI * frequencyHz * timeMs / 1000)
   })
 }
@@ -38,6 +36,12 @@ export function createTone ({ sampleRate, frequencyHz, durationMs, peakDb = -12 
 export function createImpulse ({ sampleRate, peakDb = -6, decayMs = 6, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed)
   return normalizePeak(generateSamples(sampleRate, 10 * decayMs, timeMs => getNextRandom() * exp(-timeMs / decayMs)), peakDb)
+}
+
+/** A knock or a ringing click: one resonance that decays with the time constant `decayMs`. */
+export function createDampedSine ({ sampleRate, peakDb = -6, frequencyHz = 1000, decayMs = 4 }) {
+  const getSample = timeMs => sin(2 * PI * frequencyHz * timeMs / 1000) * exp(-timeMs / decayMs)
+  return normalizePeak(generateSamples(sampleRate, 10 * decayMs, getSample), peakDb)
 }
 
 /**

@@ -10,7 +10,7 @@ const CHECK_INTERVAL_MS = 10
 // The tone's share of the power near its frequency, in every block.
 const MIN_COHERENCE = 0.5
 // Its share of all power, in the best block. A harmonic of a lower tone or of a vowel has less.
-const MIN_PURITY = 0.25
+const MIN_PURITY = 0.4
 // Between the strongest and the weakest block. A struck steel target decays faster.
 const MAX_POWER_RATIO = 4
 // Power near the tone's frequency, relative to the tone, above which an edge of the tone cannot be located reliably.
@@ -24,7 +24,7 @@ const SILENT_FRAME = Object.freeze({ real: 0, imaginary: 0, totalPower: 0 })
 /** Finds the start beep. `processSamples` returns its onset index once it is confirmed, and null until then. */
 export function createBeepDetector ({ sampleRate }) {
   const frameLength = getFrameLength(sampleRate)
-  const toneFrameCount = START_TONE.durationMs * sampleRate / 1000 / frameLength
+  const edgeDistance = (START_TONE.durationMs - 2 * HALF_FADE_MS) * sampleRate / 1000 / frameLength
   const demodulateFrame = createToneDemodulator({ sampleRate, frequencyHz: START_TONE.frequencyHz })
   const frames = new Array(HISTORY_MS).fill(SILENT_FRAME)
   let frameCount = 0
@@ -94,7 +94,7 @@ export function createBeepDetector ({ sampleRate }) {
   // A shot or a shout has covered the tone's start. The tone's duration is known, so a clearer end gives the start too.
   function locateStartFromEnd () {
     const end = findEdge(obscuredStart.innerFrame, obscuredStart.maxEndFrame)
-    setOnset(end.interference < obscuredStart.interference ? end.frame - toneFrameCount : obscuredStart.frame)
+    setOnset(end.interference < obscuredStart.interference ? end.frame - edgeDistance : obscuredStart.frame)
   }
 
   const splitIntoFrames = createFrameSplitter(frameLength, samples => {

@@ -1,4 +1,5 @@
 // Tells the next shot from an echo of the previous one, mainly by its drop in level from that shot.
+import { convertAmplitudeToDb } from './units.js'
 import { getTimbreDistance } from './waveform.js'
 
 /** How long after a shot its echoes can arrive: from across a range, or in a room at home. */
@@ -13,27 +14,30 @@ const GUARANTEED_SPLIT_MS = 100
 const EQUAL_PEAK_TOLERANCE_DB = 1
 // Consecutive shots of a recorded string differ by up to 0.10.
 const MAX_TIMBRE_DISTANCE = 0.12
+// Muzzle blast is directional, so behind the shooter an echo can be the louder one. Walls that return so much also leave a tail.
 const MAX_ECHO_GAIN_DB = 5
+const MAX_LOUD_ECHO_RISE_DB = 30
 
 // An echo arrives within the shot's tail. The higher an impulse rises above that tail, and the later, the quieter it may be.
 const DROP_PER_RISE_DB = 0.42
-const DROP_DB_PER_MS = 0.04
+const DROP_DB_PER_MS = 0.045
 const OVERLOADED_DROP_DB_PER_MS = 0.005
-const MAX_DELAY_DROP_DB = 7
+const MAX_DELAY_DROP_DB = 6
 
-// A lone reflection rises as cleanly as a shot, so its lower level alone must identify it.
-const CLEAN_ECHO_DROP_DB = 10
-const CLEAN_ECHO_DROP_DB_PER_MS = 0.025
+// A lone reflection rises as cleanly as a shot, but it loses 6 dB with each doubling of its path, counted from this delay.
+const LOSSLESS_ECHO_DELAY_MS = 55
 
 function hasSameTimbre (impulse, shot) {
   return getTimbreDistance(impulse.getTimbre(), shot.timbre) <= MAX_TIMBRE_DISTANCE
 }
 
 function isFastShot (impulse, shot, splitMs, dropDb) {
+  if (impulse.riseDb < MIN_FAST_RISE_DB) return false
   if (!shot.isOverloaded && impulse.peakDb > shot.peakDb - EQUAL_PEAK_TOLERANCE_DB) return true
-  if (dropDb > MAX_FAST_DROP_DB || impulse.riseDb < MIN_FAST_RISE_DB) return false
+  if (dropDb > MAX_FAST_DROP_DB) return false
+  if (splitMs <= GUARANTEED_SPLIT_MS || dropDb < -MAX_ECHO_GAIN_DB || impulse.riseDb > MAX_LOUD_ECHO_RISE_DB) return true
   // The firearm cannot have moved between two such shots, so they sound alike. A reflection is colored by its path.
-  return splitMs <= GUARANTEED_SPLIT_MS || dropDb < -MAX_ECHO_GAIN_DB || hasSameTimbre(impulse, shot)
+  return hasSameTimbre(impulse, shot)
 }
 
 function getMaxDropDb (impulse, shot, splitMs) {
@@ -42,7 +46,7 @@ function getMaxDropDb (impulse, shot, splitMs) {
   const dropDbPerMs = shot.isOverloaded && !hasSameTimbre(impulse, shot) ? OVERLOADED_DROP_DB_PER_MS : DROP_DB_PER_MS
   return Math.min(
     DROP_PER_RISE_DB * impulse.riseDb + Math.min(MAX_DELAY_DROP_DB, dropDbPerMs * delayMs),
-    CLEAN_ECHO_DROP_DB + CLEAN_ECHO_DROP_DB_PER_MS * delayMs
+    convertAmplitudeToDb(splitMs / LOSSLESS_ECHO_DELAY_MS)
   )
 }
 

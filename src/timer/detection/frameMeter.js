@@ -5,7 +5,7 @@ const CLIP_EDGE_WEIGHT = 1 / 3
 const MIN_UNCLIPPED_SHARE = 0.02
 
 /**
- * Returns a function that measures consecutive frames of one stream as `{ peak, slopeEnergy, unclippedCount }`.
+ * Returns a function that measures consecutive frames of one stream as `{ samples, peak, slopeEnergy, unclippedCount }`.
  *
  * The slope is the first difference. It suppresses wind and favors the high frequencies, which reverberation loses first.
  * An overloaded signal still has its true slope between the clipped samples, so `slopeEnergy / unclippedCount` keeps
@@ -43,9 +43,9 @@ export function createFrameMeter () {
       else if (sample < min) min = sample
       previous = sample
     }
-    const peak = Math.max(max, -min)
+    const peak = max > -min ? max : -min
     const unclippedCount = peak > CLIP_AMPLITUDE ? countUnclippedSteps(samples) : length
     lastSample = previous
-    return { peak, slopeEnergy, unclippedCount }
+    return { samples, peak, slopeEnergy, unclippedCount }
   }
 }

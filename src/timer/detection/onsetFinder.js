@@ -28,6 +28,12 @@ export function getPeakRise ({ getPeakPower }, frame) {
   return getPeakPower(frame, frame + 1) / getPeakPower(frame - BACKGROUND_MS, frame) / PEAK_RISE_DIVISOR
 }
 
+export function getRise (history, frame) {
+  const slopeRise = getSlopeRise(history, frame)
+  const peakRise = getPeakRise(history, frame)
+  return slopeRise > peakRise ? slopeRise : peakRise
+}
+
 /** Returns a function that takes each frame index in turn and returns the frame of a local maximum of the rise, or null. */
 export function createRiseFinder (history) {
   const minRise = convertDbToPower(MIN_REPORTED_RISE_DB)
@@ -35,13 +41,14 @@ export function createRiseFinder (history) {
   let maxRiseFrame = null
 
   return function findRise (frame) {
-    const rise = Math.max(getSlopeRise(history, frame), getPeakRise(history, frame))
+    const rise = getRise(history, frame)
     if (rise > maxRise) {
       maxRise = rise
       maxRiseFrame = frame
     }
     if (maxRiseFrame === null || frame < maxRiseFrame + RISE_SEPARATION_MS) return null
-    const riseFrame = maxRiseFrame
+    // The falling side of an earlier rise is not a new one.
+    const riseFrame = maxRise > getRise(history, maxRiseFrame - RISE_SEPARATION_MS) ? maxRiseFrame : null
     maxRise = minRise
     maxRiseFrame = null
     return riseFrame

@@ -1,10 +1,12 @@
 import { PAR_TONE } from '../tones.js'
 import { MAX_ECHO_DELAY_MS, isEcho } from './echoRules.js'
 import { createFrameHistory } from './frameHistory.js'
+import { createFrameMeter } from './frameMeter.js'
 import { createFrameSplitter } from './frameSplitter.js'
 import { isImpulse } from './impulseRules.js'
 import { createNoiseTracker } from './noiseTracker.js'
 import { ATTACK_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
+import { createParToneFilter } from './parToneFilter.js'
 import { LOOKAHEAD_MS, measureSound } from './soundMeter.js'
 import { REFRACTORY_MS, getThresholdDb } from './thresholds.js'
 import { convertDbToAmplitude, convertMsToSamples } from './units.js'
@@ -17,7 +19,7 @@ const NEAR_MISS_DB = 6
 // So is an apparent echo up to this far below its shot.
 const NEAR_MISS_ECHO_DROP_DB = 15
 
-// The par tone's filter doubles the CPU time, so it runs only from just before the tone until its reverberation has faded.
+// The par tone's filter triples the CPU time, so it runs only from just before the tone until its reverberation has faded.
 const PAR_FILTER_LEAD_MS = 50
 const PAR_REVERBERATION_MS = 500
 // With no beep heard, a wireless speaker may play the tones this much later than estimated.
@@ -31,13 +33,19 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
   const refractoryLength = getSampleCount(REFRACTORY_MS[mode])
   const minPeak = convertDbToAmplitude(thresholdDb - NEAR_MISS_DB)
+  const measureFrame = createFrameMeter()
+  const removeParTone = createParToneFilter({ sampleRate })
   const history = createFrameHistory({ sampleRate })
   const findRise = createRiseFinder(history)
   const noiseTracker = createNoiseTracker(history, { thresholdDb, delayMs: LOOKAHEAD_MS + ATTACK_MS })
   const reports = []
   let minReportIndex = Infinity
   let minNearMissIndex = 0
+  let parFilterStartIndex = 0
+  let parFilterEndIndex = 0
   let lastShot = null
+
+  const getProcessedCount = () => history.getFrameCount() * history.frameLength
 
   function getContext ({ onsetFrame }) {
     const previousShot = lastShot && onsetFrame - lastShot.onsetFrame < MAX_ECHO_DELAY_MS[mode] ? lastShot : null
@@ -72,7 +80,9 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   }
 
   const splitIntoFrames = createFrameSplitter(history.frameLength, samples => {
-    history.addFrame(samples)
+    const frame = measureFrame(samples)
+    const startIndex = getProcessedCount()
+    history.addFrame(startIndex >= parFilterStartIndex && startIndex < parFilterEndIndex ? removeParTone(frame) : frame)
     noiseTracker.trackFrame()
     const frameCount = history.getFrameCount()
     const riseFrame = findRise(frameCount - LOOKAHEAD_MS + RISE_SEPARATION_MS)
@@ -92,12 +102,10 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
     minReportIndex = countFromIndex
     if (beepIndex !== null) noiseTracker.excludeSound(beepIndex)
     if (parMs === null) return
-    const minZeroIndex = beepIndex ?? history.getFrameCount() * history.frameLength
+    const minZeroIndex = beepIndex ?? getProcessedCount()
     const maxZeroIndex = beepIndex ?? countFromIndex + getSampleCount(MAX_START_ERROR_MS)
-    history.setParToneRange(
-      minZeroIndex + getSampleCount(parMs - PAR_FILTER_LEAD_MS),
-      maxZeroIndex + getSampleCount(parMs + PAR_TONE.durationMs + PAR_REVERBERATION_MS)
-    )
+    parFilterStartIndex = minZeroIndex + getSampleCount(parMs - PAR_FILTER_LEAD_MS)
+    parFilterEndIndex = maxZeroIndex + getSampleCount(parMs + PAR_TONE.durationMs + PAR_REVERBERATION_MS)
   }
 
   return { processSamples, setStart }

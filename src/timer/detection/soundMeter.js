@@ -1,5 +1,5 @@
 import { getPeakAmplitude } from '../levels.js'
-import { ATTACK_MS, BACKGROUND_MS, ONSET_SEARCH_AFTER_MS, getPeakRise, getSlopeRise, locateOnset } from './onsetFinder.js'
+import { ATTACK_MS, BACKGROUND_MS, ONSET_SEARCH_AFTER_MS, getPeakRise, getRise, getSlopeRise, locateOnset } from './onsetFinder.js'
 import { convertAmplitudeToDb, convertPowerToDb } from './units.js'
 import { applyHighPass, measurePeriodicity, measureTimbre } from './waveform.js'
 
@@ -23,7 +23,7 @@ function findNextRise (history, onsetFrame) {
   let maxRise = 0
   let maxRiseFrame = null
   for (let frame = onsetFrame + DIRECT_MS - ATTACK_MS; frame <= onsetFrame + SOUND_MS - ATTACK_MS; frame++) {
-    const rise = getSlopeRise(history, frame)
+    const rise = getRise(history, frame)
     if (rise <= maxRise) continue
     maxRise = rise
     maxRiseFrame = frame
@@ -39,10 +39,10 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const backgroundPeak = history.getPeak(onsetFrame - BACKGROUND_MS, onsetFrame - ATTACK_MS)
   if (backgroundPeak < MAX_BACKGROUND_PEAK_SHARE * totalPeak) return { peakDb: convertAmplitudeToDb(totalPeak), rumbleDb: 0 }
 
-  const samples = history.getSamples(onsetFrame - 1, endFrame)
-  const onsetOffset = onsetIndex - (onsetFrame - 1) * history.frameLength
+  const samples = history.getSamples(onsetFrame - ATTACK_MS, endFrame)
+  const onsetOffset = onsetIndex - (onsetFrame - ATTACK_MS) * history.frameLength
   const mixedPeak = getPeakAmplitude(samples, onsetOffset)
-  const highPassedPeak = getPeakAmplitude(applyHighPass(samples, history.sampleRate), onsetOffset)
+  const highPassedPeak = getPeakAmplitude(applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate), onsetOffset)
   return {
     peakDb: convertAmplitudeToDb(Math.min(mixedPeak, Math.max(highPassedPeak, mixedPeak - backgroundPeak))),
     rumbleDb: convertAmplitudeToDb(mixedPeak / highPassedPeak)
@@ -56,7 +56,7 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
  * - `riseDb`: how far it stands out from the audio before it. `nextRise`: the largest rise after its direct sound.
  * - `decayDb`: how far it has fallen in its second half.
  * - `rumbleDb`: how much of its peak a high-pass filter removes.
- * - `parToneDb`: the peak of the par tone just before it and at its end, or -Infinity.
+ * - `parToneDb`: the level of the par tone just before it and at its end, or -Infinity.
  * - `getPeriodicity`, `getTimbre`: costly, so measured on demand. Call them before the history moves on.
  */
 export function measureSound (history, riseFrame) {
@@ -82,8 +82,8 @@ export function measureSound (history, riseFrame) {
     decayDb: convertPowerToDb(directPower / getPower(Math.round((onsetFrame + ownEndFrame) / 2), ownEndFrame)),
     rumbleDb,
     parToneDb: {
-      before: convertAmplitudeToDb(history.getTonePeak(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)),
-      after: convertAmplitudeToDb(history.getTonePeak(endFrame - DIRECT_MS, endFrame))
+      before: convertPowerToDb(history.getTonePower(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)),
+      after: convertPowerToDb(history.getTonePower(endFrame - DIRECT_MS, endFrame))
     },
     getPeriodicity: () => measurePeriodicity(history.getSamples(onsetFrame + DIRECT_MS, endFrame), history.sampleRate),
     getTimbre: () => measureTimbre(history.getSamples(onsetFrame - 1, onsetFrame + TIMBRE_MS), history.sampleRate)

@@ -1,6 +1,6 @@
 // Measures that need the samples themselves. They run only for the few sounds that the frame measures leave undecided.
 
-const HIGH_PASS_HZ = 500
+const HIGH_PASS_HZ = 400
 const ANALYSIS_RATE_HZ = 16_000
 const TIMBRE_LAG_MS = 1
 // The range of voice pitch. A higher tone also repeats at some multiple of its period within it.

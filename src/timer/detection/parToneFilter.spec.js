@@ -1,0 +1,38 @@
+import { detectImpulses } from '../../../test/signals/detectImpulses.js'
+import { createImpulse, createTone, getSampleCount } from '../../../test/signals/index.js'
+import { PAR_TONE } from '../tones.js'
+
+const PAR_MS = 400
+
+describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
+  const createParTone = (peakDb, fadeMs) => createTone({ ...PAR_TONE, sampleRate, peakDb, fadeMs })
+  const createClick = peakDb => createImpulse({ sampleRate, peakDb })
+
+  function getShotTimes (sounds, { sensitivity = 10, beepIndex = 0 } = {}) {
+    const start = { beepIndex, countFromIndex: getSampleCount(350, sampleRate), parMs: PAR_MS }
+    return detectImpulses(sounds, { sampleRate, mode: 'dry', sensitivity, start }).shotTimesMs
+  }
+
+  test.each([[-35, 2], [-6, 2], [-6, 0.01], [3, 2], [12, 3]])('the tone at %i dBFS with fades of %d ms is not a shot', (peakDb, fadeMs) => {
+    expect(getShotTimes([[PAR_MS + 0.3, createParTone(peakDb, fadeMs)]])).toEqual([])
+  })
+
+  test('a click 14 dB below the tone counts wherever it lands', () => {
+    const timesMs = [-30, -10, 0, 10, 30, 100, 170, 190, 200, 210, 240].map(offsetMs => PAR_MS + offsetMs)
+    expect(timesMs.flatMap(timeMs => getShotTimes([[PAR_MS, createParTone(-6)], [timeMs, createClick(-20)]]))).toEqual(timesMs)
+  })
+
+  test('a click 30 dB below the steady tone counts', () => {
+    expect(getShotTimes([[PAR_MS, createParTone(-6)], [500, createClick(-36)]])).toEqual([500])
+  })
+
+  test('the tone lifts no faint click over the threshold', () => {
+    const getTimesAt = peakDb => getShotTimes([[PAR_MS, createParTone(-12)], [500, createClick(peakDb)]], { sensitivity: 5 })
+    expect([-25, -20].map(getTimesAt)).toEqual([[], [500]])
+  })
+
+  test.each([-30, 800])('with an estimated start, the tone may be %i ms off', errorMs => {
+    const toneMs = PAR_MS + errorMs
+    expect(getShotTimes([[toneMs, createParTone(-6)], [toneMs + 100, createClick(-30)]], { beepIndex: null })).toEqual([toneMs + 100])
+  })
+})

@@ -1,0 +1,147 @@
+import fc from 'fast-check'
+
+import { detectImpulses } from '../../../test/signals/detectImpulses.js'
+import {
+  createDampedSine, createImpulse, createNoise, createReverberantShot, createTone, createVowel, createWind, normalizePeak
+} from '../../../test/signals/index.js'
+import { MAX_DETECTION_LATENCY_MS, REFRACTORY_MS, getThresholdDb } from './index.js'
+
+const createRange = (min, max) => fc.integer({ min, max })
+const sampleRateArbitrary = fc.constantFrom(16_000, 44_100, 48_000)
+const seedArbitrary = createRange(1, 10_000)
+const settingsArbitrary = fc.record({
+  sampleRate: sampleRateArbitrary, mode: fc.constantFrom('live', 'dry'), sensitivity: createRange(1, 10), seed: seedArbitrary
+})
+
+const IMPULSE_GENERATORS = {
+  clap: ({ size, ...options }) => createImpulse({ ...options, decayMs: size }),
+  knock: ({ size, ...options }) => createDampedSine({ ...options, frequencyHz: 100 + 200 * size }),
+  burst: ({ size, ...options }) => normalizePeak(createNoise({ ...options, durationMs: size }), options.peakDb),
+  spike: ({ peakDb }) => normalizePeak(Float32Array.of(1), peakDb)
+}
+const shapeArbitrary = fc.record({ kind: fc.constantFrom(...Object.keys(IMPULSE_GENERATORS)), size: createRange(1, 25) })
+
+/** Returns an impulse whose peak is `excessDb` above the threshold, but below full scale. */
+function createShape ({ kind, size }, { sampleRate, sensitivity, seed }, excessDb) {
+  return IMPULSE_GENERATORS[kind]({ size, sampleRate, seed, peakDb: Math.min(-0.5, getThresholdDb(sensitivity) + excessDb) })
+}
+
+function checkProperty (...args) {
+  fc.assert(fc.property(...args), { seed: 5, numRuns: 30 })
+}
+
+test('the threshold runs from -6 dBFS at sensitivity 1 to -42 dBFS at 10', () => {
+  expect([1, 5, 10].map(getThresholdDb)).toEqual([-6, -22, -42])
+})
+
+describe('an impulse of any shape', () => {
+  test('counts above the threshold, once, at its onset and with its peak, within the latency limit', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, createRange(2, 30), (settings, shape, excessDb) => {
+      const { impulses } = detectImpulses([[200.4, createShape(shape, settings, excessDb)]], { ...settings, bufferLength: 16 })
+      expect(impulses).toMatchObject([{ isShot: true }])
+      const [{ timeMs, peakDb, latencyMs }] = impulses
+      expect(Math.abs(timeMs - 200.4)).toBeLessThan(1)
+      expect(Math.abs(peakDb - Math.min(-0.5, getThresholdDb(settings.sensitivity) + excessDb))).toBeLessThan(1)
+      expect(latencyMs).toBeLessThanOrEqual(MAX_DETECTION_LATENCY_MS)
+    })
+  })
+
+  test('is a shot 0.1 dB above the threshold, a near miss 0.1 dB below it, and nothing 7 dB below it', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, (settings, shape) => {
+      const detectAt = excessDb => detectImpulses([[100, createShape(shape, settings, excessDb)]], { ...settings, noiseDb: -Infinity }).impulses
+      expect([0.1, -0.1, -7].map(detectAt)).toMatchObject([[{ isShot: true }], [{ isShot: false }], []])
+    })
+  })
+
+  test('counts after a quiet second, however loud the previous shot was', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, (settings, shape) => {
+      const sounds = [[50, createImpulse({ ...settings, peakDb: 12 })], [1100, createShape(shape, settings, 2)]]
+      expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([50, 1100])
+    })
+  })
+
+  test('counts at its own time after an impulse under the threshold', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, createRange(40, 150), (settings, shape, leadMs) => {
+      const sounds = [[300 - leadMs, createShape({ kind: 'clap', size: 3 }, settings, -3)], [300, createShape(shape, settings, 3)]]
+      expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([300])
+    })
+  })
+
+  test('never counts inside the refractory window, even if it is louder', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, createRange(1, 55), createRange(4, 30), (settings, shape, remainingMs, excessDb) => {
+      const firstImpulse = createShape({ kind: 'clap', size: 4 }, settings, 4)
+      const sounds = [[100, firstImpulse], [100 + REFRACTORY_MS[settings.mode] - remainingMs, createShape(shape, settings, excessDb)]]
+      expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([100])
+    })
+  })
+
+  test('counts just outside the refractory window if it is equally loud', () => {
+    checkProperty(settingsArbitrary, shapeArbitrary, createRange(1, 60), createRange(2, 40), (settings, shape, delayMs, excessDb) => {
+      const secondImpulse = createShape(shape, { ...settings, seed: settings.seed + 1 }, excessDb)
+      const sounds = [[100, createShape(shape, settings, excessDb)], [100 + REFRACTORY_MS[settings.mode] + delayMs, secondImpulse]]
+      expect(detectImpulses(sounds, settings).shotTimesMs).toHaveLength(2)
+    })
+  })
+})
+
+test('the result does not depend on buffer size', () => {
+  checkProperty(settingsArbitrary, fc.oneof(createRange(5, 100), createRange(100, 50_000)), (settings, bufferLength) => {
+    const sounds = [[50, 12], [270, -2], [480, 20]]
+      .map(([startMs, excessDb]) => [startMs, createShape({ kind: 'clap', size: 5 }, settings, excessDb)])
+    const detectWith = options => detectImpulses(sounds, { ...settings, ...options, start: { beepIndex: 0, parMs: 400 } })
+      .impulses.map(({ latencyMs, ...impulse }) => impulse)
+    expect(detectWith({ bufferLength })).toEqual(detectWith({}))
+  })
+})
+
+describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
+  const createClap = (peakDb, seed) => createImpulse({ sampleRate, peakDb, seed })
+  const getShotTimes = (sounds, options) => detectImpulses(sounds, { sampleRate, ...options }).shotTimesMs
+
+  test.each([-6, 6, 15])('six shots at %i dBFS in long reverberation are six shots', peakDb => {
+    const timesMs = [100, 280, 430, 540, 900, 1030]
+    const sounds = timesMs.map(timeMs => [timeMs, createReverberantShot({ sampleRate, peakDb, rt60Ms: 1200, seed: timeMs })])
+    expect(getShotTimes(sounds)).toEqual(timesMs)
+  })
+
+  test.each([[90, -6], [120, -6], [140, -12], [220, -15]])('an echo after %i ms at %i dB is not a shot', (delayMs, gainDb) => {
+    expect(getShotTimes([[100, createClap(-1)], [100 + delayMs, createClap(gainDb - 1)], [500, createClap(-1)]])).toEqual([100, 500])
+  })
+
+  test('an echo is recognized when both it and its shot clip, and is offered as a near miss', () => {
+    const createBlast = peakDb => createDampedSine({ sampleRate, peakDb, frequencyHz: 700 })
+    const { impulses } = detectImpulses([[100, createBlast(18)], [250, createBlast(3)]], { sampleRate })
+    expect(impulses).toMatchObject([{ peakDb: 0, isShot: true }, { peakDb: 0, isShot: false }])
+  })
+
+  test('claps that differ by 12 dB all count', () => {
+    const sounds = [-3, -15, -4, -16].map((peakDb, index) => [100 + 300 * index, createClap(peakDb, index)])
+    expect(getShotTimes(sounds)).toEqual([100, 400, 700, 1000])
+  })
+
+  test('a dry-fire click counts half a second after a much louder sound', () => {
+    expect(getShotTimes([[100, createClap(-3)], [600, createClap(-36)]], { mode: 'dry', sensitivity: 10 })).toEqual([100, 600])
+  })
+
+  test('wind is not a shot, hides none, and lifts no faint impulse over the threshold', () => {
+    const wind = createWind({ sampleRate, durationMs: 2000, peakDb: -4 })
+    expect(getShotTimes([[0, wind], [800, createClap(-28)], [1300, createClap(-12)]])).toEqual([1300])
+  })
+
+  test.each(['live', 'dry'])('speech and tones are not shots in %s mode', mode => {
+    const sounds = [
+      createVowel({ sampleRate, pitchHz: 110, peakDb: -6 }),
+      createVowel({ sampleRate, pitchHz: 230 }),
+      createTone({ sampleRate, frequencyHz: 440, durationMs: 200 }),
+      createTone({ sampleRate, frequencyHz: 2700, durationMs: 200, peakDb: 6 })
+    ]
+    expect(sounds.flatMap(samples => getShotTimes([[100, samples]], { mode, sensitivity: 10 }))).toEqual([])
+  })
+
+  test('the start and the end of a stream are not shots, but a clap at its first sample is', () => {
+    expect(getShotTimes([], { noiseDb: -15, durationMs: 300 })).toEqual([])
+    const cutWind = createWind({ sampleRate, durationMs: 1000, peakDb: -2 }).subarray(0, sampleRate / 2 + 7)
+    expect(getShotTimes([[0, cutWind]], { noiseDb: -Infinity })).toEqual([])
+    expect(getShotTimes([[0, createClap(-6)]])).toEqual([0])
+  })
+})
