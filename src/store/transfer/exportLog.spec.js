@@ -22,8 +22,8 @@ test('the file starts with a byte order mark and the documented columns, and for
   expect(line).toContain('2026-03-25 18:30:15,Live,Česká,Bill Drill,1.253,6.50,1.253 6.50,"a;=b",\'=1+1,9mm,Production,7.00,Minor,10,2,0,0,0,0,0,56,8.6154,')
 })
 
-test('a decimal-comma locale gets semicolons, as its spreadsheets expect', async () => {
-  expect(await exportText(await createDevice(','))).toContain(';Bill Drill;1,253;6,50;"1,253 6,50";')
+test('a decimal-comma locale gets semicolons for Excel, and quoted numbers for LibreOffice, which also splits on commas', async () => {
+  expect(await exportText(await createDevice(','))).toContain(';Bill Drill;"1,253";"6,50";"1,253 6,50";')
 })
 
 test('a filter limits the file and its summary to the matching sessions, without deleted runs', async () => {

@@ -7,8 +7,8 @@ import { EXPORT_COLUMNS } from './columns.js'
 const BYTE_ORDER_MARK = '\uFEFF'
 const NEWLINE = '\r\n'
 
-// A spreadsheet that splits on another delimiter would otherwise start a new cell, or a formula, inside the text.
-const isQuotingRequired = cell => /[,;\t]/.test(cell) && !/^\d+,\d+$/.test(cell)
+// LibreOffice splits on all three by default, which would start a new cell, or a formula, inside a number or a text.
+const isQuotingRequired = cell => /[,;\t]/.test(cell)
 
 function formatLine (cells, { decimalSeparator }) {
   // Excel expects semicolons wherever the comma is the decimal separator.
@@ -20,14 +20,13 @@ export function formatHeaderLine (locale) {
   return BYTE_ORDER_MARK + formatLine(EXPORT_COLUMNS.map(column => column.header), locale)
 }
 
-function getRunValues (run) {
-  const getShotTimes = isRemoved => run.shots.filter(shot => shot.removed === isRemoved).map(shot => shot.timeMs)
+const getShotTimes = (run, isRemoved) => run.shots.filter(shot => shot.removed === isRemoved).map(shot => shot.timeMs)
+
+function getDerivedValues (run) {
   return {
-    ...run,
-    ...run.score,
     runId: run.id,
-    shotTimesMs: getShotTimes(false),
-    removedShotTimesMs: getShotTimes(true),
+    shotTimesMs: getShotTimes(run, false),
+    removedShotTimesMs: getShotTimes(run, true),
     points: run.score && getPoints(run.score),
     hitFactor: getHitFactor(run)
   }
@@ -39,6 +38,9 @@ function getRunValues (run) {
  */
 export function createSessionFormatter (session, firearm, locale) {
   const numberLocale = { decimalSeparator: locale.decimalSeparator === ',' ? ',' : '.' }
+  const formatCell = (type, value = null) => value === null ? '' : type.format(value, numberLocale)
+  const formatCells = values => EXPORT_COLUMNS.map(({ key, type }) => formatCell(type, values[key]))
+
   const repeatedValues = {
     date: format(session.date, 'yyyy-MM-dd HH:mm:ss'),
     mode: session.mode,
@@ -49,22 +51,24 @@ export function createSessionFormatter (session, firearm, locale) {
     division: firearm?.division,
     sessionId: session.id
   }
-  let sessionValues = {
+  const repeatedCells = formatCells(repeatedValues)
+  let sessionCells = formatCells({
     ...repeatedValues,
     notes: session.notes,
     setup: session.setup,
     sessionTimestamp: format(session.date, "yyyy-MM-dd'T'HH:mm:ss.SSSXXX"),
     firearmId: firearm?.id,
     isFirearmArchived: firearm?.archived
+  })
+
+  function addRunCells (run) {
+    const derivedValues = getDerivedValues(run)
+    return EXPORT_COLUMNS.map(({ key, type }, index) => sessionCells[index] || formatCell(type, run[key] ?? derivedValues[key] ?? run.score?.[key]))
   }
 
   return function formatRunLine (run) {
-    const runValues = run ? getRunValues(run) : {}
-    const cells = EXPORT_COLUMNS.map(({ key, type }) => {
-      const value = sessionValues[key] ?? runValues[key] ?? null
-      return value === null ? '' : type.format(value, numberLocale)
-    })
-    sessionValues = repeatedValues
-    return formatLine(cells, locale)
+    const line = formatLine(run ? addRunCells(run) : sessionCells, locale)
+    sessionCells = repeatedCells
+    return line
   }
 }

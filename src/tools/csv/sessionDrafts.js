@@ -1,7 +1,7 @@
 import { LIMITS } from '@beepmark/protocol'
 
 import { getDrillKey } from '../drillNames.js'
-import { convertToTimeMs } from './cells/dates.js'
+import { convertToTimeMs, matchDate } from './cells/dates.js'
 import { collapseSpaces } from './cells/text.js'
 import { COLUMNS_BY_KEY } from './columns.js'
 import { CsvError } from './csvError.js'
@@ -27,9 +27,10 @@ export function getGroupKey ({ timeMs, firearmName, drillType, mode }) {
 
 /** The exported instant of a session, which holds in any time zone, unless the Date cell has been edited since. */
 function getExportedTimeMs ({ sessionTimestamp, date }) {
-  if (!sessionTimestamp || convertToTimeMs(sessionTimestamp.day) !== convertToTimeMs(date.day)) return null
+  const exportedDate = sessionTimestamp && matchDate(sessionTimestamp.text)
+  if (!exportedDate?.timeOfDay || convertToTimeMs(exportedDate.days[0]) !== convertToTimeMs(date.day)) return null
   // Excel drops the seconds when it saves a date.
-  const isTimeEdited = date.timeOfDay && Math.abs(date.timeOfDay.clockMs - sessionTimestamp.timeOfDay.clockMs) >= 60_000
+  const isTimeEdited = date.timeOfDay && Math.abs(date.timeOfDay.clockMs - exportedDate.timeOfDay.clockMs) >= 60_000
   return isTimeEdited ? null : sessionTimestamp.timeMs
 }
 
@@ -65,6 +66,7 @@ export function addRowToSession (sessionsByKey, values, run, defaults) {
   if (!run) return
 
   run.rowTimeMs = timeOfDay ? timeMs : null
-  run.rowKey = getGroupKey({ timeMs, firearmName, drillType: values.drillType ?? '', mode: values.mode })
+  const hasDefault = !values.drillType || !values.mode
+  run.rowKey = hasDefault ? getGroupKey({ timeMs, firearmName, drillType: values.drillType ?? '', mode: values.mode }) : groupKey
   session.runs.push(run)
 }

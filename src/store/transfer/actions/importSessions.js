@@ -1,38 +1,15 @@
 import { LIMITS } from '@beepmark/protocol'
 
 import { processInBatches, scaleProgress } from '../../../tools/csv/index.js'
-import { createPlainSetup, findDrillByName, getDrillStructure } from '../../../tools/drills.js'
-import { applyShots } from '../../../tools/shots.js'
+import { findDrillByName } from '../../../tools/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { getDrills } from '../../drills/index.js'
+import { createRunRecord, createSessionRecord } from '../importRecords.js'
 import { planImport, summarizePlan } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
 // The commit reports no progress, and takes the rest of the bar.
-const COMMIT_START_FRACTION = 0.8
-
-// A spreadsheet's row takes the shot count, reloads and transitions of the drill that it names, as a session started
-// in the app does. An exported record has its own.
-function createSessionRecord (session, drill) {
-  const { id, firearmId, drillType, mode, timeMs, location, notes, hasExportedId } = session
-  const setup = session.setup ?? createPlainSetup({}, hasExportedId ? null : drill)
-  return { id, firearmId, drillType, mode, date: new Date(timeMs).toISOString(), location, notes, setup }
-}
-
-function createRunRecord ({ run, index, session, sessionId }, drill) {
-  const hasOwnStructure = run.hasExportedId || Boolean(run.expectedShotCount ?? run.reloadShots ?? run.transitionShots)
-  // A shot's id has to be unique within its run only.
-  const shots = [...run.shotTimesMs, ...run.removedShotTimesMs].map((timeMs, shotIndex) =>
-    ({ id: String(shotIndex).padStart(8, '0') + run.id.slice(8), timeMs, removed: shotIndex >= run.shotTimesMs.length }))
-  return {
-    ...run,
-    ...getDrillStructure(hasOwnStructure ? run : drill),
-    sessionId,
-    // The offset keeps the file's order among runs that have no time of their own.
-    beepAt: new Date(run.beepTimeMs ?? (run.rowTimeMs ?? session.timeMs) + index).toISOString(),
-    shots: applyShots({}, shots).shots
-  }
-}
+const COMMIT_START_FRACTION = 0.6
 
 /** Adds the notes of new rows to a session that an earlier import created. */
 async function appendNotes (transaction, sessionId, notes) {
@@ -47,7 +24,7 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
   const reportProgress = createProgressReporter(platform, taskOptions)
   // A pull may have changed the log since the preview.
   const plan = await planImport(transaction, sessions, scaleProgress(reportProgress, 0, 0.05))
-  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) => runs.map(entry => ({ ...entry, session, sessionId })))
+  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) => runs.map(({ run, index }) => ({ run, index, session, sessionId })))
   const drills = await getDrills(transaction)
   const drillsByType = new Map(sessions.map(({ drillType }) => [drillType, findDrillByName(drills, drillType)]))
 

@@ -1,13 +1,16 @@
 // A cell type has `parse(text, options)`, which receives non-empty text and throws a CsvError, and `format(value, locale)`.
 
 import { LIMITS, idSchema, timerSetupSchema } from '@beepmark/protocol'
+import { parseISO } from 'date-fns/parseISO'
 
 import { CsvError } from '../csvError.js'
-import { convertToTimeMs, matchDate, matchTimeOfDay } from './dates.js'
+import { isSupportedTime, matchDate, matchTimeOfDay } from './dates.js'
 import { formatDuration, parseDuration, parseDurationList } from './durations.js'
 import { collapseSpaces, escapeText, normalizeKeyword, unescapeText } from './text.js'
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?`]*|#?n\/?a|nan|null|none)$/i
+// Most cells are numbers, dates and ids that need no cleaning.
+const CLEAN_CELL_PATTERN = /^\w+(?:[ .:-]\w+)*$/
 const DEFAULT_SETUP = timerSetupSchema.parse({})
 
 /** Returns the text to parse, which is empty if the cell holds no value. Text in an exported row is taken exactly. */
@@ -15,7 +18,7 @@ export function getCellText (cell, type, isExportedRow = false) {
   if (cell === '' || (type.isText && isExportedRow)) return cell
   const text = cell.trim()
   if (PLACEHOLDER_PATTERN.test(text)) return ''
-  if (type.isMultiline) return text
+  if (type.isMultiline || CLEAN_CELL_PATTERN.test(text)) return text
   // A no-break or double space in a typed name would start a second firearm or drill.
   return type.isText ? collapseSpaces(text) : text.replace(/^'|[″”]$/g, '').normalize('NFKC')
 }
@@ -91,11 +94,10 @@ export const dateType = createMatchedType('invalidDate', matchDate)
 export const timeOfDayType = createMatchedType('invalidTimeOfDay', matchTimeOfDay)
 export const idType = createMatchedType('invalidValue', text => idSchema.safeParse(text).data)
 
-/** An unambiguous date with a time and a UTC offset, parsed to `{ day, timeOfDay, timeMs }`. */
+/** An ISO 8601 timestamp, parsed to `{ timeMs, text }`. The text preserves the local time at which it was exported. */
 export const timestampType = createMatchedType('invalidValue', text => {
-  const { days, timeOfDay } = matchDate(text) ?? {}
-  if (!timeOfDay || timeOfDay.offsetMs === null || days.length > 1) return null
-  return { day: days[0], timeOfDay, timeMs: convertToTimeMs(days[0], timeOfDay) }
+  const timeMs = parseISO(text).getTime()
+  return isSupportedTime(timeMs) ? { timeMs, text } : null
 })
 
 export const flagType = {

@@ -100,12 +100,14 @@ export function matchDate (text) {
   return dayMatch.days.length > 0 ? { ...dayMatch, timeOfDay } : null
 }
 
+export const isSupportedTime = timeMs => timeMs >= 0 && timeMs < Date.UTC(MAX_YEAR, 11, 31)
+
 /** Returns epoch milliseconds. A day without a time is local noon, which stays on that day in nearby time zones. */
 export function convertToTimeMs ({ year, monthIndex, day }, timeOfDay) {
   const { clockMs, offsetMs } = timeOfDay ?? { clockMs: DAY_MS / 2, offsetMs: null }
   const timeMs = offsetMs === null
     ? new Date(year, monthIndex, day, 0, 0, 0, clockMs).getTime()
     : Date.UTC(year, monthIndex, day) + clockMs - offsetMs
-  if (timeMs < 0 || timeMs >= Date.UTC(MAX_YEAR, 11, 31)) throw new CsvError('invalidDate')
+  if (!isSupportedTime(timeMs)) throw new CsvError('invalidDate')
   return timeMs
 }
