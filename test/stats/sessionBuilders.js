@@ -1,8 +1,10 @@
 import { buildRun, buildSession } from '../fakes/recordBuilders.js'
 
 const DAY_MS = 86_400_000
+// Constant, so that a test that crosses midnight keeps its dates.
+const NOW_MS = Date.now()
 
-export const getPastDate = ageInDays => new Date(Date.now() - ageInDays * DAY_MS).toISOString()
+export const getPastDate = ageInDays => new Date(NOW_MS - ageInDays * DAY_MS).toISOString()
 
 /** Builds `{ sessions, runs }` from descriptions `{ ageInDays, runs, ...sessionFields }`, where a run is its shot times or its fields. */
 export function buildSessions (descriptions) {

@@ -7,7 +7,7 @@ import { CardText } from './CardText.jsx'
 
 const HEIGHT = 220
 const GAP = 16
-const PADDING = 24
+const PADDING = 27
 const LABEL_FONT_SIZE = 34
 // The mean advance of a label's characters, in em.
 const LABEL_CHARACTER_WIDTH = 0.44

@@ -1,0 +1,140 @@
+import { getPastDate } from '../../stats/sessionBuilders.js'
+import { VIEWPORTS, buildFirearm, chooseOption, expect, getPicker, getTile, openLastSession, pressButton, test } from '../support/index.js'
+import { insertSessions, tapChartPoint } from '../support/statsPage.js'
+
+const expectTile = (page, label, value) => expect(getTile(page, label)).toHaveText(`${label}${value}`)
+const expectOpenSession = (page, location) => expect(page.getByText(location)).toBeVisible()
+
+test('acceptance 10: averages of 1.5 s and 1.3 s give a best at or below 1.3 s and a falling line with 2 points', async ({ page, device }) => {
+  await insertSessions(device, [{ ageInDays: 2, runs: [[1400, 1700], [1600, 1800]] }])
+  await pressButton(page, 'Stats')
+  await expect(page.getByText('Not enough data yet')).toBeVisible()
+
+  await insertSessions(device, [{ ageInDays: 1, runs: [[1250, 1500], [1350], [], { timesMs: [500], status: 'aborted' }] }])
+  await expectTile(page, 'Best first shot', '1.25')
+  await expectTile(page, 'Avg first shot', '1.40')
+  await expectTile(page, 'Avg split', '0.25')
+  await expectTile(page, 'Runs', '4')
+  await expect(page.getByText('0.20 s faster in 2 sessions')).toBeVisible()
+
+  const points = page.getByTestId('chart-point')
+  await expect(points).toHaveCount(2)
+  const [firstBox, secondBox] = [await points.first().boundingBox(), await points.last().boundingBox()]
+  expect(secondBox.x).toBeGreaterThan(firstBox.x)
+  expect(secondBox.y).toBeGreaterThan(firstBox.y + 50)
+})
+
+test('Home, Session Detail, the card, History and Stats report the same figures', async ({ page, device }) => {
+  const runs = [[1084, 1300], [1346, 1530, 1800], [], { timesMs: [500, 550], status: 'aborted' }]
+  await insertSessions(device, [{ ageInDays: 1, runs }, { runs }])
+  async function expectFirstShotTiles () {
+    await expectTile(page, 'Best first shot', '1.08')
+    await expectTile(page, 'Avg first shot', '1.22')
+  }
+
+  await expect(page.getByRole('button', { name: /Last session/ }))
+    .toHaveText(/2 of 4 runs timed.*Best first shot1\.08Average1\.22.*Same average as before/)
+  await openLastSession(page)
+  await expectFirstShotTiles()
+  await pressButton(page, 'Share')
+  await expect(page.getByTestId('share-card')).toHaveAccessibleName(/Best first shot 1\.08, Runs 2, Avg first shot 1\.22, Best split 0\.18/)
+  await pressButton(page, 'Back')
+  await expectFirstShotTiles()
+  await pressButton(page, 'Back')
+  await pressButton(page, 'History')
+  await expect(page.getByRole('button', { name: /4 runs.*1\.08/ })).toHaveCount(2)
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Stats')
+  await expectFirstShotTiles()
+  await expectTile(page, 'Runs', '4')
+})
+
+test('a tap beside a chart point opens its session on a scrolled screen, and a tap on several asks which', async ({ page, device }) => {
+  await page.setViewportSize(VIEWPORTS.small)
+  const sessions = Array.from({ length: 20 }, (_, index) =>
+    ({ ageInDays: 20 - index, drillType: `Stage ${index}`, location: `Bay ${index}`, runs: [[1500 - 10 * index]] }))
+  await insertSessions(device, sessions.slice(0, 3))
+  await pressButton(page, 'Stats')
+  await tapChartPoint(page, 1, { x: 22, y: -22 })
+  await expectOpenSession(page, 'Bay 1')
+  await pressButton(page, 'Back')
+
+  await insertSessions(device, sessions.slice(3))
+  await tapChartPoint(page, 10)
+  await expect(page.getByRole('dialog').getByText(/^Stage/)).toHaveText(['Stage 11', 'Stage 10', 'Stage 9'])
+  await pressButton(page, /Stage 9/)
+  await expectOpenSession(page, 'Bay 9')
+})
+
+test('Stats opens on the latest mode and filters by mode, archived firearm, drill and date', async ({ page, device }) => {
+  const firearm = buildFirearm({ archived: true })
+  await insertSessions(device, [
+    { ageInDays: 200, firearmId: firearm.id, runs: [[1100]] },
+    { ageInDays: 100, firearmId: firearm.id, drillType: 'draw', runs: [[1200]] },
+    { ageInDays: 20, drillType: 'Draw', runs: [[1300]] },
+    { ageInDays: 10, runs: [[1050]] },
+    { ageInDays: 2, mode: 'dry', runs: [[900]] },
+    { ageInDays: 1, mode: 'dry', runs: [[950]] }
+  ], [firearm])
+  await pressButton(page, 'Stats')
+  await expect(page.getByRole('radio', { name: 'Dry' })).toBeChecked()
+  await expectTile(page, 'Runs', '2')
+
+  await chooseOption(page, 'All')
+  await expectTile(page, 'Runs', '6')
+  await expect(page.getByText('Mixed: live and dry fire')).toBeVisible()
+  const markerColors = await page.getByTestId('chart-point').evaluateAll(markers => markers.map(marker => marker.getAttribute('fill')))
+  expect(new Set(markerColors).size).toBe(2)
+
+  await getPicker(page, 'Firearm').selectOption({ label: 'Test Pistol (archived)' })
+  await expectTile(page, 'Best first shot', '1.10')
+  await getPicker(page, 'Drill').selectOption({ label: 'Draw' })
+  await expect(page.getByText('Not enough data yet')).toBeVisible()
+  await getPicker(page, 'Firearm').selectOption({ label: 'All firearms' })
+  await expectTile(page, 'Avg first shot', '1.25')
+  await getPicker(page, 'Drill').selectOption({ label: 'All drills' })
+
+  await pressButton(page, 'Date range: All time')
+  await chooseOption(page, '30 days')
+  await expectTile(page, 'Runs', '4')
+
+  await pressButton(page, 'Date range: Last 30 days')
+  await chooseOption(page, 'Custom')
+  for (const [name, ageInDays] of [[/^From/, 100], [/^To/, 10]]) {
+    await pressButton(page, name)
+    await page.locator('input[type=date]').fill(getPastDate(ageInDays).slice(0, 10))
+    await pressButton(page, 'Done')
+  }
+  await pressButton(page, 'Done')
+  await expectTile(page, 'Runs', '3')
+})
+
+test('the chart and the consistency follow the chosen metric, and a personal best opens its session', async ({ page, device }) => {
+  const fourAces = { expectedShotCount: 4, reloadShots: [3], parMs: 3000, score: { powerFactor: 'minor', alpha: 4 } }
+  await insertSessions(device, [
+    { ageInDays: 2, runs: [{ ...fourAces, timesMs: [1000, 1200, 3000, 3200] }] },
+    { ageInDays: 1, location: 'Bay 2', runs: [{ ...fourAces, timesMs: [900, 1100, 2300, 2500] }] }
+  ])
+  await pressButton(page, 'Stats')
+
+  for (const [label, trend, median] of [
+    ['Reload by session', '0.60 s faster in 2 sessions', '1.50'],
+    ['Split by session', 'Steady over 2 sessions', '0.20'],
+    ['Hit factor by session', '1.75 higher in 2 sessions', '7.13']
+  ]) {
+    await getPicker(page, 'Chart metric').selectOption({ label })
+    await expect(page.getByText(trend)).toBeVisible()
+    await expectTile(page, 'Median', median)
+  }
+  await insertSessions(device, [{ ageInDays: 1, drillType: 'Draw', runs: [{ timesMs: [1000], score: { powerFactor: 'minor', alpha: 1 } }] }])
+  await expect(page.getByText('Pick one drill to see its trend')).toBeVisible()
+  await getPicker(page, 'Chart metric').selectOption({ label: 'Transition by session' })
+  await expect(page.getByText('No trend yet')).toBeVisible()
+
+  await expectTile(page, 'Par made', '50%')
+  await expectTile(page, 'Practice days', '2')
+  await expectTile(page, 'Live rounds', 'No firearm9')
+  await expect(page.getByRole('button', { name: /^Hit factor.*8\.0000/ })).toBeVisible()
+  await pressButton(page, /^Total time.*2\.50/)
+  await expectOpenSession(page, 'Bay 2')
+})
