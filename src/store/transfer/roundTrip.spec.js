@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { createTestStore } from '../../../test/fakes/index.js'
 import { logArbitrary } from '../../../test/transfer/logArbitrary.js'
 import { clearLog, exportText, importText } from '../../../test/transfer/storeTransfer.js'
+import { decodeRecord } from '../db/index.js'
 import { getStats, getStatsBySessionId } from '../stats/index.js'
 
 /** Every stored column, derived metrics included, and the statistics. Only shot ids are not exported. */
@@ -13,7 +14,7 @@ async function readLog ({ database }) {
   return {
     firearms,
     sessions,
-    runs: runs.map(run => ({ ...run, shots: JSON.parse(run.shots).map(({ id, ...shot }) => shot) })),
+    runs: runs.map(run => ({ ...run, shots: decodeRecord('run', run).shots.map(({ id, ...shot }) => shot) })),
     stats: await Promise.all(filters.map(filter => getStats(database, filter))),
     sessionStats: await getStatsBySessionId(database, sessions.map(session => session.id))
   }
