@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process'
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -37,6 +37,18 @@ test('prints the beep and the shots counted from it', () => {
       { timeMs: matchTime(1250), splitMs: matchTime(250), peakDb: expect.closeTo(-6, 0) }
     ]
   })
+})
+
+test('measures the same levels at every bit depth', () => {
+  const paths = ['8', '24', '32', '32f', '64'].map(bitDepth => {
+    const wav = new WaveFile(readFileSync(wavPath))
+    const path = join(directory, `${bitDepth}.wav`)
+    wav.toBitDepth(bitDepth)
+    writeFileSync(path, wav.toBuffer())
+    return path
+  })
+  const lines = runAnalyze('--mode', 'live', '--sensitivity', '5', ...paths).stdout.trim().split('\n')
+  expect(lines.map(line => JSON.parse(line).shots.map(shot => Math.round(shot.peakDb)))).toEqual(paths.map(() => [-6, -6]))
 })
 
 test('names each missing or unreadable file, and still analyzes the others from their first sample', () => {
