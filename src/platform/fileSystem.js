@@ -4,6 +4,9 @@ import RNFS from 'react-native-fs'
 
 const FILE_SCHEME = 'file://'
 
+/** iOS's tmp directory, whose path ends in a slash, or Android's cache. The system may purge it. */
+export const TEMPORARY_DIRECTORY = RNFS.TemporaryDirectoryPath.replace(/\/$/, '')
+
 export const convertPathToUri = path => FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/')
 
 /** react-native-fs does not percent-decode file URIs. It reads Android's content URIs as they are. */
@@ -21,9 +24,9 @@ export async function prepareDestination (path) {
   await removePath(path)
 }
 
-/** Writes a file that the system may purge, and returns its path. */
-export async function writeCacheFile (fileName, bytes) {
-  const path = `${RNFS.CachesDirectoryPath}/${fileName}`
+/** Writes a file in the temporary directory, and returns its path. */
+export async function writeTemporaryBytes (fileName, bytes) {
+  const path = `${TEMPORARY_DIRECTORY}/${fileName}`
   await RNFS.writeFile(path, fromByteArray(bytes), 'base64')
   return path
 }

@@ -1,12 +1,12 @@
 import RNFS from 'react-native-fs'
 import Share from 'react-native-share'
 
-import { convertPathToUri, convertUriToPath, prepareDestination } from './fileSystem.js'
+import { TEMPORARY_DIRECTORY, convertPathToUri, convertUriToPath, prepareDestination } from './fileSystem.js'
 
 export const shareSheet = {
   async shareFile ({ uri, mimeType, fileName }) {
     // Receivers see the name on disk, and the library's Android FileProvider does not expose the external cache.
-    const sharedPath = `${RNFS.CachesDirectoryPath}/shared/${fileName}`
+    const sharedPath = `${TEMPORARY_DIRECTORY}/shared/${fileName}`
     await prepareDestination(sharedPath)
     await RNFS.copyFile(convertUriToPath(uri), sharedPath)
 

@@ -20,7 +20,7 @@ describe('shareSheet', () => {
 
     // The library passes `urls` to iOS and `url` to Android.
     const [{ urls, url = urls[0], type }] = NativeModules.RNShare.open.mock.lastCall
-    expect([fileURLToPath(url), type]).toEqual([`${fileSystem.cacheDirectory}/shared/Bill Drill.png`, 'image/png'])
+    expect([fileURLToPath(url), type]).toEqual([`${fileSystem.temporaryDirectory}/shared/Bill Drill.png`, 'image/png'])
     expect(readFileSync(fileURLToPath(url), 'utf8')).toBe('second')
   })
 

@@ -1,7 +1,7 @@
 import { createAudioPlayer } from 'expo-audio'
 import uuid from 'react-native-uuid'
 
-import { convertPathToUri, removePath, writeCacheFile } from './fileSystem.js'
+import { convertPathToUri, removePath, writeTemporaryBytes } from './fileSystem.js'
 
 function waitUntilLoaded (player) {
   if (player.isLoaded) return Promise.resolve()
@@ -54,7 +54,7 @@ export function createTonePlayer (audioSession) {
   return {
     async load (wavBytes) {
       await audioSession.configureOnce()
-      const filePath = await writeCacheFile(`${uuid.v4()}.wav`, wavBytes)
+      const filePath = await writeTemporaryBytes(`${uuid.v4()}.wav`, wavBytes)
       // Without `keepAudioSessionActive`, iOS deactivates the session 100 ms after the tone, which stops capture.
       const player = createAudioPlayer({ uri: convertPathToUri(filePath) }, { keepAudioSessionActive: true })
       const tone = createTone(player, filePath)

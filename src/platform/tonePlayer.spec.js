@@ -89,7 +89,7 @@ describe('tonePlayer', () => {
     await flushEvents()
 
     expect(audioDevice.players[0].isReleased).toBe(true)
-    expect(readdirSync(fileSystem.cacheDirectory)).toEqual([])
+    expect(readdirSync(fileSystem.temporaryDirectory)).toEqual([])
   })
 
   it('rejects and releases the player when the file cannot be decoded', async () => {

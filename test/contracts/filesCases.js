@@ -39,6 +39,16 @@ export const filesCases = [
     }
   },
   {
+    title: 'files removes the temporary files and keeps the documents',
+    async run ({ files }) {
+      await files.writeBytes('keep/data.bin', Uint8Array.of(1))
+      const uri = await files.writeTemporaryFile('export.csv', 'Date')
+      await files.removeTemporaryFiles()
+      await assertRejects(files.importFile(uri, 'keep/export.csv'))
+      assertEqual(await files.listFiles('keep'), ['data.bin'])
+    }
+  },
+  {
     title: 'files removes one file, or a directory with its contents',
     async run ({ files }) {
       for (const path of ['remove/a.bin', 'remove/b.bin', 'remove-sibling/c.bin']) await files.writeBytes(path, Uint8Array.of(1))

@@ -30,6 +30,9 @@ export function createFakeFiles () {
       const uri = `file:///cache/${fileName}`
       contents.set(uri, new TextEncoder().encode(text))
       return uri
+    },
+    async removeTemporaryFiles () {
+      for (const uri of contents.keys()) if (!uri.startsWith(URI_PREFIX)) contents.delete(uri)
     }
   }
 }

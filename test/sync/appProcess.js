@@ -33,7 +33,10 @@ export function createAppProcess (devicePlatform) {
       ...devicePlatform,
       ...guardMethods(devicePlatform, { reads: [], steps: ['fetch'] }),
       sqlite: { ...sqlite, open: async name => guardMethods(await sqlite.open(name), { reads: ['query', 'close'], steps: ['executeBatch'] }) },
-      files: guardMethods(devicePlatform.files, { reads: ['getUri', 'readBytes', 'listFiles'], steps: ['writeBytes', 'importFile', 'remove'] }),
+      files: guardMethods(devicePlatform.files, {
+        reads: ['getUri', 'readBytes', 'listFiles'],
+        steps: ['writeBytes', 'importFile', 'remove', 'removeTemporaryFiles']
+      }),
       secureTokenStore: guardMethods(devicePlatform.secureTokenStore, { reads: ['load'], steps: ['save', 'clear'] })
     },
     isKilled: () => isKilled,

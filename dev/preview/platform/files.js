@@ -26,6 +26,7 @@ function ignoreNotFound (error) {
 /** The document directory, in the origin private file system. Temporary files are object URLs. */
 export function createFiles ({ simulation }) {
   const uriByPath = new Map()
+  const temporaryUris = []
 
   function assertDiskSpace (path) {
     if (simulation.getConditions().isDiskFull) throw new Error(`ENOSPC: no space left on device, write '${path}'`)
@@ -76,7 +77,12 @@ export function createFiles ({ simulation }) {
 
     async writeTemporaryFile (fileName, text) {
       assertDiskSpace(fileName)
-      return URL.createObjectURL(new File([text], fileName))
+      temporaryUris.push(URL.createObjectURL(new File([text], fileName)))
+      return temporaryUris.at(-1)
+    },
+
+    async removeTemporaryFiles () {
+      for (const uri of temporaryUris.splice(0)) URL.revokeObjectURL(uri)
     }
   }
 }

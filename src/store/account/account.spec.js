@@ -107,6 +107,7 @@ describe('token refresh', () => {
 describe('sign-out', () => {
   it('erases the device and revokes its tokens, even if the access token has expired', async () => {
     const credentials = await device.platform.secureTokenStore.load()
+    await device.platform.files.writeTemporaryFile('export.csv', 'Date')
     server.expireAccessTokens()
     await device.dispatch(signOut())
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
@@ -141,7 +142,7 @@ describe('sign-out', () => {
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
   })
 
-  it.each([0, 1, 2])('is still signed in, and can sign out again, when the app is killed after %d steps', async stepCount => {
+  it.each([0, 1, 2, 3])('is still signed in, and can sign out again, when the app is killed after %d steps', async stepCount => {
     device.appProcess.killAfterSteps(stepCount)
     device.dispatch(signOut())
     await flushPromises()
@@ -181,6 +182,19 @@ describe('account deletion', () => {
     server.addFault('DELETE /account', fault)
     await expect(device.dispatch(deleteAccount())).rejects.toMatchObject({ code })
     expect(await describeStoredData()).toEqual(ALL_STORED_DATA)
+  })
+
+  it('returns to Sign-in on a device that cannot erase its copy, and erases it at the next launch', async () => {
+    await (await createTestDevice(server)).dispatch(deleteAccount())
+    const removeDatabase = jest.spyOn(device.platform.sqlite, 'remove').mockRejectedValueOnce(new Error('I/O error'))
+    await device.syncNow()
+    await server.clock.advanceTime(10_000)
+    expect(getAccountState()).toMatchObject({ status: 'signedOut', signOutReason: 'account_deleted' })
+    expect(removeDatabase).toHaveBeenCalledTimes(1)
+
+    await device.restartApp()
+    await server.clock.advanceTime(0)
+    expect(await describeStoredData()).toEqual(NO_STORED_DATA)
   })
 
   it('completes on a second try after the first response was lost', async () => {

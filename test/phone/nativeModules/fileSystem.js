@@ -9,14 +9,14 @@ const rootDirectory = fs.mkdtempSync(join(tmpdir(), 'beepmark container '))
 /** The app's container, in a temporary directory. `contentPaths` maps Android content URIs to files. */
 export const fileSystem = {
   documentDirectory: join(rootDirectory, 'Documents'),
-  cacheDirectory: join(rootDirectory, 'Caches'),
+  temporaryDirectory: join(rootDirectory, 'tmp'),
   externalDirectory: join(rootDirectory, 'External'),
   contentPaths: new Map(),
   backupExclusions: new Set()
 }
 
 beforeEach(() => {
-  for (const directory of [fileSystem.documentDirectory, fileSystem.cacheDirectory, fileSystem.externalDirectory]) {
+  for (const directory of [fileSystem.documentDirectory, fileSystem.temporaryDirectory, fileSystem.externalDirectory]) {
     fs.rmSync(directory, { recursive: true, force: true })
     fs.mkdirSync(directory)
   }
@@ -32,7 +32,7 @@ function assertWritableDestination (path) {
 
 export const RNFSManager = {
   RNFSDocumentDirectoryPath: fileSystem.documentDirectory,
-  RNFSCachesDirectoryPath: fileSystem.cacheDirectory,
+  RNFSTemporaryDirectoryPath: fileSystem.temporaryDirectory + (Platform.OS === 'ios' ? '/' : ''),
   addListener () {},
   removeListeners () {},
   exists: async path => fs.existsSync(path),

@@ -11,16 +11,26 @@ const expireSignIn = () => async (dispatch, getState, { platform, apiClientManag
   }
 }
 
+/** After a failure the credentials stay, so the next launch erases again. Staying signed in would retry without pause. */
+const eraseDeletedAccount = () => async (dispatch, getState, { apiClientManager }) => {
+  try {
+    await dispatch(eraseAccount('account_deleted'))
+  } catch {
+    await apiClientManager.closeClient()
+    dispatch(setSignedOut('account_deleted'))
+  }
+}
+
 /** Opens the database and the API client of `credentials.user`. */
 export const activateAccount = credentials => async (dispatch, getState, { databaseManager, apiClientManager }) => {
   await databaseManager.openDatabase(credentials.user.id)
-  await apiClientManager.openClient(credentials, code => dispatch(code === 'account_deleted' ? eraseAccount(code) : expireSignIn()))
+  await apiClientManager.openClient(credentials, code => dispatch(code === 'account_deleted' ? eraseDeletedAccount() : expireSignIn()))
   dispatch(databaseApi.util.resetApiState())
   dispatch(setSignedIn(credentials.user))
 }
 
 /**
- * Removes the signed-in user's database, photos and credentials from this device, and returns those credentials.
+ * Removes the signed-in user's database, photos, temporary files and credentials from this device, and returns those credentials.
  * They are removed last: after a failure or a crash the user is still signed in, and no data is left without an owner.
  */
 export const eraseAccount = signOutReason => async (dispatch, getState, { platform, databaseManager, apiClientManager }) => {
@@ -30,6 +40,7 @@ export const eraseAccount = signOutReason => async (dispatch, getState, { platfo
   try {
     await databaseManager.removeDatabase(client.userId)
     await platform.files.remove(getPhotoDirectory(client.userId))
+    await platform.files.removeTemporaryFiles()
     await platform.secureTokenStore.clear()
   } catch (error) {
     await dispatch(activateAccount(client.getCredentials()))
