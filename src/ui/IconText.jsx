@@ -18,6 +18,6 @@ export function IconText ({ icon, color, variant, children, ...viewProps }) {
 function createStyles ({ unit }) {
   return {
     row: { flexDirection: 'row', gap: unit },
-    text: { flexShrink: 1, alignSelf: 'center' }
+    text: { flexShrink: 1, minWidth: 0, alignSelf: 'center' }
   }
 }

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import { useLatestSessionQuery } from '../../store/sessions/index.js'
-import { selectSyncProgress } from '../../store/sync/index.js'
+import { selectSyncState } from '../../store/sync/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Icon, Screen } from '../../ui/index.js'
 import { QueryBoundary } from '../components/QueryBoundary.jsx'
@@ -20,7 +20,7 @@ export function HomeScreen ({ navigation }) {
   const styles = useStyles(createStyles)
   const queries = [useLatestSessionQuery(), useFirearmsQuery()]
   // While a new device is still fetching the log, an empty table does not mean an empty log.
-  const isPulling = useSelector(state => selectSyncProgress(state)?.phase === 'pull')
+  const isLogIncomplete = useSelector(state => selectSyncState(state).isLogIncomplete)
   const logo = <View style={styles.logo}><Icon name="timer-outline" color="highlight" size="large" /></View>
 
   return (
@@ -31,7 +31,7 @@ export function HomeScreen ({ navigation }) {
         {(session, firearms) => (
           <>
             {session && <LastSessionCard session={session} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })} />}
-            {firearms.length === 0 && !isPulling && (
+            {firearms.length === 0 && !isLogIncomplete && (
               <PromptCard
                 icon="pistol"
                 title={t('home.firstFirearm.title')}
@@ -39,7 +39,7 @@ export function HomeScreen ({ navigation }) {
                 onPress={() => navigation.navigate('FirearmForm')}
               />
             )}
-            {!session && !isPulling && (
+            {!session && !isLogIncomplete && (
               <PromptCard
                 icon="timer-play-outline"
                 title={t('home.firstSession.title')}

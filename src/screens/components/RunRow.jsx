@@ -17,7 +17,7 @@ function describeRun (run, t) {
 }
 
 /** One run of a session's list; it opens Run Detail. */
-export const RunRow = memo(function RunRow ({ run, isHighlighted, disabled }) {
+export const RunRow = memo(function RunRow ({ run, isHighlighted }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const timeMs = run.status === 'complete' ? run.totalMs ?? run.firstShotMs : null
@@ -28,7 +28,6 @@ export const RunRow = memo(function RunRow ({ run, isHighlighted, disabled }) {
       title={t('common.run.title', { number: run.number })}
       subtitle={describeRun(run, t)}
       right={timeMs !== null && <TimeText timeMs={timeMs} color={isHighlighted ? 'highlight' : 'text'} isEstimated={run.isStartEstimated} />}
-      disabled={disabled}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       <ParResult run={run} />
