@@ -27,10 +27,12 @@ export function createIntegerSchema (min, max) {
 
 export const idSchema = z.guid().toLowerCase()
 
+const isNormalizedTimestamp = text => text.length === 'YYYY-MM-DDTHH:mm:ss.sssZ'.length && text.endsWith('Z')
+
 /** An ISO 8601 instant, normalized to UTC milliseconds so that string order is time order. */
 export const timestampSchema = z.iso.datetime({ offset: true, abort: true })
   .refine(text => {
     const timeMs = Date.parse(text)
     return timeMs >= MIN_TIMESTAMP_MS && timeMs < MAX_TIMESTAMP_MS
   }, { error: 'Expected a timestamp in the years 1970 to 8999', abort: true })
-  .overwrite(text => new Date(text).toISOString())
+  .overwrite(text => isNormalizedTimestamp(text) ? text : new Date(text).toISOString())
