@@ -1,4 +1,4 @@
-const YIELD_INTERVAL_MS = 60
+const YIELD_INTERVAL_MS = 100
 
 /**
  * Returns the progress callback for a long task. At intervals it calls `onProgress({ progress })` and yields to the event loop,

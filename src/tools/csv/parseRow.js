@@ -23,30 +23,48 @@ function assertCellCount ({ delimiter, headerCellCount }, columns, cells) {
   if (hasSplitTime || cells.slice(headerCellCount).some(isFilledCell)) throw new CsvError('tooManyCells')
 }
 
-/** Parses a row's non-empty cells into an object by column key. */
-export function parseCells (table, columns, cells) {
-  assertCellCount(table, columns, cells)
-  const isExportedRow = columns.some(({ key, columnIndex }) => key === 'sessionId' && cells[columnIndex])
-  const values = {}
-  let emptyShotColumn = null
-  for (const column of columns) {
-    const text = getCellText(cells[column.columnIndex] ?? '', column.type, isExportedRow)
-    if (column.key === 'shotTimesMs') {
-      // Closing the gap would turn a later shot into the first, or two splits into one.
-      if (text === '') emptyShotColumn ??= column
-      else if (emptyShotColumn) throw new CsvError('missingShot', { column: emptyShotColumn.header })
-    }
-    if (text === '') continue
-    try {
-      const value = column.type.parse(text, column)
-      values[column.key] = values[column.key]?.concat(value) ?? value
-    } catch (error) {
-      const value = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text
-      if (error instanceof CsvError) Object.assign(error.details, { column: column.header, value })
-      throw error
-    }
+/** The cell's value, or undefined if it holds none. */
+function parseCell (cell, column, isExportedRow) {
+  const text = getCellText(cell, column.type, isExportedRow)
+  try {
+    return text === '' ? undefined : column.type.parse(text, column)
+  } catch (error) {
+    const value = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text
+    if (error instanceof CsvError) Object.assign(error.details, { column: column.header, value })
+    throw error
   }
-  return values
+}
+
+/** Returns a function that parses a row's cells into an object by column key, or into null if no cell has a value. */
+export function createRowParser (table, columns) {
+  const sessionIdIndex = columns.find(column => column.key === 'sessionId')?.columnIndex
+  const emptyValues = Object.fromEntries(columns.map(column => [column.key, undefined]))
+  // Most cells repeat the one above, and are parsed only once.
+  const previousResults = columns.map(() => ({}))
+
+  return function parseCells (cells) {
+    assertCellCount(table, columns, cells)
+    const isExportedRow = Boolean(cells[sessionIdIndex])
+    let values = null
+    let emptyShotColumn = null
+
+    columns.forEach((column, index) => {
+      const cell = cells[column.columnIndex] ?? ''
+      if (previousResults[index].cell !== cell || previousResults[index].isExportedRow !== isExportedRow) {
+        previousResults[index] = { cell, isExportedRow, value: parseCell(cell, column, isExportedRow) }
+      }
+      const { value } = previousResults[index]
+      if (column.key === 'shotTimesMs') {
+        // Closing the gap would turn a later shot into the first, or two splits into one.
+        if (value === undefined) emptyShotColumn ??= column
+        else if (emptyShotColumn) throw new CsvError('missingShot', { column: emptyShotColumn.header })
+      }
+      if (value === undefined) return
+      values ??= { ...emptyValues }
+      values[column.key] = values[column.key]?.concat(value) ?? value
+    })
+    return values
+  }
 }
 
 function getRunTimes ({ firstShotMs = null, totalMs = null, shotTimesMs = [] }) {
@@ -62,9 +80,10 @@ function getRunTimes ({ firstShotMs = null, totalMs = null, shotTimesMs = [] }) 
 }
 
 function getScore (values, defaultPowerFactor) {
-  if (!HIT_TYPES.some(hitType => hitType in values)) return null
-  const hitCounts = Object.fromEntries(HIT_TYPES.map(hitType => [hitType, values[hitType] ?? 0]))
-  return { powerFactor: values.powerFactor ?? defaultPowerFactor, ...hitCounts }
+  if (HIT_TYPES.every(hitType => values[hitType] === undefined)) return null
+  const score = { powerFactor: values.powerFactor ?? defaultPowerFactor }
+  for (const hitType of HIT_TYPES) score[hitType] = values[hitType] ?? 0
+  return score
 }
 
 /** Converts a row's values to a run without shot records. Returns null for the row of an exported session that has no runs. */

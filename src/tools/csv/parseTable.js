@@ -3,7 +3,7 @@ import { processItems, scaleProgress } from './batches.js'
 import { CsvError } from './csvError.js'
 import { createDateColumnType } from './dateColumn.js'
 import { getImportedColumns, getMissingColumnCode, isHeaderRow } from './headers.js'
-import { createRunDraft, isSummaryRow, parseCells } from './parseRow.js'
+import { createRowParser, createRunDraft, isSummaryRow } from './parseRow.js'
 import { addRowToSession } from './sessionDrafts.js'
 
 export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor' }
@@ -21,6 +21,7 @@ export async function parseTable (table, { columnKeys, dateOrder, defaults = IMP
   const dateColumn = columns.find(column => column.key === 'date')
   dateColumn.type = await createDateColumnType(table, dateColumn, dateOrder, scaleProgress(onProgress, 0, 0.2))
 
+  const parseCells = createRowParser(table, columns)
   const sessionsByKey = new Map()
   const defaultedKeys = new Set()
   const errors = []
@@ -30,8 +31,8 @@ export async function parseTable (table, { columnKeys, dateOrder, defaults = IMP
     // Below a different header the columns have other meanings, although their cells may still parse.
     if (!/\d\d/.test(cells[dateColumn.columnIndex]) && isHeaderRow(cells)) otherHeaderRow ??= number
     if (otherHeaderRow) throw new CsvError('otherTable', { row: otherHeaderRow })
-    const values = isSummaryRow(cells, dateColumn.columnIndex) ? {} : parseCells(table, columns, cells)
-    if (Object.keys(values).length === 0) return
+    const values = isSummaryRow(cells, dateColumn.columnIndex) ? null : parseCells(cells)
+    if (!values) return
     if (!values.date) throw new CsvError('missingDate')
     const run = createRunDraft(values, defaults.powerFactor)
     if (run) run.rowNumber = number
