@@ -28,7 +28,9 @@ export function Select ({ label, isLabelHidden, options, value, action, onChange
       itemStyle={styles.wheelItem}
       style={hasWheel ? undefined : styles.overlay}
     >
-      {options.map((option, index) => <Picker.Item key={index} label={option.label} value={String(index)} style={styles.listItem} />)}
+      {options.map((option, index) => (
+        <Picker.Item key={index} label={option.label} value={String(index)} color={styles.listItem.color} style={styles.listItem} />
+      ))}
     </Picker>
   )
 
@@ -55,7 +57,7 @@ function createStyles ({ colors, type }) {
   return {
     listItem,
     // Screen readers skip a view whose opacity is 0.
-    overlay: { ...listItem, position: 'absolute', width: '100%', height: '100%', opacity: 0.011 },
+    overlay: { ...listItem, position: 'absolute', width: '100%', height: '100%', opacity: 0.011, color: 'transparent' },
     wheelItem: { fontFamily: type.label.fontFamily, fontSize: type.title.fontSize, color: colors.text }
   }
 }
