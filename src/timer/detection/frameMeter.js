@@ -1,4 +1,6 @@
-const CLIP_AMPLITUDE = 0.98
+// A microphone may clip below digital full scale, so the largest magnitude so far, if it is this high, is taken as its limit.
+const MIN_CLIP_AMPLITUDE = 0.5
+const CLIP_SHARE = 0.98
 // A step into or out of clipping shows the slope for only a part of its sample interval.
 const CLIP_EDGE_WEIGHT = 1 / 3
 // Bounds the overload correction at 17 dB.
@@ -13,14 +15,15 @@ const MIN_UNCLIPPED_SHARE = 0.02
  */
 export function createFrameMeter () {
   let lastSample = 0
+  let clipAmplitude = MIN_CLIP_AMPLITUDE
 
   function countUnclippedSteps (samples) {
     let previous = lastSample
     let count = 0
     for (let index = 0; index < samples.length; index++) {
       const sample = samples[index]
-      const isClipped = sample > CLIP_AMPLITUDE || sample < -CLIP_AMPLITUDE
-      const wasClipped = previous > CLIP_AMPLITUDE || previous < -CLIP_AMPLITUDE
+      const isClipped = sample > clipAmplitude || sample < -clipAmplitude
+      const wasClipped = previous > clipAmplitude || previous < -clipAmplitude
       if (!isClipped && !wasClipped) count++
       else if (isClipped !== wasClipped || sample * previous < 0) count += CLIP_EDGE_WEIGHT
       previous = sample
@@ -44,7 +47,8 @@ export function createFrameMeter () {
       previous = sample
     }
     const peak = max > -min ? max : -min
-    const unclippedCount = peak > CLIP_AMPLITUDE ? countUnclippedSteps(samples) : length
+    if (CLIP_SHARE * peak > clipAmplitude) clipAmplitude = CLIP_SHARE * peak
+    const unclippedCount = peak > clipAmplitude ? countUnclippedSteps(samples) : length
     lastSample = previous
     return { samples, peak, slopeEnergy, unclippedCount }
   }

@@ -52,8 +52,8 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
     return { mode, previousShot, isAfterQuiet: noiseTracker.isQuietBefore(onsetFrame), noiseDb: noiseTracker.getNoiseDb() }
   }
 
-  function reportShot (sound) {
-    lastShot = { ...sound, timbre: sound.getTimbre() }
+  function reportShot (sound, previousShot) {
+    lastShot = { ...sound, timbre: sound.getTimbre(), maxStringRiseDb: Math.max(sound.riseDb, previousShot?.maxStringRiseDb ?? 0) }
     noiseTracker.excludeSound(sound.onsetIndex)
     reports.push({ onsetIndex: sound.onsetIndex, peakDb: sound.peakDb, isShot: true })
   }
@@ -73,7 +73,7 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
     if (previousShot && !isAfterQuiet && isEcho(sound, previousShot)) {
       if (previousShot.levelDb - sound.levelDb < NEAR_MISS_ECHO_DROP_DB) reportNearMiss(sound)
     } else if (sound.peakDb > thresholdDb) {
-      reportShot(sound)
+      reportShot(sound, previousShot)
     } else {
       reportNearMiss(sound)
     }

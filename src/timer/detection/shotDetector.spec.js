@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import { detectImpulses } from '../../../test/signals/detectImpulses.js'
 import {
-  createDampedSine, createImpulse, createNoise, createReverberantShot, createTone, createVowel, createWind, normalizePeak
+  createDampedSine, createImpulse, createNoise, createReverberantShot, createTone, createVowel, createWind, mixSignal, normalizePeak
 } from '../../../test/signals/index.js'
 import { MAX_DETECTION_LATENCY_MS, REFRACTORY_MS, getThresholdDb } from './index.js'
 
@@ -112,6 +112,12 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     const createBlast = peakDb => createDampedSine({ sampleRate, peakDb, frequencyHz: 700 })
     const { impulses } = detectImpulses([[100, createBlast(18)], [250, createBlast(3)]], { sampleRate })
     expect(impulses).toMatchObject([{ peakDb: 0, isShot: true }, { peakDb: 0, isShot: false }])
+  })
+
+  test('a microphone that clips below full scale gives the same shots', () => {
+    const timesMs = [100, 280, 430]
+    const sounds = timesMs.map(startMs => ({ startMs, samples: createReverberantShot({ sampleRate, peakDb: 20, rt60Ms: 1500, tailDb: -3 }) }))
+    expect(getShotTimes([[0, normalizePeak(mixSignal({ sampleRate, durationMs: 1200, sounds }), -4)]])).toEqual(timesMs)
   })
 
   test('claps that differ by 12 dB all count', () => {

@@ -7,8 +7,11 @@ import { applyHighPass, measurePeriodicity, measureTimbre } from './waveform.js'
 const DIRECT_MS = 12
 const TIMBRE_MS = 15
 const SOUND_MS = 40
-// From this peak on, clipping or a limiter is likely to have flattened the sound.
-const OVERLOAD_DB = -3
+const GAP_MS = 10
+// From this peak on, a sound may have reached the microphone's limit.
+const OVERLOAD_DB = -6
+// Clipping or a limiter holds the peaks of the direct sound's frames at more than this share of the highest, in power.
+const MIN_SATURATED_SHARE = 0.4
 // A rise of this size within SOUND_MS starts another sound.
 const NEXT_SOUND_RISE_DB = 10
 // Above this share of a sound's peak, the background has to be separated from it.
@@ -43,8 +46,9 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const onsetOffset = onsetIndex - (onsetFrame - ATTACK_MS) * history.frameLength
   const mixedPeak = getPeakAmplitude(samples, onsetOffset)
   const highPassedPeak = getPeakAmplitude(applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate), onsetOffset)
+  const directExcess = history.getPeak(onsetFrame, onsetFrame + DIRECT_MS) - backgroundPeak
   return {
-    peakDb: convertAmplitudeToDb(Math.min(mixedPeak, Math.max(highPassedPeak, mixedPeak - backgroundPeak))),
+    peakDb: convertAmplitudeToDb(Math.min(mixedPeak, Math.max(highPassedPeak, directExcess))),
     rumbleDb: convertAmplitudeToDb(mixedPeak / highPassedPeak)
   }
 }
@@ -54,7 +58,8 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
  *
  * - `attackDb`, `levelDb`: its level over ATTACK_MS and over SOUND_MS.
  * - `riseDb`: how far it stands out from the audio before it. `nextRise`: the largest rise after its direct sound.
- * - `decayDb`: how far it has fallen in its second half.
+ * - `decayDb`: how far it has fallen after its direct sound.
+ * - `isSaturated`: whether its direct sound is flat-topped, so that its level understates it.
  * - `rumbleDb`: how much of its peak a high-pass filter removes.
  * - `parToneDb`: the level of the par tone just before it and at its end, or -Infinity.
  * - `getPeriodicity`, `getTimbre`: costly, so measured on demand. Call them before the history moves on.
@@ -65,27 +70,32 @@ export function measureSound (history, riseFrame) {
   const getPower = slopeRise >= peakRise ? history.getSlopePower : history.getPeakPower
   const onset = locateOnset(history, getPower, riseFrame)
   const { onsetFrame } = onset
+  const directEndFrame = onsetFrame + DIRECT_MS
   const endFrame = onsetFrame + SOUND_MS
   const nextRise = findNextRise(history, onsetFrame)
   const ownEndFrame = nextRise.isSeparate ? nextRise.frame : endFrame
   const { peakDb, rumbleDb } = measurePeak(history, onset, ownEndFrame)
-  const directPower = Math.max(getPower(onsetFrame, onsetFrame + ATTACK_MS), getPower(onsetFrame, onsetFrame + DIRECT_MS))
+  const directPower = Math.max(getPower(onsetFrame, onsetFrame + ATTACK_MS), getPower(onsetFrame, directEndFrame))
+  const tailPower = getPower(Math.round((onsetFrame + ownEndFrame) / 2), ownEndFrame)
+  // A click in two parts, as when a hammer bounces, shows its decay between them.
+  const gapPower = nextRise.frame >= directEndFrame + GAP_MS ? getPower(nextRise.frame - GAP_MS, nextRise.frame) : Infinity
 
   return {
     ...onset,
     peakDb,
     isOverloaded: peakDb > OVERLOAD_DB,
+    isSaturated: history.getPeakPower(onsetFrame, directEndFrame) > MIN_SATURATED_SHARE * history.getPeak(onsetFrame, directEndFrame) ** 2,
     attackDb: getLevelDb(history, onsetFrame, ATTACK_MS),
     levelDb: getLevelDb(history, onsetFrame, SOUND_MS),
     riseDb: convertPowerToDb(Math.max(slopeRise, peakRise)),
     nextRise,
-    decayDb: convertPowerToDb(directPower / getPower(Math.round((onsetFrame + ownEndFrame) / 2), ownEndFrame)),
+    decayDb: convertPowerToDb(directPower / Math.min(tailPower, gapPower)),
     rumbleDb,
     parToneDb: {
       before: convertPowerToDb(history.getTonePower(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)),
       after: convertPowerToDb(history.getTonePower(endFrame - DIRECT_MS, endFrame))
     },
-    getPeriodicity: () => measurePeriodicity(history.getSamples(onsetFrame + DIRECT_MS, endFrame), history.sampleRate),
+    getPeriodicity: () => measurePeriodicity(history.getSamples(directEndFrame, endFrame), history.sampleRate),
     getTimbre: () => measureTimbre(history.getSamples(onsetFrame - 1, onsetFrame + TIMBRE_MS), history.sampleRate)
   }
 }
