@@ -4,8 +4,8 @@ import { idSchema, timestampSchema } from './fields.js'
 import { LIMITS } from './limits.js'
 import { ENTITIES, RECORD_SCHEMAS } from './records.js'
 
-export const OPERATIONS = ['upsert', 'delete']
-export const PUSH_STATUSES = ['applied', 'stale', 'retry', 'rejected']
+const OPERATIONS = ['upsert', 'delete']
+const PUSH_STATUSES = ['applied', 'stale', 'retry', 'rejected']
 export const PHOTO_CONTENT_TYPE = 'image/jpeg'
 
 /** The pull cursor that precedes every change. */
@@ -53,7 +53,7 @@ export const signInCodeSchema = z.string().max(64, { abort: true })
   .overwrite(text => text.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`))
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   displayName: z.string(),
@@ -72,7 +72,7 @@ export const signInResponseSchema = refreshResponseSchema.extend({ user: userSch
 // Sync
 
 /** A deleted record as the server returns it. Only a run's or photo's tombstone has `sessionId`. */
-export const tombstoneSchema = z.object({
+const tombstoneSchema = z.object({
   id: idSchema,
   sessionId: idSchema.optional(),
   updatedAt: timestampSchema,

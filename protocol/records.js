@@ -5,7 +5,7 @@ import { LIMITS } from './limits.js'
 
 export const MODES = ['live', 'dry']
 export const SHOT_MODES = ['single', 'multi']
-export const RUN_STATUSES = ['complete', 'noShots', 'aborted']
+const RUN_STATUSES = ['complete', 'noShots', 'aborted']
 export const RUN_SOURCES = ['timer', 'manual', 'import']
 export const POWER_FACTORS = ['minor', 'major']
 export const DISTANCE_UNITS = ['yd', 'm']
@@ -78,7 +78,7 @@ export const sessionSchema = z.object({
   updatedAt: timestampSchema
 })
 
-export const shotSchema = z.object({
+const shotSchema = z.object({
   id: idSchema,
   index: createIntegerSchema(0, LIMITS.shotsPerRun - 1),
   timeMs: runTimeSchema,
@@ -110,7 +110,7 @@ export const runSchema = z.object({
   updatedAt: timestampSchema
 })
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: idSchema,
   sessionId: idSchema,
   remoteKey: allowNull(createTextSchema(1, 200)),

@@ -25,7 +25,7 @@ describe('createNativePlatform', () => {
     NativeModules.RNLocalize.getNumberFormatSettings.mockReturnValueOnce({ decimalSeparator: ',', groupingSeparator: '.' })
     NativeModules.RNLocalize.uses24HourClock.mockReturnValueOnce(true)
 
-    expect(createNativePlatform().locale).toEqual({ languageTag: 'en-US', decimalSeparator: ',', uses24HourClock: true })
+    expect(createNativePlatform().locale).toEqual({ decimalSeparator: ',', uses24HourClock: true })
   })
 
   it("opens the app's page in the system settings", async () => {

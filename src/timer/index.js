@@ -2,7 +2,7 @@ export { CALIBRATION_SHOT_COUNT, createCalibration, getThresholdDb } from './det
 export { convertAmplitudeToLevel, convertDbToLevel, getPeakAmplitude } from './levels.js'
 export { createMuteDetector } from './muteDetector.js'
 export { createRunEngine } from './runEngine.js'
-export { createRunOptions, getRepetitionParMs } from './runOptions.js'
+export { createRunOptions } from './runOptions.js'
 export { summarizeSeries } from './seriesSummary.js'
 export { createStreamClock } from './streamClock.js'
 export { createToneWav } from './toneWav.js'

@@ -2,10 +2,10 @@
 export const flushPromises = () => new Promise(resolve => setImmediate(resolve))
 
 /** A clock and timers that move only when the test calls `advanceTime`. */
-export function createFakeClock (startTimeMs = Date.UTC(2027, 0, 7, 12)) {
+export function createFakeClock () {
   const pendingTimers = new Map()
   let elapsedMs = 0
-  let epochOffsetMs = startTimeMs
+  let epochOffsetMs = Date.UTC(2027, 0, 7, 12)
   let nextTimerId = 1
 
   function findNextTimer (endMs) {

@@ -1,5 +1,5 @@
-export function createFakeSecureTokenStore (initialCredentials = null) {
-  let storedCredentials = initialCredentials
+export function createFakeSecureTokenStore () {
+  let storedCredentials = null
   return {
     load: async () => storedCredentials,
     async save (credentials) {

@@ -1,6 +1,6 @@
 import { errorSchema } from '@beepmark/protocol'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 /** `status` is the HTTP status if the error came from our server, and null for every other failure. */
 export function createRequestError (code, message, status = null) {

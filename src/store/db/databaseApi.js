@@ -12,13 +12,13 @@ export const databaseApi = createApi({
   endpoints: () => ({})
 })
 
-/** Defines an endpoint that calls `readData(database, argument, platform)`, and again after each commit to `tableNames`. */
+/** Defines an endpoint that calls `readData(database, argument)`, and again after each commit to `tableNames`. */
 export function createSqlQuery (tableNames, readData) {
   return {
     providesTags: tableNames,
     async queryFn (argument, { extra }) {
       try {
-        return { data: await readData(extra.databaseManager.getDatabase(), argument, extra.platform) }
+        return { data: await readData(extra.databaseManager.getDatabase(), argument) }
       } catch (error) {
         return { error: miniSerializeError(error) }
       }

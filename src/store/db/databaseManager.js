@@ -17,7 +17,6 @@ export function createDatabaseManager (platform) {
       await closeDatabase()
       database = await openDatabase({ platform, userId, onCommit: commit => listeners.forEach(listener => listener(commit)) })
     },
-    closeDatabase,
     async removeDatabase (userId) {
       if (database?.userId === userId) await closeDatabase()
       await platform.sqlite.remove(getDatabaseName(userId))
@@ -33,8 +32,8 @@ export function createDatabaseManager (platform) {
   }
 }
 
-/** A thunk that runs `callback(transaction, { platform, getState })` as one transaction on the user's database. */
+/** A thunk that runs `callback(transaction, { platform })` as one transaction on the user's database. */
 export function runTransaction (callback) {
   return async (dispatch, getState, { databaseManager, platform }) =>
-    databaseManager.getDatabase().runTransaction(transaction => callback(transaction, { platform, getState }))
+    databaseManager.getDatabase().runTransaction(transaction => callback(transaction, { platform }))
 }

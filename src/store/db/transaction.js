@@ -40,10 +40,10 @@ export function createTransaction (reader, { clock, createId }) {
     replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record })))
   }
 
-  /** The server's estimated time, and at least 1 ms after each of `previousTimestamps`. */
-  function createTimestamp (...previousTimestamps) {
+  /** The server's estimated time, and at least 1 ms after `previousTimestamp`, if given. */
+  function createTimestamp (previousTimestamp) {
     const serverTimeMs = clock.getTime() + (reader.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
-    return new Date(Math.max(serverTimeMs, ...previousTimestamps.filter(Boolean).map(text => Date.parse(text) + 1))).toISOString()
+    return new Date(previousTimestamp ? Math.max(serverTimeMs, Date.parse(previousTimestamp) + 1) : serverTimeMs).toISOString()
   }
 
   function writeLocalEdits (entity, fieldSets, updatedAt) {

@@ -11,7 +11,7 @@ export async function findDrill (database, name) {
   return findDrillByName(await getDrills(database), name)
 }
 
-export const drillsSlice = databaseApi.injectEndpoints({
+const drillsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     drills: build.query(createSqlQuery(['drills'], getDrills))
   })

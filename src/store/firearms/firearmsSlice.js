@@ -10,7 +10,7 @@ export async function getFirearms (database) {
   return firearms.map(firearm => ({ ...firearm, sessionCount: sessionCounts.get(firearm.id) ?? 0 }))
 }
 
-export const firearmsSlice = databaseApi.injectEndpoints({
+const firearmsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     firearms: build.query(createSqlQuery(['firearms', 'sessions'], getFirearms))
   })

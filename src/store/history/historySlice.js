@@ -24,7 +24,7 @@ async function getSessionSyncStatus (database, sessionId) {
   return (await getSyncStatesBySessionId(database, [sessionId]))[sessionId]
 }
 
-export const historySlice = databaseApi.injectEndpoints({
+const historySlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     history: build.infiniteQuery({
       infiniteQueryOptions: {

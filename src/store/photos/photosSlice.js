@@ -4,7 +4,7 @@ export function getSessionPhotos (database, sessionId) {
   return database.findRecords('photo', 'sessionId = ? ORDER BY createdAt, id', [sessionId])
 }
 
-export const photosSlice = databaseApi.injectEndpoints({
+const photosSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     sessionPhotos: build.query(createSqlQuery(['photos'], getSessionPhotos))
   })

@@ -11,7 +11,7 @@ export async function getSessionRuns (database, sessionId) {
 }
 
 /** The run with its `number` in the session, or null if it is missing or deleted. */
-export async function getRun (database, runId) {
+async function getRun (database, runId) {
   const run = await database.getRecord('run', runId)
   if (!run) return null
   const rows = await database.query('SELECT id FROM runs WHERE sessionId = ? AND deleted = 0 ORDER BY beepAt, id', [run.sessionId])

@@ -3,7 +3,6 @@ import { timerSetupSchema } from '@beepmark/protocol'
 import { DEFAULT_DRILL_TYPE } from '../../tools/drillNames.js'
 
 export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
-export { DEFAULT_DRILL_TYPE }
 
 async function attachFirearm (database, session) {
   return session ? { ...session, firearm: await database.getRecord('firearm', session.firearmId) } : null

@@ -23,10 +23,9 @@ export const syncSlice = createSlice({
   selectors: {
     selectSyncState: sync => sync,
     selectIsOnline: sync => sync.isOnline,
-    selectLastSyncedAt: sync => sync.lastSyncedAt,
-    selectSyncProgress: sync => sync.progress
+    selectLastSyncedAt: sync => sync.lastSyncedAt
   }
 })
 
 export const { updateSyncState } = syncSlice.actions
-export const { selectSyncState, selectIsOnline, selectLastSyncedAt, selectSyncProgress } = syncSlice.selectors
+export const { selectSyncState, selectIsOnline, selectLastSyncedAt } = syncSlice.selectors

@@ -2,8 +2,8 @@ import { RETRY_SCOPES } from './retries.js'
 import { selectIsOnline, updateSyncState } from './syncSlice.js'
 import { selectCanSync } from './syncWorker.js'
 
-export const SYNC_INTERVAL_MS = 60_000
-export const WRITE_DELAY_MS = 2000
+const SYNC_INTERVAL_MS = 60_000
+const WRITE_DELAY_MS = 2000
 
 /** Starts a cycle of `worker` now and on every later trigger. Returns the function that stops them. */
 export function startSyncTriggers ({ store, platform, databaseManager, worker }) {

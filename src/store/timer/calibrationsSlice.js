@@ -20,7 +20,7 @@ export const saveCalibration = ({ firearmId, mode, sensitivity }) => async dispa
 export const deleteCalibration = ({ firearmId, mode }) => runTransaction(transaction =>
   transaction.executeSql('DELETE FROM calibrations WHERE firearmId = ? AND mode = ?', [getFirearmKey(firearmId), mode]))
 
-export const calibrationsSlice = databaseApi.injectEndpoints({
+const calibrationsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     calibratedSensitivity: build.query(createSqlQuery(['calibrations'], getCalibratedSensitivity))
   })
