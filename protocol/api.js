@@ -7,6 +7,7 @@ import { ENTITIES, RECORD_SCHEMAS } from './records.js'
 const OPERATIONS = ['upsert', 'delete']
 const PUSH_STATUSES = ['applied', 'stale', 'retry', 'rejected']
 export const PHOTO_CONTENT_TYPE = 'image/jpeg'
+export const JPEG_SIGNATURE = Uint8Array.of(0xFF, 0xD8, 0xFF)
 
 /** The pull cursor that precedes every change. */
 export const INITIAL_SINCE = '1970-01-01T00:00:00.000Z'

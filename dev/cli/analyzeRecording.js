@@ -1,5 +1,6 @@
 import { convertMsToSamples } from '../../src/timer/detection/units.js'
 import { createRunEngine } from '../../src/timer/index.js'
+import { applyShots } from '../../src/tools/shots.js'
 
 const BUFFER_MS = 100
 
@@ -24,6 +25,6 @@ export function analyzeRecording ({ samples, sampleRate }, { mode, sensitivity, 
   return {
     beepMs: Number((zeroIndex * 1000 / sampleRate).toFixed(1)),
     ...(isStartEstimated && { isStartEstimated }),
-    shots: shots.map(({ timeMs, peakDb }, index) => ({ timeMs, splitMs: index > 0 ? timeMs - shots[index - 1].timeMs : 0, peakDb }))
+    shots: applyShots({}, shots).shots.map(({ timeMs, splitMs, peakDb }) => ({ timeMs, splitMs, peakDb }))
   }
 }

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client'
 import { App } from '../../src/App.jsx'
+import { clock } from '../../src/platform/clock.js'
 import { createStore } from '../../src/store/index.js'
 import { createAudioScene } from './audio/audioScene.js'
 import { createSimulatedMicrophone } from './audio/simulatedMicrophone.js'
@@ -8,7 +9,7 @@ import { loadFonts } from './fonts.js'
 import { acquireLifetimeLock } from './locks.js'
 import { DevPanel } from './panel/DevPanel.jsx'
 import { createPreviewPlatform } from './platform/index.js'
-import { clock, timers } from './platform/timers.js'
+import { timers } from './platform/timers.js'
 import { createSimulation } from './simulation.js'
 
 const TAB_CONFLICT_TIMEOUT_MS = 1000

@@ -9,6 +9,7 @@ import { getApiUrl } from './apiUrl.js'
 import { appState } from './appState.js'
 import { createAudioSession } from './audioSession.js'
 import { cameraRoll } from './cameraRoll.js'
+import { clock } from './clock.js'
 import { createConnectivity } from './connectivity.js'
 import { documentPicker } from './documentPicker.js'
 import { files } from './files.js'
@@ -32,7 +33,7 @@ export function createNativePlatform () {
     apiUrl: getApiUrl(),
     fetch,
     createId: () => uuid.v4(),
-    clock: { getTime: () => Date.now(), getMonotonicTime: () => performance.now() },
+    clock,
     timers,
     locale: getLocale(),
     appState,

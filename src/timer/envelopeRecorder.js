@@ -3,9 +3,11 @@ import { LIMITS } from '@beepmark/protocol'
 import { convertMsToSamples } from './detection/units.js'
 import { convertAmplitudeToLevel, getPeakAmplitude } from './levels.js'
 
+/** An envelope stores each level in one byte. */
+export const MAX_ENVELOPE_LEVEL = 255
+
 const BASE_BIN_MS = 10
 const MAX_BIN_COUNT = 600
-const MAX_BYTE_LEVEL = 255
 const MAX_CANDIDATE_COUNT = 30
 const TRAILING_MS = 1000
 
@@ -20,7 +22,7 @@ export function createEnvelopeRecorder ({ sampleRate }) {
     for (let offset = 0; offset < samples.length && binIndex < baseLevels.length;) {
       const binEndOffset = convertMsToSamples((binIndex + 1) * BASE_BIN_MS, sampleRate) - sampleCount
       const endOffset = Math.min(binEndOffset, samples.length)
-      const level = Math.round(MAX_BYTE_LEVEL * convertAmplitudeToLevel(getPeakAmplitude(samples, offset, endOffset)))
+      const level = Math.round(MAX_ENVELOPE_LEVEL * convertAmplitudeToLevel(getPeakAmplitude(samples, offset, endOffset)))
       baseLevels[binIndex] = Math.max(baseLevels[binIndex], level)
       if (endOffset === binEndOffset) binIndex++
       offset = endOffset

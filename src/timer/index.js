@@ -1,4 +1,5 @@
 export { CALIBRATION_SHOT_COUNT, createCalibration, getThresholdDb } from './detection/index.js'
+export { MAX_ENVELOPE_LEVEL } from './envelopeRecorder.js'
 export { convertAmplitudeToLevel, convertDbToLevel, getPeakAmplitude } from './levels.js'
 export { createMuteDetector } from './muteDetector.js'
 export { createRunEngine } from './runEngine.js'

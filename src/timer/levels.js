@@ -1,3 +1,4 @@
+import { clampNumber } from '../tools/numbers.js'
 import { convertAmplitudeToDb } from './detection/units.js'
 
 const LEVEL_FLOOR_DB = -60
@@ -16,7 +17,7 @@ export function getPeakAmplitude (samples, startIndex = 0, endIndex = samples.le
 
 /** Maps dBFS to the scale of the meter and the envelope: 0 at -60 dBFS or less, 1 at full scale. */
 export function convertDbToLevel (db) {
-  return Math.min(1, Math.max(0, 1 - db / LEVEL_FLOOR_DB))
+  return clampNumber(1 - db / LEVEL_FLOOR_DB, 0, 1)
 }
 
 export function convertAmplitudeToLevel (amplitude) {

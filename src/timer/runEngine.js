@@ -1,3 +1,4 @@
+import { clampNumber } from '../tools/numbers.js'
 import { createBeepLocator } from './beepLocator.js'
 import { MAX_DETECTION_LATENCY_MS, createShotDetector } from './detection/index.js'
 import { convertMsToSamples } from './detection/units.js'
@@ -68,7 +69,7 @@ export function createRunEngine (options) {
   // The shot detector must know time zero before it sees the beep, so audio that may hold the beep is queued.
   function searchForBeep (samples) {
     const minOnsetIndex = requestIndex - getSampleCount(REQUEST_TOLERANCE_MS)
-    const earlyCount = Math.min(samples.length, Math.max(0, minOnsetIndex - (receivedCount - samples.length)))
+    const earlyCount = clampNumber(minOnsetIndex - (receivedCount - samples.length), 0, samples.length)
     if (earlyCount > 0) analyzeSamples(samples.subarray(0, earlyCount))
     if (earlyCount < samples.length) pendingBuffers.push(samples.slice(earlyCount))
 

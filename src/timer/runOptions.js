@@ -1,10 +1,11 @@
 import { LIMITS } from '@beepmark/protocol'
 
+import { clampNumber } from '../tools/numbers.js'
 import { DEFAULT_LATENCY_MS } from './runEngine.js'
 
 /** Returns the par of the 0-based repetition `repetitionIndex`, or null if `setup` has none. */
 export function getRepetitionParMs ({ parMs, parStepMs }, repetitionIndex) {
-  return parMs === null ? null : Math.min(LIMITS.maxParMs, Math.max(LIMITS.minParMs, parMs + repetitionIndex * parStepMs))
+  return parMs === null ? null : clampNumber(parMs + repetitionIndex * parStepMs, LIMITS.minParMs, LIMITS.maxParMs)
 }
 
 /** Returns the options of one run of `session`, with a newly drawn start delay. */

@@ -1,4 +1,5 @@
 import { START_TONE } from '../../../src/timer/tones.js'
+import { clampNumber } from '../../../src/tools/numbers.js'
 import { createImpulse, createNoise, getSampleCount } from '../../../test/signals/index.js'
 import { SAMPLE_RATE } from './format.js'
 
@@ -69,7 +70,7 @@ export function createAudioScene ({ simulation, clock }) {
         const endIndex = Math.min(buffer.length, offset + sound.samples.length)
         for (let index = Math.max(0, offset); index < endIndex; index++) buffer[index] += sound.samples[index - offset]
       }
-      return buffer.map(sample => Math.max(-1, Math.min(1, sample)))
+      return buffer.map(sample => clampNumber(sample, -1, 1))
     }
   }
 }

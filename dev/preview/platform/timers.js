@@ -1,5 +1,3 @@
-export const clock = { getTime: () => Date.now(), getMonotonicTime: () => performance.now() }
-
 export const timers = {
   setTimeout: (callback, delayMs) => window.setTimeout(callback, delayMs),
   clearTimeout: timerId => window.clearTimeout(timerId)

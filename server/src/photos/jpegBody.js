@@ -1,8 +1,6 @@
-import { LIMITS } from '@beepmark/protocol'
+import { JPEG_SIGNATURE, LIMITS } from '@beepmark/protocol'
 
 import { ApiError } from '../http/errors.js'
-
-const JPEG_SIGNATURE = Buffer.from([0xFF, 0xD8, 0xFF])
 
 /** Yields the body of the IncomingMessage `message`, and throws as soon as it is oversized or not a JPEG. */
 export async function* readJpegChunks (message) {

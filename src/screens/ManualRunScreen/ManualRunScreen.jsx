@@ -7,9 +7,7 @@ import { Button, Screen, SegmentedControl, Text } from '../../ui/index.js'
 import { FormTextField } from '../components/FormTextField.jsx'
 import { RecordBoundary } from '../components/RecordBoundary.jsx'
 import { useRecordForm } from '../components/useRecordForm.js'
-import { createManualRunSchema, getManualRunValues } from './manualRunForm.js'
-
-const ENTRY_TYPES = ['summary', 'shots']
+import { ENTRY_TYPES, createManualRunSchema, getManualRunValues } from './manualRunForm.js'
 
 /** Types in a run from another timer. With the parameter `runId` it edits a run that has times but no shots. */
 export function ManualRunScreen ({ navigation, route }) {

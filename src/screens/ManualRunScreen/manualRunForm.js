@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { MIN_TYPED_TIME_MS } from '../../tools/shots.js'
 import { formatSeconds, parseSeconds } from '../../tools/time.js'
 
+export const ENTRY_TYPES = ['summary', 'shots']
 const SUMMARY_FIELD_NAMES = ['firstShot', 'total']
 
 function getTypedEntries (values) {
@@ -31,7 +32,7 @@ function findIssues (values, t) {
 
 /** Turns the typed texts into the `times` of saveManualRun. */
 export function createManualRunSchema (t) {
-  return z.object({ entryType: z.enum(['summary', 'shots']), firstShot: z.string(), total: z.string(), shots: z.array(z.string()) })
+  return z.object({ entryType: z.enum(ENTRY_TYPES), firstShot: z.string(), total: z.string(), shots: z.array(z.string()) })
     .superRefine((values, context) => findIssues(values, t).forEach(issue => context.addIssue({ code: 'custom', ...issue })))
     .transform(values => values.entryType === 'shots'
       ? { shotTimesMs: getTypedEntries(values).map(entry => entry.timeMs) }

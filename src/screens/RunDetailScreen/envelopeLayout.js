@@ -1,7 +1,8 @@
+import { MAX_ENVELOPE_LEVEL } from '../../timer/index.js'
+
 const BAR_SPACING = 3
 const DIGIT_WIDTH = 12
 const LABEL_GAP = 4
-const MAX_LEVEL = 255
 
 // The plot ends after the last impulse has decayed, and leaves room for that shot's label.
 const getDurationMs = lastTimeMs => lastTimeMs * 1.06 + 300
@@ -29,7 +30,7 @@ export function layOutEnvelope ({ envelope: { binMs, levels }, shots, candidates
     const startIndex = Math.floor(index * binsPerBar)
     const level = Math.max(0, ...levels.slice(startIndex, Math.max(startIndex + 1, Math.floor((index + 1) * binsPerBar))))
     // Levels are logarithmic; squaring lowers the noise floor so that impulses stand out.
-    return { x: (index + 0.5) * BAR_SPACING, size: (level / MAX_LEVEL) ** 2 }
+    return { x: (index + 0.5) * BAR_SPACING, size: (level / MAX_ENVELOPE_LEVEL) ** 2 }
   })
 
   return { bars, shotMarkers: createShotMarkers(shots.map(getX)), candidateXs: candidates.map(getX) }

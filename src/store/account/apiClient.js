@@ -1,6 +1,6 @@
 import { refreshResponseSchema } from '@beepmark/protocol'
 
-import { createCancellationError, createRequestError, sendRequest } from './httpRequest.js'
+import { assertNotCancelled, createRequestError, sendRequest } from './httpRequest.js'
 
 const REVOCATION_CODES = ['account_deleted', 'sign_in_expired']
 
@@ -64,7 +64,7 @@ export function createApiClient ({ platform, credentials: initialCredentials, sa
         return await sendWithRefresh({ ...request, signals })
       } catch (error) {
         // A cancelled request never ends the sign-in, since that could take the Timer off the screen during a run.
-        if (signals.some(signal => signal.aborted)) throw createCancellationError()
+        assertNotCancelled(signals)
         if (REVOCATION_CODES.includes(error.code)) await onRevocation?.(error.code)
         throw error
       }

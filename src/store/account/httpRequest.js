@@ -10,7 +10,11 @@ export function createRequestError (code, message, status = null) {
 /** The code of a request error. Any other failure of sync or sign-in comes from the device's storage. */
 export const getErrorCode = error => error.name === 'RequestError' ? error.code : 'storage_failure'
 
-export const createCancellationError = () => createRequestError('cancelled', 'The request was cancelled')
+const createCancellationError = () => createRequestError('cancelled', 'The request was cancelled')
+
+export function assertNotCancelled (signals) {
+  if (signals.some(signal => signal.aborted)) throw createCancellationError()
+}
 
 /** True if our server answered with a 4xx other than 401, so that repeating the request cannot succeed. */
 export const isRefusal = error => error.status >= 400 && error.status < 500 && error.status !== 401
@@ -35,7 +39,7 @@ async function fetchResponse (platform, url, init, isBinary) {
 
 /** Runs `task(signal)`, and rejects on timeout or cancellation whether or not the task observes its signal. */
 async function runAbortable ({ timers }, { timeoutMs, signals }, task) {
-  if (signals.some(signal => signal.aborted)) throw createCancellationError()
+  assertNotCancelled(signals)
   const controller = new AbortController()
   let abortTask
   const abortion = new Promise((resolve, reject) => {

@@ -1,3 +1,4 @@
+import { createCodedError } from '../../tools/errors.js'
 import { migrateDatabase } from './migrateDatabase.js'
 import { TABLE_NAMES, decodeRecord } from './recordTables.js'
 import { REFRESH_SESSION_TOTALS } from './sessionTotals.js'
@@ -26,7 +27,7 @@ export async function openDatabase ({ platform, userId, onCommit }) {
   let writeQueue = Promise.resolve()
 
   function assertOpen () {
-    if (isClosed) throw Object.assign(new Error(`The database of user ${userId} is closed`), { code: 'database_closed' })
+    if (isClosed) throw createCodedError('database_closed', `The database of user ${userId} is closed`)
   }
 
   function enqueueWrite (task) {

@@ -1,3 +1,4 @@
+import { createCodedError } from '../../tools/errors.js'
 import { getDatabaseName, openDatabase } from './database.js'
 
 /** Holds the signed-in user's database, and reports its commits to subscribers. */
@@ -22,7 +23,7 @@ export function createDatabaseManager (platform) {
       await platform.sqlite.remove(getDatabaseName(userId))
     },
     getDatabase () {
-      if (!database) throw Object.assign(new Error('No database is open'), { code: 'database_closed' })
+      if (!database) throw createCodedError('database_closed', 'No database is open')
       return database
     },
     subscribe (listener) {

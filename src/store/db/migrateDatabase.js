@@ -1,3 +1,4 @@
+import { createCodedError } from '../../tools/errors.js'
 import { MIGRATIONS } from './migrations.js'
 
 export const SYNC_CURSOR_PROPERTY = 'syncCursor'
@@ -6,8 +7,7 @@ export const SYNC_CURSOR_PROPERTY = 'syncCursor'
 export async function migrateDatabase (connection, migrations = MIGRATIONS) {
   const [{ user_version: storedVersion }] = await connection.query('PRAGMA user_version', [])
   if (storedVersion > migrations.length) {
-    const message = `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`
-    throw Object.assign(new Error(message), { code: 'database_too_new' })
+    throw createCodedError('database_too_new', `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`)
   }
   for (let version = storedVersion + 1; version <= migrations.length; version++) {
     await connection.executeBatch([

@@ -40,6 +40,12 @@ export function createTransaction (reader, { clock, createId }) {
     replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record })))
   }
 
+  /** Writes validated records and queues their upserts, leaving their timestamps as they are. */
+  function storeAndQueueRecords (entity, records) {
+    storeRecords(entity, records)
+    queueRecords(entity, 'upsert', records)
+  }
+
   /** The server's estimated time, and at least 1 ms after `previousTimestamp`, if given. */
   function createTimestamp (previousTimestamp) {
     const serverTimeMs = clock.getTime() + (reader.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
@@ -49,8 +55,7 @@ export function createTransaction (reader, { clock, createId }) {
   function writeLocalEdits (entity, fieldSets, updatedAt) {
     const schema = RECORD_SCHEMAS[entity]
     const records = fieldSets.map(fields => schema.parse({ createdAt: updatedAt, ...fields, id: fields.id ?? createId(), updatedAt }))
-    storeRecords(entity, records)
-    queueRecords(entity, 'upsert', records)
+    storeAndQueueRecords(entity, records)
     changes.hasLocalEdit = true
     return records
   }
@@ -91,6 +96,7 @@ export function createTransaction (reader, { clock, createId }) {
     setProperty,
     storeRecords,
     queueRecords,
+    storeAndQueueRecords,
     createTimestamp,
     insertRecords,
     saveRecord,

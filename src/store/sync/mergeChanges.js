@@ -56,8 +56,7 @@ async function restoreParents (transaction, entity, tombstones, replacedIds) {
     ...rule.fields,
     updatedAt: transaction.createTimestamp(tombstones.find(tombstone => tombstone.id === row.id).updatedAt)
   }))
-  transaction.storeRecords(entity, parents)
-  transaction.queueRecords(entity, 'upsert', parents)
+  transaction.storeAndQueueRecords(entity, parents)
   return parents.map(parent => parent.id)
 }
 

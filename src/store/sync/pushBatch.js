@@ -1,5 +1,5 @@
 import { createPlaceholders } from '../db/index.js'
-import { DUE_CONDITION } from './retries.js'
+import { BACKOFF_CONDITION, DUE_CONDITION } from './retries.js'
 
 export const MAX_BATCH_ITEM_COUNT = 500
 const MAX_BATCH_BYTE_COUNT = 256 * 1024
@@ -9,7 +9,7 @@ const ITEM_OVERHEAD_BYTE_COUNT = 150
 // The server keeps a deleted parent that still has children, so a parent's delete must not overtake their items.
 const BLOCKED_DELETE_CONDITION = `op = 'delete' AND CASE entity
   WHEN 'session' THEN EXISTS (SELECT 1 FROM outbox AS child WHERE child.sessionId = outbox.entityId AND NOT (${DUE_CONDITION}))
-  WHEN 'firearm' THEN EXISTS (SELECT 1 FROM outbox AS other WHERE state = 'pending' AND nextTryAt IS NOT NULL AND sessionId IS NOT NULL)
+  WHEN 'firearm' THEN EXISTS (SELECT 1 FROM outbox AS other WHERE ${BACKOFF_CONDITION} AND sessionId IS NOT NULL)
   ELSE 0 END`
 
 /** The ids of the next due outbox items in push order, as many as fit one request. */

@@ -8,11 +8,6 @@ function createReplacementSession (child) {
   return sessionSchema.parse({ id: child.sessionId, drillType: DEFAULT_DRILL_TYPE, mode: 'live', date, createdAt: date, updatedAt: INITIAL_SINCE })
 }
 
-function storeAndQueueRecord (transaction, entity, record) {
-  transaction.storeRecords(entity, [record])
-  transaction.queueRecords(entity, 'upsert', [record])
-}
-
 /**
  * Supplies the parent of each outbox item that the server answered with `retry`. A parent keeps its timestamp: if the
  * server holds a tombstone, the push result returns it, and mergeChanges restores the parent.
@@ -27,10 +22,10 @@ export async function queueParents (transaction, items) {
     const [parentItem] = await transaction.query('SELECT id FROM outbox WHERE entity = ? AND entityId = ?', [parentEntity, parentId])
     const parent = await transaction.getRecord(parentEntity, parentId)
     if (!parentItem && !parent && entity === 'session') {
-      storeAndQueueRecord(transaction, 'session', { ...child, firearmId: null })
+      transaction.storeAndQueueRecords('session', [{ ...child, firearmId: null }])
       continue
     }
-    if (!parentItem) storeAndQueueRecord(transaction, parentEntity, parent ?? createReplacementSession(child))
+    if (!parentItem) transaction.storeAndQueueRecords(parentEntity, [parent ?? createReplacementSession(child)])
     visitedParentIds.add(parentId)
   }
 }

@@ -4,6 +4,7 @@ import { getErrorCode } from '../account/index.js'
 // exhausted (state 'error' after MAX_ATTEMPT_COUNT attempts) or refused (state 'error' with fewer).
 export const QUEUE_TABLES = ['outbox', 'photoFiles']
 export const DUE_CONDITION = "state = 'pending' AND nextTryAt IS NULL"
+export const BACKOFF_CONDITION = "state = 'pending' AND nextTryAt IS NOT NULL"
 
 const BACKOFF_DELAYS_MS = [5000, 30_000, 120_000, 600_000]
 const MAX_ATTEMPT_COUNT = 10
@@ -51,7 +52,7 @@ export function releaseQueueRows (database, retryScope, nowMs) {
       const bounds = [nowMs, nowMs + BACKOFF_DELAYS_MS.at(-1)].map(formatTimestamp)
       return updateQueueRows(transaction, 'nextTryAt = NULL', "state = 'pending' AND (nextTryAt <= ? OR nextTryAt > ?)", bounds)
     }
-    await updateQueueRows(transaction, 'nextTryAt = NULL', "state = 'pending' AND nextTryAt IS NOT NULL")
+    await updateQueueRows(transaction, 'nextTryAt = NULL', BACKOFF_CONDITION)
     const minAttemptCount = retryScope === RETRY_SCOPES.refused ? 0 : MAX_ATTEMPT_COUNT
     await updateQueueRows(transaction, "state = 'pending', attempts = 0", `state = 'error' AND attempts >= ${minAttemptCount}`)
   })
@@ -60,6 +61,6 @@ export function releaseQueueRows (database, retryScope, nowMs) {
 /** The time at which the earliest back-off ends, or Infinity. */
 export async function getNextTryTimeMs (database) {
   const results = await Promise.all(QUEUE_TABLES.map(tableName =>
-    database.query(`SELECT nextTryAt FROM ${tableName} WHERE state = 'pending' AND nextTryAt IS NOT NULL ORDER BY nextTryAt LIMIT 1`)))
+    database.query(`SELECT nextTryAt FROM ${tableName} WHERE ${BACKOFF_CONDITION} ORDER BY nextTryAt LIMIT 1`)))
   return Math.min(...results.flat().map(row => Date.parse(row.nextTryAt)))
 }

@@ -1,4 +1,4 @@
-import { createCancellationError } from '../account/index.js'
+import { assertNotCancelled } from '../account/index.js'
 import { updateServerOffset } from './clockSkew.js'
 import { removePurgedPhotoFiles } from './photos/removePhotoFiles.js'
 import { uploadPhotos } from './photos/uploadPhotos.js'
@@ -8,9 +8,7 @@ import { DUE_CONDITION, QUEUE_TABLES, recordFailedAttempt } from './retries.js'
 
 /** The context of one cycle. It is bound to one user's client and database, and ends when one of `signals` aborts. */
 function createCycle ({ platform, client, database, signals, reportProgress }) {
-  function assertActive () {
-    if (signals.some(signal => signal.aborted)) throw createCancellationError()
-  }
+  const assertActive = () => assertNotCancelled(signals)
 
   /** Sends a pull or push request, and corrects the server offset from the response's serverTime. */
   async function sendSyncRequest (request) {

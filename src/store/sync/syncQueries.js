@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { SYNC_STATE_TABLES, createSqlQuery, databaseApi } from '../db/index.js'
 import { hasUnreadableRecords } from './serverRecords.js'
 
 // A photo counts once: by its outbox item while it has one, then by its file.
@@ -27,6 +27,6 @@ export async function getSyncSummary (database) {
 
 export const { useSyncSummaryQuery } = databaseApi.injectEndpoints({
   endpoints: build => ({
-    syncSummary: build.query(createSqlQuery(['outbox', 'photos', 'photoFiles', 'properties'], getSyncSummary))
+    syncSummary: build.query(createSqlQuery([...SYNC_STATE_TABLES, 'properties'], getSyncSummary))
   })
 })

@@ -1,3 +1,4 @@
+import { createCodedError } from '../../../tools/errors.js'
 import { setSignedOut } from '../accountSlice.js'
 import { activateAccount } from './accountLifecycle.js'
 
@@ -7,7 +8,7 @@ import { activateAccount } from './accountLifecycle.js'
  */
 export const restoreAccount = () => async (dispatch, getState, { platform }) => {
   const credentials = await platform.secureTokenStore.load().catch(error => {
-    throw Object.assign(new Error(`Reading the keystore failed: ${error.message}`), { code: 'keystore_unavailable' })
+    throw createCodedError('keystore_unavailable', `Reading the keystore failed: ${error.message}`)
   })
   await dispatch(credentials ? activateAccount(credentials) : setSignedOut())
 }

@@ -1,3 +1,4 @@
+import { createCodedError } from '../../../tools/errors.js'
 import { runTransaction } from '../../db/index.js'
 
 /** Creates a firearm, or changes the one with `fields.id`. */
@@ -7,7 +8,7 @@ export const saveFirearm = fields => runTransaction(transaction => transaction.s
 export const deleteFirearm = firearmId => runTransaction(async transaction => {
   const sessions = await transaction.findRecords('session', 'firearmId = ? LIMIT 1', [firearmId])
   if (sessions.length > 0) {
-    throw Object.assign(new Error(`Firearm ${firearmId} is referenced by session ${sessions[0].id}`), { code: 'firearm_in_use' })
+    throw createCodedError('firearm_in_use', `Firearm ${firearmId} is referenced by session ${sessions[0].id}`)
   }
   return transaction.deleteRecordById('firearm', firearmId)
 })

@@ -1,5 +1,6 @@
 import { LIMITS } from '@beepmark/protocol'
 
+import { createCodedError } from '../../../tools/errors.js'
 import { getPhotoPath, runTransaction, savePhotoFile } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
 import { getSessionPhotos } from '../photosSlice.js'
@@ -9,7 +10,7 @@ const JPEG_QUALITY = 0.8
 async function getRemainingPhotoCount (database, sessionId) {
   const remainingCount = LIMITS.photosPerSession - (await getSessionPhotos(database, sessionId)).length
   if (remainingCount > 0) return remainingCount
-  throw Object.assign(new Error(`Session ${sessionId} already has ${LIMITS.photosPerSession} photos`), { code: 'photo_limit' })
+  throw createCodedError('photo_limit', `Session ${sessionId} already has ${LIMITS.photosPerSession} photos`)
 }
 
 async function attachImage ({ database, platform }, session, image) {

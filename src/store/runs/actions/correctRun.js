@@ -1,3 +1,4 @@
+import { createCodedError } from '../../../tools/errors.js'
 import { applyShots, getCountedShots } from '../../../tools/shots.js'
 import { toCentiseconds } from '../../../tools/time.js'
 import { runTransaction } from '../../db/index.js'
@@ -10,7 +11,7 @@ const saveShot = (runId, shot) => runTransaction(async (transaction, { platform 
 
   const isAtSameTime = ({ timeMs }) => toCentiseconds(timeMs) === toCentiseconds(savedShot.timeMs)
   if (!savedShot.removed && getCountedShots({ shots: otherShots }).some(isAtSameTime)) {
-    throw Object.assign(new Error(`Run ${runId} already has a shot at timeMs ${savedShot.timeMs}`), { code: 'duplicate_shot_time' })
+    throw createCodedError('duplicate_shot_time', `Run ${runId} already has a shot at timeMs ${savedShot.timeMs}`)
   }
   return transaction.saveRecord('run', applyShots(run, [...otherShots, savedShot]))
 })

@@ -34,6 +34,5 @@ export const deleteSession = sessionId => runTransaction(async transaction => {
   for (const entity of ['run', 'photo']) {
     for (const record of await transaction.findRecords(entity, 'sessionId = ?', [sessionId])) transaction.deleteRecord(entity, record)
   }
-  const session = await transaction.getRecord('session', sessionId)
-  if (session) transaction.deleteRecord('session', session)
+  await transaction.deleteRecordById('session', sessionId)
 })

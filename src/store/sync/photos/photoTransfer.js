@@ -1,9 +1,8 @@
-import { PHOTO_CONTENT_TYPE, uploadUrlResponseSchema } from '@beepmark/protocol'
+import { JPEG_SIGNATURE, PHOTO_CONTENT_TYPE, uploadUrlResponseSchema } from '@beepmark/protocol'
 
 import { createRequestError, sendRequest } from '../../account/index.js'
 
 const TRANSFER_TIMEOUT_MS = 120_000
-const JPEG_SIGNATURE = [0xFF, 0xD8, 0xFF]
 
 /** Uploads a photo's bytes and returns its remoteKey. */
 export async function sendPhotoBytes ({ platform, client, signals }, { photoId, sessionId }, bytes) {

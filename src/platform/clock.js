@@ -1,0 +1,1 @@
+export const clock = { getTime: () => Date.now(), getMonotonicTime: () => performance.now() }
