@@ -20,9 +20,9 @@ export const saveCalibration = ({ firearmId, mode, sensitivity }) => async dispa
 export const deleteCalibration = ({ firearmId, mode }) => runTransaction(transaction =>
   transaction.executeSql('DELETE FROM calibrations WHERE firearmId = ? AND mode = ?', [getFirearmKey(firearmId), mode]))
 
-const calibrationsSlice = databaseApi.injectEndpoints({
+export const calibrationsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
-    calibratedSensitivity: build.query(createSqlQuery(['calibrations'], getCalibratedSensitivity))
+    calibratedSensitivity: build.query(createSqlQuery(['sessions', 'calibrations'], getCalibratedSensitivity))
   })
 })
 

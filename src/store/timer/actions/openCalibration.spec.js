@@ -1,6 +1,7 @@
 import { buildFirearm, buildSession } from '../../../../test/fakes/recordBuilders.js'
 import { createAudioTestStore } from '../../../../test/fakes/testTimer.js'
 import { getThresholdDb } from '../../../timer/index.js'
+import { databaseApi } from '../../db/index.js'
 import { deleteCalibration, getCalibratedSensitivity, openCalibration, saveCalibration } from '../index.js'
 
 async function runCalibration (mode, impulses) {
@@ -46,4 +47,16 @@ test('a calibration is remembered per firearm and mode, and never queued for syn
   await dispatch(deleteCalibration(keys[0]))
   expect(await getSensitivities()).toEqual([null, 3, null])
   expect(await database.query("SELECT * FROM outbox WHERE entity NOT IN ('firearm', 'session')")).toEqual([])
+})
+
+test('an open screen follows a change of its session\'s mode to that mode\'s calibration', async () => {
+  const { advanceTime, dispatch, saveRecord, store } = await createAudioTestStore()
+  const { calibratedSensitivity } = databaseApi.endpoints
+  const { id } = await saveRecord('session', buildSession({ mode: 'live' }))
+  await dispatch(saveCalibration({ firearmId: null, mode: 'live', sensitivity: 2 }))
+  await dispatch(saveCalibration({ firearmId: null, mode: 'dry', sensitivity: 9 }))
+  expect(await dispatch(calibratedSensitivity.initiate(id)).unwrap()).toBe(2)
+  await saveRecord('session', { id, mode: 'dry' })
+  await advanceTime(0)
+  expect(calibratedSensitivity.select(id)(store.getState()).data).toBe(9)
 })
