@@ -1,6 +1,21 @@
 import legacySqlite from './legacySqlite.cjs'
 
 const checkedStatements = new Set()
+let database = new legacySqlite.Database()
+let appliedSchemaSql = []
+
+/** Brings the legacy database to `schemaSql`, starting over only if that does not extend its current schema. */
+function updateSchema (schemaSql) {
+  if (appliedSchemaSql.some((sql, index) => sql !== schemaSql[index])) {
+    database.close()
+    database = new legacySqlite.Database()
+    appliedSchemaSql = []
+  }
+  for (const sql of schemaSql.slice(appliedSchemaSql.length)) {
+    database.run(sql)
+    appliedSchemaSql.push(sql)
+  }
+}
 
 /**
  * Compiles `sql` on SQLite 3.8.7 and throws if that fails. This rejects the syntax, functions and variable counts
@@ -8,14 +23,11 @@ const checkedStatements = new Set()
  */
 export function assertSqlCompatibility (sql, getSchemaSql) {
   if (checkedStatements.has(sql)) return
-  const database = new legacySqlite.Database()
   try {
-    getSchemaSql().forEach(schemaSql => database.run(schemaSql))
+    updateSchema(getSchemaSql())
     database.prepare(sql).free()
     checkedStatements.add(sql)
   } catch (error) {
     throw new Error(`SQLite 3.8 rejects the statement (${error.message ?? error}): ${sql.slice(0, 400)}`)
-  } finally {
-    database.close()
   }
 }
