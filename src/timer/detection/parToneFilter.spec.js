@@ -1,6 +1,6 @@
 import { detectImpulses } from '../../../test/signals/detectImpulses.js'
 import { createImpulse, createTone, getSampleCount } from '../../../test/signals/index.js'
-import { PAR_TONE } from '../tones.js'
+import { PAR_TONE, START_TONE } from '../tones.js'
 
 const PAR_MS = 400
 
@@ -22,13 +22,18 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     expect(timesMs.flatMap(timeMs => getShotTimes([[PAR_MS, createParTone(-6)], [timeMs, createClick(-18)]]))).toEqual(timesMs)
   })
 
-  test('a click 30 dB below the steady tone counts', () => {
-    expect(getShotTimes([[PAR_MS, createParTone(-6)], [500, createClick(-36)]])).toEqual([500])
+  test.each([450, 500, 570])('a click 30 dB below the steady tone counts at %i ms', timeMs => {
+    expect(getShotTimes([[PAR_MS, createParTone(-6)], [timeMs, createClick(-36)]])).toEqual([timeMs])
   })
 
   test('the tone lifts no faint click over the threshold', () => {
     const getTimesAt = peakDb => getShotTimes([[PAR_MS, createParTone(-12)], [500, createClick(peakDb)]], { sensitivity: 5 })
     expect([-25, -20].map(getTimesAt)).toEqual([[], [500]])
+  })
+
+  test.each([-30, -12, 3])('a start beep of %i dBFS that arrives after the start was estimated is not a shot', peakDb => {
+    const sounds = [[850, createTone({ ...START_TONE, sampleRate, peakDb })], [850 + PAR_MS, createParTone(peakDb)]]
+    expect(getShotTimes(sounds, { beepIndex: null })).toEqual([])
   })
 
   test.each([-30, 800])('with an estimated start, the tone may be %i ms off', errorMs => {

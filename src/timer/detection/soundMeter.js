@@ -61,7 +61,7 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
  * - `decayDb`: how far it has fallen after its direct sound.
  * - `isSaturated`: whether its direct sound is flat-topped, so that its level understates it.
  * - `rumbleDb`: how much of its peak a high-pass filter removes.
- * - `parToneDb`: the level of the par tone just before it and at its end, or -Infinity.
+ * - `parToneDb`: the level of the par tone just before and just after its direct sound, or -Infinity.
  * - `getPeriodicity`, `getTimbre`: costly, so measured on demand. Call them before the history moves on.
  */
 export function measureSound (history, riseFrame) {
@@ -93,7 +93,7 @@ export function measureSound (history, riseFrame) {
     rumbleDb,
     parToneDb: {
       before: convertPowerToDb(history.getTonePower(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)),
-      after: convertPowerToDb(history.getTonePower(endFrame - DIRECT_MS, endFrame))
+      after: convertPowerToDb(history.getTonePower(directEndFrame, directEndFrame + ATTACK_MS))
     },
     getPeriodicity: () => measurePeriodicity(history.getSamples(directEndFrame, endFrame), history.sampleRate),
     getTimbre: () => measureTimbre(history.getSamples(onsetFrame - 1, onsetFrame + TIMBRE_MS), history.sampleRate)
