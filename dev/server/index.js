@@ -37,7 +37,7 @@ export async function startDevServer ({
   await server.register(cors, { origin: LOOPBACK_ORIGIN_PATTERN, methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: ['retry-after'] })
   await server.register(registerDevRoutes, { mailer })
 
-  async function close () {
+  async function closeServer () {
     const closing = server.close()
     // Browsers open spare connections, which would delay the exit by the whole grace period.
     server.server.closeAllConnections()
@@ -48,8 +48,8 @@ export async function startDevServer ({
   try {
     await server.listen({ host, port })
   } catch (error) {
-    await close()
+    await closeServer()
     throw error
   }
-  return { url: server.listeningOrigin, database, close }
+  return { url: server.listeningOrigin, database, close: closeServer }
 }

@@ -39,7 +39,7 @@ export function getParResult (run) {
   return { isMade, marginMs: Math.abs(differenceMs) }
 }
 
-// Each of these is what became of a shot that could have been an A. The other penalties come on top of the hits.
+// Each of these replaces an A hit. The other penalties are additional to the hits.
 const ALPHA_ALTERNATIVES = ['charlie', 'delta', 'steel', 'miss']
 
 /** Sets one count of `score`. A C, D, steel or miss is taken from the A hits, and returns to them. */

@@ -46,7 +46,7 @@ export function createFakeAudio ({ clock, timers }) {
     return audio.inputState === 'zeros' ? buffer.fill(0) : buffer
   }
 
-  async function open (onBuffer) {
+  async function openStream (onBuffer) {
     if (audio.openDelayMs > 0) await new Promise(resolve => timers.setTimeout(resolve, audio.openDelayMs))
     if (audio.inputState === 'unavailable') throw new Error('The fake microphone has inputState=unavailable')
     let timerId = timers.setTimeout(function deliverBuffer () {
@@ -62,7 +62,7 @@ export function createFakeAudio ({ clock, timers }) {
     }
   }
 
-  async function load (wavBytes) {
+  async function loadTone (wavBytes) {
     const samples = Float32Array.from(new Int16Array(wavBytes.buffer, WAV_HEADER_BYTE_COUNT), value => value / 0x20000)
     let sound = null
     audio.loadedPlayerCount++
@@ -85,9 +85,9 @@ export function createFakeAudio ({ clock, timers }) {
     microphone: {
       getPermission: async () => audio.permission,
       requestPermission: async () => (audio.permission = audio.permission === 'denied' ? 'denied' : 'granted'),
-      open
+      open: openStream
     },
-    tonePlayer: { load },
+    tonePlayer: { load: loadTone },
     keepAwake: { activate: () => void (audio.isAwake = true), deactivate: () => void (audio.isAwake = false) }
   }
 }

@@ -15,7 +15,7 @@ import { saveRun } from '../../src/store/runs/index.js'
 import { buildFirearm, buildRun, buildSession } from '../fakes/recordBuilders.js'
 import {
   REGISTERED_NAME, advanceTime, createCredentials, dispatchAction, findNativeViews, getText, launchApp, openScreen, pressButton, pressElement,
-  selectRows, settleScreen, typeText
+  selectRows, typeText, waitForScreen
 } from './appDriver.jsx'
 import { startAudioInput } from './audioDriver.js'
 import { audioDevice, fileSystem, httpServer, keychainItems, setAppState } from './nativeModules/index.js'
@@ -107,7 +107,7 @@ describe('the Timer', () => {
     httpServer.handleRequest.mockImplementation(({ url }) => url.includes('/sync/pull') ? createEmptyPullResponse() : { status: 503, body: '' })
     await startRun([1200, 1450])
     await pressButton('timer.stop')
-    await settleScreen()
+    await waitForScreen()
 
     const [run, ...otherRuns] = selectRows('SELECT id, status, isStartEstimated, firstShotMs, totalMs FROM runs')
     expect([run.status, run.isStartEstimated, otherRuns]).toEqual(['complete', 0, []])
@@ -130,7 +130,7 @@ describe('the Timer', () => {
     await startRun([900])
 
     act(() => setAppState('background'))
-    await settleScreen()
+    await waitForScreen()
 
     expect(selectRows('SELECT status FROM runs')).toEqual([{ status: 'aborted' }])
     expect(audioDevice.isCapturing()).toBe(false)

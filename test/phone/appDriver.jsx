@@ -11,7 +11,7 @@ import { secureTokenStore } from '../../src/platform/secureTokenStore.js'
 import { loadSqlJs, sqliteDatabases, storageItems } from './nativeModules/index.js'
 
 // Longer than the Timer's guard against a double tap.
-const SETTLING_TIME_MS = 600
+const SCREEN_WAIT_MS = 600
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 340, height: 600 } }, persist () {} }
 
 // `require` defers the entry point until the spy is in place.
@@ -26,11 +26,11 @@ export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync
 export const findNativeViews = predicate => screen.UNSAFE_root.findAll(node => typeof node.type === 'string' && predicate(node))
 
 /** Lets queries finish and gives every view a size, without which the charts draw nothing. */
-export async function settleScreen () {
-  await advanceTime(SETTLING_TIME_MS / 3)
-  await advanceTime(SETTLING_TIME_MS / 3)
+export async function waitForScreen () {
+  await advanceTime(SCREEN_WAIT_MS / 3)
+  await advanceTime(SCREEN_WAIT_MS / 3)
   await act(async () => findNativeViews(view => view.props.onLayout).forEach(view => view.props.onLayout(LAYOUT_EVENT)))
-  await advanceTime(SETTLING_TIME_MS / 3)
+  await advanceTime(SCREEN_WAIT_MS / 3)
 
   // React Native rejects a string outside <Text>, which a browser displays.
   const viewChildren = findNativeViews(view => view.type !== 'Text').flatMap(view => view.children)
@@ -52,7 +52,7 @@ export async function launchApp ({ isFirstLaunch = false } = {}) {
   }
   const Root = getRootComponent()
   render(<Root />)
-  await settleScreen()
+  await waitForScreen()
 }
 
 const findProp = name => screen.UNSAFE_root.findAll(node => node.props[name], { deep: false })[0].props[name]
@@ -62,7 +62,7 @@ export const dispatchAction = action => act(() => findProp('store').dispatch(act
 /** Replaces the whole stack with one screen. */
 export async function openScreen (routeName, parameters) {
   await act(async () => findProp('navigation').reset({ routes: [{ name: routeName, params: parameters }] }))
-  await settleScreen()
+  await waitForScreen()
 }
 
 export const getText = (translationKey, values) => screen.getByText(i18n.t(translationKey, values))
@@ -71,7 +71,7 @@ export const typeText = (labelKey, text) => fireEvent.changeText(screen.getByLab
 
 export async function pressElement (element) {
   fireEvent.press(element)
-  await settleScreen()
+  await waitForScreen()
 }
 
 export const pressButton = (translationKey, values) => pressElement(screen.getByRole('button', { name: i18n.t(translationKey, values), disabled: false }))

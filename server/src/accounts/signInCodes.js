@@ -18,7 +18,7 @@ export async function createChallenge (services, email) {
   try {
     await mailer.sendSignInCode({ email, code, lifetimeMinutes: LIFETIME_MINUTES })
   } catch (cause) {
-    // Retries during a mail outage must not lock the address out. No challenge is stored, so they buy no guesses.
+    // Retries during a mail outage must not lock the address out. No challenge is stored, so they allow no extra attempts.
     await revertRequestCount(services, 'codesPerEmail', email)
     throw cause instanceof ApiError ? cause : new ApiError('mail_unavailable', 'The sign-in mail was not sent; retry later.', { cause })
   }

@@ -44,7 +44,7 @@ export function connectDatabase (databaseUrl) {
       throw createUnavailableError(cause)
     })
     let transientError
-    async function query (text, values) {
+    async function runQuery (text, values) {
       if (transientError) throw transientError
       try {
         return await client.query({ text, values, name: values && getStatementName(text) })
@@ -55,7 +55,7 @@ export function connectDatabase (databaseUrl) {
       }
     }
     try {
-      return await callback({ query })
+      return await callback({ query: runQuery })
     } finally {
       // Given an error, the pool closes the connection, which rolls back its transaction.
       client.release(transientError)

@@ -16,13 +16,13 @@ export async function createFilePhotoStore (directory) {
     /** Writes the async iterable `chunks` to a temporary file. The caller calls `discard` whether or not it commits. */
     async stageFile (chunks) {
       const stagedPath = path.join(stagingDirectory, randomUUID())
-      const discard = () => rm(stagedPath, { force: true })
+      const discardFile = () => rm(stagedPath, { force: true })
       try {
         await writeFile(stagedPath, chunks, { mode: 0o600, flush: true })
         const { size } = await stat(stagedPath)
-        return { byteCount: size, commit: key => moveFile(stagedPath, path.join(directory, key)), discard }
+        return { byteCount: size, commit: key => moveFile(stagedPath, path.join(directory, key)), discard: discardFile }
       } catch (error) {
-        await discard()
+        await discardFile()
         throw error
       }
     },

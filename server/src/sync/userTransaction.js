@@ -16,13 +16,13 @@ const UPSERT_SQL = Object.fromEntries(Object.values(TABLES).map(table => [table.
 export function runUserTransaction (database, userId, callback) {
   return database.runTransaction(async connection => {
     let pendingWrite
-    async function query (text, values) {
+    async function runQuery (text, values) {
       await pendingWrite
       return connection.query(text, values)
     }
 
     // The outer query reads the clock after the lock is granted.
-    const { rows: [user] } = await query(
+    const { rows: [user] } = await runQuery(
       'SELECT last_changed_at, clock_timestamp() FROM (SELECT last_changed_at FROM users WHERE id = $1 FOR UPDATE) locked_user',
       [userId]
     )
@@ -43,7 +43,7 @@ export function runUserTransaction (database, userId, callback) {
     }
 
     try {
-      return await callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
+      return await callback({ query: runQuery, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
     } finally {
       await pendingWrite
     }

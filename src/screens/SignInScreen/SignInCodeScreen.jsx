@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux'
 import { requestSignInCode, signIn } from '../../store/account/index.js'
 import { Button, Notice, Screen, Text, TextField } from '../../ui/index.js'
 import { useAccountAction } from '../components/useAccountAction.js'
-import { useSignInField } from './components/useSignInField.js'
+import { useSignInField } from './useSignInField.js'
 
 const CODE_PLACEHOLDER = '-'.repeat(LIMITS.signInCodeLength)
 

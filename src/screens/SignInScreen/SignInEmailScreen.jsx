@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux'
 
 import { requestSignInCode } from '../../store/account/index.js'
 import { Button, Screen, Text, TextField } from '../../ui/index.js'
-import { useSignInField } from './components/useSignInField.js'
+import { useSignInField } from './useSignInField.js'
 
 export function SignInEmailScreen ({ navigation }) {
   const { t } = useTranslation()

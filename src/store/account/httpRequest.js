@@ -42,7 +42,7 @@ async function runAbortable ({ timers }, { timeoutMs, signals }, task) {
   assertNotCancelled(signals)
   const controller = new AbortController()
   let abortTask
-  const abortion = new Promise((resolve, reject) => {
+  const abortPromise = new Promise((resolve, reject) => {
     abortTask = error => {
       reject(error)
       controller.abort()
@@ -52,7 +52,7 @@ async function runAbortable ({ timers }, { timeoutMs, signals }, task) {
   const timerId = timers.setTimeout(() => abortTask(createRequestError('timeout', `No response within ${timeoutMs} ms`)), timeoutMs)
   signals.forEach(signal => signal.addEventListener('abort', cancelTask))
   try {
-    return await Promise.race([abortion, task(controller.signal)])
+    return await Promise.race([abortPromise, task(controller.signal)])
   } finally {
     timers.clearTimeout(timerId)
     signals.forEach(signal => signal.removeEventListener('abort', cancelTask))

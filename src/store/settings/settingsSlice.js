@@ -17,7 +17,7 @@ export const settingsSlice = createSlice({
     beepLatencyMs: null
   },
   reducers: {
-    /** Merges `payload`. Moving one end of the delay range past the other takes the other along. */
+    /** Merges `payload`. Moving one end of the delay range past the other moves both. */
     updateSettings (state, { payload }) {
       Object.assign(state, payload)
       if ('delayMinMs' in payload) state.delayMaxMs = Math.max(state.delayMinMs, state.delayMaxMs)

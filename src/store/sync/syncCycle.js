@@ -32,7 +32,7 @@ async function syncRecords (cycle) {
     cycle.reportProgress(null)
   } catch (error) {
     cycle.assertActive()
-    // Everything that was due has missed its turn, and backs off together so that the push order holds.
+    // Every due row counts a failed attempt, so that they back off together and the push order holds.
     await database.runTransaction(transaction => QUEUE_TABLES.forEach(tableName =>
       recordFailedAttempt(transaction, { tableName, condition: DUE_CONDITION }, error, platform.clock.getTime())))
     throw error

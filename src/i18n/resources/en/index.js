@@ -4,11 +4,11 @@ import drills from './drills.json'
 import firearms from './firearms.json'
 import guide from './guide.json'
 import history from './history.json'
+import home from './home.json'
 import photos from './photos.json'
 import run from './run.json'
 import session from './session.json'
 import settings from './settings.json'
-import home from './home.json'
 import shareCard from './shareCard.json'
 import stats from './stats.json'
 import sync from './sync.json'
@@ -22,14 +22,14 @@ export const en = {
   firearms,
   guide,
   history,
+  home,
   photos,
   run,
   session,
   settings,
-  sync,
-  timer,
   shareCard,
   stats,
-  home,
+  sync,
+  timer,
   transfer
 }

@@ -10,7 +10,7 @@ export function DeleteAccountDialog ({ onDismiss }) {
   const dispatch = useDispatch()
   const { runAction, isPending, errorMessage } = useAccountAction(() => dispatch(deleteAccount()))
 
-  // A request in flight cannot be taken back, so the dialog stays until it has an outcome to show.
+  // A request in flight cannot be cancelled, so the dialog stays until it has an outcome to show.
   const actions = (
     <>
       <Button variant="danger" icon="delete-forever-outline" label={t('account.delete.confirm')} isLoading={isPending} onPress={runAction} />

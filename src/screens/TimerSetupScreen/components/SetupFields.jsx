@@ -5,8 +5,8 @@ import { View } from 'react-native'
 import { SectionTitle, SegmentedControl, Stepper, SwitchRow } from '../../../ui/index.js'
 import { ParField } from '../../components/ParField.jsx'
 import { SecondsRow } from '../../components/SecondsRow.jsx'
+import { useSetupEditor } from '../useSetupEditor.js'
 import { RepetitionFields } from './RepetitionFields.jsx'
-import { useSetupEditor } from './useSetupEditor.js'
 
 const DEFAULT_MIN_FIRST_SHOT_MS = 600
 

@@ -99,11 +99,11 @@ export const openTimer = ({ onStatusChange, onLevel, onSeriesEnd }) => (dispatch
   }
 
   /** Closes the microphone; a run in progress is first stopped, drained and saved. */
-  function close () {
+  function closeTimer () {
     isClosed = true
     if (series) stopSeries()
     else releaseDevices()
   }
 
-  return { startSeries, stopSeries, close }
+  return { startSeries, stopSeries, close: closeTimer }
 }

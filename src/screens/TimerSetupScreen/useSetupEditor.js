@@ -2,8 +2,8 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { updateSession } from '../../../store/sessions/index.js'
-import { showToast } from '../../../ui/index.js'
+import { updateSession } from '../../store/sessions/index.js'
+import { showToast } from '../../ui/index.js'
 
 /**
  * Returns `[setup, changeSetup]`. A change shows at once, so that quick taps on a stepper add up, and is saved in the

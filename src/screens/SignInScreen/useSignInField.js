@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useAccountAction } from '../../components/useAccountAction.js'
+import { useAccountAction } from '../components/useAccountAction.js'
 
 /** The props of a sign-in step's one field and its button. Invalid input and a failed request both show beside the field. */
 export function useSignInField ({ schema, invalidMessage, onSubmit }) {
