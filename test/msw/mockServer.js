@@ -7,6 +7,9 @@ import { createMockAuth } from './mockAuth.js'
 import { MOCK_API_URL, createErrorResponse } from './responses.js'
 import { createSyncHandlers } from './syncHandlers.js'
 
+export const PULL_ROUTE = 'GET /sync/pull'
+export const PUSH_ROUTE = 'POST /sync/push'
+
 /**
  * The API in memory, on a fake clock. Its `fetch` goes into the platform object, so no global is patched.
  * A route is a method and a path, as in 'POST /sync/push'.

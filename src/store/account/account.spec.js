@@ -1,6 +1,6 @@
 import { flushPromises } from '../../../test/fakes/index.js'
 import {
-  createMockServer, delayResponse, dropRequest, dropResponse, refuseRequest, respondWithHtml, runBeforeResponse
+  PULL_ROUTE, createMockServer, delayResponse, dropRequest, dropResponse, refuseRequest, respondWithHtml, runBeforeResponse
 } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice, syncDevices } from '../../../test/sync/index.js'
 import { downloadPhoto } from '../sync/index.js'
@@ -125,7 +125,7 @@ describe('sign-out', () => {
 
   it('discards a pull response that arrives after another user has signed in', async () => {
     await device.syncNow()
-    server.addFault('GET /sync/pull', delayResponse(5000), 1)
+    server.addFault(PULL_ROUTE, delayResponse(5000), 1)
     device.syncNow()
     await server.clock.advanceTime(1000)
     await device.dispatch(signOut())

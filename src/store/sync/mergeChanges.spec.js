@@ -1,5 +1,5 @@
 import { buildFirearm, buildRun } from '../../../test/fakes/index.js'
-import { createMockServer, runBeforeResponse } from '../../../test/msw/index.js'
+import { PULL_ROUTE, PUSH_ROUTE, createMockServer, runBeforeResponse } from '../../../test/msw/index.js'
 import { createTestDevice, syncDevices } from '../../../test/sync/index.js'
 import { deleteFirearm } from '../firearms/index.js'
 import { deleteRun, restoreRun, saveRun } from '../runs/index.js'
@@ -16,7 +16,7 @@ beforeEach(async () => {
 })
 
 async function syncBetweenPullAndPush (outerDevice, innerDevice) {
-  server.addFault('GET /sync/pull', runBeforeResponse(innerDevice.syncNow), 1)
+  server.addFault(PULL_ROUTE, runBeforeResponse(innerDevice.syncNow), 1)
   await outerDevice.syncNow()
 }
 
@@ -132,7 +132,7 @@ describe('clock skew', () => {
     first.clockSkewMs = ONE_DAY_MS
     await first.saveRecord('firearm', buildFirearm())
     await first.syncNow()
-    const [item] = JSON.parse(server.getRequests('POST /sync/push')[0].body)
+    const [item] = JSON.parse(server.getRequests(PUSH_ROUTE)[0].body)
     expect(Date.parse(item.updatedAt)).toBe(server.clock.getTime())
   })
 })

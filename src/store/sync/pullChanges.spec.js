@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
 import { buildFirearm } from '../../../test/fakes/index.js'
-import { createMockServer, dropRequest, runBeforeResponse } from '../../../test/msw/index.js'
+import { PULL_ROUTE, createMockServer, dropRequest, runBeforeResponse } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
 import { getStats } from '../stats/index.js'
 import { getSyncStatus } from './syncStatus.js'
-
-const PULL = 'GET /sync/pull'
 
 let server, writer, reader
 
@@ -39,15 +37,15 @@ describe('pull', () => {
     await writer.syncNow()
     await writer.saveRecord('session', { id: session.id, notes: 'Grip' })
     await writer.syncNow()
-    server.addFault(PULL, runBeforeResponse(() => server.addFault(PULL, dropRequest, 1)), 1)
+    server.addFault(PULL_ROUTE, runBeforeResponse(() => server.addFault(PULL_ROUTE, dropRequest, 1)), 1)
     await reader.syncNow()
     expect(await reader.readTable('runs')).toHaveLength(500)
     expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 0 })
     expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: true })
 
-    const requestCount = server.getRequests(PULL).length
+    const requestCount = server.getRequests(PULL_ROUTE).length
     await reader.syncNow()
-    expect(server.getRequests(PULL)).toHaveLength(requestCount + 1)
+    expect(server.getRequests(PULL_ROUTE)).toHaveLength(requestCount + 1)
     expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 600 })
     expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: false })
   })
@@ -55,7 +53,7 @@ describe('pull', () => {
   it('keeps an edit made while the page was in flight', async () => {
     const { id } = await reader.saveRecord('firearm', buildFirearm())
     await reader.syncNow()
-    server.addFault(PULL, runBeforeResponse(() => reader.saveRecord('firearm', { id, name: 'Renamed' })), 1)
+    server.addFault(PULL_ROUTE, runBeforeResponse(() => reader.saveRecord('firearm', { id, name: 'Renamed' })), 1)
     await reader.syncNow()
     expect(await reader.getRecord('firearm', id)).toMatchObject({ name: 'Renamed' })
   })

@@ -1,12 +1,10 @@
 import { buildFirearm, buildRun } from '../../../test/fakes/index.js'
-import { createMockServer, dropRequest, dropResponse, runBeforeResponse } from '../../../test/msw/index.js'
+import { PUSH_ROUTE, createMockServer, dropRequest, dropResponse, runBeforeResponse } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
 import { deleteFirearm } from '../firearms/index.js'
 import { deleteRun } from '../runs/index.js'
 import { deleteSession } from '../sessions/index.js'
 import { timerSlice } from '../timer/index.js'
-
-const PUSH = 'POST /sync/push'
 
 let server, device
 
@@ -16,7 +14,7 @@ beforeEach(async () => {
 })
 
 const getServerRecord = id => server.getAccount(DEFAULT_EMAIL).getRecord(id)
-const getBatches = () => server.getRequests(PUSH).map(request => JSON.parse(request.body))
+const getBatches = () => server.getRequests(PUSH_ROUTE).map(request => JSON.parse(request.body))
 
 describe('push', () => {
   it('sends upserts parents first, then deletes children first, whatever the order of the edits', async () => {
@@ -37,12 +35,12 @@ describe('push', () => {
     for (let index = 0; index < 30; index++) await device.addSession({ runCount: 0, notes: '的'.repeat(4000) })
     await device.syncNow()
     expect(getBatches().map(items => items.length)).toEqual([500, 11, 20, 10])
-    expect(Math.max(...server.getRequests(PUSH).map(request => Buffer.byteLength(request.body)))).toBeLessThanOrEqual(256 * 1024)
+    expect(Math.max(...server.getRequests(PUSH_ROUTE).map(request => Buffer.byteLength(request.body)))).toBeLessThanOrEqual(256 * 1024)
   })
 
   it('keeps an edit made while its record is being pushed', async () => {
     const { id } = await device.saveRecord('firearm', buildFirearm())
-    server.addFault(PUSH, runBeforeResponse(() => device.saveRecord('firearm', { id, name: 'Renamed' })), 1)
+    server.addFault(PUSH_ROUTE, runBeforeResponse(() => device.saveRecord('firearm', { id, name: 'Renamed' })), 1)
     await device.syncNow()
     expect(await device.getRecord('firearm', id)).toMatchObject({ name: 'Renamed' })
     expect(getServerRecord(id)).toMatchObject({ name: 'Renamed' })
@@ -68,7 +66,7 @@ describe('push', () => {
   it('repeats a push whose response was lost, and changes nothing by it', async () => {
     await device.addSession()
     const log = await device.readLog()
-    server.addFault(PUSH, dropResponse, 1)
+    server.addFault(PUSH_ROUTE, dropResponse, 1)
     await server.clock.advanceTime(10_000)
     expect(getBatches()).toHaveLength(2)
     expect(await device.readLog()).toEqual(log)
@@ -79,7 +77,7 @@ describe('push', () => {
     const firearm = await device.saveRecord('firearm', buildFirearm())
     const { session, runs } = await device.addSession({ firearmId: firearm.id })
     await device.syncNow()
-    server.addFault(PUSH, dropRequest, 1)
+    server.addFault(PUSH_ROUTE, dropRequest, 1)
     await device.dispatch(deleteRun(runs[0].id))
     await server.clock.advanceTime(2000)
     await device.dispatch(deleteSession(session.id))

@@ -1,10 +1,8 @@
 import { buildFirearm } from '../../../test/fakes/index.js'
-import { createMockServer, delayResponse, dropRequest, refuseRequest, respondWithHtml } from '../../../test/msw/index.js'
+import { PULL_ROUTE, PUSH_ROUTE, createMockServer, delayResponse, dropRequest, refuseRequest, respondWithHtml } from '../../../test/msw/index.js'
 import { createTestDevice } from '../../../test/sync/index.js'
 import { getSyncStatesBySessionId } from '../db/index.js'
 
-const PULL = 'GET /sync/pull'
-const PUSH = 'POST /sync/push'
 const TWO_HOURS_MS = 2 * 3600_000
 
 let server, device
@@ -21,18 +19,18 @@ async function reconnectDevice () {
 
 describe('failed attempts', () => {
   it('backs off 5 s, 30 s, 2 min, then 10 min, and marks the item `error` after ten attempts', async () => {
-    server.addFault(PUSH, dropRequest)
+    server.addFault(PUSH_ROUTE, dropRequest)
     const { session } = await device.addSession({ runCount: 0 })
     await server.clock.advanceTime(TWO_HOURS_MS)
 
-    const timesMs = server.getRequests(PUSH).map(request => request.timeMs)
+    const timesMs = server.getRequests(PUSH_ROUTE).map(request => request.timeMs)
     expect(timesMs.slice(1).map((timeMs, index) => (timeMs - timesMs[index]) / 1000)).toEqual([5, 30, 120, 600, 600, 600, 600, 600, 600])
     expect(await getSyncStatesBySessionId(device.getDatabase(), [session.id]))
       .toMatchObject({ [session.id]: { syncState: 'error', errorCode: 'network_failure' } })
   })
 
   it('times a request out after exactly 15 s', async () => {
-    server.addFault(PUSH, delayResponse(20_000))
+    server.addFault(PUSH_ROUTE, delayResponse(20_000))
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(2000 + 14_999)
     expect(await device.readTable('outbox')).toMatchObject([{ attempts: 0 }])
@@ -41,12 +39,12 @@ describe('failed attempts', () => {
   })
 
   it.each([
-    ['a 503', PUSH, refuseRequest('unavailable'), 'unavailable'],
-    ['a captive portal\'s 200', PUSH, respondWithHtml(200), 'invalid_response'],
-    ['a proxy\'s 403', PUSH, respondWithHtml(403), 'invalid_response'],
-    ['too few results', PUSH, () => Response.json({ results: [], serverTime: '2027-01-07T12:00:02.000Z' }), 'invalid_response'],
-    ['a failed pull', PULL, dropRequest, 'network_failure'],
-    ['a refused pull', PULL, refuseRequest('invalid_request'), 'invalid_request']
+    ['a 503', PUSH_ROUTE, refuseRequest('unavailable'), 'unavailable'],
+    ['a captive portal\'s 200', PUSH_ROUTE, respondWithHtml(200), 'invalid_response'],
+    ['a proxy\'s 403', PUSH_ROUTE, respondWithHtml(403), 'invalid_response'],
+    ['too few results', PUSH_ROUTE, () => Response.json({ results: [], serverTime: '2027-01-07T12:00:02.000Z' }), 'invalid_response'],
+    ['a failed pull', PULL_ROUTE, dropRequest, 'network_failure'],
+    ['a refused pull', PULL_ROUTE, refuseRequest('invalid_request'), 'invalid_request']
   ])('counts %s as one attempt, since the server has not refused the item', async (title, route, fault, errorCode) => {
     server.addFault(route, fault)
     await device.saveRecord('firearm', buildFirearm())
@@ -60,7 +58,7 @@ describe('failed attempts', () => {
     ['on reconnect', reconnectDevice],
     ['on "Sync now"', () => device.syncNow()]
   ])('sends an exhausted item again %s', async (title, triggerRetry) => {
-    server.addFault(PUSH, dropRequest, 10)
+    server.addFault(PUSH_ROUTE, dropRequest, 10)
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(TWO_HOURS_MS)
     expect(await device.getSyncSummary()).toMatchObject({ errorCount: 1 })
@@ -71,7 +69,7 @@ describe('failed attempts', () => {
   })
 
   it('ends a back-off that the device clock has stepped back from', async () => {
-    server.addFault(PUSH, dropRequest, 1)
+    server.addFault(PUSH_ROUTE, dropRequest, 1)
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)
     device.clockSkewMs = -TWO_HOURS_MS
@@ -85,7 +83,7 @@ describe('refusals', () => {
     ['an edit', firearm => device.saveRecord('firearm', { id: firearm.id, name: 'Renamed' })],
     ['"Sync now"', () => device.syncNow()]
   ])('marks a refused item `error` at once, and keeps it until %s', async (title, triggerRetry) => {
-    server.addFault(PUSH, refuseRequest('invalid_request'), 1)
+    server.addFault(PUSH_ROUTE, refuseRequest('invalid_request'), 1)
     const firearm = await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)
     await device.restartApp()

@@ -1,10 +1,7 @@
 import { buildFirearm } from '../../../test/fakes/index.js'
-import { createMockServer, delayResponse } from '../../../test/msw/index.js'
+import { PULL_ROUTE, PUSH_ROUTE, createMockServer, delayResponse } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
 import { timerSlice } from '../timer/index.js'
-
-const PULL = 'GET /sync/pull'
-const PUSH = 'POST /sync/push'
 
 let server, device
 
@@ -18,7 +15,7 @@ const getRequestTimes = route => server.getRequests(route).map(request => reques
 describe('sync triggers', () => {
   it('syncs at launch and every 60 s in the foreground', async () => {
     await server.clock.advanceTime(150_000)
-    expect(getRequestTimes(PULL)).toEqual([0, 60_000, 120_000])
+    expect(getRequestTimes(PULL_ROUTE)).toEqual([0, 60_000, 120_000])
   })
 
   it('writes nothing during a cycle without changes, so that idle screens do not reload', async () => {
@@ -33,7 +30,7 @@ describe('sync triggers', () => {
     await server.clock.advanceTime(1500)
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(10_000)
-    expect(getRequestTimes(PUSH)).toEqual([2000])
+    expect(getRequestTimes(PUSH_ROUTE)).toEqual([2000])
     expect(await device.readTable('outbox')).toEqual([])
   })
 
@@ -43,8 +40,8 @@ describe('sync triggers', () => {
     await server.clock.advanceTime(600_000)
     device.platform.appState.setActive(true)
     await server.clock.advanceTime(0)
-    expect(getRequestTimes(PUSH)).toEqual([0])
-    expect(getRequestTimes(PULL)).toEqual([0, 0, 600_000])
+    expect(getRequestTimes(PUSH_ROUTE)).toEqual([0])
+    expect(getRequestTimes(PULL_ROUTE)).toEqual([0, 0, 600_000])
   })
 
   it('spends no attempts offline, also across a launch, and syncs on reconnect', async () => {
@@ -53,7 +50,7 @@ describe('sync triggers', () => {
     await device.restartApp()
     await server.clock.advanceTime(8 * 3600_000)
     await device.syncNow()
-    expect(getRequestTimes(PULL)).toEqual([0])
+    expect(getRequestTimes(PULL_ROUTE)).toEqual([0])
     expect(await device.readTable('outbox')).toMatchObject([{ attempts: 0, state: 'pending' }])
 
     device.platform.connectivity.setOnline(true)
@@ -62,7 +59,7 @@ describe('sync triggers', () => {
   })
 
   it('spends no attempt on a request that was in flight when the phone went offline', async () => {
-    server.addFault(PUSH, delayResponse(60_000))
+    server.addFault(PUSH_ROUTE, delayResponse(60_000))
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)
     device.platform.connectivity.setOnline(false)
@@ -71,13 +68,13 @@ describe('sync triggers', () => {
   })
 
   it('cancels the cycle when a timed run starts, and starts none until it has ended', async () => {
-    server.addFault(PUSH, delayResponse(5000), 1)
+    server.addFault(PUSH_ROUTE, delayResponse(5000), 1)
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)
     device.dispatch(timerSlice.actions.enterStandby({ repetitionIndex: 0, parMs: null }))
     const requestCount = server.getRequests().length
     await server.clock.advanceTime(120_000)
-    expect(server.getRequests(PUSH)[0].signal.aborted).toBe(true)
+    expect(server.getRequests(PUSH_ROUTE)[0].signal.aborted).toBe(true)
     expect(server.getRequests()).toHaveLength(requestCount)
     expect(await device.readTable('outbox')).toMatchObject([{ attempts: 0 }])
 
@@ -87,12 +84,12 @@ describe('sync triggers', () => {
   })
 
   it('runs one cycle at a time, and one more for all the requests made meanwhile', async () => {
-    server.addFault(PULL, delayResponse(1000))
+    server.addFault(PULL_ROUTE, delayResponse(1000))
     device.syncNow()
     await server.clock.advanceTime(500)
     device.syncNow()
     device.syncNow()
     await server.clock.advanceTime(10_000)
-    expect(getRequestTimes(PULL)).toEqual([0, 0, 1000])
+    expect(getRequestTimes(PULL_ROUTE)).toEqual([0, 0, 1000])
   })
 })

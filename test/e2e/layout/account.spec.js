@@ -4,9 +4,9 @@ import { LIMITS } from '@beepmark/protocol'
 
 import { setSignedOut } from '../../../src/store/account/accountSlice.js'
 import { updateSyncState } from '../../../src/store/sync/syncSlice.js'
-import { buildRun, buildSession, checkLayout, chooseFiles, createTargetPhoto, expect, openLastSession, pressButton, test } from '../support/index.js'
+import { buildRun, buildSession, checkScreen, chooseFiles, createTargetPhoto, expect, openLastSession, pressButton, test } from '../support/index.js'
 import {
-  corruptPushedSessions, expectSyncStatus, getVisibleText, interceptRequests, openAccountSection, pushOutbox, reconnectDevice,
+  corruptPushedSessions, expectSyncStatus, interceptRequests, openAccountSection, pushOutbox, reconnectDevice,
   removePhotoFiles, submitCode, submitEmail
 } from '../sync/interactions.js'
 
@@ -16,11 +16,6 @@ const createLongestEmail = () =>
 // A captive portal's answer has the longest error message.
 const simulateCaptivePortal = (device, path) => interceptRequests(device, path, route =>
   route.fulfill({ contentType: 'text/html', headers: { 'access-control-allow-origin': '*' }, body: '<h1>Range Wi-Fi</h1>' }))
-
-async function checkScreen (page, name, visibleText) {
-  await expect(getVisibleText(page, visibleText)).toBeVisible()
-  await checkLayout(page, name)
-}
 
 test('the sign-in screens', async ({ openDevice }) => {
   const device = await openDevice({ isSignedIn: false, email: createLongestEmail() })

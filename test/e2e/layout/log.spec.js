@@ -1,5 +1,5 @@
 import {
-  buildFirearm, buildRun, buildSession, checkLayout, chooseFiles, createTargetPhoto, expect, fillField, getPicker, getVisibleText,
+  buildFirearm, buildRun, buildSession, checkLayout, checkScreen, chooseFiles, createTargetPhoto, expect, fillField, getPicker,
   openLastSession, pressButton, test
 } from '../support/index.js'
 
@@ -14,11 +14,6 @@ async function insertLongestRecords (device) {
     { timesMs: [900], status: 'aborted' }
   ].map((fields, index) => buildRun({ sessionId: session.id, beepAt: new Date(index * 1000).toISOString(), ...fields }))
   await device.insertRecords({ firearms: [firearm, buildFirearm({ archived: true })], sessions: [session], runs })
-}
-
-async function checkScreen (page, name, visibleText) {
-  await expect(getVisibleText(page, visibleText).first()).toBeVisible()
-  await checkLayout(page, name)
 }
 
 test('the screens of an empty log', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { createApiClient } from '../../server/apiClient.js'
-import { buildSession, expect, pressButton, test } from '../support/index.js'
+import { buildSession, expect, getVisibleText, pressButton, test } from '../support/index.js'
 import {
-  FAILED_REQUEST_PATTERN, dropRequests, expectSyncStatus, getVisibleText, openAccountSection, pushOutbox, reconnectDevice, signIn
+  FAILED_REQUEST_PATTERN, dropRequests, expectSyncStatus, openAccountSection, pushOutbox, reconnectDevice, signIn
 } from './interactions.js'
 
 const getLastSessionCard = page => page.getByRole('button', { name: /Last session/ })

@@ -3,8 +3,6 @@ import { expect, fillField, pressButton } from '../support/index.js'
 /** Chromium's log line for a request that failed or got an error status. */
 export const FAILED_REQUEST_PATTERN = /^Failed to load resource/
 
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last()
-
 /** Waits until Home's status button reports `statusText`. */
 export function expectSyncStatus (page, statusText) {
   return expect(page.getByRole('button', { name: `Sync status: ${statusText}`, exact: true })).toBeVisible()

@@ -1,5 +1,5 @@
-import { expect, pressButton, test } from '../support/index.js'
-import { dropRequests, getVisibleText, readEmailedCode, signIn, submitCode, submitEmail } from './interactions.js'
+import { expect, getVisibleText, pressButton, test } from '../support/index.js'
+import { dropRequests, readEmailedCode, signIn, submitCode, submitEmail } from './interactions.js'
 
 test('acceptance 1: the Guide follows the first sign-in, and later launches go straight to Home', async ({ openDevice }) => {
   const device = await openDevice({ isFreshInstall: true })

@@ -1,9 +1,11 @@
 import { createApiClient } from '../../server/apiClient.js'
 import { buildUpsert } from '../../server/pushItems.js'
-import { buildRun, buildSession, chooseFiles, createTargetPhoto, expect, getTile, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  buildRun, buildSession, chooseFiles, createTargetPhoto, expect, getTile, getVisibleText, openLastSession, pressButton, test
+} from '../support/index.js'
 import { NO_DELAY_SETTINGS, openTimer, waitForRuns } from '../support/timerPage.js'
 import {
-  corruptPushedSessions, dropRequests, expectSyncStatus, getVisibleText, openAccountSection, pushOutbox, reconnectDevice, removePhotoFiles
+  corruptPushedSessions, dropRequests, expectSyncStatus, openAccountSection, pushOutbox, reconnectDevice, removePhotoFiles
 } from './interactions.js'
 
 const getIcon = (page, name) => page.getByRole('img', { name, exact: true })

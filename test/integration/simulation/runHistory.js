@@ -5,7 +5,7 @@ import { createFakeClock, flushPromises } from '../../fakes/index.js'
 import { createTestDevice } from '../../sync/index.js'
 import { assertConverged, assertLastWriteWins, assertNothingLost, assertPhotosVisible, readServerLog } from './invariants.js'
 import { createSimulatedNetwork } from './network.js'
-import { createRandomSource } from './random.js'
+import { createChoiceSource } from './random.js'
 import { createSimulatedUser } from './simulatedUser.js'
 
 const DEVICE_COUNT = 3
@@ -53,7 +53,7 @@ const STEPS = {
 }
 
 async function createHistory (server, seed) {
-  const random = createRandomSource(seed)
+  const random = createChoiceSource(seed)
   const { clock, timers } = createFakeClock()
   const network = createSimulatedNetwork(server, clock)
   const email = `${randomUUID()}@example.com`

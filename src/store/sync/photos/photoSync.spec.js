@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { createMockServer, delayResponse, dropRequest, respondWithHtml, runBeforeResponse } from '../../../../test/msw/index.js'
+import { PUSH_ROUTE, createMockServer, delayResponse, dropRequest, respondWithHtml, runBeforeResponse } from '../../../../test/msw/index.js'
 import { buildJpegBytes } from '../../../../test/server/pushItems.js'
 import { createTestDevice, syncDevices } from '../../../../test/sync/index.js'
 import { signOut } from '../../account/index.js'
@@ -25,7 +25,7 @@ const getSessionStatus = async () => (await getSyncStatesBySessionId(owner.getDa
 
 describe('photo upload', () => {
   it('sends the bytes only after the records, and without the access token', async () => {
-    server.addFault('POST /sync/push', dropRequest, 1)
+    server.addFault(PUSH_ROUTE, dropRequest, 1)
     await owner.syncNow()
     expect(server.getRequests(UPLOAD)).toEqual([])
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test'
 import { VIEWPORTS } from '../browser.js'
 import { getConsoleErrors } from '../consoleErrors.js'
+import { getVisibleText } from '../interactions.js'
 import { inspectPage } from './inspectPage.js'
 import { writeCombinedScreenshot } from './screenshots.js'
 
@@ -54,4 +55,10 @@ export function checkLayout (page, name) {
     ]
     expect(violations, `layout violations in ${name}`).toEqual([])
   }, { box: true })
+}
+
+/** Waits until `visibleText` is shown, then checks the layout. */
+export async function checkScreen (page, name, visibleText) {
+  await expect(getVisibleText(page, visibleText).first()).toBeVisible()
+  await checkLayout(page, name)
 }
