@@ -1,15 +1,18 @@
-import { createContext, useContext, useMemo } from 'react'
+import { weakMapMemoize } from '@reduxjs/toolkit'
+import { createContext, useContext } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { THEMES } from './themes.js'
 
 export const ThemeContext = createContext(THEMES.dark)
 
+const getStyleSheet = weakMapMemoize((createStyles, theme) => StyleSheet.create(createStyles(theme)))
+
 export function useTheme () {
   return useContext(ThemeContext)
 }
 
-/** Returns `createStyles(theme)`, recomputed when the theme changes. `createStyles` is a module-level function. */
+/** Returns `createStyles(theme)`, computed once per theme. `createStyles` is a module-level function. */
 export function useStyles (createStyles) {
-  const theme = useTheme()
-  return useMemo(() => createStyles(theme), [createStyles, theme])
+  return getStyleSheet(createStyles, useTheme())
 }

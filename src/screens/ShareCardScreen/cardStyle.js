@@ -1,4 +1,4 @@
-import { THEMES } from '../../styles/index.js'
+import { THEMES } from '../../styles/themes.js'
 
 // The card is drawn in the pixels of its PNG, and looks the same in both themes.
 export const CARD_SIZE = { widthPx: 1080, heightPx: 1920 }

@@ -1,7 +1,7 @@
 import { createSqlQuery, databaseApi } from '../db/index.js'
 import { getDrillNames, getLatestSession, getQuickStartTemplate, getRecentLocations, getSession } from './sessionQueries.js'
 
-const sessionsSlice = databaseApi.injectEndpoints({
+export const sessionsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     session: build.query(createSqlQuery(['sessions', 'firearms'], getSession)),
     latestSession: build.query(createSqlQuery(['sessions', 'firearms'], getLatestSession)),

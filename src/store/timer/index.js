@@ -1,5 +1,6 @@
 export * from './actions/openCalibration.js'
 export * from './actions/openTimer.js'
+export { preloadTimer } from './actions/preloadTimer.js'
 export { retryFailedSaves } from './actions/saveTimedRun.js'
 export * from './calibrationsSlice.js'
 export * from './timerSlice.js'

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { startQuickSession, useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
+import { preloadTimer } from '../../../store/timer/index.js'
 import { Button, ButtonRow } from '../../../ui/index.js'
 import { useAction } from '../../components/useAction.js'
 
@@ -14,6 +15,7 @@ export function HomeActions () {
 
   const [handleQuickStart] = useAction(async () => {
     const session = await dispatch(startQuickSession())
+    await dispatch(preloadTimer(session.id))
     navigation.navigate('Timer', { sessionId: session.id })
   })
 
