@@ -1,5 +1,7 @@
+import { LIMITS } from '@beepmark/protocol'
+
 import { createShotDetector } from './shotDetector.js'
-import { MAX_SENSITIVITY, MIN_SENSITIVITY, getThresholdDb } from './thresholds.js'
+import { getThresholdDb } from './thresholds.js'
 
 export const CALIBRATION_SHOT_COUNT = 3
 
@@ -16,7 +18,7 @@ function findSensitivity (weakestShotDb, loudestOtherDb) {
   const idealThresholdDb = Math.max(weakestShotDb - PREFERRED_MARGIN_DB, (weakestShotDb + loudestOtherDb) / 2)
   const getDistanceDb = sensitivity => Math.abs(getThresholdDb(sensitivity) - idealThresholdDb)
   let bestSensitivity = null
-  for (let sensitivity = MIN_SENSITIVITY; sensitivity <= MAX_SENSITIVITY; sensitivity++) {
+  for (let sensitivity = LIMITS.minSensitivity; sensitivity <= LIMITS.maxSensitivity; sensitivity++) {
     const thresholdDb = getThresholdDb(sensitivity)
     if (Math.min(weakestShotDb - thresholdDb, thresholdDb - loudestOtherDb) < MIN_MARGIN_DB) continue
     if (bestSensitivity === null || getDistanceDb(sensitivity) < getDistanceDb(bestSensitivity)) bestSensitivity = sensitivity

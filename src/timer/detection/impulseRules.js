@@ -11,6 +11,8 @@ const ABRUPT_RISE_DB = 20
 const MIN_DECAY_DB = 5
 // A gunshot that overloads the microphone or fills a room does not decay at once, and can even grow.
 const MAX_GROWTH_DB = 9
+// With a smaller rise, the first consonant of speech would count as such a shot.
+const MIN_SUSTAINED_RISE_AFTER_QUIET_DB = 12
 // In dry fire, a sound that hardly decays is the rustle of a draw, unless it is very abrupt.
 const MAX_RUSTLE_DECAY_DB = 2
 const MAX_RUSTLE_RISE_DB = 30
@@ -55,10 +57,11 @@ function isPartOfNoise ({ attackDb, riseDb, isOverloaded }, { noiseDb }, isInStr
   return attackDb < noiseDb + MIN_NOISE_MARGIN_DB
 }
 
-function isSustainedShot (sound, { mode }, isInString) {
+function isSustainedShot (sound, { mode, isAfterQuiet }, isInString) {
   // Whatever is sounding when the stream starts seems abrupt.
   if (sound.onsetFrame <= 0) return false
-  if (!isInString && sound.riseDb < ABRUPT_RISE_DB) return false
+  const minRiseDb = mode === 'live' && isAfterQuiet ? MIN_SUSTAINED_RISE_AFTER_QUIET_DB : ABRUPT_RISE_DB
+  if (!isInString && sound.riseDb < minRiseDb) return false
   if (mode === 'dry' && sound.decayDb < MAX_RUSTLE_DECAY_DB && sound.riseDb < MAX_RUSTLE_RISE_DB && !sound.isOverloaded) return false
   return (sound.isOverloaded || sound.decayDb >= -MAX_GROWTH_DB) && sound.getPeriodicity() <= MAX_PERIODICITY
 }

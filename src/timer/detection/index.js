@@ -1,4 +1,4 @@
 export { createBeepDetector } from './beepDetector.js'
 export { CALIBRATION_SHOT_COUNT, createCalibration } from './calibration.js'
 export { MAX_DETECTION_LATENCY_MS, createShotDetector } from './shotDetector.js'
-export { MAX_SENSITIVITY, MIN_SENSITIVITY, REFRACTORY_MS, getThresholdDb } from './thresholds.js'
+export { REFRACTORY_MS, getThresholdDb } from './thresholds.js'

@@ -120,6 +120,11 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     expect(getShotTimes([[0, normalizePeak(mixSignal({ sampleRate, durationMs: 1200, sounds }), -4)]])).toEqual(timesMs)
   })
 
+  test('a distant shot that fills a room counts after a quiet second, although it is only 14 dB above the noise', () => {
+    const shot = createNoise({ sampleRate, durationMs: 80, peakDb: -32, seed: 3 })
+    expect(getShotTimes([[1200, shot]], { sensitivity: 8, noiseDb: -46 })).toEqual([1200])
+  })
+
   test('claps that differ by 12 dB all count', () => {
     const sounds = [-3, -15, -4, -16].map((peakDb, index) => [100 + 300 * index, createClap(peakDb, index)])
     expect(getShotTimes(sounds)).toEqual([100, 400, 700, 1000])

@@ -1,6 +1,3 @@
-export const MIN_SENSITIVITY = 1
-export const MAX_SENSITIVITY = 10
-
 /** Time after a shot's onset in which no other impulse counts, by mode. */
 export const REFRACTORY_MS = Object.freeze({ live: 80, dry: 150 })
 
