@@ -30,7 +30,7 @@ async function parseFile ({ filePath, dateOrder }) {
   const { columnKeys, duplicateHeader } = matchHeaders(table)
   if (duplicateHeader) throw new CsvError('duplicateColumn', { column: duplicateHeader })
 
-  const { sessions, errors } = await parseTable(table, { columnKeys, dateOrder })
+  const { sessions, errors } = await parseTable(table, { columnKeys, dateOrder, nowMs: Date.now() })
   const runs = sessions
     .flatMap(session => session.runs.map(run => ({ session, run })))
     .sort((a, b) => a.run.rowNumber - b.run.rowNumber)

@@ -50,6 +50,17 @@ test('a firearm of the catalog is reused whatever its letter case', async () => 
   expect(await device.database.findRecords('session')).toMatchObject([{ firearmId: firearm.id }])
 })
 
+test.each(['P320', 'p320'])('of two firearms that differ only in letter case, a row that names %s gets that one', async name => {
+  for (const storedName of ['P320', 'p320']) await device.saveRecord('firearm', buildFirearm({ name: storedName }))
+  await importText(device, TEXT.replaceAll('P320', name))
+  const [{ firearmId }] = await device.database.findRecords('session')
+  expect(await device.database.getRecord('firearm', firearmId)).toMatchObject({ name })
+})
+
+test('a year that is mistyped into the future is a bad row, since it would stay the last session', async () => {
+  expect(await importText(device, `${TEXT}2062-03-25,P320,1,2,`)).toMatchObject({ runCount: 3, errors: [{ row: 5, code: 'futureDate' }] })
+})
+
 describe('a second import', () => {
   beforeEach(() => importText(device, TEXT))
 
@@ -74,6 +85,22 @@ describe('a second import', () => {
   test('of a file that has grown adds the new rows and notes to their session', async () => {
     expect(await importText(device, `${TEXT}2026-03-25,P320,1.2,3,tired`)).toMatchObject({ runCount: 1, existingRunCount: 3 })
     expect(await device.database.findRecords('session')).toMatchObject([{ notes: 'windy\ntired' }])
+  })
+
+  test('keeps a new note that is a part of a stored one', async () => {
+    await importText(device, `${TEXT}2026-03-25,P320,1.2,3,wind`)
+    expect(await device.database.findRecords('session')).toMatchObject([{ notes: 'windy\nwind' }])
+  })
+
+  test("starts another session for new rows whose notes would exceed their session's limit", async () => {
+    const [session] = await selectIds('sessions')
+    const notes = 'x'.repeat(4000)
+    await device.dispatch(updateSession(session.id, { notes }))
+    const text = `${TEXT}2026-03-25,P320,1.2,3,tired`
+
+    expect(await importText(device, text)).toMatchObject({ runCount: 1 })
+    expect(await importText(device, text)).toMatchObject({ runCount: 0 })
+    expect(await device.database.findRecords('session', '1 ORDER BY notes')).toMatchObject([{ notes: 'windy\ntired' }, { notes }])
   })
 
   test('of another sheet keeps a row that only coincides with an imported one', async () => {

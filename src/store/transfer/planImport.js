@@ -1,3 +1,6 @@
+import { LIMITS } from '@beepmark/protocol'
+import { group } from 'd3-array'
+
 import { getGroupKey } from '../../tools/csv/index.js'
 import { getCountedShots } from '../../tools/shots.js'
 import { deriveId, getRunSignature } from './importIds.js'
@@ -15,8 +18,7 @@ async function loadLogIndex (database) {
     database.query('SELECT id, sessionId, source FROM runs WHERE deleted = 0')
   ])
   const groupKeysBySessionId = new Map(sessionRows.map(row => [row.id, getGroupKey({ ...row, timeMs: Date.parse(row.date) })]))
-  const sessionIdsByGroupKey = new Map()
-  for (const [id, groupKey] of groupKeysBySessionId) sessionIdsByGroupKey.set(groupKey, [...sessionIdsByGroupKey.get(groupKey) ?? [], id])
+  const sessionIdsByGroupKey = group(groupKeysBySessionId.keys(), id => groupKeysBySessionId.get(id))
   const sessionIdsByRunId = new Map(runRows.filter(row => groupKeysBySessionId.has(row.sessionId)).map(row => [row.id, row.sessionId]))
   const datesBySessionId = new Map(sessionRows.map(row => [row.id, row.date]))
   return { runRows, datesBySessionId, groupKeysBySessionId, sessionIdsByGroupKey, sessionIdsByRunId }
@@ -69,9 +71,19 @@ function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKe
   }
 }
 
+/** Adds new rows to a stored session, with the lines of notes that it lacks. If those do not fit, the rows start another session. */
+async function planExtension (database, { session, sessionId, runs }) {
+  const { notes: storedNotes } = await database.getRecord('session', sessionId)
+  const storedLines = storedNotes.split('\n')
+  const notes = [storedNotes, ...session.notes.split('\n').filter(line => !storedLines.includes(line))].filter(Boolean).join('\n')
+  if (notes.length <= LIMITS.notesLength) return { session, sessionId, runs, changedNotes: notes === storedNotes ? null : notes }
+  const id = deriveId('session', runs[0].run.id)
+  return { session: { ...session, id }, sessionId: id, runs, isNewSession: true }
+}
+
 /**
  * Compares session drafts with the log. Returns `{ newFirearms, newSessions, additions, existingRunCount }`. An addition is
- * `{ session, sessionId, isNewSession, runs }`, where `runs` holds `{ run, index }` for each of the draft's runs that the log lacks.
+ * `{ session, sessionId, runs, isNewSession, changedNotes }`, where `runs` holds `{ run, index }` for each run that the log lacks.
  */
 export async function planImport (database, sessionDrafts, onProgress) {
   const logIndex = await loadLogIndex(database)
@@ -92,8 +104,8 @@ export async function planImport (database, sessionDrafts, onProgress) {
       else runs.push({ run, index })
     }
     existingRunCount += session.runs.length - runs.length
-    const isNewSession = !logIndex.groupKeysBySessionId.has(sessionId)
-    if (isNewSession || runs.length > 0) additions.push({ session, sessionId, isNewSession, runs })
+    if (!logIndex.groupKeysBySessionId.has(sessionId)) additions.push({ session, sessionId, runs, isNewSession: true })
+    else if (runs.length > 0) additions.push(await planExtension(database, { session, sessionId, runs }))
     await onProgress?.((sessionIndex + 1) / sessions.length)
   }
 

@@ -1,3 +1,5 @@
+import { createCodedError } from '../../tools/errors.js'
+
 const YIELD_INTERVAL_MS = 100
 
 /**
@@ -13,6 +15,6 @@ export function createProgressReporter ({ clock }, { onProgress, signal } = {}) 
       await new Promise(resolve => setTimeout(resolve))
       lastYieldMs = clock.getMonotonicTime()
     }
-    if (signal?.aborted) throw Object.assign(new Error('The transfer was cancelled'), { code: 'cancelled' })
+    if (signal?.aborted) throw createCodedError('cancelled', 'The transfer was cancelled')
   }
 }

@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array'
+
 import { getFirearmKey } from '../../tools/csv/index.js'
 import { deriveId } from './importIds.js'
 
@@ -24,9 +26,9 @@ export function resolveFirearms (sessions, storedFirearms) {
     const key = getFirearmKey(firearmName)
     const candidates = (firearmsByKey.get(key) ?? []).filter(({ id }) => !firearmId || id === firearmId || storedIds.has(id))
     const id = firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key)
+    const getMatchScore = firearm => 2 * (firearm.caliber === caliber && firearm.division === division) + (firearm.name === firearmName)
     return candidates.find(firearm => firearm.id === firearmId) ??
-      candidates.find(firearm => firearm.caliber === caliber && firearm.division === division) ??
-      candidates[0] ??
+      greatest(candidates, getMatchScore) ??
       // An earlier import created this firearm, and the user has renamed it since.
       firearmsById.get(id) ??
       registerFirearm({

@@ -12,7 +12,7 @@ export async function getExportSummary (database, filter) {
   return { ...summary, firearmName: firearm?.name ?? null, drillType: filter?.drillKey ? summary.drillType : null }
 }
 
-export const transferSlice = databaseApi.injectEndpoints({
+const transferSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     exportSummary: build.query(createSqlQuery(['sessions', 'runs', 'firearms'], getExportSummary))
   })

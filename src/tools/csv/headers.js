@@ -34,7 +34,7 @@ export function isHeaderRow (cells) {
   return getMissingColumnCode(keys) === null
 }
 
-export function getHeaderUnit (header) {
+function getHeaderUnit (header) {
   return /(?:[^a-z]|shot|time|times|total|draw|par)(?:ms|msecs?|milliseconds?)[^a-z]*$/i.test(header) ? 'ms' : 's'
 }
 

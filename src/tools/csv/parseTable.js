@@ -1,10 +1,15 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
 import { DEFAULT_DRILL_TYPE } from '../drillNames.js'
 import { processItems, scaleProgress } from './batches.js'
+import { convertToTimeMs } from './cells/dates.js'
 import { CsvError } from './csvError.js'
 import { createDateColumnType } from './dateColumn.js'
 import { getImportedColumns, getMissingColumnCode, isHeaderRow } from './headers.js'
 import { createRowParser, createRunDraft, isSummaryRow } from './parseRow.js'
 import { addRowToSession } from './sessionDrafts.js'
+
+const MAX_DATE_LEAD_MS = 366 * millisecondsInDay
 
 export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor' }
 
@@ -13,7 +18,7 @@ export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, po
  * for each bad row, and the keys of `defaults` that some row needed. Rejects with a CsvError if a required column
  * is not assigned, or if day and month are ambiguous and `dateOrder` is not given.
  */
-export async function parseTable (table, { columnKeys, dateOrder, defaults = IMPORT_DEFAULTS }, onProgress) {
+export async function parseTable (table, { columnKeys, dateOrder, nowMs, defaults = IMPORT_DEFAULTS }, onProgress) {
   const missingColumnCode = getMissingColumnCode(columnKeys)
   if (missingColumnCode) throw new CsvError(missingColumnCode)
 
@@ -34,6 +39,7 @@ export async function parseTable (table, { columnKeys, dateOrder, defaults = IMP
     const values = isSummaryRow(cells, dateColumn.columnIndex) ? null : parseCells(cells)
     if (!values) return
     if (!values.date) throw new CsvError('missingDate')
+    if (!values.sessionId && convertToTimeMs(values.date.day) > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
     const run = createRunDraft(values, defaults.powerFactor)
     if (run) run.rowNumber = number
     addRowToSession(sessionsByKey, values, run, defaults)

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array'
 import Papa from 'papaparse'
 
 import { matchDate } from './cells/dates.js'
@@ -18,10 +19,6 @@ function describeRow (cells, index) {
   return { index, hasDate, knownHeaderCount, cellCount: filledCells.length, isPadded: cells.slice(1).every(cell => cell.startsWith(' ')) }
 }
 
-function findMaximum (items, getScore) {
-  return items.reduce((best, item) => getScore(item) > getScore(best) ? item : best)
-}
-
 function evaluateDelimiter (text, delimiter) {
   const rows = Papa.parse(text, { delimiter, newline: '\n' }).data
     .map((cells, index) => [cells, index])
@@ -30,7 +27,7 @@ function evaluateDelimiter (text, delimiter) {
     .map(([cells, index]) => describeRow(cells, index))
   if (rows.length === 0) return { delimiter, headerIndex: -1, score: 0 }
 
-  const { index, knownHeaderCount, isPadded } = findMaximum(rows, row => row.knownHeaderCount)
+  const { index, knownHeaderCount, isPadded } = greatest(rows, row => row.knownHeaderCount)
   if (knownHeaderCount > 1) return { delimiter, headerIndex: index, isPadded, score: 1 + knownHeaderCount }
 
   // Without known headers, the header is the last row of several cells above the first date.
@@ -46,5 +43,5 @@ function evaluateDelimiter (text, delimiter) {
  * so the delimiter that reveals the most known headers wins.
  */
 export function detectTableLayout (text) {
-  return findMaximum(DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)), layout => layout.score)
+  return greatest(DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)), layout => layout.score)
 }

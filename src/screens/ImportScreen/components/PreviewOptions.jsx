@@ -10,7 +10,7 @@ import { DefaultDrillDialog } from './DefaultDrillDialog.jsx'
 
 const CHOICES = {
   mode: { values: MODES, labelPrefix: 'common.mode' },
-  powerFactor: { values: POWER_FACTORS, labelPrefix: 'transfer.powerFactors' }
+  powerFactor: { values: POWER_FACTORS, labelPrefix: 'run.score' }
 }
 
 function describeColumns (table, columnKeys, t) {

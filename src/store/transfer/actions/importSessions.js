@@ -1,5 +1,3 @@
-import { LIMITS } from '@beepmark/protocol'
-
 import { processInBatches, scaleProgress } from '../../../tools/csv/index.js'
 import { findDrillByName } from '../../../tools/drills.js'
 import { runTransaction } from '../../db/index.js'
@@ -10,14 +8,6 @@ import { createProgressReporter } from '../progress.js'
 
 // The commit reports no progress, and takes the rest of the bar.
 const COMMIT_START_FRACTION = 0.6
-
-/** Adds the notes of new rows to a session that an earlier import created. */
-async function appendNotes (transaction, sessionId, notes) {
-  const session = await transaction.getRecord('session', sessionId)
-  const newLines = notes.split('\n').filter(line => !session.notes.includes(line))
-  const joinedNotes = [session.notes, ...newLines].filter(Boolean).join('\n').slice(0, LIMITS.notesLength)
-  if (joinedNotes !== session.notes) await transaction.saveRecord('session', { id: sessionId, notes: joinedNotes })
-}
 
 /** Adds what the log lacks of a preview's `sessions`, in one transaction, and returns the summary of what was added. */
 export const importSessions = (sessions, taskOptions) => runTransaction(async (transaction, { platform }) => {
@@ -35,8 +25,8 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
 
   await insertInBatches('firearm', plan.newFirearms, firearm => firearm, 0.05, 0.05)
   await insertInBatches('session', plan.newSessions, session => createSessionRecord(session, drillsByType.get(session.drillType)), 0.05, 0.1)
-  for (const { session, sessionId, isNewSession } of plan.additions) {
-    if (!isNewSession && session.notes) await appendNotes(transaction, sessionId, session.notes)
+  for (const { sessionId, changedNotes } of plan.additions) {
+    if (changedNotes) await transaction.saveRecord('session', { id: sessionId, notes: changedNotes })
   }
   await insertInBatches('run', newRuns, entry => createRunRecord(entry, drillsByType.get(entry.session.drillType)), 0.1, COMMIT_START_FRACTION)
   taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })

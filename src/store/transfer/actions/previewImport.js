@@ -14,7 +14,7 @@ export const readImportFile = (document, taskOptions) => async (dispatch, getSta
 export const previewImport = (table, options, taskOptions) => async (dispatch, getState, { platform, databaseManager }) => {
   const database = databaseManager.getDatabase()
   const reportProgress = createProgressReporter(platform, taskOptions)
-  const result = await parseTable(table, options, scaleProgress(reportProgress, 0, 0.7))
+  const result = await parseTable(table, { ...options, nowMs: platform.clock.getTime() }, scaleProgress(reportProgress, 0, 0.7))
   await assignIds(result.sessions, scaleProgress(reportProgress, 0.7, 0.9))
   return { ...result, summary: summarizePlan(await planImport(database, result.sessions, scaleProgress(reportProgress, 0.9, 1))) }
 }
