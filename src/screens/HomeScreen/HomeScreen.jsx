@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { useFirearmsQuery } from '../../store/firearms/index.js'
-import { useLatestSessionQuery } from '../../store/sessions/index.js'
+import { useLastSessionQuery } from '../../store/sessions/index.js'
 import { selectSyncState } from '../../store/sync/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Icon, Screen } from '../../ui/index.js'
@@ -18,7 +18,7 @@ import { PromptCard } from './components/PromptCard.jsx'
 export function HomeScreen ({ navigation }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const queries = [useLatestSessionQuery(), useFirearmsQuery()]
+  const queries = [useLastSessionQuery(), useFirearmsQuery()]
   // While a new device is still fetching the log, an empty table does not mean an empty log.
   const isLogIncomplete = useSelector(state => selectSyncState(state).isLogIncomplete)
   const logo = <View style={styles.logo}><Icon name="timer-outline" color="highlight" size="large" /></View>

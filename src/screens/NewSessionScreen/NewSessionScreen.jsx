@@ -34,12 +34,12 @@ function NewSessionForm ({ template, drills, navigation, route }) {
   const { initialValues, pickedDrill } = route.params ?? {}
   const { firearmId, drillType, mode } = template
   const nextDrillValues = initialValues && { drillType: '', setup: createPlainSetup(template.setup), ...initialValues }
+  const pickedDrillValues = pickedDrill && { drillType: pickedDrill.name, setup: createDrillSetup(template.setup, pickedDrill) }
+  const date = new Date(clock.getTime()).toISOString()
 
   const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
     schema: formSchema,
-    defaultValues: {
-      firearmId, drillType, mode, setup: template.setup, location: '', date: new Date(clock.getTime()).toISOString(), ...nextDrillValues
-    },
+    defaultValues: { firearmId, drillType, mode, setup: template.setup, location: '', date, ...nextDrillValues, ...pickedDrillValues },
     async onSubmit (values) {
       const session = await dispatch(startSession(values))
       leaveScreen(() => navigation.reset({ routes: [{ name: 'Home' }, { name: 'Timer', params: { sessionId: session.id } }] }))

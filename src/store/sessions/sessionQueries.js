@@ -13,9 +13,14 @@ export async function getSession (database, sessionId) {
   return attachFirearm(database, await database.getRecord('session', sessionId))
 }
 
-export async function getLatestSession (database) {
-  const [session] = await database.findRecords('session', '1 ORDER BY date DESC, id DESC LIMIT 1')
+export async function getLatestSession (database, condition = '1') {
+  const [session] = await database.findRecords('session', `${condition} ORDER BY date DESC, id DESC LIMIT 1`)
   return attachFirearm(database, session)
+}
+
+/** The latest session that has runs, so that one opened by mistake does not replace it; else the latest session. */
+export async function getLastPracticedSession (database) {
+  return await getLatestSession(database, 'EXISTS (SELECT 1 FROM sessionTotals WHERE sessionId = sessions.id)') ?? getLatestSession(database)
 }
 
 /** What Quick Start reuses: the set-up of the session last started on this device, else of the latest session. */

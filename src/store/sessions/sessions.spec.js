@@ -1,5 +1,5 @@
 import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../test/fakes/index.js'
-import { deleteSession, getDrillNames, startQuickSession, startSession, updateSession } from './index.js'
+import { deleteSession, getDrillNames, getLastPracticedSession, startQuickSession, startSession, updateSession } from './index.js'
 
 const DAY_MS = 86_400_000
 
@@ -34,6 +34,27 @@ describe('Quick Start', () => {
     expect(await (await createTestStore(platform)).dispatch(startQuickSession())).toMatchObject(fields)
   })
 
+  it('keeps the location for the rest of the day only', async () => {
+    const { dispatch, platform, saveRecord } = await createTestStore()
+    const session = await dispatch(startSession(buildSession({ location: 'Bay 3', date: new Date(platform.clock.getTime()).toISOString() })))
+    await saveRecord('run', buildRun({ sessionId: session.id }))
+    expect((await dispatch(startQuickSession())).location).toBe('Bay 3')
+
+    await platform.clock.advanceTime(DAY_MS)
+    expect((await dispatch(startQuickSession())).location).toBe('')
+  })
+
+  it("replaces Home's last session only once it has a run", async () => {
+    const { database, dispatch, saveRecord } = await createTestStore()
+    const session = await saveRecord('session', buildSession())
+    await saveRecord('run', buildRun({ sessionId: session.id }))
+    const quickSession = await dispatch(startQuickSession())
+    expect((await getLastPracticedSession(database)).id).toBe(session.id)
+
+    await saveRecord('run', buildRun({ sessionId: quickSession.id }))
+    expect((await getLastPracticedSession(database)).id).toBe(quickSession.id)
+  })
+
   it('leaves out a firearm that has been archived', async () => {
     const { dispatch, saveRecord } = await createTestStore()
     const firearm = await saveRecord('firearm', buildFirearm({ archived: true }))
@@ -51,6 +72,12 @@ describe('editing a session', () => {
     const { setup } = await dispatch(updateSession(session.id, { drillType: 'four aces' }))
     expect(setup).toMatchObject({ expectedShotCount: 4, reloadShots: [3], parMs: 3300 })
     expect(await database.getRecord('run', run.id)).toMatchObject({ expectedShotCount: 4, reloadShots: [3], shots: run.shots })
+  })
+
+  it("replaces the previous drill's par with that of the new drill", async () => {
+    const { dispatch, saveRecord } = await createTestStore()
+    const session = await saveRecord('session', buildSession({ drillType: 'El Presidente', setup: { parMs: 10_000 } }))
+    expect((await dispatch(updateSession(session.id, { drillType: 'Pair' }))).setup.parMs).toBe(1800)
   })
 
   it('does not restore a deleted session', async () => {

@@ -39,7 +39,7 @@ export function LastSessionCard ({ session, onPress }) {
   return (
     <QueryBoundary queries={queries}>
       {(stats, previousAverageMs) => (
-        <Card onPress={onPress}>
+        <Card style={styles.card} onPress={onPress}>
           <Text color="secondary">{t('stats.lastSession.title', { day: formatRecentDay(session.date, clock.getTime(), t) })}</Text>
           <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
           <Text color="secondary">{describeSession(session, stats, t)}</Text>
@@ -66,6 +66,7 @@ export function LastSessionCard ({ session, onPress }) {
 
 function createStyles ({ unit }) {
   return {
+    card: { gap: unit / 4 },
     figures: { flexDirection: 'row', flexWrap: 'wrap', marginTop: unit / 2, marginBottom: -unit / 2 },
     figure: { minWidth: '50%', paddingRight: unit }
   }

@@ -8,13 +8,16 @@ export async function restoreSessionIfDeleted (transaction, session) {
   if (!await transaction.getRecord('session', session.id)) await transaction.saveRecord('session', session)
 }
 
-/** Gives a session's runs the structure of the drill named `drillType`, and returns that structure. */
-async function relabelRuns (transaction, sessionId, drillType) {
-  const structure = getDrillStructure(await findDrill(transaction, drillType))
-  for (const run of await transaction.findRecords('run', 'sessionId = ?', [sessionId])) {
+/** Gives a session's runs the structure of the drill named `drillType`, and returns the changes to its set-up. */
+async function applyDrill (transaction, session, drillType) {
+  const [previousDrill, drill] = await Promise.all([session.drillType, drillType].map(name => findDrill(transaction, name)))
+  const structure = getDrillStructure(drill)
+  for (const run of await transaction.findRecords('run', 'sessionId = ?', [session.id])) {
     if (JSON.stringify(getDrillStructure(run)) !== JSON.stringify(structure)) await transaction.saveRecord('run', { id: run.id, ...structure })
   }
-  return structure
+  // A par that the shooter set stays, and the previous drill's par does not.
+  const hasDrillPar = session.setup.parMs !== null && session.setup.parMs === previousDrill?.parMs
+  return drill && hasDrillPar ? { ...structure, parMs: drill.parMs } : structure
 }
 
 /**
@@ -25,8 +28,8 @@ export const updateSession = (sessionId, changes) => runTransaction(async transa
   const session = await transaction.getRecord('session', sessionId)
   if (!session) return null
   const isDrillChanged = getDrillKey(changes.drillType ?? session.drillType) !== getDrillKey(session.drillType)
-  const structure = isDrillChanged ? await relabelRuns(transaction, sessionId, changes.drillType) : {}
-  return transaction.saveRecord('session', { ...changes, id: sessionId, setup: { ...session.setup, ...structure, ...changes.setup } })
+  const drillSetup = isDrillChanged ? await applyDrill(transaction, session, changes.drillType) : {}
+  return transaction.saveRecord('session', { ...changes, id: sessionId, setup: { ...session.setup, ...drillSetup, ...changes.setup } })
 })
 
 /** Deletes the runs and photos that this device holds, then the session; the server does not cascade. */

@@ -24,5 +24,6 @@ export const startQuickSession = () => runTransaction(async (transaction, { plat
   const [template, latestSession] = await Promise.all([getQuickStartTemplate(transaction), getLatestSession(transaction)])
   const todaySession = latestSession && isSameDay(latestSession.date, now) ? latestSession : null
   if (todaySession && await isSessionReusable(transaction, todaySession, template)) return todaySession
-  return saveStartedSession(transaction, { ...template, date: now.toISOString() })
+  const location = todaySession?.mode === template.mode ? todaySession.location : ''
+  return saveStartedSession(transaction, { ...template, location, date: now.toISOString() })
 })
