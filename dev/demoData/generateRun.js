@@ -1,6 +1,6 @@
 import { runSchema } from '@beepmark/protocol'
 
-import { applyShots, getIntervalType } from '../../src/tools/shots.js'
+import { applyShots, getDrillIntervalType } from '../../src/tools/shots.js'
 import { DRILL_TIME_FACTORS } from './trainingPlan.js'
 
 const INTERVALS_MS = { draw: 1190, split: 210, transition: 320, reload: 1560 }
@@ -9,7 +9,7 @@ function generateShots (random, session, timeFactor) {
   const { firstShot = 1, interval = 1 } = DRILL_TIME_FACTORS[session.drillType] ?? {}
   let timeMs = 0
   return Array.from({ length: session.setup.expectedShotCount }, (_, index) => {
-    const typicalMs = INTERVALS_MS[getIntervalType(session.setup, index)] * (index === 0 ? firstShot : interval)
+    const typicalMs = INTERVALS_MS[getDrillIntervalType(session.setup, index)] * (index === 0 ? firstShot : interval)
     timeMs += Math.round(typicalMs * timeFactor * random.getFactor(index === 0 ? 0.06 : 0.09))
     return { id: random.createId(), timeMs, peakDb: (session.mode === 'live' ? 0 : -28) - random.getInteger(1, 60) / 10 }
   })

@@ -1,5 +1,5 @@
 import { getHitFactor, getParResult } from './scoring.js'
-import { getCountedShots, getIntervalType, getShotCountDifference } from './shots.js'
+import { getCountedShots, getDrillIntervalType, getShotCountDifference } from './shots.js'
 
 const sumSplits = shots => shots.reduce((sumMs, shot) => sumMs + shot.splitMs, 0)
 
@@ -12,10 +12,10 @@ export function getRunMetrics (run) {
   const splitShots = shots.slice(1)
   const shotCountDifference = getShotCountDifference(run)
 
-  // With a missing or extra shot, the drill's shot numbers no longer identify the reload and the transitions.
+  // With a missing or extra shot, any interval may be the reload or a transition.
   const hasReliableTypes = shotCountDifference === 0 || run.reloadShots.length + run.transitionShots.length === 0
   const [sameTargetShots, transitionShots, reloadShots] = ['split', 'transition', 'reload']
-    .map(type => hasReliableTypes ? splitShots.filter((shot, index) => getIntervalType(run, index + 1) === type) : [])
+    .map(type => hasReliableTypes ? splitShots.filter((shot, index) => getDrillIntervalType(run, index + 1) === type) : [])
 
   return {
     shotCount: shots.length,

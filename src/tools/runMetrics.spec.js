@@ -1,6 +1,7 @@
 import { buildRun } from '../../test/fakes/recordBuilders.js'
 import { BUILT_IN_DRILLS, findDrillByName, getDrillStructure } from './drills.js'
 import { getRunMetrics } from './runMetrics.js'
+import { getIntervalType } from './shots.js'
 
 const TIMES_MS = [1500, 1700, 2000, 2200, 2500, 2700, 4200, 4400, 4700, 4900, 5200, 5400]
 
@@ -23,4 +24,9 @@ describe('the metrics of an El Presidente', () => {
   it('keep the total of a run with a make-up shot', () => {
     expect(measureElPresidente([...TIMES_MS, 5900])).toMatchObject({ validTotalMs: 5900, reloadCount: 0 })
   })
+})
+
+it('labels no interval as the reload when the shot count is not the expected one', () => {
+  const run = buildRun({ timesMs: [1000, 2600, 2800], reloadShots: [3], transitionShots: [] })
+  expect([3, 4].map(expectedShotCount => getIntervalType({ ...run, expectedShotCount }, 2))).toEqual(['reload', 'split'])
 })

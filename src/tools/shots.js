@@ -29,17 +29,22 @@ export function applyShots (run, shots) {
   }
 }
 
-/** Names the interval that ends at the counted shot `shotIndex`: 'draw', 'reload', 'transition' or 'split'. */
-export function getIntervalType (run, shotIndex) {
+/** Names the interval of a drill that ends at `shotIndex`: 'draw', 'reload', 'transition' or 'split'. */
+export function getDrillIntervalType ({ reloadShots, transitionShots }, shotIndex) {
   if (shotIndex === 0) return 'draw'
-  if (run.reloadShots.includes(shotIndex + 1)) return 'reload'
-  return run.transitionShots.includes(shotIndex + 1) ? 'transition' : 'split'
+  if (reloadShots.includes(shotIndex + 1)) return 'reload'
+  return transitionShots.includes(shotIndex + 1) ? 'transition' : 'split'
 }
 
 /** Counted shots minus expectedShotCount; 0 when the run has no expected count or no shot times. */
 export function getShotCountDifference (run) {
   const shotCount = getCountedShots(run).length
   return run.expectedShotCount === null || shotCount === 0 ? 0 : shotCount - run.expectedShotCount
+}
+
+/** As getDrillIntervalType. With a missing or extra shot, the drill's shot numbers no longer identify the reload and the transitions. */
+export function getIntervalType (run, shotIndex) {
+  return shotIndex > 0 && getShotCountDifference(run) !== 0 ? 'split' : getDrillIntervalType(run, shotIndex)
 }
 
 /** The near-miss impulses (`[{ timeMs }]`) that are not yet among the run's shots, counted or removed. */
