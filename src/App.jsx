@@ -12,7 +12,7 @@ import { Navigator } from './screens/Navigator.jsx'
 import { createStore } from './store/index.js'
 import { selectThemeName } from './store/settings/index.js'
 import { startSync } from './store/sync/index.js'
-import { ThemeProvider, ToastHost } from './ui/index.js'
+import { DoubleTapProvider, ThemeProvider, ToastHost } from './ui/index.js'
 
 /** `platform` is described in docs/platform.md. An entry point that needs the store passes its own as `store`. */
 export function App ({ platform, store: providedStore }) {
@@ -23,7 +23,7 @@ export function App ({ platform, store: providedStore }) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ThemedApp />
+              <DoubleTapProvider><ThemedApp /></DoubleTapProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

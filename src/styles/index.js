@@ -1,2 +1,3 @@
 export * from './themeContext.js'
 export * from './themes.js'
+export * from './useIsShortScreen.js'

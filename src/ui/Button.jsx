@@ -1,7 +1,7 @@
 import { Children } from 'react'
 import { ActivityIndicator, View, useWindowDimensions } from 'react-native'
 
-import { useStyles, useTheme } from '../styles/index.js'
+import { useIsShortScreen, useStyles, useTheme } from '../styles/index.js'
 import { Icon } from './Icon.jsx'
 import { Text } from './Text.jsx'
 import { Touchable } from './Touchable.jsx'
@@ -15,6 +15,7 @@ const CONTENT_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'danger
 export function Button ({ label, caption, icon, variant = 'secondary', isLarge, isLoading, disabled, style, ...touchableProps }) {
   const theme = useTheme()
   const styles = useStyles(createStyles)
+  const isShortScreen = useIsShortScreen()
   const appearance = disabled ? 'disabled' : variant
   const color = CONTENT_COLORS[appearance]
   // With a large system font, the icon would break a word in a half-width button.
@@ -25,7 +26,7 @@ export function Button ({ label, caption, icon, variant = 'secondary', isLarge, 
       testID={variant === 'primary' ? 'primary-action' : undefined}
       disabled={disabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, styles[appearance], isLarge && styles.large, style]}
+      style={[styles.button, styles[appearance], isLarge && styles.large, isLarge && !isShortScreen && styles.tall, style]}
       {...touchableProps}
     >
       <View style={styles.labelRow}>
@@ -69,7 +70,8 @@ function createStyles ({ colors, radius, unit }) {
     secondary: { backgroundColor: colors.button },
     danger: { backgroundColor: colors.button },
     disabled: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.divider },
-    large: { paddingHorizontal: unit * 2, paddingVertical: unit * 2.5 },
+    large: { paddingHorizontal: unit * 2, paddingVertical: unit },
+    tall: { paddingVertical: unit * 2.5 },
     labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: unit },
     label: { flexShrink: 1 },
     row: { flexDirection: 'row', gap: unit },

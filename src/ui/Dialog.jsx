@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/index.js'
 import { Button, ButtonRow } from './Button.jsx'
+import { DoubleTapGuard } from './DoubleTapGuard.jsx'
 import { Text } from './Text.jsx'
 
 /** A bottom sheet, open for as long as it is mounted. `children` scroll; `actions` stay within reach of the thumb. */
@@ -16,17 +17,19 @@ export function Dialog ({ title, message, actions, onDismiss, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
-          <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={styles.dismissArea} />
-          <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="title" role="heading">{title}</Text>
-              {Boolean(message) && <Text>{message}</Text>}
-              {children}
-            </ScrollView>
-            <View style={styles.actions}>{actions}</View>
-          </View>
-        </KeyboardAvoidingView>
+        <DoubleTapGuard style={styles.container}>
+          <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
+            <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={styles.dismissArea} />
+            <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <Text variant="title" role="heading">{title}</Text>
+                {Boolean(message) && <Text>{message}</Text>}
+                {children}
+              </ScrollView>
+              <View style={styles.actions}>{actions}</View>
+            </View>
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </GestureHandlerRootView>
     </Modal>
   )

@@ -6,7 +6,7 @@ import Animated, {
   Easing, ReduceMotion, useAnimatedProps, useAnimatedReaction, useAnimatedStyle, useDerivedValue, useSharedValue, withTiming
 } from 'react-native-reanimated'
 
-import { useStyles, useTheme } from '../styles/index.js'
+import { useIsShortScreen, useStyles, useTheme } from '../styles/index.js'
 import { formatSeconds } from '../tools/time.js'
 import { Text } from './Text.jsx'
 
@@ -16,18 +16,27 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
 const ENLARGED_FONT_SIZE = 140
 const MAX_ENLARGED_LENGTH = 5
 
+function useMaxFontSize () {
+  const { fontSize } = useTheme().type.hero
+  return useIsShortScreen() ? fontSize : ENLARGED_FONT_SIZE
+}
+
 /** The Timer's main display, holding `timeMs`. `isEstimated` adds the mark of an estimated start. */
 export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
   const { t } = useTranslation()
   const theme = useTheme()
   const styles = useStyles(createStyles)
+  const maxFontSize = useMaxFontSize()
   const text = formatSeconds(timeMs)
   const isEnlarged = text.length + (isEstimated ? 1 : 0) <= MAX_ENLARGED_LENGTH
+  const textStyle = { color: theme.colors[color], lineHeight: maxFontSize }
 
   return (
     <View role="group" aria-label={label} style={styles.row}>
-      {Boolean(isEstimated) && <Text variant="label" color={color} role="img" aria-label={t('common.estimatedStart')}>≈</Text>}
-      <NativeText testID="time" allowFontScaling={false} style={[styles.digits, isEnlarged && styles.enlarged, { color: theme.colors[color] }]}>
+      {Boolean(isEstimated) && (
+        <Text variant={isEnlarged ? 'display' : 'label'} color={color} role="img" aria-label={t('common.estimatedStart')}>≈</Text>
+      )}
+      <NativeText testID="time" allowFontScaling={false} style={[styles.digits, textStyle, isEnlarged && { fontSize: maxFontSize }]}>
         {text}
       </NativeText>
     </View>
@@ -41,6 +50,7 @@ export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
 export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
   const styles = useStyles(createStyles)
   const { fontSize } = styles.digits
+  const maxFontSize = useMaxFontSize()
   const elapsedMs = useSharedValue(0)
   const displayedMs = useSharedValue(0)
 
@@ -53,7 +63,7 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
   useAnimatedReaction(() => elapsedMs.get(), timeMs => displayedMs.set(Math.max(displayedMs.get(), timeMs)))
   const text = useDerivedValue(() => (displayedMs.get() / 1000).toFixed(2))
   const animatedProps = useAnimatedProps(() => ({ text: text.get() }))
-  const sizeStyle = useAnimatedStyle(() => ({ fontSize: text.get().length <= MAX_ENLARGED_LENGTH ? ENLARGED_FONT_SIZE : fontSize }))
+  const sizeStyle = useAnimatedStyle(() => ({ fontSize: text.get().length <= MAX_ENLARGED_LENGTH ? maxFontSize : fontSize }))
 
   return (
     <View style={styles.row}>
@@ -63,7 +73,7 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
         allowFontScaling={false}
         defaultValue={formatSeconds(0)}
         animatedProps={animatedProps}
-        style={[styles.digits, styles.input, sizeStyle]}
+        style={[styles.digits, styles.input, { height: maxFontSize, lineHeight: maxFontSize }, sizeStyle]}
       />
     </View>
   )
@@ -73,8 +83,7 @@ function createStyles ({ colors, type, unit }) {
   return {
     // Digits leave the top and bottom of their line empty.
     row: { marginVertical: -unit, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-    digits: { ...type.hero, lineHeight: ENLARGED_FONT_SIZE, color: colors.text, textAlign: 'center', includeFontPadding: false },
-    enlarged: { fontSize: ENLARGED_FONT_SIZE },
-    input: { width: '100%', height: ENLARGED_FONT_SIZE, padding: 0 }
+    digits: { ...type.hero, color: colors.text, textAlign: 'center', includeFontPadding: false },
+    input: { width: '100%', padding: 0 }
   }
 }

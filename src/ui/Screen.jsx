@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/index.js'
 import { IconButton } from './Button.jsx'
+import { DoubleTapGuard } from './DoubleTapGuard.jsx'
 import { Text } from './Text.jsx'
 
 // The keyboard shrinks the scroll view, and only Android then keeps the focused field inside it.
@@ -48,7 +49,7 @@ export function Screen ({ title, headerLeft, headerRight, footer, isScrollable =
         {isScrollable
           ? <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>{children}</ScrollView>
           : <View style={styles.fixedContent}>{children}</View>}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
       </SafeAreaView>
     </KeyboardAvoidingView>
   )

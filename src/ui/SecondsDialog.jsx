@@ -13,7 +13,7 @@ const STEPS_MS = [1000, 100, 10]
  * Sets a time to 0.01 s, typed or stepped with a gloved finger. Saving a value in range calls `onDismiss`, then
  * `onSubmit(timeMs)`. `secondaryAction` replaces the Cancel button.
  */
-export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSubmit, onDismiss, children, ...dialogProps }) {
+export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSubmit, onDismiss, ...dialogProps }) {
   const { t } = useTranslation()
   const [text, setText] = useState(formatSeconds(initialMs))
   const [isErrorShown, setIsErrorShown] = useState(false)
@@ -58,7 +58,6 @@ export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSub
           ))}
         </ButtonRow>
       ))}
-      {children}
     </Dialog>
   )
 }

@@ -6,7 +6,7 @@ import { Field } from './Field.jsx'
 import { MAX_FONT_SCALES } from './Text.jsx'
 
 /** A labelled text input. `variant="time"` shows digits at 64 pt. Other props, `ref` included, go to the TextInput. */
-export function TextField ({ label, isLabelHidden, valueText, hint, error, action, variant = 'body', onFocus, onBlur, ...inputProps }) {
+export function TextField ({ label, isLabelHidden, hint, error, action, variant = 'body', onFocus, onBlur, ...inputProps }) {
   const theme = useTheme()
   const styles = useStyles(createStyles)
   const [isFocused, setIsFocused] = useState(false)
@@ -22,7 +22,7 @@ export function TextField ({ label, isLabelHidden, valueText, hint, error, actio
   }
 
   return (
-    <Field label={isLabelHidden ? null : label} valueText={valueText} hint={hint} error={error} action={action}>
+    <Field label={isLabelHidden ? null : label} hint={hint} error={error} action={action}>
       <TextInput
         aria-label={label}
         keyboardAppearance={theme.name}

@@ -7,11 +7,10 @@ import { Text } from './Text.jsx'
 import { TimeText } from './TimeText.jsx'
 
 /** A labelled figure: the time `timeMs`, or any other `value` at the same size. It is a group named by its label. */
-export function Tile ({ label, timeMs, value, color, isEstimated, children, ...cardProps }) {
+export function Tile ({ label, timeMs, value, color, isEstimated, children }) {
   const styles = useStyles(createStyles)
-  const groupProps = cardProps.onPress ? {} : { role: 'group', 'aria-label': label }
   return (
-    <Card style={styles.tile} {...groupProps} {...cardProps}>
+    <Card role="group" aria-label={label} style={styles.tile}>
       <Text color="secondary">{label}</Text>
       {value === undefined
         ? <TimeText timeMs={timeMs} color={color} isEstimated={isEstimated} />

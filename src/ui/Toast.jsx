@@ -14,15 +14,11 @@ export function showToast (message, { actionLabel, onAction } = {}) {
   AccessibilityInfo.announceForAccessibility(message)
 }
 
-export function hideToast () {
-  Toast.hide()
-}
-
 function ToastContent ({ message, actionLabel, onAction }) {
   const styles = useStyles(createStyles)
 
   function handleAction () {
-    hideToast()
+    Toast.hide()
     onAction()
   }
 

@@ -21,7 +21,6 @@ import { SessionSummary } from './components/SessionSummary.jsx'
 // A longer list starts collapsed, so that photos and notes stay within reach.
 const COLLAPSED_RUN_COUNT = 10
 
-const renderRun = ({ item }) => <RunRow run={item} />
 const getRunId = run => run.id
 
 export function SessionDetailScreen ({ navigation, route }) {
@@ -87,7 +86,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
       <FlashList
         ref={listRef}
         data={visibleRuns}
-        renderItem={renderRun}
+        renderItem={({ item }) => <RunRow run={item} isParOnly={session.setup.isParOnly} />}
         keyExtractor={getRunId}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}

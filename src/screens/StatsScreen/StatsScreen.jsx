@@ -1,13 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { usePlatform } from '../../platformContext.js'
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import {
   MIN_SESSION_COUNT, useDefaultStatsModeQuery, useMetricStatsQuery, usePersonalBestsQuery, usePracticeVolumeQuery, useStatsQuery
 } from '../../store/stats/index.js'
+import { useIsShortScreen } from '../../styles/index.js'
 import { EmptyState, Screen } from '../../ui/index.js'
 import { QueryBoundary } from '../components/QueryBoundary.jsx'
 import { ChartCard } from './components/ChartCard.jsx'
@@ -18,13 +17,10 @@ import { ModeFilter, SessionFilters } from './components/StatsFilters.jsx'
 import { SummaryTiles } from './components/SummaryTiles.jsx'
 import { createDefaultDateRange, getDateBounds } from './dateRanges.js'
 
-// On a shorter screen, three pinned rows of filters would leave too little height for the chart.
-const MIN_HEIGHT_FOR_PINNED_FILTERS = 720
-
 function FilteredStats ({ defaultMode, firearms }) {
   const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
-  const areFiltersPinned = useWindowDimensions().height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_PINNED_FILTERS
+  // On a short screen, three pinned rows of filters would leave too little height for the chart.
+  const areFiltersPinned = !useIsShortScreen()
   const now = usePlatform().clock.getTime()
   const [selection, setSelection] = useState({ mode: defaultMode, firearmId: null, drillKey: null, dateRange: createDefaultDateRange(now) })
   const [metric, setMetric] = useState('firstShot')

@@ -7,7 +7,7 @@ import { getDefaultMode, getSessionStats, getStats } from './summaryStats.js'
 
 const createStatsQuery = readData => createSqlQuery(['sessions', 'runs'], readData)
 
-export const statsSlice = databaseApi.injectEndpoints({
+const statsSlice = databaseApi.injectEndpoints({
   endpoints: build => ({
     sessionStats: build.query(createStatsQuery(getSessionStats)),
     previousAverageFirstShot: build.query(createStatsQuery(getPreviousAverageFirstShotMs)),

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectIsRunActive } from '../../../store/timer/index.js'
 import { Slider } from '../../../ui/index.js'
 import { LevelMeter } from '../../components/LevelMeter.jsx'
-import { useSensitivity } from './useSensitivity.js'
+import { useSensitivity } from '../useSensitivity.js'
 
 export const SensitivitySlider = memo(function SensitivitySlider ({ session, level }) {
   const { t } = useTranslation()

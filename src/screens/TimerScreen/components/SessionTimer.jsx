@@ -9,7 +9,7 @@ import { BackButton, SetupButton } from './HeaderButtons.jsx'
 import { SeriesSummaryDialog } from './SeriesSummaryDialog.jsx'
 import { TimerActions } from './TimerActions.jsx'
 import { TimerContent } from './TimerContent.jsx'
-import { useSensitivity } from './useSensitivity.js'
+import { useSensitivity } from '../useSensitivity.js'
 
 /** The Timer of a loaded session. Its parts select the run's state themselves, so that Start and shots do not render the screen. */
 export function SessionTimer ({ session, runs }) {

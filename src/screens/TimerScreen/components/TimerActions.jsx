@@ -8,14 +8,14 @@ import { useStyles } from '../../../styles/index.js'
 import { Button } from '../../../ui/index.js'
 import { describeSetup } from '../../components/describeSetup.js'
 import { SessionActions } from './SessionActions.jsx'
-import { useDoubleTapGuard } from './useDoubleTapGuard.js'
+import { useIsRecentlyChanged } from '../useIsRecentlyChanged.js'
 
 export function TimerActions ({ session, lastRun, isReady, onStart, onStop }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const isRunActive = useSelector(selectIsRunActive)
   // A second tap would cancel the run that the first one started, start another, or delete an earlier run.
-  const isGuarded = useDoubleTapGuard(isRunActive ? 'activeRun' : lastRun?.id)
+  const isGuarded = useIsRecentlyChanged(isRunActive ? 'activeRun' : lastRun?.id)
   const isStopPressRef = useRef(false)
   const { parMs, repetitionCount } = session.setup
 

@@ -26,13 +26,14 @@ function InertDuringRun ({ children }) {
 }
 
 const getRunKey = run => run.id
-const renderRun = ({ item, index }) => <InertDuringRun><RunRow run={item} isHighlighted={index === 0} /></InertDuringRun>
 
 /** The display and the slider, scrolling together with the session's runs, newest first. */
 export const TimerContent = memo(function TimerContent ({ listRef, session, runs, level, microphoneFault }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const newestFirstRuns = useMemo(() => [...runs].reverse(), [runs])
+  const renderRun = ({ item, index }) =>
+    <InertDuringRun><RunRow run={item} isParOnly={session.setup.isParOnly} isHighlighted={index === 0} /></InertDuringRun>
 
   return (
     <FlashList

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react'
 
-import { usePlatform } from '../../../platformContext.js'
+import { usePlatform } from '../../platformContext.js'
 
 const DOUBLE_TAP_MS = 500
 
 /** Returns true for DOUBLE_TAP_MS after `target`, which identifies what a control acts on, has changed. */
-export function useDoubleTapGuard (target) {
+export function useIsRecentlyChanged (target) {
   const { timers } = usePlatform()
   const [settledTarget, setSettledTarget] = useState(target)
   const isGuarded = target !== settledTarget
