@@ -15,7 +15,15 @@ export function Touchable ({ style, children, onPress, ...pressableProps }) {
   }
 
   return (
-    <TouchableRipple role="button" borderless rippleColor={colors.ripple} style={[style, styles.target]} onPress={handlePress} {...pressableProps}>
+    <TouchableRipple
+      role="button"
+      borderless
+      rippleColor={colors.ripple}
+      underlayColor={colors.ripple}
+      style={[style, styles.target]}
+      onPress={handlePress}
+      {...pressableProps}
+    >
       <>{children}</>
     </TouchableRipple>
   )

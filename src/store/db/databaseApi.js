@@ -12,6 +12,16 @@ export const databaseApi = createApi({
   endpoints: () => ({})
 })
 
+// Each commit refetches the queries of its tables. Without `isFetching`, a result that comes back equal renders nothing.
+const QUERY_OPTIONS = { selectFromResult: ({ data, currentData, isError }) => ({ data, currentData, isError }) }
+
+/** Returns the hook of `endpoint`, whose result is `{ data, currentData, isError, refetch }`. */
+export function createQueryHook ({ useQuery }) {
+  return function useSqlQuery (argument) {
+    return useQuery(argument, QUERY_OPTIONS)
+  }
+}
+
 /** Defines an endpoint that calls `readData(database, argument)`, and again after each commit to `tableNames`. */
 export function createSqlQuery (tableNames, readData) {
   return {

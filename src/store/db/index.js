@@ -1,4 +1,4 @@
-export { createSqlQuery, databaseApi } from './databaseApi.js'
+export { createQueryHook, createSqlQuery, databaseApi } from './databaseApi.js'
 export { createDatabaseManager, runTransaction } from './databaseManager.js'
 export { SYNC_CURSOR_PROPERTY } from './migrateDatabase.js'
 export { getPhotoDirectory, getPhotoPath, savePhotoFile } from './photoFiles.js'

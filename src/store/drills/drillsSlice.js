@@ -1,5 +1,5 @@
 import { BUILT_IN_DRILLS, findDrillByName } from '../../tools/drills.js'
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 
 /** The shooter's own drills, then the built-in ones. An own drill replaces the built-in drill of the same name. */
 export async function getDrills (database) {
@@ -17,4 +17,4 @@ const drillsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useDrillsQuery } = drillsSlice
+export const useDrillsQuery = createQueryHook(drillsSlice.endpoints.drills)

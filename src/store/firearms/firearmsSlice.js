@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 
 /** Every firearm by name, archived ones last, each with its `sessionCount`. */
 export async function getFirearms (database) {
@@ -16,4 +16,4 @@ const firearmsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useFirearmsQuery } = firearmsSlice
+export const useFirearmsQuery = createQueryHook(firearmsSlice.endpoints.firearms)

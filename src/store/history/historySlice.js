@@ -1,4 +1,4 @@
-import { SYNC_STATE_TABLES, createSqlQuery, databaseApi, getSyncStatesBySessionId } from '../db/index.js'
+import { SYNC_STATE_TABLES, createQueryHook, createSqlQuery, databaseApi, getSyncStatesBySessionId } from '../db/index.js'
 import { createSessionFilter } from '../sessions/index.js'
 import { getStatsBySessionId } from '../stats/index.js'
 
@@ -40,4 +40,5 @@ const historySlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useHistoryInfiniteQuery, useSessionSyncStatusQuery } = historySlice
+export const { useHistoryInfiniteQuery } = historySlice
+export const useSessionSyncStatusQuery = createQueryHook(historySlice.endpoints.sessionSyncStatus)

@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 
 export function getSessionPhotos (database, sessionId) {
   return database.findRecords('photo', 'sessionId = ? ORDER BY createdAt, id', [sessionId])
@@ -10,4 +10,4 @@ const photosSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useSessionPhotosQuery } = photosSlice
+export const useSessionPhotosQuery = createQueryHook(photosSlice.endpoints.sessionPhotos)

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 
 import { isMinorOnlyDivision } from '../../tools/firearms.js'
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 import { getSession } from '../sessions/index.js'
 
 /** A session's runs, oldest first, each with its 1-based `number`. */
@@ -44,4 +44,7 @@ export const runsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useSessionRunsQuery, useRunQuery, useDefaultPowerFactorQuery, useRunEnvelopeQuery } = runsSlice
+export const useSessionRunsQuery = createQueryHook(runsSlice.endpoints.sessionRuns)
+export const useRunQuery = createQueryHook(runsSlice.endpoints.run)
+export const useDefaultPowerFactorQuery = createQueryHook(runsSlice.endpoints.defaultPowerFactor)
+export const useRunEnvelopeQuery = createQueryHook(runsSlice.endpoints.runEnvelope)

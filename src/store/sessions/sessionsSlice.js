@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 import { getDrillNames, getLastPracticedSession, getQuickStartTemplate, getRecentLocations, getSession } from './sessionQueries.js'
 
 export const sessionsSlice = databaseApi.injectEndpoints({
@@ -11,4 +11,8 @@ export const sessionsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useSessionQuery, useLastSessionQuery, useQuickStartTemplateQuery, useRecentLocationsQuery, useDrillNamesQuery } = sessionsSlice
+export const useSessionQuery = createQueryHook(sessionsSlice.endpoints.session)
+export const useLastSessionQuery = createQueryHook(sessionsSlice.endpoints.lastSession)
+export const useQuickStartTemplateQuery = createQueryHook(sessionsSlice.endpoints.quickStartTemplate)
+export const useRecentLocationsQuery = createQueryHook(sessionsSlice.endpoints.recentLocations)
+export const useDrillNamesQuery = createQueryHook(sessionsSlice.endpoints.drillNames)

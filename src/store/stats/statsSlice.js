@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 import { getPreviousAverageFirstShotMs } from './comparableSessions.js'
 import { getMetricStats } from './metricStats.js'
 import { getPersonalBests, getPersonalBestsForRun } from './personalBests.js'
@@ -20,13 +20,11 @@ const statsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const {
-  useSessionStatsQuery,
-  usePreviousAverageFirstShotQuery,
-  usePersonalBestsForRunQuery,
-  useDefaultStatsModeQuery,
-  useStatsQuery,
-  useMetricStatsQuery,
-  usePersonalBestsQuery,
-  usePracticeVolumeQuery
-} = statsSlice
+export const useSessionStatsQuery = createQueryHook(statsSlice.endpoints.sessionStats)
+export const usePreviousAverageFirstShotQuery = createQueryHook(statsSlice.endpoints.previousAverageFirstShot)
+export const usePersonalBestsForRunQuery = createQueryHook(statsSlice.endpoints.personalBestsForRun)
+export const useDefaultStatsModeQuery = createQueryHook(statsSlice.endpoints.defaultStatsMode)
+export const useStatsQuery = createQueryHook(statsSlice.endpoints.stats)
+export const useMetricStatsQuery = createQueryHook(statsSlice.endpoints.metricStats)
+export const usePersonalBestsQuery = createQueryHook(statsSlice.endpoints.personalBests)
+export const usePracticeVolumeQuery = createQueryHook(statsSlice.endpoints.practiceVolume)

@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi, runTransaction } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi, runTransaction } from '../db/index.js'
 import { overrideSensitivity } from './timerSlice.js'
 
 const getFirearmKey = firearmId => firearmId ?? ''
@@ -26,4 +26,4 @@ export const calibrationsSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useCalibratedSensitivityQuery } = calibrationsSlice
+export const useCalibratedSensitivityQuery = createQueryHook(calibrationsSlice.endpoints.calibratedSensitivity)

@@ -1,4 +1,4 @@
-import { createSqlQuery, databaseApi } from '../db/index.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
 import { createSessionFilter } from '../sessions/index.js'
 
 /** What an export with `filter` contains. `firearmName` and `drillType` name the filter's values. */
@@ -18,4 +18,4 @@ const transferSlice = databaseApi.injectEndpoints({
   })
 })
 
-export const { useExportSummaryQuery } = transferSlice
+export const useExportSummaryQuery = createQueryHook(transferSlice.endpoints.exportSummary)

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -30,8 +32,9 @@ function AverageComparison ({ averageMs, previousAverageMs }) {
   )
 }
 
-export function LastSessionCard ({ session, onPress }) {
+export const LastSessionCard = memo(function LastSessionCard ({ session }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { clock } = usePlatform()
   const styles = useStyles(createStyles)
   const queries = [useSessionStatsQuery(session.id), usePreviousAverageFirstShotQuery(session.id)]
@@ -39,7 +42,7 @@ export function LastSessionCard ({ session, onPress }) {
   return (
     <QueryBoundary queries={queries}>
       {(stats, previousAverageMs) => (
-        <Card style={styles.card} onPress={onPress}>
+        <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
           <Text color="secondary">{t('stats.lastSession.title', { day: formatRecentDay(session.date, clock.getTime(), t) })}</Text>
           <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
           <Text color="secondary">{describeSession(session, stats, t)}</Text>
@@ -62,7 +65,7 @@ export function LastSessionCard ({ session, onPress }) {
       )}
     </QueryBoundary>
   )
-}
+})
 
 function createStyles ({ unit }) {
   return {

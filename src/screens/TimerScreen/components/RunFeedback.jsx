@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -17,7 +18,7 @@ function getNote (run, isParOnly, t) {
 }
 
 /** What the shooter should know about an ended run: its par result, a personal best, or why its time is in doubt. */
-export function RunFeedback ({ run, isParOnly }) {
+export const RunFeedback = memo(function RunFeedback ({ run, isParOnly }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const note = getNote(run, isParOnly, t)
@@ -30,7 +31,7 @@ export function RunFeedback ({ run, isParOnly }) {
       {note !== null && <IconText icon="information-outline" color="secondary">{note}</IconText>}
     </View>
   )
-}
+})
 
 function createStyles ({ unit }) {
   return { root: { alignItems: 'center', gap: unit / 2 } }

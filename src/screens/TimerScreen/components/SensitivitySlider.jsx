@@ -1,17 +1,17 @@
 import { LIMITS } from '@beepmark/protocol'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 
 import { selectIsRunActive } from '../../../store/timer/index.js'
 import { Slider } from '../../../ui/index.js'
 import { LevelMeter } from '../../components/LevelMeter.jsx'
+import { useDeferredSelector } from '../useDeferredSelector.js'
 import { useSensitivity } from '../useSensitivity.js'
 
 export const SensitivitySlider = memo(function SensitivitySlider ({ session, level }) {
   const { t } = useTranslation()
   const { sensitivity, setSensitivity } = useSensitivity(session)
-  const isRunActive = useSelector(selectIsRunActive)
+  const isRunActive = useDeferredSelector(selectIsRunActive)
   return (
     <Slider
       label={t('timer.sensitivity')}

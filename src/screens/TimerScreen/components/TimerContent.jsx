@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSelector } from 'react-redux'
 
 import { selectIsRunActive } from '../../../store/timer/index.js'
 import { useStyles } from '../../../styles/index.js'
@@ -10,6 +9,7 @@ import { Text } from '../../../ui/index.js'
 import { MicrophoneNotice } from '../../components/MicrophoneNotice.jsx'
 import { RunRow } from '../../components/RunRow.jsx'
 import { UnsavedRunsNotice } from '../../components/UnsavedRunsNotice.jsx'
+import { useDeferredSelector } from '../useDeferredSelector.js'
 import { SensitivitySlider } from './SensitivitySlider.jsx'
 import { TimerDisplay } from './TimerDisplay.jsx'
 
@@ -17,12 +17,12 @@ import { TimerDisplay } from './TimerDisplay.jsx'
 const POSITION_OPTIONS = { disabled: true }
 
 function HiddenDuringRun ({ children }) {
-  return useSelector(selectIsRunActive) ? null : children
+  return useDeferredSelector(selectIsRunActive) ? null : children
 }
 
 /** A tap that misses Stop must not open an earlier run. */
 function InertDuringRun ({ children }) {
-  return <View style={{ pointerEvents: useSelector(selectIsRunActive) ? 'none' : 'auto' }}>{children}</View>
+  return <View style={{ pointerEvents: useDeferredSelector(selectIsRunActive) ? 'none' : 'auto' }}>{children}</View>
 }
 
 const getRunKey = run => run.id

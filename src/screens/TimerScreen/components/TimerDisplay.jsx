@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -37,6 +37,8 @@ export function TimerDisplay ({ session, lastSavedRun }) {
   const pendingFields = pendingSaves.filter(save => save.session.id === session.id).at(-1)?.fields
   const lastRun = pendingFields ? applyShots(pendingFields, pendingFields.shots) : lastSavedRun
   const endedRun = phase === 'idle' || phase === 'resting' ? lastRun : undefined
+  // The time renders first, and what it means follows.
+  const feedbackRun = useDeferredValue(endedRun)
   const run = endedRun ?? applyShots({}, shots)
   const countedShots = getCountedShots(run)
   // A typed or imported run can have a time without shots.
@@ -57,7 +59,7 @@ export function TimerDisplay ({ session, lastSavedRun }) {
                 isEstimated={run.isStartEstimated && countedShots.length > 0}
               />
             )}
-        {endedRun && <RunFeedback run={endedRun} isParOnly={session.setup.isParOnly} />}
+        {endedRun && feedbackRun && <RunFeedback run={feedbackRun} isParOnly={session.setup.isParOnly} />}
       </View>
       {phase !== 'idle' && repetitionCount > 1 && (
         <CountProgress label={t('timer.repetition')} count={repetitionIndex + 1} total={repetitionCount} />
