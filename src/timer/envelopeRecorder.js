@@ -1,7 +1,6 @@
 import { LIMITS } from '@beepmark/protocol'
 
-import { convertMsToSamples } from './detection/units.js'
-import { convertAmplitudeToLevel, getPeakAmplitude } from './levels.js'
+import { convertAmplitudeToLevel } from './levels.js'
 
 /** An envelope stores each level in one byte. */
 export const MAX_ENVELOPE_LEVEL = 255
@@ -13,21 +12,14 @@ const TRAILING_MS = 1000
 
 /** Records peak levels and near-miss impulses from time zero, in constant memory. It retains no audio. */
 export function createEnvelopeRecorder ({ sampleRate }) {
-  const baseLevels = new Uint8Array(LIMITS.maxRunMs / BASE_BIN_MS)
+  const basePeaks = new Float32Array(LIMITS.maxRunMs / BASE_BIN_MS)
   const candidates = []
-  let sampleCount = 0
-  let binIndex = 0
+  const binLength = BASE_BIN_MS * sampleRate / 1000
 
-  function processSamples (samples) {
-    for (let offset = 0; offset < samples.length && binIndex < baseLevels.length;) {
-      const binEndOffset = convertMsToSamples((binIndex + 1) * BASE_BIN_MS, sampleRate) - sampleCount
-      const endOffset = Math.min(binEndOffset, samples.length)
-      const level = Math.round(MAX_ENVELOPE_LEVEL * convertAmplitudeToLevel(getPeakAmplitude(samples, offset, endOffset)))
-      baseLevels[binIndex] = Math.max(baseLevels[binIndex], level)
-      if (endOffset === binEndOffset) binIndex++
-      offset = endOffset
-    }
-    sampleCount += samples.length
+  /** Adds the peak amplitude of a frame that starts `sampleOffset` samples after time zero. */
+  function addPeak (sampleOffset, peak) {
+    const binIndex = Math.floor(sampleOffset / binLength)
+    if (peak > basePeaks[binIndex]) basePeaks[binIndex] = peak
   }
 
   /** Adds `{ timeMs, peakDb }`. Beyond MAX_CANDIDATE_COUNT, the lowest peak is dropped. */
@@ -44,10 +36,10 @@ export function createEnvelopeRecorder ({ sampleRate }) {
     const levels = new Uint8Array(Math.ceil(baseBinCount / mergeCount))
     for (let index = 0; index < baseBinCount; index++) {
       const mergedIndex = Math.floor(index / mergeCount)
-      levels[mergedIndex] = Math.max(levels[mergedIndex], baseLevels[index])
+      levels[mergedIndex] = Math.max(levels[mergedIndex], Math.round(MAX_ENVELOPE_LEVEL * convertAmplitudeToLevel(basePeaks[index])))
     }
     return { binMs: mergeCount * BASE_BIN_MS, levels, candidates: runCandidates }
   }
 
-  return { processSamples, addCandidate, getEnvelope }
+  return { addPeak, addCandidate, getEnvelope }
 }

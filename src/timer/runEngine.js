@@ -23,7 +23,7 @@ const REQUEST_TOLERANCE_MS = 150
 export function createRunEngine (options) {
   const { sampleRate, mode, sensitivity, parMs = null, minFirstShotMs, isParOnly, latencyMs = DEFAULT_LATENCY_MS } = options
   const beepLocator = createBeepLocator({ sampleRate })
-  const shotDetector = createShotDetector({ sampleRate, mode, sensitivity })
+  const shotDetector = createShotDetector({ sampleRate, mode, sensitivity, onFramePeak: recordPeak })
   const envelopeRecorder = createEnvelopeRecorder({ sampleRate })
   const shotLimit = getShotLimit(options)
   const pendingBuffers = []
@@ -46,12 +46,12 @@ export function createRunEngine (options) {
     else envelopeRecorder.addCandidate(impulse)
   }
 
+  function recordPeak (index, peak) {
+    if (zeroIndex !== null) envelopeRecorder.addPeak(index - zeroIndex, peak)
+  }
+
   function analyzeSamples (samples) {
-    const impulses = isParOnly ? [] : shotDetector.processSamples(samples)
-    if (zeroIndex !== null) {
-      envelopeRecorder.processSamples(samples.subarray(Math.max(0, zeroIndex - analyzedCount)))
-      impulses.forEach(addImpulse)
-    }
+    if (!isParOnly) shotDetector.processSamples(samples).forEach(addImpulse)
     analyzedCount += samples.length
   }
 

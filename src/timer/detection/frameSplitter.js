@@ -5,7 +5,7 @@ export function getFrameLength (sampleRate) {
   return convertMsToSamples(1, sampleRate)
 }
 
-/** Returns a function that takes buffers of any size and calls `onFrame` with each complete frame, in an array that it reuses. */
+/** Returns a function that takes buffers of any size and calls `onFrame` with each complete frame, which it must not change or keep. */
 export function createFrameSplitter (frameLength, onFrame) {
   const frame = new Float32Array(frameLength)
   let filledCount = 0
@@ -13,8 +13,12 @@ export function createFrameSplitter (frameLength, onFrame) {
   return function splitIntoFrames (samples) {
     for (let offset = 0; offset < samples.length;) {
       const part = samples.subarray(offset, offset + frameLength - filledCount)
-      frame.set(part, filledCount)
       offset += part.length
+      if (part.length === frameLength) {
+        onFrame(part)
+        continue
+      }
+      frame.set(part, filledCount)
       filledCount = (filledCount + part.length) % frameLength
       if (filledCount === 0) onFrame(frame)
     }

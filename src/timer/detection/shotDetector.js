@@ -5,7 +5,7 @@ import { createFrameMeter } from './frameMeter.js'
 import { createFrameSplitter } from './frameSplitter.js'
 import { isImpulse } from './impulseRules.js'
 import { createNoiseTracker } from './noiseTracker.js'
-import { ATTACK_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
+import { ATTACK_MS, ONSET_SEARCH_AFTER_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
 import { createParToneFilter } from './parToneFilter.js'
 import { LOOKAHEAD_MS, measureSound } from './soundMeter.js'
 import { REFRACTORY_MS, getThresholdDb } from './thresholds.js'
@@ -28,8 +28,9 @@ const MAX_START_ERROR_MS = 1000
 /**
  * Finds shots in a stream; docs/detection.md explains how. `processSamples` returns `[{ onsetIndex, peakDb, isShot }]`,
  * where `isShot` is false for a near miss. Nothing is reported before `setStart`. `thresholdDb` overrides `sensitivity`.
+ * `onFramePeak(startIndex, peak)` receives each millisecond's peak amplitude.
  */
-export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb = getThresholdDb(sensitivity) }) {
+export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb = getThresholdDb(sensitivity), onFramePeak }) {
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
   const refractoryLength = getSampleCount(REFRACTORY_MS[mode])
   const minPeak = convertDbToAmplitude(thresholdDb - NEAR_MISS_DB)
@@ -46,6 +47,7 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   let lastShot = null
 
   const getProcessedCount = () => history.getFrameCount() * history.frameLength
+  const getMinOnsetIndex = () => lastShot ? lastShot.onsetIndex + refractoryLength : minReportIndex
 
   function getContext ({ onsetFrame }) {
     const previousShot = lastShot && onsetFrame - lastShot.onsetFrame < MAX_ECHO_DELAY_MS[mode] ? lastShot : null
@@ -64,8 +66,11 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
     reports.push({ onsetIndex, peakDb, isShot: false })
   }
 
-  function classifySound (sound) {
-    if (sound.onsetIndex < (lastShot ? lastShot.onsetIndex + refractoryLength : minReportIndex)) return
+  function classifyRise (riseFrame) {
+    // Measuring is costly, and most rises are in the tail of a shot, where their onset cannot be late enough.
+    if ((riseFrame + ONSET_SEARCH_AFTER_MS) * history.frameLength <= getMinOnsetIndex()) return
+    const sound = measureSound(history, riseFrame)
+    if (sound.onsetIndex < getMinOnsetIndex()) return
     const context = getContext(sound)
     if (!isImpulse(sound, context)) return
 
@@ -82,11 +87,12 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   const splitIntoFrames = createFrameSplitter(history.frameLength, samples => {
     const frame = measureFrame(samples)
     const startIndex = getProcessedCount()
+    onFramePeak?.(startIndex, frame.peak)
     history.addFrame(startIndex >= parFilterStartIndex && startIndex < parFilterEndIndex ? removeParTone(frame) : frame)
     noiseTracker.trackFrame()
     const frameCount = history.getFrameCount()
     const riseFrame = findRise(frameCount - LOOKAHEAD_MS + RISE_SEPARATION_MS)
-    if (riseFrame !== null && history.getPeak(riseFrame - ATTACK_MS, frameCount) > minPeak) classifySound(measureSound(history, riseFrame))
+    if (riseFrame !== null && history.getPeak(riseFrame - ATTACK_MS, frameCount) > minPeak) classifyRise(riseFrame)
   })
 
   function processSamples (samples) {
