@@ -15,6 +15,9 @@ const PHASES = [
   ...ENTITIES.toReversed().map(entity => ({ entity, op: 'delete' }))
 ]
 
+// PostgreSQL writes one statement's items while the next are validated and encoded.
+const STATEMENT_ITEM_COUNT = 125
+
 /** Applies the push items `inputs` in one transaction and returns the response body as JSON bytes. */
 export function pushChanges ({ database, photoQuota }, userId, inputs) {
   const items = inputs.map(parseItem)
@@ -34,7 +37,9 @@ export function pushChanges ({ database, photoQuota }, userId, inputs) {
     await flagRequiredFirearms(transaction, firearmIds.filter(id => push.versions.firearm.get(id)?.record.deleted))
     for (const phase of PHASES) {
       const phaseItems = selectItems(items, phase)
-      if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
+      for (let index = 0; index < phaseItems.length; index += STATEMENT_ITEM_COUNT) {
+        await applyItems(transaction, push, phase, phaseItems.slice(index, index + STATEMENT_ITEM_COUNT))
+      }
     }
     // Serialized while PostgreSQL executes the last write.
     return Buffer.from(JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime }))
