@@ -8,7 +8,8 @@ function selectRows (database, sql, parameters) {
   const statement = database.prepare(sql, parameters)
   try {
     const rows = []
-    while (statement.step()) rows.push(statement.getAsObject())
+    const columnNames = statement.getColumnNames()
+    while (statement.step()) rows.push(Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])))
     return rows
   } finally {
     statement.free()

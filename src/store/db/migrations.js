@@ -49,10 +49,11 @@ export const MIGRATIONS = [
     'CREATE INDEX photosBySession ON photos (sessionId)',
 
     // One item per record. sessionId is the session that the item counts against in History.
+    // A null payload stands for the stored run.
     `CREATE TABLE outbox (
       id TEXT PRIMARY KEY NOT NULL, entity TEXT NOT NULL, entityId TEXT NOT NULL, sessionId TEXT, op TEXT NOT NULL,
       pushOrder INTEGER NOT NULL, updatedAt TEXT NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, nextTryAt TEXT,
-      state TEXT NOT NULL DEFAULT 'pending', errorCode TEXT, errorMessage TEXT, payload TEXT NOT NULL,
+      state TEXT NOT NULL DEFAULT 'pending', errorCode TEXT, errorMessage TEXT, payload TEXT,
       UNIQUE (entity, entityId)
     )`,
     'CREATE INDEX outboxBySession ON outbox (sessionId, state)',

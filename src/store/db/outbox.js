@@ -7,7 +7,7 @@ function getPushOrder (entity, op) {
 }
 
 /** The outbox row for one change. Its new id replaces the record's earlier item, so a push in flight cannot acknowledge it. */
-export function createOutboxRow ({ id, entity, op, record }) {
+export function createOutboxRow ({ id, entity, op, record, hasPayload }) {
   return {
     id,
     entity,
@@ -16,6 +16,6 @@ export function createOutboxRow ({ id, entity, op, record }) {
     op,
     pushOrder: getPushOrder(entity, op),
     updatedAt: record.updatedAt,
-    payload: JSON.stringify(op === 'delete' ? { id: record.id, sessionId: record.sessionId } : record)
+    payload: hasPayload ? JSON.stringify(op === 'delete' ? { id: record.id, sessionId: record.sessionId } : record) : null
   }
 }

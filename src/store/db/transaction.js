@@ -37,7 +37,9 @@ export function createTransaction (reader, { clock, createId }) {
   }
 
   function queueRecords (entity, op, records) {
-    replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record })))
+    // A second copy of each run would more than double the size of an import's transaction.
+    const hasPayload = entity !== 'run' || op !== 'upsert' || records.length === 1
+    replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record, hasPayload })))
   }
 
   /** Writes validated records and queues their upserts, leaving their timestamps as they are. */
@@ -54,7 +56,8 @@ export function createTransaction (reader, { clock, createId }) {
 
   function writeLocalEdits (entity, fieldSets, updatedAt) {
     const schema = RECORD_SCHEMAS[entity]
-    const records = fieldSets.map(fields => schema.parse({ createdAt: updatedAt, ...fields, id: fields.id ?? createId(), updatedAt }))
+    const records = fieldSets.map(fields =>
+      schema.parse(Object.assign({ createdAt: updatedAt }, fields, { id: fields.id ?? createId(), updatedAt })))
     storeAndQueueRecords(entity, records)
     changes.hasLocalEdit = true
     return records
