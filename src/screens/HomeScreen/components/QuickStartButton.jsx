@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
@@ -7,11 +8,19 @@ import { preloadTimer } from '../../../store/timer/index.js'
 import { Button } from '../../../ui/index.js'
 import { useAction } from '../../components/useAction.js'
 
+// Longer than a screen transition, which the rendering would otherwise interrupt.
+const PRELOAD_DELAY_MS = 400
+
 export function QuickStartButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const { data: template } = useQuickStartTemplateQuery()
+
+  useFocusEffect(useCallback(() => {
+    const timerId = setTimeout(() => template && navigation.preload('Timer', { templateSession: template }), PRELOAD_DELAY_MS)
+    return () => clearTimeout(timerId)
+  }, [navigation, template]))
 
   const [handleQuickStart] = useAction(async () => {
     const session = await dispatch(startQuickSession())
