@@ -18,7 +18,10 @@ export function QuickStartButton () {
   const { data: template } = useQuickStartTemplateQuery()
 
   useFocusEffect(useCallback(() => {
-    const timerId = setTimeout(() => template && navigation.preload('Timer', { templateSession: template }), PRELOAD_DELAY_MS)
+    const timerId = setTimeout(() => {
+      // The cleanup runs only after a navigation has rendered. Preloading in between would mount a second Timer.
+      if (template && navigation.isFocused()) navigation.preload('Timer', { templateSession: template })
+    }, PRELOAD_DELAY_MS)
     return () => clearTimeout(timerId)
   }, [navigation, template]))
 
