@@ -137,7 +137,8 @@ CREATE TYPE shot AS (
 );
 
 CREATE TABLE runs (
-  user_id uuid NOT NULL REFERENCES users,
+  -- References users through the session. A second foreign key would add a check to every row of a large insert.
+  user_id uuid NOT NULL,
   id uuid NOT NULL,
   session_id uuid,
   changed_at timestamptz NOT NULL,
