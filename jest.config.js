@@ -20,6 +20,8 @@ const PHONE_SPECS = ['**/src/platform/**/*.spec.js', '**/*.spec.jsx']
 
 export default {
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', ...PHONE_SPECS.map(pattern => `!${pattern}`)] },
     ...['ios', 'android'].map(platformName => ({
