@@ -1,5 +1,4 @@
 import { StatusBar } from 'react-native'
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 
 import { THEMES, ThemeContext } from '../styles/index.js'
 
@@ -8,7 +7,7 @@ export function ThemeProvider ({ themeName, children }) {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <PaperThemeProvider theme={theme.isDark ? MD3DarkTheme : MD3LightTheme}>{children}</PaperThemeProvider>
+      {children}
     </ThemeContext>
   )
 }
