@@ -97,3 +97,15 @@ test('History loads older pages while scrolling, and filters by firearm and dril
   await getPicker(page, 'Drill').selectOption({ label: 'Stage 0' })
   await expect(rows).toHaveText([/Stage 0/])
 })
+
+test("Home calls today's session yesterday's when the app returns on the next day", async ({ device, page }) => {
+  const date = '2027-01-07T18:00:00.000Z'
+  await page.clock.setFixedTime(date)
+  await device.insertRecords({ sessions: [buildSession({ date })] })
+  await expect(getVisibleText(page, 'Last session · Today')).toBeVisible()
+
+  await device.configure({ isInBackground: true })
+  await page.clock.setFixedTime('2027-01-08T09:00:00.000Z')
+  await device.configure({ isInBackground: false })
+  await expect(getVisibleText(page, 'Last session · Yesterday')).toBeVisible()
+})

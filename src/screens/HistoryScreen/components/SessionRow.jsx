@@ -3,16 +3,15 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { usePlatform } from '../../../platformContext.js'
 import { useStyles } from '../../../styles/index.js'
-import { formatRecentDay } from '../../../tools/dates.js'
 import { Card, Text, TimeText } from '../../../ui/index.js'
 import { SessionSyncStatus } from '../../components/SessionSyncStatus.jsx'
+import { useRecentDayFormatter } from '../../components/useRecentDayFormatter.js'
 
 export const SessionRow = memo(function SessionRow ({ session }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { clock } = usePlatform()
+  const formatDay = useRecentDayFormatter()
   const styles = useStyles(createStyles)
   const { stats } = session
 
@@ -24,7 +23,7 @@ export const SessionRow = memo(function SessionRow ({ session }) {
       </View>
       <View style={styles.detailRow}>
         <View style={styles.fill}>
-          <Text variant="label">{formatRecentDay(session.date, clock.getTime(), t)}</Text>
+          <Text variant="label">{formatDay(session.date)}</Text>
           <Text color="secondary" numberOfLines={1}>{session.firearmName ?? t('common.noFirearm')}</Text>
           <Text color="secondary">{t(`common.mode.${session.mode}`)} · {t('common.runCount', { count: stats.savedRunCount })}</Text>
         </View>

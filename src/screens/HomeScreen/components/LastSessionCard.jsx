@@ -3,14 +3,13 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { usePlatform } from '../../../platformContext.js'
 import { usePreviousAverageFirstShotQuery, useSessionStatsQuery } from '../../../store/stats/index.js'
 import { useStyles } from '../../../styles/index.js'
-import { formatRecentDay } from '../../../tools/dates.js'
 import { formatSeconds, toCentiseconds } from '../../../tools/time.js'
 import { Card, Text, TimeText } from '../../../ui/index.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { TrendText } from '../../components/TrendText.jsx'
+import { useRecentDayFormatter } from '../../components/useRecentDayFormatter.js'
 
 function describeSession (session, { runCount, savedRunCount }, t) {
   // History counts every saved run and Stats only the timed ones, so a difference is spelled out.
@@ -35,7 +34,7 @@ function AverageComparison ({ averageMs, previousAverageMs }) {
 export const LastSessionCard = memo(function LastSessionCard ({ session }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { clock } = usePlatform()
+  const formatDay = useRecentDayFormatter()
   const styles = useStyles(createStyles)
   const queries = [useSessionStatsQuery(session.id), usePreviousAverageFirstShotQuery(session.id)]
 
@@ -43,7 +42,7 @@ export const LastSessionCard = memo(function LastSessionCard ({ session }) {
     <QueryBoundary queries={queries}>
       {(stats, previousAverageMs) => (
         <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
-          <Text color="secondary">{t('stats.lastSession.title', { day: formatRecentDay(session.date, clock.getTime(), t) })}</Text>
+          <Text color="secondary">{t('stats.lastSession.title', { day: formatDay(session.date) })}</Text>
           <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
           <Text color="secondary">{describeSession(session, stats, t)}</Text>
           {stats.bestFirstShotMs !== null && (
