@@ -3,11 +3,12 @@ import { convertAmplitudeToDb } from './detection/units.js'
 
 const LEVEL_FLOOR_DB = -60
 
-/** Returns the largest magnitude in `samples` from `startIndex` up to, but not including, `endIndex`. */
-export function getPeakAmplitude (samples, startIndex = 0, endIndex = samples.length) {
+/** Returns the largest magnitude in `samples` from `startIndex` on. */
+export function getPeakAmplitude (samples, startIndex = 0) {
+  const { length } = samples
   let max = 0
   let min = 0
-  for (let index = startIndex; index < endIndex; index++) {
+  for (let index = startIndex; index < length; index++) {
     const sample = samples[index]
     if (sample > max) max = sample
     else if (sample < min) min = sample
