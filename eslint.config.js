@@ -10,12 +10,16 @@ import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } from './test
 
 const SPEC_FILES = ['**/*.spec.{js,jsx}']
 
+const BASE_DIRECTORIES = ['src/domain', 'src/tools', 'protocol']
+
 // The directories that each directory may import from; see docs/architecture.md.
 const ALLOWED_IMPORTS = {
-  'src/screens': ['src/ui', 'src/store', 'src/timer', 'src/tools', 'src/styles', 'src/i18n', 'protocol'],
-  'src/ui': ['src/tools', 'src/styles', 'src/i18n', 'protocol'],
-  'src/store': ['src/timer', 'src/tools', 'protocol'],
-  'src/timer': ['src/tools', 'protocol'],
+  'src/screens': ['src/ui', 'src/store', 'src/timer', 'src/csv', 'src/styles', 'src/i18n', ...BASE_DIRECTORIES],
+  'src/ui': ['src/styles', 'src/i18n', ...BASE_DIRECTORIES],
+  'src/store': ['src/timer', 'src/csv', ...BASE_DIRECTORIES],
+  'src/timer': BASE_DIRECTORIES,
+  'src/csv': BASE_DIRECTORIES,
+  'src/domain': ['src/tools', 'protocol'],
   'src/tools': ['protocol'],
   'src/styles': [],
   'src/i18n': [],

@@ -1,6 +1,6 @@
 import { convertMsToSamples } from '../../src/timer/detection/units.js'
 import { createRunEngine } from '../../src/timer/index.js'
-import { applyShots } from '../../src/tools/shots.js'
+import { applyShots } from '../../src/domain/shots.js'
 
 const BUFFER_MS = 100
 

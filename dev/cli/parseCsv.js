@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util'
 import { formatISO } from 'date-fns/formatISO'
 import i18next from 'i18next'
 
-import { CsvError, DATE_ORDERS, assertByteCount, matchHeaders, parseTable, readTable } from '../../src/tools/csv/index.js'
+import { CsvError, DATE_ORDERS, assertByteCount, matchHeaders, parseTable, readTable } from '../../src/csv/index.js'
 
 const USAGE = `Usage: npm run --silent parse-csv -- FILE [--date-order ${DATE_ORDERS.join('|')}]`
 

@@ -1,6 +1,6 @@
 import { runSchema } from '@beepmark/protocol'
 
-import { applyShots, getDrillIntervalType } from '../../src/tools/shots.js'
+import { applyShots, getDrillIntervalType } from '../../src/domain/shots.js'
 import { DRILL_TIME_FACTORS } from './trainingPlan.js'
 
 const INTERVALS_MS = { draw: 1190, split: 210, transition: 320, reload: 1560 }

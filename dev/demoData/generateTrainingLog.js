@@ -3,7 +3,7 @@ import { setHours } from 'date-fns/setHours'
 import { startOfDay } from 'date-fns/startOfDay'
 import { subDays } from 'date-fns/subDays'
 
-import { BUILT_IN_DRILLS, createDrillSetup, findDrillByName } from '../../src/tools/drills.js'
+import { BUILT_IN_DRILLS, createDrillSetup, findDrillByName } from '../../src/domain/drills.js'
 import { generateRun } from './generateRun.js'
 import { createRandomSource } from './randomSource.js'
 import { FIREARMS, LOCATIONS, NOTES, TRAINING_CYCLE } from './trainingPlan.js'

@@ -1,28 +1,16 @@
-import { CalibrationScreen } from './CalibrationScreen/CalibrationScreen.jsx'
-import { DrillFormScreen } from './DrillFormScreen/DrillFormScreen.jsx'
-import { DrillsScreen } from './DrillsScreen/DrillsScreen.jsx'
-import { EditSessionScreen } from './EditSessionScreen/EditSessionScreen.jsx'
-import { ExportScreen } from './ExportScreen/ExportScreen.jsx'
-import { FirearmFormScreen } from './FirearmFormScreen/FirearmFormScreen.jsx'
-import { FirearmsScreen } from './FirearmsScreen/FirearmsScreen.jsx'
-import { GuideScreen } from './GuideScreen/GuideScreen.jsx'
-import { HistoryScreen } from './HistoryScreen/HistoryScreen.jsx'
+import { GuideScreen } from './AccountScreens/GuideScreen/GuideScreen.jsx'
+import { SignInCodeScreen } from './AccountScreens/SignInScreen/SignInCodeScreen.jsx'
+import { SignInEmailScreen } from './AccountScreens/SignInScreen/SignInEmailScreen.jsx'
+import { SignInScreen } from './AccountScreens/SignInScreen/SignInScreen.jsx'
+import { DRILL_SCREENS } from './DrillScreens/routes.js'
+import { FIREARM_SCREENS } from './FirearmScreens/routes.js'
 import { HomeScreen } from './HomeScreen/HomeScreen.jsx'
-import { ImportScreen } from './ImportScreen/ImportScreen.jsx'
-import { ManualRunScreen } from './ManualRunScreen/ManualRunScreen.jsx'
-import { NewSessionScreen } from './NewSessionScreen/NewSessionScreen.jsx'
-import { PhotoViewerScreen } from './PhotoViewerScreen/PhotoViewerScreen.jsx'
-import { RunDetailScreen } from './RunDetailScreen/RunDetailScreen.jsx'
-import { ScoreRunScreen } from './ScoreRunScreen/ScoreRunScreen.jsx'
-import { SessionDetailScreen } from './SessionDetailScreen/SessionDetailScreen.jsx'
-import { SettingsScreen } from './SettingsScreen/SettingsScreen.jsx'
-import { ShareCardScreen } from './ShareCardScreen/ShareCardScreen.jsx'
-import { SignInCodeScreen } from './SignInScreen/SignInCodeScreen.jsx'
-import { SignInEmailScreen } from './SignInScreen/SignInEmailScreen.jsx'
-import { SignInScreen } from './SignInScreen/SignInScreen.jsx'
-import { StatsScreen } from './StatsScreen/StatsScreen.jsx'
-import { TimerScreen } from './TimerScreen/TimerScreen.jsx'
-import { TimerSetupScreen } from './TimerSetupScreen/TimerSetupScreen.jsx'
+import { LOG_SCREENS } from './LogScreens/routes.js'
+import { RUN_SCREENS } from './RunScreens/routes.js'
+import { SETTINGS_SCREENS } from './SettingsScreens/routes.js'
+import { STATS_SCREENS } from './StatsScreens/routes.js'
+import { TIMER_SCREENS } from './TimerScreens/routes.js'
+import { TRANSFER_SCREENS } from './TransferScreens/routes.js'
 
 export const SIGNED_OUT_SCREENS = {
   SignIn: SignInScreen,
@@ -31,26 +19,14 @@ export const SIGNED_OUT_SCREENS = {
 }
 
 export const SIGNED_IN_SCREENS = {
-  Calibration: CalibrationScreen,
-  DrillForm: DrillFormScreen,
-  Drills: DrillsScreen,
-  EditSession: EditSessionScreen,
-  Export: ExportScreen,
-  FirearmForm: FirearmFormScreen,
-  Firearms: FirearmsScreen,
   Guide: GuideScreen,
-  History: HistoryScreen,
   Home: HomeScreen,
-  Import: ImportScreen,
-  ManualRun: ManualRunScreen,
-  NewSession: NewSessionScreen,
-  PhotoViewer: PhotoViewerScreen,
-  RunDetail: RunDetailScreen,
-  ScoreRun: ScoreRunScreen,
-  SessionDetail: SessionDetailScreen,
-  Settings: SettingsScreen,
-  ShareCard: ShareCardScreen,
-  Stats: StatsScreen,
-  Timer: TimerScreen,
-  TimerSetup: TimerSetupScreen
+  ...DRILL_SCREENS,
+  ...FIREARM_SCREENS,
+  ...LOG_SCREENS,
+  ...RUN_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...STATS_SCREENS,
+  ...TIMER_SCREENS,
+  ...TRANSFER_SCREENS
 }

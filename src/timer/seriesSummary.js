@@ -1,7 +1,7 @@
 import { least, mean } from 'd3-array'
 
-import { getParResult } from '../tools/scoring.js'
-import { getCountedShots, getShotCountDifference } from '../tools/shots.js'
+import { getParResult } from '../domain/scoring.js'
+import { getCountedShots, getShotCountDifference } from '../domain/shots.js'
 
 function summarizeField (runs, fieldName) {
   const getTimeMs = run => run[fieldName]

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { applyShots } from '../../src/tools/shots.js'
+import { applyShots } from '../../src/domain/shots.js'
 
 const DEFAULT_TIMESTAMP = '2027-01-07T10:00:00.000Z'
 

@@ -2,7 +2,7 @@ import { MODES, POWER_FACTORS, runSchema, sessionSchema } from '@beepmark/protoc
 import fc from 'fast-check'
 
 import { NO_FIREARM } from '../../src/store/sessions/index.js'
-import { applyShots } from '../../src/tools/shots.js'
+import { applyShots } from '../../src/domain/shots.js'
 
 const START_TIME_MS = Date.UTC(2026, 2, 27)
 const TIMESTAMPS = { createdAt: new Date(START_TIME_MS).toISOString(), updatedAt: new Date(START_TIME_MS).toISOString() }

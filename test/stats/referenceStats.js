@@ -3,7 +3,7 @@
 
 import { groups, least, mean, min, quantile, sort, sum } from 'd3-array'
 
-import { getHitFactor, getParResult } from '../../src/tools/scoring.js'
+import { getHitFactor, getParResult } from '../../src/domain/scoring.js'
 
 const BEST_METRICS = ['firstShot', 'total', 'hitFactor']
 

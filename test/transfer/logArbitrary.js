@@ -1,7 +1,7 @@
 import { HIT_TYPES, LIMITS, MODES, POWER_FACTORS, RUN_SOURCES, SHOT_MODES } from '@beepmark/protocol'
 import fc from 'fast-check'
 
-import { applyShots } from '../../src/tools/shots.js'
+import { applyShots } from '../../src/domain/shots.js'
 
 const DIFFICULT_TEXTS = ['=1+1', "'quoted", "'=1", '-', 'n/a', '.40', '2-2-2', '1911', 'Date', 'Total', 'a;b', 'a,"b"', 'Česká 🎯', 'a  b', 'A  B']
 const START_TIME_MS = Date.UTC(2026, 2, 28)

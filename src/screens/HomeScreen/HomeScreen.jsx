@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../styles/index.js'
 import { Icon, Screen } from '../../ui/index.js'
-import { SyncProgress } from '../components/SyncProgress.jsx'
+import { SyncTransferBar } from '../components/SyncTransferBar.jsx'
 import { SyncStatusButton } from '../components/SyncStatusButton.jsx'
 import { UnsavedRunsNotice } from '../components/UnsavedRunsNotice.jsx'
 import { HomeActions } from './components/HomeActions.jsx'
@@ -18,7 +18,7 @@ export function HomeScreen () {
   return (
     <Screen title={t('common.appName')} headerLeft={logo} headerRight={<SyncStatusButton />} footer={<HomeActions />}>
       <UnsavedRunsNotice />
-      <SyncProgress />
+      <SyncTransferBar />
       <HomeCards />
     </Screen>
   )

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { getParResult } from '../../tools/scoring.js'
+import { getParResult } from '../../domain/scoring.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText } from '../../ui/index.js'
 

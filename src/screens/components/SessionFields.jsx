@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useDrillsQuery } from '../../store/drills/index.js'
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import { useDrillNamesQuery, useRecentLocationsQuery } from '../../store/sessions/index.js'
-import { getDrillKey } from '../../tools/drillNames.js'
+import { getDrillKey } from '../../domain/drillNames.js'
 import { DateField, IconButton, SegmentedControl, Select } from '../../ui/index.js'
 import { FormTextField } from './FormTextField.jsx'
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { IconButton } from '../../ui/index.js'
 import { SYNC_STATUS_APPEARANCES } from './syncMessages.js'
-import { useSyncStatus } from './useSyncStatus.js'
+import { useSyncStatus } from '../hooks/useSyncStatus.js'
 
 /** Shows the overall sync status, and opens Settings for its details. */
 export function SyncStatusButton () {

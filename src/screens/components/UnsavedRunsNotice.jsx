@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { retryFailedSaves, selectFailedSaveCount } from '../../store/timer/index.js'
 import { Button, Notice, showToast } from '../../ui/index.js'
-import { useAction } from './useAction.js'
+import { useAction } from '../hooks/useAction.js'
 
 /** Reports timed runs whose save failed and offers another try; it renders nothing while there are none. */
 export function UnsavedRunsNotice () {

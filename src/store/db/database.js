@@ -1,7 +1,7 @@
 import { createCodedError } from '../../tools/errors.js'
 import { migrateDatabase } from './migrateDatabase.js'
 import { TABLE_NAMES, decodeRecord } from './recordTables.js'
-import { REFRESH_SESSION_TOTALS } from './sessionTotals.js'
+import { REFRESH_SESSION_TOTALS } from './migrations/version1Totals.js'
 import { createTransaction } from './transaction.js'
 
 export const getDatabaseName = userId => `beepmark-${userId}.db`

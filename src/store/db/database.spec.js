@@ -1,6 +1,6 @@
 import { buildFirearm, buildRun, buildSession, createFakeSqlite, createTestStore } from '../../../test/fakes/index.js'
 import { SYNC_CURSOR_PROPERTY, migrateDatabase } from './migrateDatabase.js'
-import { MIGRATIONS } from './migrations.js'
+import { MIGRATIONS } from './migrations/version1.js'
 import { SERVER_OFFSET_PROPERTY } from './transaction.js'
 
 const failOnStatement = pattern => sql => {

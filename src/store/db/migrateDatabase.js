@@ -1,5 +1,5 @@
 import { createCodedError } from '../../tools/errors.js'
-import { MIGRATIONS } from './migrations.js'
+import { MIGRATIONS } from './migrations/version1.js'
 
 export const SYNC_CURSOR_PROPERTY = 'syncCursor'
 

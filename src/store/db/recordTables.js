@@ -1,7 +1,7 @@
 import { RECORD_SCHEMAS } from '@beepmark/protocol'
 
-import { getDrillKey } from '../../tools/drillNames.js'
-import { getRunMetrics } from '../../tools/runMetrics.js'
+import { getDrillKey } from '../../domain/drillNames.js'
+import { getRunMetrics } from '../../domain/runMetrics.js'
 
 export const TABLE_NAMES = { firearm: 'firearms', drill: 'drills', session: 'sessions', run: 'runs', photo: 'photos' }
 

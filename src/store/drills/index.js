@@ -1,2 +1,2 @@
 export * from './actions/editDrill.js'
-export * from './drillsSlice.js'
+export * from './drillQueries.js'

@@ -1,2 +1,2 @@
 export * from './actions/editFirearm.js'
-export * from './firearmsSlice.js'
+export * from './firearmQueries.js'

@@ -1,1 +1,1 @@
-export * from './historySlice.js'
+export * from './historyQueries.js'

@@ -1,2 +1,2 @@
 export * from './actions/editPhotos.js'
-export * from './photosSlice.js'
+export * from './photoQueries.js'

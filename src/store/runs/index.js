@@ -1,4 +1,4 @@
 export * from './actions/correctRun.js'
 export * from './actions/saveManualRun.js'
 export * from './actions/saveRun.js'
-export * from './runsSlice.js'
+export * from './runQueries.js'

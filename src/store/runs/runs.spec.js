@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../test/fakes/index.js'
-import { getCountedShots } from '../../tools/shots.js'
+import { getCountedShots } from '../../domain/shots.js'
 import { deleteSession } from '../sessions/index.js'
 import {
   addShot, deleteRun, getDefaultPowerFactor, getRunEnvelope, getSessionRuns, restoreRun, saveManualRun, saveRun, setShotRemoved, setShotTime

@@ -1,6 +1,6 @@
 import { timerSetupSchema } from '@beepmark/protocol'
 
-import { DEFAULT_DRILL_TYPE } from '../../tools/drillNames.js'
+import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
 
 export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
 

@@ -1,4 +1,4 @@
-import { getDrillKey } from '../../tools/drillNames.js'
+import { getDrillKey } from '../../domain/drillNames.js'
 import { NO_FIREARM, createSessionFilter } from '../sessions/index.js'
 import { SESSION_TOTALS } from './metrics.js'
 import { getSessionStats } from './summaryStats.js'

@@ -1,7 +1,7 @@
 import { LIMITS } from '@beepmark/protocol'
 import { groups, max, sort } from 'd3-array'
 
-import { BEST_CANDIDATE_SQL } from '../db/sessionTotals.js'
+import { BEST_CANDIDATE_SQL } from '../db/migrations/version1Totals.js'
 import { createSessionFilter } from '../sessions/index.js'
 import { createComparableSessionFilter } from './comparableSessions.js'
 import { JOIN_COMPLETE_RUNS, METRICS, SESSION_TOTALS } from './metrics.js'

@@ -1,6 +1,6 @@
 import { INITIAL_SINCE, sessionSchema } from '@beepmark/protocol'
 
-import { DEFAULT_DRILL_TYPE } from '../../tools/drillNames.js'
+import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
 
 /** A parent for a run or photo whose session this device no longer holds. Any real copy of that session is newer. */
 function createReplacementSession (child) {

@@ -1,6 +1,6 @@
 import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid'
 
-import { processItems, scaleProgress } from '../../tools/csv/index.js'
+import { processItems, scaleProgress } from '../../csv/index.js'
 
 // Changing this, or the parts of a derived id, makes files that users have already imported look new.
 const ID_NAMESPACE = parseUuid('3f0c6f0e-5b1d-4c57-9a43-7d2e8b61c4a9')

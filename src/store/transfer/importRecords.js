@@ -1,5 +1,5 @@
-import { createPlainSetup, getDrillStructure } from '../../tools/drills.js'
-import { applyShots } from '../../tools/shots.js'
+import { createPlainSetup, getDrillStructure } from '../../domain/drills.js'
+import { applyShots } from '../../domain/shots.js'
 
 // A spreadsheet's row takes the shot count, reloads and transitions of the drill that it names, as a session started
 // in the app does. An exported record has its own.

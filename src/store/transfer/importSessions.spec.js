@@ -1,6 +1,6 @@
 import { buildFirearm, createTestStore } from '../../../test/fakes/index.js'
 import { clearLog, importText, previewText } from '../../../test/transfer/storeTransfer.js'
-import { CSV_LIMITS, IMPORT_DEFAULTS } from '../../tools/csv/index.js'
+import { CSV_LIMITS, IMPORT_DEFAULTS } from '../../csv/index.js'
 import { getSessionRuns } from '../runs/index.js'
 import { deleteSession, updateSession } from '../sessions/index.js'
 import { getMetricStats, getStats } from '../stats/index.js'

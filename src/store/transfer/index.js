@@ -1,4 +1,4 @@
 export * from './actions/exportLog.js'
 export * from './actions/importSessions.js'
 export * from './actions/previewImport.js'
-export * from './transferSlice.js'
+export * from './transferQueries.js'

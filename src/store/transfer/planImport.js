@@ -1,8 +1,8 @@
 import { LIMITS } from '@beepmark/protocol'
 import { group } from 'd3-array'
 
-import { getGroupKey } from '../../tools/csv/index.js'
-import { getCountedShots } from '../../tools/shots.js'
+import { getGroupKey } from '../../csv/index.js'
+import { getCountedShots } from '../../domain/shots.js'
 import { deriveId, getRunSignature } from './importIds.js'
 import { resolveFirearms } from './resolveFirearms.js'
 

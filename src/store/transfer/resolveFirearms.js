@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array'
 
-import { getFirearmKey } from '../../tools/csv/index.js'
+import { getFirearmKey } from '../../csv/index.js'
 import { deriveId } from './importIds.js'
 
 const UNKNOWN_VALUE = 'Unknown'

@@ -9,7 +9,7 @@ import { formatSeconds, toCentiseconds } from '../../../tools/time.js'
 import { Card, Text, TimeText } from '../../../ui/index.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { TrendText } from '../../components/TrendText.jsx'
-import { useRecentDayFormatter } from '../../components/useRecentDayFormatter.js'
+import { useRecentDayFormatter } from '../../hooks/useRecentDayFormatter.js'
 
 function describeSession (session, { runCount, savedRunCount }, t) {
   // History counts every saved run and Stats only the timed ones, so a difference is spelled out.

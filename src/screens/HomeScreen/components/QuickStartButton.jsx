@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux'
 import { startQuickSession, useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
 import { preloadTimer } from '../../../store/timer/index.js'
 import { Button } from '../../../ui/index.js'
-import { useAction } from '../../components/useAction.js'
+import { useAction } from '../../hooks/useAction.js'
 
 // Longer than a screen transition, which the rendering would otherwise interrupt.
 const PRELOAD_DELAY_MS = 400

@@ -3,7 +3,7 @@ import { LIMITS } from '@beepmark/protocol'
 import { createCodedError } from '../../../tools/errors.js'
 import { getPhotoPath, runTransaction, savePhotoFile } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
-import { getSessionPhotos } from '../photosSlice.js'
+import { getSessionPhotos } from '../photoQueries.js'
 
 const JPEG_QUALITY = 0.8
 

@@ -1,5 +1,5 @@
 import { createCodedError } from '../../../tools/errors.js'
-import { applyShots, getCountedShots } from '../../../tools/shots.js'
+import { applyShots, getCountedShots } from '../../../domain/shots.js'
 import { toCentiseconds } from '../../../tools/time.js'
 import { runTransaction } from '../../db/index.js'
 

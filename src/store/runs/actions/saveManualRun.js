@@ -1,5 +1,5 @@
-import { getDrillStructure } from '../../../tools/drills.js'
-import { applyShots } from '../../../tools/shots.js'
+import { getDrillStructure } from '../../../domain/drills.js'
+import { applyShots } from '../../../domain/shots.js'
 import { runTransaction } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
 

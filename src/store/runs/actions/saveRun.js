@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js'
 
-import { applyShots } from '../../../tools/shots.js'
+import { applyShots } from '../../../domain/shots.js'
 import { runTransaction } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
 

@@ -1,5 +1,5 @@
-import { getDrillKey } from '../../../tools/drillNames.js'
-import { getDrillStructure } from '../../../tools/drills.js'
+import { getDrillKey } from '../../../domain/drillNames.js'
+import { getDrillStructure } from '../../../domain/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { findDrill } from '../../drills/index.js'
 

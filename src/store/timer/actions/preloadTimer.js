@@ -1,6 +1,6 @@
 import { runsSlice } from '../../runs/index.js'
 import { sessionsSlice } from '../../sessions/index.js'
-import { calibrationsSlice } from '../calibrationsSlice.js'
+import { calibrationsSlice } from '../../calibrations/calibrationQueries.js'
 
 // A result without a subscriber is discarded, so these subscriptions last until the screen has its own.
 const SUBSCRIPTION_DURATION_MS = 5000

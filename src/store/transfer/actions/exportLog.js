@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format'
 
-import { createFileWriter, createSessionFormatter } from '../../../tools/csv/index.js'
+import { createFileWriter, createSessionFormatter } from '../../../csv/index.js'
 import { createPlaceholders, runTransaction, splitIntoChunks } from '../../db/index.js'
 import { createSessionFilter } from '../../sessions/index.js'
 import { createProgressReporter } from '../progress.js'

@@ -1,5 +1,5 @@
-import { processInBatches, scaleProgress } from '../../../tools/csv/index.js'
-import { findDrillByName } from '../../../tools/drills.js'
+import { processInBatches, scaleProgress } from '../../../csv/index.js'
+import { findDrillByName } from '../../../domain/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { getDrills } from '../../drills/index.js'
 import { createRunRecord, createSessionRecord } from '../importRecords.js'

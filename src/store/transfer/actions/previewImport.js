@@ -1,4 +1,4 @@
-import { assertByteCount, matchHeaders, parseTable, readTable, scaleProgress } from '../../../tools/csv/index.js'
+import { assertByteCount, matchHeaders, parseTable, readTable, scaleProgress } from '../../../csv/index.js'
 import { assignIds } from '../importIds.js'
 import { planImport, summarizePlan } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useFirearmsQuery } from '../../../store/firearms/index.js'
+import { Button, EmptyState, ListRow, Screen, SectionTitle } from '../../../ui/index.js'
+import { QueryBoundary } from '../../components/QueryBoundary.jsx'
+
+export function FirearmsScreen ({ navigation }) {
+  const { t } = useTranslation()
+
+  const renderRow = firearm => (
+    <ListRow
+      key={firearm.id}
+      icon={firearm.archived ? 'archive-outline' : 'pistol'}
+      title={firearm.name}
+      subtitle={`${firearm.caliber} · ${firearm.division}\n${t('common.sessionCount', { count: firearm.sessionCount })}`}
+      onPress={() => navigation.navigate('FirearmForm', { firearmId: firearm.id })}
+    />
+  )
+
+  function renderList (firearms) {
+    if (firearms.length === 0) return <EmptyState icon="pistol" title={t('firearms.empty.title')} message={t('firearms.empty.message')} />
+    const archivedFirearms = firearms.filter(firearm => firearm.archived)
+    return (
+      <>
+        <View>{firearms.filter(firearm => !firearm.archived).map(renderRow)}</View>
+        {archivedFirearms.length > 0 && <View><SectionTitle>{t('firearms.archived')}</SectionTitle>{archivedFirearms.map(renderRow)}</View>}
+      </>
+    )
+  }
+
+  const footer = <Button variant="primary" icon="plus" label={t('firearms.add')} onPress={() => navigation.navigate('FirearmForm')} />
+  return (
+    <Screen title={t('firearms.title')} footer={footer}>
+      <QueryBoundary queries={[useFirearmsQuery()]}>{renderList}</QueryBoundary>
+    </Screen>
+  )
+}

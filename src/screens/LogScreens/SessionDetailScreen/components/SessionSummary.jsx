@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { usePlatform } from '../../../../platformContext.js'
+import { useSessionSyncStatusQuery } from '../../../../store/history/index.js'
+import { useStyles } from '../../../../styles/index.js'
+import { formatDateTime } from '../../../../tools/dates.js'
+import { Card, IconText, Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { SessionSyncStatus } from '../../../components/SessionSyncStatus.jsx'
+
+export function SessionSummary ({ session, stats }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { locale } = usePlatform()
+  const styles = useStyles(createStyles)
+  const { data: syncStatus } = useSessionSyncStatusQuery(session.id)
+
+  return (
+    <>
+      <Card onPress={() => navigation.navigate('EditSession', { sessionId: session.id })}>
+        <View style={styles.titleRow}>
+          <Text variant="title" style={styles.title}>{session.drillType}</Text>
+          {syncStatus && <SessionSyncStatus {...syncStatus} />}
+        </View>
+        <IconText icon="calendar-outline" color="secondary">{formatDateTime(session.date, locale)}</IconText>
+        <IconText icon="pistol" color="secondary">{session.firearm?.name ?? t('common.noFirearm')} · {t(`common.modeLong.${session.mode}`)}</IconText>
+        {Boolean(session.location) && <IconText icon="map-marker-outline" color="secondary">{session.location}</IconText>}
+      </Card>
+      <TileGrid>
+        <Tile label={t('session.bestFirstShot')} timeMs={stats.bestFirstShotMs} isEstimated={stats.isBestFirstShotEstimated} color="highlight" />
+        <Tile label={t('session.averageFirstShot')} timeMs={stats.averageFirstShotMs} />
+      </TileGrid>
+    </>
+  )
+}
+
+function createStyles ({ unit }) {
+  return {
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: unit },
+    title: { flex: 1 }
+  }
+}

@@ -1,0 +1,5 @@
+import { SettingsScreen } from './SettingsScreen/SettingsScreen.jsx'
+
+export const SETTINGS_SCREENS = {
+  Settings: SettingsScreen
+}

@@ -1,0 +1,43 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths'
+import { memo } from 'react'
+import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg'
+
+import { usePlatform } from '../../../../platformContext.js'
+import { useTheme } from '../../../../styles/index.js'
+import { createLinePath } from '../../../../tools/chartScales.js'
+import { formatDate, formatMonthDay } from '../../../../tools/dates.js'
+import { CHART_HEIGHT } from '../chartLayout.js'
+import { ChartMarkers } from './ChartMarkers.jsx'
+
+const DATE_BASELINE = CHART_HEIGHT - 8
+// Half the height of a digit, which centers a label on its grid line.
+const LABEL_BASELINE_OFFSET = 7
+
+export const ChartDrawing = memo(function ChartDrawing ({ layout }) {
+  const { colors, type } = useTheme()
+  const { width, plotLeft, ticks, points, linePoints, trendPoints, isDense } = layout
+  const labelProps = { fill: colors.secondary, fontFamily: type.body.fontFamily, fontSize: type.body.fontSize }
+  const isYearAmbiguous = differenceInMonths(usePlatform().clock.getTime(), points[0].date) >= 11
+  const formatAxisDate = isYearAmbiguous ? formatDate : formatMonthDay
+
+  return (
+    <Svg width={width} height={CHART_HEIGHT} testID="trend-chart">
+      {ticks.map(({ y, label }) => (
+        <G key={label}>
+          <Line x1={plotLeft} x2={width} y1={y} y2={y} stroke={colors.divider} />
+          <SvgText x={0} y={y + LABEL_BASELINE_OFFSET} {...labelProps}>{label}</SvgText>
+        </G>
+      ))}
+      <SvgText x={plotLeft} y={DATE_BASELINE} {...labelProps}>{formatAxisDate(points[0].date)}</SvgText>
+      <SvgText x={width} y={DATE_BASELINE} textAnchor="end" {...labelProps}>{formatAxisDate(points.at(-1).date)}</SvgText>
+
+      {isDense && <ChartMarkers points={points} isDense />}
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {isDense && <Path d={createLinePath(linePoints)} stroke={colors.card} strokeWidth={8} />}
+        <Path testID="trend-line" d={createLinePath(trendPoints)} stroke={colors.secondary} strokeWidth={2} strokeDasharray="4 7" />
+        <Path d={createLinePath(linePoints)} stroke={colors.highlight} strokeWidth={4} />
+      </G>
+      {!isDense && <ChartMarkers points={points} />}
+    </Svg>
+  )
+})

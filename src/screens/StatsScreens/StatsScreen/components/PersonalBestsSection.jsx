@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { formatDate } from '../../../../tools/dates.js'
+import { Button, Card, ListRow, SectionTitle, Text } from '../../../../ui/index.js'
+import { getFirearmName } from '../statsText.js'
+import { MetricValue } from './MetricValue.jsx'
+
+const INITIAL_CARD_COUNT = 3
+
+function PersonalBestCard ({ entry: { drillType, firearmId, mode, bests }, firearms }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <Card>
+      <Text variant="title" color="highlight">{drillType}</Text>
+      <Text color="secondary">{getFirearmName(firearms, firearmId, t)} · {t(`common.modeLong.${mode}`)}</Text>
+      <View>
+        {bests.map(({ metric, value, sessionId, date }) => (
+          <ListRow
+            key={metric}
+            title={t(`stats.metrics.${metric}.name`)}
+            subtitle={formatDate(date)}
+            right={<MetricValue metric={metric} value={value} />}
+            onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+          />
+        ))}
+      </View>
+    </Card>
+  )
+}
+
+export function PersonalBestsSection ({ entries, firearms, isAllTime }) {
+  const { t } = useTranslation()
+  const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT)
+  if (entries.length === 0) return null
+
+  return (
+    <>
+      <SectionTitle>{t(isAllTime ? 'stats.personalBests.title' : 'stats.personalBests.periodTitle')}</SectionTitle>
+      {entries.slice(0, visibleCount).map(entry => (
+        <PersonalBestCard key={`${entry.mode} ${entry.firearmId} ${entry.drillKey}`} entry={entry} firearms={firearms} />
+      ))}
+      {entries.length > visibleCount && (
+        <Button icon="chevron-down" label={t('stats.personalBests.showMore')} onPress={() => setVisibleCount(visibleCount * 2)} />
+      )}
+    </>
+  )
+}

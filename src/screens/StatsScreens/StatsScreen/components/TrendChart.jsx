@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { isTimeMetric } from '../../../../store/stats/index.js'
+import { formatDate } from '../../../../tools/dates.js'
+import { Touchable } from '../../../../ui/index.js'
+import { CHART_HEIGHT, createChartLayout, findTappedPoints } from '../chartLayout.js'
+import { formatMetricValue } from '../statsText.js'
+import { ChartDrawing } from './ChartDrawing.jsx'
+import { ChartLegend } from './ChartMarkers.jsx'
+import { SessionChoiceDialog } from './SessionChoiceDialog.jsx'
+
+/** The whole chart is one tap target: a tap opens the nearest point's session, or asks which if the finger covers several. */
+export function TrendChart ({ metric, points }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const viewRef = useRef(null)
+  const [width, setWidth] = useState(0)
+  const [tappedPoints, setTappedPoints] = useState(null)
+  const layout = useMemo(() => createChartLayout({ points, unitSize: isTimeMetric(metric) ? 1000 : 1, width }), [metric, points, width])
+  const [first, last] = [points[0], points.at(-1)]
+    .map(point => t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(point.date) }))
+
+  function openSession ({ sessionId }) {
+    setTappedPoints(null)
+    navigation.navigate('SessionDetail', { sessionId })
+  }
+
+  function handlePress ({ nativeEvent: { pageX, pageY } }) {
+    viewRef.current.measure((...frame) => {
+      const [left, top] = frame.slice(4)
+      const candidates = findTappedPoints(layout.points, pageX || pageY ? { x: pageX - left, y: pageY - top } : null)
+      if (candidates.length === 1) openSession(candidates[0])
+      else setTappedPoints(candidates)
+    })
+  }
+
+  // A screen that another one covers can report a width of 0.
+  const handleLayout = ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)
+
+  return (
+    <View ref={viewRef} collapsable={false} onLayout={handleLayout}>
+      <Touchable aria-label={t('stats.chart.label', { sessionCount: points.length, first, last })} onPress={handlePress} style={CHART_STYLE}>
+        {width > 0 && <ChartDrawing layout={layout} />}
+      </Touchable>
+      <ChartLegend points={layout.points} />
+      {tappedPoints && <SessionChoiceDialog metric={metric} points={tappedPoints} onSelect={openSession} onDismiss={() => setTappedPoints(null)} />}
+    </View>
+  )
+}
+
+const CHART_STYLE = { height: CHART_HEIGHT }

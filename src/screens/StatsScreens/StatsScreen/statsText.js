@@ -1,0 +1,21 @@
+import { isTimeMetric } from '../../../store/stats/index.js'
+import { formatSeconds } from '../../../tools/time.js'
+
+/** Formats a time in seconds, or a hit factor, to two decimals. */
+export function formatMetricValue (metric, value) {
+  return isTimeMetric(metric) ? formatSeconds(value) : value.toFixed(2)
+}
+
+/** Groups the thousands of a whole number: 40000 gives '40,000'. */
+export function formatCount (count) {
+  return count.toLocaleString('en-US')
+}
+
+export function getFirearmName (firearms, firearmId, t) {
+  return firearms.find(firearm => firearm.id === firearmId)?.name ?? t('common.noFirearm')
+}
+
+/** Rounds down, so that 100% means every one. */
+export function formatPercentage (count, totalCount) {
+  return `${Math.floor(100 * count / totalCount)}%`
+}

@@ -1,0 +1,5 @@
+import { StatsScreen } from './StatsScreen/StatsScreen.jsx'
+
+export const STATS_SCREENS = {
+  Stats: StatsScreen
+}

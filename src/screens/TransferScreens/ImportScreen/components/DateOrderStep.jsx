@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+
+import { DATE_ORDERS } from '../../../../csv/index.js'
+import { formatDate } from '../../../../tools/dates.js'
+import { Button, EmptyState } from '../../../../ui/index.js'
+import { StepScreen } from './StepScreen.jsx'
+
+export function DateOrderStep ({ flow }) {
+  const { t } = useTranslation()
+  const { value, row, timesMs } = flow.dateQuestion
+
+  // Neither answer is the primary action, because the file gives no reason to prefer one.
+  const actions = DATE_ORDERS.map(dateOrder => (
+    <Button
+      key={dateOrder}
+      label={formatDate(timesMs[dateOrder])}
+      caption={t(`transfer.dateOrder.${dateOrder}`)}
+      onPress={() => flow.changeOptions({ dateOrder })}
+    />
+  ))
+
+  return (
+    <StepScreen flow={flow} title={t('transfer.dateOrder.title')} actions={actions}>
+      <EmptyState icon="calendar-question" title={t('transfer.dateOrder.question', { value })} message={t('transfer.dateOrder.message', { row })} />
+    </StepScreen>
+  )
+}

@@ -1,0 +1,20 @@
+import { BUILT_IN_DRILLS, findDrillByName } from '../../domain/drills.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+
+/** The shooter's own drills, then the built-in ones. An own drill replaces the built-in drill of the same name. */
+export async function getDrills (database) {
+  const customDrills = await database.findRecords('drill', '1 ORDER BY name COLLATE NOCASE, updatedAt DESC')
+  return [...customDrills, ...BUILT_IN_DRILLS.filter(drill => !findDrillByName(customDrills, drill.name))]
+}
+
+export async function findDrill (database, name) {
+  return findDrillByName(await getDrills(database), name)
+}
+
+const drillsSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    drills: build.query(createSqlQuery(['drills'], getDrills))
+  })
+})
+
+export const useDrillsQuery = createQueryHook(drillsSlice.endpoints.drills)

@@ -1,0 +1,50 @@
+import { toByteArray } from 'base64-js'
+
+import { isMinorOnlyDivision } from '../../domain/firearms.js'
+import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { getSession } from '../sessions/index.js'
+
+/** A session's runs, oldest first, each with its 1-based `number`. */
+export async function getSessionRuns (database, sessionId) {
+  const runs = await database.findRecords('run', 'sessionId = ? ORDER BY beepAt, id', [sessionId])
+  return runs.map((run, index) => ({ ...run, number: index + 1 }))
+}
+
+/** The run with its `number` in the session, or null if it is missing or deleted. */
+async function getRun (database, runId) {
+  const run = await database.getRecord('run', runId)
+  if (!run) return null
+  const rows = await database.query('SELECT id FROM runs WHERE sessionId = ? AND deleted = 0 ORDER BY beepAt, id', [run.sessionId])
+  return { ...run, number: rows.findIndex(row => row.id === runId) + 1 }
+}
+
+/** `{ binMs, levels, candidates }`, or null for a run that this device did not record. */
+export async function getRunEnvelope (database, runId) {
+  const [row] = await database.query('SELECT binMs, levels, candidates FROM runEnvelopes WHERE runId = ?', [runId])
+  return row ? { binMs: row.binMs, levels: Array.from(toByteArray(row.levels)), candidates: JSON.parse(row.candidates) } : null
+}
+
+/** The power factor of the latest scored run with the session's firearm; 'minor' without one, and in minor-only divisions. */
+export async function getDefaultPowerFactor (database, sessionId) {
+  const firearm = (await getSession(database, sessionId))?.firearm
+  if (!firearm || isMinorOnlyDivision(firearm.division)) return 'minor'
+  const [row] = await database.query(`
+    SELECT score FROM sessions JOIN runs ON sessionId = sessions.id
+    WHERE firearmId = ? AND sessions.deleted = 0 AND runs.deleted = 0 AND hitFactor IS NOT NULL
+    ORDER BY date DESC, sessions.id DESC, beepAt DESC LIMIT 1`, [firearm.id])
+  return row ? JSON.parse(row.score).powerFactor : 'minor'
+}
+
+export const runsSlice = databaseApi.injectEndpoints({
+  endpoints: build => ({
+    sessionRuns: build.query(createSqlQuery(['runs'], getSessionRuns)),
+    run: build.query(createSqlQuery(['runs'], getRun)),
+    defaultPowerFactor: build.query(createSqlQuery(['sessions', 'firearms'], getDefaultPowerFactor)),
+    runEnvelope: build.query(createSqlQuery(['runEnvelopes'], getRunEnvelope))
+  })
+})
+
+export const useSessionRunsQuery = createQueryHook(runsSlice.endpoints.sessionRuns)
+export const useRunQuery = createQueryHook(runsSlice.endpoints.run)
+export const useDefaultPowerFactorQuery = createQueryHook(runsSlice.endpoints.defaultPowerFactor)
+export const useRunEnvelopeQuery = createQueryHook(runsSlice.endpoints.runEnvelope)
