@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
+import { ENTITIES, RECORD_SCHEMAS } from './entities.js'
 import { idSchema, timestampSchema } from './fields.js'
 import { LIMITS } from './limits.js'
-import { ENTITIES, RECORD_SCHEMAS } from './records.js'
 
 const OPERATIONS = ['upsert', 'delete']
 const PUSH_STATUSES = ['applied', 'stale', 'retry', 'rejected']

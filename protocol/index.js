@@ -1,4 +1,5 @@
 export * from './api.js'
+export * from './entities.js'
 export * from './fields.js'
 export * from './limits.js'
 export * from './records.js'

@@ -10,6 +10,12 @@ export const RUN_SOURCES = ['timer', 'manual', 'import']
 export const POWER_FACTORS = ['minor', 'major']
 export const DISTANCE_UNITS = ['yd', 'm']
 export const HIT_TYPES = ['alpha', 'charlie', 'delta', 'steel', 'miss', 'noShoot', 'procedural']
+export const SCORING_METHODS = ['comstock', 'virginia']
+export const SHOT_LABELS = ['split', 'transition', 'reload', 'makeUp']
+export const PAR_RESULTS = ['made', 'missed']
+
+// A client replaces `setup`, `score` and `shots` whole, which erases any key that it does not know.
+// A new field therefore belongs at the top level of its record, where an omitted field keeps its stored value.
 
 const allowNull = schema => schema.nullable().default(null)
 
@@ -26,10 +32,23 @@ const drillStructureShape = {
   parMs: allowNull(createIntegerSchema(LIMITS.minParMs, LIMITS.maxParMs))
 }
 
+const distanceShape = {
+  distance: allowNull(createIntegerSchema(1, LIMITS.maxDistance)),
+  distanceUnit: z.enum(DISTANCE_UNITS).default('yd')
+}
+
+/** How a drill is scored. A null `course` equals these defaults: one Comstock string without steel. */
+export const courseSchema = z.object({
+  // Empty for one string. Otherwise their sum is the drill's expectedShotCount, and its shot numbers span all strings.
+  stringShotCounts: z.array(shotNumberSchema).max(LIMITS.stringsPerCourse).default(() => []),
+  scoringMethod: z.enum(SCORING_METHODS).default('comstock'),
+  steelCount: createIntegerSchema(0, LIMITS.shotsPerRun).default(0),
+  highHitFactor: allowNull(z.number().positive().max(LIMITS.maxHighHitFactor))
+})
+
 const drillSetupShape = {
   ...drillStructureShape,
-  distance: allowNull(createIntegerSchema(1, LIMITS.maxDistance)),
-  distanceUnit: z.enum(DISTANCE_UNITS).default('yd'),
+  ...distanceShape,
   repetitionCount: createIntegerSchema(1, LIMITS.maxRepetitionCount).default(1)
 }
 
@@ -61,6 +80,25 @@ export const drillSchema = z.object({
   name: createTextSchema(1, LIMITS.drillNameLength),
   description: createLongTextSchema(LIMITS.drillDescriptionLength).default(''),
   ...drillSetupShape,
+  course: allowNull(courseSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema
+})
+
+const routineStepSchema = z.object({
+  id: idSchema,
+  drillType: createTextSchema(1, LIMITS.drillNameLength),
+  setup: timerSetupSchema.prefault({}),
+  course: allowNull(courseSchema)
+})
+
+export const routineSchema = z.object({
+  id: idSchema,
+  name: createTextSchema(1, LIMITS.routineNameLength),
+  mode: z.enum(MODES),
+  // The time between two steps of a dry routine.
+  breakMs: createIntegerSchema(LIMITS.minBreakMs, LIMITS.maxBreakMs).default(15_000),
+  steps: z.array(routineStepSchema).min(1).max(LIMITS.stepsPerRoutine),
   createdAt: timestampSchema,
   updatedAt: timestampSchema
 })
@@ -71,21 +109,29 @@ export const sessionSchema = z.object({
   drillType: createTextSchema(1, LIMITS.drillNameLength),
   location: createTextSchema(0, LIMITS.locationLength).default(''),
   date: timestampSchema,
+  // Local time minus UTC where the session was shot, which fixes its day. null means the reader's time zone.
+  utcOffsetMinutes: allowNull(createIntegerSchema(-LIMITS.maxUtcOffsetMinutes, LIMITS.maxUtcOffsetMinutes)),
   mode: z.enum(MODES),
   notes: createLongTextSchema(LIMITS.notesLength).default(''),
   setup: timerSetupSchema.prefault({}),
+  course: allowNull(courseSchema),
+  isGuest: z.boolean().default(false),
   createdAt: timestampSchema,
   updatedAt: timestampSchema
 })
+
+const peakDbSchema = allowNull(z.number().min(-200).max(100))
 
 const shotSchema = z.object({
   id: idSchema,
   index: createIntegerSchema(0, LIMITS.shotsPerRun - 1),
   timeMs: runTimeSchema,
   splitMs: runTimeSchema,
-  peakDb: allowNull(z.number().min(-200).max(100)),
+  peakDb: peakDbSchema,
   removed: z.boolean().default(false)
 })
+
+const ignoredSoundSchema = z.object({ timeMs: runTimeSchema, peakDb: peakDbSchema })
 
 export const scoreSchema = z.object({
   powerFactor: z.enum(POWER_FACTORS),
@@ -105,12 +151,32 @@ export const runSchema = z.object({
   source: z.enum(RUN_SOURCES).default('timer'),
   isStartEstimated: z.boolean().default(false),
   ...drillStructureShape,
+  ...distanceShape,
+  // If null, a `noShots` run with a parMs is a par-only repetition.
+  isParOnly: allowNull(z.boolean()),
+  // What the shooter reported for a par-only repetition.
+  reportedParResult: allowNull(z.enum(PAR_RESULTS)),
+  course: allowNull(courseSchema),
+  // Each string of a course is a run with its own shot numbers. The runs of one attempt share attemptId,
+  // and the one with the last stringIndex holds the score.
+  attemptId: allowNull(idSchema),
+  stringIndex: allowNull(createIntegerSchema(0, LIMITS.stringsPerCourse - 1)),
   score: allowNull(scoreSchema),
+  // Points after penalties, from a source that lists no hits. `score` takes precedence.
+  reportedPoints: allowNull(createIntegerSchema(0, 5 * LIMITS.shotsPerRun)),
   shots: z.array(shotSchema).max(LIMITS.shotsPerRun).default(() => []),
+  // By shot id, the shooter's label for the interval that ends at that shot.
+  shotLabels: z.record(idSchema, z.enum(SHOT_LABELS))
+    .refine(labels => Object.keys(labels).length <= LIMITS.shotsPerRun, `Expected at most ${LIMITS.shotsPerRun} keys`)
+    .default(() => ({})),
+  // Impulses above the threshold that the detector did not count.
+  ignoredSounds: z.array(ignoredSoundSchema).max(LIMITS.ignoredSoundsPerRun).default(() => []),
+  // True until the shooter has said which of the run's sounds were the shots.
+  needsShotConfirmation: z.boolean().default(false),
   updatedAt: timestampSchema
 })
 
-const photoSchema = z.object({
+export const photoSchema = z.object({
   id: idSchema,
   sessionId: idSchema,
   remoteKey: allowNull(createTextSchema(1, 200)),
@@ -119,14 +185,3 @@ const photoSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema
 })
-
-/** Schemas of the synced records by entity name, parents before children. */
-export const RECORD_SCHEMAS = {
-  firearm: firearmSchema,
-  drill: drillSchema,
-  session: sessionSchema,
-  run: runSchema,
-  photo: photoSchema
-}
-
-export const ENTITIES = Object.keys(RECORD_SCHEMAS)

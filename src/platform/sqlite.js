@@ -22,24 +22,24 @@ function createConnection (database, name) {
     if (isClosed) throw new Error(`The database ${name} is closed`)
   }
 
-  async function selectRows (sql, parameters) {
+  async function executeStatement (sql, parameters) {
     assertOpen()
     const result = await runOperation((onSuccess, onFailure) => database.executeSql(sql, parameters, onSuccess, onFailure))
     return result.rows.raw()
   }
 
   return {
-    query: selectRows,
+    query: executeStatement,
 
+    // The library's own transactions commit at the first await, so the caller sends BEGIN and COMMIT as statements.
     async executeBatch (statements) {
-      assertOpen()
-      await runOperation((onSuccess, onFailure) => database.sqlBatch(statements, onSuccess, onFailure))
+      for (const [sql, parameters] of statements) await executeStatement(sql, parameters)
     },
 
     async close () {
       if (isClosed) return
       // The library refuses to close during a statement. Its queue is ordered, so a last query waits for all others.
-      const lastQuery = selectRows('SELECT 1', [])
+      const lastQuery = executeStatement('SELECT 1', [])
       isClosed = true
       await Promise.allSettled([lastQuery])
       await runOperation((onSuccess, onFailure) => database.close(onSuccess, onFailure))

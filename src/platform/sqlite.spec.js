@@ -30,7 +30,8 @@ describe('sqlite', () => {
     await connection.query('PRAGMA max_page_count = 2', [])
 
     const batch = ['first', 'x'.repeat(100_000), 'last'].map(label => ['INSERT INTO items VALUES (?)', [label]])
-    await expect(connection.executeBatch(batch)).rejects.toThrow('disk is full')
+    await expect(connection.executeBatch([['BEGIN', []], ...batch, ['COMMIT', []]])).rejects.toThrow('disk is full')
+    await Promise.allSettled([connection.executeBatch([['ROLLBACK', []]])])
 
     expect(await connection.query('SELECT label FROM items', [])).toEqual([])
     await connection.close()

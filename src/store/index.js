@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit'
 import { persistReducer, persistStore } from 'redux-persist'
 
 import { accountSlice, createApiClientManager } from './account/index.js'
-import { createDatabaseManager, databaseApi } from './db/index.js'
+import { createDatabaseManager, databaseApi, invalidateQueries } from './db/index.js'
 import { settingsSlice } from './settings/index.js'
 import { createSyncManager, syncSlice } from './sync/index.js'
 import { timerSlice } from './timer/index.js'
@@ -30,6 +30,6 @@ export function createStore (platform) {
 
   services.syncManager = createSyncManager(store, services)
   persistStore(store)
-  databaseManager.subscribe(({ tableNames }) => store.dispatch(databaseApi.util.invalidateTags(tableNames)))
+  databaseManager.subscribe(commit => store.dispatch(invalidateQueries(commit)))
   return store
 }

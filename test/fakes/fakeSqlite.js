@@ -22,6 +22,7 @@ function selectRows (database, sql, parameters) {
  */
 export function createFakeSqlite () {
   const databases = new Map()
+  const uncommittedDatabases = new Set()
 
   const sqlite = {
     databases,
@@ -29,7 +30,10 @@ export function createFakeSqlite () {
     async open (name) {
       const { Database } = await (sqlJsPromise ??= initSqlJs())
       if (!databases.has(name)) databases.set(name, new Database())
-      return createConnection(databases.get(name))
+      const database = databases.get(name)
+      // SQLite rolls back the open transaction of a killed process.
+      if (uncommittedDatabases.delete(database)) database.run('ROLLBACK')
+      return createConnection(database)
     },
     async remove (name) {
       databases.get(name)?.close()
@@ -48,17 +52,12 @@ export function createFakeSqlite () {
         return selectRows(database, sql, parameters.map(value => String(value ?? '')))
       },
       async executeBatch (statements) {
-        database.run('BEGIN')
-        try {
-          for (const [sql, parameters] of statements) {
-            sqlite.onStatement?.(sql)
-            assertSqlCompatibility(sql, getSchemaSql)
-            database.run(sql, parameters)
-          }
-          database.run('COMMIT')
-        } catch (error) {
-          database.run('ROLLBACK')
-          throw error
+        for (const [sql, parameters] of statements) {
+          if (sql !== 'ROLLBACK') sqlite.onStatement?.(sql)
+          assertSqlCompatibility(sql, getSchemaSql)
+          database.run(sql, parameters)
+          if (sql === 'BEGIN') uncommittedDatabases.add(database)
+          if (sql === 'COMMIT' || sql === 'ROLLBACK') uncommittedDatabases.delete(database)
         }
       },
       async close () {}

@@ -8,6 +8,11 @@ export function buildFirearm (fields) {
   return { id: randomUUID(), name: 'Test Pistol', caliber: '9mm', division: 'Production', ...fields }
 }
 
+export function buildRoutine (fields) {
+  const steps = [{ id: randomUUID(), drillType: 'Draw' }]
+  return { id: randomUUID(), name: 'Test Routine', mode: 'dry', steps, ...fields }
+}
+
 export function buildSession (fields) {
   return { id: randomUUID(), drillType: 'Bill Drill', mode: 'live', date: DEFAULT_TIMESTAMP, ...fields }
 }

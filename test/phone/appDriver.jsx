@@ -8,7 +8,7 @@ import { AppRegistry } from 'react-native'
 
 import { i18n } from '../../src/i18n/index.js'
 import { secureTokenStore } from '../../src/platform/secureTokenStore.js'
-import { loadSqlJs, sqliteDatabases, storageItems } from './nativeModules/index.js'
+import { loadSqlJs, sqliteDatabases, storageItems, waitForSqliteIdle } from './nativeModules/index.js'
 
 // Longer than the Timer's guard against a double tap.
 const SCREEN_WAIT_MS = 600
@@ -21,7 +21,10 @@ const [registeredName, getRootComponent] = registerComponent.mock.lastCall
 
 export const REGISTERED_NAME = registeredName
 
-export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs))
+export const advanceTime = durationMs => act(async () => {
+  await jest.advanceTimersByTimeAsync(durationMs)
+  await waitForSqliteIdle()
+})
 
 export const findNativeViews = predicate => screen.UNSAFE_root.findAll(node => typeof node.type === 'string' && predicate(node))
 

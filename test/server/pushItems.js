@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto'
 
 import { RECORD_SCHEMAS } from '@beepmark/protocol'
 
-import { buildFirearm, buildRun, buildSession } from '../fakes/recordBuilders.js'
+import { buildFirearm, buildRoutine, buildRun, buildSession } from '../fakes/recordBuilders.js'
 
 const RECORD_BUILDERS = {
   firearm: buildFirearm,
   drill: fields => ({ id: randomUUID(), name: 'Test Drill', ...fields }),
+  routine: buildRoutine,
   session: buildSession,
   run: buildRun,
   photo: fields => ({ id: randomUUID(), width: 2048, height: 1536, ...fields })
@@ -38,7 +39,7 @@ export function buildLinkedUpserts () {
   const firearm = buildUpsert('firearm')
   const session = buildUpsert('session', { firearmId: firearm.entityId })
   const sessionId = session.entityId
-  return { firearm, drill: buildUpsert('drill'), session, run: buildUpsert('run', { sessionId }), photo: buildUpsert('photo', { sessionId }) }
+  return { firearm, drill: buildUpsert('drill'), routine: buildUpsert('routine'), session, run: buildUpsert('run', { sessionId }), photo: buildUpsert('photo', { sessionId }) }
 }
 
 /** Bytes that pass the server's JPEG signature check and differ on each call. */

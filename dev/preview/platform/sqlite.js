@@ -10,7 +10,9 @@ export function createSqlite ({ simulation }) {
       return {
         query: (sql, parameters) => worker.query(connectionId, sql, parameters),
         async executeBatch (batch) {
-          if (simulation.getConditions().isDiskFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)')
+          if (simulation.getConditions().isDiskFull && batch.some(([sql]) => sql !== 'ROLLBACK')) {
+            throw new Error('database or disk is full (code 13 SQLITE_FULL)')
+          }
           await worker.executeBatch(connectionId, batch)
         },
         close: () => worker.close(connectionId)

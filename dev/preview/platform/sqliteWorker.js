@@ -68,9 +68,7 @@ expose({
 
   executeBatch (connectionId, batch) {
     const connection = getConnection(connectionId)
-    connection.database.transaction(() => {
-      for (const [sql, parameters] of batch) executeStatement(connection, sql, parameters)
-    })
+    for (const [sql, parameters] of batch) executeStatement(connection, sql, parameters)
   },
 
   close (connectionId) {

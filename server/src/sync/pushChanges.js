@@ -1,4 +1,4 @@
-import { ENTITIES, ITEM_ERROR_STATUSES } from '@beepmark/protocol'
+import { ITEM_ERROR_STATUSES, PUSH_PHASES, mapEntities } from '@beepmark/protocol'
 
 import { getPhotoKey } from '../photos/photoKeys.js'
 import { queueRemovals } from '../photos/removalQueue.js'
@@ -9,15 +9,6 @@ import { countRecords, findReferencedIds, loadRecords } from './recordQueries.js
 import { TABLES } from './tables.js'
 import { runUserTransaction } from './userTransaction.js'
 
-// Upserts go parents first and deletes children first, whatever their order in the request.
-const PHASES = [
-  ...ENTITIES.map(entity => ({ entity, op: 'upsert' })),
-  ...ENTITIES.toReversed().map(entity => ({ entity, op: 'delete' }))
-]
-
-// PostgreSQL writes one statement's items while the next are validated and encoded.
-const STATEMENT_ITEM_COUNT = 125
-
 /** Applies the push items `inputs` in one transaction and returns the response body as JSON bytes. */
 export function pushChanges ({ database, photoQuota }, userId, inputs) {
   const items = inputs.map(parseItem)
@@ -26,7 +17,7 @@ export function pushChanges ({ database, photoQuota }, userId, inputs) {
     photoQuota,
     errors: new Map(),
     // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
-    versions: Object.fromEntries(ENTITIES.map(entity => [entity, new Map()]))
+    versions: mapEntities(() => new Map())
   }
 
   return runUserTransaction(database, userId, async transaction => {
@@ -35,13 +26,10 @@ export function pushChanges ({ database, photoQuota }, userId, inputs) {
     }
     const firearmIds = parentKeys.filter(key => key.entity === 'firearm').map(key => key.entityId)
     await flagRequiredFirearms(transaction, firearmIds.filter(id => push.versions.firearm.get(id)?.record.deleted))
-    for (const phase of PHASES) {
+    for (const phase of PUSH_PHASES) {
       const phaseItems = selectItems(items, phase)
-      for (let index = 0; index < phaseItems.length; index += STATEMENT_ITEM_COUNT) {
-        await applyItems(transaction, push, phase, phaseItems.slice(index, index + STATEMENT_ITEM_COUNT))
-      }
+      if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
     }
-    // Serialized while PostgreSQL executes the last write.
     return Buffer.from(JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime }))
   })
 }
@@ -50,7 +38,6 @@ async function applyItems (transaction, push, { entity, op }, items) {
   const versions = push.versions[entity]
   const createResolver = op === 'upsert' ? createUpsertResolver : createDeleteResolver
   const resolveItem = await createResolver(transaction, entity, items, push)
-  const areAllNew = !items.some(item => versions.has(item.entityId))
   const changedRecords = new Map()
   for (const item of items) {
     const { record: stored, appliedItem } = versions.get(item.entityId) ?? {}
@@ -64,7 +51,7 @@ async function applyItems (transaction, push, { entity, op }, items) {
     }
   }
 
-  await transaction.saveRecords(entity, [...changedRecords.values()], { areAllNew })
+  await transaction.saveRecords(entity, [...changedRecords.values()])
   if (entity === 'photo' && op === 'delete') {
     await queueRemovals(transaction, [...changedRecords.keys()].map(id => getPhotoKey(transaction.userId, id)))
   }

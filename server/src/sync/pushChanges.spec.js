@@ -27,7 +27,7 @@ test('every field of every entity is stored, and the push result equals the pull
   const run = buildUpsert('run', { sessionId, ...structure, isStartEstimated: true, score: { powerFactor: 'major', alpha: 5, miss: 1 } })
   Object.assign(run.payload.shots[0], { peakDb: -12.345678901234567 })
   Object.assign(run.payload.shots[1], { peakDb: null, removed: true })
-  const items = [firearm, buildUpsert('drill', { description: 'Six', ...setup }), session, run, buildUpsert('photo', { sessionId })]
+  const items = [firearm, buildUpsert('drill', { description: 'Six', ...setup }), buildUpsert('routine'), session, run, buildUpsert('photo', { sessionId })]
   assert.deepEqual(items.map(item => item.entity), ENTITIES)
 
   const { body } = await client.sendRequest('POST', '/sync/push', { json: items })

@@ -10,8 +10,8 @@ export function ParField ({ value, onChange }) {
   const { t } = useTranslation()
   return (
     <SecondsRow
-      label={t('timer.setup.par')}
-      hint={t('timer.setup.parHint')}
+      label={t('setup.par')}
+      hint={t('setup.parHint')}
       valueMs={value}
       defaultMs={DEFAULT_PAR_MS}
       minMs={LIMITS.minParMs}

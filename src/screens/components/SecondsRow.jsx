@@ -28,7 +28,7 @@ export function SecondsRow ({ label, hint, valueMs, defaultMs, minMs, maxMs, onC
           initialMs={valueMs ?? defaultMs}
           minMs={minMs}
           maxMs={maxMs}
-          secondaryAction={canTurnOff ? <Button label={t('timer.setup.turnOff')} onPress={handleTurnOff} /> : undefined}
+          secondaryAction={canTurnOff ? <Button label={t('setup.turnOff')} onPress={handleTurnOff} /> : undefined}
           onSubmit={onChange}
           onDismiss={() => setIsDialogOpen(false)}
         />

@@ -1,4 +1,4 @@
-import { createQueryHook, createSqlQuery, databaseApi, runTransaction } from '../db/index.js'
+import { defineQuery, runTransaction } from '../db/index.js'
 import { overrideSensitivity } from '../timer/timerSlice.js'
 
 const getFirearmKey = firearmId => firearmId ?? ''
@@ -20,10 +20,4 @@ export const saveCalibration = ({ firearmId, mode, sensitivity }) => async dispa
 export const deleteCalibration = ({ firearmId, mode }) => runTransaction(transaction =>
   transaction.executeSql('DELETE FROM calibrations WHERE firearmId = ? AND mode = ?', [getFirearmKey(firearmId), mode]))
 
-export const calibrationsSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    calibratedSensitivity: build.query(createSqlQuery(['sessions', 'calibrations'], getCalibratedSensitivity))
-  })
-})
-
-export const useCalibratedSensitivityQuery = createQueryHook(calibrationsSlice.endpoints.calibratedSensitivity)
+export const useCalibratedSensitivityQuery = defineQuery('calibratedSensitivity', getCalibratedSensitivity)

@@ -1,7 +1,8 @@
 import { createCodedError } from '../../tools/errors.js'
+import { refreshDerivedTables } from './derivedData.js'
 import { migrateDatabase } from './migrateDatabase.js'
-import { TABLE_NAMES, decodeRecord } from './recordTables.js'
-import { REFRESH_SESSION_TOTALS } from './migrations/version1Totals.js'
+import { createReader } from './reader.js'
+import { runSqlTransaction } from './sqlTransaction.js'
 import { createTransaction } from './transaction.js'
 
 export const getDatabaseName = userId => `beepmark-${userId}.db`
@@ -11,13 +12,19 @@ async function loadProperties (connection) {
   return Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]))
 }
 
-/** Opens and migrates one user's database. `onCommit({ tableNames, hasLocalEdit })` follows each write. */
+async function loadTableNames (connection) {
+  const rows = await connection.query("SELECT name FROM sqlite_master WHERE type = 'table'", [])
+  return rows.map(row => row.name)
+}
+
+/** Opens and migrates one user's database. `onCommit({ tableNames, propertyNames, hasLocalEdit })` follows a write. */
 export async function openDatabase ({ platform, userId, onCommit }) {
   const connection = await platform.sqlite.open(getDatabaseName(userId))
-  let properties
+  let properties, tableNames
   try {
     await migrateDatabase(connection)
     properties = await loadProperties(connection)
+    tableNames = await loadTableNames(connection)
   } catch (error) {
     await connection.close()
     throw error
@@ -25,6 +32,8 @@ export async function openDatabase ({ platform, userId, onCommit }) {
 
   let isClosed = false
   let writeQueue = Promise.resolve()
+  // While a transaction has uncommitted writes, a promise that resolves when it ends.
+  let transactionEnd = null
 
   function assertOpen () {
     if (isClosed) throw createCodedError('database_closed', `The database of user ${userId} is closed`)
@@ -36,39 +45,48 @@ export async function openDatabase ({ platform, userId, onCommit }) {
     return result
   }
 
-  const reader = {
-    userId,
-    async query (sql, parameters = []) {
-      assertOpen()
-      return connection.query(sql, parameters)
-    },
-    /** The non-deleted records that match `clause`: a condition, optionally followed by ORDER BY and LIMIT. */
-    async findRecords (entity, clause = '1', parameters = []) {
-      const rows = await reader.query(`SELECT * FROM ${TABLE_NAMES[entity]} WHERE deleted = 0 AND ${clause}`, parameters)
-      return rows.map(row => decodeRecord(entity, row))
-    },
-    /** The record with `id`, or null if it is missing or deleted. */
-    async getRecord (entity, id) {
-      return id ? (await reader.findRecords(entity, 'id = ?', [id]))[0] ?? null : null
-    },
-    getProperty: name => properties[name] ?? null
+  async function selectCommittedRows (sql, parameters = []) {
+    while (transactionEnd) await transactionEnd
+    assertOpen()
+    return connection.query(sql, parameters)
+  }
+
+  const reader = createReader({ userId, query: selectCommittedRows, getProperty: name => properties[name] ?? null })
+
+  async function executeTransaction (callback) {
+    assertOpen()
+    let releaseReaders
+    const blockReaders = () => {
+      transactionEnd = new Promise(resolve => { releaseReaders = resolve })
+    }
+    try {
+      const { result, changes } = await runSqlTransaction(connection, async sqlTransaction => {
+        const { transaction, changes } = createTransaction(sqlTransaction, reader, platform)
+        const result = await callback(transaction)
+        await refreshDerivedTables(transaction, changes)
+        return { result, changes }
+      }, { onBegin: blockReaders })
+
+      Object.assign(properties, changes.properties)
+      if (changes.tableNames.size > 0) {
+        const propertyNames = Object.keys(changes.properties)
+        onCommit({ tableNames: [...changes.tableNames], propertyNames, hasLocalEdit: changes.hasLocalEdit })
+      }
+      return result
+    } finally {
+      transactionEnd = null
+      releaseReaders?.()
+    }
   }
 
   return {
     ...reader,
-    /** Runs `callback(transaction)` after all earlier transactions, commits its writes atomically, and returns its result. */
-    runTransaction: callback => enqueueWrite(async () => {
-      assertOpen()
-      const { transaction, changes } = createTransaction(reader, platform)
-      const result = await callback(transaction)
-      if (changes.tableNames.has('runs')) changes.statements.push([REFRESH_SESSION_TOTALS, []])
-      if (changes.statements.length > 0) {
-        await connection.executeBatch(changes.statements)
-        Object.assign(properties, changes.properties)
-        onCommit({ tableNames: [...changes.tableNames], hasLocalEdit: changes.hasLocalEdit })
-      }
-      return result
-    }),
+    tableNames,
+    /**
+     * Runs `callback(transaction)` after all earlier transactions, commits its writes atomically, and returns its
+     * result. `callback` must read through `transaction`: a read through the database waits for the commit.
+     */
+    runTransaction: callback => enqueueWrite(() => executeTransaction(callback)),
     /** Closes after the queued transactions. Later calls reject with code 'database_closed'. */
     close: () => enqueueWrite(() => {
       isClosed = true

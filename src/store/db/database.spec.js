@@ -1,6 +1,6 @@
 import { buildFirearm, buildRun, buildSession, createFakeSqlite, createTestStore } from '../../../test/fakes/index.js'
 import { SYNC_CURSOR_PROPERTY, migrateDatabase } from './migrateDatabase.js'
-import { MIGRATIONS } from './migrations/version1.js'
+import { MIGRATIONS } from './migrations/index.js'
 import { SERVER_OFFSET_PROPERTY } from './transaction.js'
 
 const failOnStatement = pattern => sql => {
@@ -63,6 +63,45 @@ describe('transactions', () => {
     const runs = Array.from({ length: 300 }, () => buildRun({ sessionId: session.id }))
     await database.runTransaction(transaction => transaction.insertRecords('run', runs))
     expect(await database.query('SELECT COUNT(*) AS rowCount FROM outbox JOIN runs ON runs.id = entityId')).toEqual([{ rowCount: 300 }])
+  })
+})
+
+describe('isolation', () => {
+  it('keeps both of two saves of one record in one transaction', async () => {
+    const { database, saveRecord } = await createTestStore()
+    const { id } = await saveRecord('session', buildSession())
+
+    await database.runTransaction(async transaction => {
+      await transaction.saveRecord('session', { id, notes: 'Grip' })
+      await transaction.saveRecord('session', { id, location: 'Bay 2' })
+      transaction.setProperty('count', 1)
+      transaction.setProperty('count', transaction.getProperty('count') + 1)
+    })
+
+    expect(await database.getRecord('session', id)).toMatchObject({ notes: 'Grip', location: 'Bay 2' })
+    expect(database.getProperty('count')).toBe(2)
+  })
+
+  it('hides uncommitted rows from a read outside the transaction', async () => {
+    const { database } = await createTestStore()
+    let outsideRead
+
+    await expect(database.runTransaction(async transaction => {
+      await transaction.saveRecord('session', buildSession())
+      expect(await transaction.findRecords('session')).toHaveLength(1)
+      outsideRead = database.findRecords('session')
+      throw new Error('callback failed')
+    })).rejects.toThrow('callback failed')
+
+    expect(await outsideRead).toEqual([])
+  })
+
+  it('excludes deleted rows from a findRecords clause with OR', async () => {
+    const { database, saveRecord } = await createTestStore()
+    const { id } = await saveRecord('session', buildSession())
+    await database.runTransaction(transaction => transaction.deleteRecordById('session', id))
+
+    expect(await database.findRecords('session', "mode = 'dry' OR mode = 'live' ORDER BY date")).toEqual([])
   })
 })
 

@@ -1,5 +1,6 @@
 import { createCodedError } from '../../tools/errors.js'
-import { MIGRATIONS } from './migrations/version1.js'
+import { MIGRATIONS } from './migrations/index.js'
+import { runSqlTransaction } from './sqlTransaction.js'
 
 export const SYNC_CURSOR_PROPERTY = 'syncCursor'
 
@@ -10,11 +11,14 @@ export async function migrateDatabase (connection, migrations = MIGRATIONS) {
     throw createCodedError('database_too_new', `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`)
   }
   for (let version = storedVersion + 1; version <= migrations.length; version++) {
-    await connection.executeBatch([
-      ...migrations[version - 1].map(sql => [sql, []]),
+    await runSqlTransaction(connection, async transaction => {
+      for (const step of migrations[version - 1]) {
+        if (typeof step === 'string') transaction.executeSql(step)
+        else await step(transaction)
+      }
       // The next pull starts over, to fetch the fields that the previous schema could not hold.
-      ['DELETE FROM properties WHERE name = ?', [SYNC_CURSOR_PROPERTY]],
-      [`PRAGMA user_version = ${version}`, []]
-    ])
+      transaction.executeSql('DELETE FROM properties WHERE name = ?', [SYNC_CURSOR_PROPERTY])
+      transaction.executeSql(`PRAGMA user_version = ${version}`)
+    })
   }
 }

@@ -1,42 +1,34 @@
-import { RECORD_SCHEMAS } from '@beepmark/protocol'
+import { ENTITY_DEFINITIONS, mapEntities } from '@beepmark/protocol'
 
-import { getDrillKey } from '../../domain/drillNames.js'
-import { getRunMetrics } from '../../domain/runMetrics.js'
+import { getDerivedColumns } from './derivedData.js'
 
-export const TABLE_NAMES = { firearm: 'firearms', drill: 'drills', session: 'sessions', run: 'runs', photo: 'photos' }
-
-const JSON_FIELDS = new Set(['setup', 'score', 'reloadShots', 'transitionShots'])
-const BOOLEAN_FIELDS = new Set(['archived', 'isStartEstimated'])
-
-const FIELD_NAMES = Object.fromEntries(Object.entries(RECORD_SCHEMAS).map(([entity, schema]) => [entity, Object.keys(schema.shape)]))
-
-const DERIVED_COLUMN_GETTERS = {
-  session: session => ({ drillKey: getDrillKey(session.drillType) }),
-  run: getRunMetrics
-}
+export const TABLE_NAMES = mapEntities(definition => definition.tableName)
 
 // Arrays instead of objects nearly halve the size of a run's row.
 const encodeShot = ({ id, index, timeMs, splitMs, peakDb, removed }) => [id, index, timeMs, splitMs, peakDb, Number(removed)]
 const decodeShot = ([id, index, timeMs, splitMs, peakDb, removed]) => ({ id, index, timeMs, splitMs, peakDb, removed: Boolean(removed) })
 
+function encodeValue ({ name, type }, value) {
+  if (value === null || type !== 'json') return value
+  return JSON.stringify(name === 'shots' ? value.map(encodeShot) : value)
+}
+
+function decodeValue ({ name, type }, value) {
+  if (value === null) return null
+  if (type === 'json') return name === 'shots' ? JSON.parse(value).map(decodeShot) : JSON.parse(value)
+  return type === 'boolean' ? Boolean(value) : value
+}
+
 /** Converts a validated record to the column values of its row, derived columns included. */
 export function encodeRecord (entity, record) {
-  const row = DERIVED_COLUMN_GETTERS[entity]?.(record) ?? {}
-  row.deleted = 0
-  for (const name of FIELD_NAMES[entity]) {
-    if (name === 'shots') row.shots = JSON.stringify(record.shots.map(encodeShot))
-    else row[name] = JSON_FIELDS.has(name) && record[name] !== null ? JSON.stringify(record[name]) : record[name]
-  }
+  const row = { deleted: 0, ...getDerivedColumns(entity, record) }
+  for (const field of ENTITY_DEFINITIONS[entity].fields) row[field.name] = encodeValue(field, record[field.name])
   return row
 }
 
 /** Converts a `SELECT *` row to the record that protocol/ describes. */
 export function decodeRecord (entity, row) {
   const record = {}
-  for (const name of FIELD_NAMES[entity]) {
-    if (name === 'shots') record.shots = JSON.parse(row.shots).map(decodeShot)
-    else if (JSON_FIELDS.has(name)) record[name] = JSON.parse(row[name])
-    else record[name] = BOOLEAN_FIELDS.has(name) ? Boolean(row[name]) : row[name]
-  }
+  for (const field of ENTITY_DEFINITIONS[entity].fields) record[field.name] = decodeValue(field, row[field.name])
   return record
 }

@@ -1,7 +1,5 @@
 import { createPlaceholders } from './sql.js'
 
-export const SYNC_STATE_TABLES = ['outbox', 'photos', 'photoFiles']
-
 /** Maps each session id to `{ syncState, errorCode, errorMessage }`. A session's state covers its runs and photos. */
 export async function getSyncStatesBySessionId (database, sessionIds) {
   const placeholders = createPlaceholders(sessionIds)

@@ -1,6 +1,7 @@
 import { RECORD_SCHEMAS } from '@beepmark/protocol'
 
 import { createOutboxRow } from './outbox.js'
+import { createReader } from './reader.js'
 import { TABLE_NAMES, encodeRecord } from './recordTables.js'
 import { createReplaceStatements } from './sql.js'
 
@@ -8,18 +9,20 @@ export const SERVER_OFFSET_PROPERTY = 'serverOffsetMs'
 
 const WRITTEN_TABLE_PATTERN = /^(?:INSERT (?:OR \w+ )?INTO|UPDATE|DELETE FROM) (\w+)/
 
-/**
- * Collects the writes of one SQLite transaction into `changes`. The reading methods of `reader` see the state
- * before the transaction, which no other writer can alter meanwhile.
- */
-export function createTransaction (reader, { clock, createId }) {
-  const changes = { statements: [], tableNames: new Set(), properties: {}, hasLocalEdit: false }
+/** The record-level methods over `sqlTransaction`, and the `changes` that they make. Reads see earlier writes. */
+export function createTransaction (sqlTransaction, { userId, getProperty }, { clock, createId }) {
+  const changes = { tableNames: new Set(), properties: {}, hasLocalEdit: false }
+  const reader = createReader({
+    userId,
+    query: sqlTransaction.query,
+    getProperty: name => name in changes.properties ? changes.properties[name] : getProperty(name)
+  })
 
   function executeSql (sql, parameters = []) {
     // Android binds typed parameters only if the statement's first character starts its keyword.
     const statement = sql.trim()
     changes.tableNames.add(WRITTEN_TABLE_PATTERN.exec(statement)[1])
-    changes.statements.push([statement, parameters])
+    sqlTransaction.executeSql(statement, parameters)
   }
 
   function replaceRows (tableName, rows) {

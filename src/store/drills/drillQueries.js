@@ -1,5 +1,5 @@
 import { BUILT_IN_DRILLS, findDrillByName } from '../../domain/drills.js'
-import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 
 /** The shooter's own drills, then the built-in ones. An own drill replaces the built-in drill of the same name. */
 export async function getDrills (database) {
@@ -11,10 +11,4 @@ export async function findDrill (database, name) {
   return findDrillByName(await getDrills(database), name)
 }
 
-const drillsSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    drills: build.query(createSqlQuery(['drills'], getDrills))
-  })
-})
-
-export const useDrillsQuery = createQueryHook(drillsSlice.endpoints.drills)
+export const useDrillsQuery = defineQuery('drills', getDrills)

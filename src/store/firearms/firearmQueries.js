@@ -1,4 +1,4 @@
-import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 
 /** Every firearm by name, archived ones last, each with its `sessionCount`. */
 export async function getFirearms (database) {
@@ -10,10 +10,4 @@ export async function getFirearms (database) {
   return firearms.map(firearm => ({ ...firearm, sessionCount: sessionCounts.get(firearm.id) ?? 0 }))
 }
 
-const firearmsSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    firearms: build.query(createSqlQuery(['firearms', 'sessions'], getFirearms))
-  })
-})
-
-export const useFirearmsQuery = createQueryHook(firearmsSlice.endpoints.firearms)
+export const useFirearmsQuery = defineQuery('firearms', getFirearms)

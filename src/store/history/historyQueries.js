@@ -1,4 +1,4 @@
-import { SYNC_STATE_TABLES, createQueryHook, createSqlQuery, databaseApi, getSyncStatesBySessionId } from '../db/index.js'
+import { definePagedQuery, defineQuery, getSyncStatesBySessionId } from '../db/index.js'
 import { createSessionFilter } from '../sessions/index.js'
 import { getStatsBySessionId } from '../stats/index.js'
 
@@ -24,21 +24,12 @@ async function getSessionSyncStatus (database, sessionId) {
   return (await getSyncStatesBySessionId(database, [sessionId]))[sessionId]
 }
 
-const historySlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    history: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: FIRST_PAGE_CURSOR,
-        getNextPageParam: page => page.length < HISTORY_PAGE_SIZE ? undefined : { date: page.at(-1).date, id: page.at(-1).id }
-      },
-      ...createSqlQuery(
-        ['sessions', 'runs', 'firearms', ...SYNC_STATE_TABLES],
-        (database, { queryArg, pageParam }) => getHistoryPage(database, queryArg, pageParam)
-      )
-    }),
-    sessionSyncStatus: build.query(createSqlQuery(SYNC_STATE_TABLES, getSessionSyncStatus))
-  })
-})
+function getNextCursor (page) {
+  return page.length < HISTORY_PAGE_SIZE ? undefined : { date: page.at(-1).date, id: page.at(-1).id }
+}
 
-export const { useHistoryInfiniteQuery } = historySlice
-export const useSessionSyncStatusQuery = createQueryHook(historySlice.endpoints.sessionSyncStatus)
+export const useHistoryInfiniteQuery = definePagedQuery('history', getHistoryPage, {
+  initialPageParam: FIRST_PAGE_CURSOR,
+  getNextPageParam: getNextCursor
+})
+export const useSessionSyncStatusQuery = defineQuery('sessionSyncStatus', getSessionSyncStatus)

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 
 import { isMinorOnlyDivision } from '../../domain/firearms.js'
-import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 import { getSession } from '../sessions/index.js'
 
 /** A session's runs, oldest first, each with its 1-based `number`. */
@@ -35,16 +35,7 @@ export async function getDefaultPowerFactor (database, sessionId) {
   return row ? JSON.parse(row.score).powerFactor : 'minor'
 }
 
-export const runsSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    sessionRuns: build.query(createSqlQuery(['runs'], getSessionRuns)),
-    run: build.query(createSqlQuery(['runs'], getRun)),
-    defaultPowerFactor: build.query(createSqlQuery(['sessions', 'firearms'], getDefaultPowerFactor)),
-    runEnvelope: build.query(createSqlQuery(['runEnvelopes'], getRunEnvelope))
-  })
-})
-
-export const useSessionRunsQuery = createQueryHook(runsSlice.endpoints.sessionRuns)
-export const useRunQuery = createQueryHook(runsSlice.endpoints.run)
-export const useDefaultPowerFactorQuery = createQueryHook(runsSlice.endpoints.defaultPowerFactor)
-export const useRunEnvelopeQuery = createQueryHook(runsSlice.endpoints.runEnvelope)
+export const useSessionRunsQuery = defineQuery('sessionRuns', getSessionRuns)
+export const useRunQuery = defineQuery('run', getRun)
+export const useDefaultPowerFactorQuery = defineQuery('defaultPowerFactor', getDefaultPowerFactor)
+export const useRunEnvelopeQuery = defineQuery('runEnvelope', getRunEnvelope)

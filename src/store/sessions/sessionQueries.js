@@ -1,6 +1,7 @@
 import { timerSetupSchema } from '@beepmark/protocol'
 
 import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
+import { defineQuery } from '../db/index.js'
 
 export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
 
@@ -54,3 +55,9 @@ export function getDrillNames (database) {
       SELECT (SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY date DESC LIMIT 1) FROM drillKeys
     ) ORDER BY date DESC`)
 }
+
+export const useSessionQuery = defineQuery('session', getSession)
+export const useLastSessionQuery = defineQuery('lastSession', getLastPracticedSession)
+export const useQuickStartTemplateQuery = defineQuery('quickStartTemplate', getQuickStartTemplate)
+export const useRecentLocationsQuery = defineQuery('recentLocations', getRecentLocations)
+export const useDrillNamesQuery = defineQuery('drillNames', getDrillNames)

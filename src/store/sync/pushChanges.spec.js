@@ -51,7 +51,7 @@ describe('push', () => {
     const statements = []
     device.platform.sqlite.onStatement = sql => statements.push(sql)
     await device.syncNow()
-    expect(statements).toEqual(Array(2).fill(expect.stringMatching(/^DELETE FROM outbox/)))
+    expect(statements).toEqual(['BEGIN', ...Array(2).fill(expect.stringMatching(/^DELETE FROM outbox/)), 'COMMIT'])
   })
 
   it('saves and sends a run whose save had failed when the user taps Sync now', async () => {

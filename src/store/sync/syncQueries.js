@@ -1,4 +1,4 @@
-import { SYNC_STATE_TABLES, createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 import { hasUnreadableRecords } from './serverRecords.js'
 
 // A photo counts once: by its outbox item while it has one, then by its file.
@@ -25,10 +25,4 @@ export async function getSyncSummary (database) {
   return { pendingCount, errorCount, itemFailures, hasUnreadableRecords: hasUnreadableRecords(database) }
 }
 
-const syncQueriesSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    syncSummary: build.query(createSqlQuery([...SYNC_STATE_TABLES, 'properties'], getSyncSummary))
-  })
-})
-
-export const useSyncSummaryQuery = createQueryHook(syncQueriesSlice.endpoints.syncSummary)
+export const useSyncSummaryQuery = defineQuery('syncSummary', getSyncSummary)

@@ -1,6 +1,7 @@
 import { createTestStore } from '../../../test/fakes/index.js'
 import { updateSettings } from '../settings/index.js'
-import { overrideSensitivity, saveCalibration, selectSensitivityOverride } from './index.js'
+import { saveCalibration } from '../calibrations/index.js'
+import { overrideSensitivity, selectSensitivityOverride } from './index.js'
 
 test("the slider's value holds per firearm and mode, until a calibration or a new default replaces it", async () => {
   const { dispatch, store } = await createTestStore()

@@ -1,4 +1,4 @@
-import { createQueryHook, createSqlQuery, databaseApi } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 import { createSessionFilter } from '../sessions/index.js'
 
 /** What an export with `filter` contains. `firearmName` and `drillType` name the filter's values. */
@@ -12,10 +12,4 @@ export async function getExportSummary (database, filter) {
   return { ...summary, firearmName: firearm?.name ?? null, drillType: filter?.drillKey ? summary.drillType : null }
 }
 
-const transferSlice = databaseApi.injectEndpoints({
-  endpoints: build => ({
-    exportSummary: build.query(createSqlQuery(['sessions', 'runs', 'firearms'], getExportSummary))
-  })
-})
-
-export const useExportSummaryQuery = createQueryHook(transferSlice.endpoints.exportSummary)
+export const useExportSummaryQuery = defineQuery('exportSummary', getExportSummary)

@@ -39,7 +39,7 @@ test('a restart in the middle of a transaction leaves none of its writes', async
     // A small page cache makes the update reach the file before the commit, which the endless query prevents.
     await connection.query('PRAGMA cache_size = 1')
     await connection.executeBatch([[`CREATE TABLE items AS ${numbers} SELECT 0 AS isUpdated, zeroblob(1000) FROM numbers LIMIT 200`]])
-    connection.executeBatch([['UPDATE items SET isUpdated = 1'], [`${numbers} SELECT count(*) FROM numbers`]])
+    connection.executeBatch([['BEGIN'], ['UPDATE items SET isUpdated = 1'], [`${numbers} SELECT count(*) FROM numbers`]])
   })
   await page.waitForTimeout(300)
   await device.restartApp()

@@ -1,10 +1,20 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises'
 import { Platform } from 'react-native'
 import initSqlJs from 'sql.js'
 
 /** The sql.js database of each file name. */
 export const sqliteDatabases = new Map()
 
+// The library defers the next batch by fewer setImmediate calls than this.
+const IDLE_TICK_COUNT = 8
+
 let sqlJsPromise
+let idleTickCount = 0
+
+/** Resolves once the library's queue is empty. It holds the real setImmediate, which fake timers do not advance. */
+export async function waitForSqliteIdle () {
+  for (idleTickCount = 0; idleTickCount < IDLE_TICK_COUNT; idleTickCount++) await waitForImmediate()
+}
 
 /** Compiling it takes real time, so a test on fake timers awaits this first. */
 export const loadSqlJs = () => sqlJsPromise ??= initSqlJs()
@@ -53,6 +63,7 @@ export const SQLite = {
 
   async backgroundExecuteSqlBatch ({ dbargs, executes }, onSuccess) {
     await Promise.resolve()
+    idleTickCount = 0
     // As patched: the statements after a failure are not executed.
     let failure = null
     onSuccess(executes.map(request => {

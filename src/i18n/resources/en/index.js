@@ -1,4 +1,5 @@
 import account from './account.json'
+import calibration from './calibration.json'
 import common from './common.json'
 import drills from './drills.json'
 import firearms from './firearms.json'
@@ -6,9 +7,11 @@ import guide from './guide.json'
 import history from './history.json'
 import home from './home.json'
 import photos from './photos.json'
+import routines from './routines.json'
 import run from './run.json'
 import session from './session.json'
 import settings from './settings.json'
+import setup from './setup.json'
 import shareCard from './shareCard.json'
 import stats from './stats.json'
 import sync from './sync.json'
@@ -17,6 +20,7 @@ import transfer from './transfer.json'
 
 export const en = {
   account,
+  calibration,
   common,
   drills,
   firearms,
@@ -24,9 +28,11 @@ export const en = {
   history,
   home,
   photos,
+  routines,
   run,
   session,
   settings,
+  setup,
   shareCard,
   stats,
   sync,

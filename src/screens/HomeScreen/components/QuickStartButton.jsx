@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
@@ -8,22 +7,11 @@ import { preloadTimer } from '../../../store/timer/index.js'
 import { Button } from '../../../ui/index.js'
 import { useAction } from '../../hooks/useAction.js'
 
-// Longer than a screen transition, which the rendering would otherwise interrupt.
-const PRELOAD_DELAY_MS = 400
-
 export function QuickStartButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const { data: template } = useQuickStartTemplateQuery()
-
-  useFocusEffect(useCallback(() => {
-    const timerId = setTimeout(() => {
-      // The cleanup runs only after a navigation has rendered. Preloading in between would mount a second Timer.
-      if (template && navigation.isFocused()) navigation.preload('Timer', { templateSession: template })
-    }, PRELOAD_DELAY_MS)
-    return () => clearTimeout(timerId)
-  }, [navigation, template]))
 
   const [handleQuickStart] = useAction(async () => {
     const session = await dispatch(startQuickSession())

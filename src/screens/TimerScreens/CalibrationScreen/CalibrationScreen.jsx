@@ -7,7 +7,7 @@ import { SessionCalibration } from './components/SessionCalibration.jsx'
 export function CalibrationScreen ({ route: { params: { sessionId } } }) {
   const { t } = useTranslation()
   return (
-    <RecordBoundary queries={[useSessionQuery(sessionId)]} screenTitle={t('timer.calibration.title')}>
+    <RecordBoundary queries={[useSessionQuery(sessionId)]} screenTitle={t('calibration.title')}>
       {session => <SessionCalibration session={session} />}
     </RecordBoundary>
   )

@@ -1,7 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectDefaultSensitivity } from '../../../store/settings/index.js'
-import { overrideSensitivity, selectSensitivityOverride, useCalibratedSensitivityQuery } from '../../../store/timer/index.js'
+import { useCalibratedSensitivityQuery } from '../../../store/calibrations/index.js'
+import { overrideSensitivity, selectSensitivityOverride } from '../../../store/timer/index.js'
 
 /** The slider's value for a session: the one last set with it, else the calibrated one, else the mode's default. */
 export function useSensitivity ({ id: sessionId, firearmId, mode }) {

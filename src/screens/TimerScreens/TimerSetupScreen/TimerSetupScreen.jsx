@@ -11,20 +11,20 @@ export function TimerSetupScreen ({ navigation, route: { params: { sessionId } }
 
   const renderFooter = ({ firearmId, location, mode }) => (
     <ButtonRow>
-      <Button label={t('timer.setup.nextDrill')} onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode } })} />
+      <Button label={t('setup.nextDrill')} onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode } })} />
       <Button variant="primary" label={t('common.done')} onPress={navigation.goBack} />
     </ButtonRow>
   )
 
   return (
-    <RecordBoundary queries={[useSessionQuery(sessionId)]} screenTitle={t('timer.setup.title')}>
+    <RecordBoundary queries={[useSessionQuery(sessionId)]} screenTitle={t('setup.title')}>
       {session => (
-        <Screen title={t('timer.setup.title')} footer={renderFooter(session)}>
+        <Screen title={t('setup.title')} footer={renderFooter(session)}>
           <SetupFields session={session}>
             <CalibrationRow sessionId={sessionId} />
             <ListRow
-              title={t('timer.setup.manualRun')}
-              subtitle={t('timer.setup.manualRunHint')}
+              title={t('setup.manualRun')}
+              subtitle={t('setup.manualRunHint')}
               onPress={() => navigation.navigate('ManualRun', { sessionId })}
             />
           </SetupFields>

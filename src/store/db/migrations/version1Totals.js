@@ -1,7 +1,6 @@
 // sessionTotals holds the sums of each session's runs, so that statistics read one row per session instead of every run.
 // Triggers record the sessions whose runs changed, whichever statement changed them. Emptying that list before the
 // commit recomputes each of them once, which keeps a bulk insert linear in its run count.
-export const REFRESH_SESSION_TOTALS = 'DELETE FROM staleSessions'
 
 const SAVED_RUNS = 'runs WHERE sessionId = OLD.sessionId AND deleted = 0'
 const COMPLETE_RUNS = `${SAVED_RUNS} AND status = 'complete'`

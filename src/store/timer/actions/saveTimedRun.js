@@ -1,10 +1,11 @@
-import { runsSlice, saveRun } from '../../runs/index.js'
+import { databaseApi } from '../../db/index.js'
+import { saveRun } from '../../runs/index.js'
 import { selectPendingSaves, timerSlice } from '../timerSlice.js'
 
 const { addPendingSave, removePendingSave, updatePendingSave } = timerSlice.actions
 
 // The Timer shows a pending run until the list has it, so the list is updated without waiting for its refetch.
-const appendToRunList = run => runsSlice.util.updateQueryData('sessionRuns', run.sessionId, runs => {
+const appendToRunList = run => databaseApi.util.updateQueryData('sessionRuns', run.sessionId, runs => {
   if (runs.every(({ id }) => id !== run.id)) runs.push({ ...run, number: runs.length + 1 })
 })
 

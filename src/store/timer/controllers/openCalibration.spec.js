@@ -2,7 +2,8 @@ import { buildFirearm, buildSession } from '../../../../test/fakes/recordBuilder
 import { createAudioTestStore } from '../../../../test/fakes/testTimer.js'
 import { getThresholdDb } from '../../../timer/index.js'
 import { databaseApi } from '../../db/index.js'
-import { deleteCalibration, getCalibratedSensitivity, openCalibration, saveCalibration } from '../index.js'
+import { deleteCalibration, getCalibratedSensitivity, saveCalibration } from '../../calibrations/index.js'
+import { openCalibration } from '../index.js'
 
 async function runCalibration (mode, impulses) {
   const { advanceTime, audio, dispatch, platform } = await createAudioTestStore()

@@ -5,21 +5,21 @@ import { Card, Notice, Text } from '../../../../ui/index.js'
 import { CountProgress } from '../../../components/CountProgress.jsx'
 
 function getPromptKey ({ phase, shotCount }, mode) {
-  if (phase !== 'paused') return `timer.calibration.prompt.${mode}`
-  return shotCount === 0 ? 'timer.calibration.getReady' : 'timer.calibration.rack'
+  if (phase !== 'paused') return `calibration.prompt.${mode}`
+  return shotCount === 0 ? 'calibration.getReady' : 'calibration.rack'
 }
 
 /** Prompts for the shots, then shows the proposed sensitivity or that there is none. */
 export function CalibrationProgress ({ progress, mode }) {
   const { t } = useTranslation()
-  if (progress.reason === 'noSeparation') return <Notice tone="error" message={t('timer.calibration.noSeparation')} />
+  if (progress.reason === 'noSeparation') return <Notice tone="error" message={t('calibration.noSeparation')} />
 
   if (progress.sensitivity !== null) {
     return (
-      <Card role="group" aria-label={t('timer.calibration.proposal')}>
-        <Text color="secondary" align="center">{t('timer.calibration.proposal')}</Text>
+      <Card role="group" aria-label={t('calibration.proposal')}>
+        <Text color="secondary" align="center">{t('calibration.proposal')}</Text>
         <Text variant="hero" color="highlight" align="center">{progress.sensitivity}</Text>
-        <Text align="center">{t(`timer.calibration.proposalHint.${mode}`)}</Text>
+        <Text align="center">{t(`calibration.proposalHint.${mode}`)}</Text>
       </Card>
     )
   }
@@ -27,8 +27,8 @@ export function CalibrationProgress ({ progress, mode }) {
   return (
     <>
       <Text variant="display" align="center">{t(getPromptKey(progress, mode))}</Text>
-      <CountProgress label={t('timer.calibration.shotsHeard')} count={progress.shotCount} total={CALIBRATION_SHOT_COUNT} />
-      <Text color="secondary" align="center">{t('timer.calibration.notCounting')}</Text>
+      <CountProgress label={t('calibration.shotsHeard')} count={progress.shotCount} total={CALIBRATION_SHOT_COUNT} />
+      <Text color="secondary" align="center">{t('calibration.notCounting')}</Text>
     </>
   )
 }

@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { deleteCalibration, openCalibration, saveCalibration, useCalibratedSensitivityQuery } from '../../../../store/timer/index.js'
+import { deleteCalibration, saveCalibration, useCalibratedSensitivityQuery } from '../../../../store/calibrations/index.js'
+import { openCalibration } from '../../../../store/timer/index.js'
 import { Button, EmptyState, Screen, Text, showToast } from '../../../../ui/index.js'
 import { LevelMeter } from '../../components/LevelMeter.jsx'
 import { MicrophoneNotice } from '../../components/MicrophoneNotice.jsx'
@@ -24,18 +25,18 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
   const [handleAccept] = useAction(async () => {
     await dispatch(saveCalibration({ firearmId, mode, sensitivity }))
     navigation.popTo('Timer', { sessionId })
-    showToast(t('timer.calibration.saved', { sensitivity }))
+    showToast(t('calibration.saved', { sensitivity }))
   })
 
   const footer = (
     <>
       {!progress && savedSensitivity !== null && (
-        <Button label={t('timer.calibration.forget', { sensitivity: savedSensitivity })} onPress={handleForget} />
+        <Button label={t('calibration.forget', { sensitivity: savedSensitivity })} onPress={handleForget} />
       )}
       <Button
         variant={!progress || progress.reason === 'noSeparation' ? 'primary' : 'secondary'}
         icon={progress ? 'refresh' : 'microphone'}
-        label={t(progress ? 'timer.calibration.restart' : 'timer.calibration.listen')}
+        label={t(progress ? 'calibration.restart' : 'calibration.listen')}
         disabled={!isOpen}
         onPress={() => controllerRef.current.startListening(mode)}
       />
@@ -43,7 +44,7 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
         <Button
           variant="primary"
           icon="check"
-          label={t('timer.calibration.accept', { sensitivity })}
+          label={t('calibration.accept', { sensitivity })}
           // Listening stops when the finger lands, so that the tap cannot change the proposal.
           delayPressIn={0}
           onPressIn={() => controllerRef.current.stopListening()}
@@ -54,13 +55,13 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
   )
 
   return (
-    <Screen title={t('timer.calibration.title')} footer={footer}>
+    <Screen title={t('calibration.title')} footer={footer}>
       <Text color="secondary" align="center">{`${t(`common.modeLong.${mode}`)} · ${firearm?.name ?? t('common.noFirearm')}`}</Text>
       <LevelMeter level={level} sensitivity={progress ? sensitivity : savedSensitivity} />
       <MicrophoneNotice fault={fault} />
       {progress
         ? <CalibrationProgress progress={progress} mode={mode} />
-        : <EmptyState icon="waveform" title={t('timer.calibration.heading')} message={t(`timer.calibration.instructions.${mode}`)} />}
+        : <EmptyState icon="waveform" title={t('calibration.heading')} message={t(`calibration.instructions.${mode}`)} />}
     </Screen>
   )
 }

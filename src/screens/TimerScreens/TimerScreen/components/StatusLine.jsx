@@ -26,7 +26,7 @@ function RestCountdown ({ endTimeMs }) {
 export const StatusLine = memo(function StatusLine ({ session: { mode, setup, firearm }, phase, parMs, restEndTimeMs }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const shotModeText = t(setup.isParOnly && setup.parMs !== null ? 'timer.setup.parOnly' : `common.shotMode.${setup.shotMode}`)
+  const shotModeText = t(setup.isParOnly && setup.parMs !== null ? 'setup.parOnly' : `common.shotMode.${setup.shotMode}`)
   const description = [t(`common.mode.${mode}`), shotModeText, firearm?.name].filter(Boolean).join(' · ')
   const activity = [t(phase === 'standby' ? 'timer.standby' : 'timer.running'), describeSetup({ parMs }, t)].filter(Boolean).join(' · ')
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { useCalibratedSensitivityQuery } from '../../../../store/timer/index.js'
+import { useCalibratedSensitivityQuery } from '../../../../store/calibrations/index.js'
 import { ListRow } from '../../../../ui/index.js'
 
 export function CalibrationRow ({ sessionId }) {
@@ -10,8 +10,8 @@ export function CalibrationRow ({ sessionId }) {
   const { data: sensitivity } = useCalibratedSensitivityQuery(sessionId)
   return (
     <ListRow
-      title={t('timer.setup.calibrate')}
-      subtitle={sensitivity ? t('timer.setup.calibrated', { sensitivity }) : t('timer.setup.calibrateHint')}
+      title={t('setup.calibrate')}
+      subtitle={sensitivity ? t('setup.calibrated', { sensitivity }) : t('setup.calibrateHint')}
       onPress={() => navigation.navigate('Calibration', { sessionId })}
     />
   )

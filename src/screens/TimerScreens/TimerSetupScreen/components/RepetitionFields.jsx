@@ -15,13 +15,13 @@ export function RepetitionFields ({ setup, onChange }) {
 
   return (
     <>
-      <SectionTitle>{t('timer.setup.handsFree')}</SectionTitle>
-      <Stepper label={t('timer.setup.repetitions')} min={1} max={LIMITS.maxRepetitionCount} {...countProps} />
-      <SegmentedControl isLabelHidden label={t('timer.setup.repetitionPresets')} options={PRESET_OPTIONS} {...countProps} />
+      <SectionTitle>{t('setup.handsFree')}</SectionTitle>
+      <Stepper label={t('setup.repetitions')} min={1} max={LIMITS.maxRepetitionCount} {...countProps} />
+      <SegmentedControl isLabelHidden label={t('setup.repetitionPresets')} options={PRESET_OPTIONS} {...countProps} />
       {setup.repetitionCount > 1 && (
         <SecondsRow
-          label={t('timer.setup.rest')}
-          hint={t('timer.setup.restHint')}
+          label={t('setup.rest')}
+          hint={t('setup.restHint')}
           valueMs={setup.restMs}
           minMs={LIMITS.minRestMs}
           maxMs={LIMITS.maxRestMs}
@@ -29,9 +29,9 @@ export function RepetitionFields ({ setup, onChange }) {
         />
       )}
       {setup.repetitionCount > 1 && setup.parMs !== null && (
-        <Field hint={t('timer.setup.parStepHint')}>
+        <Field hint={t('setup.parStepHint')}>
           <Stepper
-            label={t('timer.setup.parStep')}
+            label={t('setup.parStep')}
             value={setup.parStepMs}
             min={-LIMITS.maxParStepMs}
             max={LIMITS.maxParStepMs}

@@ -20,40 +20,40 @@ export function SetupFields ({ session, children }) {
     <>
       <SegmentedControl
         isLabelHidden
-        label={t('timer.setup.shotMode')}
+        label={t('setup.shotMode')}
         options={SHOT_MODES.map(value => ({ value, label: t(`common.shotMode.${value}`) }))}
         {...bindField('shotMode')}
       />
       <View>
         <ParField value={setup.parMs} onChange={parMs => changeSetup({ parMs, isParOnly: setup.isParOnly && parMs !== null })} />
-        {setup.parMs !== null && <SwitchRow label={t('timer.setup.parOnly')} description={t('timer.setup.parOnlyHint')} {...bindField('isParOnly')} />}
+        {setup.parMs !== null && <SwitchRow label={t('setup.parOnly')} description={t('setup.parOnlyHint')} {...bindField('isParOnly')} />}
       </View>
 
       <RepetitionFields setup={setup} onChange={changeSetup} />
 
-      <SectionTitle>{t('timer.setup.more')}</SectionTitle>
+      <SectionTitle>{t('setup.more')}</SectionTitle>
       <Stepper
-        label={t('timer.setup.expectedShots')}
+        label={t('setup.expectedShots')}
         value={setup.expectedShotCount ?? 0}
         min={0}
         max={LIMITS.shotsPerRun}
-        formatValue={count => count === 0 ? t('timer.setup.anyCount') : String(count)}
+        formatValue={count => count === 0 ? t('setup.anyCount') : String(count)}
         onChange={count => changeSetup({ expectedShotCount: count === 0 ? null : count })}
       />
       <View>
         {setup.shotMode === 'multi' && setup.expectedShotCount !== null && (
-          <SwitchRow label={t('timer.setup.autoStop')} {...bindField('isAutoStopEnabled')} />
+          <SwitchRow label={t('setup.autoStop')} {...bindField('isAutoStopEnabled')} />
         )}
         <SecondsRow
-          label={t('timer.setup.minFirstShot')}
-          hint={t('timer.setup.minFirstShotHint')}
+          label={t('setup.minFirstShot')}
+          hint={t('setup.minFirstShotHint')}
           valueMs={setup.minFirstShotMs}
           defaultMs={DEFAULT_MIN_FIRST_SHOT_MS}
           minMs={0}
           maxMs={LIMITS.maxMinFirstShotMs}
           onChange={minFirstShotMs => changeSetup({ minFirstShotMs })}
         />
-        <SwitchRow label={t('timer.setup.flash')} description={t('timer.setup.flashHint')} {...bindField('isFlashEnabled')} />
+        <SwitchRow label={t('setup.flash')} description={t('setup.flashHint')} {...bindField('isFlashEnabled')} />
         {children}
       </View>
     </>

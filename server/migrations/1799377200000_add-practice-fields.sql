@@ -1,0 +1,49 @@
+-- Up Migration
+
+CREATE TABLE routines (
+  user_id uuid NOT NULL REFERENCES users,
+  id uuid NOT NULL,
+  changed_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  created_at timestamptz,
+  break_ms integer CHECK (break_ms > 0),
+  mode session_mode,
+  deleted boolean NOT NULL,
+  name varchar(50) CHECK (name <> ''),
+  steps jsonb,
+  PRIMARY KEY (user_id, id),
+  CONSTRAINT routines_content_check CHECK (CASE WHEN deleted
+    THEN num_nonnulls(created_at, break_ms, mode, name, steps) = 0
+    ELSE num_nulls(created_at, break_ms, mode, name, steps) = 0 END)
+);
+
+CREATE UNIQUE INDEX ON routines (user_id, changed_at) WHERE changed_at IS NOT NULL;
+
+ALTER TABLE drills ADD COLUMN course jsonb;
+
+ALTER TABLE sessions
+  ADD COLUMN utc_offset_minutes smallint,
+  ADD COLUMN is_guest boolean DEFAULT false,
+  ADD COLUMN course jsonb;
+
+CREATE TYPE par_result AS ENUM ('made', 'missed');
+
+ALTER TABLE runs
+  ADD COLUMN attempt_id uuid,
+  ADD COLUMN reported_par_result par_result,
+  ADD COLUMN distance_unit distance_unit DEFAULT 'yd',
+  ADD COLUMN distance smallint CHECK (distance > 0),
+  ADD COLUMN string_index smallint CHECK (string_index >= 0),
+  ADD COLUMN reported_points smallint CHECK (reported_points >= 0),
+  ADD COLUMN is_par_only boolean,
+  ADD COLUMN needs_shot_confirmation boolean DEFAULT false,
+  ADD COLUMN course jsonb,
+  ADD COLUMN shot_labels jsonb DEFAULT '{}',
+  ADD COLUMN ignored_sounds jsonb DEFAULT '[]';
+
+-- changed_at stays: the app's own migration resets its pull cursor.
+UPDATE runs
+SET distance = (setup ->> 'distance')::smallint, distance_unit = (setup ->> 'distanceUnit')::distance_unit
+FROM sessions
+WHERE sessions.user_id = runs.user_id AND sessions.id = session_id
+  AND NOT runs.deleted AND setup ->> 'distance' IS NOT NULL;

@@ -1,0 +1,1 @@
+export const DERIVED_DATA_STEPS = []
