@@ -47,14 +47,21 @@ const HERMES_GLOBALS = [
 const HERMES_MESSAGE = 'Hermes does not implement it.'
 const HERMES_RULES = {
   'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE }))],
-  'no-restricted-properties': ['error', ...[
-    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) => properties.map(property => ({ object, property }))),
-    // React Native's AbortSignal polyfill predates this method.
-    { property: 'throwIfAborted' },
-    ...[...new Set(Object.values(MISSING_METHODS).flat())].map(property => ({ property }))
-  ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }))],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+        properties.map(property => ({ object, property }))
+      ),
+      // React Native's AbortSignal polyfill predates this method.
+      { property: 'throwIfAborted' },
+      ...[...new Set(Object.values(MISSING_METHODS).flat())].map(property => ({ property }))
+    ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }))
+  ],
   'no-restricted-syntax': ['error', {
-    selector: 'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name=/^(entries|keys|values|matchAll)$/][callee.object.name!="Object"]',
+    selector:
+      'MemberExpression[property.name!="next"] > CallExpression.object' +
+      '[callee.property.name=/^(entries|keys|values|matchAll)$/][callee.object.name!="Object"]',
     message: 'Hermes has no iterator helpers. Spread the iterator into an array first.'
   }]
 }
@@ -68,12 +75,16 @@ export default defineConfig([
   {
     files: ['**/*.{js,jsx,cjs}'],
     plugins: { 'import-x': importPlugin, 'react-hooks': reactHooks },
-    settings: { react: { version: 'detect' }, 'import-x/extensions': ['.js', '.jsx'], 'import-x/ignore': ['node_modules'] },
+    settings: {
+      react: { version: 'detect' },
+      'import-x/extensions': ['.js', '.jsx'],
+      'import-x/ignore': ['node_modules']
+    },
     rules: {
       '@stylistic/arrow-parens': ['error', 'as-needed'],
       '@stylistic/jsx-one-expression-per-line': 'off',
       '@stylistic/list-style': 'off',
-      '@stylistic/max-len': ['error', { code: 150, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+      '@stylistic/max-len': ['error', { code: 120 }],
       '@stylistic/multiline-ternary': 'off',
       '@stylistic/operator-linebreak': ['error', 'after', { overrides: { '?': 'before', ':': 'before' } }],
       '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
@@ -112,10 +123,18 @@ export default defineConfig([
       }]
     }
   },
-  { files: ['src/**'], languageOptions: { globals: Object.fromEntries(HERMES_GLOBALS.map(name => [name, 'readonly'])) } },
+  {
+    files: ['src/**'],
+    languageOptions: { globals: Object.fromEntries(HERMES_GLOBALS.map(name => [name, 'readonly'])) }
+  },
   { files: ['src/platform/**'], languageOptions: { globals: { __DEV__: 'readonly', performance: 'readonly' } } },
   {
-    files: ['*.config.{js,cjs}', 'server/**', ...TOOLING_DIRECTORIES.map(directory => `${directory}/**`), ...SPEC_FILES],
+    files: [
+      '*.config.{js,cjs}',
+      'server/**',
+      ...TOOLING_DIRECTORIES.map(directory => `${directory}/**`),
+      ...SPEC_FILES
+    ],
     languageOptions: { globals: globals.node }
   },
   { files: ['dev/**', 'test/e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
@@ -124,6 +143,8 @@ export default defineConfig([
     ignores: ['server/**', 'test/e2e/**', 'test/integration/**'],
     languageOptions: { globals: globals.jest }
   },
+  // A released migration never changes.
+  { files: ['src/store/db/migrations/version1*.js'], rules: { '@stylistic/max-len': 'off' } },
   // Playwright fixtures receive a callback named `use`, which is not React's hook.
   { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } }
 ])

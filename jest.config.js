@@ -1,7 +1,17 @@
 // Packages that publish untranspiled or ESM-only sources.
 const TRANSFORMED_PACKAGES = [
-  'react-native[^/]*', '@react-native[^/]*', '@react-navigation', '@shopify/flash-list', '@bam.tech', 'expo[^/]*', '@expo',
-  'd3-array', 'internmap', 'rettime', 'until-async', '@open-draft'
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@bam.tech',
+  'expo[^/]*',
+  '@expo',
+  'd3-array',
+  'internmap',
+  'rettime',
+  'until-async',
+  '@open-draft'
 ]
 
 const sharedConfig = {
@@ -23,7 +33,11 @@ export default {
   // The default leaves one core idle, which on two cores doubles the time.
   maxWorkers: '100%',
   projects: [
-    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.spec.js', ...PHONE_SPECS.map(pattern => `!${pattern}`)] },
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.spec.js', ...PHONE_SPECS.map(pattern => `!${pattern}`)]
+    },
     ...['ios', 'android'].map(platformName => ({
       ...sharedConfig,
       displayName: platformName,
@@ -32,7 +46,10 @@ export default {
       testMatch: PHONE_SPECS,
       haste: { defaultPlatform: platformName, platforms: [platformName, 'native'] },
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/phone/removeMissingBuiltIns.js', '<rootDir>/test/phone/nativeModules/setup.js']
+      setupFilesAfterEnv: [
+        '<rootDir>/test/phone/removeMissingBuiltIns.js',
+        '<rootDir>/test/phone/nativeModules/setup.js'
+      ]
     }))
   ]
 }

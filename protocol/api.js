@@ -115,7 +115,11 @@ export const pushResultSchema = z.object({
 export const pushResponseSchema = z.object({ results: z.array(pushResultSchema), serverTime: timestampSchema })
 
 export const pullQuerySchema = z.object({
-  since: z.string().max(64).optional().describe('The previous page\'s nextSince, in any ISO 8601 form. Omit it to read from the start.')
+  since: z
+    .string()
+    .max(64)
+    .optional()
+    .describe("The previous page's nextSince, in any ISO 8601 form. Omit it to read from the start.")
 })
 
 export const pullResponseSchema = z.object({

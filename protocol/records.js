@@ -21,7 +21,10 @@ const allowNull = schema => schema.nullable().default(null)
 
 const runTimeSchema = createIntegerSchema(0, LIMITS.maxRunMs)
 const shotNumberSchema = createIntegerSchema(1, LIMITS.shotsPerRun)
-const shotNumberListSchema = z.array(createIntegerSchema(2, LIMITS.shotsPerRun)).max(LIMITS.shotsPerRun).default(() => [])
+const shotNumberListSchema = z
+  .array(createIntegerSchema(2, LIMITS.shotsPerRun))
+  .max(LIMITS.shotsPerRun)
+  .default(() => [])
 
 // Shot numbers are 1-based. reloadShots lists each first shot after a reload, and transitionShots
 // each first shot after a target change. A run stores its own copy, so editing a drill changes no history.

@@ -14,10 +14,29 @@ function createBundle (platformName) {
   const bundlePath = join(outputDirectory, 'index.bundle')
   rmSync(outputDirectory, { recursive: true, force: true })
   mkdirSync(outputDirectory, { recursive: true })
-  runPackageScript('react-native/cli.js', [
-    'bundle', '--platform', platformName, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false', '--max-workers', '2',
-    '--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`, '--assets-dest', outputDirectory
-  ], { stdio: 'inherit' })
+  runPackageScript(
+    'react-native/cli.js',
+    [
+      'bundle',
+      '--platform',
+      platformName,
+      '--entry-file',
+      'index.js',
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--max-workers',
+      '2',
+      '--bundle-output',
+      bundlePath,
+      '--sourcemap-output',
+      `${bundlePath}.map`,
+      '--assets-dest',
+      outputDirectory
+    ],
+    { stdio: 'inherit' }
+  )
   return bundlePath
 }
 
@@ -27,7 +46,9 @@ function checkBundleSources (bundlePath) {
   // Guards the check below against a change in how Metro writes source paths.
   assert.ok(sourcePaths.includes('index.js'), `${bundlePath}.map does not list index.js`)
 
-  const excludedPaths = sourcePaths.filter(path => EXCLUDED_DIRECTORIES.includes(path.split(sep)[0]) || /\.spec\.jsx?$/.test(path))
+  const excludedPaths = sourcePaths.filter(
+    path => EXCLUDED_DIRECTORIES.includes(path.split(sep)[0]) || /\.spec\.jsx?$/.test(path)
+  )
   assert.ok(excludedPaths.length === 0, `${bundlePath} contains files that must not ship: ${excludedPaths.join(', ')}`)
 }
 

@@ -8,15 +8,17 @@ import { PLATFORM_NAMES, PROJECT_DIRECTORY, resolvePackagePath, runPackageScript
 
 const readManifest = directory => JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'))
 
-const dependencies = Object.keys(readManifest(PROJECT_DIRECTORY).dependencies).filter(name => name !== 'react-native').map(name => {
-  const fileNames = readdirSync(resolvePackagePath(name))
-  return {
-    name,
-    hasPodspec: fileNames.some(fileName => fileName.endsWith('.podspec')),
-    isExpoModule: fileNames.includes('expo-module.config.json'),
-    codegenName: readManifest(resolvePackagePath(name)).codegenConfig?.name
-  }
-})
+const dependencies = Object.keys(readManifest(PROJECT_DIRECTORY).dependencies)
+  .filter(name => name !== 'react-native')
+  .map(name => {
+    const fileNames = readdirSync(resolvePackagePath(name))
+    return {
+      name,
+      hasPodspec: fileNames.some(fileName => fileName.endsWith('.podspec')),
+      isExpoModule: fileNames.includes('expo-module.config.json'),
+      codegenName: readManifest(resolvePackagePath(name)).codegenConfig?.name
+    }
+  })
 
 function checkDependencies (stepName, expectedDependencies, isPresent) {
   const missingNames = expectedDependencies.filter(dependency => !isPresent(dependency)).map(({ name }) => name)
@@ -36,7 +38,9 @@ function checkReactNativeAutolinking () {
 }
 
 function checkExpoAutolinking (platformName) {
-  const resolution = JSON.parse(runPackageScript('expo/bin/autolinking', ['resolve', '--platform', platformName, '--json']))
+  const resolution = JSON.parse(
+    runPackageScript('expo/bin/autolinking', ['resolve', '--platform', platformName, '--json'])
+  )
   checkDependencies(
     `Expo autolinking for ${platformName}`,
     dependencies.filter(({ isExpoModule }) => isExpoModule),
@@ -52,7 +56,9 @@ function checkAudioBuildsFromSource (androidResolution) {
     'expo.autolinking.android.buildFromSource in package.json must list expo-audio'
   )
   assert.ok(
-    readFileSync(join(PROJECT_DIRECTORY, 'ios/Podfile'), 'utf8').includes("\nENV['EXPO_USE_PRECOMPILED_MODULES'] = '0'"),
+    readFileSync(join(PROJECT_DIRECTORY, 'ios/Podfile'), 'utf8').includes(
+      "\nENV['EXPO_USE_PRECOMPILED_MODULES'] = '0'"
+    ),
     "ios/Podfile must set EXPO_USE_PRECOMPILED_MODULES to '0'"
   )
   console.log('expo-audio builds from source')
@@ -62,7 +68,13 @@ function checkCodegen (platformName) {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'beepmark-codegen-'))
   try {
     runPackageScript('react-native/scripts/generate-codegen-artifacts.js', [
-      '--path', PROJECT_DIRECTORY, '--targetPlatform', platformName, '--outputPath', outputDirectory, '--forceOutputPath'
+      '--path',
+      PROJECT_DIRECTORY,
+      '--targetPlatform',
+      platformName,
+      '--outputPath',
+      outputDirectory,
+      '--forceOutputPath'
     ])
     const generatedNames = new Set(readdirSync(outputDirectory, { recursive: true }).flatMap(path => path.split(sep)))
     checkDependencies(

@@ -15,10 +15,18 @@ const OPAQUE_ICON_STYLE = 'body { background: #000 } svg { scale: 1.5 }'
 const images = [
   ...Object.entries(ANDROID_DENSITIES).flatMap(([density, scale]) => [
     { path: `android/app/src/main/res/mipmap-${density}/ic_launcher.png`, sizePx: 48 * scale, isOpaque: true },
-    { path: `android/app/src/main/res/mipmap-${density}/ic_launcher_foreground.png`, sizePx: 108 * scale, isOpaque: false }
+    {
+      path: `android/app/src/main/res/mipmap-${density}/ic_launcher_foreground.png`,
+      sizePx: 108 * scale,
+      isOpaque: false
+    }
   ]),
   { path: `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`, sizePx: 1024, isOpaque: true },
-  ...[2, 3].map(scale => ({ path: `${IOS_ASSET_DIRECTORY}/LaunchMark.imageset/LaunchMark@${scale}x.png`, sizePx: 216 * scale, isOpaque: false }))
+  ...[2, 3].map(scale => ({
+    path: `${IOS_ASSET_DIRECTORY}/LaunchMark.imageset/LaunchMark@${scale}x.png`,
+    sizePx: 216 * scale,
+    isOpaque: false
+  }))
 ]
 
 const markSvg = readFileSync(join(PROJECT_DIRECTORY, 'assets/icon/mark.svg'), 'utf8')
@@ -27,7 +35,9 @@ try {
   const page = await browser.newPage()
   for (const { path, sizePx, isOpaque } of images) {
     await page.setViewportSize({ width: sizePx, height: sizePx })
-    await page.setContent(`<style>svg { position: fixed; inset: 0 } ${isOpaque ? OPAQUE_ICON_STYLE : ''}</style>${markSvg}`)
+    await page.setContent(
+      `<style>svg { position: fixed; inset: 0 } ${isOpaque ? OPAQUE_ICON_STYLE : ''}</style>${markSvg}`
+    )
     await page.screenshot({ path: join(PROJECT_DIRECTORY, path), omitBackground: !isOpaque })
   }
 } finally {

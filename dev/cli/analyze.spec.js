@@ -41,7 +41,11 @@ test('prints the beep and the shots counted from it', () => {
 
 test('measures the same levels at every bit depth', () => {
   const sampleRate = 16_000
-  const samples = mixSignal({ sampleRate, durationMs: 300, sounds: [{ startMs: 200, samples: createImpulse({ sampleRate, peakDb: -6 }) }] })
+  const samples = mixSignal({
+    sampleRate,
+    durationMs: 300,
+    sounds: [{ startMs: 200, samples: createImpulse({ sampleRate, peakDb: -6 }) }]
+  })
   const paths = ['8', '24', '32', '32f', '64'].map(bitDepth => {
     const wav = new WaveFile()
     const path = join(directory, `${bitDepth}.wav`)
@@ -55,10 +59,21 @@ test('measures the same levels at every bit depth', () => {
 })
 
 test('names each missing or unreadable file, and still analyzes the others from their first sample', () => {
-  const { stdout, stderr, status } = runAnalyze('--mode', 'live', '--sensitivity', '5', 'missing.wav', 'package.json', wavPath)
+  const { stdout, stderr, status } = runAnalyze(
+    '--mode',
+    'live',
+    '--sensitivity',
+    '5',
+    'missing.wav',
+    'package.json',
+    wavPath
+  )
   expect(status).toBe(1)
   expect(stderr).toMatch(/file=missing\.wav.*\n.*file=package\.json/)
-  expect(JSON.parse(stdout)).toMatchObject({ beepMs: 0, shots: [{ timeMs: matchTime(1500) }, { timeMs: matchTime(1750) }] })
+  expect(JSON.parse(stdout)).toMatchObject({
+    beepMs: 0,
+    shots: [{ timeMs: matchTime(1500) }, { timeMs: matchTime(1750) }]
+  })
 })
 
 test('names an invalid option and prints the usage', () => {

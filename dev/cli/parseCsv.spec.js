@@ -13,14 +13,30 @@ function runCommand (text, timeZone = 'UTC') {
 }
 
 test('prints the runs and bad rows, with a date on its local day west of UTC', () => {
-  const { status, stdout } = runCommand('Date;Gun;Draw\n2026-03-08;P320;1,25 s\n2026-03-08;P320;slow', 'America/Los_Angeles')
+  const { status, stdout } = runCommand(
+    'Date;Gun;Draw\n2026-03-08;P320;1,25 s\n2026-03-08;P320;slow',
+    'America/Los_Angeles'
+  )
   expect(status).toBe(0)
   expect(JSON.parse(stdout)).toEqual({
-    runs: [{ date: '2026-03-08T12:00:00-07:00', mode: 'live', firearmName: 'P320', drillType: 'Practice', firstShotMs: 1250, totalMs: null }],
+    runs: [
+      {
+        date: '2026-03-08T12:00:00-07:00',
+        mode: 'live',
+        firearmName: 'P320',
+        drillType: 'Practice',
+        firstShotMs: 1250,
+        totalMs: null
+      }
+    ],
     errors: [{ row: 3, message: 'Draw “slow” is not a time in seconds, like 1.25.' }]
   })
 })
 
 test('exits with the cause where the app would ask', () => {
-  expect(runCommand('Date,Total\n03/04/2026,2')).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('03/04/2026 in row 2') })
+  expect(runCommand('Date,Total\n03/04/2026,2')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('03/04/2026 in row 2')
+  })
 })

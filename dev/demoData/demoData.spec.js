@@ -18,7 +18,9 @@ describe('loadDemoData', () => {
     expect(nowMs - Date.parse(sessions.at(-1).date)).toBe(20 * 60_000)
 
     const middleDate = sessions[sessions.length / 2].date
-    const [earlyStats, lateStats] = await Promise.all([{ toDate: middleDate }, { fromDate: middleDate }].map(filter => getStats(database, filter)))
+    const [earlyStats, lateStats] = await Promise.all(
+      [{ toDate: middleDate }, { fromDate: middleDate }].map(filter => getStats(database, filter))
+    )
     expect(lateStats.averageFirstShotMs).toBeLessThan(earlyStats.averageFirstShotMs - 100)
   })
 
@@ -36,7 +38,9 @@ describe('loadDemoData', () => {
 describe('generateDataset', () => {
   it('gives the small log exactly 200 sessions, 4,000 runs and 24,000 shots, all with distinct ids', () => {
     const { sessions, runs } = generateDataset('small')
-    const idCounts = [sessions, runs, runs.flatMap(run => run.shots)].map(records => new Set(records.map(record => record.id)).size)
+    const idCounts = [sessions, runs, runs.flatMap(run => run.shots)].map(
+      records => new Set(records.map(record => record.id)).size
+    )
     expect(idCounts).toEqual([200, 4000, 24_000])
   })
 })

@@ -11,7 +11,11 @@ function generateShots (random, session, timeFactor) {
   return Array.from({ length: session.setup.expectedShotCount }, (_, index) => {
     const typicalMs = INTERVALS_MS[getDrillIntervalType(session.setup, index)] * (index === 0 ? firstShot : interval)
     timeMs += Math.round(typicalMs * timeFactor * random.getFactor(index === 0 ? 0.06 : 0.09))
-    return { id: random.createId(), timeMs, peakDb: (session.mode === 'live' ? 0 : -28) - random.getInteger(1, 60) / 10 }
+    return {
+      id: random.createId(),
+      timeMs,
+      peakDb: (session.mode === 'live' ? 0 : -28) - random.getInteger(1, 60) / 10
+    }
   })
 }
 

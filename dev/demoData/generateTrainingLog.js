@@ -25,21 +25,36 @@ function getFirearmIndex (day, progress) {
  * Generates `{ firearms, sessions, runs }` as valid records, oldest first. The last session ends at `endTimeMs`.
  * Ids and times depend on `seed` and the counts only, not on `endTimeMs`.
  */
-export function generateTrainingLog ({ seed, endTimeMs, dayCount, cycleCount, minRunCount, maxRunCount, hasParOnlySessions = false }) {
+export function generateTrainingLog ({
+  seed,
+  endTimeMs,
+  dayCount,
+  cycleCount,
+  minRunCount,
+  maxRunCount,
+  hasParOnlySessions = false
+}) {
   const random = createRandomSource(seed)
   const createdAt = startOfDay(subDays(endTimeMs, dayCount + 1)).toISOString()
-  const firearms = FIREARMS.map(fields => firearmSchema.parse({ ...fields, id: random.createId(), createdAt, updatedAt: createdAt }))
+  const firearms = FIREARMS.map(fields =>
+    firearmSchema.parse({ ...fields, id: random.createId(), createdAt, updatedAt: createdAt })
+  )
   const log = { firearms, sessions: [], runs: [] }
 
   function addPracticeDay (day, progress) {
     const { mode, drillTypes } = day
     const ageInDays = Math.round((1 - progress) * dayCount) + random.getInteger(-1, 1)
-    const startTimeMs = progress === 1
-      ? endTimeMs - drillTypes.length * SESSION_INTERVAL_MS
-      : setHours(startOfDay(subDays(endTimeMs, ageInDays)), START_HOURS[mode]).getTime()
+    const startTimeMs =
+      progress === 1
+        ? endTimeMs - drillTypes.length * SESSION_INTERVAL_MS
+        : setHours(startOfDay(subDays(endTimeMs, ageInDays)), START_HOURS[mode]).getTime()
     const firearmIndex = getFirearmIndex(day, progress)
     const location = random.pickItem(LOCATIONS[mode])
-    const timeFactor = getSkillFactor(progress) * FIREARMS[firearmIndex].timeFactor * (mode === 'dry' ? 0.9 : 1) * random.getFactor(0.02)
+    const timeFactor =
+      getSkillFactor(progress) *
+      FIREARMS[firearmIndex].timeFactor *
+      (mode === 'dry' ? 0.9 : 1) *
+      random.getFactor(0.02)
 
     drillTypes.forEach((drillType, sessionIndex) => {
       const sessionTimeMs = startTimeMs + sessionIndex * SESSION_INTERVAL_MS
@@ -59,10 +74,18 @@ export function generateTrainingLog ({ seed, endTimeMs, dayCount, cycleCount, mi
         createdAt: date,
         updatedAt: date
       })
-      const powerFactor = mode === 'live' && !UNSCORED_DRILL_TYPES.includes(drillType) ? FIREARMS[firearmIndex].powerFactor : null
+      const powerFactor =
+        mode === 'live' && !UNSCORED_DRILL_TYPES.includes(drillType) ? FIREARMS[firearmIndex].powerFactor : null
       log.sessions.push(session)
       for (let runNumber = 1; runNumber <= runCount; runNumber++) {
-        log.runs.push(generateRun(random, { session, beepTimeMs: sessionTimeMs + runNumber * RUN_INTERVAL_MS, timeFactor, powerFactor }))
+        log.runs.push(
+          generateRun(random, {
+            session,
+            beepTimeMs: sessionTimeMs + runNumber * RUN_INTERVAL_MS,
+            timeFactor,
+            powerFactor
+          })
+        )
       }
     })
   }

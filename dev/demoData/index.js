@@ -1,7 +1,14 @@
 import { TABLE_NAMES, runTransaction } from '../../src/store/db/index.js'
 import { generateTrainingLog } from './generateTrainingLog.js'
 
-const DEMO_LOG_OPTIONS = { seed: 1, dayCount: 182, cycleCount: 6, minRunCount: 5, maxRunCount: 10, hasParOnlySessions: true }
+const DEMO_LOG_OPTIONS = {
+  seed: 1,
+  dayCount: 182,
+  cycleCount: 6,
+  minRunCount: 5,
+  maxRunCount: 10,
+  hasParOnlySessions: true
+}
 
 /** Saves the records of a generated `log` that the database lacks, with their outbox items. */
 export const insertTrainingLog = log => runTransaction(async transaction => {

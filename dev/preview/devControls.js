@@ -7,7 +7,11 @@ import { fetchSignInCode, requestTestLogin } from './devApi.js'
 import { isKeepAwakeActive } from './platform/keepAwake.js'
 
 async function decodeScript ({ wavBytes, wavStartMs, ...script }) {
-  return { ...script, recording: wavBytes && (await decodeWav(wavBytes)).getChannelData(0), recordingStartMs: wavStartMs }
+  return {
+    ...script,
+    recording: wavBytes && (await decodeWav(wavBytes)).getChannelData(0),
+    recordingStartMs: wavStartMs
+  }
 }
 
 /** Builds `window.beepmarkDev`, through which the dev panel and the end-to-end tests control the preview. */
@@ -31,11 +35,15 @@ export function createDevControls ({ store, platform, simulation, audioScene, si
     getSettings: () => selectSettings(store.getState()),
     updateSettings: changes => store.dispatch(updateSettings(changes)),
 
-    /** Inserts `{ firearms, sessions, runs, ... }` in one transaction and returns the stored records under the same keys. */
+    /**
+     * Inserts `{ firearms, sessions, runs, ... }` in one transaction and returns the stored records under the same
+     * keys.
+     */
     insertRecords: fieldSetsByTable => store.dispatch(runTransaction(transaction => Object.fromEntries(
       Object.entries(fieldSetsByTable).map(([tableName, fieldSets]) => {
         const entity = Object.keys(TABLE_NAMES).find(name => TABLE_NAMES[name] === tableName)
-        if (!entity) throw new Error(`Unknown table "${tableName}"; expected one of ${Object.values(TABLE_NAMES).join(', ')}`)
+        if (!entity)
+          throw new Error(`Unknown table "${tableName}"; expected one of ${Object.values(TABLE_NAMES).join(', ')}`)
         return [tableName, transaction.insertRecords(entity, fieldSets)]
       })
     ))),

@@ -8,7 +8,9 @@ const TEXT_FONTS = Object.entries(textFontUrls).map(([path, url]) => ({ family: 
 const FONTS = [...TEXT_FONTS, { family: 'MaterialDesignIcons', url: iconFontUrl }]
 
 export async function loadFonts () {
-  await Promise.all(FONTS.map(async ({ family, url }) => document.fonts.add(await new FontFace(family, `url("${url}")`).load())))
+  await Promise.all(
+    FONTS.map(async ({ family, url }) => document.fonts.add(await new FontFace(family, `url("${url}")`).load()))
+  )
 }
 
 /** Returns @font-face rules with inline data, for an SVG image, which cannot load external resources. */

@@ -27,7 +27,9 @@ function showDevPanel (controls) {
   const panel = document.getElementById('dev-panel')
   panel.showPopover()
   // The focus trap of an open Modal listens on the document, and would take the focus back from the panel.
-  window.addEventListener('focus', event => event.composedPath().includes(panel) && event.stopPropagation(), { capture: true })
+  window.addEventListener('focus', event => event.composedPath().includes(panel) && event.stopPropagation(), {
+    capture: true
+  })
   createRoot(panel).render(<DevPanel controls={controls} />)
 }
 
@@ -37,7 +39,12 @@ async function startPreview () {
   const simulation = createSimulation()
   const audioScene = createAudioScene({ simulation, clock })
   const simulatedMicrophone = createSimulatedMicrophone({ simulation, audioScene, timers })
-  const platform = createPreviewPlatform({ apiUrl: import.meta.env.API_URL, simulation, audioScene, simulatedMicrophone })
+  const platform = createPreviewPlatform({
+    apiUrl: import.meta.env.API_URL,
+    simulation,
+    audioScene,
+    simulatedMicrophone
+  })
   const store = createStore(platform)
   window.beepmarkDev = createDevControls({ store, platform, simulation, audioScene, simulatedMicrophone })
 

@@ -8,7 +8,9 @@ const HOST = '127.0.0.1'
 
 /** Serves the development build, which reloads on each edit, on `port` or the next free port. */
 export async function serveDevelopmentPreview ({ apiUrl, port }) {
-  const server = await createServer(mergeConfig(createViteConfig({ mode: 'development', apiUrl }), { server: { host: HOST, port } }))
+  const server = await createServer(
+    mergeConfig(createViteConfig({ mode: 'development', apiUrl }), { server: { host: HOST, port } })
+  )
   await server.listen()
   return { url: server.resolvedUrls.local[0], close: () => server.close() }
 }

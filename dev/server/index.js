@@ -2,7 +2,13 @@ import { fileURLToPath } from 'node:url'
 
 import cors from '@fastify/cors'
 
-import { connectDatabase, createFilePhotoStore, createServer, DEFAULT_THROTTLE_LIMITS, migrateDatabase } from '../../server/src/index.js'
+import {
+  connectDatabase,
+  createFilePhotoStore,
+  createServer,
+  DEFAULT_THROTTLE_LIMITS,
+  migrateDatabase
+} from '../../server/src/index.js'
 import { ensureDatabase, getDevDatabaseUrl } from './devDatabase.js'
 import { createDevMailer } from './devMailer.js'
 import { LOOPBACK_ORIGIN_PATTERN, registerDevRoutes } from './devRoutes.js'
@@ -34,7 +40,11 @@ export async function startDevServer ({
   const mailer = createDevMailer(printLine)
   const database = connectDatabase(databaseUrl)
   const server = await createServer({ ...DEV_SERVER_OPTIONS, database, mailer, photoStore, ...serverOptions })
-  await server.register(cors, { origin: LOOPBACK_ORIGIN_PATTERN, methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: ['retry-after'] })
+  await server.register(cors, {
+    origin: LOOPBACK_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['retry-after']
+  })
   await server.register(registerDevRoutes, { mailer })
 
   async function closeServer () {

@@ -17,12 +17,21 @@ const VARIABLES = {
   port: ['PORT', z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(65_535)).default(3000)
     .describe('an integer from 0 to 65535')],
   host: ['HOST', z.string().default('127.0.0.1').describe('the address to listen on')],
-  trustedProxies: ['TRUSTED_PROXIES', z.string().transform(list => list.trim().split(/\s*,\s*/)).pipe(z.array(proxySchema)).default([])
-    .describe('a comma-separated list of IP addresses or CIDR ranges narrower than /0')],
+  trustedProxies: [
+    'TRUSTED_PROXIES',
+    z
+      .string()
+      .transform(list => list.trim().split(/\s*,\s*/))
+      .pipe(z.array(proxySchema))
+      .default([])
+      .describe('a comma-separated list of IP addresses or CIDR ranges narrower than /0')
+  ],
   logLevel: ['LOG_LEVEL', z.enum(['error', 'warn', 'info']).default('info').describe('error, warn or info')]
 }
 
-/** Reads the settings `keys` from `environment`. The error names every missing or invalid variable, and never a value. */
+/**
+ * Reads the settings `keys` from `environment`. The error names every missing or invalid variable, and never a value.
+ */
 export function readConfig (environment, keys = Object.keys(VARIABLES)) {
   const config = {}
   const messages = []

@@ -18,20 +18,34 @@ test('by default the server listens on loopback and trusts no proxy', () => {
 })
 
 test('TRUSTED_PROXIES takes addresses and ranges', () => {
-  assert.deepEqual(readConfig({ ...ENVIRONMENT, TRUSTED_PROXIES: '127.0.0.1, ::1,10.0.0.0/8' }).trustedProxies, ['127.0.0.1', '::1', '10.0.0.0/8'])
+  assert.deepEqual(readConfig({ ...ENVIRONMENT, TRUSTED_PROXIES: '127.0.0.1, ::1,10.0.0.0/8' }).trustedProxies, [
+    '127.0.0.1',
+    '::1',
+    '10.0.0.0/8'
+  ])
 })
 
 test('one error names every required variable that is missing or empty', () => {
-  for (const name of Object.keys(ENVIRONMENT)) assert.throws(() => readConfig({ TOKEN_SECRET: '' }), new RegExp(`${name} is not set`))
+  for (const name of Object.keys(ENVIRONMENT))
+    assert.throws(() => readConfig({ TOKEN_SECRET: '' }), new RegExp(`${name} is not set`))
 })
 
 test('an invalid variable is named without its value, which may be a secret', () => {
   const invalidVariables = [
-    ['TOKEN_SECRET', 's'.repeat(31)], ['DATABASE_URL', 'mysql://user:password@localhost'], ['PUBLIC_URL', 'api.example.com'],
-    ['SMTP_URL', 'smtp.example.com:25'], ['MAIL_FROM', 'nobody'], ['PORT', '70000'], ['LOG_LEVEL', 'trace'],
-    ['TRUSTED_PROXIES', 'true'], ['TRUSTED_PROXIES', '0.0.0.0/0']
+    ['TOKEN_SECRET', 's'.repeat(31)],
+    ['DATABASE_URL', 'mysql://user:password@localhost'],
+    ['PUBLIC_URL', 'api.example.com'],
+    ['SMTP_URL', 'smtp.example.com:25'],
+    ['MAIL_FROM', 'nobody'],
+    ['PORT', '70000'],
+    ['LOG_LEVEL', 'trace'],
+    ['TRUSTED_PROXIES', 'true'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0']
   ]
   for (const [name, value] of invalidVariables) {
-    assert.throws(() => readConfig({ ...ENVIRONMENT, [name]: value }), ({ message }) => message.startsWith(`${name} is invalid`) && !message.includes(value))
+    assert.throws(
+      () => readConfig({ ...ENVIRONMENT, [name]: value }),
+      ({ message }) => message.startsWith(`${name} is invalid`) && !message.includes(value)
+    )
   }
 })

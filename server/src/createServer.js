@@ -47,7 +47,11 @@ const HTTP_OPTIONS = {
 export async function createServer ({
   database, mailer, photoStore, tokenSecret, publicUrl, trustedProxies = [], throttleLimits, photoQuota, logging
 }) {
-  const server = Fastify({ ...HTTP_OPTIONS, ...createLoggingOptions(logging), trustProxy: trustedProxies.length > 0 && trustedProxies })
+  const server = Fastify({
+    ...HTTP_OPTIONS,
+    ...createLoggingOptions(logging),
+    trustProxy: trustedProxies.length > 0 && trustedProxies
+  })
   const services = {
     database,
     mailer,
@@ -87,7 +91,8 @@ async function registerApiRoutes (server, { services }) {
   // A route requires an access token unless it opts out, and the check precedes reading the body.
   server.addHook('preParsing', async (request, reply) => {
     reply.header('cache-control', 'no-store')
-    if (!request.routeOptions.config.isPublic) request.device = await authenticateDevice(services, request.headers.authorization)
+    if (!request.routeOptions.config.isPublic)
+      request.device = await authenticateDevice(services, request.headers.authorization)
   })
 
   server.get('/health', {

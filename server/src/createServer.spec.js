@@ -6,27 +6,50 @@ import { LIMITS } from '@beepmark/protocol'
 import fc from 'fast-check'
 
 import {
-  assertError, assertPush, buildDelete, buildEdit, buildJpegBytes, buildLinkedUpserts, buildUpsert, getTimestamp, requestJson, sendPhoto,
-  sendRequest, startTestServer
+  assertError,
+  assertPush,
+  buildDelete,
+  buildEdit,
+  buildJpegBytes,
+  buildLinkedUpserts,
+  buildUpsert,
+  getTimestamp,
+  requestJson,
+  sendPhoto,
+  sendRequest,
+  startTestServer
 } from '../../test/server/index.js'
 
 const server = await startTestServer()
 after(server.close)
 
 const openApi = await requestJson('GET', `${server.url}/openapi.json`)
-const ROUTES = Object.entries(openApi.paths).flatMap(([pattern, operations]) => Object.entries(operations).map(([method, operation]) => ({
-  name: `${method.toUpperCase()} ${pattern}`,
-  method: method.toUpperCase(),
-  path: pattern.replace('{id}', '00000000-0000-4000-8000-000000000000'),
-  isPublic: operation.security.length === 0
-})))
+const ROUTES = Object.entries(openApi.paths).flatMap(([pattern, operations]) =>
+  Object.entries(operations).map(([method, operation]) => ({
+    name: `${method.toUpperCase()} ${pattern}`,
+    method: method.toUpperCase(),
+    path: pattern.replace('{id}', '00000000-0000-4000-8000-000000000000'),
+    isPublic: operation.security.length === 0
+  }))
+)
 
 describe('routes', () => {
   test('the OpenAPI description lists every route, so a new one must be added to the isolation tests', () => {
     const listNames = isPublic => ROUTES.filter(route => route.isPublic === isPublic).map(route => route.name).sort()
-    assert.deepEqual(listNames(true), ['GET /health', 'POST /auth/code', 'POST /auth/refresh', 'POST /auth/session', 'PUT /photos/{id}/content'])
+    assert.deepEqual(listNames(true), [
+      'GET /health',
+      'POST /auth/code',
+      'POST /auth/refresh',
+      'POST /auth/session',
+      'PUT /photos/{id}/content'
+    ])
     assert.deepEqual(listNames(false), [
-      'DELETE /account', 'DELETE /auth/session', 'GET /photos/{id}/content', 'GET /sync/pull', 'POST /photos/upload-url', 'POST /sync/push'
+      'DELETE /account',
+      'DELETE /auth/session',
+      'GET /photos/{id}/content',
+      'GET /sync/pull',
+      'POST /photos/upload-url',
+      'POST /sync/push'
     ])
   })
 
@@ -46,12 +69,18 @@ describe('routes', () => {
 describe('a second user', () => {
   async function createOwner (items) {
     const owner = await server.createClient()
-    await assertPush(owner, Object.values(items).map(item => buildEdit(item, getTimestamp(5), { name: 'Owner', notes: 'Owner' })))
+    await assertPush(
+      owner,
+      Object.values(items).map(item => buildEdit(item, getTimestamp(5), { name: 'Owner', notes: 'Owner' }))
+    )
     assert.equal((await owner.uploadPhoto(items.photo.payload, buildJpegBytes())).status, 204)
     return owner
   }
 
-  /** Calls every authenticated route as a new user with the ids of `items`. Returns the responses without times and tokens. */
+  /**
+   * Calls every authenticated route as a new user with the ids of `items`. Returns the responses without times and
+   * tokens.
+   */
   async function recordResponses (items, photoBytes) {
     const client = await server.createClient()
     const responses = []
@@ -68,7 +97,11 @@ describe('a second user', () => {
     await recordResponse('GET', `/photos/${photo.entityId}/content`)
     await recordResponse('POST', '/photos/upload-url', uploadRequest)
     await recordResponse('POST', '/sync/push', [items.session, items.run, photo])
-    await recordResponse('POST', '/sync/push', allItems.map(item => ({ ...item, updatedAt: getTimestamp(9), payload: {} })))
+    await recordResponse(
+      'POST',
+      '/sync/push',
+      allItems.map(item => ({ ...item, updatedAt: getTimestamp(9), payload: {} }))
+    )
     await recordResponse('POST', '/sync/push', allItems)
     await recordResponse('GET', `/photos/${photo.entityId}/content`)
     const { uploadUrl } = await recordResponse('POST', '/photos/upload-url', uploadRequest)
@@ -79,7 +112,8 @@ describe('a second user', () => {
     responses.push((await (await server.createClient(client.user.email)).sendRequest('DELETE', '/auth/session')).status)
     await recordResponse('DELETE', '/account')
 
-    const omitVolatileField = (key, value) => ['serverTime', 'nextSince', 'uploadUrl', 'remoteKey'].includes(key) ? Boolean(value) : value
+    const omitVolatileField = (key, value) =>
+      ['serverTime', 'nextSince', 'uploadUrl', 'remoteKey'].includes(key) ? Boolean(value) : value
     return JSON.parse(JSON.stringify(responses, omitVolatileField))
   }
 
@@ -118,7 +152,13 @@ describe('a malformed request', () => {
       ['POST', '/sync/push', { json: {} }, 'invalid_request', /array/],
       ['POST', '/sync/push', { json: Array(LIMITS.pushItemCount + 1).fill({}) }, 'invalid_request', /1000/],
       ['POST', '/sync/push', { body: oversizedBody, headers: JSON_HEADERS }, 'payload_too_large', /2097152/],
-      ['POST', '/sync/push', { body: Readable.from([oversizedBody, oversizedBody]), headers: JSON_HEADERS }, 'payload_too_large', /2097152/],
+      [
+        'POST',
+        '/sync/push',
+        { body: Readable.from([oversizedBody, oversizedBody]), headers: JSON_HEADERS },
+        'payload_too_large',
+        /2097152/
+      ],
       ['POST', '/sync/push', { body: '[]' }, 'unsupported_media_type', /Content-Type/],
       ['GET', '/sync/pull?since=2020-13-01T00:00:00Z', {}, 'invalid_request', /since/],
       ['POST', '/auth/code', { json: { email: 'a@example.com\r\nBcc: b@example.com' } }, 'invalid_request', /email/],
@@ -144,21 +184,39 @@ describe('a malformed request', () => {
 
   test('never gets a 500, whatever its route, query, token, content type and body', async () => {
     const client = await server.createClient()
-    const valueArbitrary = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.string({ unit: 'binary' }), fc.uuid(), fc.constantFrom('\0', '12345678'))
+    const valueArbitrary = fc.oneof(
+      fc.jsonValue({ maxDepth: 1 }),
+      fc.string({ unit: 'binary' }),
+      fc.uuid(),
+      fc.constantFrom('\0', '12345678')
+    )
     const fieldNames = ['email', 'challengeId', 'code', 'refreshToken', 'sessionId', 'photoId', 'contentType']
     const objectArbitrary = fc.record(Object.fromEntries(fieldNames.map(name => [name, valueArbitrary])))
-    const tokenArbitrary = fc.tuple(fc.json(), fc.json(), fc.string()).map(parts => parts.map(part => Buffer.from(part).toString('base64url')).join('.'))
+    const tokenArbitrary = fc
+      .tuple(fc.json(), fc.json(), fc.string())
+      .map(parts => parts.map(part => Buffer.from(part).toString('base64url')).join('.'))
     const preferValue = (value, arbitrary) => fc.oneof({ weight: 4, arbitrary: fc.constant(value) }, arbitrary)
     const requestArbitrary = fc.record({
       route: fc.constantFrom(...ROUTES.filter(route => route.method !== 'DELETE')),
-      query: fc.dictionary(fc.constantFrom('since', 'token'), fc.oneof(fc.string({ unit: 'binary' }), tokenArbitrary, fc.date().map(date => date.toJSON()))),
+      query: fc.dictionary(
+        fc.constantFrom('since', 'token'),
+        fc.oneof(
+          fc.string({ unit: 'binary' }),
+          tokenArbitrary,
+          fc.date().map(date => date.toJSON())
+        )
+      ),
       accessToken: preferValue(client.accessToken, tokenArbitrary),
       contentType: preferValue('application/json', fc.oneof(fc.constantFrom('image/jpeg', 'text/plain'), fc.string())),
       body: fc.oneof(objectArbitrary.map(object => JSON.stringify(object)), fc.json(), fc.uint8Array())
     })
 
     await fc.assert(fc.asyncProperty(requestArbitrary, async ({ route, query, accessToken, contentType, body }) => {
-      const options = { accessToken, headers: { 'content-type': contentType }, body: route.method === 'GET' ? undefined : body }
+      const options = {
+        accessToken,
+        headers: { 'content-type': contentType },
+        body: route.method === 'GET' ? undefined : body
+      }
       const response = await client.sendRequest(route.method, `${route.path}?${new URLSearchParams(query)}`, options)
       assert.ok(response.status < 500, `status ${response.status}`)
       if (response.status !== 200) assertError(response, response.body.code)

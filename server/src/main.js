@@ -7,7 +7,9 @@ await runCommand(async () => {
   const config = readConfig(process.env)
   const { databaseUrl, tokenSecret, publicUrl, trustedProxies, host, port } = config
 
-  const photoStore = await createFilePhotoStore(config.photoDirectory).catch(wrapError('PHOTO_DIRECTORY is not writable.'))
+  const photoStore = await createFilePhotoStore(config.photoDirectory).catch(
+    wrapError('PHOTO_DIRECTORY is not writable.')
+  )
   const migrations = await migrateDatabase(databaseUrl).catch(wrapError('Cannot migrate the database at DATABASE_URL.'))
   const database = connectDatabase(databaseUrl)
   const mailer = createSmtpMailer(config)

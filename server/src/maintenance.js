@@ -20,7 +20,9 @@ export function startMaintenance (services) {
 export async function runMaintenance (services, signal) {
   for (const runTask of [deleteExpiredRows, processRemovals, removeAbandonedFiles]) {
     if (signal?.aborted) return
-    await runTask(services, signal).catch(error => services.log.error({ err: error, task: runTask.name }, 'maintenance task failed'))
+    await runTask(services, signal).catch(error =>
+      services.log.error({ err: error, task: runTask.name }, 'maintenance task failed')
+    )
   }
 }
 

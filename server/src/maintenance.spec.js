@@ -4,8 +4,17 @@ import path from 'node:path'
 import { after, mock, test } from 'node:test'
 
 import {
-  assertError, assertPush, buildDelete, buildEdit, buildJpegBytes, buildLinkedUpserts, getTimestamp, listPhotoFiles, sendRequest,
-  startTestServer, waitUntil
+  assertError,
+  assertPush,
+  buildDelete,
+  buildEdit,
+  buildJpegBytes,
+  buildLinkedUpserts,
+  getTimestamp,
+  listPhotoFiles,
+  sendRequest,
+  startTestServer,
+  waitUntil
 } from '../../test/server/index.js'
 import { runMaintenance } from './maintenance.js'
 import { createFilePhotoStore } from './photos/filePhotoStore.js'
@@ -14,7 +23,11 @@ const server = await startTestServer()
 after(server.close)
 
 const { database } = server
-const services = { database, photoStore: await createFilePhotoStore(server.photoDirectory), log: { error: ({ err }) => assert.fail(err) } }
+const services = {
+  database,
+  photoStore: await createFilePhotoStore(server.photoDirectory),
+  log: { error: ({ err }) => assert.fail(err) }
+}
 
 const hasFile = async name => (await listPhotoFiles(server)).some(filePath => filePath.includes(name))
 const countRows = async table => (await database.query(`SELECT FROM ${table}`)).rowCount
@@ -52,7 +65,8 @@ test('a photo that is restored and uploaded again survives its queued removal', 
 
 test('a failed removal is retried later and does not block the queue', async () => {
   const photoIds = [(await createDeletedPhoto()).photo.entityId, (await createDeletedPhoto()).photo.entityId]
-  const removeKey = key => key.includes(photoIds[0]) ? Promise.reject(new Error('EIO')) : services.photoStore.removeKey(key)
+  const removeKey = key =>
+    key.includes(photoIds[0]) ? Promise.reject(new Error('EIO')) : services.photoStore.removeKey(key)
   const log = { error: mock.fn() }
 
   await runMaintenance({ database, log, photoStore: { ...services.photoStore, removeKey } })
@@ -80,10 +94,16 @@ test('expired devices, tokens, challenges and counters are deleted, and unexpire
     await sendRequest('POST', `${server.url}/auth/code`, { json: { email: user.email } })
   }
   await createRows()
-  await database.query('INSERT INTO throttle_counters SELECT int4send(index), 1, now() FROM generate_series(1, 2500) index')
-  for (const table of ['devices', 'sign_in_challenges', 'throttle_counters']) await database.query(`UPDATE ${table} SET expires_at = now()`)
+  await database.query(
+    'INSERT INTO throttle_counters SELECT int4send(index), 1, now() FROM generate_series(1, 2500) index'
+  )
+  for (const table of ['devices', 'sign_in_challenges', 'throttle_counters'])
+    await database.query(`UPDATE ${table} SET expires_at = now()`)
   await createRows()
 
   await runMaintenance(services)
-  assert.deepEqual(await Promise.all(['devices', 'refresh_tokens', 'sign_in_challenges', 'throttle_counters'].map(countRows)), [1, 1, 1, 3])
+  assert.deepEqual(
+    await Promise.all(['devices', 'refresh_tokens', 'sign_in_challenges', 'throttle_counters'].map(countRows)),
+    [1, 1, 1, 3]
+  )
 })

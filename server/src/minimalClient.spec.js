@@ -1,4 +1,5 @@
-// A client that shares no code with the app: plain fetch, and records with only the base fields and its own device-only ones.
+// A client that shares no code with the app: plain fetch, and records with only the base fields and its own device-only
+// ones.
 
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
@@ -24,22 +25,69 @@ beforeEach(async () => {
 function buildRecords (userId) {
   const [firearmId, sessionId, runId] = [randomUUID(), randomUUID(), randomUUID()]
   const ownedFields = { userId, createdAt: CREATED_AT, updatedAt: CREATED_AT, deleted: false }
-  const shots = [[1200, 0], [1500, 300]]
-    .map(([timeMs, splitMs], index) => ({ id: randomUUID(), runId, index, timeMs, splitMs, peakDb: -8.5, removed: false }))
+  const shots = [
+    [1200, 0],
+    [1500, 300]
+  ].map(([timeMs, splitMs], index) => ({
+    id: randomUUID(),
+    runId,
+    index,
+    timeMs,
+    splitMs,
+    peakDb: -8.5,
+    removed: false
+  }))
   const runResult = { firstShotMs: 1200, totalMs: 1500, status: 'complete', shots }
   const photoFile = { localUri: 'file:///target.jpg', remoteKey: null, uploadState: 'local' }
   return {
-    firearm: { id: firearmId, name: 'Test Pistol', caliber: '9mm', division: 'Production', archived: false, ...ownedFields },
-    session: {
-      id: sessionId, firearmId, drillType: 'Draw', location: '', date: CREATED_AT, mode: 'live', notes: '', syncState: 'pending', ...ownedFields
+    firearm: {
+      id: firearmId,
+      name: 'Test Pistol',
+      caliber: '9mm',
+      division: 'Production',
+      archived: false,
+      ...ownedFields
     },
-    run: { id: runId, sessionId, shotMode: 'multi', sensitivity: 5, startDelayMs: 2000, beepAt: CREATED_AT, ...runResult, deleted: false },
-    photo: { id: randomUUID(), sessionId, width: 2048, height: 1536, ...photoFile, createdAt: CREATED_AT, deleted: false }
+    session: {
+      id: sessionId,
+      firearmId,
+      drillType: 'Draw',
+      location: '',
+      date: CREATED_AT,
+      mode: 'live',
+      notes: '',
+      syncState: 'pending',
+      ...ownedFields
+    },
+    run: {
+      id: runId,
+      sessionId,
+      shotMode: 'multi',
+      sensitivity: 5,
+      startDelayMs: 2000,
+      beepAt: CREATED_AT,
+      ...runResult,
+      deleted: false
+    },
+    photo: {
+      id: randomUUID(),
+      sessionId,
+      width: 2048,
+      height: 1536,
+      ...photoFile,
+      createdAt: CREATED_AT,
+      deleted: false
+    }
   }
 }
 
 function buildItems (getFields) {
-  return Object.entries(records).map(([entity, record]) => ({ entity, entityId: record.id, updatedAt: EDITED_AT, ...getFields(record) }))
+  return Object.entries(records).map(([entity, record]) => ({
+    entity,
+    entityId: record.id,
+    updatedAt: EDITED_AT,
+    ...getFields(record)
+  }))
 }
 
 function sendRequest (method, path, body) {
@@ -59,7 +107,9 @@ test('a pull without since returns every pushed field except the unsynced ones',
   const changes = await pullChanges()
   assert.deepEqual(changes.map(change => change.entity), Object.keys(records))
   for (const { entity, payload } of changes) {
-    const expectedFields = JSON.parse(JSON.stringify(records[entity], (key, value) => UNSYNCED_FIELDS.includes(key) ? undefined : value))
+    const expectedFields = JSON.parse(
+      JSON.stringify(records[entity], (key, value) => (UNSYNCED_FIELDS.includes(key) ? undefined : value))
+    )
     assert.deepEqual(payload, { ...payload, ...expectedFields })
     assert.deepEqual(UNSYNCED_FIELDS.filter(field => field in payload), [])
   }
@@ -68,7 +118,10 @@ test('a pull without since returns every pushed field except the unsynced ones',
 test('an edit keeps the fields that only the app knows', async () => {
   const item = { entity: 'run', entityId: records.run.id, op: 'upsert' }
   await assertStatuses([{ ...item, payload: { parMs: 2000 }, updatedAt: EDITED_AT }], 'applied')
-  await assertStatuses([{ ...item, payload: { ...records.run, sensitivity: 6 }, updatedAt: '2026-05-01T14:00:00+02:00' }], 'applied')
+  await assertStatuses(
+    [{ ...item, payload: { ...records.run, sensitivity: 6 }, updatedAt: '2026-05-01T14:00:00+02:00' }],
+    'applied'
+  )
 
   const { parMs, sensitivity } = (await pullChanges()).at(-1).payload
   assert.deepEqual({ parMs, sensitivity }, { parMs: 2000, sensitivity: 6 })
@@ -93,7 +146,11 @@ test('an upsert without a payload is rejected, so it cannot win a conflict with 
 
 test('a photo uploads with any Content-Type or none, and its record may then be pushed again', async () => {
   const { id: photoId, sessionId } = records.photo
-  const { remoteKey, uploadUrl } = await requestJson('POST', '/photos/upload-url', { sessionId, photoId, contentType: 'image/jpeg' })
+  const { remoteKey, uploadUrl } = await requestJson('POST', '/photos/upload-url', {
+    sessionId,
+    photoId,
+    contentType: 'image/jpeg'
+  })
   for (const headers of [{}, { 'content-type': 'application/octet-stream', authorization: `Bearer ${accessToken}` }]) {
     const body = buildJpegBytes()
     assert.equal((await fetch(uploadUrl, { method: 'PUT', headers, body })).status, 204)

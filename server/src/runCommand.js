@@ -1,4 +1,6 @@
-/** Runs an operator command. On failure, prints the error and its cause without a stack trace, and exits with status 1. */
+/**
+ * Runs an operator command. On failure, prints the error and its cause without a stack trace, and exits with status 1.
+ */
 export async function runCommand (callback) {
   try {
     await callback()

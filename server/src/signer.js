@@ -8,13 +8,23 @@ const ALGORITHM = 'HS256'
 export async function createSigner (tokenSecret) {
   const deriveKey = purpose => Buffer.from(hkdfSync('sha256', tokenSecret, '', purpose, 32))
   const hmacKey = deriveKey('hmac')
-  const tokenKey = await webcrypto.subtle.importKey('raw', deriveKey('token'), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify'])
+  const tokenKey = await webcrypto.subtle.importKey(
+    'raw',
+    deriveKey('token'),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify']
+  )
 
   return {
     computeHmac: (...values) => createHmac('sha256', hmacKey).update(JSON.stringify(values)).digest(),
 
     signToken ({ audience, lifetime }, claims) {
-      return new SignJWT(claims).setProtectedHeader({ alg: ALGORITHM }).setAudience(audience).setExpirationTime(lifetime).sign(tokenKey)
+      return new SignJWT(claims)
+        .setProtectedHeader({ alg: ALGORITHM })
+        .setAudience(audience)
+        .setExpirationTime(lifetime)
+        .sign(tokenKey)
     },
 
     /** Returns the claims, or null if `token` is malformed, forged, expired or meant for another audience. */

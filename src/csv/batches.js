@@ -1,6 +1,9 @@
 const BATCH_LENGTH = 250
 
-/** Calls `processBatch` on consecutive slices of `items`, and awaits `onProgress(fraction)` after each so that the caller can yield. */
+/**
+ * Calls `processBatch` on consecutive slices of `items`, and awaits `onProgress(fraction)` after each so that the
+ * caller can yield.
+ */
 export async function processInBatches (items, processBatch, onProgress) {
   for (let start = 0; start < items.length; start += BATCH_LENGTH) {
     await processBatch(items.slice(start, start + BATCH_LENGTH))

@@ -8,12 +8,21 @@ import {
 
 const runTimeType = createDurationType(0, LIMITS.maxRunMs)
 const hitCountType = createIntegerType(0, LIMITS.shotsPerRun)
-const modeType = createKeywordType('invalidMode', { live: /^(?:live(?:fire|firing)?|lf?|range)$/, dry: /^(?:dry(?:fire|firing|practice)?|df?)$/ })
+const modeType = createKeywordType('invalidMode', {
+  live: /^(?:live(?:fire|firing)?|lf?|range)$/,
+  dry: /^(?:dry(?:fire|firing|practice)?|df?)$/
+})
 const powerFactorType = createKeywordType('invalidPowerFactor', { minor: /^min(?:or)?$/, major: /^maj(?:or)?$/ })
-const statusType = createKeywordType('invalidValue', { complete: /^completed?$/, noShots: /^noshots$/, aborted: /^aborted$/ })
+const statusType = createKeywordType('invalidValue', {
+  complete: /^completed?$/,
+  noShots: /^noshots$/,
+  aborted: /^aborted$/
+})
 const sourceType = createKeywordType('invalidValue', { timer: /^timer$/, manual: /^manual$/, import: /^import$/ })
 const shotModeType = createKeywordType('invalidValue', { single: /^single(?:shot)?$/, multi: /^multi(?:shot)?$/ })
-const hitFactorType = { format: (hitFactor, { decimalSeparator }) => formatHitFactor(hitFactor).replace('.', decimalSeparator) }
+const hitFactorType = {
+  format: (hitFactor, { decimalSeparator }) => formatHitFactor(hitFactor).replace('.', decimalSeparator)
+}
 
 /** A column that users can assign. `synonyms` lists normalized headers, most specific first. */
 function defineUserColumn (key, header, type, synonyms) {
@@ -29,17 +38,31 @@ function defineExportColumn (key, header, type) {
 export const EXPORT_COLUMNS = [
   defineUserColumn('date', 'Date', dateType,
     'sessiondate trainingdate practicedate rangedate datetime dateandtime timestamp day when datum fecha data'),
-  defineUserColumn('mode', 'Mode', modeType, 'livedry drylive liveordry dryorlive firemode sessiontype trainingtype type fire modus'),
+  defineUserColumn(
+    'mode',
+    'Mode',
+    modeType,
+    'livedry drylive liveordry dryorlive firemode sessiontype trainingtype type fire modus'
+  ),
   defineUserColumn('firearmName', 'Firearm', createTextType(LIMITS.firearmNameLength),
     'firearmname gun gunname gunused firearms guns pistol handgun weapon rifle waffe arma arme'),
   defineUserColumn('drillType', 'Drill', createTextType(LIMITS.drillNameLength),
     'drilltype drillname drills exercise stage stagename ubung'),
   defineUserColumn('firstShotMs', 'First shot', runTimeType,
     'firstshottime 1stshot 1stshottime timetofirstshot drawtofirstshot drawtime draw first 1st shot1'),
-  defineUserColumn('totalMs', 'Total', runTimeType,
-    'totaltime finaltime runtime stringtime stagetime rawtime overalltime elapsedtime time overall elapsed lastshot seconds zeit'),
+  defineUserColumn(
+    'totalMs',
+    'Total',
+    runTimeType,
+    'totaltime finaltime runtime stringtime stagetime rawtime overalltime elapsedtime time overall elapsed lastshot seconds zeit'
+  ),
   defineUserColumn('shotTimesMs', 'Shot times', shotTimesType, 'shottime times'),
-  defineUserColumn('location', 'Location', createTextType(LIMITS.locationLength), 'venue place where rangename club range'),
+  defineUserColumn(
+    'location',
+    'Location',
+    createTextType(LIMITS.locationLength),
+    'venue place where rangename club range'
+  ),
   defineUserColumn('notes', 'Notes', createTextType(LIMITS.notesLength, { isMultiline: true }),
     'note sessionnotes comments comment remarks'),
   defineUserColumn('caliber', 'Caliber', createTextType(LIMITS.caliberLength), 'calibre cal cartridge kaliber'),
@@ -62,7 +85,11 @@ export const EXPORT_COLUMNS = [
   defineExportColumn('transitionShots', 'Transition shots', shotNumbersType),
   defineExportColumn('removedShotTimesMs', 'Removed shot times', shotTimesType),
   defineExportColumn('source', 'Run source', sourceType),
-  defineExportColumn('sensitivity', 'Timer sensitivity', createIntegerType(LIMITS.minSensitivity, LIMITS.maxSensitivity)),
+  defineExportColumn(
+    'sensitivity',
+    'Timer sensitivity',
+    createIntegerType(LIMITS.minSensitivity, LIMITS.maxSensitivity)
+  ),
   defineExportColumn('startDelayMs', 'Timer start delay', createDurationType(0, LIMITS.maxStartDelayMs)),
   defineExportColumn('isStartEstimated', 'Start estimated', flagType),
   defineExportColumn('setup', 'Timer setup', timerSetupType),
@@ -74,7 +101,10 @@ export const EXPORT_COLUMNS = [
   defineExportColumn('runId', 'Beepmark run ID', idType)
 ]
 
-export const COLUMNS = [...EXPORT_COLUMNS, defineUserColumn('timeOfDay', 'Time of day', timeOfDayType, 'starttime clock time uhrzeit')]
+export const COLUMNS = [
+  ...EXPORT_COLUMNS,
+  defineUserColumn('timeOfDay', 'Time of day', timeOfDayType, 'starttime clock time uhrzeit')
+]
 
 export const COLUMNS_BY_KEY = Object.fromEntries(COLUMNS.map(column => [column.key, column]))
 

@@ -5,8 +5,9 @@ import { CsvError } from './csvError.js'
 import { getHeaderDateOrder } from './headers.js'
 
 /**
- * Reads a whole date column and returns a cell type that parses its cells to `{ day, timeOfDay }`. An ambiguous date follows
- * the unambiguous dates with the same separator if those agree, else `dateOrder`. Without one, this rejects with 'ambiguousDate'.
+ * Reads a whole date column and returns a cell type that parses its cells to `{ day, timeOfDay }`. An ambiguous date
+ * follows the unambiguous dates with the same separator if those agree, else `dateOrder`. Without one, this rejects
+ * with 'ambiguousDate'.
  */
 export async function createDateColumnType (table, { columnIndex, header }, dateOrder, onProgress) {
   const matches = new Map()
@@ -29,6 +30,8 @@ export async function createDateColumnType (table, { columnIndex, header }, date
     throw new CsvError('ambiguousDate', { row: rowNumber, value: text, timesMs: { dayFirst, monthFirst } })
   }
 
-  const dates = new Map([...matches].map(([text, match]) => [text, match && { day: selectDay(text, match), timeOfDay: match.timeOfDay }]))
+  const dates = new Map(
+    [...matches].map(([text, match]) => [text, match && { day: selectDay(text, match), timeOfDay: match.timeOfDay }])
+  )
   return { parse: text => dates.get(text) ?? dateType.parse(text) }
 }

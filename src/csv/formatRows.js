@@ -63,7 +63,10 @@ export function createSessionFormatter (session, firearm, locale) {
 
   function addRunCells (run) {
     const derivedValues = getDerivedValues(run)
-    return EXPORT_COLUMNS.map(({ key, type }, index) => sessionCells[index] || formatCell(type, run[key] ?? derivedValues[key] ?? run.score?.[key]))
+    return EXPORT_COLUMNS.map(
+      ({ key, type }, index) =>
+        sessionCells[index] || formatCell(type, run[key] ?? derivedValues[key] ?? run.score?.[key])
+    )
   }
 
   return function formatRunLine (run) {

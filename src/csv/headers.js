@@ -16,16 +16,23 @@ const COLUMN_NAMES = COLUMNS.map(column => [column, [normalizeKeyword(column.hea
 
 /** The header's normalized names, with and without its unit. */
 function getHeaderNames (header) {
-  if (header.length > MAX_HEADER_LENGTH || /[([](?:min(?:ute)?s?|h|hours?|yds?|yards|m|meters)[)\]]/i.test(header)) return []
+  if (header.length > MAX_HEADER_LENGTH || /[([](?:min(?:ute)?s?|h|hours?|yds?|yards|m|meters)[)\]]/i.test(header))
+    return []
   const name = normalizeKeyword(header.replace(BRACKETS_PATTERN, ''))
   return [name, name.replace(UNIT_SUFFIX_PATTERN, '')]
 }
 
-/** The columns that `header` can name, as `{ column, rank }`. Rank 0 is the column's own header, and synonyms follow. */
+/**
+ * The columns that `header` can name, as `{ column, rank }`. Rank 0 is the column's own header, and synonyms follow.
+ */
 export function findHeaderCandidates (header) {
-  return getHeaderNames(header)
-    .map(name => COLUMN_NAMES.map(([column, names]) => ({ column, rank: names.indexOf(name) })).filter(({ rank }) => rank >= 0))
-    .find(candidates => candidates.length > 0) ?? []
+  return (
+    getHeaderNames(header)
+      .map(name =>
+        COLUMN_NAMES.map(([column, names]) => ({ column, rank: names.indexOf(name) })).filter(({ rank }) => rank >= 0)
+      )
+      .find(candidates => candidates.length > 0) ?? []
+  )
 }
 
 /** Whether `cells` name a date column and a time column, as the header of a table of runs does. */
@@ -60,7 +67,10 @@ function isParsable (text, type) {
 }
 
 function isClockColumn (texts) {
-  return texts.every(text => /[:m]/i.test(text)) && texts.some(text => matchTimeOfDay(text)?.clockMs >= MIN_UNAMBIGUOUS_CLOCK_MS)
+  return (
+    texts.every(text => /[:m]/i.test(text)) &&
+    texts.some(text => matchTimeOfDay(text)?.clockMs >= MIN_UNAMBIGUOUS_CLOCK_MS)
+  )
 }
 
 // A synonym can mean something else: "Time" may hold the time of day, and "Draw" the start position.
@@ -72,11 +82,13 @@ function isContentPlausible (table, columnIndex, { key, type }) {
 }
 
 /**
- * Assigns the table's columns by their headers. `columnKeys` holds a column key or null for each. `duplicateHeader` names
- * a date or time header that occurs twice, which the user has to resolve.
+ * Assigns the table's columns by their headers. `columnKeys` holds a column key or null for each. `duplicateHeader`
+ * names a date or time header that occurs twice, which the user has to resolve.
  */
 export function matchHeaders (table) {
-  const numberedShotFlags = table.headers.map(header => getHeaderNames(header).some(name => NUMBERED_SHOT_PATTERN.test(name)))
+  const numberedShotFlags = table.headers.map(header =>
+    getHeaderNames(header).some(name => NUMBERED_SHOT_PATTERN.test(name))
+  )
   const hasShotColumns = numberedShotFlags.filter(Boolean).length > 1
   const columnKeys = numberedShotFlags.map(isNumberedShot => hasShotColumns && isNumberedShot ? 'shotTimesMs' : null)
 
@@ -118,6 +130,8 @@ export function getImportedColumns (table, columnKeys) {
   return columnKeys.flatMap((key, columnIndex) => {
     const column = COLUMNS_BY_KEY[key]
     const header = table.headers[columnIndex]
-    return column?.type.parse ? [{ key, type: column.type, columnIndex, header: header || column.header, unit: getHeaderUnit(header) }] : []
+    return column?.type.parse
+      ? [{ key, type: column.type, columnIndex, header: header || column.header, unit: getHeaderUnit(header) }]
+      : []
   })
 }

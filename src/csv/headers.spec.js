@@ -4,8 +4,14 @@ import { readTable } from './readTable.js'
 const matchText = async text => matchHeaders(await readTable(Buffer.from(text)))
 
 test.each([
-  [' DATE ,first_shot (s),Total Time [sec],shotTimesMs\n2026-03-25,1,2,', ['date', 'firstShotMs', 'totalMs', 'shotTimesMs']],
-  ['Day,Gun,Exercise,Draw,Time,Weather\n2026-03-25,P320,Pair,1,2,wet', ['date', 'firearmName', 'drillType', 'firstShotMs', 'totalMs', null]],
+  [
+    ' DATE ,first_shot (s),Total Time [sec],shotTimesMs\n2026-03-25,1,2,',
+    ['date', 'firstShotMs', 'totalMs', 'shotTimesMs']
+  ],
+  [
+    'Day,Gun,Exercise,Draw,Time,Weather\n2026-03-25,P320,Pair,1,2,wet',
+    ['date', 'firearmName', 'drillType', 'firstShotMs', 'totalMs', null]
+  ],
   ['Date,Time,Total\n2026-03-25,14:30,2', ['date', 'timeOfDay', 'totalMs']],
   ['Date,Time,Draw\n2026-03-25,1:30,1\n2026-03-26,10:15,1', ['date', 'timeOfDay', 'firstShotMs']],
   ['Date,Time\n2026-03-25,0:02.50', ['date', 'totalMs']],

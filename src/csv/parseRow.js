@@ -18,8 +18,14 @@ export function isSummaryRow (cells, dateColumnIndex) {
 // An unquoted decimal comma splits one time into two cells, each of which may be valid by itself.
 function assertCellCount ({ delimiter, headerCellCount }, columns, cells) {
   if (cells.length <= headerCellCount) return
-  const hasSplitTime = delimiter === ',' && columns.some(({ key, columnIndex, unit }) =>
-    TIME_COLUMN_KEYS.includes(key) && unit === 's' && /^\s*\d+,\d+(?:\s|s|$)/.test(`${cells[columnIndex]},${cells[columnIndex + 1]}`))
+  const hasSplitTime =
+    delimiter === ',' &&
+    columns.some(
+      ({ key, columnIndex, unit }) =>
+        TIME_COLUMN_KEYS.includes(key) &&
+        unit === 's' &&
+        /^\s*\d+,\d+(?:\s|s|$)/.test(`${cells[columnIndex]},${cells[columnIndex + 1]}`)
+    )
   if (hasSplitTime || cells.slice(headerCellCount).some(isFilledCell)) throw new CsvError('tooManyCells')
 }
 
@@ -86,7 +92,10 @@ function getScore (values, defaultPowerFactor) {
   return score
 }
 
-/** Converts a row's values to a run without shot records. Returns null for the row of an exported session that has no runs. */
+/**
+ * Converts a row's values to a run without shot records. Returns null for the row of an exported session that has no
+ * runs.
+ */
 export function createRunDraft (values, defaultPowerFactor) {
   const { firstShotMs, totalMs, shotTimesMs } = getRunTimes(values)
   const { removedShotTimesMs = [], status = 'complete' } = values
@@ -96,7 +105,8 @@ export function createRunDraft (values, defaultPowerFactor) {
   if (earliestMs === null && status === 'complete') throw new CsvError('missingTime')
   // Spreadsheets show 0 for a time that was never entered, and it would become the personal best.
   if (earliestMs === 0 && !values.runId) throw new CsvError('zeroTime')
-  if (shotTimesMs.length + removedShotTimesMs.length > LIMITS.shotsPerRun) throw new CsvError('tooManyShots', { max: LIMITS.shotsPerRun })
+  if (shotTimesMs.length + removedShotTimesMs.length > LIMITS.shotsPerRun)
+    throw new CsvError('tooManyShots', { max: LIMITS.shotsPerRun })
 
   const isSingleShot = shotTimesMs.length <= 1 && firstShotMs !== null && (totalMs ?? firstShotMs) === firstShotMs
   return {

@@ -14,9 +14,9 @@ const MAX_DATE_LEAD_MS = 366 * millisecondsInDay
 export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor' }
 
 /**
- * Parses a table's rows into `{ sessions, errors, defaultedKeys }`: session drafts with their runs, `{ row, code, details }`
- * for each bad row, and the keys of `defaults` that some row needed. Rejects with a CsvError if a required column
- * is not assigned, or if day and month are ambiguous and `dateOrder` is not given.
+ * Parses a table's rows into `{ sessions, errors, defaultedKeys }`: session drafts with their runs, `{ row, code,
+ * details }` for each bad row, and the keys of `defaults` that some row needed. Rejects with a CsvError if a required
+ * column is not assigned, or if day and month are ambiguous and `dateOrder` is not given.
  */
 export async function parseTable (table, { columnKeys, dateOrder, nowMs, defaults = IMPORT_DEFAULTS }, onProgress) {
   const missingColumnCode = getMissingColumnCode(columnKeys)
@@ -39,7 +39,8 @@ export async function parseTable (table, { columnKeys, dateOrder, nowMs, default
     const values = isSummaryRow(cells, dateColumn.columnIndex) ? null : parseCells(cells)
     if (!values) return
     if (!values.date) throw new CsvError('missingDate')
-    if (!values.sessionId && convertToTimeMs(values.date.day) > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
+    if (!values.sessionId && convertToTimeMs(values.date.day) > nowMs + MAX_DATE_LEAD_MS)
+      throw new CsvError('futureDate')
     const run = createRunDraft(values, defaults.powerFactor)
     if (run) run.rowNumber = number
     addRowToSession(sessionsByKey, values, run, defaults)

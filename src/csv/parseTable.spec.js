@@ -10,7 +10,8 @@ async function parseText (text, options) {
 const getSessionDates = ({ sessions }) => sessions.map(session => new Date(session.timeMs))
 
 describe('a file as people save it', () => {
-  const CLEAN_TEXT = 'Date,Mode,Firearm,Drill,First shot,Total\n2026-03-05,Live,Česká 75,Bill Drill,1.25,2.5\n2026-03-25,Dry,,Draw,0.9,\n'
+  const CLEAN_TEXT =
+    'Date,Mode,Firearm,Drill,First shot,Total\n2026-03-05,Live,Česká 75,Bill Drill,1.25,2.5\n2026-03-25,Dry,,Draw,0.9,\n'
   const insertBelowHeader = line => CLEAN_TEXT.replace('\n', `\n${line}\n`)
 
   test.each([
@@ -40,8 +41,20 @@ describe('a file as people save it', () => {
       errors: [],
       defaultedKeys: [],
       sessions: [
-        { timeMs: +new Date(2026, 2, 5, 12), mode: 'live', firearmName: 'Česká 75', drillType: 'Bill Drill', runs: [{ firstShotMs: 1250, totalMs: 2500 }] },
-        { timeMs: +new Date(2026, 2, 25, 12), mode: 'dry', firearmName: null, drillType: 'Draw', runs: [{ firstShotMs: 900, totalMs: null }] }
+        {
+          timeMs: +new Date(2026, 2, 5, 12),
+          mode: 'live',
+          firearmName: 'Česká 75',
+          drillType: 'Bill Drill',
+          runs: [{ firstShotMs: 1250, totalMs: 2500 }]
+        },
+        {
+          timeMs: +new Date(2026, 2, 25, 12),
+          mode: 'dry',
+          firearmName: null,
+          drillType: 'Draw',
+          runs: [{ firstShotMs: 900, totalMs: null }]
+        }
       ]
     })
   })
@@ -66,8 +79,12 @@ describe('day and month', () => {
   })
 
   test('follow the answer, or the header', async () => {
-    expect(getSessionDates(await parseText('Date,Total\n03/04/2026,1', { dateOrder: 'monthFirst' }))).toEqual([new Date(2026, 2, 4, 12)])
-    expect(getSessionDates(await parseText('Date (dd/mm/yyyy),Total\n03/04/2026,1'))).toEqual([new Date(2026, 3, 3, 12)])
+    expect(getSessionDates(await parseText('Date,Total\n03/04/2026,1', { dateOrder: 'monthFirst' }))).toEqual([
+      new Date(2026, 2, 4, 12)
+    ])
+    expect(getSessionDates(await parseText('Date (dd/mm/yyyy),Total\n03/04/2026,1'))).toEqual([
+      new Date(2026, 3, 3, 12)
+    ])
   })
 })
 
@@ -93,7 +110,9 @@ test.each([
 })
 
 test('no time is invented, and shot times give the first shot and the total', async () => {
-  const { sessions } = await parseText('Date,First shot,Total,Shot times\n2026-03-25,1,,\n2026-03-25,,2,\n2026-03-25,1.25,,1.253 1.5')
+  const { sessions } = await parseText(
+    'Date,First shot,Total,Shot times\n2026-03-25,1,,\n2026-03-25,,2,\n2026-03-25,1.25,,1.253 1.5'
+  )
   expect(sessions[0].runs).toMatchObject([
     { firstShotMs: 1000, totalMs: null, shotTimesMs: [] },
     { firstShotMs: null, totalMs: 2000, shotTimesMs: [] },
@@ -102,7 +121,9 @@ test('no time is invented, and shot times give the first shot and the total', as
 })
 
 test('an empty cell between shot columns is a bad row, and not a faster first shot or a longer split', async () => {
-  expect(await parseText('Date,Shot 1,Shot 2,Shot 3\n2026-03-25,,1.4,1.6\n2026-03-25,1.2,,1.6\n2026-03-25,1.2,1.4,')).toMatchObject({
+  expect(
+    await parseText('Date,Shot 1,Shot 2,Shot 3\n2026-03-25,,1.4,1.6\n2026-03-25,1.2,,1.6\n2026-03-25,1.2,1.4,')
+  ).toMatchObject({
     errors: ['Shot 1', 'Shot 2'].map(column => ({ code: 'missingShot', details: { column } })),
     sessions: [{ runs: [{ shotTimesMs: [1200, 1400] }] }]
   })
@@ -141,6 +162,12 @@ test('rows group by day, firearm, drill and mode wherever they stand, and their 
 test('missing modes, drills and power factors take the defaults, which are reported for the preview', async () => {
   expect(await parseText('Date,Time,A,C\n2026-03-25,6.5,10,2')).toMatchObject({
     defaultedKeys: ['mode', 'drillType', 'powerFactor'],
-    sessions: [{ mode: 'live', drillType: 'Practice', runs: [{ score: { powerFactor: 'minor', alpha: 10, charlie: 2, miss: 0 } }] }]
+    sessions: [
+      {
+        mode: 'live',
+        drillType: 'Practice',
+        runs: [{ score: { powerFactor: 'minor', alpha: 10, charlie: 2, miss: 0 } }]
+      }
+    ]
   })
 })

@@ -62,7 +62,8 @@ export async function readTable (bytes, onProgress) {
   let headerCells = []
   let columnCount = 0
 
-  const isHeader = cells => headerCells.length > 0 && headerCells.every((header, index) => header === (cells[index] ?? '').trim())
+  const isHeader = cells =>
+    headerCells.length > 0 && headerCells.every((header, index) => header === (cells[index] ?? '').trim())
 
   await parseInChunks(tableText, delimiter, (cells, index) => {
     if (index < headerIndex || !cells.some(isFilledCell) || isHeader(cells)) return

@@ -42,5 +42,8 @@ test('empty rows do not count against the row limit, because spreadsheets save t
 })
 
 test('an unclosed quotation mark refuses the file at its row, instead of swallowing the rows below', async () => {
-  await expect(readText(`${HEADER}${ROW}2026-03-26,"1.5\n${ROW}`)).rejects.toMatchObject({ code: 'unbalancedQuote', details: { row: 3 } })
+  await expect(readText(`${HEADER}${ROW}2026-03-26,"1.5\n${ROW}`)).rejects.toMatchObject({
+    code: 'unbalancedQuote',
+    details: { row: 3 }
+  })
 })

@@ -38,7 +38,8 @@ function joinText (session, values, { key, separator, maxLength }) {
   const text = values[key]
   if (!text || (separator + session[key] + separator).includes(separator + text + separator)) return session[key]
   const joinedText = session[key] ? session[key] + separator + text : text
-  if (joinedText.length > maxLength) throw new CsvError('sessionTextTooLong', { column: COLUMNS_BY_KEY[key].header, max: maxLength })
+  if (joinedText.length > maxLength)
+    throw new CsvError('sessionTextTooLong', { column: COLUMNS_BY_KEY[key].header, max: maxLength })
   return joinedText
 }
 
@@ -55,7 +56,19 @@ export function addRowToSession (sessionsByKey, values, run, defaults) {
   const groupKey = getGroupKey({ timeMs, firearmName, drillType, mode })
   const key = groupKey + (sessionId ?? '')
   const session = sessionsByKey.get(key) ??
-    { key, groupKey, id: sessionId, firearmName, drillType, mode, timeMs, exportedTimeMs: null, location: '', notes: '', runs: [] }
+    {
+      key,
+      groupKey,
+      id: sessionId,
+      firearmName,
+      drillType,
+      mode,
+      timeMs,
+      exportedTimeMs: null,
+      location: '',
+      notes: '',
+      runs: []
+    }
 
   const [location, notes] = JOINED_TEXT_FIELDS.map(field => joinText(session, values, field))
   Object.assign(session, { location, notes })
@@ -67,6 +80,8 @@ export function addRowToSession (sessionsByKey, values, run, defaults) {
 
   run.rowTimeMs = timeOfDay ? timeMs : null
   const hasDefault = !values.drillType || !values.mode
-  run.rowKey = hasDefault ? getGroupKey({ timeMs, firearmName, drillType: values.drillType ?? '', mode: values.mode }) : groupKey
+  run.rowKey = hasDefault
+    ? getGroupKey({ timeMs, firearmName, drillType: values.drillType ?? '', mode: values.mode })
+    : groupKey
   session.runs.push(run)
 }

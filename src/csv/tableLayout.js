@@ -16,7 +16,13 @@ function describeRow (cells, index) {
   const filledCells = cells.slice(0, CSV_LIMITS.columnCount).filter(isFilledCell)
   const hasDate = filledCells.some(matchDate)
   const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => findHeaderCandidates(cell).length > 0).length
-  return { index, hasDate, knownHeaderCount, cellCount: filledCells.length, isPadded: cells.slice(1).every(cell => cell.startsWith(' ')) }
+  return {
+    index,
+    hasDate,
+    knownHeaderCount,
+    cellCount: filledCells.length,
+    isPadded: cells.slice(1).every(cell => cell.startsWith(' '))
+  }
 }
 
 function evaluateDelimiter (text, delimiter) {
@@ -38,10 +44,13 @@ function evaluateDelimiter (text, delimiter) {
 }
 
 /**
- * Finds `{ delimiter, headerIndex, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set if a space follows
- * each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and decimal commas mislead,
- * so the delimiter that reveals the most known headers wins.
+ * Finds `{ delimiter, headerIndex, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set if a space
+ * follows each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and decimal
+ * commas mislead, so the delimiter that reveals the most known headers wins.
  */
 export function detectTableLayout (text) {
-  return greatest(DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)), layout => layout.score)
+  return greatest(
+    DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)),
+    layout => layout.score
+  )
 }

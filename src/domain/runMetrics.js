@@ -14,8 +14,9 @@ export function getRunMetrics (run) {
 
   // With a missing or extra shot, any interval may be the reload or a transition.
   const hasReliableTypes = shotCountDifference === 0 || run.reloadShots.length + run.transitionShots.length === 0
-  const [sameTargetShots, transitionShots, reloadShots] = ['split', 'transition', 'reload']
-    .map(type => hasReliableTypes ? splitShots.filter((shot, index) => getDrillIntervalType(run, index + 1) === type) : [])
+  const [sameTargetShots, transitionShots, reloadShots] = ['split', 'transition', 'reload'].map(type =>
+    hasReliableTypes ? splitShots.filter((shot, index) => getDrillIntervalType(run, index + 1) === type) : []
+  )
 
   return {
     shotCount: shots.length,

@@ -42,12 +42,17 @@ export function getShotCountDifference (run) {
   return run.expectedShotCount === null || shotCount === 0 ? 0 : shotCount - run.expectedShotCount
 }
 
-/** As getDrillIntervalType. With a missing or extra shot, the drill's shot numbers no longer identify the reload and the transitions. */
+/**
+ * As getDrillIntervalType. With a missing or extra shot, the drill's shot numbers no longer identify the reload and the
+ * transitions.
+ */
 export function getIntervalType (run, shotIndex) {
   return shotIndex > 0 && getShotCountDifference(run) !== 0 ? 'split' : getDrillIntervalType(run, shotIndex)
 }
 
 /** The near-miss impulses (`[{ timeMs }]`) that are not yet among the run's shots, counted or removed. */
 export function getUnusedCandidates (run, candidates) {
-  return candidates.filter(candidate => run.shots.every(shot => Math.abs(shot.timeMs - candidate.timeMs) > SAME_IMPULSE_TOLERANCE_MS))
+  return candidates.filter(candidate =>
+    run.shots.every(shot => Math.abs(shot.timeMs - candidate.timeMs) > SAME_IMPULSE_TOLERANCE_MS)
+  )
 }

@@ -7,7 +7,9 @@ describe('DatePicker', () => {
   it("renders inline in the app's theme and reports the native selection as a Date", () => {
     const onDateChange = jest.fn()
     const selectedDate = new Date('2026-03-04T10:30:00.000Z')
-    render(<DatePicker date={new Date('2026-03-01T09:00:00.000Z')} mode="date" theme="dark" onDateChange={onDateChange} />)
+    render(
+      <DatePicker date={new Date('2026-03-01T09:00:00.000Z')} mode="date" theme="dark" onDateChange={onDateChange} />
+    )
     const nativeProps = screen.root.props
 
     if (Platform.OS === 'ios') nativeProps.onChange({ nativeEvent: { timestamp: selectedDate.getTime() } })

@@ -13,11 +13,14 @@ describe('getApiUrl', () => {
     expect(getApiUrl()).toBe('https://api.example.com/v1')
   })
 
-  it.each([undefined, '', 'http://192.168.1.20:3000'])('refuses %p in a release build, so that tokens never travel unencrypted', apiUrl => {
-    Config.API_URL = apiUrl
+  it.each([undefined, '', 'http://192.168.1.20:3000'])(
+    'refuses %p in a release build, so that tokens never travel unencrypted',
+    apiUrl => {
+      Config.API_URL = apiUrl
 
-    expect(getApiUrl).toThrow('API_URL must be an https:// address')
-  })
+      expect(getApiUrl).toThrow('API_URL must be an https:// address')
+    }
+  )
 
   it('defaults to the local API in a debug build', () => {
     delete Config.API_URL

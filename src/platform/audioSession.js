@@ -9,11 +9,14 @@ export function createAudioSession () {
 
   return {
     configureOnce () {
-      configuration ??= setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' })
-        .catch(error => {
-          configuration = null
-          throw error
-        })
+      configuration ??= setAudioModeAsync({
+        allowsRecording: true,
+        playsInSilentMode: true,
+        interruptionMode: 'doNotMix'
+      }).catch(error => {
+        configuration = null
+        throw error
+      })
       return configuration
     }
   }

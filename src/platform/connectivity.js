@@ -3,7 +3,8 @@ import NetInfo from '@react-native-community/netinfo'
 import { skipRepeats } from './skipRepeats.js'
 
 export function createConnectivity () {
-  // The reachability check polls a Google address on iOS. `configure` drops listeners, so it precedes all subscriptions.
+  // The reachability check polls a Google address on iOS. `configure` drops listeners, so it precedes all
+  // subscriptions.
   NetInfo.configure({ reachabilityShouldRun: () => false })
 
   return {

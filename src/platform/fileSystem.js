@@ -10,7 +10,8 @@ export const TEMPORARY_DIRECTORY = RNFS.TemporaryDirectoryPath.replace(/\/$/, ''
 export const convertPathToUri = path => FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/')
 
 /** react-native-fs does not percent-decode file URIs. It reads Android's content URIs as they are. */
-export const convertUriToPath = uri => uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri
+export const convertUriToPath = uri =>
+  uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : uri
 
 export const readFileBytes = async path => toByteArray(await RNFS.readFile(path, 'base64'))
 

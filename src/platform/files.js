@@ -2,7 +2,13 @@ import RNFS from 'react-native-fs'
 import uuid from 'react-native-uuid'
 
 import {
-  TEMPORARY_DIRECTORY, convertPathToUri, convertUriToPath, prepareDestination, readFileBytes, removePath, writeTemporaryBytes
+  TEMPORARY_DIRECTORY,
+  convertPathToUri,
+  convertUriToPath,
+  prepareDestination,
+  readFileBytes,
+  removePath,
+  writeTemporaryBytes
 } from './fileSystem.js'
 
 const resolvePath = path => `${RNFS.DocumentDirectoryPath}/${path}`
@@ -26,7 +32,8 @@ export const files = {
 
   remove: path => removePath(resolvePath(path)),
 
-  writeTemporaryFile: async (fileName, text) => convertPathToUri(await writeTemporaryBytes(fileName, new TextEncoder().encode(text))),
+  writeTemporaryFile: async (fileName, text) =>
+    convertPathToUri(await writeTemporaryBytes(fileName, new TextEncoder().encode(text))),
 
   // The pickers copy into the temporary directory too, and on Android view-shot may use the external cache.
   async removeTemporaryFiles () {

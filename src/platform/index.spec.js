@@ -8,7 +8,9 @@ describe('createNativePlatform', () => {
   it.each(contractCases)('$title', ({ run }) => run(createNativePlatform()))
 
   it('creates lowercase version 4 UUIDs, which the record schemas require', () => {
-    expect(createNativePlatform().createId()).toMatch(/^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/)
+    expect(createNativePlatform().createId()).toMatch(
+      /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/
+    )
   })
 
   it('sends a Uint8Array body unchanged, as a photo upload needs', async () => {
@@ -22,7 +24,10 @@ describe('createNativePlatform', () => {
   })
 
   it('reads the number and clock formats from the device', () => {
-    NativeModules.RNLocalize.getNumberFormatSettings.mockReturnValueOnce({ decimalSeparator: ',', groupingSeparator: '.' })
+    NativeModules.RNLocalize.getNumberFormatSettings.mockReturnValueOnce({
+      decimalSeparator: ',',
+      groupingSeparator: '.'
+    })
     NativeModules.RNLocalize.uses24HourClock.mockReturnValueOnce(true)
 
     expect(createNativePlatform().locale).toEqual({ decimalSeparator: ',', uses24HourClock: true })

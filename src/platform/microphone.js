@@ -1,7 +1,8 @@
 import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio'
 
 async function startStream (onBuffer) {
-  // The constructor behind `useAudioStream`, whose lifetime is a component's. An interrupted stream needs a new instance.
+  // The constructor behind `useAudioStream`, whose lifetime is a component's. An interrupted stream needs a new
+  // instance.
   const stream = new AudioModule.AudioStream({ sampleRate: 48000, channels: 1, encoding: 'float32' })
   // The event's timestamp is unusable on both platforms, and its sample rate can differ from the requested one.
   const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) => {
@@ -43,7 +44,8 @@ export function createMicrophone (audioSession) {
       return (await requestRecordingPermissionsAsync()).status
     },
 
-    // Stopping any stream deactivates the shared iOS audio session, so the previous stream closes before the next starts.
+    // Stopping any stream deactivates the shared iOS audio session, so the previous stream closes before the next
+    // starts.
     open (onBuffer) {
       const stream = latestStream.then(async previousStream => {
         previousStream?.close()

@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { ACCESSIBLE, STORAGE_TYPE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
+import {
+  ACCESSIBLE,
+  STORAGE_TYPE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword
+} from 'react-native-keychain'
 
 const SERVICE = 'app.beepmark.credentials'
 

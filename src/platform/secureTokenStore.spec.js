@@ -4,14 +4,21 @@ import { keychainItems, storageItems } from '../../test/phone/nativeModules/inde
 import { secureTokenStore } from './secureTokenStore.js'
 
 const failNextRead = code =>
-  NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(Object.assign(new Error('Read failed'), { code }))
+  NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(
+    Object.assign(new Error('Read failed'), { code })
+  )
 
 describe('secureTokenStore', () => {
-  beforeEach(() => secureTokenStore.save({ accessToken: 'access-1', refreshToken: 'refresh-1', user: { id: 'user-1' } }))
+  beforeEach(() =>
+    secureTokenStore.save({ accessToken: 'access-1', refreshToken: 'refresh-1', user: { id: 'user-1' } })
+  )
 
   it('keeps the tokens only in a keychain item that stays on this device and needs no prompt', () => {
     expect([...keychainItems.values()]).toEqual([
-      expect.objectContaining({ accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth' })
+      expect.objectContaining({
+        accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+        storage: 'KeystoreAESGCM_NoAuth'
+      })
     ])
     expect(JSON.stringify([...storageItems])).not.toMatch(/access-1|refresh-1/)
   })

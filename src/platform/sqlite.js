@@ -24,7 +24,9 @@ function createConnection (database, name) {
 
   async function executeStatement (sql, parameters) {
     assertOpen()
-    const result = await runOperation((onSuccess, onFailure) => database.executeSql(sql, parameters, onSuccess, onFailure))
+    const result = await runOperation((onSuccess, onFailure) =>
+      database.executeSql(sql, parameters, onSuccess, onFailure)
+    )
     return result.rows.raw()
   }
 
@@ -49,13 +51,17 @@ function createConnection (database, name) {
 
 export const sqlite = {
   async open (name) {
-    const database = await runOperation((onSuccess, onFailure) => SQLite.openDatabase({ name, location: LOCATION }, onSuccess, onFailure))
+    const database = await runOperation((onSuccess, onFailure) =>
+      SQLite.openDatabase({ name, location: LOCATION }, onSuccess, onFailure)
+    )
     return createConnection(database, name)
   },
 
   async remove (name) {
     try {
-      await runOperation((onSuccess, onFailure) => SQLite.deleteDatabase({ name, location: LOCATION }, onSuccess, onFailure))
+      await runOperation((onSuccess, onFailure) =>
+        SQLite.deleteDatabase({ name, location: LOCATION }, onSuccess, onFailure)
+      )
     } catch (error) {
       if (!MISSING_DATABASE_MESSAGES.includes(error.message)) throw error
     }

@@ -8,7 +8,11 @@ export const viewCapture = {
   async capturePng (viewRef, { widthPx, heightPx }) {
     const isIos = Platform.OS === 'ios'
     const pixelsPerUnit = isIos ? PixelRatio.get() : 1
-    const location = await captureRef(viewRef, { format: 'png', width: widthPx / pixelsPerUnit, height: heightPx / pixelsPerUnit })
+    const location = await captureRef(viewRef, {
+      format: 'png',
+      width: widthPx / pixelsPerUnit,
+      height: heightPx / pixelsPerUnit
+    })
     return isIos ? convertPathToUri(location) : location
   }
 }

@@ -13,7 +13,10 @@ describe('viewCapture', () => {
     const uri = await viewCapture.capturePng({ current: VIEW_TAG }, { widthPx: 1080, heightPx: 1920 })
 
     const expectedSize = Platform.select({ ios: { width: 360, height: 640 }, android: { width: 1080, height: 1920 } })
-    expect(captureRef).toHaveBeenCalledWith(VIEW_TAG, expect.objectContaining({ format: 'png', result: 'tmpfile', ...expectedSize }))
+    expect(captureRef).toHaveBeenCalledWith(
+      VIEW_TAG,
+      expect.objectContaining({ format: 'png', result: 'tmpfile', ...expectedSize })
+    )
     expect(uri).toBe('file:///tmp/card.png')
   })
 })

@@ -23,10 +23,19 @@ export function Navigator () {
   const signedInRouteName = isGuideSeen ? 'Home' : 'Guide'
 
   return (
-    <NavigationContainer key={user?.id} theme={theme.isDark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName={user ? signedInRouteName : 'SignIn'} screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
-        {Object.entries(user ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS)
-          .map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />)}
+    <NavigationContainer
+      key={user?.id}
+      theme={theme.isDark ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={user ? signedInRouteName : 'SignIn'}
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
+        {Object.entries(user ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   )

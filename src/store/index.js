@@ -15,7 +15,10 @@ export function createStore (platform) {
     reducer: {
       account: accountSlice.reducer,
       // With a timeout, a slow read would replace the stored settings with the defaults.
-      settings: persistReducer({ key: 'settings', storage: platform.settingsStorage, timeout: 0 }, settingsSlice.reducer),
+      settings: persistReducer(
+        { key: 'settings', storage: platform.settingsStorage, timeout: 0 },
+        settingsSlice.reducer
+      ),
       sync: syncSlice.reducer,
       timer: timerSlice.reducer,
       [databaseApi.reducerPath]: databaseApi.reducer

@@ -35,7 +35,12 @@ const COLORS = {
 }
 
 // Family names are the PostScript names, which are also the file names in assets/fonts.
-export const FONTS = { regular: 'Roboto-Regular', bold: 'Roboto-Bold', title: 'RobotoSlab-Bold', time: 'RobotoCondensed-Bold' }
+export const FONTS = {
+  regular: 'Roboto-Regular',
+  bold: 'Roboto-Bold',
+  title: 'RobotoSlab-Bold',
+  time: 'RobotoCondensed-Bold'
+}
 
 const TYPE_SCALE = {
   body: { fontFamily: FONTS.regular, fontSize: 20, lineHeight: 26 },
@@ -47,7 +52,16 @@ const TYPE_SCALE = {
 }
 
 function createTheme (name) {
-  return { name, isDark: name === 'dark', colors: COLORS[name], type: TYPE_SCALE, unit: 8, radius: 16, tapTarget: 64, iconSize: 28 }
+  return {
+    name,
+    isDark: name === 'dark',
+    colors: COLORS[name],
+    type: TYPE_SCALE,
+    unit: 8,
+    radius: 16,
+    tapTarget: 64,
+    iconSize: 28
+  }
 }
 
 export const THEMES = { dark: createTheme('dark'), light: createTheme('light') }

@@ -24,7 +24,8 @@ export function createBeepLocator ({ sampleRate }) {
       if (onsetOffset === null || sampleCount % blockLength > 0) continue
 
       const isSkippedToneContinuing = detectorStartIndex > 0 && onsetOffset < blockLength
-      if (!isSkippedToneContinuing && detectorStartIndex + onsetOffset >= minOnsetIndex) return detectorStartIndex + onsetOffset
+      if (!isSkippedToneContinuing && detectorStartIndex + onsetOffset >= minOnsetIndex)
+        return detectorStartIndex + onsetOffset
       detector = createBeepDetector({ sampleRate })
       detectorStartIndex = sampleCount
       onsetOffset = null

@@ -36,7 +36,10 @@ export function createEnvelopeRecorder ({ sampleRate }) {
     const levels = new Uint8Array(Math.ceil(baseBinCount / mergeCount))
     for (let index = 0; index < baseBinCount; index++) {
       const mergedIndex = Math.floor(index / mergeCount)
-      levels[mergedIndex] = Math.max(levels[mergedIndex], Math.round(MAX_ENVELOPE_LEVEL * convertAmplitudeToLevel(basePeaks[index])))
+      levels[mergedIndex] = Math.max(
+        levels[mergedIndex],
+        Math.round(MAX_ENVELOPE_LEVEL * convertAmplitudeToLevel(basePeaks[index]))
+      )
     }
     return { binMs: mergeCount * BASE_BIN_MS, levels, candidates: runCandidates }
   }

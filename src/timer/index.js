@@ -1,4 +1,4 @@
-export { CALIBRATION_SHOT_COUNT, createCalibration, getThresholdDb } from './detection/index.js'
+export * from './detection/index.js'
 export { MAX_ENVELOPE_LEVEL } from './envelopeRecorder.js'
 export { convertAmplitudeToLevel, convertDbToLevel, getPeakAmplitude } from './levels.js'
 export { createMuteDetector } from './muteDetector.js'

@@ -3,7 +3,10 @@ const MIN_NOISE_FLOOR_MS = 1000
 // A noise gate also delivers zeros, so a stream that has had them must show a much longer noise floor.
 const MIN_GATED_NOISE_FLOOR_MS = 30_000
 
-/** Detects that the system has muted the stream, as Android does in a call: exact zeros replace a continuous noise floor. */
+/**
+ * Detects that the system has muted the stream, as Android does in a call: exact zeros replace a continuous noise
+ * floor.
+ */
 export function createMuteDetector ({ sampleRate }) {
   let signalMs = 0
   let zeroMs = 0

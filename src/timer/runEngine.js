@@ -21,7 +21,15 @@ const REQUEST_TOLERANCE_MS = 150
  * `expectedShotCount`, `isAutoStopEnabled`, `minFirstShotMs`, `isRepetition` and `latencyMs`.
  */
 export function createRunEngine (options) {
-  const { sampleRate, mode, sensitivity, parMs = null, minFirstShotMs, isParOnly, latencyMs = DEFAULT_LATENCY_MS } = options
+  const {
+    sampleRate,
+    mode,
+    sensitivity,
+    parMs = null,
+    minFirstShotMs,
+    isParOnly,
+    latencyMs = DEFAULT_LATENCY_MS
+  } = options
   const beepLocator = createBeepLocator({ sampleRate })
   const shotDetector = createShotDetector({ sampleRate, mode, sensitivity, onFramePeak: recordPeak })
   const envelopeRecorder = createEnvelopeRecorder({ sampleRate })
@@ -57,7 +65,11 @@ export function createRunEngine (options) {
 
   function setTimeZero (index, { beepIndex = null, maskMs = BEEP_MASK_MS } = {}) {
     zeroIndex = index
-    shotDetector.setStart({ beepIndex, countFromIndex: index + getSampleCount(Math.max(maskMs, minFirstShotMs ?? 0)), parMs })
+    shotDetector.setStart({
+      beepIndex,
+      countFromIndex: index + getSampleCount(Math.max(maskMs, minFirstShotMs ?? 0)),
+      parMs
+    })
     pendingBuffers.splice(0).forEach(analyzeSamples)
   }
 
@@ -76,7 +88,8 @@ export function createRunEngine (options) {
     const maxOnsetIndex = Math.min(requestIndex + getSampleCount(BEEP_TIMEOUT_MS), stopIndex)
     const beepIndex = beepLocator.findBeep(samples, minOnsetIndex)
     if (beepIndex !== null && beepIndex <= maxOnsetIndex) setTimeZero(beepIndex, { beepIndex })
-    else if (beepIndex !== null || receivedCount >= maxOnsetIndex + getSampleCount(START_TONE.durationMs)) estimateTimeZero()
+    else if (beepIndex !== null || receivedCount >= maxOnsetIndex + getSampleCount(START_TONE.durationMs))
+      estimateTimeZero()
   }
 
   function processSamples (samples) {
@@ -120,7 +133,9 @@ export function createRunEngine (options) {
   // With no beep in the stream, only a shot or the beep timeout shows that the run had begun.
   function hasStarted () {
     if (zeroIndex === null) return false
-    return isStartEstimated ? shots.length > 0 || stopIndex > requestIndex + getSampleCount(BEEP_TIMEOUT_MS) : stopIndex >= zeroIndex
+    return isStartEstimated
+      ? shots.length > 0 || stopIndex > requestIndex + getSampleCount(BEEP_TIMEOUT_MS)
+      : stopIndex >= zeroIndex
   }
 
   /** `shots` keeps its identity until it changes. `isFinishing` means that the run only waits for its last samples. */

@@ -10,7 +10,10 @@ const DEFAULT_SCENE = { sampleRate: 16_000, beepDelayMs: 100, isBeepAudible: tru
 
 const createSound = options => options.frequencyHz ? createTone(options) : createImpulse(options)
 
-/** Renders and analyzes a run. Times in `scene` count from the beep; `extraSounds` holds `[timeMs, tone or impulse options]`. */
+/**
+ * Renders and analyzes a run. Times in `scene` count from the beep; `extraSounds` holds `[timeMs, tone or impulse
+ * options]`.
+ */
 function analyzeScene (scene, options = {}) {
   const { sampleRate, beepDelayMs, isBeepAudible, shotTimesMs, extraSounds, stopMs } = { ...DEFAULT_SCENE, ...scene }
   const { bufferLength = sampleRate / 10, durationMs = (shotTimesMs.at(-1) ?? 0) + 1500 } = scene
@@ -20,7 +23,9 @@ function analyzeScene (scene, options = {}) {
 
   const engine = createRunEngine({ sampleRate, mode: 'live', sensitivity: 5, shotMode: 'multi', ...options })
   engine.setBeepRequest(getSampleCount(REQUEST_MS, sampleRate))
-  splitIntoBuffers(mixSignal({ sampleRate, durationMs: beepMs + durationMs, sounds }), bufferLength).forEach(engine.processSamples)
+  splitIntoBuffers(mixSignal({ sampleRate, durationMs: beepMs + durationMs, sounds }), bufferLength).forEach(
+    engine.processSamples
+  )
   if (stopMs !== undefined) engine.setStop(getSampleCount(beepMs + stopMs, sampleRate))
   const hasEnded = engine.hasEnded()
   engine.endStream()
@@ -31,8 +36,11 @@ function analyzeScene (scene, options = {}) {
 describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
   const sceneArbitrary = fc.record({
     beepDelayMs: fc.integer({ min: 0, max: 400 }),
-    shotTimesMs: fc.array(fc.integer({ min: 130, max: 500 }), { maxLength: 5 })
-      .map(splitsMs => splitsMs.map((_, index) => splitsMs.slice(0, index + 1).reduce((sumMs, splitMs) => sumMs + splitMs, 300)))
+    shotTimesMs: fc
+      .array(fc.integer({ min: 130, max: 500 }), { maxLength: 5 })
+      .map(splitsMs =>
+        splitsMs.map((_, index) => splitsMs.slice(0, index + 1).reduce((sumMs, splitMs) => sumMs + splitMs, 300))
+      )
   })
 
   test('every shot is within 3 ms of its true time, whatever the speaker latency', () => {
@@ -61,11 +69,17 @@ describe('time zero', () => {
   })
 
   test("is not another timer's beep of the same pitch during the delay", () => {
-    expect(analyzeScene({ shotTimesMs: [900], extraSounds: [[-550, START_TONE]] })).toMatchObject({ times: ['0.90'], isStartEstimated: false })
+    expect(analyzeScene({ shotTimesMs: [900], extraSounds: [[-550, START_TONE]] })).toMatchObject({
+      times: ['0.90'],
+      isStartEstimated: false
+    })
   })
 
   test('is the request plus the given latency when no beep is heard, and shots fired meanwhile are kept', () => {
-    const result = analyzeScene({ isBeepAudible: false, beepDelayMs: 180, shotTimesMs: [450, 700, 1500] }, { latencyMs: 180 })
+    const result = analyzeScene(
+      { isBeepAudible: false, beepDelayMs: 180, shotTimesMs: [450, 700, 1500] },
+      { latencyMs: 180 }
+    )
     expect(result).toMatchObject({ times: ['0.45', '0.70', '1.50'], isStartEstimated: true, latencyMs: null })
   })
 
@@ -76,11 +90,17 @@ describe('time zero', () => {
 
 describe('a run ends', () => {
   test('on the first shot in Single Shot', () => {
-    expect(analyzeScene({ shotTimesMs: [900, 990, 1200] }, { shotMode: 'single' })).toMatchObject({ times: ['0.90'], hasEnded: true })
+    expect(analyzeScene({ shotTimesMs: [900, 990, 1200] }, { shotMode: 'single' })).toMatchObject({
+      times: ['0.90'],
+      hasEnded: true
+    })
   })
 
   test('after 10 s of silence, and not before', () => {
-    expect(analyzeScene({ shotTimesMs: [500, 10_480, 20_500] })).toMatchObject({ times: ['0.50', '10.48'], hasEnded: true })
+    expect(analyzeScene({ shotTimesMs: [500, 10_480, 20_500] })).toMatchObject({
+      times: ['0.50', '10.48'],
+      hasEnded: true
+    })
   })
 
   test('at 120 s when it hears nothing, with an envelope of at most 600 levels', () => {
@@ -90,7 +110,9 @@ describe('a run ends', () => {
   })
 
   test('at 100 shots', () => {
-    const { times, hasEnded } = analyzeScene({ shotTimesMs: Array.from({ length: 103 }, (_, index) => 500 + 150 * index) })
+    const { times, hasEnded } = analyzeScene({
+      shotTimesMs: Array.from({ length: 103 }, (_, index) => 500 + 150 * index)
+    })
     expect([times.length, times.at(-1), hasEnded]).toEqual([100, '15.35', true])
   })
 
@@ -100,11 +122,19 @@ describe('a run ends', () => {
     [{ isRepetition: true }, 3],
     [{ isRepetition: true, mode: 'dry' }, 2]
   ])('at the expected count of 2 only where no make-up shot can follow: %j keeps %i shots', (options, shotCount) => {
-    expect(analyzeScene({ shotTimesMs: [800, 1100, 1400] }, { expectedShotCount: 2, ...options }).shots).toHaveLength(shotCount)
+    expect(analyzeScene({ shotTimesMs: [800, 1100, 1400] }, { expectedShotCount: 2, ...options }).shots).toHaveLength(
+      shotCount
+    )
   })
 
-  test.each([[2, 13_500], [null, 20_500]])('in a live repetition of %s expected shots at %i ms, after a 9.5 s reload', (expectedShotCount, endMs) => {
-    const result = analyzeScene({ shotTimesMs: [1000, 10_500], durationMs: 21_000 }, { isRepetition: true, expectedShotCount, parMs: 2000 })
+  test.each([
+    [2, 13_500],
+    [null, 20_500]
+  ])('in a live repetition of %s expected shots at %i ms, after a 9.5 s reload', (expectedShotCount, endMs) => {
+    const result = analyzeScene(
+      { shotTimesMs: [1000, 10_500], durationMs: 21_000 },
+      { isRepetition: true, expectedShotCount, parMs: 2000 }
+    )
     expect(result).toMatchObject({ times: ['1.00', '10.50'], endMs: expect.closeTo(endMs, -1), hasEnded: true })
   })
 })
@@ -112,7 +142,9 @@ describe('a run ends', () => {
 describe('Stop', () => {
   test('removes an impulse after the cut that was already reported, in Single Shot too', () => {
     expect(analyzeScene({ shotTimesMs: [800, 2000], stopMs: 1970 }).times).toEqual(['0.80'])
-    expect(analyzeScene({ shotTimesMs: [2000], durationMs: 2100, stopMs: 1970 }, { shotMode: 'single' }).times).toEqual([])
+    expect(
+      analyzeScene({ shotTimesMs: [2000], durationMs: 2100, stopMs: 1970 }, { shotMode: 'single' }).times
+    ).toEqual([])
   })
 
   test('between the request and the beep discards the run', () => {
@@ -143,7 +175,13 @@ test('the envelope starts at the beep, shows each shot at its level and omits th
 })
 
 test('an impulse just under the threshold is a candidate, not a shot', () => {
-  const { times, envelope } = analyzeScene({ shotTimesMs: [800], extraSounds: [[2000, { peakDb: -25 }]], durationMs: 5000 })
+  const { times, envelope } = analyzeScene({
+    shotTimesMs: [800],
+    extraSounds: [[2000, { peakDb: -25 }]],
+    durationMs: 5000
+  })
   expect(times).toEqual(['0.80'])
-  expect(envelope.candidates.map(({ timeMs, peakDb }) => [formatSeconds(timeMs), Math.round(peakDb)])).toEqual([['2.00', -25]])
+  expect(envelope.candidates.map(({ timeMs, peakDb }) => [formatSeconds(timeMs), Math.round(peakDb)])).toEqual([
+    ['2.00', -25]
+  ])
 })

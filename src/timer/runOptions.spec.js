@@ -9,7 +9,10 @@ const createOptions = (setup, settings) => createRunOptions({
 })
 
 test('the start delay takes every whole value of its range, both ends included', () => {
-  const delaysMs = Array.from({ length: 200 }, () => createOptions({}, { delayMinMs: 1500, delayMaxMs: 1502 }).startDelayMs)
+  const delaysMs = Array.from(
+    { length: 200 },
+    () => createOptions({}, { delayMinMs: 1500, delayMaxMs: 1502 }).startDelayMs
+  )
   expect(new Set(delaysMs)).toEqual(new Set([1500, 1501, 1502]))
 })
 
@@ -22,6 +25,10 @@ test('par-only has no effect without a par, so shots are still timed', () => {
 })
 
 test('a par step stops at the limits of a valid run', () => {
-  expect([0, 1, 50].map(index => getRepetitionParMs({ parMs: 1000, parStepMs: -100 }, index))).toEqual([1000, 900, LIMITS.minParMs])
+  expect([0, 1, 50].map(index => getRepetitionParMs({ parMs: 1000, parStepMs: -100 }, index))).toEqual([
+    1000,
+    900,
+    LIMITS.minParMs
+  ])
   expect(getRepetitionParMs({ parMs: 59_000, parStepMs: 1000 }, 5)).toBe(LIMITS.maxParMs)
 })

@@ -14,7 +14,10 @@ function summarizeField (runs, fieldName) {
   }
 }
 
-/** Summarizes a series of repetitions. `firstShot` is null without a timed run, and `total` without a full multi-shot run. */
+/**
+ * Summarizes a series of repetitions. `firstShot` is null without a timed run, and `total` without a full multi-shot
+ * run.
+ */
 export function summarizeSeries (runs) {
   const timedRuns = runs.filter(run => run.status === 'complete')
   const multiShotRuns = timedRuns.filter(run => getCountedShots(run).length > 1 && getShotCountDifference(run) >= 0)

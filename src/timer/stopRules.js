@@ -11,7 +11,10 @@ const FINAL_SHOT_HOLD_MS = 100
 // A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot or the beep.
 const REPETITION_TIMEOUTS = {
   // An incomplete string outlasts a fumbled reload or a malfunction; a complete one waits for a make-up shot.
-  live: { incomplete: { afterParMs: 2000, silenceMs: SILENCE_TIMEOUT_MS }, complete: { afterParMs: 0, silenceMs: 3000 } },
+  live: {
+    incomplete: { afterParMs: 2000, silenceMs: SILENCE_TIMEOUT_MS },
+    complete: { afterParMs: 0, silenceMs: 3000 }
+  },
   // A complete repetition ends before the shooter racks the slide.
   dry: { incomplete: { afterParMs: 2000, silenceMs: 5000 }, complete: { afterParMs: 500, silenceMs: 1000 } }
 }
@@ -31,7 +34,8 @@ function isRepetitionComplete ({ mode, parMs, expectedShotCount }, shotCount) {
 }
 
 function getRepetitionDeadlineMs (options, shotCount, lastShotMs) {
-  const { afterParMs, silenceMs } = REPETITION_TIMEOUTS[options.mode][isRepetitionComplete(options, shotCount) ? 'complete' : 'incomplete']
+  const { afterParMs, silenceMs } =
+    REPETITION_TIMEOUTS[options.mode][isRepetitionComplete(options, shotCount) ? 'complete' : 'incomplete']
   return Math.max((options.parMs ?? 0) + afterParMs, lastShotMs + silenceMs)
 }
 

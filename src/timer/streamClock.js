@@ -20,7 +20,11 @@ export function createStreamClock ({ sampleRate }) {
   function addBuffer (frameCount, arrivalMs) {
     // A stalled JavaScript thread receives its buffers in a burst, of which only the last one can be on time.
     if (arrivalMs - deliveries.at(-1)?.arrivalMs < getDurationMs(frameCount) / 4) deliveries.pop()
-    deliveries.push({ startIndex: sampleCount, arrivalMs, offsetMs: arrivalMs - getDurationMs(sampleCount + frameCount) })
+    deliveries.push({
+      startIndex: sampleCount,
+      arrivalMs,
+      offsetMs: arrivalMs - getDurationMs(sampleCount + frameCount)
+    })
     deliveries = deliveries.slice(-2 * WINDOW_LENGTH)
     sampleCount += frameCount
 

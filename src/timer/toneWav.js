@@ -14,7 +14,8 @@ const TRAILING_SILENCE_MS = 100
 const getSampleCount = durationMs => convertMsToSamples(durationMs, SAMPLE_RATE)
 
 function writeHeader (view) {
-  const writeText = (offset, text) => [...text].forEach((character, index) => view.setUint8(offset + index, character.charCodeAt(0)))
+  const writeText = (offset, text) =>
+    [...text].forEach((character, index) => view.setUint8(offset + index, character.charCodeAt(0)))
   writeText(0, 'RIFF')
   view.setUint32(4, view.byteLength - 8, true)
   writeText(8, 'WAVEfmt ')
@@ -40,7 +41,10 @@ function writeTone (view, { frequencyHz, durationMs }, startMs) {
   }
 }
 
-/** Returns a WAV file with the start beep and, unless `parMs` is null, the par tone. One file keeps their interval exact. */
+/**
+ * Returns a WAV file with the start beep and, unless `parMs` is null, the par tone. One file keeps their interval
+ * exact.
+ */
 export function createToneWav (parMs) {
   const durationMs = (parMs === null ? START_TONE.durationMs : parMs + PAR_TONE.durationMs) + TRAILING_SILENCE_MS
   const bytes = new Uint8Array(HEADER_BYTE_COUNT + getSampleCount(durationMs) * SAMPLE_BYTE_COUNT)

@@ -15,7 +15,11 @@ function findTones (wavBytes) {
     if (sample > 0 && previousSign <= 0) tones.at(-1).cycleCount++
     previousSign = Math.sign(sample)
   })
-  return tones.map(({ startMs, endMs, cycleCount }) => ({ startMs, endMs, frequencyHz: cycleCount * 1000 / (endMs - startMs) }))
+  return tones.map(({ startMs, endMs, cycleCount }) => ({
+    startMs,
+    endMs,
+    frequencyHz: (cycleCount * 1000) / (endMs - startMs)
+  }))
 }
 
 test('without a par the file holds only the 2 kHz, 250 ms beep', () => {

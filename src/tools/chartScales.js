@@ -8,7 +8,9 @@ const MIN_OUTLIER_SAMPLE_SIZE = 8
 
 /** Maps a domain onto a range linearly. An empty domain maps to the middle of the range. */
 export function createLinearScale ([domainStart, domainEnd], [rangeStart, rangeEnd]) {
-  return value => rangeStart + (rangeEnd - rangeStart) * (domainStart === domainEnd ? 0.5 : (value - domainStart) / (domainEnd - domainStart))
+  return value =>
+    rangeStart +
+    (rangeEnd - rangeStart) * (domainStart === domainEnd ? 0.5 : (value - domainStart) / (domainEnd - domainStart))
 }
 
 /** SVG path data for the line through `points`. */
@@ -24,7 +26,9 @@ export function getInlierExtent (values) {
   return extent(values.filter(value => value >= lowerQuartile - margin && value <= upperQuartile + margin))
 }
 
-/** The `domain` of an axis around non-negative `[min, max]`, and the round `ticks` within it as `[{ value, label }]`. */
+/**
+ * The `domain` of an axis around non-negative `[min, max]`, and the round `ticks` within it as `[{ value, label }]`.
+ */
 export function createAxis ([min, max]) {
   // Steps of whole hundredths keep the ticks free of rounding errors.
   const span = (max - min) * 100
@@ -33,12 +37,17 @@ export function createAxis ([min, max]) {
   const step = Math.max(1, tickStep(start, end, TICK_INTERVAL_COUNT))
   const decimalCount = [100, 10].filter(limit => step < limit).length
   const values = range(Math.ceil(start / step), Math.floor(end / step) + 1).map(multiple => multiple * step / 100)
-  return { domain: [start / 100, end / 100], ticks: values.map(value => ({ value, label: value.toFixed(decimalCount) })) }
+  return {
+    domain: [start / 100, end / 100],
+    ticks: values.map(value => ({ value, label: value.toFixed(decimalCount) }))
+  }
 }
 
 /** The least-squares line through at least two evenly spaced `values`, as its values at the first and the last. */
 export function fitTrendLine (values) {
   const centerIndex = (values.length - 1) / 2
-  const slope = sum(values, (value, index) => value * (index - centerIndex)) / sum(values, (value, index) => (index - centerIndex) ** 2)
+  const slope =
+    sum(values, (value, index) => value * (index - centerIndex)) /
+    sum(values, (value, index) => (index - centerIndex) ** 2)
   return [-1, 1].map(direction => mean(values) + direction * slope * centerIndex)
 }

@@ -19,7 +19,9 @@ export function formatDateTime (date, locale) {
   return `${formatDate(date)}, ${formatTimeOfDay(date, locale)}`
 }
 
-/** Names a day of the past week ('Today', 'Tuesday') and gives the date of any other. `t` is the translation function. */
+/**
+ * Names a day of the past week ('Today', 'Tuesday') and gives the date of any other. `t` is the translation function.
+ */
 export function formatRecentDay (date, now, t) {
   const dayCount = differenceInCalendarDays(now, date)
   if (dayCount === 0) return t('common.today')

@@ -15,7 +15,13 @@ describe('parseSeconds', () => {
 })
 
 describe('formatSeconds', () => {
-  it.each([[0, '0.00'], [900, '0.90'], [1004, '1.00'], [1005, '1.01'], [119_995, '120.00']])('shows %i ms as %s', (timeMs, expectedText) => {
+  it.each([
+    [0, '0.00'],
+    [900, '0.90'],
+    [1004, '1.00'],
+    [1005, '1.01'],
+    [119_995, '120.00']
+  ])('shows %i ms as %s', (timeMs, expectedText) => {
     expect(formatSeconds(timeMs)).toBe(expectedText)
   })
 

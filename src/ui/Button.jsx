@@ -12,7 +12,17 @@ const CONTENT_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'danger
  * `variant` is 'primary' (the screen's one main action, which belongs in the footer), 'secondary' or 'danger'.
  * `isLarge` gives the tall button of Home and the Timer, which can carry a one-line `caption`.
  */
-export function Button ({ label, caption, icon, variant = 'secondary', isLarge, isLoading, disabled, style, ...touchableProps }) {
+export function Button ({
+  label,
+  caption,
+  icon,
+  variant = 'secondary',
+  isLarge,
+  isLoading,
+  disabled,
+  style,
+  ...touchableProps
+}) {
   const theme = useTheme()
   const styles = useStyles(createStyles)
   const isShortScreen = useIsShortScreen()
@@ -26,14 +36,30 @@ export function Button ({ label, caption, icon, variant = 'secondary', isLarge, 
       testID={variant === 'primary' ? 'primary-action' : undefined}
       disabled={disabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, styles[appearance], isLarge && styles.large, isLarge && !isShortScreen && styles.tall, style]}
+      style={[
+        styles.button,
+        styles[appearance],
+        isLarge && styles.large,
+        isLarge && !isShortScreen && styles.tall,
+        style
+      ]}
       {...touchableProps}
     >
       <View style={styles.labelRow}>
-        {isLoading ? <ActivityIndicator color={theme.colors[color]} aria-hidden /> : isIconShown && <Icon name={icon} color={color} />}
-        <Text variant={isLarge ? 'display' : 'label'} color={color} align="center" style={styles.label}>{label}</Text>
+        {isLoading ? (
+          <ActivityIndicator color={theme.colors[color]} aria-hidden />
+        ) : (
+          isIconShown && <Icon name={icon} color={color} />
+        )}
+        <Text variant={isLarge ? 'display' : 'label'} color={color} align="center" style={styles.label}>
+          {label}
+        </Text>
       </View>
-      {Boolean(caption) && <Text color={color} align="center" numberOfLines={1}>{caption}</Text>}
+      {Boolean(caption) && (
+        <Text color={color} align="center" numberOfLines={1}>
+          {caption}
+        </Text>
+      )}
     </Touchable>
   )
 }
@@ -64,7 +90,13 @@ export function ButtonRow ({ children }) {
 
 function createStyles ({ colors, radius, unit }) {
   return {
-    button: { width: '100%', justifyContent: 'center', borderRadius: radius, paddingHorizontal: unit, paddingVertical: unit / 2 },
+    button: {
+      width: '100%',
+      justifyContent: 'center',
+      borderRadius: radius,
+      paddingHorizontal: unit,
+      paddingVertical: unit / 2
+    },
     iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: radius },
     primary: { backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.button },

@@ -11,16 +11,29 @@ export function Chip ({ label, isSelected = false, role = 'radio', style, ...tou
   const styles = useStyles(createStyles)
   const color = isSelected ? 'onAccent' : 'text'
   return (
-    <Touchable role={role} aria-checked={isSelected} style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...touchableProps}
+    >
       {isSelected && <Icon name="check" color={color} />}
-      <Text variant="label" color={color} align="center" style={styles.label}>{label}</Text>
+      <Text variant="label" color={color} align="center" style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   )
 }
 
 function OptionChips ({ options, value, onChange, chipStyle }) {
   return options.map(option => (
-    <Chip key={option.value} label={option.label} isSelected={option.value === value} onPress={() => onChange(option.value)} style={chipStyle} />
+    <Chip
+      key={option.value}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      style={chipStyle}
+    />
   ))
 }
 
@@ -41,7 +54,12 @@ export function ChipRow ({ label, ...optionProps }) {
   const styles = useStyles(createStyles)
   if (optionProps.options.length === 0) return null
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       <View role="radiogroup" aria-label={label} style={[styles.row, styles.scrollContent]}>
         <OptionChips {...optionProps} />
       </View>

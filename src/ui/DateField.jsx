@@ -23,9 +23,18 @@ export function DateField ({ label, value, mode = 'datetime', error, onChange })
     <Field label={label} error={error}>
       <ValueBox text={text} icon="calendar-outline" aria-label={`${label}: ${text}`} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Dialog title={label} onDismiss={closeDialog} actions={<Button variant="primary" label={t('common.done')} onPress={closeDialog} />}>
+        <Dialog
+          title={label}
+          onDismiss={closeDialog}
+          actions={<Button variant="primary" label={t('common.done')} onPress={closeDialog} />}
+        >
           <View style={PICKER_STYLE}>
-            <DatePicker date={new Date(value)} mode={mode} theme={theme.name} onDateChange={date => onChange(date.toISOString())} />
+            <DatePicker
+              date={new Date(value)}
+              mode={mode}
+              theme={theme.name}
+              onDateChange={date => onChange(date.toISOString())}
+            />
           </View>
         </Dialog>
       )}

@@ -11,7 +11,14 @@ export function DeleteButton ({ label, ...dialogProps }) {
   return (
     <>
       <Button variant="danger" icon="trash-can-outline" label={label} onPress={() => setIsDialogOpen(true)} />
-      {isDialogOpen && <ConfirmDialog isDestructive confirmLabel={t('common.delete')} onDismiss={() => setIsDialogOpen(false)} {...dialogProps} />}
+      {isDialogOpen && (
+        <ConfirmDialog
+          isDestructive
+          confirmLabel={t('common.delete')}
+          onDismiss={() => setIsDialogOpen(false)}
+          {...dialogProps}
+        />
+      )}
     </>
   )
 }

@@ -58,7 +58,12 @@ function createStyles ({ colors, radius, tapTarget, unit }) {
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
     container: { flex: 1 },
     dismissArea: { flexGrow: 1, minHeight: tapTarget, outlineStyle: 'solid', outlineWidth: 0 },
-    sheet: { flexShrink: 1, borderTopLeftRadius: radius * 1.5, borderTopRightRadius: radius * 1.5, backgroundColor: colors.card },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radius * 1.5,
+      borderTopRightRadius: radius * 1.5,
+      backgroundColor: colors.card
+    },
     content: { gap: unit * 1.5, padding: unit * 2 },
     actions: { gap: unit, paddingHorizontal: unit * 2, paddingBottom: unit * 1.5 }
   }

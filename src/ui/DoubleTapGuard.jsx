@@ -11,7 +11,8 @@ const STYLES = StyleSheet.create({ blocked: { pointerEvents: 'none' } })
 const RegionIdContext = createContext(UNGUARDED_REGION_ID)
 const TapTrackerContext = createContext(null)
 
-// The state is outside React, because a changing context value at the root would visit every mounted screen on each tap.
+// The state is outside React, because a changing context value at the root would visit every mounted screen on each
+// tap.
 function createTapTracker () {
   const listeners = new Set()
   let tappedRegionId = null

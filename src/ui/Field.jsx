@@ -4,7 +4,10 @@ import { useStyles } from '../styles/index.js'
 import { IconText } from './IconText.jsx'
 import { Text } from './Text.jsx'
 
-/** The frame of a form control: its label and optional `valueText` above, an `action` button beside it, its `error` or `hint` below. */
+/**
+ * The frame of a form control: its label and optional `valueText` above, an `action` button beside it, its `error` or
+ * `hint` below.
+ */
 export function Field ({ label, valueText, hint, error, action, children }) {
   const styles = useStyles(createStyles)
   return (

@@ -3,7 +3,14 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Text as NativeText, TextInput, View } from 'react-native'
 import Animated, {
-  Easing, ReduceMotion, useAnimatedProps, useAnimatedReaction, useAnimatedStyle, useDerivedValue, useSharedValue, withTiming
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming
 } from 'react-native-reanimated'
 
 import { useIsShortScreen, useStyles, useTheme } from '../styles/index.js'
@@ -34,9 +41,20 @@ export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
   return (
     <View role="group" aria-label={label} style={styles.row}>
       {Boolean(isEstimated) && (
-        <Text variant={isEnlarged ? 'display' : 'label'} color={color} role="img" aria-label={t('common.estimatedStart')}>≈</Text>
+        <Text
+          variant={isEnlarged ? 'display' : 'label'}
+          color={color}
+          role="img"
+          aria-label={t('common.estimatedStart')}
+        >
+          ≈
+        </Text>
       )}
-      <NativeText testID="time" allowFontScaling={false} style={[styles.digits, textStyle, isEnlarged && { fontSize: maxFontSize }]}>
+      <NativeText
+        testID="time"
+        allowFontScaling={false}
+        style={[styles.digits, textStyle, isEnlarged && { fontSize: maxFontSize }]}
+      >
         {text}
       </NativeText>
     </View>
@@ -57,13 +75,21 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
   useEffect(() => {
     const startMs = clock.getMonotonicTime() - zeroTimeMs
     elapsedMs.set(startMs)
-    elapsedMs.set(withTiming(LIMITS.maxRunMs, { duration: LIMITS.maxRunMs - startMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }))
+    elapsedMs.set(
+      withTiming(LIMITS.maxRunMs, {
+        duration: LIMITS.maxRunMs - startMs,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never
+      })
+    )
   }, [clock, elapsedMs, zeroTimeMs])
 
   useAnimatedReaction(() => elapsedMs.get(), timeMs => displayedMs.set(Math.max(displayedMs.get(), timeMs)))
   const text = useDerivedValue(() => (displayedMs.get() / 1000).toFixed(2))
   const animatedProps = useAnimatedProps(() => ({ text: text.get() }))
-  const sizeStyle = useAnimatedStyle(() => ({ fontSize: text.get().length <= MAX_ENLARGED_LENGTH ? maxFontSize : fontSize }))
+  const sizeStyle = useAnimatedStyle(() => ({
+    fontSize: text.get().length <= MAX_ENLARGED_LENGTH ? maxFontSize : fontSize
+  }))
 
   return (
     <View style={styles.row}>
@@ -82,7 +108,13 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
 function createStyles ({ colors, type, unit }) {
   return {
     // Digits leave the top and bottom of their line empty.
-    row: { marginVertical: -unit, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    row: {
+      marginVertical: -unit,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      pointerEvents: 'none'
+    },
     digits: { ...type.hero, color: colors.text, textAlign: 'center', includeFontPadding: false },
     input: { width: '100%', padding: 0 }
   }

@@ -8,5 +8,12 @@ const SIZE_SCALES = { normal: 1, large: 1.25, huge: 3 }
 export function Icon ({ name, color = 'text', size = 'normal', label }) {
   const theme = useTheme()
   const accessibilityProps = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true }
-  return <MaterialDesignIcons name={name} color={theme.colors[color]} size={theme.iconSize * SIZE_SCALES[size]} {...accessibilityProps} />
+  return (
+    <MaterialDesignIcons
+      name={name}
+      color={theme.colors[color]}
+      size={theme.iconSize * SIZE_SCALES[size]}
+      {...accessibilityProps}
+    />
+  )
 }

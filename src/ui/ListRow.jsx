@@ -9,7 +9,18 @@ import { Touchable } from './Touchable.jsx'
  * A row with a divider. `right` sits beside the text and `children` below it, both inside the tap target;
  * `action` is a separate control at the end. A pressable row without `action` shows a chevron.
  */
-export function ListRow ({ title, subtitle, icon, color, right, action, onPress, hasChevron = !action, children, ...containerProps }) {
+export function ListRow ({
+  title,
+  subtitle,
+  icon,
+  color,
+  right,
+  action,
+  onPress,
+  hasChevron = !action,
+  children,
+  ...containerProps
+}) {
   const styles = useStyles(createStyles)
   const Container = onPress ? Touchable : View
 
@@ -19,7 +30,9 @@ export function ListRow ({ title, subtitle, icon, color, right, action, onPress,
         <View style={styles.line}>
           {Boolean(icon) && <Icon name={icon} color={color} />}
           <View style={styles.text}>
-            <Text variant="label" color={color}>{title}</Text>
+            <Text variant="label" color={color}>
+              {title}
+            </Text>
             {Boolean(subtitle) && <Text color="secondary">{subtitle}</Text>}
           </View>
           {right}

@@ -20,19 +20,32 @@ function scrollToFocusedField (scrollView) {
 /**
  * The frame of a screen: a header if it has a `title`, padded content that scrolls, and a `footer` pinned above the
  * keyboard and the safe area. `headerLeft` replaces the Back button. With `isScrollable={false}` the content fills the
- * remaining height, for a screen that brings its own list; `scrollRef` is then that list's ref, if the list has a text field.
+ * remaining height, for a screen that brings its own list; `scrollRef` is then that list's ref, if the list has a text
+ * field.
  */
-export function Screen ({ title, headerLeft, headerRight, footer, isScrollable = true, scrollRef: providedScrollRef, children }) {
+export function Screen ({
+  title,
+  headerLeft,
+  headerRight,
+  footer,
+  isScrollable = true,
+  scrollRef: providedScrollRef,
+  children
+}) {
   const { t } = useTranslation()
   const navigation = useContext(NavigationContext)
   const styles = useStyles(createStyles)
-  const backButton = navigation?.canGoBack() && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+  const backButton = navigation?.canGoBack() && (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+  )
   const leftContent = headerLeft ?? backButton
   const defaultScrollRef = useRef(null)
   const scrollRef = providedScrollRef ?? defaultScrollRef
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedField(scrollRef.current?.getNativeScrollRef()))
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToFocusedField(scrollRef.current?.getNativeScrollRef())
+    )
     return () => subscription.remove()
   }, [scrollRef])
 
@@ -42,13 +55,19 @@ export function Screen ({ title, headerLeft, headerRight, footer, isScrollable =
         {Boolean(title) && (
           <View style={[styles.header, !leftContent && styles.leftInset, !headerRight && styles.rightInset]}>
             {leftContent}
-            <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>{title}</Text>
+            <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
             {headerRight}
           </View>
         )}
-        {isScrollable
-          ? <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>{children}</ScrollView>
-          : <View style={styles.fixedContent}>{children}</View>}
+        {isScrollable ? (
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fixedContent}>{children}</View>
+        )}
         {Boolean(footer) && <DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -44,7 +44,11 @@ export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSub
         value={text}
         onChangeText={setText}
         onSubmitEditing={handleSave}
-        error={isErrorShown && !isValid && t('common.secondsDialog.range', { min: formatSeconds(minMs), max: formatSeconds(maxMs) })}
+        error={
+          isErrorShown &&
+          !isValid &&
+          t('common.secondsDialog.range', { min: formatSeconds(minMs), max: formatSeconds(maxMs) })
+        }
       />
       {[1, -1].map(sign => (
         <ButtonRow key={sign}>
@@ -52,7 +56,9 @@ export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSub
             <Button
               key={stepMs}
               label={`${sign > 0 ? '+' : '−'} ${stepMs / 1000}`}
-              aria-label={t(sign > 0 ? 'common.secondsDialog.add' : 'common.secondsDialog.subtract', { seconds: stepMs / 1000 })}
+              aria-label={t(sign > 0 ? 'common.secondsDialog.add' : 'common.secondsDialog.subtract', {
+                seconds: stepMs / 1000
+              })}
               onPress={() => setText(formatSeconds(clampNumber((timeMs ?? initialMs) + sign * stepMs, minMs, maxMs)))}
             />
           ))}

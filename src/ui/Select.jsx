@@ -17,7 +17,8 @@ export function Select ({ label, isLabelHidden, options, value, action, onChange
   const selectedIndex = Math.max(0, options.findIndex(option => option.value === value))
   const text = options[selectedIndex].label
 
-  // iOS draws an inline wheel, which goes in a dialog. Elsewhere the picker opens its own list, and lies unseen over the box.
+  // iOS draws an inline wheel, which goes in a dialog. Elsewhere the picker opens its own list, and lies unseen over
+  // the box.
   const hasWheel = Platform.OS === 'ios'
   const picker = (
     <Picker
@@ -29,16 +30,27 @@ export function Select ({ label, isLabelHidden, options, value, action, onChange
       style={hasWheel ? undefined : styles.overlay}
     >
       {options.map((option, index) => (
-        <Picker.Item key={index} label={option.label} value={String(index)} color={styles.listItem.color} style={styles.listItem} />
+        <Picker.Item
+          key={index}
+          label={option.label}
+          value={String(index)}
+          color={styles.listItem.color}
+          style={styles.listItem}
+        />
       ))}
     </Picker>
   )
 
   return (
     <Field label={isLabelHidden ? null : label} action={action}>
-      {hasWheel
-        ? <ValueBox text={text} icon="menu-down" aria-label={`${label}: ${text}`} onPress={() => setIsWheelOpen(true)} />
-        : <View><ValueBox text={text} icon="menu-down" />{picker}</View>}
+      {hasWheel ? (
+        <ValueBox text={text} icon="menu-down" aria-label={`${label}: ${text}`} onPress={() => setIsWheelOpen(true)} />
+      ) : (
+        <View>
+          <ValueBox text={text} icon="menu-down" />
+          {picker}
+        </View>
+      )}
       {isWheelOpen && (
         <Dialog
           title={label}

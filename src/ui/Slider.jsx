@@ -11,10 +11,20 @@ const DRAG_THRESHOLD = 8
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /** A stepped slider, set by a tap or a sideways drag. `children` sit between the label and the track. */
-export function Slider ({ label, value, min, max, step = 1, formatValue = String, disabled = false, onChange, children }) {
+export function Slider ({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+  disabled = false,
+  onChange,
+  children
+}) {
   const styles = useStyles(createStyles)
   const widthRef = useRef(0)
-  const percentage = `${(value - min) / (max - min) * 100}%`
+  const percentage = `${((value - min) / (max - min)) * 100}%`
 
   function changeValue (nextValue) {
     const clampedValue = clampNumber(nextValue, min, max)
@@ -23,12 +33,20 @@ export function Slider ({ label, value, min, max, step = 1, formatValue = String
 
   function handleTouch ({ x }) {
     const fraction = (x - THUMB_SIZE / 2) / (widthRef.current - THUMB_SIZE)
-    changeValue(min + Math.round(fraction * (max - min) / step) * step)
+    changeValue(min + Math.round((fraction * (max - min)) / step) * step)
   }
 
   // With `runOnJS`, Reanimated would still serialize `handleTouch`, which freezes `widthRef` in a debug build.
-  const panGesture = usePanGesture({ disableReanimated: true, activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: handleTouch })
-  const tapGesture = useTapGesture({ disableReanimated: true, maxDistance: DRAG_THRESHOLD * 2, onActivate: handleTouch })
+  const panGesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onUpdate: handleTouch
+  })
+  const tapGesture = useTapGesture({
+    disableReanimated: true,
+    maxDistance: DRAG_THRESHOLD * 2,
+    onActivate: handleTouch
+  })
   const gesture = useCompetingGestures(panGesture, tapGesture)
 
   return (
@@ -46,8 +64,11 @@ export function Slider ({ label, value, min, max, step = 1, formatValue = String
           aria-valuenow={value}
           aria-valuetext={formatValue(value)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={event => changeValue(value + (event.nativeEvent.actionName === 'increment' ? step : -step))}
-          onLayout={event => { widthRef.current = event.nativeEvent.layout.width }}
+          onAccessibilityAction={event =>
+            changeValue(value + (event.nativeEvent.actionName === 'increment' ? step : -step))}
+          onLayout={event => {
+            widthRef.current = event.nativeEvent.layout.width
+          }}
           style={styles.target}
         >
           <View style={styles.track}>

@@ -52,7 +52,15 @@ export function ProgressBar ({ label, progress }) {
   const styles = useStyles(createStyles)
   const percentage = Math.round(progress * 100)
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percentage}%` }]} />
     </View>
   )

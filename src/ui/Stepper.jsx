@@ -16,9 +16,21 @@ export function Stepper ({ label, value, min, max, step = 1, formatValue = Strin
   return (
     <View role="group" aria-label={label} style={[styles.row, isLabelAbove && styles.wrappingRow]}>
       <Text variant="label" style={isLabelAbove ? styles.fullWidthLabel : styles.label}>{label}</Text>
-      <IconButton isFilled icon="minus" label={t('common.decrease', { label })} disabled={value <= min} onPress={() => stepValue(-1)} />
+      <IconButton
+        isFilled
+        icon="minus"
+        label={t('common.decrease', { label })}
+        disabled={value <= min}
+        onPress={() => stepValue(-1)}
+      />
       <Text variant="title" align="center" aria-live="polite" style={styles.value}>{formatValue(value)}</Text>
-      <IconButton isFilled icon="plus" label={t('common.increase', { label })} disabled={value >= max} onPress={() => stepValue(1)} />
+      <IconButton
+        isFilled
+        icon="plus"
+        label={t('common.increase', { label })}
+        disabled={value >= max}
+        onPress={() => stepValue(1)}
+      />
     </View>
   )
 }

@@ -27,7 +27,13 @@ export function SwitchRow ({ label, description, value, onChange }) {
 
 function createStyles ({ colors, unit }) {
   return {
-    track: { width: unit * 8.5, padding: 2, borderRadius: unit * 3, alignItems: 'flex-start', backgroundColor: colors.button },
+    track: {
+      width: unit * 8.5,
+      padding: 2,
+      borderRadius: unit * 3,
+      alignItems: 'flex-start',
+      backgroundColor: colors.button
+    },
     enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.accent }
   }
 }

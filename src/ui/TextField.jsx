@@ -6,7 +6,17 @@ import { Field } from './Field.jsx'
 import { MAX_FONT_SCALES } from './Text.jsx'
 
 /** A labelled text input. `variant="time"` shows digits at 64 pt. Other props, `ref` included, go to the TextInput. */
-export function TextField ({ label, isLabelHidden, hint, error, action, variant = 'body', onFocus, onBlur, ...inputProps }) {
+export function TextField ({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  action,
+  variant = 'body',
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const theme = useTheme()
   const styles = useStyles(createStyles)
   const [isFocused, setIsFocused] = useState(false)
@@ -30,7 +40,13 @@ export function TextField ({ label, isLabelHidden, hint, error, action, variant 
         placeholderTextColor={theme.colors.secondary}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, styles[variant], inputProps.multiline && styles.multiline, isFocused && styles.focused, error && styles.invalid]}
+        style={[
+          styles.input,
+          styles[variant],
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error && styles.invalid
+        ]}
         {...inputProps}
       />
     </Field>

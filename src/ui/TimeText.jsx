@@ -10,8 +10,14 @@ export function TimeText ({ timeMs = null, color, isEstimated }) {
   if (timeMs === null) return <Text variant="time" color="secondary" testID="time">–</Text>
   return (
     <View style={ROW_STYLE}>
-      {Boolean(isEstimated) && <Text variant="display" color={color} role="img" aria-label={t('common.estimatedStart')}>≈</Text>}
-      <Text variant="time" color={color} testID="time">{formatSeconds(timeMs)}</Text>
+      {Boolean(isEstimated) && (
+        <Text variant="display" color={color} role="img" aria-label={t('common.estimatedStart')}>
+          ≈
+        </Text>
+      )}
+      <Text variant="time" color={color} testID="time">
+        {formatSeconds(timeMs)}
+      </Text>
     </View>
   )
 }

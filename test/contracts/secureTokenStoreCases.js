@@ -1,6 +1,10 @@
 import { assertEqual } from './assertions.js'
 
-const CREDENTIALS = { accessToken: 'access-1', refreshToken: 'refresh-1', user: { id: 'user-1', email: 'střelec@example.com' } }
+const CREDENTIALS = {
+  accessToken: 'access-1',
+  refreshToken: 'refresh-1',
+  user: { id: 'user-1', email: 'střelec@example.com' }
+}
 
 export const secureTokenStoreCases = [
   {

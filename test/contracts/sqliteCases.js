@@ -3,7 +3,8 @@ import { assertEqual, assertRejects } from './assertions.js'
 const DATABASE_NAME = 'contract.db'
 const INSERT_SQL = 'INSERT INTO items (id, label, amount) VALUES (?, ?, ?)'
 
-const selectIds = async connection => (await connection.query('SELECT id FROM items ORDER BY id', [])).map(row => row.id)
+const selectIds = async connection =>
+  (await connection.query('SELECT id FROM items ORDER BY id', [])).map(row => row.id)
 
 async function runWithConnection (sqlite, callback) {
   const connection = await sqlite.open(DATABASE_NAME)
@@ -46,7 +47,10 @@ export const sqliteCases = [
 
   createConnectionCase('binds numbers in column comparisons and LIMIT', async connection => {
     await connection.executeBatch([2, 10, 11, 12].map(id => [INSERT_SQL, [id, '', 0]]))
-    assertEqual(await connection.query('SELECT id FROM items WHERE id > ? ORDER BY id LIMIT ?', [9, 2]), [{ id: 10 }, { id: 11 }])
+    assertEqual(await connection.query('SELECT id FROM items WHERE id > ? ORDER BY id LIMIT ?', [9, 2]), [
+      { id: 10 },
+      { id: 11 }
+    ])
   }),
 
   createConnectionCase('stops a batch at the statement that fails', async connection => {
@@ -85,6 +89,11 @@ export const sqliteCases = [
   createDatabaseCase('removes a database, and ignores one that is already removed', async sqlite => {
     await sqlite.remove(DATABASE_NAME)
     await sqlite.remove(DATABASE_NAME)
-    assertEqual(await runWithConnection(sqlite, connection => connection.query("SELECT name FROM sqlite_master WHERE name = 'items'", [])), [])
+    assertEqual(
+      await runWithConnection(sqlite, connection =>
+        connection.query("SELECT name FROM sqlite_master WHERE name = 'items'", [])
+      ),
+      []
+    )
   })
 ]

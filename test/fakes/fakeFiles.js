@@ -22,7 +22,9 @@ export function createFakeFiles () {
       contents.set(URI_PREFIX + path, readUri(uri))
       contents.delete(uri)
     },
-    listFiles: async directory => [...new Set(findUris(directory).map(uri => uri.slice(`${URI_PREFIX}${directory}/`.length).split('/')[0]))],
+    listFiles: async directory => [
+      ...new Set(findUris(directory).map(uri => uri.slice(`${URI_PREFIX}${directory}/`.length).split('/')[0]))
+    ],
     async remove (path) {
       for (const uri of [URI_PREFIX + path, ...findUris(path)]) contents.delete(uri)
     },

@@ -9,7 +9,8 @@ function selectRows (database, sql, parameters) {
   try {
     const rows = []
     const columnNames = statement.getColumnNames()
-    while (statement.step()) rows.push(Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])))
+    while (statement.step())
+      rows.push(Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])))
     return rows
   } finally {
     statement.free()
@@ -43,7 +44,9 @@ export function createFakeSqlite () {
 
   function createConnection (database) {
     const getSchemaSql = () =>
-      selectRows(database, "SELECT sql FROM sqlite_master WHERE sql IS NOT NULL AND name NOT LIKE 'sqlite_%'").map(row => row.sql)
+      selectRows(database, "SELECT sql FROM sqlite_master WHERE sql IS NOT NULL AND name NOT LIKE 'sqlite_%'").map(
+        row => row.sql
+      )
 
     return {
       async query (sql, parameters) {

@@ -19,6 +19,13 @@ export function buildSession (fields) {
 
 /** A run whose shots, splits, times and status derive from `timesMs`. */
 export function buildRun ({ timesMs = [1200, 1450, 1700], ...fields }) {
-  const run = { id: randomUUID(), shotMode: 'multi', sensitivity: 5, startDelayMs: 2000, beepAt: DEFAULT_TIMESTAMP, ...fields }
+  const run = {
+    id: randomUUID(),
+    shotMode: 'multi',
+    sensitivity: 5,
+    startDelayMs: 2000,
+    beepAt: DEFAULT_TIMESTAMP,
+    ...fields
+  }
   return applyShots(run, timesMs.map(timeMs => ({ id: randomUUID(), timeMs, peakDb: -3 })))
 }

@@ -12,7 +12,11 @@ export const TEST_USER = {
 /** A signed-in store. Passing the platform of an earlier store restarts the app on the same device. */
 export async function createTestStore (platform = createFakePlatform()) {
   if (!await platform.secureTokenStore.load()) {
-    await platform.secureTokenStore.save({ accessToken: 'access-token', refreshToken: 'refresh-token', user: TEST_USER })
+    await platform.secureTokenStore.save({
+      accessToken: 'access-token',
+      refreshToken: 'refresh-token',
+      user: TEST_USER
+    })
   }
   const store = createStore(platform)
   await store.dispatch(restoreAccount())

@@ -11,7 +11,15 @@ import { sendRequest } from '../../src/store/account/index.js'
 import { fetchPhotoBytes, sendPhotoBytes } from '../../src/store/sync/photos/photoTransfer.js'
 import { createFakePlatform } from '../fakes/index.js'
 import { createMockServer } from '../msw/index.js'
-import { buildDelete, buildEdit, buildJpegBytes, buildLinkedUpserts, buildUpsert, getTimestamp, startTestServer } from '../server/index.js'
+import {
+  buildDelete,
+  buildEdit,
+  buildJpegBytes,
+  buildLinkedUpserts,
+  buildUpsert,
+  getTimestamp,
+  startTestServer
+} from '../server/index.js'
 
 const describeResult = ({ status, error }) => error ? `${status} ${error.code}` : status
 
@@ -19,12 +27,20 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
   describe(`API contract: ${serverName}`, () => {
     let server, platform, client, items
 
-    const postJson = (path, json, responseSchema) => sendRequest(platform, { method: 'POST', path, body: JSON.stringify(json), responseSchema })
+    const postJson = (path, json, responseSchema) =>
+      sendRequest(platform, { method: 'POST', path, body: JSON.stringify(json), responseSchema })
     const refreshTokens = ({ refreshToken }) => postJson('/auth/refresh', { refreshToken }, refreshResponseSchema)
     const pullPage = (since = INITIAL_SINCE) =>
       client.sendRequest({ method: 'GET', path: `/sync/pull?since=${since}`, responseSchema: pullResponseSchema })
     const pushItems = async (...batch) =>
-      (await client.sendRequest({ method: 'POST', path: '/sync/push', body: JSON.stringify(batch), responseSchema: pushResponseSchema })).results
+      (
+        await client.sendRequest({
+          method: 'POST',
+          path: '/sync/push',
+          body: JSON.stringify(batch),
+          responseSchema: pushResponseSchema
+        })
+      ).results
     const uploadPhoto = ({ payload }, bytes) =>
       sendPhotoBytes({ platform, client, signals: [] }, { photoId: payload.id, sessionId: payload.sessionId }, bytes)
 
@@ -46,7 +62,10 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       const code = await server.readSignInCode(`${localPart}@example.com`)
       const submitCode = text => postJson('/auth/session', { challengeId, code: text }, signInResponseSchema)
 
-      await assert.rejects(submitCode(code.replace(/\d/, digit => (Number(digit) + 1) % 10)), { code: 'code_incorrect', status: 400 })
+      await assert.rejects(submitCode(code.replace(/\d/, digit => (Number(digit) + 1) % 10)), {
+        code: 'code_incorrect',
+        status: 400
+      })
       assert.equal((await submitCode(code)).user.displayName, localPart)
       await assert.rejects(submitCode(code), { code: 'code_expired', status: 400 })
     })
@@ -69,7 +88,10 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
     })
 
     it('returns pushed records unchanged, to their owner only', async () => {
-      assert.deepEqual((await pullPage()).changes, Object.values(items).map(item => ({ ...item, payload: { ...item.payload, deleted: false } })))
+      assert.deepEqual(
+        (await pullPage()).changes,
+        Object.values(items).map(item => ({ ...item, payload: { ...item.payload, deleted: false } }))
+      )
       client = createApiClient({ platform, credentials: await server.signIn() })
       assert.deepEqual((await pullPage()).changes, [])
     })
@@ -88,7 +110,10 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       for (const [second, name] of [[5, 'Newer'], [4, 'Older'], [5, 'Tied']]) {
         results.push(...await pushItems(buildEdit(items.firearm, getTimestamp(second), { name })))
       }
-      assert.deepEqual(results.map(({ status, record }) => `${status} ${record.name}`), ['applied Newer', 'stale Newer', 'stale Newer'])
+      assert.deepEqual(
+        results.map(({ status, record }) => `${status} ${record.name}`),
+        ['applied Newer', 'stale Newer', 'stale Newer']
+      )
     })
 
     it('caps a future updatedAt at the server time', async () => {
@@ -98,18 +123,26 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
 
     it('rejects an invalid item alone, and asks for an unknown parent', async () => {
       const results = await pushItems(
-        buildEdit(items.firearm, getTimestamp(1), { name: '' }), buildUpsert('drill'), buildUpsert('run', { sessionId: randomUUID() }))
+        buildEdit(items.firearm, getTimestamp(1), { name: '' }),
+        buildUpsert('drill'),
+        buildUpsert('run', { sessionId: randomUUID() })
+      )
       assert.deepEqual(results.map(describeResult), ['rejected invalid_item', 'applied', 'retry parent_unknown'])
     })
 
     it('deletes a session only after its children, and accepts new ones only after it is restored', async () => {
-      const [deleteRun, deletePhoto, deleteSession] = [items.run, items.photo, items.session].map(item => buildDelete(item, getTimestamp(1)))
+      const [deleteRun, deletePhoto, deleteSession] = [items.run, items.photo, items.session].map(item =>
+        buildDelete(item, getTimestamp(1))
+      )
       const newRun = buildUpsert('run', { sessionId: items.session.entityId })
       assert.deepEqual((await pushItems(deleteRun, deleteSession)).map(describeResult), ['applied', 'stale'])
       const [, { record: tombstone }] = await pushItems(deletePhoto, deleteSession)
       assert.deepEqual(tombstone, { id: items.session.entityId, updatedAt: getTimestamp(1), deleted: true })
       assert.deepEqual((await pushItems(newRun)).map(describeResult), ['retry parent_deleted'])
-      assert.deepEqual((await pushItems(buildEdit(items.session, getTimestamp(2)), newRun)).map(describeResult), ['applied', 'applied'])
+      assert.deepEqual((await pushItems(buildEdit(items.session, getTimestamp(2)), newRun)).map(describeResult), [
+        'applied',
+        'applied'
+      ])
     })
 
     it('archives a deleted firearm that a session references', async () => {
@@ -123,11 +156,17 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       await assert.rejects(fetchPhotoBytes(client, items.photo.entityId), { code: 'not_found', status: 404 })
       const remoteKey = await uploadPhoto(items.photo, bytes)
       assert.deepEqual(Buffer.from(await fetchPhotoBytes(client, items.photo.entityId)), bytes)
-      assert.deepEqual((await pullPage(nextSince)).changes.map(change => change.payload), [{ ...items.photo.payload, remoteKey, deleted: false }])
+      assert.deepEqual(
+        (await pullPage(nextSince)).changes.map(change => change.payload),
+        [{ ...items.photo.payload, remoteKey, deleted: false }]
+      )
     })
 
     it('refuses an upload that has no record or is not a JPEG', async () => {
-      await assert.rejects(uploadPhoto(buildUpsert('photo', { sessionId: items.session.entityId }), buildJpegBytes()), { code: 'not_found' })
+      await assert.rejects(
+        uploadPhoto(buildUpsert('photo', { sessionId: items.session.entityId }), buildJpegBytes()),
+        { code: 'not_found' }
+      )
       await assert.rejects(uploadPhoto(items.photo, Buffer.from('not a JPEG')), { code: 'invalid_photo', status: 400 })
     })
 

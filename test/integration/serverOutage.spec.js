@@ -32,7 +32,10 @@ describe('a server outage in the middle of a push', () => {
     const email = `${randomUUID()}@example.com`
     const apiClient = await server.createClient(email)
     const { clock, timers } = createFakeClock()
-    const device = await createTestDevice({ ...server, clock, timers, fetch: fetchFromReplica }, { email, hasTriggers: true })
+    const device = await createTestDevice(
+      { ...server, clock, timers, fetch: fetchFromReplica },
+      { email, hasTriggers: true }
+    )
     await device.syncNow()
     const { session, runs } = await device.addSession({ runCount: 3 })
     const bytes = buildJpegBytes()
@@ -40,7 +43,12 @@ describe('a server outage in the middle of a push', () => {
 
     await interruptPush(server.database, device.syncNow, startOutage)
     assert.equal(device.getSyncState().failure.errorCode, expectedErrorCode)
-    assert.deepEqual(await device.getSyncSummary(), { pendingCount: 5, errorCount: 0, itemFailures: [], hasUnreadableRecords: false })
+    assert.deepEqual(await device.getSyncSummary(), {
+      pendingCount: 5,
+      errorCount: 0,
+      itemFailures: [],
+      hasUnreadableRecords: false
+    })
     assert.deepEqual(await apiClient.pullChanges(), [])
 
     await endOutage()
@@ -56,8 +64,16 @@ describe('a server outage in the middle of a push', () => {
   }
 
   it('is reported, loses nothing and ends without a tap when the server is killed', () =>
-    assertRecovery({ startOutage: () => replica.stop('SIGKILL'), endOutage: startReplica, expectedErrorCode: 'network_failure' }))
+    assertRecovery({
+      startOutage: () => replica.stop('SIGKILL'),
+      endOutage: startReplica,
+      expectedErrorCode: 'network_failure'
+    }))
 
   it('is reported, loses nothing and ends without a tap when its database connections drop', () =>
-    assertRecovery({ startOutage: databaseProxy.stop, endOutage: databaseProxy.start, expectedErrorCode: 'unavailable' }))
+    assertRecovery({
+      startOutage: databaseProxy.stop,
+      endOutage: databaseProxy.start,
+      expectedErrorCode: 'unavailable'
+    }))
 })

@@ -21,7 +21,11 @@ describe('sync faults against the real server', () => {
   async function createAccount () {
     const email = `${randomUUID()}@example.com`
     const apiClient = await server.createClient(email)
-    return { apiClient, device: await createTestDevice(server, { email }), otherDevice: await createTestDevice(server, { email }) }
+    return {
+      apiClient,
+      device: await createTestDevice(server, { email }),
+      otherDevice: await createTestDevice(server, { email })
+    }
   }
 
   async function addPhoto (device, session) {
@@ -30,8 +34,9 @@ describe('sync faults against the real server', () => {
   }
 
   /**
-   * Kills the app before the first write or request of a cycle, then in a new account before the second, and so on. After
-   * each restart the server must hold the `runs` and the `photo` that `prepareCycle` returned. Returns the cycle's step count.
+   * Kills the app before the first write or request of a cycle, then in a new account before the second, and so on.
+   * After each restart the server must hold the `runs` and the `photo` that `prepareCycle` returned. Returns the
+   * cycle's step count.
    */
   async function killAtEveryStep (prepareCycle) {
     for (let stepCount = 0; ; stepCount++) {

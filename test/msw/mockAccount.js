@@ -16,7 +16,8 @@ export function createMockAccount (email, clock) {
   let lastChangedAtMs = 0
 
   const getRecord = id => entriesById.get(id)?.record
-  const hasChildren = id => [...entriesById.values()].some(({ record }) => !record.deleted && getParentId(record) === id)
+  const hasChildren = id =>
+    [...entriesById.values()].some(({ record }) => !record.deleted && getParentId(record) === id)
 
   function storeRecord (entity, record) {
     lastChangedAtMs = Math.max(clock.getTime(), lastChangedAtMs + 1)
@@ -43,7 +44,8 @@ export function createMockAccount (email, clock) {
     if (stored && item.updatedAt <= stored.updatedAt) return staleResult
 
     const updatedAt = [[item.updatedAt, getServerTime()].sort()[0], stored?.updatedAt ?? ''].sort()[1]
-    if (item.op === 'upsert') return applyUpsert(entity, { ...stored, ...item.payload, id, updatedAt, remoteKey: stored?.remoteKey })
+    if (item.op === 'upsert')
+      return applyUpsert(entity, { ...stored, ...item.payload, id, updatedAt, remoteKey: stored?.remoteKey })
     if (!hasChildren(id)) return storeRecord(entity, { id, sessionId: stored?.sessionId, updatedAt, deleted: true })
     return entity === 'firearm' ? storeRecord(entity, { ...stored, archived: true, updatedAt }) : staleResult
   }
@@ -52,8 +54,13 @@ export function createMockAccount (email, clock) {
     const entries = [...entriesById.values()].filter(entry => entry.changedAt > since)
     const pageEntries = entries.slice(0, LIMITS.pullRecordCount)
     return {
-      changes: pageEntries.map(({ entity, record }) =>
-        ({ entity, entityId: record.id, op: record.deleted ? 'delete' : 'upsert', payload: record, updatedAt: record.updatedAt })),
+      changes: pageEntries.map(({ entity, record }) => ({
+        entity,
+        entityId: record.id,
+        op: record.deleted ? 'delete' : 'upsert',
+        payload: record,
+        updatedAt: record.updatedAt
+      })),
       nextSince: pageEntries.at(-1)?.changedAt ?? since,
       hasMore: entries.length > pageEntries.length,
       serverTime: getServerTime()

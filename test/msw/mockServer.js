@@ -21,7 +21,10 @@ export function createMockServer () {
   const requests = []
   let faults = []
   let syncEpoch = randomUUID()
-  const handlers = [...authHandlers, ...createSyncHandlers({ requireDevice, photoBytesById, getSyncEpoch: () => syncEpoch })]
+  const handlers = [
+    ...authHandlers,
+    ...createSyncHandlers({ requireDevice, photoBytesById, getSyncEpoch: () => syncEpoch })
+  ]
 
   async function fetchResponse (url, init = {}) {
     const request = new Request(url, { ...init, signal: null })
@@ -46,7 +49,8 @@ export function createMockServer () {
     /** Every request so far, or those of `route`. */
     getRequests: route => requests.filter(request => !route || request.route === route),
     /** Applies a fault from faults.js to the next `requestCount` requests of `route`. */
-    addFault: (route, applyFault, requestCount = Infinity) => faults.push({ route, applyFault, remainingCount: requestCount }),
+    addFault: (route, applyFault, requestCount = Infinity) =>
+      faults.push({ route, applyFault, remainingCount: requestCount }),
     clearFaults () {
       faults = []
     },

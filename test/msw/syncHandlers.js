@@ -46,8 +46,13 @@ export function createSyncHandlers ({ requireDevice, getSyncEpoch, photoBytesByI
       return createEmptyResponse()
     }),
 
-    http.get(`${MOCK_API_URL}/photos/:id/content`, requireDevice(({ params, account }) => findPhoto(account, params.id)?.remoteKey
-      ? new HttpResponse(photoBytesById.get(params.id), { headers: { 'Content-Type': PHOTO_CONTENT_TYPE } })
-      : createErrorResponse('not_found')))
+    http.get(
+      `${MOCK_API_URL}/photos/:id/content`,
+      requireDevice(({ params, account }) =>
+        findPhoto(account, params.id)?.remoteKey
+          ? new HttpResponse(photoBytesById.get(params.id), { headers: { 'Content-Type': PHOTO_CONTENT_TYPE } })
+          : createErrorResponse('not_found')
+      )
+    )
   ]
 }

@@ -14,8 +14,19 @@ import { addPhotos } from '../../src/store/photos/index.js'
 import { saveRun } from '../../src/store/runs/index.js'
 import { buildFirearm, buildRun, buildSession } from '../fakes/recordBuilders.js'
 import {
-  REGISTERED_NAME, advanceTime, createCredentials, dispatchAction, findNativeViews, getText, launchApp, openScreen, pressButton, pressElement,
-  selectRows, typeText, waitForScreen
+  REGISTERED_NAME,
+  advanceTime,
+  createCredentials,
+  dispatchAction,
+  findNativeViews,
+  getText,
+  launchApp,
+  openScreen,
+  pressButton,
+  pressElement,
+  selectRows,
+  typeText,
+  waitForScreen
 } from './appDriver.jsx'
 import { startAudioInput } from './audioDriver.js'
 import { audioDevice, fileSystem, httpServer, keychainItems, setAppState } from './nativeModules/index.js'
@@ -31,7 +42,13 @@ function writeExternalFile (fileName, content) {
 }
 
 function createEmptyPullResponse () {
-  const page = { changes: [], nextSince: INITIAL_SINCE, hasMore: false, serverTime: new Date().toISOString(), syncEpoch: '1' }
+  const page = {
+    changes: [],
+    nextSince: INITIAL_SINCE,
+    hasMore: false,
+    serverTime: new Date().toISOString(),
+    syncEpoch: '1'
+  }
   return { status: 200, body: JSON.stringify(page) }
 }
 
@@ -43,7 +60,8 @@ function readSharedFile () {
 /** Launches the app with two sessions, and returns the route parameters of the latest one, its run and its photo. */
 async function launchAppWithLog () {
   await launchApp()
-  const saveRecord = (entity, fields) => dispatchAction(runTransaction(transaction => transaction.saveRecord(entity, fields)))
+  const saveRecord = (entity, fields) =>
+    dispatchAction(runTransaction(transaction => transaction.saveRecord(entity, fields)))
   const envelope = { binMs: 10, levels: new Uint8Array(200).fill(40), candidates: [{ timeMs: 900, peakDb: -30 }] }
   const firearm = await saveRecord('firearm', buildFirearm())
   let session, run
@@ -52,8 +70,14 @@ async function launchAppWithLog () {
     run = await dispatchAction(saveRun(buildRun({ sessionId: session.id }), { envelope }))
   }
 
-  ImagePicker.launchCamera.mockImplementation((options, callback) => callback({ assets: [{ uri: 'file:///original.jpg' }] }))
-  ImageResizer.createResizedImage.mockResolvedValue({ ...writeExternalFile('resized.jpg', 'JPEG'), width: 2048, height: 1536 })
+  ImagePicker.launchCamera.mockImplementation((options, callback) =>
+    callback({ assets: [{ uri: 'file:///original.jpg' }] })
+  )
+  ImageResizer.createResizedImage.mockResolvedValue({
+    ...writeExternalFile('resized.jpg', 'JPEG'),
+    width: 2048,
+    height: 1536
+  })
   await dispatchAction(addPhotos(session, 'camera'))
   return { sessionId: session.id, runId: run.id, photoId: selectRows('SELECT id FROM photos')[0].id }
 }
@@ -71,7 +95,9 @@ afterEach(() => {
 
 describe('launch', () => {
   it('registers the component that both native projects start', () => {
-    expect(readFileSync('android/app/src/main/java/app/beepmark/MainActivity.kt', 'utf8')).toContain(`String = "${REGISTERED_NAME}"`)
+    expect(readFileSync('android/app/src/main/java/app/beepmark/MainActivity.kt', 'utf8')).toContain(
+      `String = "${REGISTERED_NAME}"`
+    )
     expect(readFileSync('ios/Beepmark/AppDelegate.swift', 'utf8')).toContain(`ModuleName = "${REGISTERED_NAME}"`)
   })
 
@@ -87,7 +113,8 @@ describe('launch', () => {
     typeText('account.email.label', 'shooter@example.com')
     await pressButton('account.email.submit')
     typeText('account.code.label', '1'.repeat(LIMITS.signInCodeLength))
-    for (const translationKey of ['account.code.submit', 'guide.next', 'guide.next', 'guide.allowMicrophone']) await pressButton(translationKey)
+    for (const translationKey of ['account.code.submit', 'guide.next', 'guide.next', 'guide.allowMicrophone'])
+      await pressButton(translationKey)
 
     expect(getText('home.quickStart')).toBeOnTheScreen()
     expect([keychainItems.size, audioDevice.permission.status]).toEqual([1, 'granted'])
@@ -104,7 +131,9 @@ describe('the Timer', () => {
   }
 
   it('times a run from the audio stream, saves it, pushes it, and releases the devices on leaving', async () => {
-    httpServer.handleRequest.mockImplementation(({ url }) => url.includes('/sync/pull') ? createEmptyPullResponse() : { status: 503, body: '' })
+    httpServer.handleRequest.mockImplementation(({ url }) =>
+      url.includes('/sync/pull') ? createEmptyPullResponse() : { status: 503, body: '' }
+    )
     await startRun([1200, 1450])
     await pressButton('timer.stop')
     await waitForScreen()
@@ -121,7 +150,9 @@ describe('the Timer', () => {
     expect(audioDevice.isCapturing()).toBe(false)
     expect(audioDevice.players.every(player => player.isReleased)).toBe(true)
     expect(ExpoKeepAwake.deactivate).toHaveBeenCalledTimes(ExpoKeepAwake.activate.mock.calls.length)
-    const [push] = httpServer.handleRequest.mock.calls.findLast(([{ url }]) => url === 'https://api.beepmark.test/sync/push')
+    const [push] = httpServer.handleRequest.mock.calls.findLast(
+      ([{ url }]) => url === 'https://api.beepmark.test/sync/push'
+    )
     expect(push.headers.get('Authorization')).toBe('Bearer access-token')
     expect(new TextDecoder().decode(push.body)).toContain(run.id)
   })
@@ -148,7 +179,9 @@ describe('screens', () => {
         routeName,
         isMounted: screen.UNSAFE_queryByType(ScreenComponent) !== null,
         isLoading: screen.queryByLabelText(i18n.t('common.loading')) !== null,
-        errorKeys: ['common.retry', 'session.missing.title'].filter(translationKey => screen.queryByText(i18n.t(translationKey)))
+        errorKeys: ['common.retry', 'session.missing.title'].filter(translationKey =>
+          screen.queryByText(i18n.t(translationKey))
+        )
       }).toEqual({ routeName, isMounted: true, isLoading: false, errorKeys: [] })
     }
   })
@@ -207,22 +240,27 @@ describe('forms', () => {
     expect(selectRows('SELECT firearmId, date FROM sessions')).toContainEqual({ firearmId: null, date })
   })
 
-  it.each(['FirearmForm', 'SessionDetail'])('scrolls a focused field of %s out from behind the keyboard', async routeName => {
-    await openScreen(routeName, await launchAppWithLog())
-    const scrollView = Object.assign(screen.UNSAFE_getAllByType(ScrollView)[0].instance, {
-      scrollTop: 40,
-      contains: () => true,
-      getBoundingClientRect: () => ({ bottom: 400 }),
-      getNativeScrollRef: () => scrollView,
-      scrollTo: jest.fn()
-    })
-    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({ getBoundingClientRect: () => ({ bottom: 650 }) })
+  it.each(['FirearmForm', 'SessionDetail'])(
+    'scrolls a focused field of %s out from behind the keyboard',
+    async routeName => {
+      await openScreen(routeName, await launchAppWithLog())
+      const scrollView = Object.assign(screen.UNSAFE_getAllByType(ScrollView)[0].instance, {
+        scrollTop: 40,
+        contains: () => true,
+        getBoundingClientRect: () => ({ bottom: 400 }),
+        getNativeScrollRef: () => scrollView,
+        scrollTo: jest.fn()
+      })
+      jest
+        .spyOn(TextInput.State, 'currentlyFocusedInput')
+        .mockReturnValueOnce({ getBoundingClientRect: () => ({ bottom: 650 }) })
 
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }))
-    await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
+      await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }))
+      await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
 
-    expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 290 }]])
-  })
+      expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 290 }]])
+    }
+  )
 })
 
 describe('files', () => {
@@ -249,7 +287,9 @@ describe('files', () => {
   it("imports and exports UTF-8 text with Expo's TextDecoder", async () => {
     const csvText = '\uFEFFDate,Drill,First shot,Total time\r\n2026-11-03,Übung 🎯,1.21,2.43\r\n'
     await launchApp()
-    RNDocumentPicker.pick.mockResolvedValue([{ ...writeExternalFile('log.csv', csvText), name: 'log.csv', size: csvText.length }])
+    RNDocumentPicker.pick.mockResolvedValue([
+      { ...writeExternalFile('log.csv', csvText), name: 'log.csv', size: csvText.length }
+    ])
 
     await openScreen('Import')
     await pressButton('transfer.import.choose')

@@ -26,7 +26,8 @@ export const advanceTime = durationMs => act(async () => {
   await waitForSqliteIdle()
 })
 
-export const findNativeViews = predicate => screen.UNSAFE_root.findAll(node => typeof node.type === 'string' && predicate(node))
+export const findNativeViews = predicate =>
+  screen.UNSAFE_root.findAll(node => typeof node.type === 'string' && predicate(node))
 
 /** Lets queries finish and gives every view a size, without which the charts draw nothing. */
 export async function waitForScreen () {
@@ -44,7 +45,12 @@ export async function waitForScreen () {
 export const createCredentials = () => ({
   accessToken: 'access-token',
   refreshToken: 'refresh-token',
-  user: { id: randomUUID(), email: 'shooter@example.com', displayName: 'shooter', createdAt: '2027-01-01T00:00:00.000Z' }
+  user: {
+    id: randomUUID(),
+    email: 'shooter@example.com',
+    displayName: 'shooter',
+    createdAt: '2027-01-01T00:00:00.000Z'
+  }
 })
 
 export async function launchApp ({ isFirstLaunch = false } = {}) {
@@ -77,7 +83,8 @@ export async function pressElement (element) {
   await waitForScreen()
 }
 
-export const pressButton = (translationKey, values) => pressElement(screen.getByRole('button', { name: i18n.t(translationKey, values), disabled: false }))
+export const pressButton = (translationKey, values) =>
+  pressElement(screen.getByRole('button', { name: i18n.t(translationKey, values), disabled: false }))
 
 /** Queries the user's database behind the native module. */
 export function selectRows (sql) {

@@ -12,7 +12,12 @@ const BEEP_START_MS = 30
 const MAX_BEEP_DELAY_MS = 4000
 
 const createBuffers = (durationMs, sounds) =>
-  [...splitIntoBuffers(mixSignal({ sampleRate: SAMPLE_RATE, durationMs, sounds }), SAMPLE_RATE * BUFFER_DURATION_MS / 1000)]
+  [
+    ...splitIntoBuffers(
+      mixSignal({ sampleRate: SAMPLE_RATE, durationMs, sounds }),
+      (SAMPLE_RATE * BUFFER_DURATION_MS) / 1000
+    )
+  ]
 
 function decodeTone ({ wavBytes }) {
   const wav = new WaveFile(wavBytes)
@@ -31,7 +36,11 @@ export function startAudioInput () {
     /** Waits for the app's start tone, and feeds it back followed by shots. */
     async playRun (shotTimesMs) {
       await act(async () => {
-        for (let timeMs = 0; timeMs < MAX_BEEP_DELAY_MS && audioDevice.playbacks.length === 0; timeMs += BUFFER_DURATION_MS) {
+        for (
+          let timeMs = 0;
+          timeMs < MAX_BEEP_DELAY_MS && audioDevice.playbacks.length === 0;
+          timeMs += BUFFER_DURATION_MS
+        ) {
           await jest.advanceTimersByTimeAsync(BUFFER_DURATION_MS)
         }
       })
@@ -40,7 +49,10 @@ export function startAudioInput () {
       const durationMs = Math.ceil(shotTimesMs.at(-1) / 1000 + 0.5) * 1000
       queuedBuffers = createBuffers(durationMs, [
         { startMs: BEEP_START_MS, samples: decodeTone(audioDevice.playbacks[0]) },
-        ...shotTimesMs.map(timeMs => ({ startMs: BEEP_START_MS + timeMs, samples: createImpulse({ sampleRate: SAMPLE_RATE }) }))
+        ...shotTimesMs.map(timeMs => ({
+          startMs: BEEP_START_MS + timeMs,
+          samples: createImpulse({ sampleRate: SAMPLE_RATE })
+        }))
       ])
       await advanceTime(durationMs)
     }

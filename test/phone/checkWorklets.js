@@ -3,7 +3,8 @@
 
 function mockAssertTransferable (worklet) {
   for (const [name, value] of Object.entries(worklet?.__closure ?? {})) {
-    if (typeof value === 'function' && !value.__workletHash) throw new Error(`A worklet captures ${name}, which is not a worklet`)
+    if (typeof value === 'function' && !value.__workletHash)
+      throw new Error(`A worklet captures ${name}, which is not a worklet`)
     if (Object.hasOwn(value ?? {}, 'current')) throw new Error(`A worklet captures the ref ${name}`)
   }
 }
@@ -11,7 +12,14 @@ function mockAssertTransferable (worklet) {
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated')
   // Gesture Handler passes its callbacks to `useHandler` in an object.
-  const hookNames = ['useAnimatedProps', 'useAnimatedReaction', 'useAnimatedStyle', 'useDerivedValue', 'useFrameCallback', 'useHandler']
+  const hookNames = [
+    'useAnimatedProps',
+    'useAnimatedReaction',
+    'useAnimatedStyle',
+    'useDerivedValue',
+    'useFrameCallback',
+    'useHandler'
+  ]
   const checkedHooks = hookNames.map(hookName => [hookName, (...hookArguments) => {
     const worklets = hookName === 'useHandler' ? Object.values(hookArguments[0]) : hookArguments
     worklets.forEach(mockAssertTransferable)

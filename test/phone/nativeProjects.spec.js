@@ -13,16 +13,21 @@ const [infoPlist, xcodeProject, androidManifest] = [
 describe('fonts', () => {
   it.each(Object.values(FONTS))('%s resolves by file name on Android and by PostScript name on iOS', fontFamily => {
     // A TrueType name table is encoded in UTF-16BE.
-    expect(readFileSync(`assets/fonts/${fontFamily}.ttf`).includes(Buffer.from(fontFamily, 'utf16le').swap16())).toBe(true)
+    expect(readFileSync(`assets/fonts/${fontFamily}.ttf`).includes(Buffer.from(fontFamily, 'utf16le').swap16())).toBe(
+      true
+    )
     expect(infoPlist).toContain(`<string>${fontFamily}.ttf</string>`)
     expect(xcodeProject).toContain(`/* ${fontFamily}.ttf in Resources */,`)
   })
 })
 
 describe('permissions', () => {
-  it.each(['Microphone', 'Camera', 'PhotoLibrary', 'PhotoLibraryAdd'])('has a usage text for %s, without which iOS ends the app', resourceName => {
-    expect(infoPlist).toMatch(new RegExp(`<key>NS${resourceName}UsageDescription</key>\\s*<string>Beepmark `))
-  })
+  it.each(['Microphone', 'Camera', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+    'has a usage text for %s, without which iOS ends the app',
+    resourceName => {
+      expect(infoPlist).toMatch(new RegExp(`<key>NS${resourceName}UsageDescription</key>\\s*<string>Beepmark `))
+    }
+  )
 
   it('declares RECORD_AUDIO but not CAMERA, which would make the camera app need a runtime grant', () => {
     expect(androidManifest).toContain('android.permission.RECORD_AUDIO')
@@ -38,7 +43,14 @@ describe("Xcode's release check", () => {
     if (envFileText !== null) writeFileSync(join(projectDirectory, '.env.production'), envFileText)
     const { status, stderr } = spawnSync('ios/check-release-configuration.sh', {
       encoding: 'utf8',
-      env: { PATH: process.env.PATH, SRCROOT, CONFIGURATION: 'Release', PLATFORM_NAME: 'iphoneos', DEVELOPMENT_TEAM: 'ABCDE12345', ...buildSettings }
+      env: {
+        PATH: process.env.PATH,
+        SRCROOT,
+        CONFIGURATION: 'Release',
+        PLATFORM_NAME: 'iphoneos',
+        DEVELOPMENT_TEAM: 'ABCDE12345',
+        ...buildSettings
+      }
     })
     rmSync(projectDirectory, { recursive: true })
     return { status, stderr }
@@ -52,7 +64,11 @@ describe("Xcode's release check", () => {
   })
 
   it.each([
-    null, 'API_URL=', 'API_URL=http://api.example.com', '# API_URL=https://api.example.com', 'API_URL=https://a.example\nAPI_URL=http://b.example'
+    null,
+    'API_URL=',
+    'API_URL=http://api.example.com',
+    '# API_URL=https://api.example.com',
+    'API_URL=https://a.example\nAPI_URL=http://b.example'
   ])('refuses the file %j', envFileText => {
     expect(runReleaseCheck(envFileText)).toEqual({ status: 1, stderr: expect.stringContaining('API_URL') })
   })

@@ -5,7 +5,14 @@ const PROTOTYPES = { Array: Array.prototype, TypedArray: Object.getPrototypeOf(U
 
 // Node's host globals that neither React Native nor Expo defines. Only Expo's own Metro configuration adds the streams.
 const MISSING_HOST_GLOBALS = [
-  'BroadcastChannel', 'Buffer', 'CompressionStream', 'DecompressionStream', 'ReadableStream', 'TransformStream', 'WritableStream', 'crypto'
+  'BroadcastChannel',
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'ReadableStream',
+  'TransformStream',
+  'WritableStream',
+  'crypto'
 ]
 
 function removeProperties (object, propertyNames) {
@@ -14,5 +21,7 @@ function removeProperties (object, propertyNames) {
 
 // sql.js, which stands in for the native SQLite, needs WebAssembly.
 removeProperties(globalThis, [...MISSING_GLOBALS.filter(name => name !== 'WebAssembly'), ...MISSING_HOST_GLOBALS])
-for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS)) removeProperties(globalThis[objectName], memberNames)
-for (const [className, methodNames] of Object.entries(MISSING_METHODS)) removeProperties(PROTOTYPES[className], methodNames)
+for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS))
+  removeProperties(globalThis[objectName], memberNames)
+for (const [className, methodNames] of Object.entries(MISSING_METHODS))
+  removeProperties(PROTOTYPES[className], methodNames)

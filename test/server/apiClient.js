@@ -32,7 +32,8 @@ export function sendPhoto (uploadUrl, body) {
 export function createApiClient (baseUrl, credentials) {
   const { accessToken } = credentials
 
-  const pullPage = (since = INITIAL_SINCE) => requestJson('GET', `${baseUrl}/sync/pull?${new URLSearchParams({ since })}`, { accessToken })
+  const pullPage = (since = INITIAL_SINCE) =>
+    requestJson('GET', `${baseUrl}/sync/pull?${new URLSearchParams({ since })}`, { accessToken })
 
   function requestUploadUrl ({ id, sessionId }) {
     const json = { photoId: id, sessionId, contentType: PHOTO_CONTENT_TYPE }

@@ -4,7 +4,10 @@ import { ERROR_STATUSES, errorSchema } from '@beepmark/protocol'
 
 /** Asserts that `response` is exactly `{ code, message }`, with the status that belongs to `expectedCode`. */
 export function assertError (response, expectedCode) {
-  assert.deepEqual({ status: response.status, code: response.body.code }, { status: ERROR_STATUSES[expectedCode], code: expectedCode })
+  assert.deepEqual(
+    { status: response.status, code: response.body.code },
+    { status: ERROR_STATUSES[expectedCode], code: expectedCode }
+  )
   errorSchema.strict().parse(response.body)
 }
 

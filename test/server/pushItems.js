@@ -39,7 +39,14 @@ export function buildLinkedUpserts () {
   const firearm = buildUpsert('firearm')
   const session = buildUpsert('session', { firearmId: firearm.entityId })
   const sessionId = session.entityId
-  return { firearm, drill: buildUpsert('drill'), routine: buildUpsert('routine'), session, run: buildUpsert('run', { sessionId }), photo: buildUpsert('photo', { sessionId }) }
+  return {
+    firearm,
+    drill: buildUpsert('drill'),
+    routine: buildUpsert('routine'),
+    session,
+    run: buildUpsert('run', { sessionId }),
+    photo: buildUpsert('photo', { sessionId })
+  }
 }
 
 /** Bytes that pass the server's JPEG signature check and differ on each call. */

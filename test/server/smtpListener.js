@@ -11,13 +11,22 @@ export async function startSmtpListener () {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo: ({ address }, session, done) => done(address === REFUSED_EMAIL ? new Error(`No mailbox for ${address}`) : null),
+    onRcptTo: ({ address }, session, done) =>
+      done(address === REFUSED_EMAIL ? new Error(`No mailbox for ${address}`) : null),
     async onData (stream, { envelope }, done) {
-      messages.push({ sender: envelope.mailFrom.address, recipients: envelope.rcptTo.map(({ address }) => address), text: await text(stream) })
+      messages.push({
+        sender: envelope.mailFrom.address,
+        recipients: envelope.rcptTo.map(({ address }) => address),
+        text: await text(stream)
+      })
       done()
     }
   })
   const socketServer = smtpServer.listen(0, '127.0.0.1')
   await once(socketServer, 'listening')
-  return { url: `smtp://127.0.0.1:${socketServer.address().port}`, messages, close: () => new Promise(resolve => smtpServer.close(resolve)) }
+  return {
+    url: `smtp://127.0.0.1:${socketServer.address().port}`,
+    messages,
+    close: () => new Promise(resolve => smtpServer.close(resolve))
+  }
 }

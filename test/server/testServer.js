@@ -27,7 +27,8 @@ export async function startTestServer (options) {
   const { url, database } = server
 
   /** Returns `{ accessToken, refreshToken, user }` of a new device; of a new user too if `email` is omitted. */
-  const signIn = (email = `${randomUUID()}@example.com`) => requestJson('POST', `${url}/dev/test-login`, { json: { email } })
+  const signIn = (email = `${randomUUID()}@example.com`) =>
+    requestJson('POST', `${url}/dev/test-login`, { json: { email } })
 
   return {
     url,
@@ -37,10 +38,12 @@ export async function startTestServer (options) {
     signIn,
     createClient: async email => createApiClient(url, await signIn(email)),
     /** Starts a production server process that shares the database, the photos and the tokens. The caller stops it. */
-    startReplica: variables => startServerProcess({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory, ...variables }),
+    startReplica: variables =>
+      startServerProcess({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory, ...variables }),
     /** Likewise, but in this process, with `overrides` for startDevServer. The caller closes it. */
     startDevReplica: startInstance,
-    readSignInCode: async email => (await requestJson('GET', `${url}/dev/sign-in-code?${new URLSearchParams({ email })}`)).code,
+    readSignInCode: async email =>
+      (await requestJson('GET', `${url}/dev/sign-in-code?${new URLSearchParams({ email })}`)).code,
     rotateSyncEpoch: () => rotateSyncEpoch(database),
     close: () => server.close().finally(removeData)
   }

@@ -2,4 +2,12 @@
 export { getSampleCount, normalizePeak } from './levels.js'
 export { mixSignal, splitIntoBuffers } from './mix.js'
 export { createRandomGenerator } from './random.js'
-export { createDampedSine, createImpulse, createNoise, createReverberantShot, createTone, createVowel, createWind } from './sounds.js'
+export {
+  createDampedSine,
+  createImpulse,
+  createNoise,
+  createReverberantShot,
+  createTone,
+  createVowel,
+  createWind
+} from './sounds.js'

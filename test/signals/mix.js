@@ -18,5 +18,7 @@ export function mixSignal ({ sampleRate, durationMs, sounds = [], noiseDb = -60,
 /** Splits `signal` into consecutive views of `bufferLength` samples; the last may be shorter. */
 export function splitIntoBuffers (signal, bufferLength) {
   const bufferCount = Math.ceil(signal.length / bufferLength)
-  return Array.from({ length: bufferCount }, (_, index) => signal.subarray(index * bufferLength, (index + 1) * bufferLength))
+  return Array.from({ length: bufferCount }, (_, index) =>
+    signal.subarray(index * bufferLength, (index + 1) * bufferLength)
+  )
 }

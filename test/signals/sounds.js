@@ -35,7 +35,10 @@ export function createTone ({ sampleRate, frequencyHz, durationMs, peakDb = -12,
 /** A clap or trigger click: noise that starts at the first sample and decays with the time constant `decayMs`. */
 export function createImpulse ({ sampleRate, peakDb = -6, decayMs = 6, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed)
-  return normalizePeak(generateSamples(sampleRate, 10 * decayMs, timeMs => getNextRandom() * exp(-timeMs / decayMs)), peakDb)
+  return normalizePeak(
+    generateSamples(sampleRate, 10 * decayMs, timeMs => getNextRandom() * exp(-timeMs / decayMs)),
+    peakDb
+  )
 }
 
 /** A knock or a ringing click: one resonance that decays with the time constant `decayMs`. */
@@ -50,7 +53,11 @@ export function createDampedSine ({ sampleRate, peakDb = -6, frequencyHz = 1000,
  */
 export function createReverberantShot ({ sampleRate, peakDb = 6, rt60Ms = 1000, tailDb = -10, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed + 1)
-  const decay = generateSamples(sampleRate, rt60Ms, timeMs => getNextRandom() * min(1, timeMs / 10) * getAmplitude(-60 * timeMs / rt60Ms))
+  const decay = generateSamples(
+    sampleRate,
+    rt60Ms,
+    timeMs => getNextRandom() * min(1, timeMs / 10) * getAmplitude((-60 * timeMs) / rt60Ms)
+  )
   const tail = normalizePeak(applyLowPass(decay, sampleRate, 3000), tailDb)
   const direct = createImpulse({ sampleRate, peakDb: 0, seed })
   return normalizePeak(tail.map((sample, index) => sample + (direct[index] ?? 0)), peakDb)
@@ -67,7 +74,8 @@ export function createWind ({ sampleRate, durationMs, peakDb = -10, seed = 1 }) 
 export function createVowel ({ sampleRate, durationMs = 220, pitchHz = 140, peakDb = -12 }) {
   return normalizePeak(generateSamples(sampleRate, durationMs, timeMs => {
     let sum = 0
-    for (let harmonic = 1; harmonic * pitchHz < 3000; harmonic++) sum += sin(2 * PI * harmonic * pitchHz * timeMs / 1000) / harmonic
+    for (let harmonic = 1; harmonic * pitchHz < 3000; harmonic++)
+      sum += sin((2 * PI * harmonic * pitchHz * timeMs) / 1000) / harmonic
     return sum * min(1, timeMs / 25, (durationMs - timeMs) / 60)
   }), peakDb)
 }

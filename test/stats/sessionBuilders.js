@@ -6,12 +6,24 @@ const NOW_MS = Date.now()
 
 export const getPastDate = ageInDays => new Date(NOW_MS - ageInDays * DAY_MS).toISOString()
 
-/** Builds `{ sessions, runs }` from descriptions `{ ageInDays, runs, ...sessionFields }`, where a run is its shot times or its fields. */
+/**
+ * Builds `{ sessions, runs }` from descriptions `{ ageInDays, runs, ...sessionFields }`, where a run is its shot times
+ * or its fields.
+ */
 export function buildSessions (descriptions) {
-  const sessions = descriptions.map(({ ageInDays = 0, runs, ...fields }) => buildSession({ date: getPastDate(ageInDays), ...fields }))
+  const sessions = descriptions.map(({ ageInDays = 0, runs, ...fields }) =>
+    buildSession({ date: getPastDate(ageInDays), ...fields })
+  )
   const runs = sessions.flatMap((session, sessionIndex) => descriptions[sessionIndex].runs.map((run, runIndex) => {
     const { timesMs = [], ...fields } = Array.isArray(run) ? { timesMs: run } : run
-    return { ...buildRun({ sessionId: session.id, beepAt: new Date(Date.parse(session.date) + runIndex).toISOString(), timesMs }), ...fields }
+    return {
+      ...buildRun({
+        sessionId: session.id,
+        beepAt: new Date(Date.parse(session.date) + runIndex).toISOString(),
+        timesMs
+      }),
+      ...fields
+    }
   }))
   return { sessions, runs }
 }

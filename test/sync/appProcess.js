@@ -32,7 +32,11 @@ export function createAppProcess (devicePlatform) {
     platform: {
       ...devicePlatform,
       ...guardMethods(devicePlatform, { reads: [], steps: ['fetch'] }),
-      sqlite: { ...sqlite, open: async name => guardMethods(await sqlite.open(name), { reads: ['query', 'close'], steps: ['executeBatch'] }) },
+      sqlite: {
+        ...sqlite,
+        open: async name =>
+          guardMethods(await sqlite.open(name), { reads: ['query', 'close'], steps: ['executeBatch'] })
+      },
       files: guardMethods(devicePlatform.files, {
         reads: ['getUri', 'readBytes', 'listFiles'],
         steps: ['writeBytes', 'importFile', 'remove', 'removeTemporaryFiles']

@@ -12,10 +12,17 @@ export const DEFAULT_EMAIL = 'shooter@example.com'
 
 /**
  * A phone that runs the app's real store against `server`, the mock or a real one. Its storage outlives `restartApp()`,
- * and its wall clock is the server's fake clock plus `clockSkewMs`. It syncs on `syncNow()` only, unless `hasTriggers` is set.
+ * and its wall clock is the server's fake clock plus `clockSkewMs`. It syncs on `syncNow()` only, unless `hasTriggers`
+ * is set.
  */
-export async function createTestDevice (server, { email = DEFAULT_EMAIL, isSignedIn = true, hasTriggers = false, ...platformOverrides } = {}) {
-  const { clock = { getTime: Date.now, getMonotonicTime: () => performance.now() }, timers = { setTimeout, clearTimeout } } = server
+export async function createTestDevice (
+  server,
+  { email = DEFAULT_EMAIL, isSignedIn = true, hasTriggers = false, ...platformOverrides } = {}
+) {
+  const {
+    clock = { getTime: Date.now, getMonotonicTime: () => performance.now() },
+    timers = { setTimeout, clearTimeout }
+  } = server
   const platform = createFakePlatform({
     apiUrl: server.url,
     fetch: server.fetch ?? fetch,
@@ -48,30 +55,42 @@ export async function createTestDevice (server, { email = DEFAULT_EMAIL, isSigne
     getSyncSummary: () => getSyncSummary(device.getDatabase()),
     getRecord: (entity, id) => device.getDatabase().getRecord(entity, id),
     readTable: tableName => device.getDatabase().query(`SELECT * FROM ${tableName}`),
-    saveRecord: (entity, fields) => device.dispatch(runTransaction(transaction => transaction.saveRecord(entity, fields))),
-    deleteRecord: (entity, record) => device.dispatch(runTransaction(transaction => transaction.deleteRecord(entity, record))),
+    saveRecord: (entity, fields) =>
+      device.dispatch(runTransaction(transaction => transaction.saveRecord(entity, fields))),
+    deleteRecord: (entity, record) =>
+      device.dispatch(runTransaction(transaction => transaction.deleteRecord(entity, record))),
     getPhotoPath: photoId => getPhotoPath(device.getDatabase().userId, photoId),
 
     /** Every non-deleted record, by entity and in order of id. */
     async readLog () {
-      const recordLists = await Promise.all(ENTITIES.map(entity => device.getDatabase().findRecords(entity, '1 ORDER BY id')))
+      const recordLists = await Promise.all(
+        ENTITIES.map(entity => device.getDatabase().findRecords(entity, '1 ORDER BY id'))
+      )
       return Object.fromEntries(ENTITIES.map((entity, index) => [entity, recordLists[index]]))
     },
 
     /** Saves a session with `runCount` runs, and returns `{ session, runs }`. */
-    addSession: ({ runCount = 1, ...fields } = {}) => device.dispatch(runTransaction(transaction => {
-      const [session] = transaction.insertRecords('session', [buildSession(fields)])
-      const runs = transaction.insertRecords('run', Array.from({ length: runCount }, () => buildRun({ sessionId: session.id })))
-      return { session, runs }
-    })),
+    addSession: ({ runCount = 1, ...fields } = {}) =>
+      device.dispatch(
+        runTransaction(transaction => {
+          const [session] = transaction.insertRecords('session', [buildSession(fields)])
+          const runs = transaction.insertRecords(
+            'run',
+            Array.from({ length: runCount }, () => buildRun({ sessionId: session.id }))
+          )
+          return { session, runs }
+        })
+      ),
 
     async addPhoto (sessionId, bytes = buildJpegBytes()) {
       const id = platform.createId()
       await platform.files.writeBytes(device.getPhotoPath(id), bytes)
-      return device.dispatch(runTransaction(transaction => {
-        savePhotoFile(transaction, id)
-        return transaction.saveRecord('photo', { id, sessionId, width: 2048, height: 1536 })
-      }))
+      return device.dispatch(
+        runTransaction(transaction => {
+          savePhotoFile(transaction, id)
+          return transaction.saveRecord('photo', { id, sessionId, width: 2048, height: 1536 })
+        })
+      )
     }
   }
 

@@ -3,7 +3,23 @@ import fc from 'fast-check'
 
 import { applyShots } from '../../src/domain/shots.js'
 
-const DIFFICULT_TEXTS = ['=1+1', "'quoted", "'=1", '-', 'n/a', '.40', '2-2-2', '1911', 'Date', 'Total', 'a;b', 'a,"b"', 'Česká 🎯', 'a  b', 'A  B']
+const DIFFICULT_TEXTS = [
+  '=1+1',
+  "'quoted",
+  "'=1",
+  '-',
+  'n/a',
+  '.40',
+  '2-2-2',
+  '1911',
+  'Date',
+  'Total',
+  'a;b',
+  'a,"b"',
+  'Česká 🎯',
+  'a  b',
+  'A  B'
+]
 const START_TIME_MS = Date.UTC(2026, 2, 28)
 
 const createId = number => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
@@ -14,7 +30,9 @@ const text = fc.oneof(
   fc.string({ unit: fc.constantFrom(...'\'"=+-@,;|\t\n 1.é'), maxLength: 8 }),
   fc.string({ unit: 'grapheme-composite', maxLength: 8 }))
 const name = text.filter(value => value.trim() !== '')
-const timestamp = createIntegerArbitrary(0, 2 * 86_400_000).map(offsetMs => new Date(START_TIME_MS + offsetMs).toISOString())
+const timestamp = createIntegerArbitrary(0, 2 * 86_400_000).map(offsetMs =>
+  new Date(START_TIME_MS + offsetMs).toISOString()
+)
 const timeMs = createIntegerArbitrary(0, LIMITS.maxRunMs)
 const shotNumbers = fc.array(createIntegerArbitrary(2, 12), { maxLength: 3 })
 
@@ -28,8 +46,14 @@ const drillStructure = {
 const shot = fc.record({ id: fc.uuid(), timeMs, removed: fc.constantFrom(false, false, false, true) })
 const timedResult = fc.tuple(fc.constantFrom('complete', 'complete', 'aborted'), fc.array(shot, { maxLength: 6 }))
   .map(([status, shots]) => applyShots({ status }, shots))
-const typedResult = fc.tuple(timeMs, timeMs, fc.constantFrom({}, { firstShotMs: null }, { totalMs: null }))
-  .map(([a, b, omittedTimes]) => ({ status: 'complete', firstShotMs: Math.min(a, b), totalMs: Math.max(a, b), ...omittedTimes }))
+const typedResult = fc
+  .tuple(timeMs, timeMs, fc.constantFrom({}, { firstShotMs: null }, { totalMs: null }))
+  .map(([a, b, omittedTimes]) => ({
+    status: 'complete',
+    firstShotMs: Math.min(a, b),
+    totalMs: Math.max(a, b),
+    ...omittedTimes
+  }))
 
 const run = fc.tuple(fc.oneof(timedResult, timedResult, typedResult), fc.record({
   ...drillStructure,
@@ -52,21 +76,31 @@ const session = fc.record({
   date: timestamp,
   location: text,
   notes: text,
-  setup: fc.record({ ...drillStructure, distance: createIntegerArbitrary(1, 50), isParOnly: fc.boolean() }, { requiredKeys: [] }),
+  setup: fc.record(
+    { ...drillStructure, distance: createIntegerArbitrary(1, 50), isParOnly: fc.boolean() },
+    { requiredKeys: [] }
+  ),
   // Each list of runs becomes one session, so two lists give two sessions that differ in nothing else.
   runLists: fc.array(fc.array(run, { maxLength: 4 }), { minLength: 1, maxLength: 2 })
 })
 
-const firearm = fc.record({ name: fc.oneof(fc.constant('Shadow 2'), name), caliber: name, division: name, archived: fc.boolean() })
+const firearm = fc.record({
+  name: fc.oneof(fc.constant('Shadow 2'), name),
+  caliber: name,
+  division: name,
+  archived: fc.boolean()
+})
 
 /** Logs as `{ firearm, session, run }`, each a list of fields for `insertRecords`. Every firearm has a session. */
-export const logArbitrary = fc.tuple(fc.array(firearm, { maxLength: 3 }), fc.array(session, { minLength: 1, maxLength: 4 }))
+export const logArbitrary = fc
+  .tuple(fc.array(firearm, { maxLength: 3 }), fc.array(session, { minLength: 1, maxLength: 4 }))
   .map(([firearmFields, sessionFields]) => {
     let idCount = 0
     const addId = fields => ({ ...fields, id: createId(++idCount) })
     const firearms = firearmFields.map(addId)
     const sessions = sessionFields.flatMap(fields =>
-      fields.runLists.map(runs => addId({ ...fields, runs, firearmId: firearms[fields.firearmIndex]?.id })))
+      fields.runLists.map(runs => addId({ ...fields, runs, firearmId: firearms[fields.firearmIndex]?.id }))
+    )
     return {
       firearm: firearms.filter(({ id }) => sessions.some(({ firearmId }) => firearmId === id)),
       session: sessions,

@@ -23,6 +23,7 @@ export async function exportText ({ dispatch, platform }, filter, taskOptions) {
 /** Empties a test store, which is much faster than creating another. */
 export function clearLog ({ database }) {
   return database.runTransaction(transaction => {
-    for (const tableName of ['firearms', 'sessions', 'runs', 'outbox']) transaction.executeSql(`DELETE FROM ${tableName}`)
+    for (const tableName of ['firearms', 'sessions', 'runs', 'outbox'])
+      transaction.executeSql(`DELETE FROM ${tableName}`)
   })
 }

@@ -14,7 +14,9 @@ function findStartToneOnset (samples) {
   const onsetIndex = samples.findIndex(sample => Math.abs(sample) > 0.001)
   const toneSamples = samples.subarray(onsetIndex, onsetIndex + getSampleCount(FREQUENCY_WINDOW_MS, SAMPLE_RATE))
   const cycleCount = toneSamples.filter((sample, index) => sample >= 0 && toneSamples[index - 1] < 0).length
-  return Math.abs(cycleCount * 1000 / FREQUENCY_WINDOW_MS - START_TONE.frequencyHz) < FREQUENCY_TOLERANCE_HZ ? onsetIndex : -1
+  return Math.abs((cycleCount * 1000) / FREQUENCY_WINDOW_MS - START_TONE.frequencyHz) < FREQUENCY_TOLERANCE_HZ
+    ? onsetIndex
+    : -1
 }
 
 /**
@@ -28,11 +30,16 @@ export function createAudioScene ({ simulation, clock }) {
 
   const getCurrentIndex = () => getSampleCount(clock.getMonotonicTime(), SAMPLE_RATE)
 
-  function scheduleScript ({ clapTimesMs = [], peakDb = DEFAULT_SCRIPT.peakDb, recording, recordingStartMs = 0 }, originIndex) {
+  function scheduleScript (
+    { clapTimesMs = [], peakDb = DEFAULT_SCRIPT.peakDb, recording, recordingStartMs = 0 },
+    originIndex
+  ) {
     function scheduleSound (timeMs, samples) {
       sounds.push({ startIndex: originIndex + getSampleCount(timeMs, SAMPLE_RATE), samples, isScripted: true })
     }
-    clapTimesMs.forEach((timeMs, index) => scheduleSound(timeMs, createImpulse({ sampleRate: SAMPLE_RATE, peakDb, seed: index + 1 })))
+    clapTimesMs.forEach((timeMs, index) =>
+      scheduleSound(timeMs, createImpulse({ sampleRate: SAMPLE_RATE, peakDb, seed: index + 1 }))
+    )
     if (recording) scheduleSound(recordingStartMs, recording)
   }
 
@@ -42,12 +49,18 @@ export function createAudioScene ({ simulation, clock }) {
     queueScripts (scripts) { queuedScripts.push(...scripts) },
     playScript (script) { scheduleScript(script, getCurrentIndex()) },
 
-    /** Schedules a tone from the speaker and, after a start tone, the next script. Returns the function that stops the tone. */
+    /**
+     * Schedules a tone from the speaker and, after a start tone, the next script. Returns the function that stops the
+     * tone.
+     */
     playTone (toneSamples, volume) {
       const { latencyMs, isBeepMuted } = simulation.getConditions()
       const requestIndex = getCurrentIndex()
       const gain = isBeepMuted ? 0 : volume * SPEAKER_TO_MICROPHONE_GAIN
-      const tone = { startIndex: requestIndex + getSampleCount(latencyMs, SAMPLE_RATE), samples: toneSamples.map(sample => sample * gain) }
+      const tone = {
+        startIndex: requestIndex + getSampleCount(latencyMs, SAMPLE_RATE),
+        samples: toneSamples.map(sample => sample * gain)
+      }
       sounds.push(tone)
 
       const onsetIndex = findStartToneOnset(toneSamples)
@@ -63,7 +76,12 @@ export function createAudioScene ({ simulation, clock }) {
 
     /** Mixes `durationMs` of the timeline from `startIndex` over the noise floor, clipped to full scale. */
     renderBuffer (startIndex, durationMs) {
-      const buffer = createNoise({ sampleRate: SAMPLE_RATE, durationMs, peakDb: simulation.getConditions().noiseDb, seed: startIndex })
+      const buffer = createNoise({
+        sampleRate: SAMPLE_RATE,
+        durationMs,
+        peakDb: simulation.getConditions().noiseDb,
+        seed: startIndex
+      })
       sounds = sounds.filter(sound => sound.startIndex + sound.samples.length > startIndex)
       for (const sound of sounds) {
         const offset = sound.startIndex - startIndex

@@ -1,7 +1,9 @@
 import captureProcessorUrl from './captureProcessor.js?url&no-inline'
 import { BUFFER_DURATION_MS } from './format.js'
 
-const CONSTRAINTS = { audio: { channelCount: 1, echoCancellation: false, noiseSuppression: false, autoGainControl: false } }
+const CONSTRAINTS = {
+  audio: { channelCount: 1, echoCancellation: false, noiseSuppression: false, autoGainControl: false }
+}
 
 function stopTracks (mediaStream) {
   for (const track of mediaStream.getTracks()) track.stop()

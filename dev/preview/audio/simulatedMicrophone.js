@@ -4,7 +4,9 @@ import { BUFFER_DURATION_MS, SAMPLE_RATE } from './format.js'
 const MAX_JITTER_MS = 30
 const BUFFER_LENGTH = getSampleCount(BUFFER_DURATION_MS, SAMPLE_RATE)
 
-/** A microphone that records `audioScene`. The clock decides which buffers are due, so a late timer loses no samples. */
+/**
+ * A microphone that records `audioScene`. The clock decides which buffers are due, so a late timer loses no samples.
+ */
 export function createSimulatedMicrophone ({ simulation, audioScene, timers }) {
   const openStreams = new Set()
 

@@ -12,13 +12,22 @@ export function SystemSettingsSheet ({ simulation, onClose }) {
       {microphoneSource === 'real' && (
         <>
           <p>The computer&apos;s microphone also needs permission in the browser&apos;s site settings.</p>
-          <button type="button" onClick={() => grantPermission({ permission: 'granted', microphoneSource: 'simulated' })}>
+          <button
+            type="button"
+            onClick={() => grantPermission({ permission: 'granted', microphoneSource: 'simulated' })}
+          >
             Use simulated microphone
           </button>
         </>
       )}
-      <button type="button" onClick={() => grantPermission({ permission: 'granted' })}>Allow microphone</button>
-      {isPhotoAccessDenied && <button type="button" onClick={() => grantPermission({ isPhotoAccessDenied: false })}>Allow photos</button>}
+      <button type="button" onClick={() => grantPermission({ permission: 'granted' })}>
+        Allow microphone
+      </button>
+      {isPhotoAccessDenied && (
+        <button type="button" onClick={() => grantPermission({ isPhotoAccessDenied: false })}>
+          Allow photos
+        </button>
+      )}
     </SystemSheet>
   )
 }

@@ -5,7 +5,11 @@ export function DeviceSection ({ bindCondition }) {
 
   return (
     <Section title="Device">
-      <ChoiceField label="Phone call" options={{ none: 'None', ios: 'iOS', android: 'Android' }} {...bindCondition('call')} />
+      <ChoiceField
+        label="Phone call"
+        options={{ none: 'None', ios: 'iOS', android: 'Android' }}
+        {...bindCondition('call')}
+      />
       <div className="checkboxes">
         <CheckboxField label="Airplane mode" {...bindCondition('isAirplaneMode')} />
         <CheckboxField

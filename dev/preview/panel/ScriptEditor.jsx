@@ -40,9 +40,20 @@ export function ScriptEditor ({ controls }) {
       <fieldset hidden={form.type !== 'claps'}>
         <label className="field">
           <span>Claps at (s)</span>
-          <input type="text" value={form.clapTimesText} onChange={event => updateForm({ clapTimesText: event.target.value })} />
+          <input
+            type="text"
+            value={form.clapTimesText}
+            onChange={event => updateForm({ clapTimesText: event.target.value })}
+          />
         </label>
-        <RangeField label="Clap level" unit="dB" min={-50} max={0} value={form.peakDb} onChange={peakDb => updateForm({ peakDb })} />
+        <RangeField
+          label="Clap level"
+          unit="dB"
+          min={-50}
+          max={0}
+          value={form.peakDb}
+          onChange={peakDb => updateForm({ peakDb })}
+        />
       </fieldset>
       <fieldset hidden={form.type !== 'wav'}>
         <label className="field">

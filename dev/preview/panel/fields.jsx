@@ -40,7 +40,13 @@ export function RangeField ({ label, unit, value, onChange, ...limits }) {
   return (
     <div className="field">
       <span>{label}</span>
-      <input type="range" aria-label={label} {...limits} value={value} onChange={event => onChange(event.target.valueAsNumber)} />
+      <input
+        type="range"
+        aria-label={label}
+        {...limits}
+        value={value}
+        onChange={event => onChange(event.target.valueAsNumber)}
+      />
       <span className="value">{value} {unit}</span>
     </div>
   )

@@ -9,7 +9,9 @@ export function createAppState ({ simulation }) {
     isActive,
     subscribe (listener) {
       const notifyListener = skipRepeats(listener, isActive())
-      const unsubscribeCallbacks = [appState, simulation].map(source => source.subscribe(() => notifyListener(isActive())))
+      const unsubscribeCallbacks = [appState, simulation].map(source =>
+        source.subscribe(() => notifyListener(isActive()))
+      )
       return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe())
     }
   }

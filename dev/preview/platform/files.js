@@ -72,7 +72,9 @@ export function createFiles ({ simulation }) {
     },
 
     async remove (path) {
-      await resolvePath(path).then(({ directory, name }) => directory.removeEntry(name, { recursive: true })).catch(ignoreNotFound)
+      await resolvePath(path)
+        .then(({ directory, name }) => directory.removeEntry(name, { recursive: true }))
+        .catch(ignoreNotFound)
     },
 
     async writeTemporaryFile (fileName, text) {

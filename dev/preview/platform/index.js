@@ -18,7 +18,9 @@ import { timers } from './timers.js'
 import { createTonePlayer } from './tonePlayer.js'
 import { viewCapture } from './viewCapture.js'
 
-/** Builds the platform object of docs/platform.md from browser stand-ins and the adapters that also run in a browser. */
+/**
+ * Builds the platform object of docs/platform.md from browser stand-ins and the adapters that also run in a browser.
+ */
 export function createPreviewPlatform ({ apiUrl, simulation, audioScene, simulatedMicrophone }) {
   return {
     apiUrl,

@@ -5,6 +5,8 @@ import { createEmbeddedFontCss } from '../fonts.js'
 export const viewCapture = {
   async capturePng (viewRef, { widthPx, heightPx }) {
     const fontEmbedCSS = await createEmbeddedFontCss()
-    return URL.createObjectURL(await toBlob(viewRef.current, { canvasWidth: widthPx, canvasHeight: heightPx, pixelRatio: 1, fontEmbedCSS }))
+    return URL.createObjectURL(
+      await toBlob(viewRef.current, { canvasWidth: widthPx, canvasHeight: heightPx, pixelRatio: 1, fontEmbedCSS })
+    )
   }
 }

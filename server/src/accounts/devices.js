@@ -27,17 +27,22 @@ export function refreshTokens ({ database, signer }, refreshToken) {
       UPDATE devices SET expires_at = now() + $2::interval
       WHERE id = (SELECT device_id FROM refresh_tokens WHERE token_hash = $1) AND expires_at > now()
     `, [tokenHash, IDLE_LIFETIME])
-    const { rows: [device] } = await transaction.query(
+    const {
+      rows: [device]
+    } = await transaction.query(
       'SELECT id, user_id FROM devices JOIN refresh_tokens ON device_id = id WHERE token_hash = $1 AND expires_at > now()',
       [tokenHash]
     )
     assertSignedIn(device)
 
-    await transaction.query(`
+    await transaction.query(
+      `
       DELETE FROM refresh_tokens WHERE device_id = $1 AND token_hash <> $2 AND token_hash NOT IN (
         SELECT token_hash FROM refresh_tokens WHERE device_id = $1 AND predecessor_hash = $2 ORDER BY created_at DESC LIMIT $3
       )
-    `, [device.id, tokenHash, MAX_SUCCESSOR_COUNT - 1])
+    `,
+      [device.id, tokenHash, MAX_SUCCESSOR_COUNT - 1]
+    )
     return issueTokens(transaction, signer, device, tokenHash)
   })
 }
@@ -68,5 +73,8 @@ async function issueTokens (transaction, signer, device, predecessorHash) {
     'INSERT INTO refresh_tokens (token_hash, device_id, predecessor_hash) VALUES ($1, $2, $3)',
     [hashToken(refreshToken), device.id, predecessorHash]
   )
-  return { accessToken: await signer.signToken(ACCESS_TOKEN, { sub: device.user_id, deviceId: device.id }), refreshToken }
+  return {
+    accessToken: await signer.signToken(ACCESS_TOKEN, { sub: device.user_id, deviceId: device.id }),
+    refreshToken
+  }
 }

@@ -4,8 +4,18 @@ import { after, describe, test } from 'node:test'
 import { decodeJwt, UnsecuredJWT } from 'jose'
 
 import {
-  assertError, assertPush, buildDelete, buildJpegBytes, buildLinkedUpserts, dumpDatabase, getTimestamp, listPhotoFiles, sendPhoto,
-  sendRequest, startTestServer, TEST_TOKEN_SECRET
+  assertError,
+  assertPush,
+  buildDelete,
+  buildJpegBytes,
+  buildLinkedUpserts,
+  dumpDatabase,
+  getTimestamp,
+  listPhotoFiles,
+  sendPhoto,
+  sendRequest,
+  startTestServer,
+  TEST_TOKEN_SECRET
 } from '../../../test/server/index.js'
 import { createSigner } from '../signer.js'
 
@@ -34,10 +44,15 @@ describe('tokens', () => {
 
   test('an unsigned token, another secret\'s token and an upload token grant no access', async () => {
     const claims = decodeJwt((await server.signIn()).accessToken)
-    const signToken = async (secret, audience) => (await createSigner(secret)).signToken({ audience, lifetime: '1 hour' }, claims)
+    const signToken = async (secret, audience) =>
+      (await createSigner(secret)).signToken({ audience, lifetime: '1 hour' }, claims)
     assert.equal((await sendPull({ accessToken: await signToken(TEST_TOKEN_SECRET, 'access') })).status, 200)
 
-    const invalidTokens = [new UnsecuredJWT(claims).encode(), await signToken('other', 'access'), await signToken(TEST_TOKEN_SECRET, 'upload')]
+    const invalidTokens = [
+      new UnsecuredJWT(claims).encode(),
+      await signToken('other', 'access'),
+      await signToken(TEST_TOKEN_SECRET, 'upload')
+    ]
     for (const accessToken of invalidTokens) assertError(await sendPull({ accessToken }), 'unauthorized')
   })
 
@@ -54,14 +69,19 @@ describe('tokens', () => {
   test('repeating one refresh keeps a bounded number of successors', async () => {
     const original = await server.signIn()
     await Promise.all(Array.from({ length: 15 }, () => assertRefresh(original)))
-    const { rowCount } = await server.database.query('SELECT FROM refresh_tokens WHERE device_id = $1', [decodeJwt(original.accessToken).deviceId])
+    const { rowCount } = await server.database.query('SELECT FROM refresh_tokens WHERE device_id = $1', [
+      decodeJwt(original.accessToken).deviceId
+    ])
     assert.equal(rowCount, 11)
   })
 
   test('a sign-in expires after 180 idle days, counted from the last refresh', async () => {
     const tokens = await server.signIn()
     const advanceDays = dayCount =>
-      server.database.query('UPDATE devices SET expires_at = expires_at - make_interval(days => $2) WHERE user_id = $1', [tokens.user.id, dayCount])
+      server.database.query(
+        'UPDATE devices SET expires_at = expires_at - make_interval(days => $2) WHERE user_id = $1',
+        [tokens.user.id, dayCount]
+      )
     for (const dayCount of [179, 179]) {
       await advanceDays(dayCount)
       await assertRefresh(tokens)
@@ -123,7 +143,13 @@ describe('account deletion', () => {
   test('leaves no row when it races with pushes', async () => {
     const client = await server.createClient()
     const sendPush = () => client.sendRequest('POST', '/sync/push', { json: Object.values(buildLinkedUpserts()) })
-    const responses = await Promise.all([sendPush(), sendPush(), client.sendRequest('DELETE', '/account'), sendPush(), sendPush()])
+    const responses = await Promise.all([
+      sendPush(),
+      sendPush(),
+      client.sendRequest('DELETE', '/account'),
+      sendPush(),
+      sendPush()
+    ])
 
     for (const response of responses.filter(({ status }) => status > 204)) assertError(response, 'account_deleted')
     assert.ok(!(await dumpDatabase(server)).includes(client.user.id))

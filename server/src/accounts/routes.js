@@ -1,5 +1,10 @@
 import {
-  codeRequestSchema, codeResponseSchema, refreshRequestSchema, refreshResponseSchema, signInRequestSchema, signInResponseSchema
+  codeRequestSchema,
+  codeResponseSchema,
+  refreshRequestSchema,
+  refreshResponseSchema,
+  signInRequestSchema,
+  signInResponseSchema
 } from '@beepmark/protocol'
 
 import { NO_CONTENT_RESPONSE } from '../http/openApi.js'
@@ -21,7 +26,11 @@ export async function registerAccountRoutes (server, { services }) {
 
   server.post('/auth/session', {
     config: { isPublic: true },
-    schema: { summary: 'Sign in with an emailed code', body: signInRequestSchema, response: { 200: signInResponseSchema } }
+    schema: {
+      summary: 'Sign in with an emailed code',
+      body: signInRequestSchema,
+      response: { 200: signInResponseSchema }
+    }
   }, async request => {
     await countRequest(services, 'signInsPerNetwork', getNetwork(request.ip))
     return verifyChallenge(services, request.body, async (transaction, email) => {
@@ -32,7 +41,11 @@ export async function registerAccountRoutes (server, { services }) {
 
   server.post('/auth/refresh', {
     config: { isPublic: true },
-    schema: { summary: 'Exchange a refresh token for new tokens', body: refreshRequestSchema, response: { 200: refreshResponseSchema } }
+    schema: {
+      summary: 'Exchange a refresh token for new tokens',
+      body: refreshRequestSchema,
+      response: { 200: refreshResponseSchema }
+    }
   }, request => refreshTokens(services, request.body.refreshToken))
 
   server.delete('/auth/session', {
@@ -48,7 +61,9 @@ export async function registerAccountRoutes (server, { services }) {
     const { userId } = request.device
     await deleteUser(services, userId)
     // The account is already deleted, so a failure here is left to the maintenance task.
-    await processRemoval(services, getUserKey(userId)).catch(error => request.log.warn({ err: error }, 'photo removal deferred'))
+    await processRemoval(services, getUserKey(userId)).catch(error =>
+      request.log.warn({ err: error }, 'photo removal deferred')
+    )
     return reply.code(204).send()
   })
 }

@@ -18,9 +18,12 @@ export async function createChallenge (services, email) {
   try {
     await mailer.sendSignInCode({ email, code, lifetimeMinutes: LIFETIME_MINUTES })
   } catch (cause) {
-    // Retries during a mail outage must not lock the address out. No challenge is stored, so they allow no extra attempts.
+    // Retries during a mail outage must not lock the address out. No challenge is stored, so they allow no extra
+    // attempts.
     await revertRequestCount(services, 'codesPerEmail', email)
-    throw cause instanceof ApiError ? cause : new ApiError('mail_unavailable', 'The sign-in mail was not sent; retry later.', { cause })
+    throw cause instanceof ApiError
+      ? cause
+      : new ApiError('mail_unavailable', 'The sign-in mail was not sent; retry later.', { cause })
   }
 
   await database.query(
@@ -43,7 +46,10 @@ export async function verifyChallenge ({ database, signer }, { challengeId, code
     `, [challengeId, MAX_ATTEMPT_COUNT, signer.computeHmac(challengeId, code)])
 
     // Errors are returned, not thrown, so that the attempt is committed.
-    if (!challenge) return { error: new ApiError('code_expired', 'The code is expired, used or out of attempts; request a new one.') }
+    if (!challenge)
+      return {
+        error: new ApiError('code_expired', 'The code is expired, used or out of attempts; request a new one.')
+      }
     if (!challenge.is_correct) return { error: new ApiError('code_incorrect', 'The code is incorrect.') }
 
     await transaction.query('DELETE FROM sign_in_challenges WHERE id = $1', [challengeId])

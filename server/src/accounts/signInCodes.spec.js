@@ -15,10 +15,13 @@ async function requestChallenge (email = `${randomUUID()}@example.com`) {
 }
 
 const submitCode = json => sendRequest('POST', `${server.url}/auth/session`, { json })
-const submitIncorrectCode = challenge => submitCode({ ...challenge, code: challenge.code === '00000000' ? '11111111' : '00000000' })
+const submitIncorrectCode = challenge =>
+  submitCode({ ...challenge, code: challenge.code === '00000000' ? '11111111' : '00000000' })
 
 test('the first sign-in creates the account, and letter case and spaces lead to the same one', async () => {
-  const { user } = signInResponseSchema.parse((await submitCode(await requestChallenge('range.officer@example.com'))).body)
+  const { user } = signInResponseSchema.parse(
+    (await submitCode(await requestChallenge('range.officer@example.com'))).body
+  )
   assert.deepEqual([user.email, user.displayName], ['range.officer@example.com', 'range.officer'])
 
   const { challengeId, code } = await requestChallenge('  Range.Officer@EXAMPLE.com ')
@@ -59,7 +62,10 @@ test('concurrent guesses share five attempts, after which the correct code fails
 test('a code lasts ten minutes', async () => {
   async function submitAfter (delay) {
     const challenge = await requestChallenge()
-    await server.database.query('UPDATE sign_in_challenges SET expires_at = expires_at - $2::interval WHERE id = $1', [challenge.challengeId, delay])
+    await server.database.query('UPDATE sign_in_challenges SET expires_at = expires_at - $2::interval WHERE id = $1', [
+      challenge.challengeId,
+      delay
+    ])
     return submitCode(challenge)
   }
   assert.equal((await submitAfter('9 minutes')).status, 200)
@@ -76,5 +82,6 @@ test('the database holds neither a code nor a refresh token, so a leaked backup 
   const { refreshToken } = await server.signIn()
   const { code } = await requestChallenge()
   const dump = await dumpDatabase(server)
-  for (const secret of [code, refreshToken]) assert.ok(!dump.includes(secret) && !dump.includes(Buffer.from(secret).toString('hex')))
+  for (const secret of [code, refreshToken])
+    assert.ok(!dump.includes(secret) && !dump.includes(Buffer.from(secret).toString('hex')))
 })

@@ -24,7 +24,9 @@ export function createSmtpMailer ({ smtpUrl, mailFrom }) {
         })
       } catch (cause) {
         const isRecipientRefused = cause.command === 'RCPT TO' && cause.responseCode >= 500
-        throw isRecipientRefused ? new ApiError('email_refused', 'The mail server refused the email address.', { cause }) : cause
+        throw isRecipientRefused
+          ? new ApiError('email_refused', 'The mail server refused the email address.', { cause })
+          : cause
       }
     }
   }

@@ -11,17 +11,24 @@ export const DEFAULT_THROTTLE_LIMITS = {
 
 /** Counts a request by `subject` against the limit `name`, and throws `too_many_requests` past it. */
 export async function countRequest ({ database, signer, throttleLimits }, name, subject) {
-  const { rows: [counter] } = await database.query(`
+  const {
+    rows: [counter]
+  } = await database.query(
+    `
     INSERT INTO throttle_counters AS counter (key_hmac, request_count, expires_at) VALUES ($1, 1, now() + interval '1 hour')
     ON CONFLICT (key_hmac) DO UPDATE SET
       request_count = CASE WHEN counter.expires_at > now() THEN counter.request_count + 1 ELSE 1 END,
       expires_at = CASE WHEN counter.expires_at > now() THEN counter.expires_at ELSE excluded.expires_at END
     RETURNING request_count, ceil(extract(epoch FROM expires_at - now()))::integer AS remaining_seconds
-  `, [signer.computeHmac(name, subject)])
+  `,
+    [signer.computeHmac(name, subject)]
+  )
 
   if (counter.request_count > throttleLimits[name]) {
     const retryAfterSeconds = counter.remaining_seconds
-    throw new ApiError('too_many_requests', `Too many sign-in requests; retry in ${retryAfterSeconds} s.`, { retryAfterSeconds })
+    throw new ApiError('too_many_requests', `Too many sign-in requests; retry in ${retryAfterSeconds} s.`, {
+      retryAfterSeconds
+    })
   }
 }
 
@@ -33,7 +40,9 @@ export async function revertRequestCount ({ database, signer }, name, subject) {
   )
 }
 
-/** The throttle subject of an IP address: itself for IPv4, and its /64 for IPv6, since one client controls a whole /64. */
+/**
+ * The throttle subject of an IP address: itself for IPv4, and its /64 for IPv6, since one client controls a whole /64.
+ */
 export function getNetwork (ipAddress) {
   if (!ipaddr.isValid(ipAddress ?? '')) return 'unknown'
   const address = ipaddr.process(ipAddress)

@@ -14,7 +14,10 @@ after(() => proxiedServer.close().finally(directServer.close))
 beforeEach(() => database.query('DELETE FROM throttle_counters'))
 
 function requestCode (server, forwardedFor, email = `${randomUUID()}@example.com`) {
-  return sendRequest('POST', `${server.url}/auth/code`, { json: { email }, headers: { 'x-forwarded-for': forwardedFor } })
+  return sendRequest('POST', `${server.url}/auth/code`, {
+    json: { email },
+    headers: { 'x-forwarded-for': forwardedFor }
+  })
 }
 
 async function listStatuses (server, getForwardedFor) {
@@ -63,7 +66,8 @@ test('code submissions are limited per IP address across challenges', async () =
 
 test('retries during a mail outage do not use up the address\'s limit', async t => {
   const sendMock = t.mock.method(mailer, 'sendSignInCode', () => Promise.reject(new Error('Connection refused')))
-  for (let attempt = 1; attempt <= 3; attempt++) assertError(await requestCode(directServer, '', 'outage@example.com'), 'mail_unavailable')
+  for (let attempt = 1; attempt <= 3; attempt++)
+    assertError(await requestCode(directServer, '', 'outage@example.com'), 'mail_unavailable')
 
   sendMock.mock.restore()
   assert.equal((await requestCode(directServer, '', 'outage@example.com')).status, 200)

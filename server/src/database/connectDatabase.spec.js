@@ -3,7 +3,14 @@ import { readdir } from 'node:fs/promises'
 import { after, test } from 'node:test'
 
 import {
-  assertError, assertPush, buildLinkedUpserts, createApiClient, createTestDatabase, interruptPush, startDatabaseProxy, startTestServer
+  assertError,
+  assertPush,
+  buildLinkedUpserts,
+  createApiClient,
+  createTestDatabase,
+  interruptPush,
+  startDatabaseProxy,
+  startTestServer
 } from '../../../test/server/index.js'
 import { migrateDatabase } from './migrateDatabase.js'
 
@@ -50,7 +57,10 @@ test('while PostgreSQL restarts, routes answer 503 and never 401, and the server
   assertError(await interruptPush(server.database, sendPush, proxy.stop), 'unavailable')
   assertError(await client.sendRequest('GET', '/health'), 'unavailable')
   assertError(await client.sendRequest('GET', '/sync/pull'), 'unavailable')
-  assertError(await client.sendRequest('POST', '/auth/refresh', { json: { refreshToken: client.refreshToken } }), 'unavailable')
+  assertError(
+    await client.sendRequest('POST', '/auth/refresh', { json: { refreshToken: client.refreshToken } }),
+    'unavailable'
+  )
 
   await proxy.start()
   assert.equal((await client.sendRequest('GET', '/health')).status, 200)
@@ -69,5 +79,8 @@ test('replicas that start together apply each migration once', async t => {
   const { url, drop } = await createTestDatabase()
   t.after(drop)
   const migrationNames = await Promise.all([1, 2, 3, 4].map(() => migrateDatabase(url)))
-  assert.deepEqual(migrationNames.flat().map(name => `${name}.sql`), await readdir(new URL('../../migrations', import.meta.url)))
+  assert.deepEqual(
+    migrationNames.flat().map(name => `${name}.sql`),
+    await readdir(new URL('../../migrations', import.meta.url))
+  )
 })

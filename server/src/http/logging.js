@@ -10,7 +10,10 @@ class RequestLogController extends LogController {
   incomingRequest () {}
 
   requestCompleted (error, request, reply) {
-    reply.log.info({ req: request, res: reply, durationMs: Math.round(reply.elapsedTime), err: error ?? undefined }, 'request completed')
+    reply.log.info(
+      { req: request, res: reply, durationMs: Math.round(reply.elapsedTime), err: error ?? undefined },
+      'request completed'
+    )
   }
 }
 

@@ -44,17 +44,24 @@ export async function openPhotoFile ({ database, photoStore, log }, { userId, ph
 }
 
 async function reserveBytes ({ query, userId }, photoId, byteCount, photoQuota) {
-  const { rows: [usage] } = await query(
+  const {
+    rows: [usage]
+  } = await query(
     'SELECT coalesce(sum(byte_count), 0) AS byte_count FROM photos WHERE user_id = $1 AND id <> $2 AND remote_key IS NOT NULL',
     [userId, photoId]
   )
   if (Number(usage.byte_count) + byteCount > photoQuota.byteCount) {
-    throw new ApiError('quota_exceeded', `The account has reached its quota of ${photoQuota.byteCount} bytes of photos.`)
+    throw new ApiError(
+      'quota_exceeded',
+      `The account has reached its quota of ${photoQuota.byteCount} bytes of photos.`
+    )
   }
   await query('UPDATE photos SET byte_count = $3 WHERE user_id = $1 AND id = $2', [userId, photoId, byteCount])
 }
 
 // A full or detached volume is the operator's to repair, so the client gets a status that it retries.
 function throwStorageError (cause) {
-  throw cause instanceof ApiError ? cause : new ApiError('unavailable', 'Photo storage is full or unavailable; retry later.', { cause })
+  throw cause instanceof ApiError
+    ? cause
+    : new ApiError('unavailable', 'Photo storage is full or unavailable; retry later.', { cause })
 }

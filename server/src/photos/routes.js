@@ -15,7 +15,11 @@ const jpegSchema = z.file().mime(PHOTO_CONTENT_TYPE)
 
 export async function registerPhotoRoutes (server, { services }) {
   server.post('/photos/upload-url', {
-    schema: { summary: 'Get a signed URL for a photo\'s file', body: uploadUrlRequestSchema, response: { 200: uploadUrlResponseSchema } }
+    schema: {
+      summary: "Get a signed URL for a photo's file",
+      body: uploadUrlRequestSchema,
+      response: { 200: uploadUrlResponseSchema }
+    }
   }, async request => {
     const { userId } = request.device
     const { photoId, sessionId } = request.body
@@ -31,7 +35,10 @@ export async function registerPhotoRoutes (server, { services }) {
     schema: { summary: 'Download a photo\'s file', params: photoParamsSchema },
     config: { documentedSchema: { response: { 200: { content: { [PHOTO_CONTENT_TYPE]: { schema: jpegSchema } } } } } }
   }, async (request, reply) => {
-    const { stream, byteCount } = await openPhotoFile(services, { userId: request.device.userId, photoId: request.params.id })
+    const { stream, byteCount } = await openPhotoFile(services, {
+      userId: request.device.userId,
+      photoId: request.params.id
+    })
     return reply.type(PHOTO_CONTENT_TYPE).header('content-length', byteCount).send(stream)
   })
 
@@ -54,7 +61,8 @@ async function registerUploadRoute (server, { services }) {
     config: { isPublic: true, documentedSchema: { consumes: [PHOTO_CONTENT_TYPE], body: jpegSchema } }
   }, async (request, reply) => {
     const claims = await services.signer.verifyToken(UPLOAD_TOKEN, request.query.token)
-    if (claims?.photoId !== request.params.id) throw new ApiError('upload_url_invalid', 'The upload URL is invalid or expired.')
+    if (claims?.photoId !== request.params.id)
+      throw new ApiError('upload_url_invalid', 'The upload URL is invalid or expired.')
 
     await savePhotoFile(services, { userId: claims.sub, photoId: claims.photoId }, readJpegChunks(request.raw))
     return reply.code(204).send()

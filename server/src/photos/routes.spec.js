@@ -8,8 +8,19 @@ import { after, beforeEach, test } from 'node:test'
 import { LIMITS } from '@beepmark/protocol'
 
 import {
-  assertError, assertPush, buildDelete, buildEdit, buildJpegBytes, buildUpsert, createApiClient, getTimestamp, listPhotoFiles, sendPhoto,
-  sendRequest, startTestServer, waitUntil
+  assertError,
+  assertPush,
+  buildDelete,
+  buildEdit,
+  buildJpegBytes,
+  buildUpsert,
+  createApiClient,
+  getTimestamp,
+  listPhotoFiles,
+  sendPhoto,
+  sendRequest,
+  startTestServer,
+  waitUntil
 } from '../../../test/server/index.js'
 import { createFilePhotoStore } from './filePhotoStore.js'
 
@@ -52,7 +63,10 @@ test('an upload sets remoteKey without changing updatedAt, and a second device d
   const { remoteKey, uploadUrl } = await client.requestUploadUrl(photo.payload)
   assert.equal((await sendPhoto(uploadUrl, bytes)).status, 204)
 
-  assert.deepEqual((await secondDevice.pullChanges(nextSince)).map(change => change.payload), [{ ...photo.payload, remoteKey, deleted: false }])
+  assert.deepEqual(
+    (await secondDevice.pullChanges(nextSince)).map(change => change.payload),
+    [{ ...photo.payload, remoteKey, deleted: false }]
+  )
   const { headers, body } = await secondDevice.sendRequest('GET', `/photos/${photo.entityId}/content`)
   assert.deepEqual([headers.get('content-type'), headers.get('cache-control')], ['image/jpeg', 'no-store'])
   assert.deepEqual(body, bytes)
@@ -79,8 +93,14 @@ test('an upload URL is valid for one photo and 15 minutes', async t => {
   const otherPhoto = buildPhoto()
   await assertPush(client, [otherPhoto])
   const { uploadUrl } = await client.requestUploadUrl(photo.payload)
-  assertError(await sendPhoto(uploadUrl.replace(photo.entityId, otherPhoto.entityId), buildJpegBytes()), 'upload_url_invalid')
-  assertError(await sendPhoto(uploadUrl.replace(/token=.*/, `token=${client.accessToken}`), buildJpegBytes()), 'upload_url_invalid')
+  assertError(
+    await sendPhoto(uploadUrl.replace(photo.entityId, otherPhoto.entityId), buildJpegBytes()),
+    'upload_url_invalid'
+  )
+  assertError(
+    await sendPhoto(uploadUrl.replace(/token=.*/, `token=${client.accessToken}`), buildJpegBytes()),
+    'upload_url_invalid'
+  )
 
   t.mock.timers.tick(899_000)
   assert.equal((await sendPhoto(uploadUrl, buildJpegBytes())).status, 204)
@@ -91,7 +111,8 @@ test('an upload URL is valid for one photo and 15 minutes', async t => {
 test('a body that is not a JPEG or exceeds 10 MB is refused and leaves no file', async () => {
   const { uploadUrl } = await client.requestUploadUrl(photo.payload)
   const oversizedBytes = buildJpegBytes(LIMITS.photoByteCount + 1)
-  for (const body of ['', Buffer.from([0xFF, 0xD8]), Buffer.alloc(3_000_000, '<svg>')]) assertError(await sendPhoto(uploadUrl, body), 'invalid_photo')
+  for (const body of ['', Buffer.from([0xff, 0xd8]), Buffer.alloc(3_000_000, '<svg>')])
+    assertError(await sendPhoto(uploadUrl, body), 'invalid_photo')
   assertError(await sendPhoto(uploadUrl, oversizedBytes), 'payload_too_large')
   assertError(await sendPhoto(uploadUrl, Readable.from([oversizedBytes])), 'payload_too_large')
   assertError(await sendRequest('PUT', uploadUrl, { json: {} }), 'invalid_photo')

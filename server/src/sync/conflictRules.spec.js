@@ -37,20 +37,30 @@ describe('updatedAt', () => {
   })
 
   test('a future timestamp is capped at the server\'s clock, so it cannot block later edits', async () => {
-    const { body } = await client.sendRequest('POST', '/sync/push', { json: [buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Ahead' })] })
+    const { body } = await client.sendRequest('POST', '/sync/push', {
+      json: [buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Ahead' })]
+    })
     assert.equal(body.results[0].record.updatedAt, body.serverTime)
-    await assertPush(client, [buildEdit(session, new Date(Date.parse(body.serverTime) + 1).toISOString(), { notes: 'Later' })])
+    await assertPush(client, [
+      buildEdit(session, new Date(Date.parse(body.serverTime) + 1).toISOString(), { notes: 'Later' })
+    ])
   })
 
   test('the comparison precedes the cap, and the cap never decreases the stored value', async () => {
     const storedUpdatedAt = '2500-01-01T00:00:00.000Z'
-    await server.database.query('UPDATE sessions SET updated_at = $2 WHERE id = $1', [session.entityId, storedUpdatedAt])
+    await server.database.query('UPDATE sessions SET updated_at = $2 WHERE id = $1', [
+      session.entityId,
+      storedUpdatedAt
+    ])
     const [{ record }] = await assertPush(client, [buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Ahead' })])
     assert.deepEqual([record.notes, record.updatedAt], ['Ahead', storedUpdatedAt])
   })
 
   test('of two future duplicates in one request the newer wins, although both exceed the cap', async () => {
-    const edits = [buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Newer' }), buildEdit(session, '2998-01-01T00:00:00.000Z', { notes: 'Older' })]
+    const edits = [
+      buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Newer' }),
+      buildEdit(session, '2998-01-01T00:00:00.000Z', { notes: 'Older' })
+    ]
     await assertPush(client, edits, ['applied', 'stale'])
   })
 })
@@ -58,14 +68,21 @@ describe('updatedAt', () => {
 describe('deletes', () => {
   test('a tombstone keeps no text, in the API or in the database', async () => {
     const text = 'private-marker'
-    const textFields = Object.fromEntries(['name', 'caliber', 'division', 'description', 'drillType', 'location', 'notes'].map(key => [key, text]))
+    const textFields = Object.fromEntries(
+      ['name', 'caliber', 'division', 'description', 'drillType', 'location', 'notes'].map(key => [key, text])
+    )
     await assertPush(client, [firearm, drill, session].map(item => buildEdit(item, getTimestamp(1), textFields)))
     assert.ok((await dumpDatabase(server)).includes(text))
 
     await assertPush(client, buildDeletes([firearm, drill, session, run, photo], 2))
     assert.deepEqual((await client.pullChanges()).map(change => change.op), Array(5).fill('delete'))
     assert.deepEqual(await pullRecord(session), { id: session.entityId, updatedAt: getTimestamp(2), deleted: true })
-    assert.deepEqual(await pullRecord(run), { id: run.entityId, sessionId: session.entityId, updatedAt: getTimestamp(2), deleted: true })
+    assert.deepEqual(await pullRecord(run), {
+      id: run.entityId,
+      sessionId: session.entityId,
+      updatedAt: getTimestamp(2),
+      deleted: true
+    })
     assert.ok(!(await dumpDatabase(server)).includes(text))
   })
 
@@ -86,8 +103,10 @@ describe('deletes', () => {
 })
 
 describe('a session deleted on one device while another adds a run', () => {
-  const listRemainingIds = async () => (await client.pullChanges())
-    .filter(change => change.op === 'upsert' && ['session', 'run', 'photo'].includes(change.entity)).map(change => change.entityId)
+  const listRemainingIds = async () =>
+    (await client.pullChanges())
+      .filter(change => change.op === 'upsert' && ['session', 'run', 'photo'].includes(change.entity))
+      .map(change => change.entityId)
 
   test('survives with only the new run when the run arrives first', async () => {
     const newRun = buildUpsert('run', { sessionId: session.entityId })
@@ -135,12 +154,20 @@ describe('a deleted firearm that a session references', () => {
         await assertPush(client, [otherFirearm])
         await assertPush(client, [otherSession])
       }
-      assert.deepEqual(await pullRecord(otherFirearm), { ...otherFirearm.payload, archived: true, updatedAt: getTimestamp(5), deleted: false })
+      assert.deepEqual(await pullRecord(otherFirearm), {
+        ...otherFirearm.payload,
+        archived: true,
+        updatedAt: getTimestamp(5),
+        deleted: false
+      })
     })
   }
 
   test('is deleted once no session references it', async () => {
-    await assertPush(client, [buildDelete(firearm, getTimestamp(2)), buildEdit(session, getTimestamp(1), { firearmId: null })])
+    await assertPush(client, [
+      buildDelete(firearm, getTimestamp(2)),
+      buildEdit(session, getTimestamp(1), { firearmId: null })
+    ])
     assert.equal((await pullRecord(firearm)).deleted, true)
   })
 })

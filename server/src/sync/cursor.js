@@ -11,7 +11,10 @@ export function parseCursor (since) {
   const dateTime = DateTime.fromISO(since.replace(' ', '+'), { zone: 'utc' })
   // Luxon reads a time without a date, such as "12", as today, which would skip all earlier changes.
   if (!dateTime.isValid || !/^[+-]?\d{4}/.test(since)) {
-    throw new ApiError('invalid_request', 'since must be an ISO 8601 date or date and time, such as 2027-01-31T18:00:00Z.')
+    throw new ApiError(
+      'invalid_request',
+      'since must be an ISO 8601 date or date and time, such as 2027-01-31T18:00:00Z.'
+    )
   }
   return new Date(Math.min(Math.max(dateTime.toMillis(), 0), MAX_CURSOR_MS)).toISOString()
 }

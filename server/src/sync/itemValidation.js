@@ -14,7 +14,10 @@ export function parseItem (input) {
   const { data: item, error } = compiledChangeSchema.safeParse(input)
   if (error) return { entityId: parseId(input?.entityId), error: describeError(error, 'item') }
   if (item.op === 'upsert' && !item.payload) {
-    return { entityId: item.entityId, error: { code: 'invalid_item', message: 'item.payload: An upsert requires an object' } }
+    return {
+      entityId: item.entityId,
+      error: { code: 'invalid_item', message: 'item.payload: An upsert requires an object' }
+    }
   }
   // A soft-deleted record that is sent as an upsert must not be stored as a live one.
   return item.payload?.deleted === true ? { ...item, op: 'delete' } : item

@@ -43,7 +43,10 @@ test('since is server time, so an old edit that is uploaded late is still pulled
 
 test('since is accepted in any ISO 8601 form, percent-encoded or not', async () => {
   const client = await server.createClient()
-  await server.database.query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [client.user.id, '2099-12-31T23:59:59.999Z'])
+  await server.database.query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [
+    client.user.id,
+    '2099-12-31T23:59:59.999Z'
+  ])
   // Their changed_at values are 2100-01-01T00:00:00.000Z and 1 ms later.
   await assertPush(client, [buildUpsert('drill'), buildUpsert('drill')])
   const sendPull = since => client.sendRequest('GET', `/sync/pull?since=${since}`)
@@ -51,9 +54,21 @@ test('since is accepted in any ISO 8601 form, percent-encoded or not', async () 
   const sinceValuesByChangeCount = [
     ['2100-01-01T00:00:00.001Z', '2100-01-02', '9999-12-31T23:59:59-12:00'],
     [
-      '2100-01-01T00:00:00Z', '2100-01-01T00:00:00.000999Z', '2100-01-01T00:00:00,0Z', '2100-01-01T00:00Z', '2100-01-01T00:00:00',
-      '2100-01-01T02:00:00%2B02:00', '2100-01-01T02:00:00+02:00', '2100-01-01T05:30+0530', '2099-12-31T19:00-05', '2099-12-31T24:00:00Z',
-      '21000101T000000Z', '2100-01-01', '2100-01', '2100-001', '2099-W53-5'
+      '2100-01-01T00:00:00Z',
+      '2100-01-01T00:00:00.000999Z',
+      '2100-01-01T00:00:00,0Z',
+      '2100-01-01T00:00Z',
+      '2100-01-01T00:00:00',
+      '2100-01-01T02:00:00%2B02:00',
+      '2100-01-01T02:00:00+02:00',
+      '2100-01-01T05:30+0530',
+      '2099-12-31T19:00-05',
+      '2099-12-31T24:00:00Z',
+      '21000101T000000Z',
+      '2100-01-01',
+      '2100-01',
+      '2100-001',
+      '2099-W53-5'
     ],
     ['', '1970-01-01', '1970-01-01T00:00:00+01:00', '0000-01-01T00:00:00Z']
   ]
@@ -61,7 +76,8 @@ test('since is accepted in any ISO 8601 form, percent-encoded or not', async () 
     for (const since of sinceValues) assert.equal((await sendPull(since)).body.changes?.length, expectedCount, since)
   }
   assert.equal((await sendPull('2100-01-02')).body.nextSince, '2100-01-02')
-  for (const since of ['yesterday', '12', '12:30', '1700000000000', '2100-02-30']) assertError(await sendPull(since), 'invalid_request')
+  for (const since of ['yesterday', '12', '12:30', '1700000000000', '2100-02-30'])
+    assertError(await sendPull(since), 'invalid_request')
 })
 
 test('changed_at advances 1 ms per row when the database clock has stepped back', async () => {
@@ -77,12 +93,17 @@ test('changed_at advances 1 ms per row when the database clock has stepped back'
 
 test('pages hold at most 500 records across entities, with none repeated or skipped', async () => {
   const client = await server.createClient()
-  const batches = ['session', 'firearm', 'session', 'drill'].map(entity => Array.from({ length: 250 }, () => buildUpsert(entity)))
+  const batches = ['session', 'firearm', 'session', 'drill'].map(entity =>
+    Array.from({ length: 250 }, () => buildUpsert(entity))
+  )
   for (const batch of batches) await assertPush(client, batch)
 
   const firstPage = await client.pullPage()
   const secondPage = await client.pullPage(firstPage.nextSince)
-  assert.deepEqual([firstPage.changes.length, firstPage.hasMore, secondPage.hasMore], [LIMITS.pullRecordCount, true, false])
+  assert.deepEqual(
+    [firstPage.changes.length, firstPage.hasMore, secondPage.hasMore],
+    [LIMITS.pullRecordCount, true, false]
+  )
   assert.deepEqual(listIds([...firstPage.changes, ...secondPage.changes]), listIds(batches.flat()))
 })
 
@@ -102,7 +123,9 @@ test('syncEpoch is constant until the operator\'s command rotates it', async () 
   assert.equal((await client.pullPage()).syncEpoch, syncEpoch)
 
   const commandPath = fileURLToPath(new URL('../rotateEpoch.js', import.meta.url))
-  const { stdout } = await promisify(execFile)(process.execPath, [commandPath], { env: { ...process.env, DATABASE_URL: server.databaseUrl } })
+  const { stdout } = await promisify(execFile)(process.execPath, [commandPath], {
+    env: { ...process.env, DATABASE_URL: server.databaseUrl }
+  })
   const { syncEpoch: rotatedEpoch } = await client.pullPage()
   assert.notEqual(rotatedEpoch, syncEpoch)
   assert.ok(stdout.includes(rotatedEpoch))

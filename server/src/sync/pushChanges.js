@@ -30,7 +30,9 @@ export function pushChanges ({ database, photoQuota }, userId, inputs) {
       const phaseItems = selectItems(items, phase)
       if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
     }
-    return Buffer.from(JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime }))
+    return Buffer.from(
+      JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime })
+    )
   })
 }
 
@@ -66,7 +68,12 @@ async function createUpsertResolver (transaction, entity, items, { photoQuota, v
     const resolution = resolveUpsert(item, version, context)
     const isAddition = resolution.record && (!version.stored || version.stored.deleted)
     if (isAddition && remainingCount-- <= 0) {
-      return { error: { code: 'quota_exceeded', message: `The account has reached its quota of ${photoQuota.photoCount} photos.` } }
+      return {
+        error: {
+          code: 'quota_exceeded',
+          message: `The account has reached its quota of ${photoQuota.photoCount} photos.`
+        }
+      }
     }
     return resolution
   }

@@ -22,18 +22,38 @@ test('every field of every entity is stored, and the push result equals the pull
   const structure = { expectedShotCount: 6, reloadShots: [4], transitionShots: [3, 5], parMs: 2500 }
   const setup = { ...structure, distance: 7, distanceUnit: 'm', repetitionCount: 3 }
   const firearm = buildUpsert('firearm', { archived: true })
-  const session = buildUpsert('session', { firearmId: firearm.entityId, location: 'Bay 3', notes: 'Grip\nslipped', setup })
+  const session = buildUpsert('session', {
+    firearmId: firearm.entityId,
+    location: 'Bay 3',
+    notes: 'Grip\nslipped',
+    setup
+  })
   const sessionId = session.entityId
-  const run = buildUpsert('run', { sessionId, ...structure, isStartEstimated: true, score: { powerFactor: 'major', alpha: 5, miss: 1 } })
+  const run = buildUpsert('run', {
+    sessionId,
+    ...structure,
+    isStartEstimated: true,
+    score: { powerFactor: 'major', alpha: 5, miss: 1 }
+  })
   Object.assign(run.payload.shots[0], { peakDb: -12.345678901234567 })
   Object.assign(run.payload.shots[1], { peakDb: null, removed: true })
-  const items = [firearm, buildUpsert('drill', { description: 'Six', ...setup }), buildUpsert('routine'), session, run, buildUpsert('photo', { sessionId })]
+  const items = [
+    firearm,
+    buildUpsert('drill', { description: 'Six', ...setup }),
+    buildUpsert('routine'),
+    session,
+    run,
+    buildUpsert('photo', { sessionId })
+  ]
   assert.deepEqual(items.map(item => item.entity), ENTITIES)
 
   const { body } = await client.sendRequest('POST', '/sync/push', { json: items })
 
   const expectedRecords = items.map(item => ({ ...item.payload, deleted: false }))
-  assert.deepEqual(pushResponseSchema.parse(body).results, expectedRecords.map(record => ({ entityId: record.id, status: 'applied', record })))
+  assert.deepEqual(
+    pushResponseSchema.parse(body).results,
+    expectedRecords.map(record => ({ entityId: record.id, status: 'applied', record }))
+  )
   assert.deepEqual(await pullRecords(), expectedRecords)
 })
 
@@ -63,7 +83,9 @@ test('an unknown parent gives retry, and the same item applies once the parent e
 
 test('an invalid item is rejected alone, with the field named', async () => {
   const { firearm, session, run } = buildLinkedUpserts()
-  const invalidRun = buildEdit(buildUpsert('run', { sessionId: session.entityId }), getTimestamp(1), { firstShotMs: 2 ** 31 })
+  const invalidRun = buildEdit(buildUpsert('run', { sessionId: session.entityId }), getTimestamp(1), {
+    firstShotMs: 2 ** 31
+  })
   const items = [firearm, null, session, invalidRun, { ...run, updatedAt: '2020-02-30T00:00:00Z' }, run]
 
   const results = await assertPush(client, items, ['applied', 'rejected', 'applied', 'rejected', 'rejected', 'applied'])
@@ -76,7 +98,10 @@ test('UUIDs are lowercased, so that letter case never makes a second record', as
   const session = buildUpsert('session')
   const run = buildUpsert('run', { sessionId: session.entityId })
   await assertPush(client, [session])
-  const uppercaseRun = { ...buildEdit(run, run.updatedAt, { sessionId: session.entityId.toUpperCase() }), entityId: run.entityId.toUpperCase() }
+  const uppercaseRun = {
+    ...buildEdit(run, run.updatedAt, { sessionId: session.entityId.toUpperCase() }),
+    entityId: run.entityId.toUpperCase()
+  }
 
   const [result] = await assertPush(client, [uppercaseRun, run], ['applied', 'stale'])
   assert.equal(result.entityId, run.entityId)
@@ -85,7 +110,12 @@ test('UUIDs are lowercased, so that letter case never makes a second record', as
 
 test('duplicate ids collapse to the newest valid item, wherever it stands', async () => {
   const firearm = buildUpsert('firearm')
-  const edits = [[1, 'First'], [3, 'Newest'], [2, 'Second'], [4, '']].map(([second, name]) => buildEdit(firearm, getTimestamp(second), { name }))
+  const edits = [
+    [1, 'First'],
+    [3, 'Newest'],
+    [2, 'Second'],
+    [4, '']
+  ].map(([second, name]) => buildEdit(firearm, getTimestamp(second), { name }))
 
   const results = await assertPush(client, edits, ['stale', 'applied', 'stale', 'rejected'])
   assert.deepEqual(results.map(result => result.record?.name), ['Newest', 'Newest', 'Newest', undefined])
@@ -112,7 +142,13 @@ test('text that resembles SQL or an array literal is stored as typed', async () 
 
 test('userId, remoteKey and the device-only fields of a payload are ignored', async () => {
   const items = Object.values(buildLinkedUpserts())
-  const extraFields = { userId: randomUUID(), syncState: 'pending', uploadState: 'local', localUri: 'a.jpg', remoteKey: 'b.jpg' }
+  const extraFields = {
+    userId: randomUUID(),
+    syncState: 'pending',
+    uploadState: 'local',
+    localUri: 'a.jpg',
+    remoteKey: 'b.jpg'
+  }
   await assertPush(client, items.map(item => buildEdit(item, item.updatedAt, extraFields)))
   assert.deepEqual(await pullRecords(), items.map(item => ({ ...item.payload, deleted: false })))
 })
@@ -122,7 +158,10 @@ test('an omitted field keeps its stored value, and only null clears one', async 
   await assertPush(client, [firearm, session, run])
   const updatedAt = getTimestamp(1)
 
-  await assertPush(client, [{ ...session, updatedAt, payload: { notes: 'Windy' } }, { ...run, updatedAt, payload: { sensitivity: null } }])
+  await assertPush(client, [
+    { ...session, updatedAt, payload: { notes: 'Windy' } },
+    { ...run, updatedAt, payload: { sensitivity: null } }
+  ])
   assert.deepEqual((await pullRecords()).slice(1), [
     { ...session.payload, notes: 'Windy', updatedAt, deleted: false },
     { ...run.payload, sensitivity: null, updatedAt, deleted: false }

@@ -10,7 +10,9 @@ const LOAD_SQL = Object.values(TABLES).map((table, index) => `
 
 /** Returns `{ entity, record }` for each of `keys` (`{ entity, entityId }`) that has a stored record or tombstone. */
 export async function loadRecords ({ query, userId }, keys) {
-  const idLists = Object.keys(TABLES).map(entity => [...new Set(keys.filter(key => key.entity === entity).map(key => key.entityId))])
+  const idLists = Object.keys(TABLES).map(entity => [
+    ...new Set(keys.filter(key => key.entity === entity).map(key => key.entityId))
+  ])
   return (await query(LOAD_SQL, [userId, ...idLists])).rows
 }
 
@@ -18,14 +20,23 @@ export async function loadRecords ({ query, userId }, keys) {
 export async function findReferencedIds ({ query, userId }, entity, ids) {
   const conditions = Object.values(TABLES)
     .filter(table => table.parent?.entity === entity)
-    .map(({ name, parent }) => `EXISTS (SELECT FROM ${name} WHERE user_id = $1 AND ${getColumnName(parent.field)} = parent_id AND NOT deleted)`)
+    .map(
+      ({ name, parent }) =>
+        `EXISTS (SELECT FROM ${name} WHERE user_id = $1 AND ${getColumnName(parent.field)} = parent_id AND NOT deleted)`
+    )
   if (conditions.length === 0) return new Set()
 
-  const { rows } = await query(`SELECT parent_id FROM unnest($2::uuid[]) parent_id WHERE ${conditions.join(' OR ')}`, [userId, ids])
+  const { rows } = await query(`SELECT parent_id FROM unnest($2::uuid[]) parent_id WHERE ${conditions.join(' OR ')}`, [
+    userId,
+    ids
+  ])
   return new Set(rows.map(row => row.parent_id))
 }
 
 export async function countRecords ({ query, userId }, entity) {
-  const { rows } = await query(`SELECT count(*)::integer FROM ${TABLES[entity].name} WHERE user_id = $1 AND NOT deleted`, [userId])
+  const { rows } = await query(
+    `SELECT count(*)::integer FROM ${TABLES[entity].name} WHERE user_id = $1 AND NOT deleted`,
+    [userId]
+  )
   return rows[0].count
 }

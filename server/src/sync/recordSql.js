@@ -5,12 +5,16 @@ export function buildTimestampSql (expression) {
 
 /** The SQL expression for a row of `table` as the JSON of its record or tombstone. */
 export function buildRecordSql (table) {
-  const tombstoneColumns = table.columns.filter(({ field }) => ['id', 'sessionId', 'updatedAt', 'deleted'].includes(field))
+  const tombstoneColumns = table.columns.filter(({ field }) =>
+    ['id', 'sessionId', 'updatedAt', 'deleted'].includes(field)
+  )
   return `CASE WHEN deleted THEN json_strip_nulls(${buildObjectSql(tombstoneColumns)}) ELSE ${buildObjectSql(table.columns)} END`
 }
 
 function buildObjectSql (columns) {
-  const selectList = columns.map(({ field, name, type }) => `${type === 'timestamp' ? buildTimestampSql(name) : name} AS "${field}"`)
+  const selectList = columns.map(
+    ({ field, name, type }) => `${type === 'timestamp' ? buildTimestampSql(name) : name} AS "${field}"`
+  )
   return `(SELECT to_json(record) FROM (SELECT ${selectList.join()}) record)`
 }
 

@@ -1,6 +1,15 @@
 import {
-  changeSchema, ENTITIES, INITIAL_SINCE, LIMITS, pullQuerySchema, pullResponseSchema, pushRequestSchema, pushResponseSchema,
-  pushResultSchema, RECORD_SCHEMAS, SERVER_RECORD_SCHEMAS
+  changeSchema,
+  ENTITIES,
+  INITIAL_SINCE,
+  LIMITS,
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+  pushResultSchema,
+  RECORD_SCHEMAS,
+  SERVER_RECORD_SCHEMAS
 } from '@beepmark/protocol'
 import { z } from 'zod'
 
@@ -33,7 +42,9 @@ export async function registerSyncRoutes (server, { services }) {
 
   server.get('/sync/pull', {
     schema: { summary: 'Read a page of the changes after a cursor', querystring: pullQuerySchema },
-    config: { documentedSchema: { response: { 200: pullResponseSchema.extend({ changes: z.array(pullChangeSchema) }) } } }
+    config: {
+      documentedSchema: { response: { 200: pullResponseSchema.extend({ changes: z.array(pullChangeSchema) }) } }
+    }
   }, async (request, reply) => {
     const body = await pullChanges(services, request.device.userId, request.query.since || INITIAL_SINCE)
     return reply.type(JSON_CONTENT_TYPE).send(body)

@@ -1,4 +1,5 @@
-// A cell type has `parse(text, options)`, which receives non-empty text and throws a CsvError, and `format(value, locale)`.
+// A cell type has `parse(text, options)`, which receives non-empty text and throws a CsvError, and `format(value,
+// locale)`.
 
 import { LIMITS, idSchema, timerSetupSchema } from '@beepmark/protocol'
 import { parseISO } from 'date-fns/parseISO'
@@ -47,7 +48,10 @@ export function createTextType (maxLength, { isMultiline = false } = {}) {
   }
 }
 
-/** `patterns` maps each value to the pattern of its normalized spellings. A value is written as words: `noShots` as `No shots`. */
+/**
+ * `patterns` maps each value to the pattern of its normalized spellings. A value is written as words: `noShots` as `No
+ * shots`.
+ */
 export function createKeywordType (errorCode, patterns) {
   const values = Object.keys(patterns)
   return {

@@ -20,12 +20,24 @@ const TIME_SUFFIX_PATTERN = new RegExp(`(?:t|,? (?:at |- )?)${CLOCK}${ZONE}(?: \
 const WEEKDAY_PATTERN = /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\)?\.?,?/
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,](\d+))?$/
 
-function createTimeOfDay ([, hours, minutes = 0, seconds = 0, fraction = '', meridiem, zoneName, sign, offsetHours, offsetMinutes = 0]) {
+function createTimeOfDay ([
+  ,
+  hours,
+  minutes = 0,
+  seconds = 0,
+  fraction = '',
+  meridiem,
+  zoneName,
+  sign,
+  offsetHours,
+  offsetMinutes = 0
+]) {
   if (hours > (meridiem ? 12 : 23) || minutes > 59 || seconds > 59) return null
-  const hourOfDay = meridiem ? hours % 12 + (meridiem === 'p' ? 12 : 0) : Number(hours)
+  const hourOfDay = meridiem ? (hours % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours)
   const zoneOffsetMs = sign ? Number(`${sign}1`) * (offsetHours * 60 + Number(offsetMinutes)) * MINUTE_MS : 0
   return {
-    clockMs: (hourOfDay * 60 + Number(minutes)) * MINUTE_MS + seconds * 1000 + Number(fraction.padEnd(3, '0').slice(0, 3)),
+    clockMs:
+      (hourOfDay * 60 + Number(minutes)) * MINUTE_MS + seconds * 1000 + Number(fraction.padEnd(3, '0').slice(0, 3)),
     offsetMs: zoneName || sign ? zoneOffsetMs : null
   }
 }
@@ -52,7 +64,10 @@ function parseMonthName (name) {
   return isValid(date) ? date.getMonth() + 1 : NaN
 }
 
-/** Returns the valid readings of a date without a time. There are two, in the order of DATE_ORDERS, only if it is ambiguous. */
+/**
+ * Returns the valid readings of a date without a time. There are two, in the order of DATE_ORDERS, only if it is
+ * ambiguous.
+ */
 function matchDay (text) {
   const tokens = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+|[a-z]+|[^ ,./'_-]/g) ?? [])
     .filter(token => !/^(?:st|nd|rd|th|of)$/.test(token))
@@ -71,7 +86,11 @@ function matchDay (text) {
   const readings = [createDay(third, second, first), createDay(third, first, second)]
   const days = readings.filter(Boolean)
   if (Number(first) === Number(second)) return { days: days.slice(0, 1) }
-  return { days, separator: /[./-]/.exec(text)?.[0] ?? ' ', dateOrder: days.length === 1 ? DATE_ORDERS[readings.indexOf(days[0])] : null }
+  return {
+    days,
+    separator: /[./-]/.exec(text)?.[0] ?? ' ',
+    dateOrder: days.length === 1 ? DATE_ORDERS[readings.indexOf(days[0])] : null
+  }
 }
 
 function matchSerialDate ([, serial, fraction]) {
@@ -84,8 +103,8 @@ function matchSerialDate ([, serial, fraction]) {
 }
 
 /**
- * Reads a date cell as `{ days, timeOfDay, separator, dateOrder }`, or null. `days` has two entries if day and month are
- * ambiguous. `dateOrder` is set if the text proves an order for the dates that share its `separator`.
+ * Reads a date cell as `{ days, timeOfDay, separator, dateOrder }`, or null. `days` has two entries if day and month
+ * are ambiguous. `dateOrder` is set if the text proves an order for the dates that share its `separator`.
  */
 export function matchDate (text) {
   if (text.length > 80) return null

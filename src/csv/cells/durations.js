@@ -18,7 +18,9 @@ function matchDuration (text, unit) {
   if (MILLISECONDS_SUFFIX_PATTERN.test(text)) return parseMilliseconds(text.replace(MILLISECONDS_SUFFIX_PATTERN, ''))
   const [, hours = 0, minutes, seconds] = STOPWATCH_PATTERN.exec(text) ?? []
   if (seconds) return (hours * 60 + Number(minutes)) * 60_000 + parseSeconds(seconds)
-  return unit === 'ms' && /\d$/.test(text) ? parseMilliseconds(text) : parseSeconds(text.replace(/(?:"|([a-z])\.)$/i, '$1'))
+  return unit === 'ms' && /\d$/.test(text)
+    ? parseMilliseconds(text)
+    : parseSeconds(text.replace(/(?:"|([a-z])\.)$/i, '$1'))
 }
 
 /** Parses `1.25`, `1,25 s`, `1250 ms` or `0:01.25` into milliseconds. `unit` ('s' or 'ms') applies to a bare number. */

@@ -3,7 +3,21 @@ import fc from 'fast-check'
 import { escapeText, unescapeText } from './text.js'
 
 test.each([
-  '=1+1', '+A1', '-2+3', '@SUM(A1)', ' =1+1', '\t=1', "'=1+1", '.40', '2-2-2', '007', '1e5', '50%', '5 May', 'TRUE', '123456789012345678'
+  '=1+1',
+  '+A1',
+  '-2+3',
+  '@SUM(A1)',
+  ' =1+1',
+  '\t=1',
+  "'=1+1",
+  '.40',
+  '2-2-2',
+  '007',
+  '1e5',
+  '50%',
+  '5 May',
+  'TRUE',
+  '123456789012345678'
 ])('%j is escaped, because a spreadsheet would not keep it as text', text => {
   expect(escapeText(text)).toBe(`'${text}`)
 })

@@ -6,7 +6,10 @@ import { Button, EmptyState, Screen } from '../../ui/index.js'
 export function ErrorScreen ({ title, message, onRetry }) {
   const { t } = useTranslation()
   return (
-    <Screen title={t('common.appName')} footer={<Button variant="primary" icon="refresh" label={t('common.retry')} onPress={onRetry} />}>
+    <Screen
+      title={t('common.appName')}
+      footer={<Button variant="primary" icon="refresh" label={t('common.retry')} onPress={onRetry} />}
+    >
       <EmptyState icon="alert-circle-outline" title={title} message={message} />
     </Screen>
   )
@@ -14,7 +17,13 @@ export function ErrorScreen ({ title, message, onRetry }) {
 
 function RenderErrorScreen ({ resetErrorBoundary }) {
   const { t } = useTranslation()
-  return <ErrorScreen title={t('common.errors.screenTitle')} message={t('common.errors.screenMessage')} onRetry={resetErrorBoundary} />
+  return (
+    <ErrorScreen
+      title={t('common.errors.screenTitle')}
+      message={t('common.errors.screenMessage')}
+      onRetry={resetErrorBoundary}
+    />
+  )
 }
 
 /** Contains a rendering error to one screen, so that Back and the rest of the app keep working. */

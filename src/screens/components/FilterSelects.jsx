@@ -7,7 +7,9 @@ import { Select } from '../../ui/index.js'
 function FilterSelect ({ options, value, ...selectProps }) {
   const { t } = useTranslation()
   // A value whose last record was deleted still filters, so it needs an option of its own.
-  const missingOptions = options.some(option => option.value === value) ? [] : [{ value, label: t('history.filter.removed') }]
+  const missingOptions = options.some(option => option.value === value)
+    ? []
+    : [{ value, label: t('history.filter.removed') }]
   return <Select isLabelHidden options={[...options, ...missingOptions]} value={value} {...selectProps} />
 }
 
@@ -17,7 +19,10 @@ export function FirearmFilter (props) {
   const { data: firearms = [] } = useFirearmsQuery()
   const options = [
     { value: null, label: t('history.filter.allFirearms') },
-    ...firearms.map(({ id, name, archived }) => ({ value: id, label: archived ? t('firearms.archivedName', { name }) : name })),
+    ...firearms.map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? t('firearms.archivedName', { name }) : name
+    })),
     { value: NO_FIREARM, label: t('common.noFirearm') }
   ]
   return <FilterSelect label={t('session.firearm')} options={options} {...props} />
@@ -27,6 +32,9 @@ export function FirearmFilter (props) {
 export function DrillFilter (props) {
   const { t } = useTranslation()
   const { data: drills = [] } = useDrillNamesQuery()
-  const options = [{ value: null, label: t('history.filter.allDrills') }, ...drills.map(drill => ({ value: drill.drillKey, label: drill.drillType }))]
+  const options = [
+    { value: null, label: t('history.filter.allDrills') },
+    ...drills.map(drill => ({ value: drill.drillKey, label: drill.drillType }))
+  ]
   return <FilterSelect label={t('session.drill')} options={options} {...props} />
 }

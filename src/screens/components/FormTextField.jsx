@@ -7,7 +7,10 @@ const MAX_SUGGESTION_COUNT = 16
 
 const toSearchKey = text => text.trim().toLowerCase()
 
-/** A text field of a `useRecordForm` form. The `suggestions` that match come first; `onValueChange(text, { isSuggestion })` follows each change. */
+/**
+ * A text field of a `useRecordForm` form. The `suggestions` that match come first; `onValueChange(text, { isSuggestion
+ * })` follows each change.
+ */
 export function FormTextField ({ control, name, label, suggestions = [], onValueChange, ...textFieldProps }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name })

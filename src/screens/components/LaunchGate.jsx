@@ -7,7 +7,10 @@ import { selectAreSettingsLoaded } from '../../store/settings/index.js'
 import { LoadingState, Screen } from '../../ui/index.js'
 import { ErrorScreen } from './ErrorScreen.jsx'
 
-const ERROR_MESSAGE_KEYS = { database_too_new: 'common.errors.databaseTooNew', keystore_unavailable: 'account.keystoreUnavailable' }
+const ERROR_MESSAGE_KEYS = {
+  database_too_new: 'common.errors.databaseTooNew',
+  keystore_unavailable: 'account.keystoreUnavailable'
+}
 
 /** Renders `children` once the device settings and the account have loaded. */
 export function LaunchGate ({ children }) {

@@ -10,7 +10,13 @@ export function ParResult ({ run, variant }) {
   const result = getParResult(run)
   if (!result) return null
   const seconds = formatSeconds(result.marginMs)
-  return result.isMade
-    ? <IconText icon="check-circle-outline" color="success" variant={variant}>{t('common.run.parMade', { seconds })}</IconText>
-    : <IconText icon="close-circle-outline" color="danger" variant={variant}>{t('common.run.parMissed', { seconds })}</IconText>
+  return result.isMade ? (
+    <IconText icon="check-circle-outline" color="success" variant={variant}>
+      {t('common.run.parMade', { seconds })}
+    </IconText>
+  ) : (
+    <IconText icon="close-circle-outline" color="danger" variant={variant}>
+      {t('common.run.parMissed', { seconds })}
+    </IconText>
+  )
 }

@@ -5,7 +5,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { downloadPhoto, selectLastSyncedAt } from '../../store/sync/index.js'
 import { LoadingState } from '../../ui/index.js'
 
-/** Fills its parent with `photo`, downloading it first if necessary. It shows `fallback` while there is no file to show. */
+/**
+ * Fills its parent with `photo`, downloading it first if necessary. It shows `fallback` while there is no file to show.
+ */
 export function PhotoImage ({ photo, label, resizeMode, fallback }) {
   const dispatch = useDispatch()
   const lastSyncedAt = useSelector(selectLastSyncedAt)

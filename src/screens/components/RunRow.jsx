@@ -10,7 +10,8 @@ import { ParResult } from './ParResult.jsx'
 
 function describeRun (run, isParOnly, t) {
   if (run.status === 'aborted') return t('common.run.aborted')
-  if (run.status === 'noShots' && isParOnly && run.parMs) return t('common.run.parOnly', { seconds: formatSeconds(run.parMs) })
+  if (run.status === 'noShots' && isParOnly && run.parMs)
+    return t('common.run.parOnly', { seconds: formatSeconds(run.parMs) })
   if (run.status === 'noShots') return t('common.run.noShots')
   const shotCount = getCountedShots(run).length
   if (shotCount > 0) return t('common.shotCount', { count: shotCount })
@@ -28,12 +29,18 @@ export const RunRow = memo(function RunRow ({ run, isParOnly, isHighlighted }) {
     <ListRow
       title={t('common.run.title', { number: run.number })}
       subtitle={describeRun(run, isParOnly, t)}
-      right={timeMs !== null && <TimeText timeMs={timeMs} color={isHighlighted ? 'highlight' : 'text'} isEstimated={run.isStartEstimated} />}
+      right={
+        timeMs !== null && (
+          <TimeText timeMs={timeMs} color={isHighlighted ? 'highlight' : 'text'} isEstimated={run.isStartEstimated} />
+        )
+      }
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       <ParResult run={run} />
       {hitFactor !== null && (
-        <IconText icon="crosshairs" color="secondary">{t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) })}</IconText>
+        <IconText icon="crosshairs" color="secondary">
+          {t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) })}
+        </IconText>
       )}
     </ListRow>
   )

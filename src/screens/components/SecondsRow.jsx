@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Button, ListRow, SecondsDialog, Text, TimeText } from '../../ui/index.js'
 
-/** A time that is set in a dialog. With `defaultMs` it is optional: null is "Off", and the dialog then opens on `defaultMs`. */
+/**
+ * A time that is set in a dialog. With `defaultMs` it is optional: null is "Off", and the dialog then opens on
+ * `defaultMs`.
+ */
 export function SecondsRow ({ label, hint, valueMs, defaultMs, minMs, maxMs, onChange }) {
   const { t } = useTranslation()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
@@ -19,7 +22,15 @@ export function SecondsRow ({ label, hint, valueMs, defaultMs, minMs, maxMs, onC
       <ListRow
         title={label}
         subtitle={hint}
-        right={valueMs === null ? <Text variant="title" color="secondary">{t('common.off')}</Text> : <TimeText timeMs={valueMs} color="highlight" />}
+        right={
+          valueMs === null ? (
+            <Text variant="title" color="secondary">
+              {t('common.off')}
+            </Text>
+          ) : (
+            <TimeText timeMs={valueMs} color="highlight" />
+          )
+        }
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

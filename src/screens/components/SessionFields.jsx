@@ -52,7 +52,16 @@ export function DrillField (props) {
     ...recentDrills.map(drill => drill.drillType),
     ...new Set(drills.map(drill => drill.name).filter(name => !recentKeys.has(getDrillKey(name))))
   ]
-  return <FormTextField name="drillType" label={t('session.drill')} autoCapitalize="words" selectTextOnFocus suggestions={suggestions} {...props} />
+  return (
+    <FormTextField
+      name="drillType"
+      label={t('session.drill')}
+      autoCapitalize="words"
+      selectTextOnFocus
+      suggestions={suggestions}
+      {...props}
+    />
+  )
 }
 
 export function ModeField ({ control }) {
@@ -65,11 +74,26 @@ export function ModeField ({ control }) {
 export function LocationField ({ control }) {
   const { t } = useTranslation()
   const { data: locations } = useRecentLocationsQuery()
-  return <FormTextField control={control} name="location" label={t('session.location')} autoCapitalize="words" suggestions={locations} />
+  return (
+    <FormTextField
+      control={control}
+      name="location"
+      label={t('session.location')}
+      autoCapitalize="words"
+      suggestions={locations}
+    />
+  )
 }
 
 export function SessionDateField ({ control }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ control, name: 'date' })
-  return <DateField label={t('session.date')} value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+  return (
+    <DateField
+      label={t('session.date')}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  )
 }

@@ -17,10 +17,18 @@ export function SyncTransferBar () {
   const title = t(`sync.progress.${phase}`)
   return (
     <Card>
-      <IconText icon={phase === 'pull' ? 'cloud-download-outline' : 'cloud-upload-outline'} variant="label" role="status">{title}</IconText>
+      <IconText
+        icon={phase === 'pull' ? 'cloud-download-outline' : 'cloud-upload-outline'}
+        variant="label"
+        role="status"
+      >
+        {title}
+      </IconText>
       {totalCount !== null && <ProgressBar label={title} progress={completedCount / totalCount} />}
       {(totalCount ?? completedCount) > 0 && (
-        <Text color="secondary">{t(totalCount === null ? 'sync.progress.count' : 'sync.progress.fraction', progress)}</Text>
+        <Text color="secondary">
+          {t(totalCount === null ? 'sync.progress.count' : 'sync.progress.fraction', progress)}
+        </Text>
       )}
     </Card>
   )

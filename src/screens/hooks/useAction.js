@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { showToast } from '../../ui/index.js'
 
 /**
- * Wraps the async handler of a control. Returns `[runAction, isPending]`: a second tap is ignored while the handler runs,
- * and a rejection shows `getErrorMessage(error)`, or the message for a failed save if that returns nothing.
+ * Wraps the async handler of a control. Returns `[runAction, isPending]`: a second tap is ignored while the handler
+ * runs, and a rejection shows `getErrorMessage(error)`, or the message for a failed save if that returns nothing.
  */
 export function useAction (handler, getErrorMessage) {
   const { t } = useTranslation()

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '../../ui/index.js'
 
 /**
- * While `hasUnsavedChanges`, leaving the screen first awaits the optional `saveChanges()`, and asks with `discardDialog`
- * unless that resolves with true. A navigation inside `leaveScreen(() => …)` is not guarded.
+ * While `hasUnsavedChanges`, leaving the screen first awaits the optional `saveChanges()`, and asks with
+ * `discardDialog` unless that resolves with true. A navigation inside `leaveScreen(() => …)` is not guarded.
  */
 export function useLeaveGuard (hasUnsavedChanges, saveChanges) {
   const { t } = useTranslation()

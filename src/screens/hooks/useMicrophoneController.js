@@ -14,7 +14,9 @@ export function useMicrophoneController (openController, callbacks) {
   const [status, setStatus] = useState(null)
 
   useFocusEffect(useCallback(() => {
-    controllerRef.current = dispatch(openController({ ...callbacks, onStatusChange: setStatus, onLevel: value => level.set(value) }))
+    controllerRef.current = dispatch(
+      openController({ ...callbacks, onStatusChange: setStatus, onLevel: value => level.set(value) })
+    )
     return controllerRef.current.close
   }, [callbacks, dispatch, level, openController]))
 

@@ -7,7 +7,8 @@ import { useLeaveGuard } from './useLeaveGuard.jsx'
 
 function describeIssue (issue, t) {
   if (issue.origin === 'string' && issue.code === 'too_small') return t('common.validation.required')
-  if (issue.origin === 'string' && issue.code === 'too_big') return t('common.validation.tooLong', { maximum: issue.maximum })
+  if (issue.origin === 'string' && issue.code === 'too_big')
+    return t('common.validation.tooLong', { maximum: issue.maximum })
   return t('common.validation.invalid')
 }
 
@@ -22,6 +23,8 @@ function getChangedValues (values, { defaultValues }) {
 export function useRecordForm ({ schema, defaultValues, onSubmit }) {
   const { t } = useTranslation()
   const form = useForm({ defaultValues, resolver: zodResolver(schema, { error: issue => describeIssue(issue, t) }) })
-  const [submitForm] = useAction(() => form.handleSubmit(values => onSubmit(values, getChangedValues(values, form.formState)))())
+  const [submitForm] = useAction(() =>
+    form.handleSubmit(values => onSubmit(values, getChangedValues(values, form.formState)))()
+  )
   return { form, submitForm, ...useLeaveGuard(form.formState.isDirty) }
 }

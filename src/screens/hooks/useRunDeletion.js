@@ -14,7 +14,11 @@ export function useRunDeletion (onDeleted) {
   const [handleDelete] = useAction(async ({ id, number }) => {
     const run = await dispatch(deleteRun(id))
     onDeleted?.()
-    if (run) showToast(t('common.run.deleted', { number }), { actionLabel: t('common.undo'), onAction: () => undoDeletion(run) })
+    if (run)
+      showToast(t('common.run.deleted', { number }), {
+        actionLabel: t('common.undo'),
+        onAction: () => undoDeletion(run)
+      })
   })
   return handleDelete
 }

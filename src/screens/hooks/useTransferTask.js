@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 /**
- * Runs one import or export thunk at a time. `task` is `{ name, progress, isCommitting }` while it runs. `runTask` resolves to
- * the thunk's result, or to null if `cancelTask`, a later task or leaving the screen stopped it.
+ * Runs one import or export thunk at a time. `task` is `{ name, progress, isCommitting }` while it runs. `runTask`
+ * resolves to the thunk's result, or to null if `cancelTask`, a later task or leaving the screen stopped it.
  */
 export function useTransferTask () {
   const dispatch = useDispatch()
@@ -21,7 +21,9 @@ export function useTransferTask () {
 
     updateTask({ name, progress: 0 })
     try {
-      return await dispatch(createThunk({ signal: controller.signal, onProgress: status => updateTask({ name, ...status }) }))
+      return await dispatch(
+        createThunk({ signal: controller.signal, onProgress: status => updateTask({ name, ...status }) })
+      )
     } catch (error) {
       if (error.code === 'cancelled') return null
       throw error

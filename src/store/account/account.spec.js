@@ -1,6 +1,13 @@
 import { flushPromises } from '../../../test/fakes/index.js'
 import {
-  PULL_ROUTE, createMockServer, delayResponse, dropRequest, dropResponse, refuseRequest, respondWithHtml, runBeforeResponse
+  PULL_ROUTE,
+  createMockServer,
+  delayResponse,
+  dropRequest,
+  dropResponse,
+  refuseRequest,
+  respondWithHtml,
+  runBeforeResponse
 } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice, syncDevices } from '../../../test/sync/index.js'
 import { downloadPhoto } from '../sync/index.js'
@@ -35,7 +42,10 @@ async function describeStoredData ({ platform } = device) {
 }
 
 describe('launch', () => {
-  it.each([['secureTokenStore', 'load'], ['sqlite', 'open']])('erases nothing when %s.%s fails, and opens on a retry', async (member, method) => {
+  it.each([
+    ['secureTokenStore', 'load'],
+    ['sqlite', 'open']
+  ])('erases nothing when %s.%s fails, and opens on a retry', async (member, method) => {
     const log = await device.readLog()
     device.platform.connectivity.setOnline(false)
     jest.spyOn(device.platform[member], method).mockRejectedValueOnce(new Error('I/O error'))
@@ -54,7 +64,10 @@ describe('token refresh', () => {
     const viewer = await createTestDevice(server)
     await syncDevices(device, viewer)
     server.expireAccessTokens()
-    const [, ...uris] = await Promise.all([viewer.syncNow(), ...photos.map(photo => viewer.dispatch(downloadPhoto(photo.id)))])
+    const [, ...uris] = await Promise.all([
+      viewer.syncNow(),
+      ...photos.map(photo => viewer.dispatch(downloadPhoto(photo.id)))
+    ])
     expect(uris).toEqual([expect.any(String), expect.any(String)])
     expect(server.getRequests(REFRESH)).toHaveLength(1)
   })
@@ -112,7 +125,10 @@ describe('sign-out', () => {
     await device.dispatch(signOut())
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
 
-    const response = await server.fetch(`${server.url}/auth/refresh`, { method: 'POST', body: JSON.stringify(credentials) })
+    const response = await server.fetch(`${server.url}/auth/refresh`, {
+      method: 'POST',
+      body: JSON.stringify(credentials)
+    })
     expect(response.status).toBe(401)
   })
 
@@ -142,15 +158,18 @@ describe('sign-out', () => {
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
   })
 
-  it.each([0, 1, 2, 3])('is still signed in, and can sign out again, when the app is killed after %d steps', async stepCount => {
-    device.appProcess.killAfterSteps(stepCount)
-    device.dispatch(signOut())
-    await flushPromises()
-    await device.restartApp()
-    expect(getAccountState().status).toBe('signedIn')
-    await device.dispatch(signOut())
-    expect(await describeStoredData()).toEqual(NO_STORED_DATA)
-  })
+  it.each([0, 1, 2, 3])(
+    'is still signed in, and can sign out again, when the app is killed after %d steps',
+    async stepCount => {
+      device.appProcess.killAfterSteps(stepCount)
+      device.dispatch(signOut())
+      await flushPromises()
+      await device.restartApp()
+      expect(getAccountState().status).toBe('signedIn')
+      await device.dispatch(signOut())
+      expect(await describeStoredData()).toEqual(NO_STORED_DATA)
+    }
+  )
 
   it('stays signed in and keeps syncing when the database cannot be removed', async () => {
     jest.spyOn(device.platform.sqlite, 'remove').mockRejectedValueOnce(new Error('I/O error'))
@@ -162,17 +181,20 @@ describe('sign-out', () => {
 })
 
 describe('account deletion', () => {
-  it.each([false, true])('erases this device, and another one at its next sync (access token expired: %s)', async isTokenExpired => {
-    const otherDevice = await createTestDevice(server)
-    await syncDevices(device, otherDevice)
-    await otherDevice.dispatch(deleteAccount())
-    expect(await describeStoredData(otherDevice)).toEqual(NO_STORED_DATA)
+  it.each([false, true])(
+    'erases this device, and another one at its next sync (access token expired: %s)',
+    async isTokenExpired => {
+      const otherDevice = await createTestDevice(server)
+      await syncDevices(device, otherDevice)
+      await otherDevice.dispatch(deleteAccount())
+      expect(await describeStoredData(otherDevice)).toEqual(NO_STORED_DATA)
 
-    if (isTokenExpired) server.expireAccessTokens()
-    await device.syncNow()
-    expect(getAccountState()).toMatchObject({ status: 'signedOut', signOutReason: 'account_deleted' })
-    expect(await describeStoredData()).toEqual(NO_STORED_DATA)
-  })
+      if (isTokenExpired) server.expireAccessTokens()
+      await device.syncNow()
+      expect(getAccountState()).toMatchObject({ status: 'signedOut', signOutReason: 'account_deleted' })
+      expect(await describeStoredData()).toEqual(NO_STORED_DATA)
+    }
+  )
 
   it.each([
     ['network_failure', dropRequest],

@@ -49,7 +49,10 @@ async function runAbortable ({ timers }, { timeoutMs, signals }, task) {
     }
   })
   const cancelTask = () => abortTask(createCancellationError())
-  const timerId = timers.setTimeout(() => abortTask(createRequestError('timeout', `No response within ${timeoutMs} ms`)), timeoutMs)
+  const timerId = timers.setTimeout(
+    () => abortTask(createRequestError('timeout', `No response within ${timeoutMs} ms`)),
+    timeoutMs
+  )
   signals.forEach(signal => signal.addEventListener('abort', cancelTask))
   try {
     return await Promise.race([abortPromise, task(controller.signal)])
@@ -60,9 +63,9 @@ async function runAbortable ({ timers }, { timeoutMs, signals }, task) {
 }
 
 /**
- * Sends one request to `path` on the API, or to `url`. It resolves with the body as parsed by `responseSchema`, with the
- * bytes if `isBinaryResponse` is set, and otherwise expects 204. Any other response did not come from our server
- * (a captive portal, a proxy) and rejects with code 'invalid_response'.
+ * Sends one request to `path` on the API, or to `url`. It resolves with the body as parsed by `responseSchema`, with
+ * the bytes if `isBinaryResponse` is set, and otherwise expects 204. Any other response did not come from our server (a
+ * captive portal, a proxy) and rejects with code 'invalid_response'.
  */
 export async function sendRequest (platform, request) {
   const {

@@ -57,7 +57,9 @@ export async function openDatabase ({ platform, userId, onCommit }) {
     assertOpen()
     let releaseReaders
     const blockReaders = () => {
-      transactionEnd = new Promise(resolve => { releaseReaders = resolve })
+      transactionEnd = new Promise(resolve => {
+        releaseReaders = resolve
+      })
     }
     try {
       const { result, changes } = await runSqlTransaction(connection, async sqlTransaction => {

@@ -10,7 +10,10 @@ const failOnStatement = pattern => sql => {
 describe('transactions', () => {
   it('reads back every field of a saved record', async () => {
     const { database, saveRecord } = await createTestStore()
-    const session = await saveRecord('session', buildSession({ notes: "'); DROP TABLE runs; -- 🎯", setup: { parMs: 1250 } }))
+    const session = await saveRecord(
+      'session',
+      buildSession({ notes: "'); DROP TABLE runs; -- 🎯", setup: { parMs: 1250 } })
+    )
     const run = await saveRecord('run', buildRun({ sessionId: session.id, score: { powerFactor: 'minor', alpha: 3 } }))
 
     expect(await database.getRecord('session', session.id)).toEqual(session)
@@ -62,7 +65,9 @@ describe('transactions', () => {
     const session = await saveRecord('session', buildSession())
     const runs = Array.from({ length: 300 }, () => buildRun({ sessionId: session.id }))
     await database.runTransaction(transaction => transaction.insertRecords('run', runs))
-    expect(await database.query('SELECT COUNT(*) AS rowCount FROM outbox JOIN runs ON runs.id = entityId')).toEqual([{ rowCount: 300 }])
+    expect(await database.query('SELECT COUNT(*) AS rowCount FROM outbox JOIN runs ON runs.id = entityId')).toEqual([
+      { rowCount: 300 }
+    ])
   })
 })
 
@@ -106,7 +111,10 @@ describe('isolation', () => {
 })
 
 describe('migrations', () => {
-  const NEXT_MIGRATIONS = [...MIGRATIONS, ['ALTER TABLE firearms ADD COLUMN optic TEXT', 'CREATE TABLE stages (id TEXT)']]
+  const NEXT_MIGRATIONS = [
+    ...MIGRATIONS,
+    ['ALTER TABLE firearms ADD COLUMN optic TEXT', 'CREATE TABLE stages (id TEXT)']
+  ]
 
   async function openMigratedConnection () {
     const sqlite = createFakeSqlite()
@@ -138,6 +146,8 @@ describe('migrations', () => {
 
   it('runs tests on a SQLite that rejects what Android 7 lacks', async () => {
     const { connection } = await openMigratedConnection()
-    await expect(connection.query('SELECT ROW_NUMBER() OVER () FROM firearms', [])).rejects.toThrow('SQLite 3.8 rejects')
+    await expect(connection.query('SELECT ROW_NUMBER() OVER () FROM firearms', [])).rejects.toThrow(
+      'SQLite 3.8 rejects'
+    )
   })
 })

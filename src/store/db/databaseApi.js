@@ -22,6 +22,10 @@ function createTags ({ tableNames, propertyNames }) {
 /** The action that refetches each query that read one of `commit.tableNames` or `commit.propertyNames`. */
 export const invalidateQueries = commit => databaseApi.util.invalidateTags(createTags(commit))
 
+/** A thunk that changes a cached result in place with `updateResult(draft)`, and keeps its tags. */
+export const updateQueryResult = (name, argument, updateResult) =>
+  databaseApi.util.updateQueryData(name, argument, updateResult, false)
+
 /** A reader of `database` that adds each table and property that it reads to `dependencies`. */
 function createTrackingReader (database, dependencies) {
   const tableNamePattern = new RegExp(`\\b(?:${database.tableNames.join('|')})\\b`, 'g')

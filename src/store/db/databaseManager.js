@@ -16,7 +16,11 @@ export function createDatabaseManager (platform) {
     async openDatabase (userId) {
       if (database?.userId === userId) return
       await closeDatabase()
-      database = await openDatabase({ platform, userId, onCommit: commit => listeners.forEach(listener => listener(commit)) })
+      database = await openDatabase({
+        platform,
+        userId,
+        onCommit: commit => listeners.forEach(listener => listener(commit))
+      })
     },
     async removeDatabase (userId) {
       if (database?.userId === userId) await closeDatabase()

@@ -1,4 +1,4 @@
-export { databaseApi, definePagedQuery, defineQuery, invalidateQueries } from './databaseApi.js'
+export { databaseApi, definePagedQuery, defineQuery, invalidateQueries, updateQueryResult } from './databaseApi.js'
 export { createDatabaseManager, runTransaction } from './databaseManager.js'
 export { SYNC_CURSOR_PROPERTY } from './migrateDatabase.js'
 export { getPhotoDirectory, getPhotoPath, savePhotoFile } from './photoFiles.js'

@@ -8,7 +8,10 @@ export const SYNC_CURSOR_PROPERTY = 'syncCursor'
 export async function migrateDatabase (connection, migrations = MIGRATIONS) {
   const [{ user_version: storedVersion }] = await connection.query('PRAGMA user_version', [])
   if (storedVersion > migrations.length) {
-    throw createCodedError('database_too_new', `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`)
+    throw createCodedError(
+      'database_too_new',
+      `Database schema version ${storedVersion} is newer than the supported version ${migrations.length}`
+    )
   }
   for (let version = storedVersion + 1; version <= migrations.length; version++) {
     await runSqlTransaction(connection, async transaction => {

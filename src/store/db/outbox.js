@@ -1,6 +1,9 @@
 import { PUSH_PHASES } from '@beepmark/protocol'
 
-/** The outbox row for one change. Its new id replaces the record's earlier item, so a push in flight cannot acknowledge it. */
+/**
+ * The outbox row for one change. Its new id replaces the record's earlier item, so a push in flight cannot acknowledge
+ * it.
+ */
 export function createOutboxRow ({ id, entity, op, record, hasPayload }) {
   return {
     id,
@@ -10,6 +13,8 @@ export function createOutboxRow ({ id, entity, op, record, hasPayload }) {
     op,
     pushOrder: PUSH_PHASES.findIndex(phase => phase.entity === entity && phase.op === op),
     updatedAt: record.updatedAt,
-    payload: hasPayload ? JSON.stringify(op === 'delete' ? { id: record.id, sessionId: record.sessionId } : record) : null
+    payload: hasPayload
+      ? JSON.stringify(op === 'delete' ? { id: record.id, sessionId: record.sessionId } : record)
+      : null
   }
 }

@@ -5,8 +5,22 @@ import { getDerivedColumns } from './derivedData.js'
 export const TABLE_NAMES = mapEntities(definition => definition.tableName)
 
 // Arrays instead of objects nearly halve the size of a run's row.
-const encodeShot = ({ id, index, timeMs, splitMs, peakDb, removed }) => [id, index, timeMs, splitMs, peakDb, Number(removed)]
-const decodeShot = ([id, index, timeMs, splitMs, peakDb, removed]) => ({ id, index, timeMs, splitMs, peakDb, removed: Boolean(removed) })
+const encodeShot = ({ id, index, timeMs, splitMs, peakDb, removed }) => [
+  id,
+  index,
+  timeMs,
+  splitMs,
+  peakDb,
+  Number(removed)
+]
+const decodeShot = ([id, index, timeMs, splitMs, peakDb, removed]) => ({
+  id,
+  index,
+  timeMs,
+  splitMs,
+  peakDb,
+  removed: Boolean(removed)
+})
 
 function encodeValue ({ name, type }, value) {
   if (value === null || type !== 'json') return value

@@ -22,12 +22,16 @@ const encodeValue = value => typeof value === 'boolean' ? Number(value) : value
 export function createReplaceStatements (tableName, rows) {
   if (rows.length === 0) return []
   const columnNames = Object.keys(rows[0])
-  const constantNames = rows.length < MIN_BULK_ROW_COUNT ? [] : columnNames.filter(name => rows.every(row => row[name] === rows[0][name]))
+  const constantNames =
+    rows.length < MIN_BULK_ROW_COUNT ? [] : columnNames.filter(name => rows.every(row => row[name] === rows[0][name]))
   const variableNames = columnNames.filter(name => !constantNames.includes(name))
   const tuple = `(${[...constantNames.map((name, index) => `?${index + 1}`), ...variableNames.map(() => '?')].join(', ')})`
   const prefix = `INSERT OR REPLACE INTO ${tableName} (${[...constantNames, ...variableNames].join(', ')}) VALUES `
 
-  return splitIntoChunks(rows, Math.floor((MAX_VARIABLE_COUNT - constantNames.length) / (variableNames.length || 1))).map(chunk => {
+  return splitIntoChunks(
+    rows,
+    Math.floor((MAX_VARIABLE_COUNT - constantNames.length) / (variableNames.length || 1))
+  ).map(chunk => {
     const parameters = constantNames.map(name => encodeValue(rows[0][name]))
     for (const row of chunk) {
       for (const name of variableNames) parameters.push(encodeValue(row[name]))

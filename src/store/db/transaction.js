@@ -54,7 +54,9 @@ export function createTransaction (sqlTransaction, { userId, getProperty }, { cl
   /** The server's estimated time, and at least 1 ms after `previousTimestamp`, if given. */
   function createTimestamp (previousTimestamp) {
     const serverTimeMs = clock.getTime() + (reader.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
-    return new Date(previousTimestamp ? Math.max(serverTimeMs, Date.parse(previousTimestamp) + 1) : serverTimeMs).toISOString()
+    return new Date(
+      previousTimestamp ? Math.max(serverTimeMs, Date.parse(previousTimestamp) + 1) : serverTimeMs
+    ).toISOString()
   }
 
   function writeLocalEdits (entity, fieldSets, updatedAt) {
@@ -71,11 +73,16 @@ export function createTransaction (sqlTransaction, { userId, getProperty }, { cl
     return writeLocalEdits(entity, fieldSets, createTimestamp())
   }
 
-  /** Merges `fields` over the record with that id, or creates one. A deleted record is restored only from complete `fields`. */
+  /**
+   * Merges `fields` over the record with that id, or creates one. A deleted record is restored only from complete
+   * `fields`.
+   */
   async function saveRecord (entity, fields) {
     if (!fields.id) return insertRecords(entity, [fields])[0]
     const storedRecord = await reader.getRecord(entity, fields.id)
-    const [tombstone] = storedRecord ? [] : await reader.query(`SELECT updatedAt FROM ${TABLE_NAMES[entity]} WHERE id = ?`, [fields.id])
+    const [tombstone] = storedRecord
+      ? []
+      : await reader.query(`SELECT updatedAt FROM ${TABLE_NAMES[entity]} WHERE id = ?`, [fields.id])
     const updatedAt = createTimestamp((storedRecord ?? tombstone ?? fields).updatedAt)
     return writeLocalEdits(entity, [{ ...storedRecord, ...fields }], updatedAt)[0]
   }

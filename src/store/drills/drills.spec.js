@@ -1,7 +1,13 @@
 import { createTestStore } from '../../../test/fakes/index.js'
 import { deleteDrill, findDrill, getDrills, saveDrill } from './index.js'
 
-const buildDrill = fields => ({ name: 'Doubles', expectedShotCount: 4, reloadShots: [], transitionShots: [], ...fields })
+const buildDrill = fields => ({
+  name: 'Doubles',
+  expectedShotCount: 4,
+  reloadShots: [],
+  transitionShots: [],
+  ...fields
+})
 
 it("replaces a classic drill with the shooter's drill of that name until it is deleted", async () => {
   const { database, dispatch } = await createTestStore()

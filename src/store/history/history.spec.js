@@ -4,7 +4,9 @@ import { HISTORY_PAGE_SIZE, getHistoryPage } from './index.js'
 
 it('pages newest first through sessions that share a date, without a gap or a repeat', async () => {
   const { database } = await createTestStore()
-  const sessions = Array.from({ length: HISTORY_PAGE_SIZE * 2 + 3 }, (_, index) => buildSession({ date: new Date(index % 4).toISOString() }))
+  const sessions = Array.from({ length: HISTORY_PAGE_SIZE * 2 + 3 }, (_, index) =>
+    buildSession({ date: new Date(index % 4).toISOString() })
+  )
   await database.runTransaction(transaction => transaction.insertRecords('session', sessions))
 
   const rows = []

@@ -6,17 +6,26 @@ export const HISTORY_PAGE_SIZE = 25
 
 const FIRST_PAGE_CURSOR = { date: '9999', id: '' }
 
-/** The sessions that match `filter` and precede `cursor` (`{ date, id }`), newest first, with their figures and sync state. */
+/**
+ * The sessions that match `filter` and precede `cursor` (`{ date, id }`), newest first, with their figures and sync
+ * state.
+ */
 export async function getHistoryPage (database, filter, cursor = FIRST_PAGE_CURSOR) {
   const { condition, parameters } = createSessionFilter(filter)
-  const sessions = await database.query(`
+  const sessions = await database.query(
+    `
     SELECT sessions.id AS id, drillType, date, mode, firearms.name AS firearmName
     FROM sessions LEFT JOIN firearms ON firearms.id = firearmId
     WHERE ${condition} AND date <= ? AND (date < ? OR sessions.id < ?)
-    ORDER BY date DESC, sessions.id DESC LIMIT ${HISTORY_PAGE_SIZE}`, [...parameters, cursor.date, cursor.date, cursor.id])
+    ORDER BY date DESC, sessions.id DESC LIMIT ${HISTORY_PAGE_SIZE}`,
+    [...parameters, cursor.date, cursor.date, cursor.id]
+  )
 
   const sessionIds = sessions.map(session => session.id)
-  const [stats, syncStatuses] = await Promise.all([getStatsBySessionId(database, sessionIds), getSyncStatesBySessionId(database, sessionIds)])
+  const [stats, syncStatuses] = await Promise.all([
+    getStatsBySessionId(database, sessionIds),
+    getSyncStatesBySessionId(database, sessionIds)
+  ])
   return sessions.map(session => ({ ...session, stats: stats[session.id], syncStatus: syncStatuses[session.id] }))
 }
 

@@ -14,17 +14,24 @@ export async function getSessionRuns (database, sessionId) {
 async function getRun (database, runId) {
   const run = await database.getRecord('run', runId)
   if (!run) return null
-  const rows = await database.query('SELECT id FROM runs WHERE sessionId = ? AND deleted = 0 ORDER BY beepAt, id', [run.sessionId])
+  const rows = await database.query('SELECT id FROM runs WHERE sessionId = ? AND deleted = 0 ORDER BY beepAt, id', [
+    run.sessionId
+  ])
   return { ...run, number: rows.findIndex(row => row.id === runId) + 1 }
 }
 
 /** `{ binMs, levels, candidates }`, or null for a run that this device did not record. */
 export async function getRunEnvelope (database, runId) {
   const [row] = await database.query('SELECT binMs, levels, candidates FROM runEnvelopes WHERE runId = ?', [runId])
-  return row ? { binMs: row.binMs, levels: Array.from(toByteArray(row.levels)), candidates: JSON.parse(row.candidates) } : null
+  return row
+    ? { binMs: row.binMs, levels: Array.from(toByteArray(row.levels)), candidates: JSON.parse(row.candidates) }
+    : null
 }
 
-/** The power factor of the latest scored run with the session's firearm; 'minor' without one, and in minor-only divisions. */
+/**
+ * The power factor of the latest scored run with the session's firearm; 'minor' without one, and in minor-only
+ * divisions.
+ */
 export async function getDefaultPowerFactor (database, sessionId) {
   const firearm = (await getSession(database, sessionId))?.firearm
   if (!firearm || isMinorOnlyDivision(firearm.division)) return 'minor'

@@ -4,7 +4,16 @@ import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../
 import { getCountedShots } from '../../domain/shots.js'
 import { deleteSession } from '../sessions/index.js'
 import {
-  addShot, deleteRun, getDefaultPowerFactor, getRunEnvelope, getSessionRuns, restoreRun, saveManualRun, saveRun, setShotRemoved, setShotTime
+  addShot,
+  deleteRun,
+  getDefaultPowerFactor,
+  getRunEnvelope,
+  getSessionRuns,
+  restoreRun,
+  saveManualRun,
+  saveRun,
+  setShotRemoved,
+  setShotTime
 } from './index.js'
 
 const getSplitsMs = run => getCountedShots(run).map(shot => shot.splitMs)
@@ -12,7 +21,10 @@ const getSplitsMs = run => getCountedShots(run).map(shot => shot.splitMs)
 async function createStoreWithRun (runFields) {
   const testStore = await createTestStore()
   const session = await testStore.saveRecord('session', buildSession())
-  const run = await testStore.saveRecord('run', buildRun({ sessionId: session.id, timesMs: [1200, 1450, 1800], ...runFields }))
+  const run = await testStore.saveRecord(
+    'run',
+    buildRun({ sessionId: session.id, timesMs: [1200, 1450, 1800], ...runFields })
+  )
   return { ...testStore, session, run }
 }
 
@@ -25,7 +37,11 @@ describe('correcting a run', () => {
 
   it('makes a run without its only shot noShots', async () => {
     const { dispatch, run } = await createStoreWithRun({ timesMs: [1200] })
-    expect(await dispatch(setShotRemoved(run.id, run.shots[0].id, true))).toMatchObject({ status: 'noShots', firstShotMs: null, totalMs: null })
+    expect(await dispatch(setShotRemoved(run.id, run.shots[0].id, true))).toMatchObject({
+      status: 'noShots',
+      firstShotMs: null,
+      totalMs: null
+    })
   })
 
   it('keeps an interrupted run out of the statistics', async () => {
@@ -46,19 +62,32 @@ describe('correcting a run', () => {
       timeMs: fc.integer({ min: 1, max: 5000 }).map(stepCount => stepCount * 20)
     })
 
-    await fc.assert(fc.asyncProperty(fc.uniqueArray(correctionArbitrary, { selector: ({ timeMs }) => timeMs }), async corrections => {
-      let run = await saveRecord('run', buildRun({ sessionId: session.id, timesMs: [1210, 1450] }))
-      for (const { type, shotIndex, timeMs } of corrections) {
-        const { id, removed } = run.shots[shotIndex % run.shots.length]
-        const actions = { add: addShot(run.id, { timeMs }), move: setShotTime(run.id, id, timeMs), toggle: setShotRemoved(run.id, id, !removed) }
-        run = await dispatch(actions[type])
-      }
+    await fc.assert(
+      fc.asyncProperty(
+        fc.uniqueArray(correctionArbitrary, { selector: ({ timeMs }) => timeMs }),
+        async corrections => {
+          let run = await saveRecord('run', buildRun({ sessionId: session.id, timesMs: [1210, 1450] }))
+          for (const { type, shotIndex, timeMs } of corrections) {
+            const { id, removed } = run.shots[shotIndex % run.shots.length]
+            const actions = {
+              add: addShot(run.id, { timeMs }),
+              move: setShotTime(run.id, id, timeMs),
+              toggle: setShotRemoved(run.id, id, !removed)
+            }
+            run = await dispatch(actions[type])
+          }
 
-      const timesMs = getCountedShots(run).map(shot => shot.timeMs).sort((a, b) => a - b)
-      expect(getCountedShots(run))
-        .toMatchObject(timesMs.map((timeMs, index) => ({ index, timeMs, splitMs: timeMs - (timesMs[index - 1] ?? timeMs) })))
-      expect(run).toMatchObject({ firstShotMs: timesMs[0] ?? null, totalMs: timesMs.at(-1) ?? null })
-    }), { seed: 1, numRuns: 25 })
+          const timesMs = getCountedShots(run)
+            .map(shot => shot.timeMs)
+            .sort((a, b) => a - b)
+          expect(getCountedShots(run)).toMatchObject(
+            timesMs.map((timeMs, index) => ({ index, timeMs, splitMs: timeMs - (timesMs[index - 1] ?? timeMs) }))
+          )
+          expect(run).toMatchObject({ firstShotMs: timesMs[0] ?? null, totalMs: timesMs.at(-1) ?? null })
+        }
+      ),
+      { seed: 1, numRuns: 25 }
+    )
   })
 })
 
@@ -69,7 +98,9 @@ describe('saving and deleting a run', () => {
     const run = await dispatch(saveRun(buildRun({ sessionId: session.id }), { envelope }))
 
     expect(await getRunEnvelope(database, run.id)).toEqual({ ...envelope, levels: [0, 200, 40] })
-    expect(await database.query('SELECT payload FROM outbox WHERE entityId = ?', [run.id])).toEqual([{ payload: JSON.stringify(run) }])
+    expect(await database.query('SELECT payload FROM outbox WHERE entityId = ?', [run.id])).toEqual([
+      { payload: JSON.stringify(run) }
+    ])
   })
 
   it('restores a session that was deleted during the run, so that the run stays visible', async () => {
@@ -93,12 +124,22 @@ describe('saving and deleting a run', () => {
 
   it('invents no first shot for a typed total', async () => {
     const { dispatch, session } = await createStoreWithRun()
-    expect(await dispatch(saveManualRun({ session, times: { firstShotMs: null, totalMs: 6500 } })))
-      .toMatchObject({ source: 'manual', status: 'complete', firstShotMs: null, totalMs: 6500, shots: [], sensitivity: null, startDelayMs: null })
+    expect(await dispatch(saveManualRun({ session, times: { firstShotMs: null, totalMs: 6500 } }))).toMatchObject({
+      source: 'manual',
+      status: 'complete',
+      firstShotMs: null,
+      totalMs: 6500,
+      shots: [],
+      sensitivity: null,
+      startDelayMs: null
+    })
   })
 })
 
-it.each([['Limited', 'major'], ['Production', 'minor']])('after a run scored major, a firearm in %s defaults to %s', async (division, expected) => {
+it.each([
+  ['Limited', 'major'],
+  ['Production', 'minor']
+])('after a run scored major, a firearm in %s defaults to %s', async (division, expected) => {
   const { database, saveRecord, session } = await createStoreWithRun({ score: { powerFactor: 'major', alpha: 3 } })
   const firearm = await saveRecord('firearm', buildFirearm({ division }))
   await saveRecord('session', { id: session.id, firearmId: firearm.id })

@@ -21,12 +21,17 @@ export async function getLatestSession (database, condition = '1') {
 
 /** The latest session that has runs, so that one opened by mistake does not replace it; else the latest session. */
 export async function getLastPracticedSession (database) {
-  return await getLatestSession(database, 'EXISTS (SELECT 1 FROM sessionTotals WHERE sessionId = sessions.id)') ?? getLatestSession(database)
+  return (
+    (await getLatestSession(database, 'EXISTS (SELECT 1 FROM sessionTotals WHERE sessionId = sessions.id)')) ??
+    getLatestSession(database)
+  )
 }
 
 /** What Quick Start reuses: the set-up of the session last started on this device, else of the latest session. */
 export async function getQuickStartTemplate (database) {
-  const session = await getSession(database, database.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId) ?? await getLatestSession(database)
+  const session =
+    (await getSession(database, database.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId)) ??
+    (await getLatestSession(database))
   const firearm = session?.firearm?.archived === false ? session.firearm : null
   return {
     firearm,

@@ -1,13 +1,24 @@
 import { buildFirearm, buildRun, buildSession, createTestStore } from '../../../test/fakes/index.js'
-import { deleteSession, getDrillNames, getLastPracticedSession, startQuickSession, startSession, updateSession } from './index.js'
+import {
+  deleteSession,
+  getDrillNames,
+  getLastPracticedSession,
+  startQuickSession,
+  startSession,
+  updateSession
+} from './index.js'
 
 const DAY_MS = 86_400_000
 
 describe('Quick Start', () => {
   it('starts a Live, Multi Shot Practice session without a firearm when there is no history', async () => {
     const { dispatch } = await createTestStore()
-    expect(await dispatch(startQuickSession()))
-      .toMatchObject({ drillType: 'Practice', mode: 'live', firearmId: null, setup: { shotMode: 'multi', parMs: null, repetitionCount: 1 } })
+    expect(await dispatch(startQuickSession())).toMatchObject({
+      drillType: 'Practice',
+      mode: 'live',
+      firearmId: null,
+      setup: { shotMode: 'multi', parMs: null, repetitionCount: 1 }
+    })
   })
 
   it("reuses today's session until it has a run, and never yesterday's", async () => {
@@ -36,7 +47,9 @@ describe('Quick Start', () => {
 
   it('keeps the location for the rest of the day only', async () => {
     const { dispatch, platform, saveRecord } = await createTestStore()
-    const session = await dispatch(startSession(buildSession({ location: 'Bay 3', date: new Date(platform.clock.getTime()).toISOString() })))
+    const session = await dispatch(
+      startSession(buildSession({ location: 'Bay 3', date: new Date(platform.clock.getTime()).toISOString() }))
+    )
     await saveRecord('run', buildRun({ sessionId: session.id }))
     expect((await dispatch(startQuickSession())).location).toBe('Bay 3')
 
@@ -71,7 +84,11 @@ describe('editing a session', () => {
 
     const { setup } = await dispatch(updateSession(session.id, { drillType: 'four aces' }))
     expect(setup).toMatchObject({ expectedShotCount: 4, reloadShots: [3], parMs: 3300 })
-    expect(await database.getRecord('run', run.id)).toMatchObject({ expectedShotCount: 4, reloadShots: [3], shots: run.shots })
+    expect(await database.getRecord('run', run.id)).toMatchObject({
+      expectedShotCount: 4,
+      reloadShots: [3],
+      shots: run.shots
+    })
   })
 
   it("replaces the previous drill's par with that of the new drill", async () => {
@@ -91,7 +108,10 @@ describe('editing a session', () => {
 
 it('queues the deletes of the runs and photos before that of their session, and leaves other sessions alone', async () => {
   const { database, dispatch, saveRecord } = await createTestStore()
-  const [session, otherSession] = [await saveRecord('session', buildSession()), await saveRecord('session', buildSession())]
+  const [session, otherSession] = [
+    await saveRecord('session', buildSession()),
+    await saveRecord('session', buildSession())
+  ]
   await saveRecord('run', buildRun({ sessionId: session.id }))
   await saveRecord('photo', { sessionId: session.id, width: 100, height: 100 })
   const otherRun = await saveRecord('run', buildRun({ sessionId: otherSession.id }))

@@ -5,7 +5,11 @@ import { getSessionStats } from './summaryStats.js'
 
 /** The WHERE condition for the sessions with the same drill, firearm and mode as `session`. */
 export function createComparableSessionFilter (session) {
-  return createSessionFilter({ drillKey: getDrillKey(session.drillType), firearmId: session.firearmId ?? NO_FIREARM, mode: session.mode })
+  return createSessionFilter({
+    drillKey: getDrillKey(session.drillType),
+    firearmId: session.firearmId ?? NO_FIREARM,
+    mode: session.mode
+  })
 }
 
 /** The average first shot of the latest comparable session before `sessionId` that has one, or null. */

@@ -12,13 +12,19 @@ function getSessionAverages (database, { filter, metric }) {
     WHERE ${condition} AND ${count} > 0 ORDER BY date, id`, parameters)
 }
 
-/** The quartiles of the runs' values rounded to two decimals, or null without a value. SQLite counts the runs of each value. */
+/**
+ * The quartiles of the runs' values rounded to two decimals, or null without a value. SQLite counts the runs of each
+ * value.
+ */
 async function getConsistency (database, { filter, metric }) {
   const { isTime, runValue } = METRICS[metric]
   const { condition, parameters } = createSessionFilter(filter)
-  const bins = await database.query(`
+  const bins = await database.query(
+    `
     SELECT CAST(${runValue} ${isTime ? '/ 10.0' : '* 100'} + 0.5 AS INTEGER) AS hundredths, COUNT(*) AS runCount
-    FROM sessions ${JOIN_COMPLETE_RUNS} WHERE ${condition} AND ${runValue} IS NOT NULL GROUP BY hundredths ORDER BY hundredths`, parameters)
+    FROM sessions ${JOIN_COMPLETE_RUNS} WHERE ${condition} AND ${runValue} IS NOT NULL GROUP BY hundredths ORDER BY hundredths`,
+    parameters
+  )
   if (bins.length === 0) return null
 
   const cumulativeCounts = cumsum(bins, bin => bin.runCount)
@@ -38,6 +44,9 @@ async function getConsistency (database, { filter, metric }) {
 
 /** The chart's `points` and the `consistency` of `argument.metric` in the sessions that match `argument.filter`. */
 export async function getMetricStats (database, argument) {
-  const [points, consistency] = await Promise.all([getSessionAverages(database, argument), getConsistency(database, argument)])
+  const [points, consistency] = await Promise.all([
+    getSessionAverages(database, argument),
+    getConsistency(database, argument)
+  ])
   return { metric: argument.metric, points, consistency }
 }

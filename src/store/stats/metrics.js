@@ -1,11 +1,17 @@
 // CROSS JOIN fixes the loop order, so that sessions are filtered first. Starting from sessions also excludes the runs
 // whose session is deleted or has not been pulled yet.
 export const SESSION_TOTALS = 'sessions CROSS JOIN sessionTotals AS totals ON totals.sessionId = sessions.id'
-export const JOIN_COMPLETE_RUNS = "CROSS JOIN runs ON runs.sessionId = sessions.id AND runs.deleted = 0 AND runs.status = 'complete'"
+export const JOIN_COMPLETE_RUNS =
+  "CROSS JOIN runs ON runs.sessionId = sessions.id AND runs.deleted = 0 AND runs.status = 'complete'"
 
 // A run has several intervals of one type; its value is their mean. SQLite's division by zero is NULL.
 function defineIntervalMetric (prefix) {
-  return { isTime: true, runValue: `1.0 * runs.${prefix}SumMs / runs.${prefix}Count`, sum: `${prefix}SumMs`, count: `${prefix}Count` }
+  return {
+    isTime: true,
+    runValue: `1.0 * runs.${prefix}SumMs / runs.${prefix}Count`,
+    sum: `${prefix}SumMs`,
+    count: `${prefix}Count`
+  }
 }
 
 /**
@@ -13,12 +19,24 @@ function defineIntervalMetric (prefix) {
  * expressions on `sessionTotals`. A time is in milliseconds and better when lower; a hit factor is better when higher.
  */
 export const METRICS = {
-  firstShot: { isTime: true, runValue: 'firstShotMs', sum: 'firstShotSumMs', count: 'firstShotCount', best: 'bestMeasuredFirstShotMs' },
+  firstShot: {
+    isTime: true,
+    runValue: 'firstShotMs',
+    sum: 'firstShotSumMs',
+    count: 'firstShotCount',
+    best: 'bestMeasuredFirstShotMs'
+  },
   split: defineIntervalMetric('sameTarget'),
   transition: defineIntervalMetric('transition'),
   reload: defineIntervalMetric('reload'),
   total: { isTime: true, runValue: 'validTotalMs', sum: 'totalSumMs', count: 'totalCount', best: 'bestTotalMs' },
-  hitFactor: { isTime: false, runValue: 'hitFactor', sum: 'hitFactorSum', count: 'hitFactorCount', best: 'bestHitFactor' }
+  hitFactor: {
+    isTime: false,
+    runValue: 'hitFactor',
+    sum: 'hitFactorSum',
+    count: 'hitFactorCount',
+    best: 'bestHitFactor'
+  }
 }
 
 export const METRIC_NAMES = Object.keys(METRICS)

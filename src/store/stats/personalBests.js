@@ -13,12 +13,20 @@ function createRankSql (metric, valueSql) {
   return METRICS[metric].isTime ? `(${valueSql} + 5) / 10` : `-ROUND(${valueSql} * 10000)`
 }
 
-/** The metrics among 'firstShot', 'total' and 'hitFactor' in which a run beats every earlier run of its drill, firearm and mode. */
+/**
+ * The metrics among 'firstShot', 'total' and 'hitFactor' in which a run beats every earlier run of its drill, firearm
+ * and mode.
+ */
 export async function getPersonalBestsForRun (database, runId) {
-  const rankColumns = PERSONAL_BEST_METRICS.map(metric => `${createRankSql(metric, BEST_CANDIDATE_SQL[metric])} AS ${metric}Rank`)
-  const [run] = await database.query(`
+  const rankColumns = PERSONAL_BEST_METRICS.map(
+    metric => `${createRankSql(metric, BEST_CANDIDATE_SQL[metric])} AS ${metric}Rank`
+  )
+  const [run] = await database.query(
+    `
     SELECT drillType, firearmId, mode, beepAt, shotCount, ${rankColumns.join(', ')} FROM ${SESSION_TOTALS} ${JOIN_COMPLETE_RUNS}
-    WHERE sessions.id = (SELECT sessionId FROM runs WHERE id = ?) AND sessions.deleted = 0 AND runs.id = ?`, [runId, runId])
+    WHERE sessions.id = (SELECT sessionId FROM runs WHERE id = ?) AND sessions.deleted = 0 AND runs.id = ?`,
+    [runId, runId]
+  )
   if (!run) return []
 
   const { condition, parameters } = createComparableSessionFilter(run)

@@ -14,8 +14,16 @@ async function getBestValues (database) {
 describe.each([3, null])('after a run of 1.00, 1.50 and 2.00 s, with expectedShotCount %s', expectedShotCount => {
   test.each([
     ['a faster draw', { timesMs: [900, 1500, 2100] }, { firstShot: 900 }],
-    ['a faster total with the same hits', { timesMs: [1100, 1300, 1500], score: SCORE }, { total: 1500, hitFactor: 10 }],
-    ['a faster total with a miss', { timesMs: [1100, 1300, 1500], score: { ...SCORE, alpha: 2, miss: 1 } }, { total: 1500 }],
+    [
+      'a faster total with the same hits',
+      { timesMs: [1100, 1300, 1500], score: SCORE },
+      { total: 1500, hitFactor: 10 }
+    ],
+    [
+      'a faster total with a miss',
+      { timesMs: [1100, 1300, 1500], score: { ...SCORE, alpha: 2, miss: 1 } },
+      { total: 1500 }
+    ],
     ['a typed-in total', describeTypedRun({ totalMs: 1900 }), { total: 1900 }],
     ['a gain that two decimals do not show', { timesMs: [996, 1500, 1996], score: SCORE }, {}],
     ['too few shots', { timesMs: [900, 1200], score: SCORE }, { firstShot: 900 }],
@@ -37,8 +45,21 @@ test.each([
   ['the first run of a drill has nothing to beat', [], [900, 1100], []],
   ['a single shot is a first shot and not also a total', [[1000]], [900], ['firstShot']],
   ['a short run that opens a session is no best total', [[1000, 1500, 2000]], [1100, 1300], []],
-  ['an earlier short run does not block a best total', [[1000, 1500, 2000], [1000, 1200]], [1100, 1400, 1700], ['total']],
-  ['an earlier estimated time does not block a best', [[1000], { timesMs: [500], isStartEstimated: true }], [900], ['firstShot']]
+  [
+    'an earlier short run does not block a best total',
+    [
+      [1000, 1500, 2000],
+      [1000, 1200]
+    ],
+    [1100, 1400, 1700],
+    ['total']
+  ],
+  [
+    'an earlier estimated time does not block a best',
+    [[1000], { timesMs: [500], isStartEstimated: true }],
+    [900],
+    ['firstShot']
+  ]
 ])('%s', async (description, earlierRuns, timesMs, expectedMetrics) => {
   const { database } = await createTestStore()
   const { runs } = await saveSessions(database, [{ ageInDays: 1, runs: earlierRuns }, { runs: [timesMs] }])
@@ -56,7 +77,9 @@ test('bests are kept per drill, firearm and mode, the most recently improved fir
   ])
 
   expect(await getPersonalBestsForRun(database, runs[4].id)).toEqual(['firstShot'])
-  expect((await getPersonalBests(database)).map(entry => entry.bests[0].sessionId)).toEqual([4, 3, 2, 1].map(index => sessions[index].id))
+  expect((await getPersonalBests(database)).map(entry => entry.bests[0].sessionId)).toEqual(
+    [4, 3, 2, 1].map(index => sessions[index].id)
+  )
 })
 
 test('removing a false shot or deleting a run gives the best back', async () => {

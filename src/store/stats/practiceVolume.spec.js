@@ -20,7 +20,9 @@ test.each([
 
 test('practice days end at local midnight', async () => {
   const dates = [new Date(2026, 2, 8, 0, 0), new Date(2026, 2, 8, 23, 59), new Date(2026, 2, 9, 0, 0)]
-  expect(await loadVolume(dates.map(date => ({ date: date.toISOString(), runs: [[1200]] })))).toMatchObject({ dayCount: 2 })
+  expect(await loadVolume(dates.map(date => ({ date: date.toISOString(), runs: [[1200]] })))).toMatchObject({
+    dayCount: 2
+  })
 })
 
 test('live rounds count every shot that was fired, per firearm, and no dry fire', async () => {

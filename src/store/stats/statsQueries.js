@@ -5,8 +5,6 @@ import { getPersonalBests, getPersonalBestsForRun } from './personalBests.js'
 import { getPracticeVolume } from './practiceVolume.js'
 import { getDefaultMode, getSessionStats, getStats } from './summaryStats.js'
 
-const createStatsQuery = readData => createSqlQuery(['sessions', 'runs'], readData)
-
 export const useSessionStatsQuery = defineQuery('sessionStats', getSessionStats)
 export const usePreviousAverageFirstShotQuery = defineQuery('previousAverageFirstShot', getPreviousAverageFirstShotMs)
 export const usePersonalBestsForRunQuery = defineQuery('personalBestsForRun', getPersonalBestsForRun)

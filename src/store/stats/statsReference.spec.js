@@ -7,7 +7,15 @@ import {
 } from '../../../test/stats/referenceStats.js'
 import { clearLog } from '../../../test/transfer/storeTransfer.js'
 import { mergeChanges } from '../sync/mergeChanges.js'
-import { METRIC_NAMES, getMetricStats, getPersonalBests, getPersonalBestsForRun, getPracticeVolume, getSessionStats, getStats } from './index.js'
+import {
+  METRIC_NAMES,
+  getMetricStats,
+  getPersonalBests,
+  getPersonalBestsForRun,
+  getPracticeVolume,
+  getSessionStats,
+  getStats
+} from './index.js'
 
 async function writeLocalChanges (transaction, changes) {
   for (const { entity, record, isDelete } of changes) {
@@ -28,18 +36,27 @@ async function expectFilteredFigures (database, log, filter) {
 
   for (const metric of METRIC_NAMES) {
     const { points, consistency } = computeMetricStats(log, { filter, metric })
-    expect(await getMetricStats(database, { filter, metric }))
-      .toMatchObject({ metric, consistency, points: points.map(point => ({ ...point, value: expect.closeTo(point.value, 6) })) })
+    expect(await getMetricStats(database, { filter, metric })).toMatchObject({
+      metric,
+      consistency,
+      points: points.map(point => ({ ...point, value: expect.closeTo(point.value, 6) }))
+    })
   }
 
   const bests = (await getPersonalBests(database, filter)).flatMap(entry =>
-    entry.bests.map(({ metric, value, date }) => [[entry.drillKey, entry.firearmId, entry.mode, metric].join(), { value, date }]))
+    entry.bests.map(({ metric, value, date }) => [
+      [entry.drillKey, entry.firearmId, entry.mode, metric].join(),
+      { value, date }
+    ])
+  )
   expect(Object.fromEntries(bests)).toEqual(computePersonalBests(log, filter))
 }
 
 async function expectRecordFigures (database, log) {
-  for (const session of log.sessions) expect(await getSessionStats(database, session.id)).toEqual(computeStats({ ...log, sessions: [session] }))
-  for (const run of log.runs) expect(await getPersonalBestsForRun(database, run.id)).toEqual(computePersonalBestsForRun(log, run))
+  for (const session of log.sessions)
+    expect(await getSessionStats(database, session.id)).toEqual(computeStats({ ...log, sessions: [session] }))
+  for (const run of log.runs)
+    expect(await getPersonalBestsForRun(database, run.id)).toEqual(computePersonalBestsForRun(log, run))
 }
 
 test('after any local and pulled inserts, edits and deletes, every figure equals the reference under every filter', async () => {
@@ -52,7 +69,9 @@ test('after any local and pulled inserts, edits and deletes, every figure equals
     const recordsByEntity = { session: new Map(), run: new Map() }
 
     for (const [{ isPulled, changes }, filter] of history) {
-      await database.runTransaction(transaction => (isPulled ? writePulledChanges : writeLocalChanges)(transaction, changes))
+      await database.runTransaction(transaction =>
+        (isPulled ? writePulledChanges : writeLocalChanges)(transaction, changes)
+      )
       for (const { entity, record, isDelete } of changes) {
         if (isDelete) recordsByEntity[entity].delete(record.id)
         else recordsByEntity[entity].set(record.id, record)

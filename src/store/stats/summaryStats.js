@@ -19,7 +19,8 @@ const SUMMARY_COLUMNS = `
   TOTAL(parRunCount) AS parRunCount,
   TOTAL(parMadeCount) AS parMadeCount`
 
-// sessionCount counts the sessions with a complete run, runCount the complete runs, and savedRunCount the runs of any status.
+// sessionCount counts the sessions with a complete run, runCount the complete runs, and savedRunCount the runs of any
+// status.
 const EMPTY_SUMMARY = {
   sessionCount: 0,
   savedRunCount: 0,
@@ -49,8 +50,11 @@ export async function getStatsBySessionId (database, sessionIds) {
   const statsBySessionId = Object.fromEntries(sessionIds.map(sessionId => [sessionId, EMPTY_SUMMARY]))
   for (const chunk of splitIntoChunks(sessionIds, MAX_VARIABLE_COUNT)) {
     // The unary plus keeps the planner on the primary key instead of an index that starts with `deleted`.
-    const rows = await database.query(`
-      SELECT id, ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE +deleted = 0 AND id IN (${createPlaceholders(chunk)}) GROUP BY id`, chunk)
+    const rows = await database.query(
+      `
+      SELECT id, ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE +deleted = 0 AND id IN (${createPlaceholders(chunk)}) GROUP BY id`,
+      chunk
+    )
     for (const { id, ...row } of rows) statsBySessionId[id] = decodeSummary(row)
   }
   return statsBySessionId
@@ -60,11 +64,16 @@ export async function getSessionStats (database, sessionId) {
   return (await getStatsBySessionId(database, [sessionId]))[sessionId]
 }
 
-/** The mode that Stats opens on: the latest session's if that mode has enough sessions, otherwise null for both modes. */
+/**
+ * The mode that Stats opens on: the latest session's if that mode has enough sessions, otherwise null for both modes.
+ */
 export async function getDefaultMode (database) {
   const session = await getLatestSession(database)
   if (!session) return null
   const { condition, parameters } = createSessionFilter({ mode: session.mode })
-  const rows = await database.query(`SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND runCount > 0 LIMIT ${MIN_SESSION_COUNT}`, parameters)
+  const rows = await database.query(
+    `SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND runCount > 0 LIMIT ${MIN_SESSION_COUNT}`,
+    parameters
+  )
   return rows.length === MIN_SESSION_COUNT ? session.mode : null
 }

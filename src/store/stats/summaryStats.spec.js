@@ -11,15 +11,34 @@ beforeEach(async () => {
 
 test('averages weigh each run and each split equally, and skip runs that lack the value', async () => {
   await saveSessions(database, [
-    { runs: [[1000, 1200, 1400, 1600], [1100], describeTypedRun({ totalMs: 300 }), [], { timesMs: [100, 110], status: 'aborted' }] },
+    {
+      runs: [
+        [1000, 1200, 1400, 1600],
+        [1100],
+        describeTypedRun({ totalMs: 300 }),
+        [],
+        { timesMs: [100, 110], status: 'aborted' }
+      ]
+    },
     { runs: [[1800, 2400]] }
   ])
-  expect(await getStats(database))
-    .toMatchObject({ sessionCount: 2, runCount: 4, bestFirstShotMs: 1000, averageFirstShotMs: 1300, averageSplitMs: 300 })
+  expect(await getStats(database)).toMatchObject({
+    sessionCount: 2,
+    runCount: 4,
+    bestFirstShotMs: 1000,
+    averageFirstShotMs: 1300,
+    averageSplitMs: 300
+  })
 })
 
 test('par success compares displayed times, among the timed runs that have a par', async () => {
-  const parRuns = [{ timesMs: [1400] }, { timesMs: [1504] }, { timesMs: [1505] }, { timesMs: [] }, { timesMs: [900], status: 'aborted' }]
+  const parRuns = [
+    { timesMs: [1400] },
+    { timesMs: [1504] },
+    { timesMs: [1505] },
+    { timesMs: [] },
+    { timesMs: [900], status: 'aborted' }
+  ]
   await saveSessions(database, [{ runs: [[1000], ...parRuns.map(run => ({ ...run, parMs: 1500 }))] }])
   expect(await getStats(database)).toMatchObject({ parRunCount: 3, parMadeCount: 2 })
 })
@@ -35,7 +54,9 @@ test('naming the drill separates its reload from the chart’s splits, and leave
 
 test('consistency is the median and the width of the middle half, which one fumble does not move', async () => {
   await saveSessions(database, [{ runs: [[1000], [1100], [1200], [1350], [9000]] }])
-  expect(await getMetricStats(database, { metric: 'firstShot' })).toMatchObject({ consistency: { median: 1200, spread: 250 } })
+  expect(await getMetricStats(database, { metric: 'firstShot' })).toMatchObject({
+    consistency: { median: 1200, spread: 250 }
+  })
 })
 
 test.each([

@@ -13,13 +13,20 @@ export function updateServerOffset (transaction, { serverTime, sentAtMs, receive
   if (offsetMs !== storedOffsetMs) transaction.setProperty(SERVER_OFFSET_PROPERTY, offsetMs)
 }
 
-/** Resets each queued timestamp that is more than MAX_LEAD_MS ahead of `serverTime`, in the outbox and in its record. */
+/**
+ * Resets each queued timestamp that is more than MAX_LEAD_MS ahead of `serverTime`, in the outbox and in its record.
+ */
 export async function resetFutureTimestamps (transaction, serverTime) {
   const maxTimestamp = new Date(Date.parse(serverTime) + MAX_LEAD_MS).toISOString()
-  for (const { entity } of await transaction.query('SELECT DISTINCT entity FROM outbox WHERE updatedAt > ?', [maxTimestamp])) {
+  for (const { entity } of await transaction.query('SELECT DISTINCT entity FROM outbox WHERE updatedAt > ?', [
+    maxTimestamp
+  ])) {
     const condition = 'entity = ? AND outbox.updatedAt > ?'
     const parameters = [serverTime, entity, maxTimestamp]
-    transaction.executeSql(`UPDATE ${TABLE_NAMES[entity]} SET updatedAt = ? WHERE id IN (SELECT entityId FROM outbox WHERE ${condition})`, parameters)
+    transaction.executeSql(
+      `UPDATE ${TABLE_NAMES[entity]} SET updatedAt = ? WHERE id IN (SELECT entityId FROM outbox WHERE ${condition})`,
+      parameters
+    )
     transaction.executeSql(`UPDATE outbox SET updatedAt = ? WHERE ${condition}`, parameters)
   }
 }

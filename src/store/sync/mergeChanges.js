@@ -12,7 +12,8 @@ const DEVICE_DATA_COLUMNS = {
 // For each parent entity: the local records that make it outlive a tombstone, and the fields that it then gets.
 const SURVIVAL_RULES = {
   session: {
-    dependentsSql: "SELECT entityId AS id, sessionId AS parentId FROM outbox WHERE op = 'upsert' AND entity <> 'session' AND sessionId",
+    dependentsSql:
+      "SELECT entityId AS id, sessionId AS parentId FROM outbox WHERE op = 'upsert' AND entity <> 'session' AND sessionId",
     fields: {}
   },
   firearm: {
@@ -32,8 +33,11 @@ async function queryByIds (transaction, sql, ids) {
  * of a deleted run from restoring its session.
  */
 async function findWinningRecords (transaction, entity, changes) {
-  const items = await queryByIds(transaction,
-    `SELECT id, entityId, updatedAt FROM outbox WHERE entity = '${entity}' AND entityId`, changes.map(change => change.entityId))
+  const items = await queryByIds(
+    transaction,
+    `SELECT id, entityId, updatedAt FROM outbox WHERE entity = '${entity}' AND entityId`,
+    changes.map(change => change.entityId)
+  )
   const itemsByEntityId = new Map(items.map(item => [item.entityId, item]))
   const records = changes
     .filter(({ entityId, record, outboxId }) => {
@@ -49,7 +53,9 @@ async function restoreParents (transaction, entity, tombstones, replacedIds) {
   const rule = SURVIVAL_RULES[entity]
   if (!rule) return []
   const dependents = await queryByIds(transaction, rule.dependentsSql, tombstones.map(tombstone => tombstone.id))
-  const parentIds = new Set(dependents.filter(dependent => !replacedIds.has(dependent.id)).map(dependent => dependent.parentId))
+  const parentIds = new Set(
+    dependents.filter(dependent => !replacedIds.has(dependent.id)).map(dependent => dependent.parentId)
+  )
   const rows = await queryByIds(transaction, `SELECT * FROM ${TABLE_NAMES[entity]} WHERE id`, [...parentIds])
   const parents = rows.map(row => ({
     ...decodeRecord(entity, row),
@@ -61,13 +67,18 @@ async function restoreParents (transaction, entity, tombstones, replacedIds) {
 }
 
 function deleteRows (transaction, { tableName, columnName = 'id' }, ids) {
-  if (ids.length > 0) transaction.executeSql(`DELETE FROM ${tableName} WHERE ${columnName} IN (${createPlaceholders(ids)})`, ids)
+  if (ids.length > 0)
+    transaction.executeSql(`DELETE FROM ${tableName} WHERE ${columnName} IN (${createPlaceholders(ids)})`, ids)
 }
 
 /** Queues the upload of each file that this device holds and the server does not. */
 async function queueMissingUploads (transaction, photos) {
   const photoIds = photos.filter(photo => photo.remoteKey === null).map(photo => photo.id)
-  const rows = await queryByIds(transaction, "SELECT photoId FROM photoFiles WHERE uploadState <> 'local' AND photoId", photoIds)
+  const rows = await queryByIds(
+    transaction,
+    "SELECT photoId FROM photoFiles WHERE uploadState <> 'local' AND photoId",
+    photoIds
+  )
   rows.forEach(row => savePhotoFile(transaction, row.photoId))
 }
 

@@ -80,7 +80,10 @@ describe.each(ARRIVAL_ORDERS)('conflicts when %s', (title, deliverChanges) => {
     await second.addSession({ firearmId: firearm.id })
     await first.dispatch(deleteFirearm(firearm.id))
     await deliverChanges()
-    expect(await readConvergedLog()).toMatchObject({ firearm: [{ name: firearm.name, archived: true }], session: [{ firearmId: firearm.id }] })
+    expect(await readConvergedLog()).toMatchObject({
+      firearm: [{ name: firearm.name, archived: true }],
+      session: [{ firearmId: firearm.id }]
+    })
   })
 })
 
@@ -92,8 +95,10 @@ describe('tombstones', () => {
     const run = await first.dispatch(saveRun(buildRun({ sessionId: session.id }), { envelope }))
     await first.getDatabase().runTransaction(transaction =>
       transaction.replaceRows('calibrations', [{ firearmId: firearm.id, mode: 'live', sensitivity: 4 }]))
-    const countRows = async () => (await Promise.all(['firearms', 'sessions', 'runs', 'runEnvelopes', 'calibrations'].map(first.readTable)))
-      .map(rows => rows.length)
+    const countRows = async () =>
+      (await Promise.all(['firearms', 'sessions', 'runs', 'runEnvelopes', 'calibrations'].map(first.readTable))).map(
+        rows => rows.length
+      )
 
     await syncDevices(first, second)
     await second.saveRecord('run', { id: run.id, parMs: 2000 })
@@ -117,15 +122,21 @@ describe('tombstones', () => {
 })
 
 describe('clock skew', () => {
-  it.each([ONE_DAY_MS, -ONE_DAY_MS])('orders offline edits by server time when one clock is off by %d ms', async clockSkewMs => {
-    first.clockSkewMs = clockSkewMs
-    const { session } = await shareSession()
-    for (const [olderDevice, newerDevice] of [[first, second], [second, first]]) {
-      await editNotes(olderDevice, session, 'Older')
-      await editNotes(newerDevice, session, 'Newer')
-      expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+  it.each([ONE_DAY_MS, -ONE_DAY_MS])(
+    'orders offline edits by server time when one clock is off by %d ms',
+    async clockSkewMs => {
+      first.clockSkewMs = clockSkewMs
+      const { session } = await shareSession()
+      for (const [olderDevice, newerDevice] of [
+        [first, second],
+        [second, first]
+      ]) {
+        await editNotes(olderDevice, session, 'Older')
+        await editNotes(newerDevice, session, 'Newer')
+        expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+      }
     }
-  })
+  )
 
   it('resets a queued timestamp more than 60 s ahead to the server time', async () => {
     await first.syncNow()

@@ -92,7 +92,9 @@ describe('pull', () => {
   })
 
   it('moves past an entity that this release does not know', async () => {
-    server.getAccount(DEFAULT_EMAIL).storeRecord('stage', { id: randomUUID(), updatedAt: '2027-01-01T00:00:00.000Z', deleted: false })
+    server
+      .getAccount(DEFAULT_EMAIL)
+      .storeRecord('stage', { id: randomUUID(), updatedAt: '2027-01-01T00:00:00.000Z', deleted: false })
     await writer.addSession()
     await writer.syncNow()
     await reader.syncNow()

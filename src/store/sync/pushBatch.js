@@ -43,11 +43,16 @@ function formatItem ({ entity, entityId, op, payload, updatedAt }) {
   return `{"entity":"${entity}","entityId":"${entityId}","op":"${op}","payload":${payload},"updatedAt":"${updatedAt}"}`
 }
 
-/** The outbox `items` of the next push request, and its `body`. The transaction keeps edits from coming between the two queries. */
+/**
+ * The outbox `items` of the next push request, and its `body`. The transaction keeps edits from coming between the two
+ * queries.
+ */
 export const readPushBatch = database => database.runTransaction(async transaction => {
   const ids = await findBatchIds(transaction)
   const rows = await transaction.query(
-    `SELECT id, entity, entityId, op, updatedAt, payload FROM outbox WHERE id IN (${createPlaceholders(ids)}) ORDER BY pushOrder, rowid`, ids)
+    `SELECT id, entity, entityId, op, updatedAt, payload FROM outbox WHERE id IN (${createPlaceholders(ids)}) ORDER BY pushOrder, rowid`,
+    ids
+  )
   const items = await addStoredRunPayloads(transaction, rows)
   return { items, body: `[${items.map(formatItem).join()}]` }
 })

@@ -11,19 +11,33 @@ import { parseServerRecord } from './serverRecords.js'
 const UNREADABLE_RECORD_ERROR = { code: 'unreadable_record', message: 'The push result has no readable record' }
 
 function createItemFilter (items) {
-  return { tableName: 'outbox', condition: `id IN (${createPlaceholders(items)})`, parameters: items.map(item => item.id) }
+  return {
+    tableName: 'outbox',
+    condition: `id IN (${createPlaceholders(items)})`,
+    parameters: items.map(item => item.id)
+  }
 }
 
 async function sendBatch (cycle, { items, body }) {
-  const { results } = await cycle.sendSyncRequest({ method: 'POST', path: '/sync/push', body, responseSchema: pushResponseSchema })
+  const { results } = await cycle.sendSyncRequest({
+    method: 'POST',
+    path: '/sync/push',
+    body,
+    responseSchema: pushResponseSchema
+  })
   const isResultOf = (item, result) => result.entityId === item.entityId || result.status === 'rejected'
   if (results.length !== items.length || !items.every((item, index) => isResultOf(item, results[index]))) {
-    throw createRequestError('invalid_response', `${results.length} push results do not match the ${items.length} items sent`)
+    throw createRequestError(
+      'invalid_response',
+      `${results.length} push results do not match the ${items.length} items sent`
+    )
   }
   return results.map(({ status, record, error: { code, message } = UNREADABLE_RECORD_ERROR }, index) => {
     const item = items[index]
     const storedRecord = ['applied', 'stale'].includes(status) && parseServerRecord(item.entity, item.entityId, record)
-    return storedRecord ? { item, status, record: storedRecord } : { item, status, error: createRequestError(code, message) }
+    return storedRecord
+      ? { item, status, record: storedRecord }
+      : { item, status, error: createRequestError(code, message) }
   })
 }
 
@@ -33,7 +47,13 @@ function matchesItem ({ deleted, ...record }, item) {
 }
 
 function createChange ({ item, record }) {
-  return { entity: item.entity, entityId: item.entityId, record, outboxId: item.id, isUnchanged: matchesItem(record, item) }
+  return {
+    entity: item.entity,
+    entityId: item.entityId,
+    record,
+    outboxId: item.id,
+    isUnchanged: matchesItem(record, item)
+  }
 }
 
 async function storeResults ({ database, platform }, results) {
@@ -56,7 +76,8 @@ export async function pushChanges (cycle) {
   let completedCount = 0
 
   for (let batch = await readPushBatch(database); batch.items.length > 0; batch = await readPushBatch(database)) {
-    if (totalCount > MAX_BATCH_ITEM_COUNT && completedCount < totalCount) cycle.reportProgress({ phase: 'push', completedCount, totalCount })
+    if (totalCount > MAX_BATCH_ITEM_COUNT && completedCount < totalCount)
+      cycle.reportProgress({ phase: 'push', completedCount, totalCount })
     try {
       await storeResults(cycle, await sendBatch(cycle, batch))
     } catch (error) {

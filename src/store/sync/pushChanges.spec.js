@@ -35,7 +35,9 @@ describe('push', () => {
     for (let index = 0; index < 30; index++) await device.addSession({ runCount: 0, notes: '的'.repeat(4000) })
     await device.syncNow()
     expect(getBatches().map(items => items.length)).toEqual([500, 11, 20, 10])
-    expect(Math.max(...server.getRequests(PUSH_ROUTE).map(request => Buffer.byteLength(request.body)))).toBeLessThanOrEqual(256 * 1024)
+    expect(
+      Math.max(...server.getRequests(PUSH_ROUTE).map(request => Buffer.byteLength(request.body)))
+    ).toBeLessThanOrEqual(256 * 1024)
   })
 
   it('keeps an edit made while its record is being pushed', async () => {
@@ -88,7 +90,9 @@ describe('push', () => {
 
   it('queues a parent that the server does not know', async () => {
     const { session, runs } = await device.addSession({ notes: 'Grip' })
-    await device.getDatabase().runTransaction(transaction => transaction.executeSql("DELETE FROM outbox WHERE entity = 'session'"))
+    await device
+      .getDatabase()
+      .runTransaction(transaction => transaction.executeSql("DELETE FROM outbox WHERE entity = 'session'"))
     await server.clock.advanceTime(10_000)
     expect(getServerRecord(session.id)).toMatchObject(session)
     expect(getServerRecord(runs[0].id)).toMatchObject(runs[0])

@@ -5,7 +5,14 @@ import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
 /** A parent for a run or photo whose session this device no longer holds. Any real copy of that session is newer. */
 function createReplacementSession (child) {
   const date = child.beepAt ?? child.createdAt
-  return sessionSchema.parse({ id: child.sessionId, drillType: DEFAULT_DRILL_TYPE, mode: 'live', date, createdAt: date, updatedAt: INITIAL_SINCE })
+  return sessionSchema.parse({
+    id: child.sessionId,
+    drillType: DEFAULT_DRILL_TYPE,
+    mode: 'live',
+    date,
+    createdAt: date,
+    updatedAt: INITIAL_SINCE
+  })
 }
 
 /**
@@ -16,10 +23,14 @@ export async function queueParents (transaction, items) {
   const visitedParentIds = new Set()
   for (const { entity, entityId } of items) {
     const child = await transaction.getRecord(entity, entityId)
-    const [parentEntity, parentId] = entity === 'session' ? ['firearm', child?.firearmId] : ['session', child?.sessionId]
+    const [parentEntity, parentId] =
+      entity === 'session' ? ['firearm', child?.firearmId] : ['session', child?.sessionId]
     if (!parentId || visitedParentIds.has(parentId)) continue
 
-    const [parentItem] = await transaction.query('SELECT id FROM outbox WHERE entity = ? AND entityId = ?', [parentEntity, parentId])
+    const [parentItem] = await transaction.query('SELECT id FROM outbox WHERE entity = ? AND entityId = ?', [
+      parentEntity,
+      parentId
+    ])
     const parent = await transaction.getRecord(parentEntity, parentId)
     if (!parentItem && !parent && entity === 'session') {
       transaction.storeAndQueueRecords('session', [{ ...child, firearmId: null }])

@@ -16,7 +16,9 @@ export const getBackoffDelayMs = attemptCount => BACKOFF_DELAYS_MS[Math.min(atte
 /** Counts a failed attempt against the rows of `tableName` that match `condition`. */
 export function recordFailedAttempt (transaction, { tableName, condition, parameters = [] }, error, nowMs) {
   const nextTryTimestamps = BACKOFF_DELAYS_MS.map(delayMs => formatTimestamp(nowMs + delayMs))
-  const backoffCases = BACKOFF_DELAYS_MS.slice(0, -1).map((delayMs, index) => `WHEN attempts = ${index} THEN ?`).join(' ')
+  const backoffCases = BACKOFF_DELAYS_MS.slice(0, -1)
+    .map((delayMs, index) => `WHEN attempts = ${index} THEN ?`)
+    .join(' ')
   transaction.executeSql(`
     UPDATE ${tableName} SET
       attempts = attempts + 1,
@@ -50,11 +52,20 @@ export function releaseQueueRows (database, retryScope, nowMs) {
     if (retryScope === RETRY_SCOPES.elapsed) {
       // A nextTryAt beyond the longest delay was set before the device clock stepped back.
       const bounds = [nowMs, nowMs + BACKOFF_DELAYS_MS.at(-1)].map(formatTimestamp)
-      return updateQueueRows(transaction, 'nextTryAt = NULL', "state = 'pending' AND (nextTryAt <= ? OR nextTryAt > ?)", bounds)
+      return updateQueueRows(
+        transaction,
+        'nextTryAt = NULL',
+        "state = 'pending' AND (nextTryAt <= ? OR nextTryAt > ?)",
+        bounds
+      )
     }
     await updateQueueRows(transaction, 'nextTryAt = NULL', BACKOFF_CONDITION)
     const minAttemptCount = retryScope === RETRY_SCOPES.refused ? 0 : MAX_ATTEMPT_COUNT
-    await updateQueueRows(transaction, "state = 'pending', attempts = 0", `state = 'error' AND attempts >= ${minAttemptCount}`)
+    await updateQueueRows(
+      transaction,
+      "state = 'pending', attempts = 0",
+      `state = 'error' AND attempts >= ${minAttemptCount}`
+    )
   })
 }
 

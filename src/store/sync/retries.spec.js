@@ -1,5 +1,13 @@
 import { buildFirearm } from '../../../test/fakes/index.js'
-import { PULL_ROUTE, PUSH_ROUTE, createMockServer, delayResponse, dropRequest, refuseRequest, respondWithHtml } from '../../../test/msw/index.js'
+import {
+  PULL_ROUTE,
+  PUSH_ROUTE,
+  createMockServer,
+  delayResponse,
+  dropRequest,
+  refuseRequest,
+  respondWithHtml
+} from '../../../test/msw/index.js'
 import { createTestDevice } from '../../../test/sync/index.js'
 import { getSyncStatesBySessionId } from '../db/index.js'
 
@@ -24,7 +32,9 @@ describe('failed attempts', () => {
     await server.clock.advanceTime(TWO_HOURS_MS)
 
     const timesMs = server.getRequests(PUSH_ROUTE).map(request => request.timeMs)
-    expect(timesMs.slice(1).map((timeMs, index) => (timeMs - timesMs[index]) / 1000)).toEqual([5, 30, 120, 600, 600, 600, 600, 600, 600])
+    expect(timesMs.slice(1).map((timeMs, index) => (timeMs - timesMs[index]) / 1000)).toEqual([
+      5, 30, 120, 600, 600, 600, 600, 600, 600
+    ])
     expect(await getSyncStatesBySessionId(device.getDatabase(), [session.id]))
       .toMatchObject({ [session.id]: { syncState: 'error', errorCode: 'network_failure' } })
   })
@@ -42,7 +52,12 @@ describe('failed attempts', () => {
     ['a 503', PUSH_ROUTE, refuseRequest('unavailable'), 'unavailable'],
     ['a captive portal\'s 200', PUSH_ROUTE, respondWithHtml(200), 'invalid_response'],
     ['a proxy\'s 403', PUSH_ROUTE, respondWithHtml(403), 'invalid_response'],
-    ['too few results', PUSH_ROUTE, () => Response.json({ results: [], serverTime: '2027-01-07T12:00:02.000Z' }), 'invalid_response'],
+    [
+      'too few results',
+      PUSH_ROUTE,
+      () => Response.json({ results: [], serverTime: '2027-01-07T12:00:02.000Z' }),
+      'invalid_response'
+    ],
     ['a failed pull', PULL_ROUTE, dropRequest, 'network_failure'],
     ['a refused pull', PULL_ROUTE, refuseRequest('invalid_request'), 'invalid_request']
   ])('counts %s as one attempt, since the server has not refused the item', async (title, route, fault, errorCode) => {
@@ -89,7 +104,10 @@ describe('refusals', () => {
     await device.restartApp()
     await reconnectDevice()
     await server.clock.advanceTime(120_000)
-    expect(await device.getSyncSummary()).toMatchObject({ errorCount: 1, itemFailures: [{ errorCode: 'invalid_request' }] })
+    expect(await device.getSyncSummary()).toMatchObject({
+      errorCount: 1,
+      itemFailures: [{ errorCode: 'invalid_request' }]
+    })
 
     await triggerRetry(firearm)
     await server.clock.advanceTime(3000)
@@ -98,8 +116,12 @@ describe('refusals', () => {
 
   it('sends the rest of a batch when one item is rejected', async () => {
     const { runs } = await device.addSession({ runCount: 3 })
-    await device.getDatabase().runTransaction(transaction => transaction.queueRecords('run', 'upsert', [{ ...runs[1], status: 'unknown' }]))
+    await device
+      .getDatabase()
+      .runTransaction(transaction => transaction.queueRecords('run', 'upsert', [{ ...runs[1], status: 'unknown' }]))
     await device.syncNow()
-    expect(await device.readTable('outbox')).toMatchObject([{ entityId: runs[1].id, state: 'error', errorCode: 'invalid_item' }])
+    expect(await device.readTable('outbox')).toMatchObject([
+      { entityId: runs[1].id, state: 'error', errorCode: 'invalid_item' }
+    ])
   })
 })

@@ -13,7 +13,11 @@ export function parseServerRecord (entity, entityId, payload) {
 export function parseChange (rawChange) {
   const { data: change } = changeSchema.safeParse(rawChange)
   if (!change) return { entity: null, entityId: String(rawChange?.entityId), record: null }
-  return { entity: change.entity, entityId: change.entityId, record: parseServerRecord(change.entity, change.entityId, change.payload) }
+  return {
+    entity: change.entity,
+    entityId: change.entityId,
+    record: parseServerRecord(change.entity, change.entityId, change.payload)
+  }
 }
 
 const getUnreadableIds = database => database.getProperty(UNREADABLE_IDS_PROPERTY) ?? []

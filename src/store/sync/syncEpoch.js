@@ -4,7 +4,10 @@ import { SYNC_CURSOR_PROPERTY, TABLE_NAMES } from '../db/index.js'
 
 export const SYNC_EPOCH_PROPERTY = 'syncEpoch'
 
-/** Queues the next records after `afterId` that have no outbox item, with their timestamps unchanged. Returns the last id. */
+/**
+ * Queues the next records after `afterId` that have no outbox item, with their timestamps unchanged. Returns the last
+ * id.
+ */
 async function queueRecordPage (transaction, entity, afterId) {
   const records = await transaction.findRecords(entity, `id IN (
     SELECT id FROM ${TABLE_NAMES[entity]} AS candidate
@@ -27,7 +30,9 @@ export async function adoptSyncEpoch ({ database, assertActive }, syncEpoch) {
     }
   }
   await database.runTransaction(transaction => {
-    transaction.executeSql("UPDATE photoFiles SET uploadState = 'local', state = 'pending', attempts = 0, nextTryAt = NULL")
+    transaction.executeSql(
+      "UPDATE photoFiles SET uploadState = 'local', state = 'pending', attempts = 0, nextTryAt = NULL"
+    )
     transaction.setProperty(SYNC_CURSOR_PROPERTY, null)
     transaction.setProperty(SYNC_EPOCH_PROPERTY, syncEpoch)
   })

@@ -11,7 +11,10 @@ export function createSyncManager (store, { platform, databaseManager, apiClient
     const client = apiClientManager.getClient()
     if (!client || selectUser(store.getState())?.id !== client.userId) return null
     if (!workersByClient.has(client)) {
-      workersByClient.set(client, createSyncWorker({ store, platform, client, database: databaseManager.getDatabase() }))
+      workersByClient.set(
+        client,
+        createSyncWorker({ store, platform, client, database: databaseManager.getDatabase() })
+      )
     }
     return workersByClient.get(client)
   }

@@ -7,7 +7,9 @@ const UNSENT_FILES_SQL = `photoFiles JOIN photos ON photos.id = photoId
 
 async function countItems (database, state) {
   const [{ itemCount }] = await database.query(
-    `SELECT (SELECT COUNT(*) FROM outbox WHERE state = ?) + (SELECT COUNT(*) FROM ${UNSENT_FILES_SQL}) AS itemCount`, [state, state])
+    `SELECT (SELECT COUNT(*) FROM outbox WHERE state = ?) + (SELECT COUNT(*) FROM ${UNSENT_FILES_SQL}) AS itemCount`,
+    [state, state]
+  )
   return itemCount
 }
 

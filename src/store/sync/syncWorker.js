@@ -66,8 +66,8 @@ export function createSyncWorker ({ store, platform, client, database }) {
 
   return {
     /**
-     * Runs a cycle after the current one, and resolves when it has ended; failures go to the sync state. Offline or during
-     * a timed run it does nothing, and `requestedRetryScope` applies to the next cycle.
+     * Runs a cycle after the current one, and resolves when it has ended; failures go to the sync state. Offline or
+     * during a timed run it does nothing, and `requestedRetryScope` applies to the next cycle.
      */
     requestCycle (requestedRetryScope = RETRY_SCOPES.elapsed) {
       retryScope = Math.max(retryScope, requestedRetryScope)

@@ -4,7 +4,8 @@ import { setSignedIn, setSignedOut } from '../account/accountSlice.js'
 import { SENSITIVITY_SETTING_NAMES, updateSettings } from '../settings/settingsSlice.js'
 
 const IDLE_STATE = {
-  // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream) or 'resting' (between repetitions)
+  // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream) or 'resting' (between
+  // repetitions)
   phase: 'idle',
   repetitionIndex: 0,
   parMs: null,
@@ -28,7 +29,13 @@ export const timerSlice = createSlice({
   name: 'timer',
   initialState,
   reducers: {
-    enterStandby: (state, { payload: { repetitionIndex, parMs } }) => ({ ...state, ...IDLE_STATE, phase: 'standby', repetitionIndex, parMs }),
+    enterStandby: (state, { payload: { repetitionIndex, parMs } }) => ({
+      ...state,
+      ...IDLE_STATE,
+      phase: 'standby',
+      repetitionIndex,
+      parMs
+    }),
     updateRunProgress: (state, { payload: { zeroTimeMs, shots, isFinishing } }) =>
       ({ ...state, phase: isFinishing ? 'finishing' : 'running', zeroTimeMs, shots }),
     enterRest: (state, { payload: restEndTimeMs }) => ({ ...state, phase: 'resting', restEndTimeMs }),
@@ -48,15 +55,18 @@ export const timerSlice = createSlice({
       state.sensitivityOverrides[mode][firearmId] = sensitivity
     }
   },
-  extraReducers: builder => builder
-    // An expired sign-in keeps the log on the device, so it also keeps the runs that are not saved yet.
-    .addCase(setSignedOut, (state, { payload: reason }) => reason === 'sign_in_expired' ? state : initialState)
-    .addCase(setSignedIn, (state, { payload: user }) => user.id === state.userId ? state : { ...initialState, userId: user.id })
-    .addCase(updateSettings, (state, { payload: changes }) => {
-      for (const [mode, settingName] of Object.entries(SENSITIVITY_SETTING_NAMES)) {
-        if (settingName in changes) state.sensitivityOverrides[mode] = {}
-      }
-    }),
+  extraReducers: builder =>
+    builder
+      // An expired sign-in keeps the log on the device, so it also keeps the runs that are not saved yet.
+      .addCase(setSignedOut, (state, { payload: reason }) => (reason === 'sign_in_expired' ? state : initialState))
+      .addCase(setSignedIn, (state, { payload: user }) =>
+        user.id === state.userId ? state : { ...initialState, userId: user.id }
+      )
+      .addCase(updateSettings, (state, { payload: changes }) => {
+        for (const [mode, settingName] of Object.entries(SENSITIVITY_SETTING_NAMES)) {
+          if (settingName in changes) state.sensitivityOverrides[mode] = {}
+        }
+      }),
   selectors: {
     selectTimer: timer => timer,
     selectTimerPhase: timer => timer.phase,

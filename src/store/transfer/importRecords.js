@@ -11,14 +11,31 @@ export function createSessionRecord (session, drill) {
 
 function createShots ({ id, shotTimesMs, removedShotTimesMs }) {
   // A shot's id has to be unique within its run only.
-  const shots = [...shotTimesMs, ...removedShotTimesMs].map((timeMs, index) =>
-    ({ id: String(index).padStart(8, '0') + id.slice(8), index, timeMs, splitMs: 0, removed: index >= shotTimesMs.length }))
+  const shots = [...shotTimesMs, ...removedShotTimesMs].map((timeMs, index) => ({
+    id: String(index).padStart(8, '0') + id.slice(8),
+    index,
+    timeMs,
+    splitMs: 0,
+    removed: index >= shotTimesMs.length
+  }))
   return applyShots({}, shots).shots
 }
 
 export function createRunRecord ({ run, index, session, sessionId }, drill) {
   const hasOwnStructure = run.hasExportedId || Boolean(run.expectedShotCount ?? run.reloadShots ?? run.transitionShots)
-  const { id, shotMode, sensitivity, startDelayMs, firstShotMs, totalMs, status, source, isStartEstimated, parMs, score } = run
+  const {
+    id,
+    shotMode,
+    sensitivity,
+    startDelayMs,
+    firstShotMs,
+    totalMs,
+    status,
+    source,
+    isStartEstimated,
+    parMs,
+    score
+  } = run
   const { expectedShotCount, reloadShots, transitionShots } = getDrillStructure(hasOwnStructure ? run : drill)
   // Spreading the draft would be several times slower than this literal.
   return {

@@ -19,7 +19,8 @@ beforeEach(() => {
 })
 
 const selectIds = (tableName, { database } = device) => database.query(`SELECT id FROM ${tableName} ORDER BY id`)
-const countRows = () => Promise.all(['firearms', 'sessions', 'runs', 'outbox'].map(async name => (await selectIds(name)).length))
+const countRows = () =>
+  Promise.all(['firearms', 'sessions', 'runs', 'outbox'].map(async name => (await selectIds(name)).length))
 
 test('equal rows are separate runs in file order, and each record is queued for sync', async () => {
   expect(await importText(device, TEXT)).toMatchObject({ runCount: 3, sessionCount: 1, newFirearmNames: ['P320'] })
@@ -33,14 +34,23 @@ test('equal rows are separate runs in file order, and each record is queued for 
 
 test('a row with only a total adds nothing to the first-shot or split statistics', async () => {
   await importText(device, TEXT)
-  expect(await getStats(device.database, {})).toMatchObject({ runCount: 3, bestFirstShotMs: 1200, averageFirstShotMs: 1200, averageSplitMs: null })
+  expect(await getStats(device.database, {})).toMatchObject({
+    runCount: 3,
+    bestFirstShotMs: 1200,
+    averageFirstShotMs: 1200,
+    averageSplitMs: null
+  })
 })
 
 test('rows that name a known drill get its reload, and one with too few shots is no best total', async () => {
   await importText(device, 'Date,Drill,Shot times\n2026-03-25,four aces,1 1.2 2.6 2.8\n2026-03-26,four aces,1 1.2')
   expect(await getMetricStats(device.database, { metric: 'reload' })).toMatchObject({ points: [{ value: 1400 }] })
   expect(await getStats(device.database)).toMatchObject({ bestTotalMs: 2800, parRunCount: 0 })
-  expect((await device.database.findRecords('session'))[0].setup).toMatchObject({ expectedShotCount: 4, reloadShots: [3], parMs: null })
+  expect((await device.database.findRecords('session'))[0].setup).toMatchObject({
+    expectedShotCount: 4,
+    reloadShots: [3],
+    parMs: null
+  })
 })
 
 test('a firearm of the catalog is reused whatever its letter case', async () => {
@@ -50,15 +60,21 @@ test('a firearm of the catalog is reused whatever its letter case', async () => 
   expect(await device.database.findRecords('session')).toMatchObject([{ firearmId: firearm.id }])
 })
 
-test.each(['P320', 'p320'])('of two firearms that differ only in letter case, a row that names %s gets that one', async name => {
-  for (const storedName of ['P320', 'p320']) await device.saveRecord('firearm', buildFirearm({ name: storedName }))
-  await importText(device, TEXT.replaceAll('P320', name))
-  const [{ firearmId }] = await device.database.findRecords('session')
-  expect(await device.database.getRecord('firearm', firearmId)).toMatchObject({ name })
-})
+test.each(['P320', 'p320'])(
+  'of two firearms that differ only in letter case, a row that names %s gets that one',
+  async name => {
+    for (const storedName of ['P320', 'p320']) await device.saveRecord('firearm', buildFirearm({ name: storedName }))
+    await importText(device, TEXT.replaceAll('P320', name))
+    const [{ firearmId }] = await device.database.findRecords('session')
+    expect(await device.database.getRecord('firearm', firearmId)).toMatchObject({ name })
+  }
+)
 
 test('a year that is mistyped into the future is a bad row, since it would stay the last session', async () => {
-  expect(await importText(device, `${TEXT}2062-03-25,P320,1,2,`)).toMatchObject({ runCount: 3, errors: [{ row: 5, code: 'futureDate' }] })
+  expect(await importText(device, `${TEXT}2062-03-25,P320,1,2,`)).toMatchObject({
+    runCount: 3,
+    errors: [{ row: 5, code: 'futureDate' }]
+  })
 })
 
 describe('a second import', () => {
@@ -67,7 +83,11 @@ describe('a second import', () => {
   test.each([
     ['the same file', TEXT, {}],
     ['the same file with other defaults', TEXT, DRY_OPTIONS],
-    ['the file sorted and saved in another format', 'time;draw;gun;date\n0,5;;p320;25.3.26\n3;1,20;P320;25.3.26\n3;1,2;P320;25.3.26', {}]
+    [
+      'the file sorted and saved in another format',
+      'time;draw;gun;date\n0,5;;p320;25.3.26\n3;1,20;P320;25.3.26\n3;1,2;P320;25.3.26',
+      {}
+    ]
   ])('of %s adds nothing', async (description, text, options) => {
     expect(await importText(device, text, options)).toMatchObject({ runCount: 0, sessionCount: 0, existingRunCount: 3 })
     expect(await countRows()).toEqual([1, 1, 3, 5])
@@ -83,7 +103,10 @@ describe('a second import', () => {
   })
 
   test('of a file that has grown adds the new rows and notes to their session', async () => {
-    expect(await importText(device, `${TEXT}2026-03-25,P320,1.2,3,tired`)).toMatchObject({ runCount: 1, existingRunCount: 3 })
+    expect(await importText(device, `${TEXT}2026-03-25,P320,1.2,3,tired`)).toMatchObject({
+      runCount: 1,
+      existingRunCount: 3
+    })
     expect(await device.database.findRecords('session')).toMatchObject([{ notes: 'windy\ntired' }])
   })
 
@@ -100,14 +123,19 @@ describe('a second import', () => {
 
     expect(await importText(device, text)).toMatchObject({ runCount: 1 })
     expect(await importText(device, text)).toMatchObject({ runCount: 0 })
-    expect(await device.database.findRecords('session', '1 ORDER BY notes')).toMatchObject([{ notes: 'windy\ntired' }, { notes }])
+    expect(await device.database.findRecords('session', '1 ORDER BY notes')).toMatchObject([
+      { notes: 'windy\ntired' },
+      { notes }
+    ])
   })
 
   test('of another sheet keeps a row that only coincides with an imported one', async () => {
     const text = 'Date,Gun,Draw,Time\n2026-03-25,P320,1.2,3\n2026-03-25,P320,1.1,2.9'
     expect(await importText(device, text, DRY_OPTIONS)).toMatchObject({ runCount: 2 })
     expect(await importText(device, text, DRY_OPTIONS)).toMatchObject({ runCount: 0 })
-    expect(await importText(device, `${text}\n2026-03-25,P320,,0.5\n2026-03-25,P320,1,2`, DRY_OPTIONS)).toMatchObject({ runCount: 2 })
+    expect(await importText(device, `${text}\n2026-03-25,P320,,0.5\n2026-03-25,P320,1,2`, DRY_OPTIONS)).toMatchObject({
+      runCount: 2
+    })
     expect(await getStats(device.database, { mode: 'dry' })).toMatchObject({ runCount: 4 })
   })
 
@@ -121,7 +149,8 @@ describe('a second import', () => {
   test('on a device that has not synced yet writes the same ids, so sync merges the two', async () => {
     const secondDevice = await createTestStore()
     await importText(secondDevice, TEXT)
-    for (const name of ['firearms', 'sessions', 'runs']) expect(await selectIds(name, secondDevice)).toEqual(await selectIds(name))
+    for (const name of ['firearms', 'sessions', 'runs'])
+      expect(await selectIds(name, secondDevice)).toEqual(await selectIds(name))
   })
 })
 
@@ -142,8 +171,9 @@ describe('nothing is written', () => {
   test('if the user cancels', async () => {
     const { sessions } = await previewText(device, TEXT)
     const controller = new AbortController()
-    await expect(device.dispatch(importSessions(sessions, { signal: controller.signal, onProgress: () => controller.abort() })))
-      .rejects.toMatchObject({ code: 'cancelled' })
+    await expect(
+      device.dispatch(importSessions(sessions, { signal: controller.signal, onProgress: () => controller.abort() }))
+    ).rejects.toMatchObject({ code: 'cancelled' })
   })
 
   test('or even read if the file is too large', async () => {

@@ -17,36 +17,48 @@ async function loadLogIndex (database) {
       FROM sessions LEFT JOIN firearms ON firearms.id = sessions.firearmId WHERE sessions.deleted = 0`),
     database.query('SELECT id, sessionId, source FROM runs WHERE deleted = 0')
   ])
-  const groupKeysBySessionId = new Map(sessionRows.map(row => [row.id, getGroupKey({ ...row, timeMs: Date.parse(row.date) })]))
+  const groupKeysBySessionId = new Map(
+    sessionRows.map(row => [row.id, getGroupKey({ ...row, timeMs: Date.parse(row.date) })])
+  )
   const sessionIdsByGroupKey = group(groupKeysBySessionId.keys(), id => groupKeysBySessionId.get(id))
-  const sessionIdsByRunId = new Map(runRows.filter(row => groupKeysBySessionId.has(row.sessionId)).map(row => [row.id, row.sessionId]))
+  const sessionIdsByRunId = new Map(
+    runRows.filter(row => groupKeysBySessionId.has(row.sessionId)).map(row => [row.id, row.sessionId])
+  )
   const datesBySessionId = new Map(sessionRows.map(row => [row.id, row.date]))
   return { runRows, datesBySessionId, groupKeysBySessionId, sessionIdsByGroupKey, sessionIdsByRunId }
 }
 
 /**
- * Run ids ignore the default mode and drill, so a file is recognized whichever defaults the user picks. An id that is stored
- * in another group is the same run only if the file is mostly known and holds that whole session. Otherwise a row
- * of another sheet happens to be equal, and gets an id of its own.
+ * Run ids ignore the default mode and drill, so a file is recognized whichever defaults the user picks. An id that is
+ * stored in another group is the same run only if the file is mostly known and holds that whole session. Otherwise a
+ * row of another sheet happens to be equal, and gets an id of its own.
  */
 function resolveIdCollisions (sessions, { runRows, groupKeysBySessionId, sessionIdsByRunId }) {
   const fileRunIds = getRunIds(sessions)
   const knownRunCount = runRows.filter(row => fileRunIds.has(row.id)).length
-  const partialSessionIds = new Set(runRows.filter(row => row.source === 'import' && !fileRunIds.has(row.id)).map(row => row.sessionId))
+  const partialSessionIds = new Set(
+    runRows.filter(row => row.source === 'import' && !fileRunIds.has(row.id)).map(row => row.sessionId)
+  )
 
   function isCollision (run, groupKey) {
     const sessionId = sessionIdsByRunId.get(run.id)
-    if (!sessionId || run.hasExportedId || run.rowKey === groupKey || groupKeysBySessionId.get(sessionId) === groupKey) return false
+    if (!sessionId || run.hasExportedId || run.rowKey === groupKey || groupKeysBySessionId.get(sessionId) === groupKey)
+      return false
     return knownRunCount <= fileRunIds.size / 2 || partialSessionIds.has(sessionId)
   }
 
   return sessions.map(session => ({
     ...session,
-    runs: session.runs.map(run => isCollision(run, session.groupKey) ? { ...run, id: deriveId(run.id, session.groupKey) } : run)
+    runs: session.runs.map(run =>
+      isCollision(run, session.groupKey) ? { ...run, id: deriveId(run.id, session.groupKey) } : run
+    )
   }))
 }
 
-/** Returns a function that pairs a row with an equal stored run of its group. Each run outside `fileRunIds` is paired once. */
+/**
+ * Returns a function that pairs a row with an equal stored run of its group. Each run outside `fileRunIds` is paired
+ * once.
+ */
 function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKey }, fileRunIds) {
   const runsByContent = new Map()
   const loadedGroupKeys = new Set()
@@ -55,7 +67,8 @@ function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKe
     loadedGroupKeys.add(groupKey)
     for (const sessionId of sessionIdsByGroupKey.get(groupKey)) {
       for (const run of await database.findRecords('run', 'sessionId = ?', [sessionId])) {
-        const content = groupKey + getRunSignature({ ...run, shotTimesMs: getCountedShots(run).map(shot => shot.timeMs) })
+        const content =
+          groupKey + getRunSignature({ ...run, shotTimesMs: getCountedShots(run).map(shot => shot.timeMs) })
         if (!runsByContent.has(content)) runsByContent.set(content, [])
         if (!fileRunIds.has(run.id)) runsByContent.get(content).push({ sessionId, beepAt: run.beepAt })
       }
@@ -65,25 +78,35 @@ function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKe
   return async function findEqualRun (groupKey, run) {
     if (!loadedGroupKeys.has(groupKey)) await loadGroup(groupKey)
     const candidates = runsByContent.get(groupKey + getRunSignature(run)) ?? []
-    const isRowTime = timestamp => run.rowTimeMs === null || Math.abs(Date.parse(timestamp) - run.rowTimeMs) < CLOCK_TOLERANCE_MS
-    const index = candidates.findLastIndex(({ sessionId, beepAt }) => isRowTime(beepAt) || isRowTime(datesBySessionId.get(sessionId)))
+    const isRowTime = timestamp =>
+      run.rowTimeMs === null || Math.abs(Date.parse(timestamp) - run.rowTimeMs) < CLOCK_TOLERANCE_MS
+    const index = candidates.findLastIndex(
+      ({ sessionId, beepAt }) => isRowTime(beepAt) || isRowTime(datesBySessionId.get(sessionId))
+    )
     return index < 0 ? null : candidates.splice(index, 1)[0]
   }
 }
 
-/** Adds new rows to a stored session, with the lines of notes that it lacks. If those do not fit, the rows start another session. */
+/**
+ * Adds new rows to a stored session, with the lines of notes that it lacks. If those do not fit, the rows start another
+ * session.
+ */
 async function planExtension (database, { session, sessionId, runs }) {
   const { notes: storedNotes } = await database.getRecord('session', sessionId)
   const storedLines = storedNotes.split('\n')
-  const notes = [storedNotes, ...session.notes.split('\n').filter(line => !storedLines.includes(line))].filter(Boolean).join('\n')
-  if (notes.length <= LIMITS.notesLength) return { session, sessionId, runs, changedNotes: notes === storedNotes ? null : notes }
+  const notes = [storedNotes, ...session.notes.split('\n').filter(line => !storedLines.includes(line))]
+    .filter(Boolean)
+    .join('\n')
+  if (notes.length <= LIMITS.notesLength)
+    return { session, sessionId, runs, changedNotes: notes === storedNotes ? null : notes }
   const id = deriveId('session', runs[0].run.id)
   return { session: { ...session, id }, sessionId: id, runs, isNewSession: true }
 }
 
 /**
- * Compares session drafts with the log. Returns `{ newFirearms, newSessions, additions, existingRunCount }`. An addition is
- * `{ session, sessionId, runs, isNewSession, changedNotes }`, where `runs` holds `{ run, index }` for each run that the log lacks.
+ * Compares session drafts with the log. Returns `{ newFirearms, newSessions, additions, existingRunCount }`. An
+ * addition is `{ session, sessionId, runs, isNewSession, changedNotes }`, where `runs` holds `{ run, index }` for each
+ * run that the log lacks.
  */
 export async function planImport (database, sessionDrafts, onProgress) {
   const logIndex = await loadLogIndex(database)
@@ -110,7 +133,10 @@ export async function planImport (database, sessionDrafts, onProgress) {
   }
 
   const newSessions = additions.filter(addition => addition.isNewSession).map(addition => addition.session)
-  const { firearmIds, newFirearms } = resolveFirearms(newSessions, await database.findRecords('firearm', '1 ORDER BY archived, id'))
+  const { firearmIds, newFirearms } = resolveFirearms(
+    newSessions,
+    await database.findRecords('firearm', '1 ORDER BY archived, id')
+  )
   return {
     newFirearms,
     newSessions: newSessions.map((session, index) => ({ ...session, firearmId: firearmIds[index] })),

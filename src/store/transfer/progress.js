@@ -3,8 +3,9 @@ import { createCodedError } from '../../tools/errors.js'
 const YIELD_INTERVAL_MS = 100
 
 /**
- * Returns the progress callback for a long task. At intervals it calls `onProgress({ progress })` and yields to the event loop,
- * so that the screen renders and takes input. It throws an error with code 'cancelled' once `signal` is aborted.
+ * Returns the progress callback for a long task. At intervals it calls `onProgress({ progress })` and yields to the
+ * event loop, so that the screen renders and takes input. It throws an error with code 'cancelled' once `signal` is
+ * aborted.
  */
 export function createProgressReporter ({ clock }, { onProgress, signal } = {}) {
   let lastYieldMs = -Infinity

@@ -6,8 +6,8 @@ import { deriveId } from './importIds.js'
 const UNKNOWN_VALUE = 'Unknown'
 
 /**
- * Finds or creates the firearm of each session draft, and returns `{ firearmIds, newFirearms }` with one id or null per draft.
- * The name decides. An exported id only separates firearms that share a name.
+ * Finds or creates the firearm of each session draft, and returns `{ firearmIds, newFirearms }` with one id or null per
+ * draft. The name decides. An exported id only separates firearms that share a name.
  */
 export function resolveFirearms (sessions, storedFirearms) {
   const firearmsById = new Map()
@@ -24,15 +24,22 @@ export function resolveFirearms (sessions, storedFirearms) {
   function resolveFirearm ({ firearmName, firearmId, caliber, division, isFirearmArchived }) {
     if (!firearmName) return null
     const key = getFirearmKey(firearmName)
-    const candidates = (firearmsByKey.get(key) ?? []).filter(({ id }) => !firearmId || id === firearmId || storedIds.has(id))
+    const candidates = (firearmsByKey.get(key) ?? []).filter(
+      ({ id }) => !firearmId || id === firearmId || storedIds.has(id)
+    )
     const id = firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key)
-    const getMatchScore = firearm => 2 * (firearm.caliber === caliber && firearm.division === division) + (firearm.name === firearmName)
+    const getMatchScore = firearm =>
+      2 * (firearm.caliber === caliber && firearm.division === division) + (firearm.name === firearmName)
     return candidates.find(firearm => firearm.id === firearmId) ??
       greatest(candidates, getMatchScore) ??
       // An earlier import created this firearm, and the user has renamed it since.
       firearmsById.get(id) ??
       registerFirearm({
-        id, name: firearmName, caliber: caliber || UNKNOWN_VALUE, division: division || UNKNOWN_VALUE, archived: isFirearmArchived
+        id,
+        name: firearmName,
+        caliber: caliber || UNKNOWN_VALUE,
+        division: division || UNKNOWN_VALUE,
+        archived: isFirearmArchived
       })
   }
 

@@ -32,9 +32,17 @@ test('any log survives export and import into an empty account, and adds nothing
     const expectedLog = await readLog(source)
     const text = await exportText(source)
 
-    expect(await importText(target, text)).toMatchObject({ errors: [], runCount: log.run.length, sessionCount: log.session.length })
+    expect(await importText(target, text)).toMatchObject({
+      errors: [],
+      runCount: log.run.length,
+      sessionCount: log.session.length
+    })
     for (const device of [source, target]) {
-      expect(await importText(device, text)).toMatchObject({ runCount: 0, sessionCount: 0, existingRunCount: log.run.length })
+      expect(await importText(device, text)).toMatchObject({
+        runCount: 0,
+        sessionCount: 0,
+        existingRunCount: log.run.length
+      })
       expect(await readLog(device)).toEqual(expectedLog)
     }
   }), { seed: 7, numRuns: 40 })

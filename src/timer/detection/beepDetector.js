@@ -58,7 +58,10 @@ export function createBeepDetector ({ sampleRate }) {
     return isSteady && blocks.some(block => block.tonePower > MIN_PURITY * block.totalPower)
   }
 
-  /** Follows the tone from `innerFrame` toward `limitFrame` and returns the fractional frame at which its amplitude is halved. */
+  /**
+   * Follows the tone from `innerFrame` toward `limitFrame` and returns the fractional frame at which its amplitude is
+   * halved.
+   */
   function findEdge (innerFrame, limitFrame) {
     const step = Math.sign(limitFrame - innerFrame)
     const tone = measureBlock(innerFrame - BLOCK_MS / 2)
@@ -74,7 +77,8 @@ export function createBeepDetector ({ sampleRate }) {
       if (sum > maxSum) [maxSum, lastToneFrame] = [sum, frame]
     }
     let toneLength = -EDGE_HALF_WIDTH_MS - 0.5
-    for (let offset = -EDGE_HALF_WIDTH_MS; offset <= EDGE_HALF_WIDTH_MS; offset++) toneLength += getPresence(lastToneFrame + offset)
+    for (let offset = -EDGE_HALF_WIDTH_MS; offset <= EDGE_HALF_WIDTH_MS; offset++)
+      toneLength += getPresence(lastToneFrame + offset)
 
     const outside = measureBlock(lastToneFrame + step * (EDGE_HALF_WIDTH_MS + BLOCK_MS / 2) - BLOCK_MS / 2)
     return { frame: lastToneFrame + 0.5 + step * toneLength, interference: outside.nearbyPower / tone.tonePower }
@@ -88,7 +92,8 @@ export function createBeepDetector ({ sampleRate }) {
     const innerFrame = frameCount - CONFIRMATION_MS + 1.5 * BLOCK_MS
     const start = findEdge(innerFrame, frameCount - START_TONE.durationMs - BLOCK_MS)
     if (start.interference <= MAX_EDGE_INTERFERENCE) setOnset(start.frame)
-    else obscuredStart = { ...start, innerFrame: frameCount - BLOCK_MS, maxEndFrame: innerFrame + START_TONE.durationMs }
+    else
+      obscuredStart = { ...start, innerFrame: frameCount - BLOCK_MS, maxEndFrame: innerFrame + START_TONE.durationMs }
   }
 
   // A shot or a shout has covered the tone's start. The tone's duration is known, so a clearer end gives the start too.

@@ -1,5 +1,12 @@
 import {
-  createDampedSine, createImpulse, createReverberantShot, createTone, createVowel, createWind, mixSignal, splitIntoBuffers
+  createDampedSine,
+  createImpulse,
+  createReverberantShot,
+  createTone,
+  createVowel,
+  createWind,
+  mixSignal,
+  splitIntoBuffers
 } from '../../../test/signals/index.js'
 import { START_TONE } from '../tones.js'
 import { createBeepDetector } from './index.js'
@@ -11,7 +18,11 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
 
   function findBeepMs (sounds, bufferLength = 4096) {
     const detector = createBeepDetector({ sampleRate })
-    const signal = mixSignal({ sampleRate, durationMs: 950, sounds: sounds.map(([startMs, samples]) => ({ startMs, samples })) })
+    const signal = mixSignal({
+      sampleRate,
+      durationMs: 950,
+      sounds: sounds.map(([startMs, samples]) => ({ startMs, samples }))
+    })
     const onsetIndex = splitIntoBuffers(signal, bufferLength).map(detector.processSamples).at(-1)
     return onsetIndex === null ? null : onsetIndex * 1000 / sampleRate
   }

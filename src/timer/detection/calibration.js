@@ -21,7 +21,8 @@ function findSensitivity (weakestShotDb, loudestOtherDb) {
   for (let sensitivity = LIMITS.minSensitivity; sensitivity <= LIMITS.maxSensitivity; sensitivity++) {
     const thresholdDb = getThresholdDb(sensitivity)
     if (Math.min(weakestShotDb - thresholdDb, thresholdDb - loudestOtherDb) < MIN_MARGIN_DB) continue
-    if (bestSensitivity === null || getDistanceDb(sensitivity) < getDistanceDb(bestSensitivity)) bestSensitivity = sensitivity
+    if (bestSensitivity === null || getDistanceDb(sensitivity) < getDistanceDb(bestSensitivity))
+      bestSensitivity = sensitivity
   }
   return bestSensitivity
 }
@@ -44,7 +45,9 @@ export function createCalibration ({ sampleRate, mode }) {
   }
 
   function getResult () {
-    const shotPeaksDb = loudestPeaksDb.slice(0, CALIBRATION_SHOT_COUNT).filter(peakDb => loudestPeaksDb[0] - peakDb <= MAX_SHOT_SPREAD_DB[mode])
+    const shotPeaksDb = loudestPeaksDb
+      .slice(0, CALIBRATION_SHOT_COUNT)
+      .filter(peakDb => loudestPeaksDb[0] - peakDb <= MAX_SHOT_SPREAD_DB[mode])
     const shotCount = shotPeaksDb.length
     if (shotCount < CALIBRATION_SHOT_COUNT) return { shotCount, sensitivity: null, reason: 'tooFewShots' }
     const sensitivity = findSensitivity(shotPeaksDb.at(-1), loudestPeaksDb[CALIBRATION_SHOT_COUNT] ?? -Infinity)

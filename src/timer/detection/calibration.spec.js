@@ -8,9 +8,15 @@ const INTERVAL_MS = 700
 
 function calibrateWith (mode, peaksDb) {
   const sampleRate = SAMPLE_RATE
-  const sounds = peaksDb.map((peakDb, index) => ({ startMs: 100 + index * INTERVAL_MS, samples: createImpulse({ sampleRate, peakDb, seed: index }) }))
+  const sounds = peaksDb.map((peakDb, index) => ({
+    startMs: 100 + index * INTERVAL_MS,
+    samples: createImpulse({ sampleRate, peakDb, seed: index })
+  }))
   const calibration = createCalibration({ sampleRate, mode })
-  splitIntoBuffers(mixSignal({ sampleRate, durationMs: 100 + peaksDb.length * INTERVAL_MS, sounds, noiseDb: -66 }), 1600)
+  splitIntoBuffers(
+    mixSignal({ sampleRate, durationMs: 100 + peaksDb.length * INTERVAL_MS, sounds, noiseDb: -66 }),
+    1600
+  )
     .forEach(calibration.processSamples)
   return calibration.getResult()
 }
@@ -41,5 +47,9 @@ test.each([
 })
 
 test("a neighbor's shots do not complete the shooter's three", () => {
-  expect(calibrateWith('live', [-19, -4, -19, -4, -19])).toEqual({ shotCount: 2, sensitivity: null, reason: 'tooFewShots' })
+  expect(calibrateWith('live', [-19, -4, -19, -4, -19])).toEqual({
+    shotCount: 2,
+    sensitivity: null,
+    reason: 'tooFewShots'
+  })
 })

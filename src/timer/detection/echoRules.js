@@ -16,17 +16,21 @@ const EQUAL_PEAK_TOLERANCE_DB = 1
 const CLIPPED_PEAK_DB = -0.2
 // Consecutive shots of a recorded string differ by up to 0.10.
 const MAX_TIMBRE_DISTANCE = 0.12
-// Muzzle blast is directional, so behind the shooter an echo can be the louder one. Walls that return so much also leave a tail.
+// Muzzle blast is directional, so behind the shooter an echo can be the louder one. Walls that return so much also
+// leave a tail.
 const MAX_ECHO_GAIN_DB = 5
 const MAX_LOUD_ECHO_RISE_DB = 30
 
-// An echo arrives within the shot's tail. The higher an impulse rises above that tail, and the later, the quieter it may be.
+// An echo arrives within the shot's tail. The higher an impulse rises above that tail, and the later, the quieter it
+// may be.
 const NORMAL_ALLOWANCE = { baseDb: 0, dbPerRiseDb: 0.42, dbPerMs: 0.045 }
-// Saturation hides a part of a shot's level, so its echoes seem closer to it. This applies to impulses that sound unlike such a shot.
+// Saturation hides a part of a shot's level, so its echoes seem closer to it. This applies to impulses that sound
+// unlike such a shot.
 const STRICT_ALLOWANCE = { baseDb: 2.5, dbPerRiseDb: 0.23, dbPerMs: 0.005 }
 const MAX_DELAY_ALLOWANCE_DB = 6
 
-// A lone reflection rises as cleanly as a shot, but it loses 6 dB with each doubling of its path, counted from this delay.
+// A lone reflection rises as cleanly as a shot, but it loses 6 dB with each doubling of its path, counted from this
+// delay.
 const LOSSLESS_ECHO_DELAY_MS = 55
 
 function hasSameTimbre (impulse, shot) {
@@ -47,7 +51,8 @@ function isFastShot (impulse, shot, splitMs, dropDb) {
   if (impulse.riseDb < MIN_FAST_RISE_DB || isSmeared(impulse, shot)) return false
   if (hasEqualPeak(impulse, shot)) return true
   if (dropDb > MAX_FAST_DROP_DB) return false
-  if (splitMs <= GUARANTEED_SPLIT_MS || dropDb < -MAX_ECHO_GAIN_DB || impulse.riseDb > MAX_LOUD_ECHO_RISE_DB) return true
+  if (splitMs <= GUARANTEED_SPLIT_MS || dropDb < -MAX_ECHO_GAIN_DB || impulse.riseDb > MAX_LOUD_ECHO_RISE_DB)
+    return true
   // The firearm cannot have moved between two such shots, so they sound alike. A reflection is colored by its path.
   return hasSameTimbre(impulse, shot)
 }
@@ -55,13 +60,19 @@ function isFastShot (impulse, shot, splitMs, dropDb) {
 function getMaxDropDb (impulse, shot, splitMs) {
   const isStrict = shot.isSaturated && impulse.riseDb <= MAX_LOUD_ECHO_RISE_DB && !hasSameTimbre(impulse, shot)
   const { baseDb, dbPerRiseDb, dbPerMs } = isStrict ? STRICT_ALLOWANCE : NORMAL_ALLOWANCE
-  const allowanceDb = baseDb + dbPerRiseDb * impulse.riseDb + Math.min(MAX_DELAY_ALLOWANCE_DB, dbPerMs * (splitMs - FAST_SPLIT_MS))
+  const allowanceDb =
+    baseDb + dbPerRiseDb * impulse.riseDb + Math.min(MAX_DELAY_ALLOWANCE_DB, dbPerMs * (splitMs - FAST_SPLIT_MS))
   return Math.min(allowanceDb, convertAmplitudeToDb(splitMs / LOSSLESS_ECHO_DELAY_MS))
 }
 
-/** Returns whether `impulse` is an echo of the preceding `shot`. Both are results of `measureSound`; `shot` also has its `timbre`. */
+/**
+ * Returns whether `impulse` is an echo of the preceding `shot`. Both are results of `measureSound`; `shot` also has its
+ * `timbre`.
+ */
 export function isEcho (impulse, shot) {
   const splitMs = impulse.onsetFrame - shot.onsetFrame
   const dropDb = shot.levelDb - impulse.levelDb
-  return splitMs < FAST_SPLIT_MS ? !isFastShot(impulse, shot, splitMs, dropDb) : dropDb > getMaxDropDb(impulse, shot, splitMs)
+  return splitMs < FAST_SPLIT_MS
+    ? !isFastShot(impulse, shot, splitMs, dropDb)
+    : dropDb > getMaxDropDb(impulse, shot, splitMs)
 }

@@ -6,8 +6,8 @@ const HISTORY_FRAME_COUNT = 256
 const MIN_POWER = 1e-10
 
 /**
- * Keeps the last HISTORY_FRAME_COUNT frames of a stream in ring buffers. Each getter takes a range of frame indexes whose
- * end is exclusive. Frames before the start of the stream read as silence.
+ * Keeps the last HISTORY_FRAME_COUNT frames of a stream in ring buffers. Each getter takes a range of frame indexes
+ * whose end is exclusive. Frames before the start of the stream read as silence.
  */
 export function createFrameHistory ({ sampleRate }) {
   const frameLength = getFrameLength(sampleRate)
@@ -41,7 +41,10 @@ export function createFrameHistory ({ sampleRate }) {
   function getSlopePower (startFrame, endFrame) {
     const startSlot = startFrame & slotMask
     const endSlot = endFrame & slotMask
-    return (slopeTotals[endSlot] - slopeTotals[startSlot]) / (unclippedTotals[endSlot] - unclippedTotals[startSlot] || 1) + MIN_POWER
+    return (
+      (slopeTotals[endSlot] - slopeTotals[startSlot]) / (unclippedTotals[endSlot] - unclippedTotals[startSlot] || 1) +
+      MIN_POWER
+    )
   }
 
   function getPeak (startFrame, endFrame) {
@@ -70,5 +73,15 @@ export function createFrameHistory ({ sampleRate }) {
 
   const getFrameCount = () => frameCount
 
-  return { sampleRate, frameLength, addFrame, getFrameCount, getPeakPower, getSlopePower, getPeak, getTonePower, getSamples }
+  return {
+    sampleRate,
+    frameLength,
+    addFrame,
+    getFrameCount,
+    getPeakPower,
+    getSlopePower,
+    getPeak,
+    getTonePower,
+    getSamples
+  }
 }

@@ -1,4 +1,5 @@
-// A microphone may clip below digital full scale, so the largest magnitude so far, if it is this high, is taken as its limit.
+// A microphone may clip below digital full scale, so the largest magnitude so far, if it is this high, is taken as its
+// limit.
 const MIN_CLIP_AMPLITUDE = 0.5
 const CLIP_SHARE = 0.98
 // A step into or out of clipping shows the slope for only a part of its sample interval.
@@ -7,11 +8,12 @@ const CLIP_EDGE_WEIGHT = 1 / 3
 const MIN_UNCLIPPED_SHARE = 0.02
 
 /**
- * Returns a function that measures consecutive frames of one stream as `{ samples, peak, slopeEnergy, unclippedCount }`.
+ * Returns a function that measures consecutive frames of one stream as `{ samples, peak, slopeEnergy, unclippedCount
+ * }`.
  *
- * The slope is the first difference. It suppresses wind and favors the high frequencies, which reverberation loses first.
- * An overloaded signal still has its true slope between the clipped samples, so `slopeEnergy / unclippedCount` keeps
- * growing with the sound after the amplitude has stopped at full scale.
+ * The slope is the first difference. It suppresses wind and favors the high frequencies, which reverberation loses
+ * first. An overloaded signal still has its true slope between the clipped samples, so `slopeEnergy / unclippedCount`
+ * keeps growing with the sound after the amplitude has stopped at full scale.
  */
 export function createFrameMeter () {
   let lastSample = 0

@@ -5,7 +5,10 @@ export function getFrameLength (sampleRate) {
   return convertMsToSamples(1, sampleRate)
 }
 
-/** Returns a function that takes buffers of any size and calls `onFrame` with each complete frame, which it must not change or keep. */
+/**
+ * Returns a function that takes buffers of any size and calls `onFrame` with each complete frame, which it must not
+ * change or keep.
+ */
 export function createFrameSplitter (frameLength, onFrame) {
   const frame = new Float32Array(frameLength)
   let filledCount = 0

@@ -1,4 +1,5 @@
-// Tells an impulse from wind, speech, rain, tones and the fluctuations of a tail. `sound` is a result of `measureSound`.
+// Tells an impulse from wind, speech, rain, tones and the fluctuations of a tail. `sound` is a result of
+// `measureSound`.
 
 // The more that the surroundings fluctuate, the larger the rise that an impulse needs.
 const MIN_RISE_IN_OVERLOAD_DB = 3.5
@@ -25,7 +26,8 @@ const MAX_STRING_DROP_DB = 8
 // The largest rise among the string's shots so far.
 const MIN_STRING_RISE_DB = 25
 
-// What the par tone's filter leaves, relative to the tone's level: while the tone is steady, and where it starts or ends.
+// What the par tone's filter leaves, relative to the tone's level: while the tone is steady, and where it starts or
+// ends.
 const STEADY_TONE_RESIDUAL_DB = -28
 const TONE_EDGE_RESIDUAL_DB = -10
 const TONE_EDGE_STEP_DB = 5
@@ -35,9 +37,14 @@ function isParToneResidual ({ attackDb, parToneDb: { before, after } }) {
   return attackDb < Math.max(before, after) + (isEdge ? TONE_EDGE_RESIDUAL_DB : STEADY_TONE_RESIDUAL_DB)
 }
 
-// Later shots hide in the tails of earlier ones, but the first is abrupt. A series of shouts or gusts has no such start.
+// Later shots hide in the tails of earlier ones, but the first is abrupt. A series of shouts or gusts has no such
+// start.
 function continuesString ({ levelDb }, previousShot) {
-  return previousShot !== null && previousShot.maxStringRiseDb >= MIN_STRING_RISE_DB && previousShot.levelDb - levelDb < MAX_STRING_DROP_DB
+  return (
+    previousShot !== null &&
+    previousShot.maxStringRiseDb >= MIN_STRING_RISE_DB &&
+    previousShot.levelDb - levelDb < MAX_STRING_DROP_DB
+  )
 }
 
 function getMinRiseDb (sound, { isAfterQuiet, noiseDb }, isInString) {
@@ -62,11 +69,20 @@ function isSustainedShot (sound, { mode, isAfterQuiet }, isInString) {
   if (sound.onsetFrame <= 0) return false
   const minRiseDb = mode === 'live' && isAfterQuiet ? MIN_SUSTAINED_RISE_AFTER_QUIET_DB : ABRUPT_RISE_DB
   if (!isInString && sound.riseDb < minRiseDb) return false
-  if (mode === 'dry' && sound.decayDb < MAX_RUSTLE_DECAY_DB && sound.riseDb < MAX_RUSTLE_RISE_DB && !sound.isOverloaded) return false
+  if (
+    mode === 'dry' &&
+    sound.decayDb < MAX_RUSTLE_DECAY_DB &&
+    sound.riseDb < MAX_RUSTLE_RISE_DB &&
+    !sound.isOverloaded
+  )
+    return false
   return (sound.isOverloaded || sound.decayDb >= -MAX_GROWTH_DB) && sound.getPeriodicity() <= MAX_PERIODICITY
 }
 
-/** `context` holds `mode`, `previousShot` (null unless it is recent), and `isAfterQuiet` and `noiseDb` from the noise tracker. */
+/**
+ * `context` holds `mode`, `previousShot` (null unless it is recent), and `isAfterQuiet` and `noiseDb` from the noise
+ * tracker.
+ */
 export function isImpulse (sound, context) {
   const isInString = continuesString(sound, context.previousShot)
   if (sound.riseDb < getMinRiseDb(sound, context, isInString) || isParToneResidual(sound)) return false

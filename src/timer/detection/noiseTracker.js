@@ -42,7 +42,9 @@ export function createNoiseTracker (history, { thresholdDb, delayMs }) {
     return frame - lastLoudFrame >= QUIET_MS
   }
 
-  /** Returns the median over the recent blocks of their loudest attack, or null if none of them crossed the threshold. */
+  /**
+   * Returns the median over the recent blocks of their loudest attack, or null if none of them crossed the threshold.
+   */
   function getNoiseDb () {
     if (!blocks.some(block => block.isLoud)) return null
     const powers = blocks.map(block => block.maxAttackPower).sort((a, b) => a - b)

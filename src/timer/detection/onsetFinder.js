@@ -23,7 +23,10 @@ export function getSlopeRise ({ getSlopePower }, frame) {
   return getSlopePower(frame, frame + ATTACK_MS) / getSlopePower(frame - BACKGROUND_MS, frame)
 }
 
-/** The same ratio for the peak. It finds the impulses that are too dull or too short to raise the slope power above hiss. */
+/**
+ * The same ratio for the peak. It finds the impulses that are too dull or too short to raise the slope power above
+ * hiss.
+ */
 export function getPeakRise ({ getPeakPower }, frame) {
   return getPeakPower(frame, frame + 1) / getPeakPower(frame - BACKGROUND_MS, frame) / PEAK_RISE_DIVISOR
 }
@@ -34,7 +37,9 @@ export function getRise (history, frame) {
   return slopeRise > peakRise ? slopeRise : peakRise
 }
 
-/** Returns a function that takes each frame index in turn and returns the frame of a local maximum of the rise, or null. */
+/**
+ * Returns a function that takes each frame index in turn and returns the frame of a local maximum of the rise, or null.
+ */
 export function createRiseFinder (history) {
   const minRise = convertDbToPower(MIN_REPORTED_RISE_DB)
   let maxRise = minRise
@@ -58,9 +63,14 @@ export function createRiseFinder (history) {
 function findOnsetFrame (getPower, riseFrame) {
   const backgroundPower = getPower(riseFrame - BACKGROUND_MS, riseFrame)
   const powers = []
-  for (let frame = riseFrame - ONSET_SEARCH_BEFORE_MS; frame < riseFrame + ONSET_SEARCH_AFTER_MS; frame++) powers.push(getPower(frame, frame + 1))
+  for (let frame = riseFrame - ONSET_SEARCH_BEFORE_MS; frame < riseFrame + ONSET_SEARCH_AFTER_MS; frame++)
+    powers.push(getPower(frame, frame + 1))
   const maxPower = Math.max(...powers)
-  const risenPower = Math.min(backgroundPower * convertDbToPower(ONSET_RISE_DB), Math.sqrt(backgroundPower * maxPower), maxPower)
+  const risenPower = Math.min(
+    backgroundPower * convertDbToPower(ONSET_RISE_DB),
+    Math.sqrt(backgroundPower * maxPower),
+    maxPower
+  )
   const onsetPower = Math.max(risenPower, maxPower / convertDbToPower(PRECURSOR_DB))
   return riseFrame - ONSET_SEARCH_BEFORE_MS + powers.findIndex(power => power >= onsetPower)
 }

@@ -1,7 +1,8 @@
 import { PAR_TONE } from '../tones.js'
 import { createFrameMeter } from './frameMeter.js'
 
-// The comb needs a few periods to follow the tone's start and end. These notches cover the strongest harmonics meanwhile.
+// The comb needs a few periods to follow the tone's start and end. These notches cover the strongest harmonics
+// meanwhile.
 const NOTCHED_HARMONICS = [1, 3]
 const NOTCH_WIDTH_HZ = 1000
 const COMB_UPDATE_SHARE = 0.3
@@ -33,7 +34,9 @@ function createNotchFilter (frequencyHz, sampleRate) {
   }
 }
 
-/** Subtracts a running mean of the preceding periods, which removes every harmonic that a loudspeaker or clipping adds. */
+/**
+ * Subtracts a running mean of the preceding periods, which removes every harmonic that a loudspeaker or clipping adds.
+ */
 function createCombFilter (frequencyHz, sampleRate) {
   const periodLength = sampleRate / frequencyHz
   const delayLine = new Float32Array(Math.floor(periodLength))
@@ -55,8 +58,9 @@ function createCombFilter (frequencyHz, sampleRate) {
 }
 
 /**
- * Returns a function that takes consecutive results of `measureFrame` and returns each without the par tone, whose slope
- * power it adds as `tonePower`. It returns a frame unchanged where no tone sounds, so the tone's exact position need not be known.
+ * Returns a function that takes consecutive results of `measureFrame` and returns each without the par tone, whose
+ * slope power it adds as `tonePower`. It returns a frame unchanged where no tone sounds, so the tone's exact position
+ * need not be known.
  */
 export function createParToneFilter ({ sampleRate }) {
   const measureFrame = createFrameMeter()
@@ -74,9 +78,17 @@ export function createParToneFilter ({ sampleRate }) {
     filters.forEach(applyFilter => applyFilter(samples))
     const filtered = measureFrame(samples)
     const peak = Math.min(frame.peak, filtered.peak)
-    if (filtered.slopeEnergy < MAX_RESIDUAL_SHARE * frame.slopeEnergy || filtered.peak < MAX_RESIDUAL_SHARE * frame.peak) {
+    if (
+      filtered.slopeEnergy < MAX_RESIDUAL_SHARE * frame.slopeEnergy ||
+      filtered.peak < MAX_RESIDUAL_SHARE * frame.peak
+    ) {
       timeSinceToneMs = 0
-      return { ...filtered, peak, unclippedCount: frame.unclippedCount, tonePower: frame.slopeEnergy / frame.unclippedCount }
+      return {
+        ...filtered,
+        peak,
+        unclippedCount: frame.unclippedCount,
+        tonePower: frame.slopeEnergy / frame.unclippedCount
+      }
     }
     return ++timeSinceToneMs <= TONE_HOLD_MS ? { ...frame, peak } : frame
   }

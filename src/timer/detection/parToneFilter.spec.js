@@ -13,13 +13,26 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     return detectImpulses(sounds, { sampleRate, mode: 'dry', sensitivity, start }).shotTimesMs
   }
 
-  test.each([[-35, 2], [-6, 2], [-6, 0.01], [3, 2], [12, 3]])('the tone at %i dBFS with fades of %d ms is not a shot', (peakDb, fadeMs) => {
+  test.each([
+    [-35, 2],
+    [-6, 2],
+    [-6, 0.01],
+    [3, 2],
+    [12, 3]
+  ])('the tone at %i dBFS with fades of %d ms is not a shot', (peakDb, fadeMs) => {
     expect(getShotTimes([[PAR_MS + 0.3, createParTone(peakDb, fadeMs)]])).toEqual([])
   })
 
   test('a click 12 dB below the tone counts wherever it lands', () => {
     const timesMs = [-30, -10, 0, 10, 30, 100, 170, 190, 200, 210, 240].map(offsetMs => PAR_MS + offsetMs)
-    expect(timesMs.flatMap(timeMs => getShotTimes([[PAR_MS, createParTone(-6)], [timeMs, createClick(-18)]]))).toEqual(timesMs)
+    expect(
+      timesMs.flatMap(timeMs =>
+        getShotTimes([
+          [PAR_MS, createParTone(-6)],
+          [timeMs, createClick(-18)]
+        ])
+      )
+    ).toEqual(timesMs)
   })
 
   test.each([450, 500, 570])('a click 30 dB below the steady tone counts at %i ms', timeMs => {
@@ -27,17 +40,38 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
   })
 
   test('the tone lifts no faint click over the threshold', () => {
-    const getTimesAt = peakDb => getShotTimes([[PAR_MS, createParTone(-12)], [500, createClick(peakDb)]], { sensitivity: 5 })
+    const getTimesAt = peakDb =>
+      getShotTimes(
+        [
+          [PAR_MS, createParTone(-12)],
+          [500, createClick(peakDb)]
+        ],
+        { sensitivity: 5 }
+      )
     expect([-25, -20].map(getTimesAt)).toEqual([[], [500]])
   })
 
-  test.each([-30, -12, 3])('a start beep of %i dBFS that arrives after the start was estimated is not a shot', peakDb => {
-    const sounds = [[850, createTone({ ...START_TONE, sampleRate, peakDb })], [850 + PAR_MS, createParTone(peakDb)]]
-    expect(getShotTimes(sounds, { beepIndex: null })).toEqual([])
-  })
+  test.each([-30, -12, 3])(
+    'a start beep of %i dBFS that arrives after the start was estimated is not a shot',
+    peakDb => {
+      const sounds = [
+        [850, createTone({ ...START_TONE, sampleRate, peakDb })],
+        [850 + PAR_MS, createParTone(peakDb)]
+      ]
+      expect(getShotTimes(sounds, { beepIndex: null })).toEqual([])
+    }
+  )
 
   test.each([-30, 800])('with an estimated start, the tone may be %i ms off', errorMs => {
     const toneMs = PAR_MS + errorMs
-    expect(getShotTimes([[toneMs, createParTone(-6)], [toneMs + 100, createClick(-30)]], { beepIndex: null })).toEqual([toneMs + 100])
+    expect(
+      getShotTimes(
+        [
+          [toneMs, createParTone(-6)],
+          [toneMs + 100, createClick(-30)]
+        ],
+        { beepIndex: null }
+      )
+    ).toEqual([toneMs + 100])
   })
 })

@@ -19,7 +19,8 @@ const NEAR_MISS_DB = 6
 // So is an apparent echo up to this far below its shot.
 const NEAR_MISS_ECHO_DROP_DB = 15
 
-// The par tone's filter triples the CPU time, so it runs only from just before the tone until its reverberation has faded.
+// The par tone's filter triples the CPU time, so it runs only from just before the tone until its reverberation has
+// faded.
 const PAR_FILTER_LEAD_MS = 50
 const PAR_REVERBERATION_MS = 500
 // With no beep heard, a wireless speaker may play the tones this much later than estimated.
@@ -27,10 +28,16 @@ const MAX_START_ERROR_MS = 1000
 
 /**
  * Finds shots in a stream; docs/detection.md explains how. `processSamples` returns `[{ onsetIndex, peakDb, isShot }]`,
- * where `isShot` is false for a near miss. Nothing is reported before `setStart`. `thresholdDb` overrides `sensitivity`.
- * `onFramePeak(startIndex, peak)` receives each millisecond's peak amplitude.
+ * where `isShot` is false for a near miss. Nothing is reported before `setStart`. `thresholdDb` overrides
+ * `sensitivity`. `onFramePeak(startIndex, peak)` receives each millisecond's peak amplitude.
  */
-export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb = getThresholdDb(sensitivity), onFramePeak }) {
+export function createShotDetector ({
+  sampleRate,
+  mode,
+  sensitivity,
+  thresholdDb = getThresholdDb(sensitivity),
+  onFramePeak
+}) {
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
   const refractoryLength = getSampleCount(REFRACTORY_MS[mode])
   const minPeak = convertDbToAmplitude(thresholdDb - NEAR_MISS_DB)
@@ -47,15 +54,24 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   let lastShot = null
 
   const getProcessedCount = () => history.getFrameCount() * history.frameLength
-  const getMinOnsetIndex = () => lastShot ? lastShot.onsetIndex + refractoryLength : minReportIndex
+  const getMinOnsetIndex = () => (lastShot ? lastShot.onsetIndex + refractoryLength : minReportIndex)
 
   function getContext ({ onsetFrame }) {
     const previousShot = lastShot && onsetFrame - lastShot.onsetFrame < MAX_ECHO_DELAY_MS[mode] ? lastShot : null
-    return { mode, previousShot, isAfterQuiet: noiseTracker.isQuietBefore(onsetFrame), noiseDb: noiseTracker.getNoiseDb() }
+    return {
+      mode,
+      previousShot,
+      isAfterQuiet: noiseTracker.isQuietBefore(onsetFrame),
+      noiseDb: noiseTracker.getNoiseDb()
+    }
   }
 
   function reportShot (sound, previousShot) {
-    lastShot = { ...sound, timbre: sound.getTimbre(), maxStringRiseDb: Math.max(sound.riseDb, previousShot?.maxStringRiseDb ?? 0) }
+    lastShot = {
+      ...sound,
+      timbre: sound.getTimbre(),
+      maxStringRiseDb: Math.max(sound.riseDb, previousShot?.maxStringRiseDb ?? 0)
+    }
     noiseTracker.excludeSound(sound.onsetIndex)
     reports.push({ onsetIndex: sound.onsetIndex, peakDb: sound.peakDb, isShot: true })
   }
@@ -88,7 +104,9 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
     const frame = measureFrame(samples)
     const startIndex = getProcessedCount()
     onFramePeak?.(startIndex, frame.peak)
-    history.addFrame(startIndex >= parFilterStartIndex && startIndex < parFilterEndIndex ? removeParTone(frame) : frame)
+    history.addFrame(
+      startIndex >= parFilterStartIndex && startIndex < parFilterEndIndex ? removeParTone(frame) : frame
+    )
     noiseTracker.trackFrame()
     const frameCount = history.getFrameCount()
     const riseFrame = findRise(frameCount - LOOKAHEAD_MS + RISE_SEPARATION_MS)
@@ -101,8 +119,8 @@ export function createShotDetector ({ sampleRate, mode, sensitivity, thresholdDb
   }
 
   /**
-   * Counts impulses from `countFromIndex`. Call it before the samples at time zero are processed. With `beepIndex` null,
-   * time zero is only known to lie between those processed so far and about `countFromIndex`.
+   * Counts impulses from `countFromIndex`. Call it before the samples at time zero are processed. With `beepIndex`
+   * null, time zero is only known to lie between those processed so far and about `countFromIndex`.
    */
   function setStart ({ beepIndex = null, countFromIndex, parMs = null }) {
     minReportIndex = countFromIndex

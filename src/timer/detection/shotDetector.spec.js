@@ -2,7 +2,15 @@ import fc from 'fast-check'
 
 import { detectImpulses } from '../../../test/signals/detectImpulses.js'
 import {
-  createDampedSine, createImpulse, createNoise, createReverberantShot, createTone, createVowel, createWind, mixSignal, normalizePeak
+  createDampedSine,
+  createImpulse,
+  createNoise,
+  createReverberantShot,
+  createTone,
+  createVowel,
+  createWind,
+  mixSignal,
+  normalizePeak
 } from '../../../test/signals/index.js'
 import { MAX_DETECTION_LATENCY_MS, REFRACTORY_MS, getThresholdDb } from './index.js'
 
@@ -10,7 +18,10 @@ const createRange = (min, max) => fc.integer({ min, max })
 const sampleRateArbitrary = fc.constantFrom(16_000, 44_100, 48_000)
 const seedArbitrary = createRange(1, 10_000)
 const settingsArbitrary = fc.record({
-  sampleRate: sampleRateArbitrary, mode: fc.constantFrom('live', 'dry'), sensitivity: createRange(1, 10), seed: seedArbitrary
+  sampleRate: sampleRateArbitrary,
+  mode: fc.constantFrom('live', 'dry'),
+  sensitivity: createRange(1, 10),
+  seed: seedArbitrary
 })
 
 const IMPULSE_GENERATORS = {
@@ -19,11 +30,19 @@ const IMPULSE_GENERATORS = {
   burst: ({ size, ...options }) => normalizePeak(createNoise({ ...options, durationMs: size }), options.peakDb),
   spike: ({ peakDb }) => normalizePeak(Float32Array.of(1), peakDb)
 }
-const shapeArbitrary = fc.record({ kind: fc.constantFrom(...Object.keys(IMPULSE_GENERATORS)), size: createRange(1, 25) })
+const shapeArbitrary = fc.record({
+  kind: fc.constantFrom(...Object.keys(IMPULSE_GENERATORS)),
+  size: createRange(1, 25)
+})
 
 /** Returns an impulse whose peak is `excessDb` above the threshold, but below full scale. */
 function createShape ({ kind, size }, { sampleRate, sensitivity, seed }, excessDb) {
-  return IMPULSE_GENERATORS[kind]({ size, sampleRate, seed, peakDb: Math.min(-0.5, getThresholdDb(sensitivity) + excessDb) })
+  return IMPULSE_GENERATORS[kind]({
+    size,
+    sampleRate,
+    seed,
+    peakDb: Math.min(-0.5, getThresholdDb(sensitivity) + excessDb)
+  })
 }
 
 function checkProperty (...args) {
@@ -37,7 +56,10 @@ test('the threshold runs from -6 dBFS at sensitivity 1 to -42 dBFS at 10', () =>
 describe('an impulse of any shape', () => {
   test('counts above the threshold, once, at its onset and with its peak, within the latency limit', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, createRange(2, 30), (settings, shape, excessDb) => {
-      const { impulses } = detectImpulses([[200.4, createShape(shape, settings, excessDb)]], { ...settings, bufferLength: 16 })
+      const { impulses } = detectImpulses([[200.4, createShape(shape, settings, excessDb)]], {
+        ...settings,
+        bufferLength: 16
+      })
       expect(impulses).toMatchObject([{ isShot: true }])
       const [{ timeMs, peakDb, latencyMs }] = impulses
       expect(Math.abs(timeMs - 200.4)).toBeLessThan(1)
@@ -48,7 +70,8 @@ describe('an impulse of any shape', () => {
 
   test('is a shot 0.1 dB above the threshold, a near miss 0.1 dB below it, and nothing 7 dB below it', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, (settings, shape) => {
-      const detectAt = excessDb => detectImpulses([[100, createShape(shape, settings, excessDb)]], { ...settings, noiseDb: -Infinity }).impulses
+      const detectAt = excessDb =>
+        detectImpulses([[100, createShape(shape, settings, excessDb)]], { ...settings, noiseDb: -Infinity }).impulses
       expect([0.1, -0.1, -7].map(detectAt)).toMatchObject([[{ isShot: true }], [{ isShot: false }], []])
     })
   })
@@ -62,36 +85,66 @@ describe('an impulse of any shape', () => {
 
   test('counts at its own time after an impulse under the threshold', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, createRange(40, 150), (settings, shape, leadMs) => {
-      const sounds = [[300 - leadMs, createShape({ kind: 'clap', size: 3 }, settings, -3)], [300, createShape(shape, settings, 3)]]
+      const sounds = [
+        [300 - leadMs, createShape({ kind: 'clap', size: 3 }, settings, -3)],
+        [300, createShape(shape, settings, 3)]
+      ]
       expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([300])
     })
   })
 
   test('never counts inside the refractory window, even if it is louder', () => {
-    checkProperty(settingsArbitrary, shapeArbitrary, createRange(1, 55), createRange(4, 30), (settings, shape, remainingMs, excessDb) => {
-      const firstImpulse = createShape({ kind: 'clap', size: 4 }, settings, 4)
-      const sounds = [[100, firstImpulse], [100 + REFRACTORY_MS[settings.mode] - remainingMs, createShape(shape, settings, excessDb)]]
-      expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([100])
-    })
+    checkProperty(
+      settingsArbitrary,
+      shapeArbitrary,
+      createRange(1, 55),
+      createRange(4, 30),
+      (settings, shape, remainingMs, excessDb) => {
+        const firstImpulse = createShape({ kind: 'clap', size: 4 }, settings, 4)
+        const sounds = [
+          [100, firstImpulse],
+          [100 + REFRACTORY_MS[settings.mode] - remainingMs, createShape(shape, settings, excessDb)]
+        ]
+        expect(detectImpulses(sounds, settings).shotTimesMs).toEqual([100])
+      }
+    )
   })
 
   test('counts just outside the refractory window if it is equally loud', () => {
-    checkProperty(settingsArbitrary, shapeArbitrary, createRange(1, 60), createRange(2, 40), (settings, shape, delayMs, excessDb) => {
-      const secondImpulse = createShape(shape, { ...settings, seed: settings.seed + 1 }, excessDb)
-      const sounds = [[100, createShape(shape, settings, excessDb)], [100 + REFRACTORY_MS[settings.mode] + delayMs, secondImpulse]]
-      expect(detectImpulses(sounds, settings).shotTimesMs).toHaveLength(2)
-    })
+    checkProperty(
+      settingsArbitrary,
+      shapeArbitrary,
+      createRange(1, 60),
+      createRange(2, 40),
+      (settings, shape, delayMs, excessDb) => {
+        const secondImpulse = createShape(shape, { ...settings, seed: settings.seed + 1 }, excessDb)
+        const sounds = [
+          [100, createShape(shape, settings, excessDb)],
+          [100 + REFRACTORY_MS[settings.mode] + delayMs, secondImpulse]
+        ]
+        expect(detectImpulses(sounds, settings).shotTimesMs).toHaveLength(2)
+      }
+    )
   })
 })
 
 test('the result does not depend on buffer size', () => {
-  checkProperty(settingsArbitrary, fc.oneof(createRange(5, 100), createRange(100, 50_000)), (settings, bufferLength) => {
-    const sounds = [[50, 12], [270, -2], [480, 20]]
-      .map(([startMs, excessDb]) => [startMs, createShape({ kind: 'clap', size: 5 }, settings, excessDb)])
-    const detectWith = options => detectImpulses(sounds, { ...settings, ...options, start: { beepIndex: 0, parMs: 400 } })
-      .impulses.map(({ latencyMs, ...impulse }) => impulse)
-    expect(detectWith({ bufferLength })).toEqual(detectWith({}))
-  })
+  checkProperty(
+    settingsArbitrary,
+    fc.oneof(createRange(5, 100), createRange(100, 50_000)),
+    (settings, bufferLength) => {
+      const sounds = [
+        [50, 12],
+        [270, -2],
+        [480, 20]
+      ].map(([startMs, excessDb]) => [startMs, createShape({ kind: 'clap', size: 5 }, settings, excessDb)])
+      const detectWith = options =>
+        detectImpulses(sounds, { ...settings, ...options, start: { beepIndex: 0, parMs: 400 } }).impulses.map(
+          ({ latencyMs, ...impulse }) => impulse
+        )
+      expect(detectWith({ bufferLength })).toEqual(detectWith({}))
+    }
+  )
 })
 
 describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
@@ -100,12 +153,26 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
 
   test.each([-6, 6, 15])('six shots at %i dBFS in long reverberation are six shots', peakDb => {
     const timesMs = [100, 280, 430, 540, 900, 1030]
-    const sounds = timesMs.map(timeMs => [timeMs, createReverberantShot({ sampleRate, peakDb, rt60Ms: 1200, seed: timeMs })])
+    const sounds = timesMs.map(timeMs => [
+      timeMs,
+      createReverberantShot({ sampleRate, peakDb, rt60Ms: 1200, seed: timeMs })
+    ])
     expect(getShotTimes(sounds)).toEqual(timesMs)
   })
 
-  test.each([[90, -6], [120, -6], [140, -12], [220, -15]])('an echo after %i ms at %i dB is not a shot', (delayMs, gainDb) => {
-    expect(getShotTimes([[100, createClap(-1)], [100 + delayMs, createClap(gainDb - 1)], [500, createClap(-1)]])).toEqual([100, 500])
+  test.each([
+    [90, -6],
+    [120, -6],
+    [140, -12],
+    [220, -15]
+  ])('an echo after %i ms at %i dB is not a shot', (delayMs, gainDb) => {
+    expect(
+      getShotTimes([
+        [100, createClap(-1)],
+        [100 + delayMs, createClap(gainDb - 1)],
+        [500, createClap(-1)]
+      ])
+    ).toEqual([100, 500])
   })
 
   test('an echo is recognized when both it and its shot clip, and is offered as a near miss', () => {
@@ -116,7 +183,10 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
 
   test('a microphone that clips below full scale gives the same shots', () => {
     const timesMs = [100, 280, 430]
-    const sounds = timesMs.map(startMs => ({ startMs, samples: createReverberantShot({ sampleRate, peakDb: 20, rt60Ms: 1500, tailDb: -3 }) }))
+    const sounds = timesMs.map(startMs => ({
+      startMs,
+      samples: createReverberantShot({ sampleRate, peakDb: 20, rt60Ms: 1500, tailDb: -3 })
+    }))
     expect(getShotTimes([[0, normalizePeak(mixSignal({ sampleRate, durationMs: 1200, sounds }), -4)]])).toEqual(timesMs)
   })
 
@@ -131,7 +201,15 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
   })
 
   test('a dry-fire click counts half a second after a much louder sound', () => {
-    expect(getShotTimes([[100, createClap(-3)], [600, createClap(-36)]], { mode: 'dry', sensitivity: 10 })).toEqual([100, 600])
+    expect(
+      getShotTimes(
+        [
+          [100, createClap(-3)],
+          [600, createClap(-36)]
+        ],
+        { mode: 'dry', sensitivity: 10 }
+      )
+    ).toEqual([100, 600])
   })
 
   test('wind is not a shot, hides none, and lifts no faint impulse over the threshold', () => {

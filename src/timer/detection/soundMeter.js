@@ -1,5 +1,13 @@
 import { getPeakAmplitude } from '../levels.js'
-import { ATTACK_MS, BACKGROUND_MS, ONSET_SEARCH_AFTER_MS, getPeakRise, getRise, getSlopeRise, locateOnset } from './onsetFinder.js'
+import {
+  ATTACK_MS,
+  BACKGROUND_MS,
+  ONSET_SEARCH_AFTER_MS,
+  getPeakRise,
+  getRise,
+  getSlopeRise,
+  locateOnset
+} from './onsetFinder.js'
 import { convertAmplitudeToDb, convertPowerToDb } from './units.js'
 import { applyHighPass, measurePeriodicity, measureTimbre } from './waveform.js'
 
@@ -20,7 +28,8 @@ const MAX_BACKGROUND_PEAK_SHARE = 0.3
 /** The audio after `riseFrame` that `measureSound` reads. */
 export const LOOKAHEAD_MS = ONSET_SEARCH_AFTER_MS + SOUND_MS
 
-const getLevelDb = (history, startFrame, durationMs) => convertPowerToDb(history.getSlopePower(startFrame, startFrame + durationMs))
+const getLevelDb = (history, startFrame, durationMs) =>
+  convertPowerToDb(history.getSlopePower(startFrame, startFrame + durationMs))
 
 function findNextRise (history, onsetFrame) {
   let maxRise = 0
@@ -36,16 +45,21 @@ function findNextRise (history, onsetFrame) {
   return { frame: maxRiseFrame, riseDb, attackDb: getLevelDb(history, maxRiseFrame, ATTACK_MS), isSeparate }
 }
 
-// Wind must not lift a faint sound over the threshold, so on a loud background the peak is taken without low frequencies.
+// Wind must not lift a faint sound over the threshold, so on a loud background the peak is taken without low
+// frequencies.
 function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const totalPeak = history.getPeak(onsetFrame, endFrame)
   const backgroundPeak = history.getPeak(onsetFrame - BACKGROUND_MS, onsetFrame - ATTACK_MS)
-  if (backgroundPeak < MAX_BACKGROUND_PEAK_SHARE * totalPeak) return { peakDb: convertAmplitudeToDb(totalPeak), rumbleDb: 0 }
+  if (backgroundPeak < MAX_BACKGROUND_PEAK_SHARE * totalPeak)
+    return { peakDb: convertAmplitudeToDb(totalPeak), rumbleDb: 0 }
 
   const samples = history.getSamples(onsetFrame - ATTACK_MS, endFrame)
   const onsetOffset = onsetIndex - (onsetFrame - ATTACK_MS) * history.frameLength
   const mixedPeak = getPeakAmplitude(samples, onsetOffset)
-  const highPassedPeak = getPeakAmplitude(applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate), onsetOffset)
+  const highPassedPeak = getPeakAmplitude(
+    applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate),
+    onsetOffset
+  )
   const directExcess = history.getPeak(onsetFrame, onsetFrame + DIRECT_MS) - backgroundPeak
   return {
     peakDb: convertAmplitudeToDb(Math.min(mixedPeak, Math.max(highPassedPeak, directExcess))),
@@ -78,13 +92,16 @@ export function measureSound (history, riseFrame) {
   const directPower = Math.max(getPower(onsetFrame, onsetFrame + ATTACK_MS), getPower(onsetFrame, directEndFrame))
   const tailPower = getPower(Math.round((onsetFrame + ownEndFrame) / 2), ownEndFrame)
   // A click in two parts, as when a hammer bounces, shows its decay between them.
-  const gapPower = nextRise.frame >= directEndFrame + GAP_MS ? getPower(nextRise.frame - GAP_MS, nextRise.frame) : Infinity
+  const gapPower =
+    nextRise.frame >= directEndFrame + GAP_MS ? getPower(nextRise.frame - GAP_MS, nextRise.frame) : Infinity
 
   return {
     ...onset,
     peakDb,
     isOverloaded: peakDb > OVERLOAD_DB,
-    isSaturated: history.getPeakPower(onsetFrame, directEndFrame) > MIN_SATURATED_SHARE * history.getPeak(onsetFrame, directEndFrame) ** 2,
+    isSaturated:
+      history.getPeakPower(onsetFrame, directEndFrame) >
+      MIN_SATURATED_SHARE * history.getPeak(onsetFrame, directEndFrame) ** 2,
     attackDb: getLevelDb(history, onsetFrame, ATTACK_MS),
     levelDb: getLevelDb(history, onsetFrame, SOUND_MS),
     riseDb: convertPowerToDb(Math.max(slopeRise, peakRise)),

@@ -25,11 +25,15 @@ export function applyHighPass (samples, sampleRate) {
   const coefficient = Math.exp(-2 * Math.PI * HIGH_PASS_HZ / sampleRate)
   const gain = (1 + coefficient) / 2
   const output = new Float32Array(samples.length)
-  for (let index = 1; index < samples.length; index++) output[index] = coefficient * output[index - 1] + gain * (samples[index] - samples[index - 1])
+  for (let index = 1; index < samples.length; index++)
+    output[index] = coefficient * output[index - 1] + gain * (samples[index] - samples[index - 1])
   return output
 }
 
-/** Returns the highest correlation of `samples` with themselves one period later: near 1 for a tone or a vowel, low for noise. */
+/**
+ * Returns the highest correlation of `samples` with themselves one period later: near 1 for a tone or a vowel, low for
+ * noise.
+ */
 export function measurePeriodicity (samples, sampleRate) {
   const { values, valuesPerMs } = decimateSamples(applyHighPass(samples, sampleRate), sampleRate)
   const maxLag = Math.round(MAX_PERIOD_MS * valuesPerMs)

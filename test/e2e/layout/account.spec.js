@@ -4,18 +4,35 @@ import { LIMITS } from '@beepmark/protocol'
 
 import { setSignedOut } from '../../../src/store/account/accountSlice.js'
 import { updateSyncState } from '../../../src/store/sync/syncSlice.js'
-import { buildRun, buildSession, checkScreen, chooseFiles, createTargetPhoto, expect, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  buildRun,
+  buildSession,
+  checkScreen,
+  chooseFiles,
+  createTargetPhoto,
+  expect,
+  openLastSession,
+  pressButton,
+  test
+} from '../support/index.js'
 import {
   corruptPushedSessions, expectSyncStatus, interceptRequests, openAccountSection, pushOutbox, reconnectDevice,
   removePhotoFiles, submitCode, submitEmail
 } from '../sync/interactions.js'
 
 const createLongestEmail = () =>
-  `${randomUUID().padEnd(64, 'w')}@${'practical-shooting-association.'.repeat(7)}`.slice(0, LIMITS.emailLength - 8) + '.example'
+  `${randomUUID().padEnd(64, 'w')}@${'practical-shooting-association.'.repeat(7)}`.slice(0, LIMITS.emailLength - 8) +
+  '.example'
 
 // A captive portal's answer has the longest error message.
-const simulateCaptivePortal = (device, path) => interceptRequests(device, path, route =>
-  route.fulfill({ contentType: 'text/html', headers: { 'access-control-allow-origin': '*' }, body: '<h1>Range Wi-Fi</h1>' }))
+const simulateCaptivePortal = (device, path) =>
+  interceptRequests(device, path, route =>
+    route.fulfill({
+      contentType: 'text/html',
+      headers: { 'access-control-allow-origin': '*' },
+      body: '<h1>Range Wi-Fi</h1>'
+    })
+  )
 
 test('the sign-in screens', async ({ openDevice }) => {
   const device = await openDevice({ isSignedIn: false, email: createLongestEmail() })
@@ -68,7 +85,10 @@ test('the states of unsynced changes', async ({ device, page }) => {
   await expect(page.getByRole('button', { name: 'Photo 1' }).locator('img')).toHaveJSProperty('naturalWidth', 60)
   await pressButton(page, 'Back')
   await removePhotoFiles(device)
-  const session = buildSession({ drillType: 'Wide Championship Warm-up With Movement, Bay Eight', date: '2027-01-06T10:00:00.000Z' })
+  const session = buildSession({
+    drillType: 'Wide Championship Warm-up With Movement, Bay Eight',
+    date: '2027-01-06T10:00:00.000Z'
+  })
   await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })
   await openAccountSection(page)
   await checkScreen(page, 'sync-offline', '3 changes are waiting')
@@ -95,6 +115,8 @@ test('the progress of a long sync', async ({ device, page }) => {
   await checkScreen(page, 'sync-progress-pull', 'Loading your log')
   await device.dispatch(updateSyncState({ progress: { phase: 'push', completedCount: 180_000, totalCount: 420_000 } }))
   await checkScreen(page, 'sync-progress-push', 'Backing up your log')
-  await device.dispatch(updateSyncState({ progress: null, isLogIncomplete: true, failure: { errorCode: 'invalid_response' } }))
+  await device.dispatch(
+    updateSyncState({ progress: null, isLogIncomplete: true, failure: { errorCode: 'invalid_response' } })
+  )
   await checkScreen(page, 'sync-progress-interrupted', 'hasn’t finished loading')
 })

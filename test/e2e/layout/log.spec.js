@@ -1,15 +1,38 @@
 import {
-  buildFirearm, buildRun, buildSession, checkLayout, checkScreen, chooseFiles, createTargetPhoto, expect, fillField, getPicker,
-  openLastSession, pressButton, test
+  buildFirearm,
+  buildRun,
+  buildSession,
+  checkLayout,
+  checkScreen,
+  chooseFiles,
+  createTargetPhoto,
+  expect,
+  fillField,
+  getPicker,
+  openLastSession,
+  pressButton,
+  test
 } from '../support/index.js'
 
 const createText = length => 'Wide Championship Warm-up With Movement, Bay '.repeat(100).slice(0, length - 1) + 'W'
 
 async function insertLongestRecords (device) {
   const firearm = buildFirearm({ name: createText(40), caliber: createText(20), division: createText(30) })
-  const session = buildSession({ firearmId: firearm.id, drillType: createText(50), location: createText(80), notes: createText(4000) })
+  const session = buildSession({
+    firearmId: firearm.id,
+    drillType: createText(50),
+    location: createText(80),
+    notes: createText(4000)
+  })
   const runs = [
-    { timesMs: [100_010, 119_990], isStartEstimated: true, parMs: 60_000, expectedShotCount: 12, transitionShots: [2], score: { powerFactor: 'major', alpha: 99, noShoot: 1 } },
+    {
+      timesMs: [100_010, 119_990],
+      isStartEstimated: true,
+      parMs: 60_000,
+      expectedShotCount: 12,
+      transitionShots: [2],
+      score: { powerFactor: 'major', alpha: 99, noShoot: 1 }
+    },
     { timesMs: [] },
     { timesMs: [900], status: 'aborted' }
   ].map((fields, index) => buildRun({ sessionId: session.id, beepAt: new Date(index * 1000).toISOString(), ...fields }))
@@ -18,7 +41,11 @@ async function insertLongestRecords (device) {
 
 test('the screens of an empty log', async ({ page }) => {
   await checkScreen(page, 'home-empty', 'Add your first firearm')
-  for (const [buttonName, visibleText] of [['History', 'No sessions yet'], ['Firearms', 'No firearms yet'], ['New Session', 'Shot mode']]) {
+  for (const [buttonName, visibleText] of [
+    ['History', 'No sessions yet'],
+    ['Firearms', 'No firearms yet'],
+    ['New Session', 'Shot mode']
+  ]) {
     await pressButton(page, buttonName)
     await checkScreen(page, `${buttonName.toLowerCase().replace(' ', '-')}-empty`, visibleText)
     await pressButton(page, 'Back')

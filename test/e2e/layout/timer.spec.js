@@ -56,7 +56,14 @@ test('repetitions and their summary keep the layout rules', async ({ device, pag
 })
 
 test('Timer setup and Calibration keep the layout rules', async ({ device, page }) => {
-  const setup = { parMs: 12_500, parStepMs: -50, repetitionCount: 20, restMs: 120_000, expectedShotCount: 6, minFirstShotMs: 600 }
+  const setup = {
+    parMs: 12_500,
+    parStepMs: -50,
+    repetitionCount: 20,
+    restMs: 120_000,
+    expectedShotCount: 6,
+    minFirstShotMs: 600
+  }
   const timer = await openTimer(device, { setup })
   await timer.getButton('Timer setup').click()
   await checkLayout(page, 'timer-setup')

@@ -1,4 +1,13 @@
-import { buildFirearm, buildRun, buildSession, checkLayout, expect, getPicker, pressButton, test } from '../support/index.js'
+import {
+  buildFirearm,
+  buildRun,
+  buildSession,
+  checkLayout,
+  expect,
+  getPicker,
+  pressButton,
+  test
+} from '../support/index.js'
 import { chooseCsvFile, openImport } from '../transfer/transferPage.js'
 
 const FIREARM_NAME = 'Česká zbrojovka Shadow 2 Orange, backup'

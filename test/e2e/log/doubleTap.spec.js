@@ -1,6 +1,17 @@
-import { buildSession, chooseFiles, createTargetPhoto, expect, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  buildSession,
+  chooseFiles,
+  createTargetPhoto,
+  expect,
+  openLastSession,
+  pressButton,
+  test
+} from '../support/index.js'
 
-/** Taps twice near the button's right edge. The page's clock is paused, so that the taps are a double tap on a busy computer too. */
+/**
+ * Taps twice near the button's right edge. The page's clock is paused, so that the taps are a double tap on a busy
+ * computer too.
+ */
 async function doubleTapButton (page, name, waitBetweenTaps) {
   const button = page.getByRole('button', { name, exact: true }).last()
   await button.click({ trial: true })

@@ -1,12 +1,27 @@
-import { buildRun, buildSession, expect, fillField, getTile, getVisibleText, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  buildRun,
+  buildSession,
+  expect,
+  fillField,
+  getTile,
+  getVisibleText,
+  openLastSession,
+  pressButton,
+  test
+} from '../support/index.js'
 
 test('a screen that throws says so, and the rest of the app keeps working', async ({ device, page }) => {
   const session = buildSession()
   await device.configure({ isAirplaneMode: true })
   await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })
   // Only Run Detail reads reloadShots, and it expects an array.
-  await page.evaluate(() => window.beepmarkDev.dispatch((dispatch, getState, { databaseManager }) =>
-    databaseManager.getDatabase().runTransaction(transaction => transaction.executeSql("UPDATE runs SET reloadShots = 'null'"))))
+  await page.evaluate(() =>
+    window.beepmarkDev.dispatch((dispatch, getState, { databaseManager }) =>
+      databaseManager
+        .getDatabase()
+        .runTransaction(transaction => transaction.executeSql("UPDATE runs SET reloadShots = 'null'"))
+    )
+  )
   device.allowConsoleError(/reading 'includes'/)
 
   await openLastSession(page)

@@ -1,4 +1,14 @@
-import { buildFirearm, buildSession, chooseOption, expect, fillField, getPicker, getVisibleText, pressButton, test } from '../support/index.js'
+import {
+  buildFirearm,
+  buildSession,
+  chooseOption,
+  expect,
+  fillField,
+  getPicker,
+  getVisibleText,
+  pressButton,
+  test
+} from '../support/index.js'
 
 async function submitFirearmForm (page) {
   await fillField(page, 'Name', 'Test Pistol')
@@ -36,7 +46,11 @@ test('acceptance 12: a firearm in use cannot be deleted, and leaves the New Sess
   await pressButton(page, 'Firearms')
   await pressButton(page, /^Test Pistol/)
   await pressButton(page, 'Delete')
-  await expect(page.getByRole('dialog', { name: 'Can’t delete this firearm' }).getByRole('button')).toHaveText(['', 'Cancel', 'Archive'])
+  await expect(page.getByRole('dialog', { name: 'Can’t delete this firearm' }).getByRole('button')).toHaveText([
+    '',
+    'Cancel',
+    'Archive'
+  ])
   await pressButton(page, 'Archive')
   await expect(page.getByRole('heading', { name: 'Archived' })).toBeVisible()
 
@@ -73,6 +87,7 @@ test('a firearm added from New Session is selected, and the form keeps its value
 
   await expect(page.getByRole('slider', { name: 'Sensitivity' })).toHaveAttribute('aria-valuenow', '10')
   const [firearm] = await device.findRecords('firearm')
-  expect(await device.findRecords('session'))
-    .toMatchObject([{ firearmId: firearm.id, drillType: 'Doubles', location: 'Bay 3', mode: 'dry', setup: { shotMode: 'single' } }])
+  expect(await device.findRecords('session')).toMatchObject([
+    { firearmId: firearm.id, drillType: 'Doubles', location: 'Bay 3', mode: 'dry', setup: { shotMode: 'single' } }
+  ])
 })

@@ -1,4 +1,15 @@
-import { buildRun, buildSession, chooseOption, expect, fillField, getTile, getVisibleText, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  buildRun,
+  buildSession,
+  chooseOption,
+  expect,
+  fillField,
+  getTile,
+  getVisibleText,
+  openLastSession,
+  pressButton,
+  test
+} from '../support/index.js'
 import { NO_DELAY_SETTINGS, locateTimer, waitForRuns } from '../support/timerPage.js'
 
 const getShotRows = page => page.getByRole('button', { name: /^Shot \d/ })
@@ -41,7 +52,10 @@ test('an El Presidente shows its reload and transitions, and is scored to a hit 
 
 test('a corrected run appears on a second device', async ({ device, page, openDevice }) => {
   const session = buildSession()
-  await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id, timesMs: [400, 1200, 1700] })] })
+  await device.insertRecords({
+    sessions: [session],
+    runs: [buildRun({ sessionId: session.id, timesMs: [400, 1200, 1700] })]
+  })
   await openLastSession(page)
   await pressButton(page, /^Run 1/)
   await pressButton(page, 'Remove shot 1')
@@ -67,7 +81,9 @@ test('a corrected run appears on a second device', async ({ device, page, openDe
 })
 
 test("picking the shooter's own drill after Next drill fills the set-up and keeps the location and mode", async ({ device, page }) => {
-  await device.insertRecords({ sessions: [buildSession({ mode: 'dry', location: 'Garage', date: '2026-01-01T10:00:00.000Z' })] })
+  await device.insertRecords({
+    sessions: [buildSession({ mode: 'dry', location: 'Garage', date: '2026-01-01T10:00:00.000Z' })]
+  })
   await openLastSession(page)
   await pressButton(page, 'Next drill')
   await pressButton(page, 'Browse drills')
@@ -79,6 +95,9 @@ test("picking the shooter's own drill after Next drill fills the set-up and keep
   await pressButton(page, /^Three-Reload-Three/)
   await pressButton(page, 'Start')
 
-  await expect.poll(() => device.findRecords('session', "drillType = 'Three-Reload-Three'"))
-    .toMatchObject([{ mode: 'dry', location: 'Garage', setup: { expectedShotCount: 6, reloadShots: [4], repetitionCount: 2 } }])
+  await expect
+    .poll(() => device.findRecords('session', "drillType = 'Three-Reload-Three'"))
+    .toMatchObject([
+      { mode: 'dry', location: 'Garage', setup: { expectedShotCount: 6, reloadShots: [4], repetitionCount: 2 } }
+    ])
 })

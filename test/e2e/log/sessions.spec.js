@@ -1,6 +1,17 @@
 import {
-  buildFirearm, buildRun, buildSession, chooseFiles, createTargetPhoto, expect, fillField, getPicker, getTile, getVisibleText, openLastSession,
-  pressButton, test
+  buildFirearm,
+  buildRun,
+  buildSession,
+  chooseFiles,
+  createTargetPhoto,
+  expect,
+  fillField,
+  getPicker,
+  getTile,
+  getVisibleText,
+  openLastSession,
+  pressButton,
+  test
 } from '../support/index.js'
 
 async function openSessionWithRuns (device) {
@@ -70,7 +81,14 @@ test('a photo is resized to 2048 px, survives a restart and can be deleted; a fi
   await openLastSession(page)
   await pressButton(page, 'Photo 1')
   await expect(getVisibleText(page, 'Photo 1 of 1')).toBeVisible()
-  await expect.poll(() => page.locator('img').last().evaluate(image => [image.naturalWidth, image.naturalHeight])).toEqual([1536, 2048])
+  await expect
+    .poll(() =>
+      page
+        .locator('img')
+        .last()
+        .evaluate(image => [image.naturalWidth, image.naturalHeight])
+    )
+    .toEqual([1536, 2048])
 
   await pressButton(page, 'Delete')
   await pressButton(page, 'Delete')
@@ -80,7 +98,12 @@ test('a photo is resized to 2048 px, survives a restart and can be deleted; a fi
 test('History loads older pages while scrolling, and filters by firearm and drill', async ({ device, page }) => {
   const firearm = buildFirearm()
   const sessions = Array.from({ length: 60 }, (_, index) =>
-    buildSession({ drillType: `Stage ${index}`, firearmId: index < 2 ? firearm.id : null, date: new Date(Date.UTC(2026, 0, 1 + index)).toISOString() }))
+    buildSession({
+      drillType: `Stage ${index}`,
+      firearmId: index < 2 ? firearm.id : null,
+      date: new Date(Date.UTC(2026, 0, 1 + index)).toISOString()
+    })
+  )
   await device.insertRecords({ firearms: [firearm], sessions })
   await pressButton(page, 'History')
   const rows = page.getByRole('button', { name: /^Stage/ })

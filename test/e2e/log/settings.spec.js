@@ -17,7 +17,12 @@ test('settings take effect at once and survive a restart', async ({ device, page
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(0, 0, 0)')
 
   await device.restartApp()
-  expect(await device.getSettings()).toMatchObject({ delayMinMs: 6000, delayMaxMs: 6000, beepVolume: 0.5, theme: 'light' })
+  expect(await device.getSettings()).toMatchObject({
+    delayMinMs: 6000,
+    delayMaxMs: 6000,
+    beepVolume: 0.5,
+    theme: 'light'
+  })
   await pressButton(page, /^Quick Start/)
   await expect(page.getByRole('slider', { name: 'Sensitivity' })).toHaveAttribute('aria-valuenow', '1')
 })

@@ -10,7 +10,10 @@ test('the real microphone delivers the capture device in 100 ms buffers until it
   await page.evaluate(async () => {
     window.buffers = []
     window.stream = await window.beepmarkDev.platform.microphone.open(({ samples, sampleRate }) => {
-      window.buffers.push({ durationMs: samples.length * 1000 / sampleRate, hasSignal: samples.some(sample => sample > 0.1) })
+      window.buffers.push({
+        durationMs: (samples.length * 1000) / sampleRate,
+        hasSignal: samples.some(sample => sample > 0.1)
+      })
     })
   })
   await expect.poll(getBuffers).toContainEqual({ durationMs: 100, hasSignal: true })

@@ -31,7 +31,9 @@ function playTone (page, tone, { blockMs = 0 } = {}) {
 /** Returns the time, from the first sound, of each sound that follows 20 ms of noise floor. */
 function getOnsetTimesMs (page) {
   return page.evaluate(sampleRate => {
-    const soundIndexes = window.buffers.flatMap(buffer => [...buffer]).flatMap((sample, index) => Math.abs(sample) > 0.002 ? [index] : [])
+    const soundIndexes = window.buffers
+      .flatMap(buffer => [...buffer])
+      .flatMap((sample, index) => (Math.abs(sample) > 0.002 ? [index] : []))
     return soundIndexes
       .filter((sampleIndex, position) => position === 0 || sampleIndex - soundIndexes[position - 1] > sampleRate * 0.02)
       .map(sampleIndex => Math.round((sampleIndex - soundIndexes[0]) * 1000 / sampleRate))

@@ -18,7 +18,8 @@ test('the stand-ins pass the platform contract', async ({ openDevice }) => {
 })
 
 test('records and files survive a restart, and a full disk rejects both', async ({ device, page }) => {
-  const writeFile = byte => page.evaluate(byte => window.beepmarkDev.platform.files.writeBytes('test/a.bin', Uint8Array.of(byte)), byte)
+  const writeFile = byte =>
+    page.evaluate(byte => window.beepmarkDev.platform.files.writeBytes('test/a.bin', Uint8Array.of(byte)), byte)
   await device.insertRecords({ firearms: [buildFirearm({ name: 'Stored' })] })
   await writeFile(1)
 
@@ -38,8 +39,14 @@ test('a restart in the middle of a transaction leaves none of its writes', async
     const connection = await window.beepmarkDev.platform.sqlite.open('test.db')
     // A small page cache makes the update reach the file before the commit, which the endless query prevents.
     await connection.query('PRAGMA cache_size = 1')
-    await connection.executeBatch([[`CREATE TABLE items AS ${numbers} SELECT 0 AS isUpdated, zeroblob(1000) FROM numbers LIMIT 200`]])
-    connection.executeBatch([['BEGIN'], ['UPDATE items SET isUpdated = 1'], [`${numbers} SELECT count(*) FROM numbers`]])
+    await connection.executeBatch([
+      [`CREATE TABLE items AS ${numbers} SELECT 0 AS isUpdated, zeroblob(1000) FROM numbers LIMIT 200`]
+    ])
+    connection.executeBatch([
+      ['BEGIN'],
+      ['UPDATE items SET isUpdated = 1'],
+      [`${numbers} SELECT count(*) FROM numbers`]
+    ])
   })
   await page.waitForTimeout(300)
   await device.restartApp()

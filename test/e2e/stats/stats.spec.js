@@ -1,5 +1,15 @@
 import { getPastDate } from '../../stats/sessionBuilders.js'
-import { VIEWPORTS, buildFirearm, chooseOption, expect, getPicker, getTile, openLastSession, pressButton, test } from '../support/index.js'
+import {
+  VIEWPORTS,
+  buildFirearm,
+  chooseOption,
+  expect,
+  getPicker,
+  getTile,
+  openLastSession,
+  pressButton,
+  test
+} from '../support/index.js'
 import { insertSessions, tapChartPoint } from '../support/statsPage.js'
 
 const expectTile = (page, label, value) => expect(getTile(page, label)).toHaveText(`${label}${value}`)
@@ -10,7 +20,9 @@ test('acceptance 10: averages of 1.5 s and 1.3 s give a best at or below 1.3 s a
   await pressButton(page, 'Stats')
   await expect(page.getByText('Not enough data yet')).toBeVisible()
 
-  await insertSessions(device, [{ ageInDays: 1, runs: [[1250, 1500], [1350], [], { timesMs: [500], status: 'aborted' }] }])
+  await insertSessions(device, [
+    { ageInDays: 1, runs: [[1250, 1500], [1350], [], { timesMs: [500], status: 'aborted' }] }
+  ])
   await expectTile(page, 'Best first shot', '1.25')
   await expectTile(page, 'Avg first shot', '1.40')
   await expectTile(page, 'Avg split', '0.25')
@@ -37,7 +49,9 @@ test('Home, Session Detail, the card, History and Stats report the same figures'
   await openLastSession(page)
   await expectFirstShotTiles()
   await pressButton(page, 'Share')
-  await expect(page.getByTestId('share-card')).toHaveAccessibleName(/Best first shot 1\.08, Runs 2, Avg first shot 1\.22, Best split 0\.18/)
+  await expect(page.getByTestId('share-card')).toHaveAccessibleName(
+    /Best first shot 1\.08, Runs 2, Avg first shot 1\.22, Best split 0\.18/
+  )
   await pressButton(page, 'Back')
   await expectFirstShotTiles()
   await pressButton(page, 'Back')
@@ -83,7 +97,9 @@ test('Stats opens on the latest mode and filters by mode, archived firearm, dril
   await chooseOption(page, 'All')
   await expectTile(page, 'Runs', '6')
   await expect(page.getByText('Mixed: live and dry fire')).toBeVisible()
-  const markerColors = await page.getByTestId('chart-point').evaluateAll(markers => markers.map(marker => marker.getAttribute('fill')))
+  const markerColors = await page
+    .getByTestId('chart-point')
+    .evaluateAll(markers => markers.map(marker => marker.getAttribute('fill')))
   expect(new Set(markerColors).size).toBe(2)
 
   await getPicker(page, 'Firearm').selectOption({ label: 'Test Pistol (archived)' })
@@ -126,7 +142,9 @@ test('the chart and the consistency follow the chosen metric, and a personal bes
     await expect(page.getByText(trend)).toBeVisible()
     await expectTile(page, 'Median', median)
   }
-  await insertSessions(device, [{ ageInDays: 1, drillType: 'Draw', runs: [{ timesMs: [1000], score: { powerFactor: 'minor', alpha: 1 } }] }])
+  await insertSessions(device, [
+    { ageInDays: 1, drillType: 'Draw', runs: [{ timesMs: [1000], score: { powerFactor: 'minor', alpha: 1 } }] }
+  ])
   await expect(page.getByText('Pick one drill to see its trend')).toBeVisible()
   await getPicker(page, 'Chart metric').selectOption({ label: 'Transition by session' })
   await expect(page.getByText('No trend yet')).toBeVisible()

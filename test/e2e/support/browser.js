@@ -6,9 +6,12 @@ export const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 3
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
 function findChromium () {
-  const candidatePaths = process.env.PATH.split(delimiter).flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
+  const candidatePaths = process.env.PATH.split(delimiter).flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => join(directory, name))
+  )
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync)
-  if (!executablePath) throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`)
+  if (!executablePath)
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`)
   return executablePath
 }
 

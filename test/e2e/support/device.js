@@ -12,13 +12,18 @@ function createStorageState (previewUrl, valueByKey) {
 }
 
 // redux-persist serializes each field separately.
-const serializeSettings = settings => Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, JSON.stringify(value)]))
+const serializeSettings = settings =>
+  Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, JSON.stringify(value)]))
 
 /** Returns an async counterpart of each function of the page's `window.beepmarkDev`. */
 async function bindDevControls (page) {
-  const names = await page.evaluate(() => Object.keys(window.beepmarkDev).filter(name => typeof window.beepmarkDev[name] === 'function'))
+  const names = await page.evaluate(() =>
+    Object.keys(window.beepmarkDev).filter(name => typeof window.beepmarkDev[name] === 'function')
+  )
   const callControl = ([name, parameters]) => window.beepmarkDev[name](...parameters)
-  return Object.fromEntries(names.map(name => [name, (...parameters) => page.evaluate(callControl, [name, parameters])]))
+  return Object.fromEntries(
+    names.map(name => [name, (...parameters) => page.evaluate(callControl, [name, parameters])])
+  )
 }
 
 /** Opens the app in a new browser context, which has its own storage. docs/development.md lists the options. */
@@ -35,7 +40,11 @@ export async function launchDevice ({ browser, apiUrl, previewUrl }, {
     storageState: createStorageState(previewUrl, {
       [CREDENTIALS_STORAGE_KEY]: credentials,
       [SETTINGS_STORAGE_KEY]: serializeSettings(isFreshInstall ? { ...settings } : { guideSeen: true, ...settings }),
-      [SIMULATION_STORAGE_KEY]: { microphoneSource: 'simulated', permission: isFreshInstall ? 'undetermined' : 'granted', ...conditions }
+      [SIMULATION_STORAGE_KEY]: {
+        microphoneSource: 'simulated',
+        permission: isFreshInstall ? 'undetermined' : 'granted',
+        ...conditions
+      }
     }),
     ...contextOptions
   })

@@ -6,7 +6,9 @@ export const test = baseTest.extend({
   deviceOptions: [{}, { option: true }],
 
   async openDevice ({ browser }, use) {
-    await use(options => launchDevice({ browser, apiUrl: process.env.E2E_API_URL, previewUrl: process.env.E2E_PREVIEW_URL }, options))
+    await use(options =>
+      launchDevice({ browser, apiUrl: process.env.E2E_API_URL, previewUrl: process.env.E2E_PREVIEW_URL }, options)
+    )
 
     // The contexts include that of a device whose app failed to start, which is when its errors matter most.
     const consoleErrors = browser.contexts().flatMap(getConsoleErrors)

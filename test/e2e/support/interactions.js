@@ -1,4 +1,7 @@
-/** Presses the button whose accessible name is the string `name`, or matches the pattern `name`. An open dialog takes precedence. */
+/**
+ * Presses the button whose accessible name is the string `name`, or matches the pattern `name`. An open dialog takes
+ * precedence.
+ */
 export function pressButton (page, name) {
   return page.getByRole('button', { name, exact: true }).last().click()
 }
@@ -22,7 +25,12 @@ export async function createTargetPhoto (page, { width, height }) {
     const canvas = Object.assign(document.createElement('canvas'), size)
     const context = canvas.getContext('2d')
     context.scale(size.width / 100, size.height / 100)
-    for (const [color, ...rectangle] of [['#5B7048', 0, 0, 100, 100], ['#C9A273', 25, 25, 50, 70], ['#C9A273', 41, 8, 18, 18], ['#222', 48, 50, 2, 2]]) {
+    for (const [color, ...rectangle] of [
+      ['#5B7048', 0, 0, 100, 100],
+      ['#C9A273', 25, 25, 50, 70],
+      ['#C9A273', 41, 8, 18, 18],
+      ['#222', 48, 50, 2, 2]
+    ]) {
       context.fillStyle = color
       context.fillRect(...rectangle)
     }

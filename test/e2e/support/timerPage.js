@@ -25,7 +25,8 @@ export function locateTimer (page) {
 
 /** Opens the Timer from Home. Quick Start reuses today's session without runs, which `sessionFields` describes. */
 export async function openTimer (device, sessionFields) {
-  if (sessionFields) await device.insertRecords({ sessions: [buildSession({ date: new Date().toISOString(), ...sessionFields })] })
+  if (sessionFields)
+    await device.insertRecords({ sessions: [buildSession({ date: new Date().toISOString(), ...sessionFields })] })
   const timer = locateTimer(device.page)
   await timer.getButton('Quick Start').click()
   await expect(timer.startButton).toBeVisible()
@@ -50,6 +51,7 @@ export async function waitForRuns (device, runCount) {
 }
 
 export function expectShotTimes (run, expectedTimesMs) {
-  const snapToExpected = ({ timeMs }, index) => Math.abs(timeMs - expectedTimesMs[index]) <= TIME_TOLERANCE_MS ? expectedTimesMs[index] : timeMs
+  const snapToExpected = ({ timeMs }, index) =>
+    Math.abs(timeMs - expectedTimesMs[index]) <= TIME_TOLERANCE_MS ? expectedTimesMs[index] : timeMs
   expect(run.shots.map(snapToExpected)).toEqual(expectedTimesMs)
 }

@@ -36,7 +36,13 @@ test('sign-in names each error, keeps the typed text, and retries on a tap', asy
   await submitCode(page, firstCode.slice(1))
   await expect(getVisibleText(page, 'Enter all 8 digits.')).toBeVisible()
   for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
-    await Promise.all([page.waitForResponse(/auth\/session/), submitCode(page, firstCode.replace(/\d/, digit => (Number(digit) + 1) % 10))])
+    await Promise.all([
+      page.waitForResponse(/auth\/session/),
+      submitCode(
+        page,
+        firstCode.replace(/\d/, digit => (Number(digit) + 1) % 10)
+      )
+    ])
     if (attemptCount === 0) await expect(getVisibleText(page, 'That code isn’t right.')).toBeVisible()
   }
   await submitCode(page, firstCode)

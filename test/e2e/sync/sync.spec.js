@@ -1,11 +1,26 @@
 import { createApiClient } from '../../server/apiClient.js'
 import { buildUpsert } from '../../server/pushItems.js'
 import {
-  buildRun, buildSession, chooseFiles, createTargetPhoto, expect, getTile, getVisibleText, openLastSession, pressButton, test
+  buildRun,
+  buildSession,
+  chooseFiles,
+  createTargetPhoto,
+  expect,
+  getTile,
+  getVisibleText,
+  openLastSession,
+  pressButton,
+  test
 } from '../support/index.js'
 import { NO_DELAY_SETTINGS, openTimer, waitForRuns } from '../support/timerPage.js'
 import {
-  corruptPushedSessions, dropRequests, expectSyncStatus, openAccountSection, pushOutbox, reconnectDevice, removePhotoFiles
+  corruptPushedSessions,
+  dropRequests,
+  expectSyncStatus,
+  openAccountSection,
+  pushOutbox,
+  reconnectDevice,
+  removePhotoFiles
 } from './interactions.js'
 
 const getIcon = (page, name) => page.getByRole('img', { name, exact: true })
@@ -42,12 +57,16 @@ test('acceptance 9: two runs and a photo saved offline are pending, sync on reco
   await expect(secondDevice.page.getByRole('button', { name: /^Run 1/ })).toContainText('0.70')
   await expect(secondDevice.page.getByRole('button', { name: /^Run 2/ })).toContainText('0.50')
   await expectPhotoVisible(secondDevice.page)
-  for (const entity of ['session', 'run', 'photo']) expect(await secondDevice.findRecords(entity)).toEqual(await device.findRecords(entity))
+  for (const entity of ['session', 'run', 'photo'])
+    expect(await secondDevice.findRecords(entity)).toEqual(await device.findRecords(entity))
 })
 
 test('a run corrected on one device changes the open screen of another', async ({ device, page, openDevice }) => {
   const session = buildSession()
-  await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id, timesMs: [400, 1450, 1700] })] })
+  await device.insertRecords({
+    sessions: [session],
+    runs: [buildRun({ sessionId: session.id, timesMs: [400, 1450, 1700] })]
+  })
   await pushOutbox(device)
   const secondDevice = await openDevice({ email: device.email })
   await openLastSession(secondDevice.page)
@@ -95,7 +114,9 @@ test('a photo whose file is missing is reported, and deleting it clears the erro
   await addPhoto(page)
   await removePhotoFiles(device)
   await reconnectDevice(device)
-  await expect(getVisibleText(page, 'A photo’s file is missing from this phone. Delete the photo and add it again.')).toBeVisible()
+  await expect(
+    getVisibleText(page, 'A photo’s file is missing from this phone. Delete the photo and add it again.')
+  ).toBeVisible()
 
   for (const buttonName of ['Photo 1', 'Delete']) await pressButton(page, buttonName)
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()

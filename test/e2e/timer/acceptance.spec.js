@@ -40,7 +40,9 @@ test.describe(() => {
     await expect(timer.elapsedTime).toHaveValue(/^[1-9]/)
     await timer.stopButton.click()
 
-    expect(await waitForRuns(device, 1)).toMatchObject([{ status: 'noShots', sensitivity: 10, shots: [], isStartEstimated: false }])
+    expect(await waitForRuns(device, 1)).toMatchObject([
+      { status: 'noShots', sensitivity: 10, shots: [], isStartEstimated: false }
+    ])
     await expect(timer.getButton('Run 1')).toContainText('No shots')
   })
 

@@ -17,7 +17,10 @@ const LOOP_DURATION_MS = 750
 const wavPath = join(tmpdir(), `beepmark-capture-${process.env.E2E_RUN_ID}.wav`)
 
 test.use({
-  launchOptions: createLaunchOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${wavPath}`]),
+  launchOptions: createLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${wavPath}`
+  ]),
   deviceOptions: { permissions: ['microphone'], conditions: { microphoneSource: 'real' }, settings: NO_DELAY_SETTINGS }
 })
 

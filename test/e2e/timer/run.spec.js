@@ -90,7 +90,9 @@ test('a double tap acts once on Delete last run, Start and Stop, and Undo outlas
   await device.updateSettings({ delayMinMs: 6000 })
   await page.clock.install()
   const timer = await openTimer(device, { id: sessionId })
-  const runs = [1, 2].map(number => buildRun({ sessionId, timesMs: [number * 1000], beepAt: `2020-01-01T00:00:0${number}.000Z` }))
+  const runs = [1, 2].map(number =>
+    buildRun({ sessionId, timesMs: [number * 1000], beepAt: `2020-01-01T00:00:0${number}.000Z` })
+  )
   await device.insertRecords({ runs })
   await expect(timer.getButton('Run 2')).toBeVisible()
   await pauseClock(page)

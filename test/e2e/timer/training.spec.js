@@ -9,7 +9,11 @@ test('one tap runs twenty hands-free draws against a par of 1.25 that was set wi
   // The second sound of each script is the slide, racked during the rest.
   await device.queueScripts(drawTimesMs.map(timeMs => ({ clapTimesMs: [timeMs, 1900], peakDb: -20 })))
   await page.clock.install()
-  const timer = await openTimer(device, { drillType: 'Draw', mode: 'dry', setup: { expectedShotCount: 1, restMs: 1000 } })
+  const timer = await openTimer(device, {
+    drillType: 'Draw',
+    mode: 'dry',
+    setup: { expectedShotCount: 1, restMs: 1000 }
+  })
 
   await timer.getButton('Timer setup').click()
   await timer.getButton('Par time').click()

@@ -1,4 +1,15 @@
-import { buildFirearm, buildRun, buildSession, chooseOption, expect, fillField, getPicker, getTile, pressButton, test } from '../support/index.js'
+import {
+  buildFirearm,
+  buildRun,
+  buildSession,
+  chooseOption,
+  expect,
+  fillField,
+  getPicker,
+  getTile,
+  pressButton,
+  test
+} from '../support/index.js'
 import { chooseCsvFile, downloadSharedFile, openImport } from './transferPage.js'
 
 const MESSY_TEXT = [
@@ -75,8 +86,15 @@ test('a refused file and a failed save say what to do, and the import can be rep
 
 test('History’s filter or everything is shared as CSV, which restores the log in another time zone', async ({ page, device, openDevice }) => {
   const firearm = buildFirearm({ name: 'Česká 75' })
-  const sessions = [buildSession({ firearmId: firearm.id, notes: '=1+1' }), buildSession({ drillType: 'Draw', date: '2026-12-31T23:30:00.000Z' })]
-  await device.insertRecords({ firearms: [firearm], sessions, runs: sessions.map(session => buildRun({ sessionId: session.id })) })
+  const sessions = [
+    buildSession({ firearmId: firearm.id, notes: '=1+1' }),
+    buildSession({ drillType: 'Draw', date: '2026-12-31T23:30:00.000Z' })
+  ]
+  await device.insertRecords({
+    firearms: [firearm],
+    sessions,
+    runs: sessions.map(session => buildRun({ sessionId: session.id }))
+  })
 
   await pressButton(page, 'History')
   await getPicker(page, 'Firearm').selectOption({ label: 'Česká 75' })

@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto'
 import { selectIsRunActive, timerSlice } from '../../../src/store/timer/index.js'
 import { createFakeClock, flushPromises } from '../../fakes/index.js'
 import { createTestDevice } from '../../sync/index.js'
-import { assertConverged, assertLastWriteWins, assertNothingLost, assertPhotosVisible, readServerLog } from './invariants.js'
+import {
+  assertConverged,
+  assertLastWriteWins,
+  assertNothingLost,
+  assertPhotosVisible,
+  readServerLog
+} from './invariants.js'
 import { createSimulatedNetwork } from './network.js'
 import { createChoiceSource } from './random.js'
 import { createSimulatedUser } from './simulatedUser.js'
@@ -31,7 +37,11 @@ const STEPS = {
 
   toggleTimedRun ({ random }, device) {
     const isStarting = !selectIsRunActive(device.store.getState()) && random.getBoolean(0.4)
-    device.dispatch(isStarting ? timerSlice.actions.enterStandby({ repetitionIndex: 0, parMs: null }) : timerSlice.actions.enterIdle())
+    device.dispatch(
+      isStarting
+        ? timerSlice.actions.enterStandby({ repetitionIndex: 0, parMs: null })
+        : timerSlice.actions.enterIdle()
+    )
   },
 
   /** Kills the app between two of its next writes or requests, and launches it again. */
@@ -60,7 +70,12 @@ async function createHistory (server, seed) {
   const devices = []
   await server.setTime(clock.getTime())
   while (devices.length < DEVICE_COUNT) {
-    devices.push(await createTestDevice({ ...server, fetch: network.fetch, clock, timers }, { email, hasTriggers: true, createId: random.createId }))
+    devices.push(
+      await createTestDevice(
+        { ...server, fetch: network.fetch, clock, timers },
+        { email, hasTriggers: true, createId: random.createId }
+      )
+    )
   }
   return { server, random, clock, network, email, devices, user: createSimulatedUser(random), restoreBackup: null }
 }
@@ -78,13 +93,15 @@ async function runUntilIdle ({ clock, network, devices }) {
     const summaries = await Promise.all(devices.map(device => device.getSyncSummary()))
     idleMinuteCount = summaries.every(summary => summary.pendingCount === 0) ? idleMinuteCount + 1 : 0
     // Steps shorter than the request timeout.
-    for (let second = 0; second < 60 && idleMinuteCount < 2; second += 10) await clock.advanceTime(10_000).then(network.drainExchanges)
+    for (let second = 0; second < 60 && idleMinuteCount < 2; second += 10)
+      await clock.advanceTime(10_000).then(network.drainExchanges)
   }
 }
 
 /**
- * Plays the random history of `seed` on three devices and asserts the invariants. Even seeds have correct clocks, which makes
- * the winner of each conflict known; odd seeds have clock skew, and half of those also restore the server from a backup.
+ * Plays the random history of `seed` on three devices and asserts the invariants. Even seeds have correct clocks, which
+ * makes the winner of each conflict known; odd seeds have clock skew, and half of those also restore the server from a
+ * backup.
  */
 export async function runHistory (server, seed) {
   const history = await createHistory(server, seed)

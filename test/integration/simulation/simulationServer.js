@@ -16,7 +16,9 @@ async function installSimulatedClock (databaseUrl) {
   `).finally(() => database.close())
 }
 
-/** The real server on a throwaway database whose clock the caller sets, so that a seed always gives the same history. */
+/**
+ * The real server on a throwaway database whose clock the caller sets, so that a seed always gives the same history.
+ */
 export async function startSimulationServer () {
   const testDatabase = await createTestDatabase()
   await installSimulatedClock(testDatabase.url)
@@ -24,15 +26,21 @@ export async function startSimulationServer () {
   const { query } = server.database
   const tableNames = Object.values(TABLE_NAMES)
 
-  /** Copies one user's records. Returns the function that restores them and rotates the sync epoch, as an operator would. */
+  /**
+   * Copies one user's records. Returns the function that restores them and rotates the sync epoch, as an operator
+   * would.
+   */
   async function backUpRecords (userId) {
     const results = await Promise.all(tableNames.map(tableName =>
       query(`SELECT json_agg(${tableName})::text AS rows_json FROM ${tableName} WHERE user_id = $1`, [userId])))
 
     return async function restoreBackup () {
-      for (const tableName of tableNames.toReversed()) await query(`DELETE FROM ${tableName} WHERE user_id = $1`, [userId])
+      for (const tableName of tableNames.toReversed())
+        await query(`DELETE FROM ${tableName} WHERE user_id = $1`, [userId])
       for (const [index, tableName] of tableNames.entries()) {
-        await query(`INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(null::${tableName}, $1)`, [results[index].rows[0].rows_json])
+        await query(`INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(null::${tableName}, $1)`, [
+          results[index].rows[0].rows_json
+        ])
       }
       await server.rotateSyncEpoch()
     }

@@ -3,12 +3,26 @@ import { DISTANCE_UNITS, HIT_TYPES, MODES, POWER_FACTORS, RUN_SOURCES } from '@b
 import { deleteDrill, saveDrill } from '../../../src/store/drills/index.js'
 import { deleteFirearm, saveFirearm } from '../../../src/store/firearms/index.js'
 import { deletePhoto } from '../../../src/store/photos/index.js'
-import { addShot, deleteRun, restoreRun, saveManualRun, saveRun, setRunScore, setShotRemoved, setShotTime } from '../../../src/store/runs/index.js'
+import {
+  addShot,
+  deleteRun,
+  restoreRun,
+  saveManualRun,
+  saveRun,
+  setRunScore,
+  setShotRemoved,
+  setShotTime
+} from '../../../src/store/runs/index.js'
 import { deleteSession, startSession, updateSession } from '../../../src/store/sessions/index.js'
 import { downloadPhoto } from '../../../src/store/sync/index.js'
 
-const createText = random => `${random.pickItem(['Bill', 'Élan', '的', '🎯', 'O\'Neil "\\"'])} ${random.getInteger(0, 99_999)}`
-const createShot = random => ({ id: random.createId(), timeMs: random.getInteger(400, 9000), peakDb: random.getInteger(-400, -1) / 10 })
+const createText = random =>
+  `${random.pickItem(['Bill', 'Élan', '的', '🎯', 'O\'Neil "\\"'])} ${random.getInteger(0, 99_999)}`
+const createShot = random => ({
+  id: random.createId(),
+  timeMs: random.getInteger(400, 9000),
+  peakDb: random.getInteger(-400, -1) / 10
+})
 const getDeviceDate = device => new Date(device.platform.clock.getTime()).toISOString()
 
 function createDrillStructure (random) {
@@ -44,7 +58,9 @@ const ignoreErrorCode = code => error => {
   if (error.code !== code) throw error
 }
 
-/** Makes an action that applies `changeRecord(context, record)` to a random record of `entity`, if the device has one. */
+/**
+ * Makes an action that applies `changeRecord(context, record)` to a random record of `entity`, if the device has one.
+ */
 const createRecordAction = (entity, changeRecord) => async context => {
   const record = await context.pickRecord(entity)
   if (record) await changeRecord(context, record)
@@ -52,22 +68,39 @@ const createRecordAction = (entity, changeRecord) => async context => {
 
 // By name: the relative frequency of an action, and the function that performs it through the app's own thunks.
 export const USER_ACTIONS = {
-  addFirearm: [2, ({ device, random }) => device.dispatch(saveFirearm({ name: createText(random), caliber: '9mm', division: 'Open' }))],
+  addFirearm: [
+    2,
+    ({ device, random }) =>
+      device.dispatch(saveFirearm({ name: createText(random), caliber: '9mm', division: 'Open' }))
+  ],
 
   editFirearm: [1, createRecordAction('firearm', ({ device, random }, { id }) =>
     device.dispatch(saveFirearm({ id, name: createText(random), archived: random.getBoolean() })))],
 
-  deleteFirearm: [3, createRecordAction('firearm', ({ device }, { id }) => device.dispatch(deleteFirearm(id)).catch(ignoreErrorCode('firearm_in_use')))],
+  deleteFirearm: [
+    3,
+    createRecordAction('firearm', ({ device }, { id }) =>
+      device.dispatch(deleteFirearm(id)).catch(ignoreErrorCode('firearm_in_use'))
+    )
+  ],
 
-  addDrill: [1, ({ device, random }) => device.dispatch(saveDrill({ name: createText(random), ...createDrillSetup(random) }))],
+  addDrill: [
+    1,
+    ({ device, random }) => device.dispatch(saveDrill({ name: createText(random), ...createDrillSetup(random) }))
+  ],
 
   editDrill: [1, createRecordAction('drill', ({ device, random }, { id }) =>
     device.dispatch(saveDrill({ id, description: createText(random), ...createDrillSetup(random) })))],
 
   deleteDrill: [1, createRecordAction('drill', ({ device }, { id }) => device.dispatch(deleteDrill(id)))],
 
-  addSession: [3, async context =>
-    context.device.dispatch(startSession({ ...await createSessionFields(context), date: getDeviceDate(context.device) }))],
+  addSession: [
+    3,
+    async context =>
+      context.device.dispatch(
+        startSession({ ...(await createSessionFields(context)), date: getDeviceDate(context.device) })
+      )
+  ],
 
   editSession: [4, createRecordAction('session', async (context, { id }) =>
     context.device.dispatch(updateSession(id, await createSessionFields(context))))],
@@ -79,9 +112,20 @@ export const USER_ACTIONS = {
     if (!session) return
     const source = random.pickItem(RUN_SOURCES)
     const shots = Array.from({ length: random.getInteger(0, 4) }, () => createShot(random))
-    const fields = { sessionId: session.id, shotMode: 'multi', beepAt: getDeviceDate(device), source, shots, ...createDrillStructure(random) }
+    const fields = {
+      sessionId: session.id,
+      shotMode: 'multi',
+      beepAt: getDeviceDate(device),
+      source,
+      shots,
+      ...createDrillStructure(random)
+    }
     const envelope = { binMs: 10, levels: new Uint8Array(4), candidates: [] }
-    await device.dispatch(source === 'timer' ? saveRun({ ...fields, isStartEstimated: random.getBoolean() }, { envelope, session }) : saveRun(fields))
+    await device.dispatch(
+      source === 'timer'
+        ? saveRun({ ...fields, isStartEstimated: random.getBoolean() }, { envelope, session })
+        : saveRun(fields)
+    )
   }],
 
   typeRun: [2, async ({ device, random, pickParent }) => {
@@ -93,13 +137,19 @@ export const USER_ACTIONS = {
 
   correctRun: [4, createRecordAction('run', ({ device, random }, run) => {
     const shot = random.pickItem(run.shots)
-    const shotCorrections = shot ? [setShotRemoved(run.id, shot.id, !shot.removed), setShotTime(run.id, shot.id, createShot(random).timeMs)] : []
-    return device.dispatch(random.pickItem([addShot(run.id, createShot(random)), ...shotCorrections])).catch(ignoreErrorCode('duplicate_shot_time'))
+    const shotCorrections = shot
+      ? [setShotRemoved(run.id, shot.id, !shot.removed), setShotTime(run.id, shot.id, createShot(random).timeMs)]
+      : []
+    return device
+      .dispatch(random.pickItem([addShot(run.id, createShot(random)), ...shotCorrections]))
+      .catch(ignoreErrorCode('duplicate_shot_time'))
   })],
 
   scoreRun: [2, createRecordAction('run', ({ device, random }, { id }) => {
     const hitCounts = Object.fromEntries(HIT_TYPES.map(hitType => [hitType, random.getInteger(0, 6)]))
-    return device.dispatch(setRunScore(id, random.pickItem([null, { powerFactor: random.pickItem(POWER_FACTORS), ...hitCounts }])))
+    return device.dispatch(
+      setRunScore(id, random.pickItem([null, { powerFactor: random.pickItem(POWER_FACTORS), ...hitCounts }]))
+    )
   })],
 
   deleteRun: [2, createRecordAction('run', async ({ device, screenState }, { id }) => {
@@ -118,7 +168,10 @@ export const USER_ACTIONS = {
   }],
 
   // The download continues among the later steps, and may fail like any request.
-  viewPhoto: [2, createRecordAction('photo', ({ device }, { id }) => void device.dispatch(downloadPhoto(id)).catch(() => {}))],
+  viewPhoto: [
+    2,
+    createRecordAction('photo', ({ device }, { id }) => void device.dispatch(downloadPhoto(id)).catch(() => {}))
+  ],
 
   deletePhoto: [1, createRecordAction('photo', ({ device }, { id }) => device.dispatch(deletePhoto(id)))]
 }

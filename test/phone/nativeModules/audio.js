@@ -125,7 +125,8 @@ export const ExpoAudio = {
   }),
   getRecordingPermissionsAsync: async () => audioDevice.permission,
   async requestRecordingPermissionsAsync () {
-    if (audioDevice.permission.status !== 'granted' && audioDevice.permission.canAskAgain) audioDevice.permission = audioDevice.promptResponse
+    if (audioDevice.permission.status !== 'granted' && audioDevice.permission.canAskAgain)
+      audioDevice.permission = audioDevice.promptResponse
     return audioDevice.permission
   }
 }

@@ -9,7 +9,8 @@ beforeEach(() => {
 export const RNKeychainManager = {
   getGenericPasswordForOptions: jest.fn(async ({ service }) => keychainItems.get(service) ?? false),
   async setGenericPasswordForOptions ({ service, accessible, storage }, username, password) {
-    if (!username || !password) throw Object.assign(new Error('You passed empty or null username/password'), { code: 'E_EMPTY_PARAMETERS' })
+    if (!username || !password)
+      throw Object.assign(new Error('You passed empty or null username/password'), { code: 'E_EMPTY_PARAMETERS' })
     keychainItems.set(service, { service, accessible, storage, username, password })
     return { service, storage }
   },

@@ -51,7 +51,10 @@ class NativeRequest extends SharedObject {
   }
 
   async start (url, { method, headers }, body) {
-    responseData.set(this.response, await httpServer.handleRequest({ url, method, headers: new Headers(headers), body }))
+    responseData.set(
+      this.response,
+      await httpServer.handleRequest({ url, method, headers: new Headers(headers), body })
+    )
   }
 
   cancel () {}

@@ -14,8 +14,22 @@ import { ExpoKeepAwake, systemModules } from './system.js'
 // As in a release build. In a debug build, importing `expo` connects to Metro.
 globalThis.__DEV__ = false
 
-Object.assign(NativeModules, { RNAsyncStorage, RNCNetInfo, RNFSManager, RNKeychainManager, SQLite, ...mediaModules, ...systemModules })
-Object.assign(globalThis.expo.modules, { ExpoAsset: {}, ExpoAudio, ExpoFetchModule, ExpoKeepAwake, ExponentConstants: {} })
+Object.assign(NativeModules, {
+  RNAsyncStorage,
+  RNCNetInfo,
+  RNFSManager,
+  RNKeychainManager,
+  SQLite,
+  ...mediaModules,
+  ...systemModules
+})
+Object.assign(globalThis.expo.modules, {
+  ExpoAsset: {},
+  ExpoAudio,
+  ExpoFetchModule,
+  ExpoKeepAwake,
+  ExponentConstants: {}
+})
 
 beforeEach(() => {
   jest.clearAllMocks()

@@ -1,6 +1,9 @@
 import { AppState, DeviceEventEmitter } from 'react-native'
 
-const WINDOW_METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } }
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 }
+}
 
 // React Native's Jest preset replaces AppState with a stub that emits nothing.
 AppState.addEventListener = (eventName, listener) => DeviceEventEmitter.addListener(`appState.${eventName}`, listener)
@@ -21,7 +24,8 @@ export const systemModules = {
     addListener () {},
     removeListeners () {},
     // The native module cannot cancel a timeout.
-    setTimeout: (timeoutId, delayMs) => setTimeout(() => DeviceEventEmitter.emit('backgroundTimer.timeout', timeoutId), delayMs)
+    setTimeout: (timeoutId, delayMs) =>
+      setTimeout(() => DeviceEventEmitter.emit('backgroundTimer.timeout', timeoutId), delayMs)
   },
   RNCConfigModule: { getConfig: () => ({ config: { API_URL: 'https://api.beepmark.test' } }) },
   RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: WINDOW_METRICS }) },

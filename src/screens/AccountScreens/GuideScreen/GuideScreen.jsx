@@ -36,8 +36,15 @@ export function GuideScreen ({ navigation }) {
       <Pager pageIndex={pageIndex} onPageChange={setPageIndex} style={styles.pager}>
         {STEPS.map(step => <View key={step} style={styles.page}><GuideCard step={step} /></View>)}
       </Pager>
-      <View accessible role="img" aria-label={t('guide.step', { number: pageIndex + 1, total: STEPS.length })} style={styles.dots}>
-        {STEPS.map((step, index) => <View key={step} style={[styles.dot, index === pageIndex && styles.currentDot]} />)}
+      <View
+        accessible
+        role="img"
+        aria-label={t('guide.step', { number: pageIndex + 1, total: STEPS.length })}
+        style={styles.dots}
+      >
+        {STEPS.map((step, index) => (
+          <View key={step} style={[styles.dot, index === pageIndex && styles.currentDot]} />
+        ))}
       </View>
     </Screen>
   )

@@ -28,10 +28,15 @@ export function SignInCodeScreen ({ navigation, route }) {
   })
 
   return (
-    <Screen title={t('account.code.title')} footer={<Button variant="primary" label={t('account.code.submit')} {...buttonProps} />}>
+    <Screen
+      title={t('account.code.title')}
+      footer={<Button variant="primary" label={t('account.code.submit')} {...buttonProps} />}
+    >
       <View>
         <Text color="secondary">{t('account.code.message', { length: LIMITS.signInCodeLength })}</Text>
-        <Text variant="label" numberOfLines={2}>{email}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {email}
+        </Text>
       </View>
       <TextField
         autoFocus
@@ -46,7 +51,12 @@ export function SignInCodeScreen ({ navigation, route }) {
       />
       {resendAction.errorMessage && <Notice tone="error" message={resendAction.errorMessage} />}
       {isResent && !fieldProps.error && <Notice tone="success" message={t('account.code.resent')} />}
-      <Button icon="email-sync-outline" label={t('account.code.resend')} isLoading={resendAction.isPending} onPress={resendAction.runAction} />
+      <Button
+        icon="email-sync-outline"
+        label={t('account.code.resend')}
+        isLoading={resendAction.isPending}
+        onPress={resendAction.runAction}
+      />
       <Button icon="pencil-outline" label={t('account.code.changeEmail')} onPress={() => navigation.goBack()} />
     </Screen>
   )

@@ -20,7 +20,10 @@ export function SignInEmailScreen ({ navigation }) {
   })
 
   return (
-    <Screen title={t('account.email.title')} footer={<Button variant="primary" label={t('account.email.submit')} {...buttonProps} />}>
+    <Screen
+      title={t('account.email.title')}
+      footer={<Button variant="primary" label={t('account.email.submit')} {...buttonProps} />}
+    >
       <TextField
         autoFocus
         label={t('account.email.label')}

@@ -14,7 +14,13 @@ export function SignInScreen ({ navigation }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const signOutReason = useSelector(selectSignOutReason)
-  const footer = <Button variant="primary" label={t('account.welcome.continue')} onPress={() => navigation.navigate('SignInEmail')} />
+  const footer = (
+    <Button
+      variant="primary"
+      label={t('account.welcome.continue')}
+      onPress={() => navigation.navigate('SignInEmail')}
+    />
+  )
 
   const featureList = (
     <View style={styles.featureList}>
@@ -32,10 +38,18 @@ export function SignInScreen ({ navigation }) {
       <View style={styles.content}>
         <View style={styles.brand}>
           <BrandMark />
-          <Text variant="display" role="heading">{t('common.appName')}</Text>
-          <Text color="secondary" align="center" style={styles.tagline}>{t('account.welcome.tagline')}</Text>
+          <Text variant="display" role="heading">
+            {t('common.appName')}
+          </Text>
+          <Text color="secondary" align="center" style={styles.tagline}>
+            {t('account.welcome.tagline')}
+          </Text>
         </View>
-        {signOutReason ? <Notice tone={SIGN_OUT_TONES[signOutReason]} message={t(`account.signOutReasons.${signOutReason}`)} /> : featureList}
+        {signOutReason ? (
+          <Notice tone={SIGN_OUT_TONES[signOutReason]} message={t(`account.signOutReasons.${signOutReason}`)} />
+        ) : (
+          featureList
+        )}
       </View>
     </Screen>
   )

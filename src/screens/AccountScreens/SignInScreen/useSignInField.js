@@ -2,7 +2,10 @@ import { useState } from 'react'
 
 import { useAccountAction } from '../../hooks/useAccountAction.js'
 
-/** The props of a sign-in step's one field and its button. Invalid input and a failed request both show beside the field. */
+/**
+ * The props of a sign-in step's one field and its button. Invalid input and a failed request both show beside the
+ * field.
+ */
 export function useSignInField ({ schema, invalidMessage, onSubmit }) {
   const [text, setText] = useState('')
   const [isInvalid, setIsInvalid] = useState(false)
@@ -20,7 +23,12 @@ export function useSignInField ({ schema, invalidMessage, onSubmit }) {
   }
 
   return {
-    fieldProps: { value: text, error: isInvalid ? invalidMessage : errorMessage, onChangeText: handleChangeText, onSubmitEditing: runAction },
+    fieldProps: {
+      value: text,
+      error: isInvalid ? invalidMessage : errorMessage,
+      onChangeText: handleChangeText,
+      onSubmitEditing: runAction
+    },
     buttonProps: { isLoading: isPending, onPress: runAction }
   }
 }

@@ -45,7 +45,12 @@ function DrillForm ({ title, drills, drillId, onClose }) {
       {drill?.builtInKey && <Notice message={t('drills.copyNotice')} />}
       <DrillFields form={form} />
       {drill?.id && (
-        <DeleteButton label={t('drills.delete.action')} title={t('drills.delete.title')} message={t('drills.delete.message')} onConfirm={handleDelete} />
+        <DeleteButton
+          label={t('drills.delete.action')}
+          title={t('drills.delete.title')}
+          message={t('drills.delete.message')}
+          onConfirm={handleDelete}
+        />
       )}
       {discardDialog}
     </Screen>

@@ -11,8 +11,12 @@ export function createDrillFormSchema (otherDrills, t) {
   const { name, distance } = drillSchema.shape
   return drillSchema.omit({ id: true, createdAt: true, updatedAt: true }).extend({
     name: name.refine(text => !findDrillByName(otherDrills, text), t('drills.duplicateName')),
-    distance: z.string()
-      .refine(text => distance.safeParse(parseDistance(text)).success, t('drills.distanceRange', { max: LIMITS.maxDistance }))
+    distance: z
+      .string()
+      .refine(
+        text => distance.safeParse(parseDistance(text)).success,
+        t('drills.distanceRange', { max: LIMITS.maxDistance })
+      )
       .transform(parseDistance)
   })
 }

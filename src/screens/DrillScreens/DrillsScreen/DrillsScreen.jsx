@@ -19,7 +19,14 @@ export function DrillsScreen ({ navigation }) {
         title={drill.name}
         color="highlight"
         subtitle={describeSetup(drill, t)}
-        action={<IconButton icon="pencil-outline" color="secondary" label={t('drills.editNamed', { name: drill.name })} onPress={handleEdit} />}
+        action={(
+          <IconButton
+            icon="pencil-outline"
+            color="secondary"
+            label={t('drills.editNamed', { name: drill.name })}
+            onPress={handleEdit}
+          />
+        )}
         onPress={() => navigation.popTo('NewSession', { pickedDrill: { ...drill } }, { merge: true })}
       >
         {Boolean(description) && <Text>{description}</Text>}
@@ -27,9 +34,17 @@ export function DrillsScreen ({ navigation }) {
     )
   }
 
-  const renderSection = (title, drills) => drills.length > 0 && <View><SectionTitle>{title}</SectionTitle>{drills.map(renderRow)}</View>
+  const renderSection = (title, drills) =>
+    drills.length > 0 && (
+      <View>
+        <SectionTitle>{title}</SectionTitle>
+        {drills.map(renderRow)}
+      </View>
+    )
 
-  const footer = <Button variant="primary" icon="plus" label={t('drills.add')} onPress={() => navigation.navigate('DrillForm')} />
+  const footer = (
+    <Button variant="primary" icon="plus" label={t('drills.add')} onPress={() => navigation.navigate('DrillForm')} />
+  )
   return (
     <Screen title={t('drills.title')} footer={footer}>
       <QueryBoundary queries={[useDrillsQuery()]}>

@@ -25,7 +25,9 @@ export function FirearmFormScreen ({ navigation, route }) {
 
   return (
     <QueryBoundary queries={[useFirearmsQuery()]} screenTitle={title}>
-      {firearms => <FirearmForm title={title} firearm={firearms.find(({ id }) => id === firearmId)} onClose={closeScreen} />}
+      {firearms => (
+        <FirearmForm title={title} firearm={firearms.find(({ id }) => id === firearmId)} onClose={closeScreen} />
+      )}
     </QueryBoundary>
   )
 }
@@ -55,9 +57,27 @@ function FirearmForm ({ title, firearm, onClose }) {
   return (
     <Screen title={title} footer={<Button variant="primary" label={t('common.save')} onPress={submitForm} />}>
       {firearm?.archived && <Notice message={t('firearms.archivedNotice')} />}
-      <FormTextField control={form.control} name="name" label={t('firearms.name')} autoCapitalize="words" autoCorrect={false} />
-      <FormTextField control={form.control} name="caliber" label={t('firearms.caliber')} autoCorrect={false} suggestions={CALIBERS} />
-      <FormTextField control={form.control} name="division" label={t('firearms.division')} autoCapitalize="words" suggestions={DIVISIONS} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('firearms.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={form.control}
+        name="caliber"
+        label={t('firearms.caliber')}
+        autoCorrect={false}
+        suggestions={CALIBERS}
+      />
+      <FormTextField
+        control={form.control}
+        name="division"
+        label={t('firearms.division')}
+        autoCapitalize="words"
+        suggestions={DIVISIONS}
+      />
       {firearm && (
         <ButtonRow>
           <Button

@@ -19,17 +19,30 @@ export function FirearmsScreen ({ navigation }) {
   )
 
   function renderList (firearms) {
-    if (firearms.length === 0) return <EmptyState icon="pistol" title={t('firearms.empty.title')} message={t('firearms.empty.message')} />
+    if (firearms.length === 0)
+      return <EmptyState icon="pistol" title={t('firearms.empty.title')} message={t('firearms.empty.message')} />
     const archivedFirearms = firearms.filter(firearm => firearm.archived)
     return (
       <>
         <View>{firearms.filter(firearm => !firearm.archived).map(renderRow)}</View>
-        {archivedFirearms.length > 0 && <View><SectionTitle>{t('firearms.archived')}</SectionTitle>{archivedFirearms.map(renderRow)}</View>}
+        {archivedFirearms.length > 0 && (
+          <View>
+            <SectionTitle>{t('firearms.archived')}</SectionTitle>
+            {archivedFirearms.map(renderRow)}
+          </View>
+        )}
       </>
     )
   }
 
-  const footer = <Button variant="primary" icon="plus" label={t('firearms.add')} onPress={() => navigation.navigate('FirearmForm')} />
+  const footer = (
+    <Button
+      variant="primary"
+      icon="plus"
+      label={t('firearms.add')}
+      onPress={() => navigation.navigate('FirearmForm')}
+    />
+  )
   return (
     <Screen title={t('firearms.title')} footer={footer}>
       <QueryBoundary queries={[useFirearmsQuery()]}>{renderList}</QueryBoundary>

@@ -16,7 +16,12 @@ export function HomeCards () {
   const isLogIncomplete = useSelector(state => selectSyncState(state).isLogIncomplete)
 
   const renderPrompt = (name, icon, routeName) => !isLogIncomplete && (
-    <PromptCard icon={icon} title={t(`home.${name}.title`)} message={t(`home.${name}.message`)} onPress={() => navigation.navigate(routeName)} />
+    <PromptCard
+      icon={icon}
+      title={t(`home.${name}.title`)}
+      message={t(`home.${name}.message`)}
+      onPress={() => navigation.navigate(routeName)}
+    />
   )
 
   return (

@@ -43,21 +43,29 @@ export const LastSessionCard = memo(function LastSessionCard ({ session }) {
       {(stats, previousAverageMs) => (
         <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
           <Text color="secondary">{t('stats.lastSession.title', { day: formatDay(session.date) })}</Text>
-          <Text variant="title" numberOfLines={2}>{session.drillType}</Text>
+          <Text variant="title" numberOfLines={2}>
+            {session.drillType}
+          </Text>
           <Text color="secondary">{describeSession(session, stats, t)}</Text>
           {stats.bestFirstShotMs !== null && (
             <>
               <View style={styles.figures}>
                 <View style={styles.figure}>
                   <Text color="secondary">{t('stats.bestFirstShot')}</Text>
-                  <TimeText timeMs={stats.bestFirstShotMs} color="highlight" isEstimated={stats.isBestFirstShotEstimated} />
+                  <TimeText
+                    timeMs={stats.bestFirstShotMs}
+                    color="highlight"
+                    isEstimated={stats.isBestFirstShotEstimated}
+                  />
                 </View>
                 <View style={styles.figure}>
                   <Text color="secondary">{t('stats.lastSession.average')}</Text>
                   <TimeText timeMs={stats.averageFirstShotMs} />
                 </View>
               </View>
-              {previousAverageMs !== null && <AverageComparison averageMs={stats.averageFirstShotMs} previousAverageMs={previousAverageMs} />}
+              {previousAverageMs !== null && (
+                <AverageComparison averageMs={stats.averageFirstShotMs} previousAverageMs={previousAverageMs} />
+              )}
             </>
           )}
         </Card>

@@ -20,6 +20,8 @@ export function QuickStartButton () {
   })
 
   // A blank caption keeps the button's height while the template loads.
-  const caption = template ? [template.drillType, template.firearm?.name, t(`common.mode.${template.mode}`)].filter(Boolean).join(' · ') : ' '
+  const caption = template
+    ? [template.drillType, template.firearm?.name, t(`common.mode.${template.mode}`)].filter(Boolean).join(' · ')
+    : ' '
   return <Button isLarge variant="primary" label={t('home.quickStart')} caption={caption} onPress={handleQuickStart} />
 }

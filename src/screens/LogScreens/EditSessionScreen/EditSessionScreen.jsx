@@ -6,7 +6,13 @@ import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { updateSession, useSessionQuery } from '../../../store/sessions/index.js'
 import { Button, Screen } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
-import { DrillField, FirearmField, LocationField, ModeField, SessionDateField } from '../../components/SessionFields.jsx'
+import {
+  DrillField,
+  FirearmField,
+  LocationField,
+  ModeField,
+  SessionDateField
+} from '../../components/SessionFields.jsx'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
 
 const formSchema = sessionSchema.pick({ firearmId: true, drillType: true, location: true, date: true, mode: true })
@@ -14,7 +20,10 @@ const formSchema = sessionSchema.pick({ firearmId: true, drillType: true, locati
 export function EditSessionScreen ({ navigation, route }) {
   const { t } = useTranslation()
   return (
-    <RecordBoundary queries={[useSessionQuery(route.params.sessionId), useFirearmsQuery()]} screenTitle={t('session.editTitle')}>
+    <RecordBoundary
+      queries={[useSessionQuery(route.params.sessionId), useFirearmsQuery()]}
+      screenTitle={t('session.editTitle')}
+    >
       {session => <EditSessionForm session={session} navigation={navigation} />}
     </RecordBoundary>
   )
@@ -33,7 +42,10 @@ function EditSessionForm ({ session, navigation }) {
   })
 
   return (
-    <Screen title={t('session.editTitle')} footer={<Button variant="primary" label={t('common.save')} onPress={submitForm} />}>
+    <Screen
+      title={t('session.editTitle')}
+      footer={<Button variant="primary" label={t('common.save')} onPress={submitForm} />}
+    >
       <FirearmField control={control} />
       <DrillField control={control} />
       <ModeField control={control} />

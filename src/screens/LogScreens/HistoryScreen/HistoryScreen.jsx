@@ -25,7 +25,8 @@ export function HistoryScreen ({ navigation }) {
   const isEmpty = sessions?.length === 0
 
   function renderContent () {
-    if (isEmpty && !isFiltered) return <EmptyState icon="history" title={t('history.empty.title')} message={t('history.empty.message')} />
+    if (isEmpty && !isFiltered)
+      return <EmptyState icon="history" title={t('history.empty.title')} message={t('history.empty.message')} />
     if (isEmpty) {
       return (
         <EmptyState icon="filter-off-outline" title={t('history.noMatch.title')} message={t('history.noMatch.message')}>
@@ -45,15 +46,27 @@ export function HistoryScreen ({ navigation }) {
     )
   }
 
-  const footer = isEmpty && !isFiltered
-    ? <Button variant="primary" icon="plus" label={t('home.newSession')} onPress={() => navigation.navigate('NewSession')} />
-    : (
-        <ButtonRow>
-          <FirearmFilter value={filter.firearmId} onChange={firearmId => setFilter({ ...filter, firearmId })} />
-          <DrillFilter value={filter.drillKey} onChange={drillKey => setFilter({ ...filter, drillKey })} />
-        </ButtonRow>
-      )
-  const exportButton = <IconButton icon="tray-arrow-up" label={t('history.export')} onPress={() => navigation.navigate('Export', { filter })} />
+  const footer =
+    isEmpty && !isFiltered ? (
+      <Button
+        variant="primary"
+        icon="plus"
+        label={t('home.newSession')}
+        onPress={() => navigation.navigate('NewSession')}
+      />
+    ) : (
+      <ButtonRow>
+        <FirearmFilter value={filter.firearmId} onChange={firearmId => setFilter({ ...filter, firearmId })} />
+        <DrillFilter value={filter.drillKey} onChange={drillKey => setFilter({ ...filter, drillKey })} />
+      </ButtonRow>
+    )
+  const exportButton = (
+    <IconButton
+      icon="tray-arrow-up"
+      label={t('history.export')}
+      onPress={() => navigation.navigate('Export', { filter })}
+    />
+  )
 
   return (
     <Screen title={t('history.title')} isScrollable={false} headerRight={!isEmpty && exportButton} footer={footer}>

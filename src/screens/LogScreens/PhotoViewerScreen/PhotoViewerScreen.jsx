@@ -16,7 +16,10 @@ export function PhotoViewerScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const query = useSessionPhotosQuery(route.params.sessionId)
   return (
-    <RecordBoundary queries={[{ ...query, data: query.data?.length === 0 ? null : query.data }]} screenTitle={t('photos.title')}>
+    <RecordBoundary
+      queries={[{ ...query, data: query.data?.length === 0 ? null : query.data }]}
+      screenTitle={t('photos.title')}
+    >
       {photos => <PhotoViewer photos={photos} initialPhotoId={route.params.photoId} onClose={navigation.goBack} />}
     </RecordBoundary>
   )
@@ -42,7 +45,12 @@ function PhotoViewer ({ photos, initialPhotoId, onClose }) {
     <View style={styles.footer}>
       {renderPageButton('chevron-left', t('photos.previous'), pageIndex - 1)}
       <View style={styles.fill}>
-        <DeleteButton label={t('common.delete')} title={t('photos.delete.title')} message={t('photos.delete.message')} onConfirm={handleDelete} />
+        <DeleteButton
+          label={t('common.delete')}
+          title={t('photos.delete.title')}
+          message={t('photos.delete.message')}
+          onConfirm={handleDelete}
+        />
       </View>
       {renderPageButton('chevron-right', t('photos.next'), pageIndex + 1)}
     </View>
@@ -54,12 +62,21 @@ function PhotoViewer ({ photos, initialPhotoId, onClose }) {
   )
 
   return (
-    <Screen title={t('photos.viewerTitle', { number: pageIndex + 1, total: photos.length })} isScrollable={false} footer={footer}>
+    <Screen
+      title={t('photos.viewerTitle', { number: pageIndex + 1, total: photos.length })}
+      isScrollable={false}
+      footer={footer}
+    >
       <Pager key={photos.length} pageIndex={pageIndex} onPageChange={setRequestedIndex} style={styles.pager}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={styles.fill}>
             {Math.abs(index - pageIndex) <= 1 && (
-              <PhotoImage photo={photo} label={t('photos.label', { number: index + 1 })} resizeMode="contain" fallback={fallback} />
+              <PhotoImage
+                photo={photo}
+                label={t('photos.label', { number: index + 1 })}
+                resizeMode="contain"
+                fallback={fallback}
+              />
             )}
           </View>
         ))}

@@ -26,10 +26,17 @@ const getRunId = run => run.id
 export function SessionDetailScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const { sessionId } = route.params
-  const queries = [useSessionQuery(sessionId), useSessionRunsQuery(sessionId), useSessionStatsQuery(sessionId), useSessionPhotosQuery(sessionId)]
+  const queries = [
+    useSessionQuery(sessionId),
+    useSessionRunsQuery(sessionId),
+    useSessionStatsQuery(sessionId),
+    useSessionPhotosQuery(sessionId)
+  ]
   return (
     <RecordBoundary queries={queries} screenTitle={t('session.detailTitle')}>
-      {(session, runs, stats, photos) => <SessionDetail session={session} runs={runs} stats={stats} photos={photos} navigation={navigation} />}
+      {(session, runs, stats, photos) => (
+        <SessionDetail session={session} runs={runs} stats={stats} photos={photos} navigation={navigation} />
+      )}
     </RecordBoundary>
   )
 }
@@ -61,28 +68,53 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
   const listFooter = (
     <View style={[styles.section, styles.listFooter]}>
       {visibleRuns.length < runs.length && (
-        <Button icon="chevron-down" label={t('session.showAllRuns', { count: runs.length })} onPress={() => setIsExpanded(true)} />
+        <Button
+          icon="chevron-down"
+          label={t('session.showAllRuns', { count: runs.length })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       <ButtonRow>
         <Button label={t('session.typeRun')} onPress={() => openScreen('ManualRun')} />
-        <Button label={t('session.nextDrill')} onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode } })} />
+        <Button
+          label={t('session.nextDrill')}
+          onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode } })}
+        />
       </ButtonRow>
       <PhotoSection session={session} photos={photos} />
       <NotesSection session={session} />
-      <DeleteButton label={t('session.delete.action')} title={t('session.delete.title')} message={t('session.delete.message')} onConfirm={handleDelete} />
+      <DeleteButton
+        label={t('session.delete.action')}
+        title={t('session.delete.title')}
+        message={t('session.delete.message')}
+        onConfirm={handleDelete}
+      />
     </View>
   )
 
   const footer = (
     <ButtonRow>
       <Button icon="share-variant-outline" label={t('session.share')} onPress={() => openScreen('ShareCard')} />
-      <Button variant="primary" icon="timer-outline" label={t('session.moreRuns')} onPress={() => openScreen('Timer')} />
+      <Button
+        variant="primary"
+        icon="timer-outline"
+        label={t('session.moreRuns')}
+        onPress={() => openScreen('Timer')}
+      />
     </ButtonRow>
   )
-  const editButton = <IconButton icon="pencil-outline" label={t('session.editTitle')} onPress={() => openScreen('EditSession')} />
+  const editButton = (
+    <IconButton icon="pencil-outline" label={t('session.editTitle')} onPress={() => openScreen('EditSession')} />
+  )
 
   return (
-    <Screen title={t('session.detailTitle')} isScrollable={false} scrollRef={listRef} headerRight={editButton} footer={footer}>
+    <Screen
+      title={t('session.detailTitle')}
+      isScrollable={false}
+      scrollRef={listRef}
+      headerRight={editButton}
+      footer={footer}
+    >
       <FlashList
         ref={listRef}
         data={visibleRuns}

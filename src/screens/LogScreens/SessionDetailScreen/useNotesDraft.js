@@ -37,5 +37,11 @@ export function useNotesDraft (session) {
 
   const { discardDialog } = useLeaveGuard(isUnsaved, saveNotes)
 
-  return { text: draft.text ?? session.notes, status: draft.status, setText: text => setDraft({ text, status: 'saving' }), saveNotes, discardDialog }
+  return {
+    text: draft.text ?? session.notes,
+    status: draft.status,
+    setText: text => setDraft({ text, status: 'saving' }),
+    saveNotes,
+    discardDialog
+  }
 }

@@ -37,7 +37,13 @@ function CardActions ({ cardRef, fileName }) {
     <>
       <ButtonRow>
         <Button label={t('shareCard.save')} aria-busy={isSaving} onPress={saveCard} />
-        <Button variant="primary" icon="share-variant" label={t('shareCard.share')} isLoading={isSharing} onPress={shareCard} />
+        <Button
+          variant="primary"
+          icon="share-variant"
+          label={t('shareCard.share')}
+          isLoading={isSharing}
+          onPress={shareCard}
+        />
       </ButtonRow>
       {isAccessDenied && (
         <ConfirmDialog
@@ -61,7 +67,15 @@ export function ShareCardScreen ({ route: { params: { sessionId } } }) {
   function renderScreen (session, stats, runs) {
     const content = createCardContent({ session, stats, runs }, t)
     if (!content) {
-      return <Screen title={title}><EmptyState icon="image-off-outline" title={t('shareCard.empty.title')} message={t('shareCard.empty.message')} /></Screen>
+      return (
+        <Screen title={title}>
+          <EmptyState
+            icon="image-off-outline"
+            title={t('shareCard.empty.title')}
+            message={t('shareCard.empty.message')}
+          />
+        </Screen>
+      )
     }
     const fileName = `beepmark-${format(session.date, 'yyyy-MM-dd')}.png`
     return (

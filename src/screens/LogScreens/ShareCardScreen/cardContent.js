@@ -10,7 +10,9 @@ export function createCardContent ({ session, stats, runs }, t) {
   const hasFirstShots = stats.bestFirstShotMs !== null
   if (!session || (!hasFirstShots && stats.bestTotalMs === null)) return null
   const fieldName = hasFirstShots ? 'firstShotMs' : 'totalMs'
-  const timeNames = (hasFirstShots ? ['averageFirstShot', 'bestSplit', 'bestTotal'] : ['averageTotal']).filter(name => stats[`${name}Ms`] !== null)
+  const timeNames = (hasFirstShots ? ['averageFirstShot', 'bestSplit', 'bestTotal'] : ['averageTotal']).filter(
+    name => stats[`${name}Ms`] !== null
+  )
 
   return {
     drillType: session.drillType,

@@ -17,13 +17,26 @@ test.each([
     ['Best first shot 1.08', 'Runs 2', 'Avg first shot 1.21', 'Best split 0.19', 'Best total 1.30'],
     [1080, 1340]
   ],
-  ['single shots', [{ timesMs: [900], isStartEstimated: true }, [1100]], ['Best first shot ≈0.90', 'Runs 2', 'Avg first shot 1.00'], [900, 1100]],
-  ['totals only', [9500, 8500].map(totalMs => describeTypedRun({ totalMs })), ['Best total 8.50', 'Runs 2', 'Avg total 9.00'], [9500, 8500]]
-])('the card of runs with %s shows the figures that exist', async (description, runs, expectedFigures, expectedTimesMs) => {
-  const { headline, figures, chart } = await loadContent({ runs })
-  expect([headline, ...figures].map(({ label, value }) => `${label} ${value}`)).toEqual(expectedFigures)
-  expect(chart.timesMs).toEqual(expectedTimesMs)
-})
+  [
+    'single shots',
+    [{ timesMs: [900], isStartEstimated: true }, [1100]],
+    ['Best first shot ≈0.90', 'Runs 2', 'Avg first shot 1.00'],
+    [900, 1100]
+  ],
+  [
+    'totals only',
+    [9500, 8500].map(totalMs => describeTypedRun({ totalMs })),
+    ['Best total 8.50', 'Runs 2', 'Avg total 9.00'],
+    [9500, 8500]
+  ]
+])(
+  'the card of runs with %s shows the figures that exist',
+  async (description, runs, expectedFigures, expectedTimesMs) => {
+    const { headline, figures, chart } = await loadContent({ runs })
+    expect([headline, ...figures].map(({ label, value }) => `${label} ${value}`)).toEqual(expectedFigures)
+    expect(chart.timesMs).toEqual(expectedTimesMs)
+  }
+)
 
 test('a session without a time has no card', async () => {
   expect(await loadContent({ runs: [{ parMs: 1500 }] })).toBeNull()

@@ -35,9 +35,15 @@ function ManualRunForm ({ title, session, run, onClose }) {
   const { entryType, shots } = form.watch()
 
   // One empty field always follows the last typed shot.
-  const fields = entryType === 'shots'
-    ? shots.slice(0, shots.findLastIndex(Boolean) + 2).map((text, index) => ({ name: `shots.${index}`, label: t('run.shot', { number: index + 1 }) }))
-    : [{ name: 'firstShot', label: t('run.firstShot') }, { name: 'total', label: t('run.total') }]
+  const fields =
+    entryType === 'shots'
+      ? shots
+          .slice(0, shots.findLastIndex(Boolean) + 2)
+          .map((text, index) => ({ name: `shots.${index}`, label: t('run.shot', { number: index + 1 }) }))
+      : [
+          { name: 'firstShot', label: t('run.firstShot') },
+          { name: 'total', label: t('run.total') }
+        ]
 
   return (
     <Screen title={title} footer={<Button variant="primary" label={t('common.save')} onPress={submitForm} />}>
@@ -51,7 +57,9 @@ function ManualRunForm ({ title, session, run, onClose }) {
         />
       )}
       <Text color="secondary">{t(`run.manual.${entryType}Hint`)}</Text>
-      {fields.map(field => <FormTextField key={field.name} control={form.control} variant="time" inputMode="decimal" {...field} />)}
+      {fields.map(field => (
+        <FormTextField key={field.name} control={form.control} variant="time" inputMode="decimal" {...field} />
+      ))}
       {discardDialog}
     </Screen>
   )

@@ -11,16 +11,24 @@ function getTypedEntries (values) {
   const entries = values.entryType === 'shots'
     ? values.shots.map((text, index) => ({ path: ['shots', index], text }))
     : SUMMARY_FIELD_NAMES.map(name => ({ path: [name], text: values[name] }))
-  return entries.filter(({ text }) => text.trim() !== '').map(({ path, text }) => ({ path, timeMs: parseSeconds(text) }))
+  return entries
+    .filter(({ text }) => text.trim() !== '')
+    .map(({ path, text }) => ({ path, timeMs: parseSeconds(text) }))
 }
 
 function findIssues (values, t) {
   const isShotList = values.entryType === 'shots'
   const entries = getTypedEntries(values)
-  if (entries.length === 0) return [{ path: isShotList ? ['shots', 0] : ['firstShot'], message: t('run.manual.missingTime') }]
+  if (entries.length === 0)
+    return [{ path: isShotList ? ['shots', 0] : ['firstShot'], message: t('run.manual.missingTime') }]
 
-  const rangeMessage = t('common.secondsDialog.range', { min: formatSeconds(MIN_TYPED_TIME_MS), max: formatSeconds(LIMITS.maxRunMs) })
-  const outOfRangeEntries = entries.filter(({ timeMs }) => timeMs === null || timeMs < MIN_TYPED_TIME_MS || timeMs > LIMITS.maxRunMs)
+  const rangeMessage = t('common.secondsDialog.range', {
+    min: formatSeconds(MIN_TYPED_TIME_MS),
+    max: formatSeconds(LIMITS.maxRunMs)
+  })
+  const outOfRangeEntries = entries.filter(
+    ({ timeMs }) => timeMs === null || timeMs < MIN_TYPED_TIME_MS || timeMs > LIMITS.maxRunMs
+  )
   if (outOfRangeEntries.length > 0) return outOfRangeEntries.map(({ path }) => ({ path, message: rangeMessage }))
 
   // A one-shot run's total equals its first shot, but no two shots share a time.
@@ -32,14 +40,24 @@ function findIssues (values, t) {
 
 /** Turns the typed texts into the `times` of saveManualRun. */
 export function createManualRunSchema (t) {
-  return z.object({ entryType: z.enum(ENTRY_TYPES), firstShot: z.string(), total: z.string(), shots: z.array(z.string()) })
-    .superRefine((values, context) => findIssues(values, t).forEach(issue => context.addIssue({ code: 'custom', ...issue })))
-    .transform(values => values.entryType === 'shots'
-      ? { shotTimesMs: getTypedEntries(values).map(entry => entry.timeMs) }
-      : { firstShotMs: parseSeconds(values.firstShot), totalMs: parseSeconds(values.total) })
+  return z
+    .object({ entryType: z.enum(ENTRY_TYPES), firstShot: z.string(), total: z.string(), shots: z.array(z.string()) })
+    .superRefine((values, context) =>
+      findIssues(values, t).forEach(issue => context.addIssue({ code: 'custom', ...issue }))
+    )
+    .transform(values =>
+      values.entryType === 'shots'
+        ? { shotTimesMs: getTypedEntries(values).map(entry => entry.timeMs) }
+        : { firstShotMs: parseSeconds(values.firstShot), totalMs: parseSeconds(values.total) }
+    )
 }
 
 export function getManualRunValues (run) {
   const formatTime = timeMs => timeMs ? formatSeconds(timeMs) : ''
-  return { entryType: 'summary', firstShot: formatTime(run?.firstShotMs), total: formatTime(run?.totalMs), shots: Array(LIMITS.shotsPerRun).fill('') }
+  return {
+    entryType: 'summary',
+    firstShot: formatTime(run?.firstShotMs),
+    total: formatTime(run?.totalMs),
+    shots: Array(LIMITS.shotsPerRun).fill('')
+  }
 }

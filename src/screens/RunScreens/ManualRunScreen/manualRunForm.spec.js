@@ -19,7 +19,10 @@ it.each([
   [{}, 'firstShot: Enter at least one time.'],
   [{ total: '99999' }, 'total: Enter a time from 0.01 to 120.00 seconds.'],
   [{ firstShot: '2', total: '1.5' }, 'total: The total can’t be shorter than the first shot.'],
-  [{ entryType: 'shots', shots: ['1.20', '0.25'] }, 'shots.1: Enter the time from the beep, later than the shot before.']
+  [
+    { entryType: 'shots', shots: ['1.20', '0.25'] },
+    'shots.1: Enter the time from the beep, later than the shot before.'
+  ]
 ])('puts the error of %j beside its field', (values, expectedError) => {
   expect(parseForm(values)).toEqual([expectedError])
 })

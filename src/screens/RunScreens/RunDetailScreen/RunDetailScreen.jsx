@@ -41,7 +41,8 @@ function RunDetail ({ run, envelope, navigation }) {
   // A typed or imported run can have times without shots; adding one shot would replace those times.
   const hasSummaryTimesOnly = run.status === 'complete' && run.shots.length === 0
 
-  const handleAddShot = () => setEditedShot({ timeMs: run.totalMs === null ? TYPICAL_DRAW_MS : run.totalMs + TYPICAL_SPLIT_MS })
+  const handleAddShot = () =>
+    setEditedShot({ timeMs: run.totalMs === null ? TYPICAL_DRAW_MS : run.totalMs + TYPICAL_SPLIT_MS })
   const handleEditTimes = () => navigation.navigate('ManualRun', { sessionId: run.sessionId, runId: run.id })
   const handleScore = () => navigation.navigate('ScoreRun', { sessionId: run.sessionId, runId: run.id })
 
@@ -51,11 +52,18 @@ function RunDetail ({ run, envelope, navigation }) {
         ? <Button icon="pencil-outline" label={t('run.editTimes')} onPress={handleEditTimes} />
         : <Button icon="plus" label={t('run.addShot')} disabled={!canAddShot} onPress={handleAddShot} />}
       {run.totalMs !== null && (
-        <Button variant="primary" icon="crosshairs" label={t(run.score ? 'run.score.edit' : 'run.score.action')} onPress={handleScore} />
+        <Button
+          variant="primary"
+          icon="crosshairs"
+          label={t(run.score ? 'run.score.edit' : 'run.score.action')}
+          onPress={handleScore}
+        />
       )}
     </ButtonRow>
   )
-  const deleteButton = <IconButton icon="trash-can-outline" color="danger" label={t('run.delete')} onPress={() => handleDelete(run)} />
+  const deleteButton = (
+    <IconButton icon="trash-can-outline" color="danger" label={t('run.delete')} onPress={() => handleDelete(run)} />
+  )
 
   return (
     <Screen title={t('common.run.title', { number: run.number })} headerRight={deleteButton} footer={footer}>
@@ -72,7 +80,9 @@ function RunDetail ({ run, envelope, navigation }) {
           />
         ))}
       </View>
-      {candidates.length > 0 && <CandidateList candidates={candidates} onAdd={candidate => applyCorrection(addShot(run.id, candidate))} />}
+      {candidates.length > 0 && (
+        <CandidateList candidates={candidates} onAdd={candidate => applyCorrection(addShot(run.id, candidate))} />
+      )}
       {editedShot && (
         <SecondsDialog
           title={editedShot.id ? t('run.shot', { number: editedShot.index + 1 }) : t('run.addShot')}
@@ -80,7 +90,8 @@ function RunDetail ({ run, envelope, navigation }) {
           initialMs={editedShot.timeMs}
           minMs={MIN_TYPED_TIME_MS}
           maxMs={LIMITS.maxRunMs}
-          onSubmit={timeMs => applyCorrection(editedShot.id ? setShotTime(run.id, editedShot.id, timeMs) : addShot(run.id, { timeMs }))}
+          onSubmit={timeMs =>
+            applyCorrection(editedShot.id ? setShotTime(run.id, editedShot.id, timeMs) : addShot(run.id, { timeMs }))}
           onDismiss={() => setEditedShot(null)}
         />
       )}

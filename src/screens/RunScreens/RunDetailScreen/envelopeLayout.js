@@ -18,7 +18,10 @@ function createShotMarkers (xs) {
   })
 }
 
-/** Positions the bars (`size` 0 to 1) and markers across `width`. A label that would overlap the previous one is left out. */
+/**
+ * Positions the bars (`size` 0 to 1) and markers across `width`. A label that would overlap the previous one is left
+ * out.
+ */
 export function layOutEnvelope ({ envelope: { binMs, levels }, shots, candidates, width }) {
   const timesMs = [...shots, ...candidates].map(impulse => impulse.timeMs)
   const durationMs = timesMs.length > 0 ? getDurationMs(Math.max(...timesMs)) : binMs * levels.length
@@ -28,7 +31,10 @@ export function layOutEnvelope ({ envelope: { binMs, levels }, shots, candidates
 
   const bars = Array.from({ length: barCount }, (_, index) => {
     const startIndex = Math.floor(index * binsPerBar)
-    const level = Math.max(0, ...levels.slice(startIndex, Math.max(startIndex + 1, Math.floor((index + 1) * binsPerBar))))
+    const level = Math.max(
+      0,
+      ...levels.slice(startIndex, Math.max(startIndex + 1, Math.floor((index + 1) * binsPerBar)))
+    )
     // Levels are logarithmic; squaring lowers the noise floor so that impulses stand out.
     return { x: (index + 0.5) * BAR_SPACING, size: (level / MAX_ENVELOPE_LEVEL) ** 2 }
   })

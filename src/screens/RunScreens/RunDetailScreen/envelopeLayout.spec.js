@@ -5,7 +5,12 @@ const BIN_MS = 10
 
 function layOutShots (timesMs) {
   const levels = Array.from({ length: 1500 }, (_, index) => timesMs.includes(index * BIN_MS) ? 255 : 0)
-  return layOutEnvelope({ envelope: { binMs: BIN_MS, levels }, shots: timesMs.map(timeMs => ({ timeMs })), candidates: [], width: WIDTH })
+  return layOutEnvelope({
+    envelope: { binMs: BIN_MS, levels },
+    shots: timesMs.map(timeMs => ({ timeMs })),
+    candidates: [],
+    width: WIDTH
+  })
 }
 
 it('puts each marker on the bar of its shot, and leaves out the silence after the last one', () => {

@@ -20,7 +20,10 @@ export function ScoreRunScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const { runId, sessionId } = route.params
   return (
-    <RecordBoundary queries={[useRunQuery(runId), useDefaultPowerFactorQuery(sessionId)]} screenTitle={t('run.score.action')}>
+    <RecordBoundary
+      queries={[useRunQuery(runId), useDefaultPowerFactorQuery(sessionId)]}
+      screenTitle={t('run.score.action')}
+    >
       {(run, powerFactor) => <ScoreForm run={run} defaultPowerFactor={powerFactor} onClose={navigation.goBack} />}
     </RecordBoundary>
   )
@@ -34,7 +37,10 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
   const { leaveScreen, discardDialog } = useLeaveGuard(editedScore !== null)
 
   // Comstock scores the required hits, so make-up shots add none.
-  const defaultScore = scoreSchema.parse({ powerFactor: defaultPowerFactor, alpha: run.expectedShotCount ?? getCountedShots(run).length })
+  const defaultScore = scoreSchema.parse({
+    powerFactor: defaultPowerFactor,
+    alpha: run.expectedShotCount ?? getCountedShots(run).length
+  })
   const score = editedScore ?? run.score ?? defaultScore
 
   const [saveScore] = useAction(async savedScore => {
@@ -49,7 +55,9 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
           <Text variant="label">{t('run.hitFactor')}</Text>
           <Text color="secondary">{t('run.score.points', { count: getPoints(score) })}</Text>
         </View>
-        <Text variant="time" color="highlight">{formatHitFactor(getHitFactor({ score, totalMs: run.totalMs }) ?? 0)}</Text>
+        <Text variant="time" color="highlight">
+          {formatHitFactor(getHitFactor({ score, totalMs: run.totalMs }) ?? 0)}
+        </Text>
       </View>
       <Button variant="primary" label={t('common.save')} onPress={() => saveScore(score)} />
     </>
@@ -74,7 +82,13 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
           onChange={count => setEditedScore(setHitCount(score, hitType, count))}
         />
       ))}
-      {run.score && <DeleteButton label={t('run.score.remove')} title={t('run.score.removeTitle')} onConfirm={() => saveScore(null)} />}
+      {run.score && (
+        <DeleteButton
+          label={t('run.score.remove')}
+          title={t('run.score.removeTitle')}
+          onConfirm={() => saveScore(null)}
+        />
+      )}
       {discardDialog}
     </Screen>
   )
@@ -82,7 +96,14 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
 
 function createStyles ({ colors, unit }) {
   return {
-    result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderTopWidth: 1, borderColor: colors.divider, paddingTop: unit / 2 },
+    result: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      borderTopWidth: 1,
+      borderColor: colors.divider,
+      paddingTop: unit / 2
+    },
     resultLabel: { flexGrow: 1 }
   }
 }

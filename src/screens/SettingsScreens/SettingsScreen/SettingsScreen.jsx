@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { SENSITIVITY_SETTING_NAMES, THEME_NAMES, selectSettings, updateSettings } from '../../../store/settings/index.js'
+import {
+  SENSITIVITY_SETTING_NAMES,
+  THEME_NAMES,
+  selectSettings,
+  updateSettings
+} from '../../../store/settings/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { ListRow, Screen, SectionTitle, SegmentedControl, Slider, Text } from '../../../ui/index.js'
 import { AccountSection } from './components/AccountSection.jsx'
@@ -51,7 +56,11 @@ export function SettingsScreen ({ navigation, route }) {
         <ListRow icon="format-list-bulleted" title={t('drills.title')} onPress={() => navigation.navigate('Drills')} />
         <ListRow icon="tray-arrow-down" title={t('settings.import')} onPress={() => navigation.navigate('Import')} />
         <ListRow icon="tray-arrow-up" title={t('settings.export')} onPress={() => navigation.navigate('Export')} />
-        <ListRow icon="help-circle-outline" title={t('settings.showGuide')} onPress={() => navigation.navigate('Guide')} />
+        <ListRow
+          icon="help-circle-outline"
+          title={t('settings.showGuide')}
+          onPress={() => navigation.navigate('Guide')}
+        />
       </View>
       <View style={styles.account} onLayout={handleAccountLayout}><AccountSection /></View>
     </Screen>

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { usePlatform } from '../../../platformContext.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import {
-  MIN_SESSION_COUNT, useDefaultStatsModeQuery, useMetricStatsQuery, usePersonalBestsQuery, usePracticeVolumeQuery, useStatsQuery
+  MIN_SESSION_COUNT,
+  useDefaultStatsModeQuery,
+  useMetricStatsQuery,
+  usePersonalBestsQuery,
+  usePracticeVolumeQuery,
+  useStatsQuery
 } from '../../../store/stats/index.js'
 import { useIsShortScreen } from '../../../styles/index.js'
 import { EmptyState, Screen } from '../../../ui/index.js'
@@ -22,12 +27,22 @@ function FilteredStats ({ defaultMode, firearms }) {
   // On a short screen, three pinned rows of filters would leave too little height for the chart.
   const areFiltersPinned = !useIsShortScreen()
   const now = usePlatform().clock.getTime()
-  const [selection, setSelection] = useState({ mode: defaultMode, firearmId: null, drillKey: null, dateRange: createDefaultDateRange(now) })
+  const [selection, setSelection] = useState({
+    mode: defaultMode,
+    firearmId: null,
+    drillKey: null,
+    dateRange: createDefaultDateRange(now)
+  })
   const [metric, setMetric] = useState('firstShot')
 
   const { dateRange, ...selectedFields } = selection
   const filter = { ...selectedFields, ...getDateBounds(dateRange, now) }
-  const queries = [useStatsQuery(filter), useMetricStatsQuery({ filter, metric }), usePracticeVolumeQuery(filter), usePersonalBestsQuery(filter)]
+  const queries = [
+    useStatsQuery(filter),
+    useMetricStatsQuery({ filter, metric }),
+    usePracticeVolumeQuery(filter),
+    usePersonalBestsQuery(filter)
+  ]
 
   const filterProps = { selection, updateSelection: changes => setSelection({ ...selection, ...changes }) }
   const sessionFilters = <SessionFilters {...filterProps} />
@@ -40,14 +55,20 @@ function FilteredStats ({ defaultMode, firearms }) {
           const hasEnoughData = stats.sessionCount >= MIN_SESSION_COUNT
           return (
             <>
-              {hasEnoughData
-                ? <SummaryTiles stats={stats} isMixed={filter.mode === null} />
-                : <EmptyState icon="chart-line" title={t('stats.empty.title')} message={emptyMessage} />}
-              {hasEnoughData && <ChartCard metricStats={metricStats} selectedMetric={metric} onMetricChange={setMetric} />}
+              {hasEnoughData ? (
+                <SummaryTiles stats={stats} isMixed={filter.mode === null} />
+              ) : (
+                <EmptyState icon="chart-line" title={t('stats.empty.title')} message={emptyMessage} />
+              )}
+              {hasEnoughData && (
+                <ChartCard metricStats={metricStats} selectedMetric={metric} onMetricChange={setMetric} />
+              )}
               {!areFiltersPinned && sessionFilters}
               {hasEnoughData && <ConsistencySection {...metricStats} />}
               <PracticeSection stats={stats} volume={volume} firearms={firearms} />
-              {hasEnoughData && <PersonalBestsSection entries={personalBests} firearms={firearms} isAllTime={!filter.fromDate} />}
+              {hasEnoughData && (
+                <PersonalBestsSection entries={personalBests} firearms={firearms} isAllTime={!filter.fromDate} />
+              )}
             </>
           )
         }}

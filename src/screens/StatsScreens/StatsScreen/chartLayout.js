@@ -58,7 +58,10 @@ export function createChartLayout ({ points, unitSize, width }) {
     ticks: ticks.map(({ value, label }) => ({ y: getY(value), label })),
     points: plottedPoints,
     linePoints: isDense ? averageAdjacentPoints(plottedPoints) : plottedPoints,
-    trendPoints: [0, points.length - 1].map((pointIndex, index) => ({ x: getX(pointIndex), y: getY(trendValues[index]) }))
+    trendPoints: [0, points.length - 1].map((pointIndex, index) => ({
+      x: getX(pointIndex),
+      y: getY(trendValues[index])
+    }))
   }
 }
 
@@ -69,6 +72,9 @@ export function createChartLayout ({ points, unitSize, width }) {
 export function findTappedPoints (points, position) {
   if (!position) return points.slice(-MAX_CANDIDATE_COUNT).reverse()
   const getDistance = point => Math.hypot(point.x - position.x, point.y - position.y)
-  const coveredPoints = sort(points.filter(point => getDistance(point) <= FINGER_RADIUS), getDistance).slice(0, MAX_CANDIDATE_COUNT)
+  const coveredPoints = sort(
+    points.filter(point => getDistance(point) <= FINGER_RADIUS),
+    getDistance
+  ).slice(0, MAX_CANDIDATE_COUNT)
   return coveredPoints.length > 0 ? sort(coveredPoints, point => -point.x) : [least(points, getDistance)]
 }

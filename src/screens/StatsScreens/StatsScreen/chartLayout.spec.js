@@ -7,17 +7,23 @@ import { CHART_HEIGHT, createChartLayout, findTappedPoints, getTrend } from './c
 const WIDTH = 300
 const LABEL_HEIGHT = 20
 
-const createLayout = timesMs => createChartLayout({ points: timesMs.map((value, index) => ({ index, value })), unitSize: 1000, width: WIDTH })
+const createLayout = timesMs =>
+  createChartLayout({ points: timesMs.map((value, index) => ({ index, value })), unitSize: 1000, width: WIDTH })
 
 test('any times give at least two distinct axis labels that do not overlap, and everything stays inside the chart', () => {
-  const times = fc.tuple(fc.nat(LIMITS.maxRunMs / 2), fc.constantFrom(0, 3, 40, 700, LIMITS.maxRunMs / 2))
-    .chain(([min, span]) => fc.array(fc.integer({ min, max: min + span }), { minLength: 2, maxLength: 40, size: 'max' }))
+  const times = fc
+    .tuple(fc.nat(LIMITS.maxRunMs / 2), fc.constantFrom(0, 3, 40, 700, LIMITS.maxRunMs / 2))
+    .chain(([min, span]) =>
+      fc.array(fc.integer({ min, max: min + span }), { minLength: 2, maxLength: 40, size: 'max' })
+    )
 
   fc.assert(fc.property(times, timesMs => {
     const { ticks, points, linePoints, trendPoints, plotLeft } = createLayout(timesMs)
     return ticks.length >= 2 &&
       pairs(ticks).every(([lower, upper]) => lower.label !== upper.label && lower.y - upper.y >= LABEL_HEIGHT) &&
-      [...points, ...linePoints, ...trendPoints].every(({ x, y }) => x > plotLeft && x < WIDTH && y > 0 && y < CHART_HEIGHT)
+      [...points, ...linePoints, ...trendPoints].every(
+        ({ x, y }) => x > plotLeft && x < WIDTH && y > 0 && y < CHART_HEIGHT
+      )
   }), { seed: 3, numRuns: 500 })
 })
 

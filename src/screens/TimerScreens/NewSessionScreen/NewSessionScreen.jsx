@@ -12,15 +12,31 @@ import { createDrillSetup, createPlainSetup, findDrillByName } from '../../../do
 import { Button, IconButton, Screen, SegmentedControl } from '../../../ui/index.js'
 import { describeSetup } from '../../components/describeSetup.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
-import { DrillField, FirearmField, LocationField, ModeField, SessionDateField } from '../../components/SessionFields.jsx'
+import {
+  DrillField,
+  FirearmField,
+  LocationField,
+  ModeField,
+  SessionDateField
+} from '../../components/SessionFields.jsx'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
 
-const formSchema = sessionSchema.pick({ firearmId: true, drillType: true, location: true, date: true, mode: true, setup: true })
+const formSchema = sessionSchema.pick({
+  firearmId: true,
+  drillType: true,
+  location: true,
+  date: true,
+  mode: true,
+  setup: true
+})
 
 export function NewSessionScreen (screenProps) {
   const { t } = useTranslation()
   return (
-    <QueryBoundary queries={[useQuickStartTemplateQuery(), useDrillsQuery(), useFirearmsQuery()]} screenTitle={t('session.newTitle')}>
+    <QueryBoundary
+      queries={[useQuickStartTemplateQuery(), useDrillsQuery(), useFirearmsQuery()]}
+      screenTitle={t('session.newTitle')}
+    >
       {(template, drills) => <NewSessionForm template={template} drills={drills} {...screenProps} />}
     </QueryBoundary>
   )
@@ -34,15 +50,29 @@ function NewSessionForm ({ template, drills, navigation, route }) {
   const { initialValues, pickedDrill } = route.params ?? {}
   const { firearmId, drillType, mode } = template
   const nextDrillValues = initialValues && { drillType: '', setup: createPlainSetup(template.setup), ...initialValues }
-  const pickedDrillValues = pickedDrill && { drillType: pickedDrill.name, setup: createDrillSetup(template.setup, pickedDrill) }
+  const pickedDrillValues = pickedDrill && {
+    drillType: pickedDrill.name,
+    setup: createDrillSetup(template.setup, pickedDrill)
+  }
   const date = new Date(clock.getTime()).toISOString()
 
   const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
     schema: formSchema,
-    defaultValues: { firearmId, drillType, mode, setup: template.setup, location: '', date, ...nextDrillValues, ...pickedDrillValues },
+    defaultValues: {
+      firearmId,
+      drillType,
+      mode,
+      setup: template.setup,
+      location: '',
+      date,
+      ...nextDrillValues,
+      ...pickedDrillValues
+    },
     async onSubmit (values) {
       const session = await dispatch(startSession(values))
-      leaveScreen(() => navigation.reset({ routes: [{ name: 'Home' }, { name: 'Timer', params: { sessionId: session.id } }] }))
+      leaveScreen(() =>
+        navigation.reset({ routes: [{ name: 'Home' }, { name: 'Timer', params: { sessionId: session.id } }] })
+      )
     }
   })
   const { control } = form
@@ -66,13 +96,23 @@ function NewSessionForm ({ template, drills, navigation, route }) {
   }
 
   return (
-    <Screen title={t('session.newTitle')} footer={<Button isLarge variant="primary" label={t('session.start')} onPress={submitForm} />}>
+    <Screen
+      title={t('session.newTitle')}
+      footer={<Button isLarge variant="primary" label={t('session.start')} onPress={submitForm} />}
+    >
       <FirearmField control={control} />
       <DrillField
         control={control}
         hint={describeSetup(setup, t)}
         onValueChange={handleDrillChange}
-        action={<IconButton isFilled icon="format-list-bulleted" label={t('session.browseDrills')} onPress={() => navigation.navigate('Drills')} />}
+        action={(
+          <IconButton
+            isFilled
+            icon="format-list-bulleted"
+            label={t('session.browseDrills')}
+            onPress={() => navigation.navigate('Drills')}
+          />
+        )}
       />
       <ModeField control={control} />
       <SegmentedControl

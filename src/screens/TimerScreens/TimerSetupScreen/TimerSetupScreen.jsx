@@ -11,7 +11,10 @@ export function TimerSetupScreen ({ navigation, route: { params: { sessionId } }
 
   const renderFooter = ({ firearmId, location, mode }) => (
     <ButtonRow>
-      <Button label={t('setup.nextDrill')} onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode } })} />
+      <Button
+        label={t('setup.nextDrill')}
+        onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode } })}
+      />
       <Button variant="primary" label={t('common.done')} onPress={navigation.goBack} />
     </ButtonRow>
   )

@@ -1,7 +1,13 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Animated, { Easing, useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, {
+  Easing,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from 'react-native-reanimated'
 
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { convertDbToLevel, getThresholdDb } from '../../../timer/index.js'
@@ -11,7 +17,10 @@ const FALL_MS = 400
 // In a silent room the start of the bar still shows that it is a meter.
 const MIN_VISIBLE_LEVEL = 0.04
 
-/** Shows the shared value `level` (0 to 1) without rendering, and marks the threshold of `sensitivity` unless that is null. */
+/**
+ * Shows the shared value `level` (0 to 1) without rendering, and marks the threshold of `sensitivity` unless that is
+ * null.
+ */
 export const LevelMeter = memo(function LevelMeter ({ level, sensitivity }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -20,7 +29,11 @@ export const LevelMeter = memo(function LevelMeter ({ level, sensitivity }) {
   const displayedLevel = useSharedValue(0)
 
   useAnimatedReaction(() => level.get(), peakLevel => {
-    displayedLevel.set(peakLevel >= displayedLevel.get() ? peakLevel : withTiming(peakLevel, { duration: FALL_MS, easing: Easing.linear }))
+    displayedLevel.set(
+      peakLevel >= displayedLevel.get()
+        ? peakLevel
+        : withTiming(peakLevel, { duration: FALL_MS, easing: Easing.linear })
+    )
   })
 
   const fillStyle = useAnimatedStyle(() => ({
@@ -43,6 +56,13 @@ function createStyles ({ colors, unit }) {
     root: { height: unit * 2.5, justifyContent: 'center' },
     track: { height: unit * 1.5, borderRadius: unit, overflow: 'hidden', backgroundColor: colors.divider },
     fill: { flex: 1, borderRadius: unit },
-    marker: { position: 'absolute', top: 0, bottom: 0, width: unit / 2, marginLeft: -unit / 4, backgroundColor: colors.text }
+    marker: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: unit / 2,
+      marginLeft: -unit / 4,
+      backgroundColor: colors.text
+    }
   }
 }

@@ -10,7 +10,9 @@ export function MicrophoneNotice ({ fault }) {
   if (fault === null) return null
   return (
     <Notice tone="error" message={t(`timer.microphone.${fault}`)}>
-      {fault === 'denied' && <Button icon="cog-outline" label={t('timer.microphone.openSettings')} onPress={() => systemSettings.open()} />}
+      {fault === 'denied' && (
+        <Button icon="cog-outline" label={t('timer.microphone.openSettings')} onPress={() => systemSettings.open()} />
+      )}
     </Notice>
   )
 }

@@ -58,16 +58,23 @@ export function ExportScreen ({ route }) {
         />
       )}
       <QueryBoundary queries={[summaryQuery]}>
-        {summary => summary.sessionCount === 0
-          ? <EmptyState icon="file-export-outline" title={t('transfer.export.emptyTitle')} message={t(`transfer.export.empty.${scope}`)} />
-          : (
-              <>
-                <TransferCounts summary={summary} />
-                {Boolean(filter) && <IconText icon="filter-outline">{describeFilter(filter, summary, t)}</IconText>}
-                <IconText icon="image-off-outline">{t('transfer.export.noPhotos')}</IconText>
-                <IconText icon="file-delimited-outline" color="secondary">{t('transfer.export.contents')}</IconText>
-              </>
-            )}
+        {summary =>
+          summary.sessionCount === 0 ? (
+            <EmptyState
+              icon="file-export-outline"
+              title={t('transfer.export.emptyTitle')}
+              message={t(`transfer.export.empty.${scope}`)}
+            />
+          ) : (
+            <>
+              <TransferCounts summary={summary} />
+              {Boolean(filter) && <IconText icon="filter-outline">{describeFilter(filter, summary, t)}</IconText>}
+              <IconText icon="image-off-outline">{t('transfer.export.noPhotos')}</IconText>
+              <IconText icon="file-delimited-outline" color="secondary">
+                {t('transfer.export.contents')}
+              </IconText>
+            </>
+          )}
       </QueryBoundary>
     </Screen>
   )

@@ -8,7 +8,13 @@ import { PreviewStep } from './components/PreviewStep.jsx'
 import { ResultStep } from './components/ResultStep.jsx'
 import { useImportFlow } from './useImportFlow.js'
 
-const STEP_COMPONENTS = { file: FileStep, columns: ColumnsStep, dateOrder: DateOrderStep, preview: PreviewStep, result: ResultStep }
+const STEP_COMPONENTS = {
+  file: FileStep,
+  columns: ColumnsStep,
+  dateOrder: DateOrderStep,
+  preview: PreviewStep,
+  result: ResultStep
+}
 
 export function ImportScreen () {
   const flow = useImportFlow()

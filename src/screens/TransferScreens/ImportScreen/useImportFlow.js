@@ -22,7 +22,8 @@ export function useImportFlow () {
       const preview = await runTask('check', taskOptions => previewImport(file.table, options, taskOptions))
       if (preview) updateState({ step: 'preview', options, preview })
     } catch (error) {
-      if (error.code === 'ambiguousDate') updateState({ step: 'dateOrder', options, preview: null, dateQuestion: error.details })
+      if (error.code === 'ambiguousDate')
+        updateState({ step: 'dateOrder', options, preview: null, dateQuestion: error.details })
       else updateState({ error: { code: 'checkFailed' } })
     }
   }

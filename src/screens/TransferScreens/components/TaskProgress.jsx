@@ -12,7 +12,11 @@ export function TaskProgress ({ task, onCancel }) {
       <Field label={label} valueText={t('transfer.percentage', { percentage: Math.round(task.progress * 100) })}>
         <ProgressBar label={label} progress={task.progress} />
       </Field>
-      <Button label={t(task.isCommitting ? 'transfer.saving' : 'common.cancel')} isLoading={task.isCommitting} onPress={onCancel} />
+      <Button
+        label={t(task.isCommitting ? 'transfer.saving' : 'common.cancel')}
+        isLoading={task.isCommitting}
+        onPress={onCancel}
+      />
     </>
   )
 }

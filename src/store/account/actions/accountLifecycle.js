@@ -11,7 +11,9 @@ const expireSignIn = () => async (dispatch, getState, { platform, apiClientManag
   }
 }
 
-/** After a failure the credentials stay, so the next launch erases again. Staying signed in would retry without pause. */
+/**
+ * After a failure the credentials stay, so the next launch erases again. Staying signed in would retry without pause.
+ */
 const eraseDeletedAccount = () => async (dispatch, getState, { apiClientManager }) => {
   try {
     await dispatch(eraseAccount('account_deleted'))
@@ -24,28 +26,33 @@ const eraseDeletedAccount = () => async (dispatch, getState, { apiClientManager 
 /** Opens the database and the API client of `credentials.user`. */
 export const activateAccount = credentials => async (dispatch, getState, { databaseManager, apiClientManager }) => {
   await databaseManager.openDatabase(credentials.user.id)
-  await apiClientManager.openClient(credentials, code => dispatch(code === 'account_deleted' ? eraseDeletedAccount() : expireSignIn()))
+  await apiClientManager.openClient(credentials, code =>
+    dispatch(code === 'account_deleted' ? eraseDeletedAccount() : expireSignIn())
+  )
   dispatch(databaseApi.util.resetApiState())
   dispatch(setSignedIn(credentials.user))
 }
 
 /**
- * Removes the signed-in user's database, photos, temporary files and credentials from this device, and returns those credentials.
- * They are removed last: after a failure or a crash the user is still signed in, and no data is left without an owner.
+ * Removes the signed-in user's database, photos, temporary files and credentials from this device, and returns those
+ * credentials. They are removed last: after a failure or a crash the user is still signed in, and no data is left
+ * without an owner.
  */
-export const eraseAccount = signOutReason => async (dispatch, getState, { platform, databaseManager, apiClientManager }) => {
-  const client = apiClientManager.getClient()
-  if (!client) return null
-  await apiClientManager.closeClient()
-  try {
-    await databaseManager.removeDatabase(client.userId)
-    await platform.files.remove(getPhotoDirectory(client.userId))
-    await platform.files.removeTemporaryFiles()
-    await platform.secureTokenStore.clear()
-  } catch (error) {
-    await dispatch(activateAccount(client.getCredentials()))
-    throw error
-  }
-  dispatch(setSignedOut(signOutReason))
-  return client.getCredentials()
-}
+export const eraseAccount =
+  signOutReason =>
+    async (dispatch, getState, { platform, databaseManager, apiClientManager }) => {
+      const client = apiClientManager.getClient()
+      if (!client) return null
+      await apiClientManager.closeClient()
+      try {
+        await databaseManager.removeDatabase(client.userId)
+        await platform.files.remove(getPhotoDirectory(client.userId))
+        await platform.files.removeTemporaryFiles()
+        await platform.secureTokenStore.clear()
+      } catch (error) {
+        await dispatch(activateAccount(client.getCredentials()))
+        throw error
+      }
+      dispatch(setSignedOut(signOutReason))
+      return client.getCredentials()
+    }

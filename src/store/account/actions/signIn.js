@@ -5,7 +5,12 @@ import { activateAccount } from './accountLifecycle.js'
 
 /** Has the server email a code to `email`, and returns `{ challengeId }`. */
 export const requestSignInCode = email => (dispatch, getState, { platform }) =>
-  sendRequest(platform, { method: 'POST', path: '/auth/code', body: JSON.stringify({ email }), responseSchema: codeResponseSchema })
+  sendRequest(platform, {
+    method: 'POST',
+    path: '/auth/code',
+    body: JSON.stringify({ email }),
+    responseSchema: codeResponseSchema
+  })
 
 export const signIn = ({ challengeId, code }) => async (dispatch, getState, { platform }) => {
   const credentials = await sendRequest(platform, {

@@ -14,7 +14,10 @@ async function getRemainingPhotoCount (database, sessionId) {
 }
 
 async function attachImage ({ database, platform }, session, image) {
-  const { uri, width, height } = await platform.imageResizer.resizeImage(image.uri, { maxEdgePx: LIMITS.photoEdgePx, quality: JPEG_QUALITY })
+  const { uri, width, height } = await platform.imageResizer.resizeImage(image.uri, {
+    maxEdgePx: LIMITS.photoEdgePx,
+    quality: JPEG_QUALITY
+  })
   await database.runTransaction(async transaction => {
     await getRemainingPhotoCount(transaction, session.id)
     await restoreSessionIfDeleted(transaction, session)
@@ -26,14 +29,19 @@ async function attachImage ({ database, platform }, session, image) {
 
 /**
  * Lets the user take or choose photos (`source` is 'camera' or 'library') and attaches them to `session`.
- * Each is saved on its own, so a failure costs only that one. Rejects with the first failure: code 'photo_limit' at the limit.
+ * Each is saved on its own, so a failure costs only that one. Rejects with the first failure: code 'photo_limit' at the
+ * limit.
  */
 export const addPhotos = (session, source) => async (dispatch, getState, { platform, databaseManager }) => {
   const database = databaseManager.getDatabase()
-  const images = await platform.imagePicker.pickImages({ source, limit: await getRemainingPhotoCount(database, session.id) })
+  const images = await platform.imagePicker.pickImages({
+    source,
+    limit: await getRemainingPhotoCount(database, session.id)
+  })
 
   const errors = []
-  for (const image of images) await attachImage({ database, platform }, session, image).catch(error => errors.push(error))
+  for (const image of images)
+    await attachImage({ database, platform }, session, image).catch(error => errors.push(error))
   if (errors.length > 0) throw errors[0]
 }
 

@@ -3,7 +3,10 @@ import { applyShots, getCountedShots } from '../../../domain/shots.js'
 import { toCentiseconds } from '../../../tools/time.js'
 import { runTransaction } from '../../db/index.js'
 
-/** Adds `shot`, or merges it over the shot with its id. Rejects with code 'duplicate_shot_time' if another counted shot has that time. */
+/**
+ * Adds `shot`, or merges it over the shot with its id. Rejects with code 'duplicate_shot_time' if another counted shot
+ * has that time.
+ */
 const saveShot = (runId, shot) => runTransaction(async (transaction, { platform }) => {
   const run = await transaction.getRecord('run', runId)
   const savedShot = { id: platform.createId(), ...run.shots.find(({ id }) => id === shot.id), ...shot }
@@ -21,4 +24,5 @@ export const setShotTime = (runId, shotId, timeMs) => saveShot(runId, { id: shot
 export const setShotRemoved = (runId, shotId, removed) => saveShot(runId, { id: shotId, removed })
 
 /** A null `score` removes the run's score. */
-export const setRunScore = (runId, score) => runTransaction(transaction => transaction.saveRecord('run', { id: runId, score }))
+export const setRunScore = (runId, score) =>
+  runTransaction(transaction => transaction.saveRecord('run', { id: runId, score }))

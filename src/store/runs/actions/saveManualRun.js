@@ -5,7 +5,14 @@ import { restoreSessionIfDeleted } from '../../sessions/index.js'
 
 function createManualRun (session, nowMs) {
   const { shotMode, parMs } = session.setup
-  return { sessionId: session.id, source: 'manual', beepAt: new Date(nowMs).toISOString(), shotMode, parMs, ...getDrillStructure(session.setup) }
+  return {
+    sessionId: session.id,
+    source: 'manual',
+    beepAt: new Date(nowMs).toISOString(),
+    shotMode,
+    parMs,
+    ...getDrillStructure(session.setup)
+  }
 }
 
 /**

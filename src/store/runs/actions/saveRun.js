@@ -15,7 +15,12 @@ export const saveRun = (fields, { envelope, session } = {}) => runTransaction(as
   const run = await transaction.saveRecord('run', applyShots(fields, shots))
   if (envelope) {
     transaction.replaceRows('runEnvelopes', [
-      { runId: run.id, binMs: envelope.binMs, levels: fromByteArray(envelope.levels), candidates: JSON.stringify(envelope.candidates) }
+      {
+        runId: run.id,
+        binMs: envelope.binMs,
+        levels: fromByteArray(envelope.levels),
+        candidates: JSON.stringify(envelope.candidates)
+      }
     ])
   }
   return run

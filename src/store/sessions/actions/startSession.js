@@ -18,10 +18,16 @@ async function isSessionReusable (transaction, session, template) {
 /** Creates a session and makes it the template for Quick Start. */
 export const startSession = fields => runTransaction(transaction => saveStartedSession(transaction, fields))
 
-/** Returns today's latest session if it has no runs and the template's drill, mode and firearm, else a new session from the template. */
+/**
+ * Returns today's latest session if it has no runs and the template's drill, mode and firearm, else a new session from
+ * the template.
+ */
 export const startQuickSession = () => runTransaction(async (transaction, { platform }) => {
   const now = new Date(platform.clock.getTime())
-  const [template, latestSession] = await Promise.all([getQuickStartTemplate(transaction), getLatestSession(transaction)])
+  const [template, latestSession] = await Promise.all([
+    getQuickStartTemplate(transaction),
+    getLatestSession(transaction)
+  ])
   const todaySession = latestSession && isSameDay(latestSession.date, now) ? latestSession : null
   if (todaySession && await isSessionReusable(transaction, todaySession, template)) return todaySession
   const location = todaySession?.mode === template.mode ? todaySession.location : ''

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto'
 
-import { PUSH_ROUTE, createMockServer, delayResponse, dropRequest, respondWithHtml, runBeforeResponse } from '../../../../test/msw/index.js'
+import {
+  PUSH_ROUTE,
+  createMockServer,
+  delayResponse,
+  dropRequest,
+  respondWithHtml,
+  runBeforeResponse
+} from '../../../../test/msw/index.js'
 import { buildJpegBytes } from '../../../../test/server/pushItems.js'
 import { createTestDevice, syncDevices } from '../../../../test/sync/index.js'
 import { signOut } from '../../account/index.js'
@@ -41,7 +48,9 @@ describe('photo upload', () => {
     await server.clock.advanceTime(2000 + 119_999)
     expect(await owner.readTable('photoFiles')).toMatchObject([{ uploadState: 'uploading' }])
     await server.clock.advanceTime(1)
-    expect(await owner.readTable('photoFiles')).toMatchObject([{ uploadState: 'failed', attempts: 1, errorCode: 'timeout' }])
+    expect(await owner.readTable('photoFiles')).toMatchObject([
+      { uploadState: 'failed', attempts: 1, errorCode: 'timeout' }
+    ])
     expect(await getSessionStatus()).toMatchObject({ syncState: 'pending' })
     await server.clock.advanceTime(5000)
     expect(await owner.readTable('photoFiles')).toMatchObject([{ uploadState: 'uploaded' }])
@@ -63,17 +72,20 @@ describe('photo upload', () => {
   it.each([
     ['photo_file_missing', path => owner.platform.files.remove(path)],
     ['invalid_photo', path => owner.platform.files.writeBytes(path, new Uint8Array(10))]
-  ])('reports %s, uploads the other photos, and clears the error when the photo is deleted', async (errorCode, damageFile) => {
-    await damageFile(owner.getPhotoPath(photo.id))
-    const otherPhoto = await owner.addPhoto(session.id)
-    await owner.syncNow()
-    expect(await getSessionStatus()).toMatchObject({ syncState: 'error', errorCode })
-    expect([...server.photoBytesById.keys()]).toEqual([otherPhoto.id])
+  ])(
+    'reports %s, uploads the other photos, and clears the error when the photo is deleted',
+    async (errorCode, damageFile) => {
+      await damageFile(owner.getPhotoPath(photo.id))
+      const otherPhoto = await owner.addPhoto(session.id)
+      await owner.syncNow()
+      expect(await getSessionStatus()).toMatchObject({ syncState: 'error', errorCode })
+      expect([...server.photoBytesById.keys()]).toEqual([otherPhoto.id])
 
-    await owner.deleteRecord('photo', photo)
-    await owner.syncNow()
-    expect(await owner.getSyncSummary()).toMatchObject({ pendingCount: 0, errorCount: 0 })
-  })
+      await owner.deleteRecord('photo', photo)
+      await owner.syncNow()
+      expect(await owner.getSyncSummary()).toMatchObject({ pendingCount: 0, errorCount: 0 })
+    }
+  )
 })
 
 describe('photo download', () => {
@@ -81,7 +93,10 @@ describe('photo download', () => {
     await syncDevices(owner, viewer)
     expect(server.getRequests(downloadRoute)).toEqual([])
 
-    const [uri] = await Promise.all([viewer.dispatch(downloadPhoto(photo.id)), viewer.dispatch(downloadPhoto(photo.id))])
+    const [uri] = await Promise.all([
+      viewer.dispatch(downloadPhoto(photo.id)),
+      viewer.dispatch(downloadPhoto(photo.id))
+    ])
     await viewer.restartApp()
     await viewer.syncNow()
     expect(await viewer.dispatch(downloadPhoto(photo.id))).toBe(uri)

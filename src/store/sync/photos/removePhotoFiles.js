@@ -3,12 +3,18 @@ import { getPhotoDirectory, getPhotoPath } from '../../db/index.js'
 // A new photo's file is written before its record, so only a file that has lacked a record this long is an orphan.
 const ORPHAN_GRACE_PERIOD_MS = 60_000
 
-/** Removes the files of purged photos. Each photoFiles row is deleted after its file, so a crash leaves no file behind. */
+/**
+ * Removes the files of purged photos. Each photoFiles row is deleted after its file, so a crash leaves no file behind.
+ */
 export async function removePurgedPhotoFiles ({ database, platform }) {
-  const rows = await database.query('SELECT photoId FROM photoFiles WHERE NOT EXISTS (SELECT 1 FROM photos WHERE id = photoId)')
+  const rows = await database.query(
+    'SELECT photoId FROM photoFiles WHERE NOT EXISTS (SELECT 1 FROM photos WHERE id = photoId)'
+  )
   for (const { photoId } of rows) {
     await platform.files.remove(getPhotoPath(database.userId, photoId))
-    await database.runTransaction(transaction => transaction.executeSql('DELETE FROM photoFiles WHERE photoId = ?', [photoId]))
+    await database.runTransaction(transaction =>
+      transaction.executeSql('DELETE FROM photoFiles WHERE photoId = ?', [photoId])
+    )
   }
 }
 

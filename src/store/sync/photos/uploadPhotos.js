@@ -27,7 +27,10 @@ function recordMissingFile (transaction, { photoId, remoteKey }) {
     return
   }
   setUploadState(transaction, photoId, 'failed')
-  recordRefusal(transaction, createUploadFilter(photoId), { code: 'photo_file_missing', message: `The file of photo ${photoId} is missing` })
+  recordRefusal(transaction, createUploadFilter(photoId), {
+    code: 'photo_file_missing',
+    message: `The file of photo ${photoId} is missing`
+  })
 }
 
 function recordUploadFailure (transaction, photoId, error, nowMs) {
@@ -40,7 +43,8 @@ async function uploadPhoto (cycle, upload) {
   const { database, platform } = cycle
   const { photoId } = upload
   const path = getPhotoPath(database.userId, photoId)
-  if (!await platform.files.getUri(path)) return database.runTransaction(transaction => recordMissingFile(transaction, upload))
+  if (!(await platform.files.getUri(path)))
+    return database.runTransaction(transaction => recordMissingFile(transaction, upload))
 
   await database.runTransaction(transaction => setUploadState(transaction, photoId, 'uploading'))
   try {
@@ -50,7 +54,9 @@ async function uploadPhoto (cycle, upload) {
       savePhotoFile(transaction, photoId, 'uploaded')
     })
   } catch (error) {
-    await database.runTransaction(transaction => recordUploadFailure(transaction, photoId, error, platform.clock.getTime()))
+    await database.runTransaction(transaction =>
+      recordUploadFailure(transaction, photoId, error, platform.clock.getTime())
+    )
     if (!isRefusal(error)) throw error
   }
 }
@@ -58,13 +64,17 @@ async function uploadPhoto (cycle, upload) {
 /** Resets the uploads that were in flight when the app was killed. */
 export function resetInterruptedUploads (database) {
   return database.runTransaction(async transaction => {
-    for (const { photoId } of await transaction.query("SELECT photoId FROM photoFiles WHERE state = 'pending' AND uploadState = 'uploading'")) {
+    for (const { photoId } of await transaction.query(
+      "SELECT photoId FROM photoFiles WHERE state = 'pending' AND uploadState = 'uploading'"
+    )) {
       setUploadState(transaction, photoId, 'local')
     }
   })
 }
 
-/** Uploads the due photos one at a time. Those with the fewest attempts go first, so a failing photo blocks no other. */
+/**
+ * Uploads the due photos one at a time. Those with the fewest attempts go first, so a failing photo blocks no other.
+ */
 export async function uploadPhotos (cycle) {
   const uploads = await findDueUploads(cycle.database)
   for (const [index, upload] of uploads.entries()) {

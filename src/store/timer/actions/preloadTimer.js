@@ -8,6 +8,9 @@ const SUBSCRIPTION_DURATION_MS = 5000
 /** Reads what the Timer shows for a session, so that it renders once, without a loading state. */
 export const preloadTimer = sessionId => async (dispatch, getState, { platform }) => {
   const subscriptions = ENDPOINT_NAMES.map(name => dispatch(databaseApi.endpoints[name].initiate(sessionId)))
-  platform.timers.setTimeout(() => subscriptions.forEach(subscription => subscription.unsubscribe()), SUBSCRIPTION_DURATION_MS)
+  platform.timers.setTimeout(
+    () => subscriptions.forEach(subscription => subscription.unsubscribe()),
+    SUBSCRIPTION_DURATION_MS
+  )
   await Promise.all(subscriptions)
 }

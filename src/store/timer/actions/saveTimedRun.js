@@ -1,11 +1,11 @@
-import { databaseApi } from '../../db/index.js'
+import { updateQueryResult } from '../../db/index.js'
 import { saveRun } from '../../runs/index.js'
 import { selectPendingSaves, timerSlice } from '../timerSlice.js'
 
 const { addPendingSave, removePendingSave, updatePendingSave } = timerSlice.actions
 
 // The Timer shows a pending run until the list has it, so the list is updated without waiting for its refetch.
-const appendToRunList = run => databaseApi.util.updateQueryData('sessionRuns', run.sessionId, runs => {
+const appendToRunList = run => updateQueryResult('sessionRuns', run.sessionId, runs => {
   if (runs.every(({ id }) => id !== run.id)) runs.push({ ...run, number: runs.length + 1 })
 })
 
@@ -27,9 +27,13 @@ export const retryFailedSaves = () => async (dispatch, getState) => {
   return (await Promise.all(failedSaves.map(save => dispatch(attemptSave(save))))).every(Boolean)
 }
 
-/** Saves an ended run (see `startActiveRun`), after any whose save failed earlier. On failure it stays in `pendingSaves`. */
+/**
+ * Saves an ended run (see `startActiveRun`), after any whose save failed earlier. On failure it stays in
+ * `pendingSaves`.
+ */
 export const saveTimedRun = ({ runId, session, options, result, beepAt, isAborted }) => dispatch => {
-  const { shotMode, sensitivity, startDelayMs, expectedShotCount, reloadShots, transitionShots, parMs, isParOnly } = options
+  const { shotMode, sensitivity, startDelayMs, expectedShotCount, reloadShots, transitionShots, parMs, isParOnly } =
+    options
   const fields = {
     id: runId,
     sessionId: session.id,

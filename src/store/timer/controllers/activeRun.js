@@ -7,7 +7,8 @@ const STOP_CUT_MS = 50
  * Runs one engine against the clock: waits for the start delay, plays the tones and maps Stop to a sample index.
  *
  * `onProgress({ zeroTimeMs, shots, isFinishing })` follows each change from the beep on. `onEnd({ result, beepAt,
- * zeroTimeMs, failure })` is called once; `result` is the engine's, and `failure` is null, 'interrupted' or 'toneFailed'.
+ * zeroTimeMs, failure })` is called once; `result` is the engine's, and `failure` is null, 'interrupted' or
+ * 'toneFailed'.
  */
 export function startActiveRun ({ clock, timers }, { options, loadPlayer, onProgress, onEnd }) {
   let engine = null

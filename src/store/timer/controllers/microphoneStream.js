@@ -1,4 +1,9 @@
-import { convertAmplitudeToLevel, createMuteDetector, createStreamClock, getPeakAmplitude } from '../../../timer/index.js'
+import {
+  convertAmplitudeToLevel,
+  createMuteDetector,
+  createStreamClock,
+  getPeakAmplitude
+} from '../../../timer/index.js'
 
 const BUFFER_TIMEOUT_MS = 1000
 const FIRST_BUFFER_TIMEOUT_MS = 3000

@@ -52,6 +52,11 @@ export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dis
     attempt = null
   }
 
-  const { close } = openMicrophoneStream(platform, { onStatusChange, onLevel, onBuffer: processBuffer, onInterruption: handleInterruption })
+  const { close } = openMicrophoneStream(platform, {
+    onStatusChange,
+    onLevel,
+    onBuffer: processBuffer,
+    onInterruption: handleInterruption
+  })
   return { startListening, stopListening, close }
 }

@@ -8,7 +8,9 @@ import { openCalibration } from '../index.js'
 async function runCalibration (mode, impulses) {
   const { advanceTime, audio, dispatch, platform } = await createAudioTestStore()
   const reports = []
-  dispatch(openCalibration({ onStatusChange () {}, onLevel () {}, onProgress: progress => reports.push(progress) })).startListening(mode)
+  dispatch(
+    openCalibration({ onStatusChange () {}, onLevel () {}, onProgress: progress => reports.push(progress) })
+  ).startListening(mode)
   impulses.forEach(([delayMs, peakDb]) => audio.addImpulse(delayMs, peakDb))
   await advanceTime(12_000)
   return { reports, platform }
@@ -22,7 +24,11 @@ test('calibration finds a sensitivity that rejects a neighbor 15 dB quieter, eve
 })
 
 test('dry-fire calibration measures the clicks, not the tap on Start or the slide', async () => {
-  const clicksAndRacks = [1500, 5500, 9500].flatMap(delayMs => [[delayMs, -32], [delayMs + 1200, -8], [delayMs + 1500, -5]])
+  const clicksAndRacks = [1500, 5500, 9500].flatMap(delayMs => [
+    [delayMs, -32],
+    [delayMs + 1200, -8],
+    [delayMs + 1500, -5]
+  ])
   const { reports } = await runCalibration('dry', [[50, -10], ...clicksAndRacks])
   expect(reports.at(-1)).toMatchObject({ phase: 'ended', shotCount: 3, reason: null })
   expect(getThresholdDb(reports.at(-1).sensitivity)).toBeLessThan(-32)

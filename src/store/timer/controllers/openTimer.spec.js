@@ -9,13 +9,16 @@ const formatShotTimes = run => run.shots.map(shot => formatSeconds(shot.timeMs))
 const SINGLE_SHOT = { shotMode: 'single' }
 
 describe('a run', () => {
-  test.each([0, 35, 150, 400])('has the same first-shot time when the speaker starts %i ms after the request', async speakerLatencyMs => {
-    const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [1200, 1500], speakerLatencyMs })
-    timer.pressStart()
-    const [run] = await timer.waitForRuns()
-    expect(formatShotTimes(run)).toEqual(['1.20'])
-    expect(run).toMatchObject({ status: 'complete', isStartEstimated: false, sensitivity: 5, shotMode: 'single' })
-  })
+  test.each([0, 35, 150, 400])(
+    'has the same first-shot time when the speaker starts %i ms after the request',
+    async speakerLatencyMs => {
+      const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [1200, 1500], speakerLatencyMs })
+      timer.pressStart()
+      const [run] = await timer.waitForRuns()
+      expect(formatShotTimes(run)).toEqual(['1.20'])
+      expect(run).toMatchObject({ status: 'complete', isStartEstimated: false, sensitivity: 5, shotMode: 'single' })
+    }
+  )
 
   test('ends 10 s after the last shot, with that shot as its total, the drill structure and an envelope', async () => {
     const setup = { expectedShotCount: 4, reloadShots: [3], transitionShots: [2], parMs: 2500 }

@@ -27,11 +27,16 @@ test('par-only repetitions are logged without times, whatever the microphone hea
   const setup = { repetitionCount: 2, restMs: 1000, parMs: 2000, isParOnly: true }
   const timer = await createTestTimer({ mode: 'dry', setup, shotTimesMs: [900], isSpeakerAudible: false })
   timer.pressStart(10)
-  expect(await timer.waitForRuns()).toMatchObject(Array(2).fill({ status: 'noShots', parMs: 2000, shots: [], isStartEstimated: false }))
+  expect(await timer.waitForRuns()).toMatchObject(
+    Array(2).fill({ status: 'noShots', parMs: 2000, shots: [], isStartEstimated: false })
+  )
 })
 
 test('the rest starts at the par tone when the shot comes earlier', async () => {
-  const timer = await createTestTimer({ setup: { shotMode: 'single', repetitionCount: 2, restMs: 1000, parMs: 4000 }, shotTimesMs: [800] })
+  const timer = await createTestTimer({
+    setup: { shotMode: 'single', repetitionCount: 2, restMs: 1000, parMs: 4000 },
+    shotTimesMs: [800]
+  })
   timer.pressStart()
   const [, secondRun] = await timer.waitForRuns()
   const [firstPlayMs, secondPlayMs] = timer.audio.playTimesMs
@@ -52,13 +57,19 @@ test.each([
   expect(timer.audio.playTimesMs).toHaveLength(2)
 })
 
-test.each(['stalled', 'zeros'])('a call (%s input) aborts its repetition, keeps the earlier ones and plays no more tones', async inputState => {
-  const timer = await createTestTimer({ setup: { shotMode: 'single', repetitionCount: 5, parMs: 5000 }, shotTimesMs: [2500] })
-  timer.pressStart()
-  await timer.advanceUntil(state => state.phase === 'running' && state.repetitionIndex === 1)
-  timer.audio.inputState = inputState
-  await timer.advanceTime(20_000)
-  expect(await timer.waitForRuns()).toMatchObject([{ status: 'complete' }, { status: 'aborted' }])
-  expect(timer.outcomes).toMatchObject([{ failure: 'interrupted' }])
-  expect([timer.audio.playTimesMs.length, timer.audio.loadedPlayerCount]).toEqual([2, 0])
-})
+test.each(['stalled', 'zeros'])(
+  'a call (%s input) aborts its repetition, keeps the earlier ones and plays no more tones',
+  async inputState => {
+    const timer = await createTestTimer({
+      setup: { shotMode: 'single', repetitionCount: 5, parMs: 5000 },
+      shotTimesMs: [2500]
+    })
+    timer.pressStart()
+    await timer.advanceUntil(state => state.phase === 'running' && state.repetitionIndex === 1)
+    timer.audio.inputState = inputState
+    await timer.advanceTime(20_000)
+    expect(await timer.waitForRuns()).toMatchObject([{ status: 'complete' }, { status: 'aborted' }])
+    expect(timer.outcomes).toMatchObject([{ failure: 'interrupted' }])
+    expect([timer.audio.playTimesMs.length, timer.audio.loadedPlayerCount]).toEqual([2, 0])
+  }
+)

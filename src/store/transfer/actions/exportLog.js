@@ -10,7 +10,11 @@ const PAGE_SESSION_COUNT = 50
 async function loadRunsBySessionId (database, sessions) {
   const ids = sessions.map(session => session.id)
   const runsBySessionId = new Map(ids.map(id => [id, []]))
-  const runs = await database.findRecords('run', `sessionId IN (${createPlaceholders(ids)}) ORDER BY sessionId, beepAt, id`, ids)
+  const runs = await database.findRecords(
+    'run',
+    `sessionId IN (${createPlaceholders(ids)}) ORDER BY sessionId, beepAt, id`,
+    ids
+  )
   for (const run of runs) runsBySessionId.get(run.sessionId).push(run)
   return runsBySessionId
 }
@@ -37,8 +41,8 @@ const formatLog = (filter, taskOptions) => runTransaction(async (transaction, { 
 })
 
 /**
- * Writes the sessions that match `filter` to temporary CSV files, and returns `[{ uri, mimeType, fileName }]` for the share sheet.
- * There is one file unless the log exceeds what a single import accepts.
+ * Writes the sessions that match `filter` to temporary CSV files, and returns `[{ uri, mimeType, fileName }]` for the
+ * share sheet. There is one file unless the log exceeds what a single import accepts.
  */
 export const exportLog = (filter, taskOptions) => async (dispatch, getState, { platform }) => {
   const texts = await dispatch(formatLog(filter, taskOptions))

@@ -14,7 +14,9 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
   const reportProgress = createProgressReporter(platform, taskOptions)
   // A pull may have changed the log since the preview.
   const plan = await planImport(transaction, sessions, scaleProgress(reportProgress, 0, 0.05))
-  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) => runs.map(({ run, index }) => ({ run, index, session, sessionId })))
+  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) =>
+    runs.map(({ run, index }) => ({ run, index, session, sessionId }))
+  )
   const drills = await getDrills(transaction)
   const drillsByType = new Map(sessions.map(({ drillType }) => [drillType, findDrillByName(drills, drillType)]))
 
@@ -24,11 +26,23 @@ export const importSessions = (sessions, taskOptions) => runTransaction(async (t
   }
 
   await insertInBatches('firearm', plan.newFirearms, firearm => firearm, 0.05, 0.05)
-  await insertInBatches('session', plan.newSessions, session => createSessionRecord(session, drillsByType.get(session.drillType)), 0.05, 0.1)
+  await insertInBatches(
+    'session',
+    plan.newSessions,
+    session => createSessionRecord(session, drillsByType.get(session.drillType)),
+    0.05,
+    0.1
+  )
   for (const { sessionId, changedNotes } of plan.additions) {
     if (changedNotes) await transaction.saveRecord('session', { id: sessionId, notes: changedNotes })
   }
-  await insertInBatches('run', newRuns, entry => createRunRecord(entry, drillsByType.get(entry.session.drillType)), 0.1, COMMIT_START_FRACTION)
+  await insertInBatches(
+    'run',
+    newRuns,
+    entry => createRunRecord(entry, drillsByType.get(entry.session.drillType)),
+    0.1,
+    COMMIT_START_FRACTION
+  )
   taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })
   return summarizePlan(plan)
 })

@@ -11,10 +11,19 @@ export const readImportFile = (document, taskOptions) => async (dispatch, getSta
 }
 
 /** Returns the result of `parseTable` with the `summary` of what importing its `sessions` would add. Writes nothing. */
-export const previewImport = (table, options, taskOptions) => async (dispatch, getState, { platform, databaseManager }) => {
-  const database = databaseManager.getDatabase()
-  const reportProgress = createProgressReporter(platform, taskOptions)
-  const result = await parseTable(table, { ...options, nowMs: platform.clock.getTime() }, scaleProgress(reportProgress, 0, 0.7))
-  await assignIds(result.sessions, scaleProgress(reportProgress, 0.7, 0.9))
-  return { ...result, summary: summarizePlan(await planImport(database, result.sessions, scaleProgress(reportProgress, 0.9, 1))) }
-}
+export const previewImport =
+  (table, options, taskOptions) =>
+    async (dispatch, getState, { platform, databaseManager }) => {
+      const database = databaseManager.getDatabase()
+      const reportProgress = createProgressReporter(platform, taskOptions)
+      const result = await parseTable(
+        table,
+        { ...options, nowMs: platform.clock.getTime() },
+        scaleProgress(reportProgress, 0, 0.7)
+      )
+      await assignIds(result.sessions, scaleProgress(reportProgress, 0.7, 0.9))
+      return {
+        ...result,
+        summary: summarizePlan(await planImport(database, result.sessions, scaleProgress(reportProgress, 0.9, 1)))
+      }
+    }

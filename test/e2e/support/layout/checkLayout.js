@@ -34,7 +34,10 @@ async function findPersistentViolations (page) {
 export function checkLayout (page, name) {
   return test.step(`check the layout of ${name}`, async () => {
     const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY
-    const originalVariant = { theme: await page.evaluate(() => window.beepmarkDev.getSettings().theme), viewport: page.viewportSize() }
+    const originalVariant = {
+      theme: await page.evaluate(() => window.beepmarkDev.getSettings().theme),
+      viewport: page.viewportSize()
+    }
     const variantNamesByViolation = new Map()
     const screenshots = []
 

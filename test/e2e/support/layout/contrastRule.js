@@ -12,9 +12,11 @@ export function findContrastViolations ({ elements, texts, describeElement, getA
     return [red, green, blue, alpha && alpha * (isShape ? style.fillOpacity : 1) * getOpacity(element)]
   }
 
-  const blendPaint = (backdrop, paint) => backdrop.map((channel, index) => channel + (paint[index] - channel) * paint[3])
+  const blendPaint = (backdrop, paint) =>
+    backdrop.map((channel, index) => channel + (paint[index] - channel) * paint[3])
   const formatColor = color => `#${color.map(channel => Math.round(channel).toString(16).padStart(2, '0')).join('')}`
-  const getScroller = element => getAncestry(element).find(ancestor => /auto|scroll/.test(getComputedStyle(ancestor).overflow))
+  const getScroller = element =>
+    getAncestry(element).find(ancestor => /auto|scroll/.test(getComputedStyle(ancestor).overflow))
 
   function getLuminance (color) {
     const [red, green, blue] = color
@@ -31,7 +33,11 @@ export function findContrastViolations ({ elements, texts, describeElement, getA
     const center = new DOMPoint(x + width / 2, y + height / 2)
     const { left, right, top, bottom } = layer.getBoundingClientRect()
     if (center.x < left || center.x > right || center.y < top || center.y > bottom) return false
-    if (layer instanceof SVGGeometryElement && !layer.isPointInFill(center.matrixTransform(layer.getScreenCTM().inverse()))) return false
+    if (
+      layer instanceof SVGGeometryElement &&
+      !layer.isPointInFill(center.matrixTransform(layer.getScreenCTM().inverse()))
+    )
+      return false
     return getScroller(layer) === getScroller(element)
   }
 
@@ -41,12 +47,17 @@ export function findContrastViolations ({ elements, texts, describeElement, getA
     .filter(({ paint }) => paint[3] > 0)
 
   return texts.flatMap(({ element, style, isIcon }) => {
-    const background = layers.filter(layer => isBeneath(layer.element, element)).map(layer => layer.paint).reduce(blendPaint, CANVAS_COLOR)
+    const background = layers
+      .filter(layer => isBeneath(layer.element, element))
+      .map(layer => layer.paint)
+      .reduce(blendPaint, CANVAS_COLOR)
     const foreground = blendPaint(background, getPaint(element, style, 'color'))
     const luminances = [foreground, background].map(color => getLuminance(color) + 0.05)
     const ratio = Math.max(...luminances) / Math.min(...luminances)
     if (ratio >= (isIcon ? MIN_ICON_CONTRAST : MIN_TEXT_CONTRAST)) return []
     const description = isIcon ? `icon in ${describeElement(element.parentElement)}` : describeElement(element)
-    return [`contrast: ${description} is ${formatColor(foreground)} on ${formatColor(background)}, ${ratio.toFixed(2)}:1`]
+    return [
+      `contrast: ${description} is ${formatColor(foreground)} on ${formatColor(background)}, ${ratio.toFixed(2)}:1`
+    ]
   })
 }

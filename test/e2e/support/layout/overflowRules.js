@@ -4,7 +4,13 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
   // A text rectangle includes the font's ascent and descent, which most glyphs leave empty.
   const EMPTY_LINE_FRACTION = 0.2
   const HORIZONTAL = { name: 'horizontally', start: 'left', end: 'right', overflow: 'overflowX', getInset: () => 0 }
-  const VERTICAL = { name: 'vertically', start: 'top', end: 'bottom', overflow: 'overflowY', getInset: line => line.height * EMPTY_LINE_FRACTION }
+  const VERTICAL = {
+    name: 'vertically',
+    start: 'top',
+    end: 'bottom',
+    overflow: 'overflowY',
+    getInset: line => line.height * EMPTY_LINE_FRACTION
+  }
 
   function getLineRectangles (node, startOffset = 0, endOffset = node.length) {
     const range = new Range()
@@ -15,7 +21,11 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
 
   /** Returns each word's rectangles. Spaces are left out, because they hang past the end of a wrapped line. */
   function getWordRectangles (nodes) {
-    return nodes.flatMap(node => [...node.data.matchAll(/[^\s/–—-]+/g)].map(match => getLineRectangles(node, match.index, match.index + match[0].length)))
+    return nodes.flatMap(node =>
+      [...node.data.matchAll(/[^\s/–—-]+/g)].map(match =>
+        getLineRectangles(node, match.index, match.index + match[0].length)
+      )
+    )
   }
 
   // A horizontal ScrollView scrolls on that axis only; a box that scrolls on both has overflowed by accident.
@@ -28,7 +38,10 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
     if (width === 0 || (left > -TOLERANCE && right < innerWidth + TOLERANCE)) return false
     return !getAncestry(element.parentElement).some(ancestor => {
       const style = getComputedStyle(ancestor)
-      return isScroller(style, HORIZONTAL) || (/hidden|clip/.test(style.overflowX) && !isScroller(style, VERTICAL) && ancestor.clientWidth < innerWidth)
+      return (
+        isScroller(style, HORIZONTAL) ||
+        (/hidden|clip/.test(style.overflowX) && !isScroller(style, VERTICAL) && ancestor.clientWidth < innerWidth)
+      )
     })
   }
 
@@ -40,7 +53,8 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
       if (isScroller(style, axis)) return false
       const bounds = ancestor.getBoundingClientRect()
       const isContainer = style[axis.overflow] !== 'visible' || (isInFlow && !/^(inline|contents)$/.test(style.display))
-      const getExcess = line => Math.max(bounds[axis.start] - line[axis.start], line[axis.end] - bounds[axis.end]) - axis.getInset(line)
+      const getExcess = line =>
+        Math.max(bounds[axis.start] - line[axis.start], line[axis.end] - bounds[axis.end]) - axis.getInset(line)
       if (isContainer && lines.some(line => getExcess(line) > TOLERANCE)) return true
       isInFlow &&= !/absolute|fixed/.test(style.position) && style.transform === 'none'
     }
@@ -58,7 +72,9 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
       if (hasEllipsis || (element.matches('input') && element.scrollWidth > element.clientWidth)) return 'is truncated'
       if (words.some(lines => lines.at(-1)?.top > lines[0]?.top + TOLERANCE)) return 'breaks inside a word'
     }
-    const axis = [HORIZONTAL, VERTICAL].find(axis => isOutsideContainer(element, hasEllipsis ? [bounds] : words.flat(), axis))
+    const axis = [HORIZONTAL, VERTICAL].find(axis =>
+      isOutsideContainer(element, hasEllipsis ? [bounds] : words.flat(), axis)
+    )
     return axis && `exceeds its container ${axis.name}`
   }
 

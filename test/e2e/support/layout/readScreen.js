@@ -1,6 +1,21 @@
-/** Runs in the page. Returns the elements, texts and controls of the frontmost screen or dialog, on and off the viewport. */
+/**
+ * Runs in the page. Returns the elements, texts and controls of the frontmost screen or dialog, on and off the
+ * viewport.
+ */
 export function readScreen (appStrings) {
-  const CONTROL_ROLES = ['button', 'link', 'checkbox', 'radio', 'switch', 'slider', 'spinbutton', 'tab', 'menuitem', 'option', 'combobox']
+  const CONTROL_ROLES = [
+    'button',
+    'link',
+    'checkbox',
+    'radio',
+    'switch',
+    'slider',
+    'spinbutton',
+    'tab',
+    'menuitem',
+    'option',
+    'combobox'
+  ]
   const FIELD_SELECTOR = 'input:not([type=checkbox], [type=radio], [type=range]), select, textarea'
   const CONTROL_SELECTOR = `button, a[href], input, select, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role=${role}]`)}`
   const ICON_PATTERN = /\p{Private_Use}/gu
@@ -10,7 +25,8 @@ export function readScreen (appStrings) {
   const dialog = [...document.querySelectorAll('[aria-modal=true]:not([inert] *)')].at(-1)
 
   const getAncestry = element => element ? [element, ...getAncestry(element.parentElement)] : []
-  const getOpacity = element => getAncestry(element).reduce((opacity, ancestor) => opacity * getComputedStyle(ancestor).opacity, 1)
+  const getOpacity = element =>
+    getAncestry(element).reduce((opacity, ancestor) => opacity * getComputedStyle(ancestor).opacity, 1)
   const removeIcons = text => text.replace(ICON_PATTERN, '').trim()
 
   function isExcluded (element) {
@@ -23,27 +39,41 @@ export function readScreen (appStrings) {
   function collectElements (element) {
     if (isExcluded(element)) return []
     const descendants = [...element.children].flatMap(collectElements)
-    return element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) ? [element, ...descendants] : descendants
+    return element.checkVisibility({ opacityProperty: true, visibilityProperty: true })
+      ? [element, ...descendants]
+      : descendants
   }
 
   function readTexts (element) {
     if (element.matches(FIELD_SELECTOR)) {
       const content = element.selectedOptions?.[0]?.text ?? element.value
-      const placeholder = element.placeholder && { element, content: element.placeholder, style: getComputedStyle(element, '::placeholder') }
-      const value = { element, content, style: getComputedStyle(element), isTime: element.matches('[data-testid=time]') }
+      const placeholder = element.placeholder && {
+        element,
+        content: element.placeholder,
+        style: getComputedStyle(element, '::placeholder')
+      }
+      const value = {
+        element,
+        content,
+        style: getComputedStyle(element),
+        isTime: element.matches('[data-testid=time]')
+      }
       return [value, placeholder].filter(Boolean).map(text => ({ ...text, nodes: [] }))
     }
     const nodes = [...element.childNodes].filter(node => node.nodeType === Node.TEXT_NODE)
     const content = nodes.map(node => node.data).join('').trim()
     if (!content) return []
-    const isBareTime = /^\d+[.,]\d\d( ?s)?$/.test(getBlock(element).textContent.trim()) && !element.closest('svg, [data-testid=number]')
+    const isBareTime =
+      /^\d+[.,]\d\d( ?s)?$/.test(getBlock(element).textContent.trim()) && !element.closest('svg, [data-testid=number]')
     return [{
       element,
       nodes,
       content,
       style: getComputedStyle(element),
       isIcon: removeIcons(content) === '',
-      isTime: isBareTime || Boolean(element.matches('[data-testid=time]') || (element.closest('[data-testid=time]') && /\d/.test(content))),
+      isTime:
+        isBareTime ||
+        Boolean(element.matches('[data-testid=time]') || (element.closest('[data-testid=time]') && /\d/.test(content))),
       isAppString: appStrings.includes(content)
     }]
   }

@@ -1,4 +1,7 @@
-/** Runs in the page. Applies `rules` once the layout is stable, and again to rows that a virtualized list mounts on scrolling. */
+/**
+ * Runs in the page. Applies `rules` once the layout is stable, and again to rows that a virtualized list mounts on
+ * scrolling.
+ */
 export async function scanScreen (readScreen, rules) {
   const STABLE_FRAME_COUNT = 2
   const MAX_FRAME_COUNT = 60
@@ -13,7 +16,11 @@ export async function scanScreen (readScreen, rules) {
   async function waitForStableScreen () {
     let screen = readScreen()
     let signature = getLayoutSignature(screen)
-    for (let frameCount = 0, stableCount = 0; frameCount < MAX_FRAME_COUNT && stableCount < STABLE_FRAME_COUNT; frameCount++) {
+    for (
+      let frameCount = 0, stableCount = 0;
+      frameCount < MAX_FRAME_COUNT && stableCount < STABLE_FRAME_COUNT;
+      frameCount++
+    ) {
       await new Promise(requestAnimationFrame)
       const previousSignature = signature
       screen = readScreen()
@@ -48,7 +55,8 @@ export async function scanScreen (readScreen, rules) {
   if (screen.texts.length === 0) return ['empty-screen: no text is visible']
   applyRules(screen)
   for (const element of screen.elements) {
-    if (/auto|scroll/.test(getComputedStyle(element).overflowY) && element.scrollHeight > element.clientHeight) await scanScroller(element)
+    if (/auto|scroll/.test(getComputedStyle(element).overflowY) && element.scrollHeight > element.clientHeight)
+      await scanScroller(element)
   }
   return [...violations]
 }

@@ -20,7 +20,10 @@ async function drawSideBySide (dataUrls) {
 
 /** Writes the PNG buffers `screenshots` side by side into one file. */
 export async function writeCombinedScreenshot (page, screenshots, { directory, name }) {
-  const dataUrl = await page.evaluate(drawSideBySide, screenshots.map(png => `data:image/png;base64,${png.toString('base64')}`))
+  const dataUrl = await page.evaluate(
+    drawSideBySide,
+    screenshots.map(png => `data:image/png;base64,${png.toString('base64')}`)
+  )
   await mkdir(directory, { recursive: true })
   await writeFile(join(directory, `${name.replace(/[^\w-]+/g, '-')}.png`), dataUrl.split(',')[1], 'base64')
 }

@@ -45,7 +45,12 @@ export function DrillFields ({ form }) {
         {...bindField('distanceUnit')}
       />
       <ParField {...bindField('parMs')} />
-      <Stepper label={t('drills.repetitions')} min={1} max={LIMITS.maxRepetitionCount} {...bindField('repetitionCount')} />
+      <Stepper
+        label={t('drills.repetitions')}
+        min={1}
+        max={LIMITS.maxRepetitionCount}
+        {...bindField('repetitionCount')}
+      />
     </>
   )
 }

@@ -25,7 +25,9 @@ export const SessionRow = memo(function SessionRow ({ session }) {
         <View style={styles.fill}>
           <Text variant="label">{formatDay(session.date)}</Text>
           <Text color="secondary" numberOfLines={1}>{session.firearmName ?? t('common.noFirearm')}</Text>
-          <Text color="secondary">{t(`common.mode.${session.mode}`)} · {t('common.runCount', { count: stats.savedRunCount })}</Text>
+          <Text color="secondary">
+            {t(`common.mode.${session.mode}`)} · {t('common.runCount', { count: stats.savedRunCount })}
+          </Text>
         </View>
         {stats.bestFirstShotMs !== null && (
           <View style={styles.time}>

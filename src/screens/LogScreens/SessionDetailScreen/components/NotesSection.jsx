@@ -10,7 +10,8 @@ export function NotesSection ({ session }) {
   const { t } = useTranslation()
   const { text, status, setText, saveNotes, discardDialog } = useNotesDraft(session)
   const statusText = status && t(`session.notes.${status}`)
-  const counter = text.length >= COUNTER_THRESHOLD && t('session.notes.length', { length: text.length, maximum: LIMITS.notesLength })
+  const counter =
+    text.length >= COUNTER_THRESHOLD && t('session.notes.length', { length: text.length, maximum: LIMITS.notesLength })
 
   return (
     <>

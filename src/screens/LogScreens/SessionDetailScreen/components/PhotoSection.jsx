@@ -59,6 +59,12 @@ function createStyles ({ colors, radius, unit }) {
   return {
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -unit / 2 },
     cell: { width: '33.33%', aspectRatio: 1, padding: unit / 2 },
-    thumbnail: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius, backgroundColor: colors.card }
+    thumbnail: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius,
+      backgroundColor: colors.card
+    }
   }
 }

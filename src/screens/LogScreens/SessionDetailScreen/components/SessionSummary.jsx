@@ -20,15 +20,30 @@ export function SessionSummary ({ session, stats }) {
     <>
       <Card onPress={() => navigation.navigate('EditSession', { sessionId: session.id })}>
         <View style={styles.titleRow}>
-          <Text variant="title" style={styles.title}>{session.drillType}</Text>
+          <Text variant="title" style={styles.title}>
+            {session.drillType}
+          </Text>
           {syncStatus && <SessionSyncStatus {...syncStatus} />}
         </View>
-        <IconText icon="calendar-outline" color="secondary">{formatDateTime(session.date, locale)}</IconText>
-        <IconText icon="pistol" color="secondary">{session.firearm?.name ?? t('common.noFirearm')} · {t(`common.modeLong.${session.mode}`)}</IconText>
-        {Boolean(session.location) && <IconText icon="map-marker-outline" color="secondary">{session.location}</IconText>}
+        <IconText icon="calendar-outline" color="secondary">
+          {formatDateTime(session.date, locale)}
+        </IconText>
+        <IconText icon="pistol" color="secondary">
+          {session.firearm?.name ?? t('common.noFirearm')} · {t(`common.modeLong.${session.mode}`)}
+        </IconText>
+        {Boolean(session.location) && (
+          <IconText icon="map-marker-outline" color="secondary">
+            {session.location}
+          </IconText>
+        )}
       </Card>
       <TileGrid>
-        <Tile label={t('session.bestFirstShot')} timeMs={stats.bestFirstShotMs} isEstimated={stats.isBestFirstShotEstimated} color="highlight" />
+        <Tile
+          label={t('session.bestFirstShot')}
+          timeMs={stats.bestFirstShotMs}
+          isEstimated={stats.isBestFirstShotEstimated}
+          color="highlight"
+        />
         <Tile label={t('session.averageFirstShot')} timeMs={stats.averageFirstShotMs} />
       </TileGrid>
     </>

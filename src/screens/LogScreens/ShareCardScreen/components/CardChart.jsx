@@ -24,16 +24,42 @@ export function CardChart ({ title, timesMs }) {
   return (
     <>
       <Rect width={CONTENT_WIDTH} height={HEIGHT} rx={PANEL_RADIUS} fill={CARD_COLORS.card} />
-      <CardText x={PADDING} y={64}>{title}</CardText>
+      <CardText x={PADDING} y={64}>
+        {title}
+      </CardText>
       {ticks.map(({ value, label }) => (
         <G key={label}>
-          <Line x1={plotLeft} x2={plotRight} y1={getY(value)} y2={getY(value)} stroke={CARD_COLORS.divider} strokeWidth={2} />
-          <CardText x={PADDING} y={getY(value) + 11} fontSize={AXIS_FONT_SIZE}>{label}</CardText>
+          <Line
+            x1={plotLeft}
+            x2={plotRight}
+            y1={getY(value)}
+            y2={getY(value)}
+            stroke={CARD_COLORS.divider}
+            strokeWidth={2}
+          />
+          <CardText x={PADDING} y={getY(value) + 11} fontSize={AXIS_FONT_SIZE}>
+            {label}
+          </CardText>
         </G>
       ))}
-      <Path d={createLinePath(points)} fill="none" stroke={CARD_COLORS.text} strokeWidth={6} strokeLinejoin="round" strokeLinecap="round" />
-      {points.length <= MAX_MARKER_COUNT && points.map(({ x, y }) => <Circle key={x} cx={x} cy={y} r={10} fill={CARD_COLORS.text} />)}
-      <Circle cx={bestPoint.x} cy={bestPoint.y} r={25} fill={CARD_COLORS.card} stroke={CARD_COLORS.accent} strokeWidth={5} />
+      <Path
+        d={createLinePath(points)}
+        fill="none"
+        stroke={CARD_COLORS.text}
+        strokeWidth={6}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+      {points.length <= MAX_MARKER_COUNT &&
+        points.map(({ x, y }) => <Circle key={x} cx={x} cy={y} r={10} fill={CARD_COLORS.text} />)}
+      <Circle
+        cx={bestPoint.x}
+        cy={bestPoint.y}
+        r={25}
+        fill={CARD_COLORS.card}
+        stroke={CARD_COLORS.accent}
+        strokeWidth={5}
+      />
       <Circle cx={bestPoint.x} cy={bestPoint.y} r={14} fill={CARD_COLORS.accent} />
     </>
   )

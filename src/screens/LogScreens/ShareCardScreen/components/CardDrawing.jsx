@@ -21,12 +21,22 @@ function BrandBand () {
   return (
     <G transform="translate(0 1740)">
       <Rect width={CARD_SIZE.widthPx} height={180} fill={CARD_COLORS.accent} />
-      <G transform={`translate(${CARD_MARGIN + 32} 94)`} fill="none" stroke={CARD_COLORS.onAccent} strokeWidth={8} strokeLinecap="round">
+      <G
+        transform={`translate(${CARD_MARGIN + 32} 94)`}
+        fill="none"
+        stroke={CARD_COLORS.onAccent}
+        strokeWidth={8}
+        strokeLinecap="round"
+      >
         <Circle r={30} />
         <Path d="M0 2v-17M-10 -45h20M24 -24l6 -6" />
       </G>
-      <CardText x={CARD_MARGIN + 88} y={112} color="onAccent" fontFamily={FONTS.title} fontSize={66}>{t('common.appName')}</CardText>
-      <CardText x={RIGHT_EDGE} y={104} color="onAccent" fontSize={36} textAnchor="end">{t('shareCard.tagline')}</CardText>
+      <CardText x={CARD_MARGIN + 88} y={112} color="onAccent" fontFamily={FONTS.title} fontSize={66}>
+        {t('common.appName')}
+      </CardText>
+      <CardText x={RIGHT_EDGE} y={104} color="onAccent" fontSize={36} textAnchor="end">
+        {t('shareCard.tagline')}
+      </CardText>
     </G>
   )
 }
@@ -41,17 +51,38 @@ export function CardDrawing ({ content: { mode, date, headline, figures, chart }
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}>
       <Rect width={CARD_SIZE.widthPx} height={CARD_SIZE.heightPx} fill={CARD_COLORS.background} />
-      <G transform="translate(930 250) scale(13.5)" fill={CARD_COLORS.accent} fillOpacity={0.05} stroke={CARD_COLORS.accent} strokeOpacity={0.2}>
-        {TARGET_ZONES.map(outline => <Path key={outline} d={outline} strokeWidth={0.25} strokeLinejoin="round" />)}
+      <G
+        transform="translate(930 250) scale(13.5)"
+        fill={CARD_COLORS.accent}
+        fillOpacity={0.05}
+        stroke={CARD_COLORS.accent}
+        strokeOpacity={0.2}
+      >
+        {TARGET_ZONES.map(outline => (
+          <Path key={outline} d={outline} strokeWidth={0.25} strokeLinejoin="round" />
+        ))}
       </G>
 
       <Rect x={CARD_MARGIN} y={120} width={260} height={84} rx={42} fill={CARD_COLORS.accent} />
-      <CardText x={CARD_MARGIN + 130} y={178} color="onAccent" fontFamily={FONTS.title} fontSize={44} textAnchor="middle">{mode}</CardText>
+      <CardText
+        x={CARD_MARGIN + 130}
+        y={178}
+        color="onAccent"
+        fontFamily={FONTS.title}
+        fontSize={44}
+        textAnchor="middle"
+      >
+        {mode}
+      </CardText>
       <CardText x={RIGHT_EDGE} y={178} fontSize={44} textAnchor="end">{date}</CardText>
 
       <CardText x={CARD_MARGIN} y={724} color="text" fontFamily={FONTS.title} fontSize={52}>{headline.label}</CardText>
-      <CardText x={CARD_MARGIN - 10} y={1004} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>{headline.value}</CardText>
-      <CardText x={unitX} y={1004} color="accent" fontFamily={FONTS.time} fontSize={130}>{t('shareCard.secondsUnit')}</CardText>
+      <CardText x={CARD_MARGIN - 10} y={1004} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>
+        {headline.value}
+      </CardText>
+      <CardText x={unitX} y={1004} color="accent" fontFamily={FONTS.time} fontSize={130}>
+        {t('shareCard.secondsUnit')}
+      </CardText>
 
       <G transform={`translate(${CARD_MARGIN} 1074)`}><CardTiles figures={figures} /></G>
       <G transform={`translate(${CARD_MARGIN} 1310)`}><CardChart {...chart} /></G>

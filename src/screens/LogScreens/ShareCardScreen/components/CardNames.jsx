@@ -17,7 +17,10 @@ const FIREARM_SIZES = [
   { maxLength: Infinity, fontSize: 48, lineCount: 2 }
 ]
 
-/** The names that the shooter typed. They are native text over the drawing, because SVG text neither wraps nor shapes every script. */
+/**
+ * The names that the shooter typed. They are native text over the drawing, because SVG text neither wraps nor shapes
+ * every script.
+ */
 export function CardNames ({ drillType, firearmName, pointsPerPixel }) {
   const box = Object.fromEntries(Object.entries(BOX).map(([name, pixels]) => [name, pixels * pointsPerPixel]))
 
@@ -28,9 +31,17 @@ export function CardNames ({ drillType, firearmName, pointsPerPixel }) {
 
   return (
     <View style={{ position: 'absolute', justifyContent: 'center', ...box }}>
-      <ImageText fontFamily={FONTS.title} color={CARD_COLORS.text} {...getSizeProps(drillType, DRILL_SIZES)}>{drillType}</ImageText>
+      <ImageText fontFamily={FONTS.title} color={CARD_COLORS.text} {...getSizeProps(drillType, DRILL_SIZES)}>
+        {drillType}
+      </ImageText>
       {firearmName !== null && (
-        <ImageText fontFamily={FONTS.regular} color={CARD_COLORS.secondary} {...getSizeProps(firearmName, FIREARM_SIZES)}>{firearmName}</ImageText>
+        <ImageText
+          fontFamily={FONTS.regular}
+          color={CARD_COLORS.secondary}
+          {...getSizeProps(firearmName, FIREARM_SIZES)}
+        >
+          {firearmName}
+        </ImageText>
       )}
     </View>
   )

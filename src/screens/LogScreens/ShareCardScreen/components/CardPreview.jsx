@@ -32,7 +32,11 @@ export function CardPreview ({ content, cardRef }) {
         <View style={[size, styles.scaler, { transform: [{ scale }] }]}>
           <View ref={cardRef} collapsable={false} style={[size, styles.card]}>
             <CardDrawing content={content} />
-            <CardNames drillType={content.drillType} firearmName={content.firearmName} pointsPerPixel={pointsPerPixel} />
+            <CardNames
+              drillType={content.drillType}
+              firearmName={content.firearmName}
+              pointsPerPixel={pointsPerPixel}
+            />
           </View>
         </View>
         <View style={styles.border} />

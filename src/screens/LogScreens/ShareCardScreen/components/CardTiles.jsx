@@ -25,7 +25,16 @@ export function CardTiles ({ figures }) {
     <G key={label} transform={`translate(${sum(widths.slice(0, index)) + index * GAP} 0)`}>
       <Rect width={widths[index]} height={HEIGHT} rx={PANEL_RADIUS} fill={CARD_COLORS.card} />
       <CardText x={widths[index] / 2} y={64} textAnchor="middle" fontSize={LABEL_FONT_SIZE}>{label}</CardText>
-      <CardText x={widths[index] / 2} y={176} textAnchor="middle" color="text" fontFamily={FONTS.time} fontSize={fontSize}>{value}</CardText>
+      <CardText
+        x={widths[index] / 2}
+        y={176}
+        textAnchor="middle"
+        color="text"
+        fontFamily={FONTS.time}
+        fontSize={fontSize}
+      >
+        {value}
+      </CardText>
     </G>
   ))
 }

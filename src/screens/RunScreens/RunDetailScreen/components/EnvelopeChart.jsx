@@ -23,17 +23,46 @@ export function EnvelopeChart ({ envelope, shots, candidates }) {
 
   return (
     <Card>
-      <View accessible role="img" aria-label={t('run.envelope')} style={CHART_STYLE} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('run.envelope')}
+        style={CHART_STYLE}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && (
           <Svg width="100%" height="100%">
-            <Path d={bars.map(bar => createBarPath(bar.x, Math.max(2, bar.size * PLOT_HEIGHT))).join('')} stroke={colors.text} strokeWidth={2} />
-            <Path d={candidateXs.map(x => createBarPath(x, PLOT_HEIGHT)).join('')} stroke={colors.outline} strokeWidth={2} strokeDasharray="4 4" />
-            <Path d={shotMarkers.map(({ x }) => createBarPath(x, PLOT_HEIGHT)).join('')} stroke={colors.highlight} strokeWidth={2} />
-            {shotMarkers.filter(marker => marker.isLabelled).map(({ number, x }) => (
-              <SvgText key={number} x={x} y={fontSize} textAnchor="middle" fontFamily={fontFamily} fontSize={fontSize} fill={colors.highlight}>
-                {number}
-              </SvgText>
-            ))}
+            <Path
+              d={bars.map(bar => createBarPath(bar.x, Math.max(2, bar.size * PLOT_HEIGHT))).join('')}
+              stroke={colors.text}
+              strokeWidth={2}
+            />
+            <Path
+              d={candidateXs.map(x => createBarPath(x, PLOT_HEIGHT)).join('')}
+              stroke={colors.outline}
+              strokeWidth={2}
+              strokeDasharray="4 4"
+            />
+            <Path
+              d={shotMarkers.map(({ x }) => createBarPath(x, PLOT_HEIGHT)).join('')}
+              stroke={colors.highlight}
+              strokeWidth={2}
+            />
+            {shotMarkers
+              .filter(marker => marker.isLabelled)
+              .map(({ number, x }) => (
+                <SvgText
+                  key={number}
+                  x={x}
+                  y={fontSize}
+                  textAnchor="middle"
+                  fontFamily={fontFamily}
+                  fontSize={fontSize}
+                  fill={colors.highlight}
+                >
+                  {number}
+                </SvgText>
+              ))}
           </Svg>
         )}
       </View>

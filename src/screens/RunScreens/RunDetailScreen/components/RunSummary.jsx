@@ -7,19 +7,29 @@ import { Notice, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { ParResult } from '../../../components/ParResult.jsx'
 
 function describeScore (score, t) {
-  const hits = HIT_TYPES.filter(hitType => score[hitType] > 0).map(hitType => `${score[hitType]} ${t(`run.score.hits.${hitType}`)}`)
+  const hits = HIT_TYPES.filter(hitType => score[hitType] > 0).map(
+    hitType => `${score[hitType]} ${t(`run.score.hits.${hitType}`)}`
+  )
   return [...hits, t(`run.score.${score.powerFactor}`), t('run.score.points', { count: getPoints(score) })].join(' · ')
 }
 
 export function RunSummary ({ run }) {
   const { t } = useTranslation()
   const hitFactor = getHitFactor(run)
-  const shotCounts = { expected: t('common.shotCount', { count: run.expectedShotCount ?? 0 }), actual: getCountedShots(run).length }
+  const shotCounts = {
+    expected: t('common.shotCount', { count: run.expectedShotCount ?? 0 }),
+    actual: getCountedShots(run).length
+  }
 
   return (
     <>
       <TileGrid>
-        <Tile label={t('run.firstShot')} timeMs={run.firstShotMs} isEstimated={run.isStartEstimated} color="highlight" />
+        <Tile
+          label={t('run.firstShot')}
+          timeMs={run.firstShotMs}
+          isEstimated={run.isStartEstimated}
+          color="highlight"
+        />
         <Tile label={t('run.total')} timeMs={run.totalMs} isEstimated={run.isStartEstimated} />
         {hitFactor !== null && (
           <Tile label={t('run.hitFactor')} value={formatHitFactor(hitFactor)}>

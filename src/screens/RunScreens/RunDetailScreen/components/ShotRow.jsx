@@ -10,8 +10,17 @@ export function ShotRow ({ run, shot, onEdit, onToggleRemoved }) {
   const seconds = formatSeconds(shot.timeMs)
 
   if (shot.removed) {
-    const restoreButton = <IconButton icon="restore" label={t('run.restoreShot', { seconds })} onPress={onToggleRemoved} />
-    return <ListRow title={t('run.removedShot')} color="secondary" subtitle={t('run.at', { seconds })} action={restoreButton} />
+    const restoreButton = (
+      <IconButton icon="restore" label={t('run.restoreShot', { seconds })} onPress={onToggleRemoved} />
+    )
+    return (
+      <ListRow
+        title={t('run.removedShot')}
+        color="secondary"
+        subtitle={t('run.at', { seconds })}
+        action={restoreButton}
+      />
+    )
   }
 
   const number = shot.index + 1
@@ -21,8 +30,20 @@ export function ShotRow ({ run, shot, onEdit, onToggleRemoved }) {
     <ListRow
       title={t('run.shot', { number })}
       subtitle={isFirstShot ? intervalName : `${intervalName} ${t('run.at', { seconds })}`}
-      right={<TimeText timeMs={isFirstShot ? shot.timeMs : shot.splitMs} isEstimated={isFirstShot && run.isStartEstimated} />}
-      action={<IconButton icon="trash-can-outline" color="secondary" label={t('run.removeShot', { number })} onPress={onToggleRemoved} />}
+      right={(
+        <TimeText
+          timeMs={isFirstShot ? shot.timeMs : shot.splitMs}
+          isEstimated={isFirstShot && run.isStartEstimated}
+        />
+      )}
+      action={(
+        <IconButton
+          icon="trash-can-outline"
+          color="secondary"
+          label={t('run.removeShot', { number })}
+          onPress={onToggleRemoved}
+        />
+      )}
       onPress={onEdit}
     />
   )

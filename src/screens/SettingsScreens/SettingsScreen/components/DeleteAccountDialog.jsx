@@ -13,15 +13,28 @@ export function DeleteAccountDialog ({ onDismiss }) {
   // A request in flight cannot be cancelled, so the dialog stays until it has an outcome to show.
   const actions = (
     <>
-      <Button variant="danger" icon="delete-forever-outline" label={t('account.delete.confirm')} isLoading={isPending} onPress={runAction} />
+      <Button
+        variant="danger"
+        icon="delete-forever-outline"
+        label={t('account.delete.confirm')}
+        isLoading={isPending}
+        onPress={runAction}
+      />
       <Button label={t('common.cancel')} disabled={isPending} onPress={onDismiss} />
     </>
   )
 
   return (
-    <Dialog title={t('account.delete.title')} message={t('account.delete.message')} actions={actions} onDismiss={() => isPending || onDismiss()}>
+    <Dialog
+      title={t('account.delete.title')}
+      message={t('account.delete.message')}
+      actions={actions}
+      onDismiss={() => isPending || onDismiss()}
+    >
       {errorMessage && (
-        <IconText icon="alert-circle-outline" color="danger" role="alert">{t('account.delete.failed', { reason: errorMessage })}</IconText>
+        <IconText icon="alert-circle-outline" color="danger" role="alert">
+          {t('account.delete.failed', { reason: errorMessage })}
+        </IconText>
       )}
     </Dialog>
   )

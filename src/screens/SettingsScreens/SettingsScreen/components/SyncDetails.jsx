@@ -13,7 +13,11 @@ function describeCounts ({ status, summary, lastSyncedAt }, { clock, locale }, t
     status === 'failed' && t('sync.retryHint'),
     summary?.errorCount > 0 && t('sync.errorCount', { count: summary.errorCount }),
     summary?.pendingCount > 0 && t('sync.pendingCount', { count: summary.pendingCount }),
-    lastSyncedAt && t('sync.lastSynced', { day: formatRecentDay(lastSyncedAt, clock.getTime(), t), time: formatTimeOfDay(lastSyncedAt, locale) })
+    lastSyncedAt &&
+    t('sync.lastSynced', {
+      day: formatRecentDay(lastSyncedAt, clock.getTime(), t),
+      time: formatTimeOfDay(lastSyncedAt, locale)
+    })
   ].filter(Boolean)
 }
 
@@ -37,7 +41,9 @@ export function SyncDetails ({ areCountsHidden }) {
 
   return (
     <View style={styles.details}>
-      <IconText {...SYNC_STATUS_APPEARANCES[status]} variant="label" role="status">{t(`sync.status.${status}`)}</IconText>
+      <IconText {...SYNC_STATUS_APPEARANCES[status]} variant="label" role="status">
+        {t(`sync.status.${status}`)}
+      </IconText>
       {describeReasons(syncStatus, t).map(reason => <Text key={reason}>{reason}</Text>)}
       {countLines.length > 0 && <View>{countLines.map(line => <Text key={line} color="secondary">{line}</Text>)}</View>}
     </View>

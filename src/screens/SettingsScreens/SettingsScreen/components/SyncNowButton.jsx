@@ -10,5 +10,14 @@ export function SyncNowButton ({ variant }) {
   const dispatch = useDispatch()
   const isOnline = useSelector(selectIsOnline)
   const [handleSync, isSyncing] = useAction(() => dispatch(syncNow()))
-  return <Button variant={variant} icon="sync" label={t('sync.syncNow')} isLoading={isSyncing} disabled={!isOnline} onPress={handleSync} />
+  return (
+    <Button
+      variant={variant}
+      icon="sync"
+      label={t('sync.syncNow')}
+      isLoading={isSyncing}
+      disabled={!isOnline}
+      onPress={handleSync}
+    />
+  )
 }

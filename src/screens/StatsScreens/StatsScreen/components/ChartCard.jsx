@@ -37,10 +37,25 @@ export function ChartCard ({ metricStats: { metric, points }, selectedMetric, on
 
   return (
     <Card style={{ paddingBottom: useTheme().unit / 2 }}>
-      <Select isLabelHidden label={t('stats.chart.metric')} options={options} value={selectedMetric} onChange={onMetricChange} />
-      {points.length < MIN_SESSION_COUNT
-        ? <EmptyState icon="chart-line" title={t('stats.chart.emptyTitle')} message={t(`stats.metrics.${metric}.emptyMessage`)} />
-        : <>{summary}<TrendChart metric={metric} points={points} /></>}
+      <Select
+        isLabelHidden
+        label={t('stats.chart.metric')}
+        options={options}
+        value={selectedMetric}
+        onChange={onMetricChange}
+      />
+      {points.length < MIN_SESSION_COUNT ? (
+        <EmptyState
+          icon="chart-line"
+          title={t('stats.chart.emptyTitle')}
+          message={t(`stats.metrics.${metric}.emptyMessage`)}
+        />
+      ) : (
+        <>
+          {summary}
+          <TrendChart metric={metric} points={points} />
+        </>
+      )}
     </Card>
   )
 }

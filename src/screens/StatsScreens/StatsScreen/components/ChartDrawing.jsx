@@ -29,12 +29,20 @@ export const ChartDrawing = memo(function ChartDrawing ({ layout }) {
         </G>
       ))}
       <SvgText x={plotLeft} y={DATE_BASELINE} {...labelProps}>{formatAxisDate(points[0].date)}</SvgText>
-      <SvgText x={width} y={DATE_BASELINE} textAnchor="end" {...labelProps}>{formatAxisDate(points.at(-1).date)}</SvgText>
+      <SvgText x={width} y={DATE_BASELINE} textAnchor="end" {...labelProps}>
+        {formatAxisDate(points.at(-1).date)}
+      </SvgText>
 
       {isDense && <ChartMarkers points={points} isDense />}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {isDense && <Path d={createLinePath(linePoints)} stroke={colors.card} strokeWidth={8} />}
-        <Path testID="trend-line" d={createLinePath(trendPoints)} stroke={colors.secondary} strokeWidth={2} strokeDasharray="4 7" />
+        <Path
+          testID="trend-line"
+          d={createLinePath(trendPoints)}
+          stroke={colors.secondary}
+          strokeWidth={2}
+          strokeDasharray="4 7"
+        />
         <Path d={createLinePath(linePoints)} stroke={colors.highlight} strokeWidth={4} />
       </G>
       {!isDense && <ChartMarkers points={points} />}

@@ -7,9 +7,23 @@ import { IconText } from '../../../../ui/index.js'
 
 // Each outline is relative to the marker's center.
 const MARKERS = {
-  live: { icon: 'circle-medium', color: 'highlight', getOutline: r => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z` },
-  dry: { icon: 'rhombus-medium', color: 'text', scale: 1.5, getOutline: r => `m0 ${-r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z` },
-  offScale: { icon: 'triangle-small-up', color: 'danger', scale: 1.5, getOutline: r => `m0 ${-r}l${r} ${1.5 * r}h${-2 * r}z` }
+  live: {
+    icon: 'circle-medium',
+    color: 'highlight',
+    getOutline: r => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`
+  },
+  dry: {
+    icon: 'rhombus-medium',
+    color: 'text',
+    scale: 1.5,
+    getOutline: r => `m0 ${-r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`
+  },
+  offScale: {
+    icon: 'triangle-small-up',
+    color: 'danger',
+    scale: 1.5,
+    getOutline: r => `m0 ${-r}l${r} ${1.5 * r}h${-2 * r}z`
+  }
 }
 
 /** Returns `[[markerName, points]]` for the markers in use. Dry fire has its own marker only beside live fire. */
@@ -29,11 +43,20 @@ export function ChartMarkers ({ points, isDense }) {
     const { color, scale = 1, getOutline } = MARKERS[name]
     const createPath = ({ x, y }, radius) => `M${x.toFixed(1)} ${y.toFixed(1)}${getOutline(radius * scale)}`
     if (!isDense) {
-      return group.map(point => <Path key={point.sessionId} testID="chart-point" d={createPath(point, 6)} fill={colors[color]} />)
+      return group.map(point => (
+        <Path key={point.sessionId} testID="chart-point" d={createPath(point, 6)} fill={colors[color]} />
+      ))
     }
     // Each SVG element is a native view, so a dense chart draws all its markers of a kind as one path.
     const [radius, opacity] = name === 'offScale' ? [4, 1] : [denseRadius, 0.6]
-    return <Path key={name} d={group.map(point => createPath(point, radius)).join('')} fill={colors[color]} fillOpacity={opacity} />
+    return (
+      <Path
+        key={name}
+        d={group.map(point => createPath(point, radius)).join('')}
+        fill={colors[color]}
+        fillOpacity={opacity}
+      />
+    )
   })
 }
 
@@ -46,11 +69,23 @@ export function ChartLegend ({ points }) {
 
   return (
     <View style={styles.legend}>
-      {explainedNames.map(name => <IconText key={name} icon={MARKERS[name].icon} color={MARKERS[name].color}>{t(`stats.chart.${name}`)}</IconText>)}
+      {explainedNames.map(name => (
+        <IconText key={name} icon={MARKERS[name].icon} color={MARKERS[name].color}>
+          {t(`stats.chart.${name}`)}
+        </IconText>
+      ))}
     </View>
   )
 }
 
 function createStyles ({ unit }) {
-  return { legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: unit * 2, paddingVertical: unit / 2 } }
+  return {
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: unit * 2,
+      paddingVertical: unit / 2
+    }
+  }
 }

@@ -6,7 +6,9 @@ import { formatMetricValue } from '../statsText.js'
 export function ConsistencySection ({ metric, consistency }) {
   const { t } = useTranslation()
   if (!consistency || consistency.runCount < 2) return null
-  const [median, spread, min, max] = ['median', 'spread', 'lowerQuartile', 'upperQuartile'].map(name => formatMetricValue(metric, consistency[name]))
+  const [median, spread, min, max] = ['median', 'spread', 'lowerQuartile', 'upperQuartile'].map(name =>
+    formatMetricValue(metric, consistency[name])
+  )
 
   return (
     <>

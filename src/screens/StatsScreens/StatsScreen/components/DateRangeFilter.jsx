@@ -11,7 +11,10 @@ export function DateRangeFilter ({ range, onChange }) {
   const [isOpen, setIsOpen] = useState(false)
   const label = t('stats.dateRange.label')
   const isCustom = range.preset === 'custom'
-  const text = t(`stats.dateRange.descriptions.${range.preset}`, { firstDay: formatDate(range.firstDay), lastDay: formatDate(range.lastDay) })
+  const text = t(`stats.dateRange.descriptions.${range.preset}`, {
+    firstDay: formatDate(range.firstDay),
+    lastDay: formatDate(range.lastDay)
+  })
   const closeDialog = () => setIsOpen(false)
 
   function selectPreset (preset) {
@@ -20,23 +23,38 @@ export function DateRangeFilter ({ range, onChange }) {
   }
 
   // Moving one end past the other moves both, so the range is never inverted.
-  const setFirstDay = firstDay => onChange({ ...range, firstDay, lastDay: firstDay > range.lastDay ? firstDay : range.lastDay })
-  const setLastDay = lastDay => onChange({ ...range, lastDay, firstDay: lastDay < range.firstDay ? lastDay : range.firstDay })
+  const setFirstDay = firstDay =>
+    onChange({ ...range, firstDay, lastDay: firstDay > range.lastDay ? firstDay : range.lastDay })
+  const setLastDay = lastDay =>
+    onChange({ ...range, lastDay, firstDay: lastDay < range.firstDay ? lastDay : range.firstDay })
 
   return (
     <>
       <ValueBox text={text} icon="menu-down" aria-label={`${label}: ${text}`} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Dialog title={label} onDismiss={closeDialog} actions={<Button variant="primary" label={t('common.done')} onPress={closeDialog} />}>
+        <Dialog
+          title={label}
+          onDismiss={closeDialog}
+          actions={<Button variant="primary" label={t('common.done')} onPress={closeDialog} />}
+        >
           <View role="radiogroup" aria-label={label}>
             <TileGrid>
               {DATE_RANGE_PRESETS.map(preset => (
-                <Chip key={preset} label={t(`stats.dateRange.presets.${preset}`)} isSelected={preset === range.preset} onPress={() => selectPreset(preset)} />
+                <Chip
+                  key={preset}
+                  label={t(`stats.dateRange.presets.${preset}`)}
+                  isSelected={preset === range.preset}
+                  onPress={() => selectPreset(preset)}
+                />
               ))}
             </TileGrid>
           </View>
-          {isCustom && <DateField mode="date" label={t('stats.dateRange.from')} value={range.firstDay} onChange={setFirstDay} />}
-          {isCustom && <DateField mode="date" label={t('stats.dateRange.to')} value={range.lastDay} onChange={setLastDay} />}
+          {isCustom && (
+            <DateField mode="date" label={t('stats.dateRange.from')} value={range.firstDay} onChange={setFirstDay} />
+          )}
+          {isCustom && (
+            <DateField mode="date" label={t('stats.dateRange.to')} value={range.lastDay} onChange={setLastDay} />
+          )}
         </Dialog>
       )}
     </>

@@ -42,10 +42,18 @@ export function PersonalBestsSection ({ entries, firearms, isAllTime }) {
     <>
       <SectionTitle>{t(isAllTime ? 'stats.personalBests.title' : 'stats.personalBests.periodTitle')}</SectionTitle>
       {entries.slice(0, visibleCount).map(entry => (
-        <PersonalBestCard key={`${entry.mode} ${entry.firearmId} ${entry.drillKey}`} entry={entry} firearms={firearms} />
+        <PersonalBestCard
+          key={`${entry.mode} ${entry.firearmId} ${entry.drillKey}`}
+          entry={entry}
+          firearms={firearms}
+        />
       ))}
       {entries.length > visibleCount && (
-        <Button icon="chevron-down" label={t('stats.personalBests.showMore')} onPress={() => setVisibleCount(visibleCount * 2)} />
+        <Button
+          icon="chevron-down"
+          label={t('stats.personalBests.showMore')}
+          onPress={() => setVisibleCount(visibleCount * 2)}
+        />
       )}
     </>
   )

@@ -38,11 +38,17 @@ export function PracticeSection ({ stats: { parRunCount, parMadeCount }, volume:
       <SectionTitle>{t('stats.practice.title')}</SectionTitle>
       <TileGrid>
         <Tile label={t('stats.practice.days')} value={formatCount(dayCount)} />
-        {parRunCount > 0 && <Tile label={t('stats.practice.parMade')} value={formatPercentage(parMadeCount, parRunCount)} />}
+        {parRunCount > 0 && (
+          <Tile label={t('stats.practice.parMade')} value={formatPercentage(parMadeCount, parRunCount)} />
+        )}
       </TileGrid>
       {parRunCount > 0 && (
         <Text color="secondary">
-          {t('stats.practice.parRuns', { count: parRunCount, madeCount: formatCount(parMadeCount), runCount: formatCount(parRunCount) })}
+          {t('stats.practice.parRuns', {
+            count: parRunCount,
+            madeCount: formatCount(parMadeCount),
+            runCount: formatCount(parRunCount)
+          })}
         </Text>
       )}
       {liveRounds.length > 0 && <LiveRoundsCard liveRounds={liveRounds} firearms={firearms} />}

@@ -21,8 +21,16 @@ function PointRow ({ metric, point, onSelect }) {
 export function SessionChoiceDialog ({ points, onDismiss, ...rowProps }) {
   const { t } = useTranslation()
   return (
-    <Dialog title={t('stats.chart.chooseSession')} onDismiss={onDismiss} actions={<Button label={t('common.cancel')} onPress={onDismiss} />}>
-      <View>{points.map(point => <PointRow key={point.sessionId} point={point} {...rowProps} />)}</View>
+    <Dialog
+      title={t('stats.chart.chooseSession')}
+      onDismiss={onDismiss}
+      actions={<Button label={t('common.cancel')} onPress={onDismiss} />}
+    >
+      <View>
+        {points.map(point => (
+          <PointRow key={point.sessionId} point={point} {...rowProps} />
+        ))}
+      </View>
     </Dialog>
   )
 }

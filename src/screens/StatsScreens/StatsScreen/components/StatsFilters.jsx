@@ -9,9 +9,18 @@ import { DateRangeFilter } from './DateRangeFilter.jsx'
 
 export function ModeFilter ({ selection, updateSelection }) {
   const { t } = useTranslation()
-  const options = [...MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) })), { value: null, label: t('stats.filters.allModes') }]
+  const options = [
+    ...MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) })),
+    { value: null, label: t('stats.filters.allModes') }
+  ]
   return (
-    <SegmentedControl isLabelHidden label={t('stats.filters.mode')} options={options} value={selection.mode} onChange={mode => updateSelection({ mode })} />
+    <SegmentedControl
+      isLabelHidden
+      label={t('stats.filters.mode')}
+      options={options}
+      value={selection.mode}
+      onChange={mode => updateSelection({ mode })}
+    />
   )
 }
 

@@ -9,7 +9,12 @@ export function SummaryTiles ({ stats, isMixed }) {
     <>
       {isMixed && <IconText icon="set-all" color="secondary">{t('stats.mixed')}</IconText>}
       <TileGrid>
-        <Tile label={t('stats.bestFirstShot')} timeMs={stats.bestFirstShotMs} color="highlight" isEstimated={stats.isBestFirstShotEstimated} />
+        <Tile
+          label={t('stats.bestFirstShot')}
+          timeMs={stats.bestFirstShotMs}
+          color="highlight"
+          isEstimated={stats.isBestFirstShotEstimated}
+        />
         <Tile label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />
         <Tile label={t('stats.averageSplit')} timeMs={stats.averageSplitMs} />
         <Tile label={t('stats.runs')} value={formatCount(stats.runCount)} />

@@ -12,16 +12,23 @@ import { ChartDrawing } from './ChartDrawing.jsx'
 import { ChartLegend } from './ChartMarkers.jsx'
 import { SessionChoiceDialog } from './SessionChoiceDialog.jsx'
 
-/** The whole chart is one tap target: a tap opens the nearest point's session, or asks which if the finger covers several. */
+/**
+ * The whole chart is one tap target: a tap opens the nearest point's session, or asks which if the finger covers
+ * several.
+ */
 export function TrendChart ({ metric, points }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const viewRef = useRef(null)
   const [width, setWidth] = useState(0)
   const [tappedPoints, setTappedPoints] = useState(null)
-  const layout = useMemo(() => createChartLayout({ points, unitSize: isTimeMetric(metric) ? 1000 : 1, width }), [metric, points, width])
-  const [first, last] = [points[0], points.at(-1)]
-    .map(point => t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(point.date) }))
+  const layout = useMemo(
+    () => createChartLayout({ points, unitSize: isTimeMetric(metric) ? 1000 : 1, width }),
+    [metric, points, width]
+  )
+  const [first, last] = [points[0], points.at(-1)].map(point =>
+    t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(point.date) })
+  )
 
   function openSession ({ sessionId }) {
     setTappedPoints(null)
@@ -42,11 +49,22 @@ export function TrendChart ({ metric, points }) {
 
   return (
     <View ref={viewRef} collapsable={false} onLayout={handleLayout}>
-      <Touchable aria-label={t('stats.chart.label', { sessionCount: points.length, first, last })} onPress={handlePress} style={CHART_STYLE}>
+      <Touchable
+        aria-label={t('stats.chart.label', { sessionCount: points.length, first, last })}
+        onPress={handlePress}
+        style={CHART_STYLE}
+      >
         {width > 0 && <ChartDrawing layout={layout} />}
       </Touchable>
       <ChartLegend points={layout.points} />
-      {tappedPoints && <SessionChoiceDialog metric={metric} points={tappedPoints} onSelect={openSession} onDismiss={() => setTappedPoints(null)} />}
+      {tappedPoints && (
+        <SessionChoiceDialog
+          metric={metric}
+          points={tappedPoints}
+          onSelect={openSession}
+          onDismiss={() => setTappedPoints(null)}
+        />
+      )}
     </View>
   )
 }

@@ -3,7 +3,11 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { deleteCalibration, saveCalibration, useCalibratedSensitivityQuery } from '../../../../store/calibrations/index.js'
+import {
+  deleteCalibration,
+  saveCalibration,
+  useCalibratedSensitivityQuery
+} from '../../../../store/calibrations/index.js'
 import { openCalibration } from '../../../../store/timer/index.js'
 import { Button, EmptyState, Screen, Text, showToast } from '../../../../ui/index.js'
 import { LevelMeter } from '../../components/LevelMeter.jsx'
@@ -17,7 +21,10 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const [progress, setProgress] = useState(null)
-  const { controllerRef, level, isOpen, fault } = useMicrophoneController(openCalibration, useMemo(() => ({ onProgress: setProgress }), []))
+  const { controllerRef, level, isOpen, fault } = useMicrophoneController(
+    openCalibration,
+    useMemo(() => ({ onProgress: setProgress }), [])
+  )
   const { data: savedSensitivity = null } = useCalibratedSensitivityQuery(sessionId)
   const sensitivity = progress?.sensitivity ?? null
 
@@ -56,12 +63,18 @@ export function SessionCalibration ({ session: { id: sessionId, firearm, firearm
 
   return (
     <Screen title={t('calibration.title')} footer={footer}>
-      <Text color="secondary" align="center">{`${t(`common.modeLong.${mode}`)} · ${firearm?.name ?? t('common.noFirearm')}`}</Text>
+      <Text
+        color="secondary"
+        align="center"
+      >{`${t(`common.modeLong.${mode}`)} · ${firearm?.name ?? t('common.noFirearm')}`}
+      </Text>
       <LevelMeter level={level} sensitivity={progress ? sensitivity : savedSensitivity} />
       <MicrophoneNotice fault={fault} />
-      {progress
-        ? <CalibrationProgress progress={progress} mode={mode} />
-        : <EmptyState icon="waveform" title={t('calibration.heading')} message={t(`calibration.instructions.${mode}`)} />}
+      {progress ? (
+        <CalibrationProgress progress={progress} mode={mode} />
+      ) : (
+        <EmptyState icon="waveform" title={t('calibration.heading')} message={t(`calibration.instructions.${mode}`)} />
+      )}
     </Screen>
   )
 }

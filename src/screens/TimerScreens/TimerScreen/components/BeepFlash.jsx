@@ -1,5 +1,11 @@
 import { useEffect } from 'react'
-import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated'
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming
+} from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
 import { selectTimerPhase } from '../../../../store/timer/index.js'

@@ -10,7 +10,15 @@ import { useDeferredSelector } from '../useDeferredSelector.js'
 export const BackButton = memo(function BackButton ({ onStop }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  return <IconButton icon="arrow-left" label={t('common.back')} delayPressIn={0} onPressIn={onStop} onPress={navigation.goBack} />
+  return (
+    <IconButton
+      icon="arrow-left"
+      label={t('common.back')}
+      delayPressIn={0}
+      onPressIn={onStop}
+      onPress={navigation.goBack}
+    />
+  )
 })
 
 export const SetupButton = memo(function SetupButton ({ sessionId }) {

@@ -9,5 +9,9 @@ export function PersonalBest ({ runId, metric }) {
   const { currentData: bestMetrics = [] } = usePersonalBestsForRunQuery(runId)
   const names = bestMetrics.filter(name => !metric || name === metric).map(name => t(`timer.metric.${name}`))
   if (names.length === 0) return null
-  return <IconText role="status" icon="trophy" color="highlight" variant="label">{t('timer.personalBest', { metrics: names.join(', ') })}</IconText>
+  return (
+    <IconText role="status" icon="trophy" color="highlight" variant="label">
+      {t('timer.personalBest', { metrics: names.join(', ') })}
+    </IconText>
+  )
 }

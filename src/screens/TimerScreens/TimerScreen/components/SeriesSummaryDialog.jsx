@@ -22,13 +22,19 @@ export function SeriesSummaryDialog ({ runs, failure, setup: { repetitionCount, 
       actions={<Button variant="primary" label={t('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
-      {failure !== null && <IconText role="alert" icon="alert-circle-outline" color="danger">{t(`timer.failure.${failure}`)}</IconText>}
+      {failure !== null && (
+        <IconText role="alert" icon="alert-circle-outline" color="danger">
+          {t(`timer.failure.${failure}`)}
+        </IconText>
+      )}
       {summary.parRunCount > 0 && (
         <IconText icon="flag-checkered" variant="label">
           {t('timer.summary.parMade', { count: summary.parMadeCount, total: summary.parRunCount })}
         </IconText>
       )}
-      {metrics.map(metric => <PersonalBest key={metric} runId={summary[metric].bestRunId} metric={metric} />)}
+      {metrics.map(metric => (
+        <PersonalBest key={metric} runId={summary[metric].bestRunId} metric={metric} />
+      ))}
       {metrics.map(metric => (
         <TileGrid key={metric}>
           <Tile label={t(`timer.summary.best.${metric}`)} color="highlight" {...summary[metric].best} />

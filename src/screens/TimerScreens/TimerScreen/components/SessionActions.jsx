@@ -12,11 +12,18 @@ export const SessionActions = memo(function SessionActions ({ sessionId, lastRun
   const navigation = useNavigation()
   const handleDelete = useRunDeletion()
   // While the run on display is not in the list, `lastRun` is an earlier one.
-  const selectHasPendingSave = useCallback(state => selectPendingSaves(state).some(save => save.session.id === sessionId), [sessionId])
+  const selectHasPendingSave = useCallback(
+    state => selectPendingSaves(state).some(save => save.session.id === sessionId),
+    [sessionId]
+  )
   const hasPendingSave = useDeferredSelector(selectHasPendingSave)
   return (
     <ButtonRow>
-      <Button label={t('timer.deleteLastRun')} disabled={!lastRun || hasPendingSave} onPress={() => handleDelete(lastRun)} />
+      <Button
+        label={t('timer.deleteLastRun')}
+        disabled={!lastRun || hasPendingSave}
+        onPress={() => handleDelete(lastRun)}
+      />
       <Button label={t('timer.endSession')} onPress={() => navigation.popTo('SessionDetail', { sessionId })} />
     </ButtonRow>
   )

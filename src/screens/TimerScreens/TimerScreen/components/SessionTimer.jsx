@@ -11,7 +11,10 @@ import { TimerActions } from './TimerActions.jsx'
 import { TimerContent } from './TimerContent.jsx'
 import { useSensitivity } from '../useSensitivity.js'
 
-/** The Timer of a loaded session. Its parts select the run's state themselves, so that Start and shots do not render the screen. */
+/**
+ * The Timer of a loaded session. Its parts select the run's state themselves, so that Start and shots do not render the
+ * screen.
+ */
 export function SessionTimer ({ session, runs }) {
   const { t } = useTranslation()
   const listRef = useRef(null)
@@ -40,7 +43,15 @@ export function SessionTimer ({ session, runs }) {
         isScrollable={false}
         headerLeft={<BackButton onStop={handleStop} />}
         headerRight={<SetupButton sessionId={session.id} />}
-        footer={<TimerActions session={session} lastRun={runs.at(-1)} isReady={isOpen} onStart={handleStart} onStop={handleStop} />}
+        footer={(
+          <TimerActions
+            session={session}
+            lastRun={runs.at(-1)}
+            isReady={isOpen}
+            onStart={handleStart}
+            onStop={handleStop}
+          />
+        )}
       >
         <TimerContent listRef={listRef} session={session} runs={runs} level={level} microphoneFault={fault} />
       </Screen>

@@ -23,22 +23,33 @@ function RestCountdown ({ endTimeMs }) {
 }
 
 /** The line above the time: the session's set-up when idle, and otherwise what the Timer is doing. */
-export const StatusLine = memo(function StatusLine ({ session: { mode, setup, firearm }, phase, parMs, restEndTimeMs }) {
+export const StatusLine = memo(function StatusLine ({
+  session: { mode, setup, firearm },
+  phase,
+  parMs,
+  restEndTimeMs
+}) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const shotModeText = t(setup.isParOnly && setup.parMs !== null ? 'setup.parOnly' : `common.shotMode.${setup.shotMode}`)
+  const shotModeText = t(
+    setup.isParOnly && setup.parMs !== null ? 'setup.parOnly' : `common.shotMode.${setup.shotMode}`
+  )
   const description = [t(`common.mode.${mode}`), shotModeText, firearm?.name].filter(Boolean).join(' · ')
-  const activity = [t(phase === 'standby' ? 'timer.standby' : 'timer.running'), describeSetup({ parMs }, t)].filter(Boolean).join(' · ')
+  const activity = [t(phase === 'standby' ? 'timer.standby' : 'timer.running'), describeSetup({ parMs }, t)]
+    .filter(Boolean)
+    .join(' · ')
 
   return (
     <View style={styles.line}>
-      {phase === 'idle'
-        ? <Text color="secondary" align="center" numberOfLines={1}>{description}</Text>
-        : (
-            <Text variant="title" color="highlight" align="center">
-              {phase === 'resting' ? <RestCountdown endTimeMs={restEndTimeMs} /> : activity}
-            </Text>
-          )}
+      {phase === 'idle' ? (
+        <Text color="secondary" align="center" numberOfLines={1}>
+          {description}
+        </Text>
+      ) : (
+        <Text variant="title" color="highlight" align="center">
+          {phase === 'resting' ? <RestCountdown endTimeMs={restEndTimeMs} /> : activity}
+        </Text>
+      )}
     </View>
   )
 })

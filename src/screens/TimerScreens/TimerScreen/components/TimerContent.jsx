@@ -32,8 +32,11 @@ export const TimerContent = memo(function TimerContent ({ listRef, session, runs
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const newestFirstRuns = useMemo(() => [...runs].reverse(), [runs])
-  const renderRun = ({ item, index }) =>
-    <InertDuringRun><RunRow run={item} isParOnly={session.setup.isParOnly} isHighlighted={index === 0} /></InertDuringRun>
+  const renderRun = ({ item, index }) => (
+    <InertDuringRun>
+      <RunRow run={item} isParOnly={session.setup.isParOnly} isHighlighted={index === 0} />
+    </InertDuringRun>
+  )
 
   return (
     <FlashList
@@ -46,12 +49,20 @@ export const TimerContent = memo(function TimerContent ({ listRef, session, runs
       ListHeaderComponent={(
         <View style={styles.header}>
           <MicrophoneNotice fault={microphoneFault} />
-          <HiddenDuringRun><UnsavedRunsNotice /></HiddenDuringRun>
+          <HiddenDuringRun>
+            <UnsavedRunsNotice />
+          </HiddenDuringRun>
           <TimerDisplay session={session} lastSavedRun={runs.at(-1)} />
           <SensitivitySlider session={session} level={level} />
         </View>
       )}
-      ListEmptyComponent={<HiddenDuringRun><Text color="secondary" align="center" style={styles.empty}>{t('timer.noRuns')}</Text></HiddenDuringRun>}
+      ListEmptyComponent={(
+        <HiddenDuringRun>
+          <Text color="secondary" align="center" style={styles.empty}>
+            {t('timer.noRuns')}
+          </Text>
+        </HiddenDuringRun>
+      )}
     />
   )
 })

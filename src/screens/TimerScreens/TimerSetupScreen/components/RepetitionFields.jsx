@@ -11,7 +11,8 @@ const PAR_STEP_INCREMENT_MS = 10
 export function RepetitionFields ({ setup, onChange }) {
   const { t } = useTranslation()
   const countProps = { value: setup.repetitionCount, onChange: repetitionCount => onChange({ repetitionCount }) }
-  const formatParStep = stepMs => stepMs === 0 ? t('common.off') : `${stepMs > 0 ? '+' : '−'}${formatSeconds(Math.abs(stepMs))}`
+  const formatParStep = stepMs =>
+    stepMs === 0 ? t('common.off') : `${stepMs > 0 ? '+' : '−'}${formatSeconds(Math.abs(stepMs))}`
 
   return (
     <>

@@ -25,8 +25,13 @@ export function SetupFields ({ session, children }) {
         {...bindField('shotMode')}
       />
       <View>
-        <ParField value={setup.parMs} onChange={parMs => changeSetup({ parMs, isParOnly: setup.isParOnly && parMs !== null })} />
-        {setup.parMs !== null && <SwitchRow label={t('setup.parOnly')} description={t('setup.parOnlyHint')} {...bindField('isParOnly')} />}
+        <ParField
+          value={setup.parMs}
+          onChange={parMs => changeSetup({ parMs, isParOnly: setup.isParOnly && parMs !== null })}
+        />
+        {setup.parMs !== null && (
+          <SwitchRow label={t('setup.parOnly')} description={t('setup.parOnlyHint')} {...bindField('isParOnly')} />
+        )}
       </View>
 
       <RepetitionFields setup={setup} onChange={changeSetup} />

@@ -26,25 +26,39 @@ export function ColumnsStep ({ flow }) {
   )
 
   return (
-    <StepScreen flow={flow} title={t('transfer.columns.title')} error={missingColumnCode ? { code: missingColumnCode } : flow.error} actions={continueButton}>
+    <StepScreen
+      flow={flow}
+      title={t('transfer.columns.title')}
+      error={missingColumnCode ? { code: missingColumnCode } : flow.error}
+      actions={continueButton}
+    >
       <Text color="secondary">
-        {duplicateHeader ? t('transfer.errors.duplicateColumn', { column: duplicateHeader }) : t('transfer.columns.message')}
+        {duplicateHeader
+          ? t('transfer.errors.duplicateColumn', { column: duplicateHeader })
+          : t('transfer.columns.message')}
       </Text>
-      {columnKeys.map((key, columnIndex) => COLUMNS_BY_KEY[key]?.isAssignable !== false && (
-        <Card key={columnIndex}>
-          <Text variant="label" numberOfLines={2}>{getColumnName(table, columnIndex, t)}</Text>
-          <Text color="secondary" numberOfLines={1}>
-            {t('transfer.columns.samples', { samples: [...new Set(getSampleCells(table, columnIndex))].slice(0, SAMPLE_COUNT).join(' · ') || '–' })}
-          </Text>
-          <Select
-            isLabelHidden
-            label={getColumnName(table, columnIndex, t)}
-            options={options}
-            value={key}
-            onChange={nextKey => setColumnKeys(assignColumn(columnKeys, columnIndex, nextKey))}
-          />
-        </Card>
-      ))}
+      {columnKeys.map(
+        (key, columnIndex) =>
+          COLUMNS_BY_KEY[key]?.isAssignable !== false && (
+            <Card key={columnIndex}>
+              <Text variant="label" numberOfLines={2}>
+                {getColumnName(table, columnIndex, t)}
+              </Text>
+              <Text color="secondary" numberOfLines={1}>
+                {t('transfer.columns.samples', {
+                  samples: [...new Set(getSampleCells(table, columnIndex))].slice(0, SAMPLE_COUNT).join(' · ') || '–'
+                })}
+              </Text>
+              <Select
+                isLabelHidden
+                label={getColumnName(table, columnIndex, t)}
+                options={options}
+                value={key}
+                onChange={nextKey => setColumnKeys(assignColumn(columnKeys, columnIndex, nextKey))}
+              />
+            </Card>
+          )
+      )}
     </StepScreen>
   )
 }

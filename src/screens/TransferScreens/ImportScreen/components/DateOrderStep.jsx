@@ -21,7 +21,11 @@ export function DateOrderStep ({ flow }) {
 
   return (
     <StepScreen flow={flow} title={t('transfer.dateOrder.title')} actions={actions}>
-      <EmptyState icon="calendar-question" title={t('transfer.dateOrder.question', { value })} message={t('transfer.dateOrder.message', { row })} />
+      <EmptyState
+        icon="calendar-question"
+        title={t('transfer.dateOrder.question', { value })}
+        message={t('transfer.dateOrder.message', { row })}
+      />
     </StepScreen>
   )
 }

@@ -7,7 +7,11 @@ export function ImportingStep ({ flow }) {
   const { t } = useTranslation()
   return (
     <StepScreen flow={flow}>
-      <EmptyState icon="tray-arrow-down" title={t('transfer.import.runningTitle')} message={t('transfer.import.runningMessage')} />
+      <EmptyState
+        icon="tray-arrow-down"
+        title={t('transfer.import.runningTitle')}
+        message={t('transfer.import.runningMessage')}
+      />
     </StepScreen>
   )
 }

@@ -15,8 +15,13 @@ const CHOICES = {
 
 function describeColumns (table, columnKeys, t) {
   const names = columnKeys.flatMap((key, columnIndex) =>
-    !key && (table.headers[columnIndex] || getSampleCells(table, columnIndex).length > 0) ? [getColumnName(table, columnIndex, t)] : [])
-  return names.length > 0 ? t('transfer.columns.skipped', { names: names.join(', ') }) : t('transfer.columns.allMatched')
+    !key && (table.headers[columnIndex] || getSampleCells(table, columnIndex).length > 0)
+      ? [getColumnName(table, columnIndex, t)]
+      : []
+  )
+  return names.length > 0
+    ? t('transfer.columns.skipped', { names: names.join(', ') })
+    : t('transfer.columns.allMatched')
 }
 
 /** The choices that change how the file is read: defaults for missing values, the columns and the date order. */
@@ -40,7 +45,11 @@ export function PreviewOptions ({ flow }) {
       ))}
       <View>
         {defaultedKeys.includes('drillType') && (
-          <ListRow title={t('transfer.defaults.drillType')} subtitle={defaults.drillType} onPress={() => setIsDrillDialogOpen(true)} />
+          <ListRow
+            title={t('transfer.defaults.drillType')}
+            subtitle={defaults.drillType}
+            onPress={() => setIsDrillDialogOpen(true)}
+          />
         )}
         <ListRow
           title={t('transfer.columns.title')}
@@ -48,11 +57,19 @@ export function PreviewOptions ({ flow }) {
           onPress={() => flow.showStep('columns')}
         />
         {Boolean(dateOrder) && (
-          <ListRow title={t('transfer.dateOrder.title')} subtitle={t(`transfer.dateOrder.${dateOrder}`)} onPress={() => flow.showStep('dateOrder')} />
+          <ListRow
+            title={t('transfer.dateOrder.title')}
+            subtitle={t(`transfer.dateOrder.${dateOrder}`)}
+            onPress={() => flow.showStep('dateOrder')}
+          />
         )}
       </View>
       {isDrillDialogOpen && (
-        <DefaultDrillDialog drillType={defaults.drillType} onSave={changeDefaults} onDismiss={() => setIsDrillDialogOpen(false)} />
+        <DefaultDrillDialog
+          drillType={defaults.drillType}
+          onSave={changeDefaults}
+          onDismiss={() => setIsDrillDialogOpen(false)}
+        />
       )}
     </>
   )

@@ -14,7 +14,13 @@ const CONTENT_POSITION_OPTIONS = { disabled: true }
 
 function RowError ({ error: { row, code, details } }) {
   const { t } = useTranslation()
-  return <ListRow title={t('transfer.preview.row', { row })} subtitle={t(`transfer.errors.${code}`, details)} color="danger" />
+  return (
+    <ListRow
+      title={t('transfer.preview.row', { row })}
+      subtitle={t(`transfer.errors.${code}`, details)}
+      color="danger"
+    />
+  )
 }
 
 const renderRowError = ({ item }) => <RowError error={item} />
@@ -23,11 +29,21 @@ export function PreviewStep ({ flow }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { sessions, errors, summary: { runCount, sessionCount } } = flow.preview
-  const importLabel = t(runCount > 0 ? 'transfer.preview.importRuns' : 'transfer.preview.importSessions', { count: runCount || sessionCount })
+  const importLabel = t(runCount > 0 ? 'transfer.preview.importRuns' : 'transfer.preview.importSessions', {
+    count: runCount || sessionCount
+  })
 
-  const action = sessionCount > 0
-    ? <Button variant="primary" icon="tray-arrow-down" label={importLabel} onPress={flow.startImport} />
-    : <Button variant="primary" icon="folder-open-outline" label={t('transfer.import.chooseAnother')} onPress={flow.chooseFile} />
+  const action =
+    sessionCount > 0 ? (
+      <Button variant="primary" icon="tray-arrow-down" label={importLabel} onPress={flow.startImport} />
+    ) : (
+      <Button
+        variant="primary"
+        icon="folder-open-outline"
+        label={t('transfer.import.chooseAnother')}
+        onPress={flow.chooseFile}
+      />
+    )
 
   const header = (
     <View style={styles.header}>
@@ -40,7 +56,12 @@ export function PreviewStep ({ flow }) {
 
   return (
     <StepScreen flow={flow} title={t('transfer.preview.title')} isScrollable={false} actions={action}>
-      <FlashList data={errors} renderItem={renderRowError} ListHeaderComponent={header} maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS} />
+      <FlashList
+        data={errors}
+        renderItem={renderRowError}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      />
     </StepScreen>
   )
 }

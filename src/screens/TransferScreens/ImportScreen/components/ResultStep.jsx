@@ -23,7 +23,11 @@ export function ResultStep ({ flow }) {
         title={t('transfer.result.title', { count: runCount })}
         message={t('transfer.result.message', { count: sessionCount })}
       >
-        {errorCount > 0 && <IconText icon="alert-circle-outline" color="danger">{t('transfer.result.errorCount', { count: errorCount })}</IconText>}
+        {errorCount > 0 && (
+          <IconText icon="alert-circle-outline" color="danger">
+            {t('transfer.result.errorCount', { count: errorCount })}
+          </IconText>
+        )}
       </EmptyState>
     </StepScreen>
   )

@@ -10,7 +10,12 @@ export function SampleRun ({ sessions }) {
   if (!session) return null
 
   const [run] = session.runs
-  const details = [formatDate(session.timeMs), session.drillType, session.firearmName ?? t('common.noFirearm'), t(`common.mode.${session.mode}`)]
+  const details = [
+    formatDate(session.timeMs),
+    session.drillType,
+    session.firearmName ?? t('common.noFirearm'),
+    t(`common.mode.${session.mode}`)
+  ]
   return (
     <>
       <SectionTitle>{t('transfer.preview.sampleTitle', { row: run.rowNumber })}</SectionTitle>
