@@ -1,7 +1,7 @@
 import { LIMITS } from '@beepmark/protocol'
 
 import { clampNumber } from '../tools/numbers.js'
-import { DEFAULT_LATENCY_MS } from './runEngine.js'
+import { DEFAULT_LATENCY_MS } from './timeZero.js'
 
 /** Returns the par of the 0-based repetition `repetitionIndex`, or null if `setup` has none. */
 export function getRepetitionParMs ({ parMs, parStepMs }, repetitionIndex) {
