@@ -36,6 +36,8 @@ export const ERROR_STATUSES = {
 /** The push status of each `code` that a push result's `error` can carry. */
 export const ITEM_ERROR_STATUSES = {
   invalid_item: 'rejected',
+  // The payload lacks a required field, and no stored record supplies it.
+  incomplete_record: 'rejected',
   quota_exceeded: 'rejected',
   parent_unknown: 'retry',
   parent_deleted: 'retry'
@@ -114,13 +116,22 @@ export const pushResultSchema = z.object({
 
 export const pushResponseSchema = z.object({ results: z.array(pushResultSchema), serverTime: timestampSchema })
 
+// A client receives any other entity only by naming it, since it could not read one that it does not know.
+const DEFAULT_PULL_ENTITIES = 'firearm,drill,session,run,photo'
+
 export const pullQuerySchema = z.object({
-  since: z
-    .string()
-    .max(64)
-    .optional()
-    .describe("The previous page's nextSince, in any ISO 8601 form. Omit it to read from the start.")
+  since: z.string().max(64).optional()
+    .describe("The previous page's nextSince, in any ISO 8601 form. Omit it to read from the start."),
+  limit: z.coerce.number().int().min(1).default(LIMITS.pullRecordCount)
+    .describe(`The maximum number of changes in the page. Greater values count as ${LIMITS.pullRecordCount}.`),
+  entities: z.string().regex(/^[\w,]{1,256}$/).default(DEFAULT_PULL_ENTITIES)
+    .describe('The entities to read, separated by commas. Unknown names are ignored.')
 })
+
+/** The path and query that pull a page of every entity. */
+export function buildPullPath ({ since = INITIAL_SINCE, limit = LIMITS.pullRecordCount } = {}) {
+  return `/sync/pull?since=${encodeURIComponent(since)}&limit=${limit}&entities=${ENTITIES.join()}`
+}
 
 export const pullResponseSchema = z.object({
   // Each element is validated separately with changeSchema.

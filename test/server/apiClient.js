@@ -1,4 +1,4 @@
-import { INITIAL_SINCE, PHOTO_CONTENT_TYPE } from '@beepmark/protocol'
+import { buildPullPath, PHOTO_CONTENT_TYPE } from '@beepmark/protocol'
 
 /** Sends `json` or a raw `body`. Returns `{ status, headers, body }`, where body is parsed JSON or a Buffer. */
 export async function sendRequest (method, url, { accessToken, json, body, headers } = {}) {
@@ -32,8 +32,7 @@ export function sendPhoto (uploadUrl, body) {
 export function createApiClient (baseUrl, credentials) {
   const { accessToken } = credentials
 
-  const pullPage = (since = INITIAL_SINCE) =>
-    requestJson('GET', `${baseUrl}/sync/pull?${new URLSearchParams({ since })}`, { accessToken })
+  const pullPage = (since, limit) => requestJson('GET', baseUrl + buildPullPath({ since, limit }), { accessToken })
 
   function requestUploadUrl ({ id, sessionId }) {
     const json = { photoId: id, sessionId, contentType: PHOTO_CONTENT_TYPE }

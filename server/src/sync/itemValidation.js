@@ -26,7 +26,11 @@ export function parseItem (input) {
 /** Returns `{ record }` or `{ error }`. Unknown fields are dropped. */
 export function parseRecord (entity, fields) {
   const { data, error } = COMPILED_RECORD_SCHEMAS[entity].safeParse(fields)
-  return data ? { record: Object.assign(data, { deleted: false }) } : { error: describeError(error, 'payload') }
+  if (data) return { record: Object.assign(data, { deleted: false }) }
+  const missingField = error.issues.map(issue => issue.path[0]).find(field => !(field in fields))
+  if (!missingField) return { error: describeError(error, 'payload') }
+  const message = `payload.${missingField}: Required, because the ${entity} is unknown or deleted; send all fields.`
+  return { error: { code: 'incomplete_record', message } }
 }
 
 function describeError ({ issues: [issue] }, rootName) {

@@ -4,11 +4,8 @@ import { parseCursor } from './cursor.js'
 import { buildRecordSql, buildTimestampSql } from './recordSql.js'
 import { TABLES } from './tables.js'
 
-// 500 of the largest records are 6 MB, which a slow link cannot transfer within the app's 15 s timeout.
+// 500 of the largest records exceed 6 MB, which a slow link cannot transfer within the app's 15 s timeout.
 const MAX_PAGE_BYTE_COUNT = 1024 * 1024
-
-// One row past the page tells whether more follow.
-const ORDER_AND_LIMIT = `ORDER BY changed_at LIMIT ${LIMITS.pullRecordCount + 1}`
 
 const buildBranchSql = table => `(
   SELECT changed_at, (SELECT to_json(change)::text FROM (SELECT
@@ -18,22 +15,27 @@ const buildBranchSql = table => `(
     ${buildRecordSql(table)} AS payload,
     ${buildTimestampSql('updated_at')} AS "updatedAt"
   ) change) AS change_json
-  FROM ${table.name} WHERE user_id = $1 AND changed_at > $2 ${ORDER_AND_LIMIT}
+  FROM ${table.name} WHERE user_id = $1 AND changed_at > $2 AND '${table.entity}' = ANY($3)
+  ORDER BY changed_at LIMIT $4
 )`
 
 // One statement, so that every table is read from the same snapshot.
 // An empty page is one row without a change.
 const PAGE_SQL = `
   SELECT epoch, ${buildTimestampSql('now()')} AS server_time, ${buildTimestampSql('changed_at')} AS cursor, change_json
-  FROM sync_state LEFT JOIN (${Object.values(TABLES).map(buildBranchSql).join(' UNION ALL ')} ${ORDER_AND_LIMIT}) page ON true
+  FROM sync_state LEFT JOIN (
+    ${Object.values(TABLES).map(buildBranchSql).join(' UNION ALL ')} ORDER BY changed_at LIMIT $4
+  ) page ON true
   ORDER BY changed_at
 `
 
 /** Returns the response body as JSON text. PostgreSQL serializes the changes, which are never parsed here. */
-export async function pullChanges ({ database }, userId, since) {
-  const { rows } = await database.query(PAGE_SQL, [userId, parseCursor(since)])
+export async function pullChanges ({ database }, userId, { since, limit, entities }) {
+  const maxRowCount = Math.min(limit, LIMITS.pullRecordCount)
+  // One row past the page determines hasMore.
+  const { rows } = await database.query(PAGE_SQL, [userId, parseCursor(since), entities, maxRowCount + 1])
   const changeRows = rows.filter(row => row.change_json)
-  const pageRows = selectPageRows(changeRows)
+  const pageRows = truncateToByteLimit(changeRows.slice(0, maxRowCount))
 
   const metadataJson = JSON.stringify({
     nextSince: pageRows.at(-1)?.cursor ?? since,
@@ -44,12 +46,12 @@ export async function pullChanges ({ database }, userId, since) {
   return `{"changes":[${pageRows.map(row => row.change_json).join()}],${metadataJson.slice(1)}`
 }
 
-function selectPageRows (rows) {
+function truncateToByteLimit (rows) {
   const pageRows = []
   let byteCount = 0
   for (const row of rows) {
     byteCount += Buffer.byteLength(row.change_json)
-    if (pageRows.length === LIMITS.pullRecordCount || byteCount > MAX_PAGE_BYTE_COUNT) break
+    if (byteCount > MAX_PAGE_BYTE_COUNT) break
     pageRows.push(row)
   }
   return pageRows

@@ -4,7 +4,9 @@ import { after, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 
-import { changeSchema, INITIAL_SINCE, LIMITS, pullResponseSchema, SERVER_RECORD_SCHEMAS } from '@beepmark/protocol'
+import {
+  buildPullPath, changeSchema, INITIAL_SINCE, LIMITS, pullResponseSchema, SERVER_RECORD_SCHEMAS
+} from '@beepmark/protocol'
 
 import {
   assertError, assertPush, buildDelete, buildLinkedUpserts, buildUpsert, createApiClient, getTimestamp, startTestServer
@@ -22,7 +24,7 @@ test('changes match the protocol, and an empty page returns since unchanged', as
 
   await assertPush(client, [...Object.values(buildLinkedUpserts()), buildDelete(buildUpsert('drill'), getTimestamp(1))])
   const page = await client.pullPage()
-  assert.equal(page.changes.length, 6)
+  assert.equal(page.changes.length, 7)
   for (const change of page.changes) {
     assert.deepEqual(changeSchema.parse(change), change)
     assert.deepEqual(SERVER_RECORD_SCHEMAS[change.entity].parse(change.payload), change.payload)
@@ -88,7 +90,7 @@ test('changed_at advances 1 ms per row when the database clock has stepped back'
   await assertPush(client, Object.values(buildLinkedUpserts()))
   await assertPush(client, [buildUpsert('drill'), buildUpsert('drill')])
   const page = await client.pullPage(cursor)
-  assert.deepEqual([page.changes.length, page.nextSince], [7, '2999-01-01T00:00:00.007Z'])
+  assert.deepEqual([page.changes.length, page.nextSince], [8, '2999-01-01T00:00:00.008Z'])
 })
 
 test('pages hold at most 500 records across entities, with none repeated or skipped', async () => {
@@ -107,13 +109,41 @@ test('pages hold at most 500 records across entities, with none repeated or skip
   assert.deepEqual(listIds([...firstPage.changes, ...secondPage.changes]), listIds(batches.flat()))
 })
 
+test('limit sets the page size, up to 500, and may change between pages', async () => {
+  const client = await server.createClient()
+  const items = Array.from({ length: 100 }, () => Object.values(buildLinkedUpserts())).flat()
+  await assertPush(client, items)
+
+  const pages = []
+  for (const limit of [1, 1000, 62, 37]) pages.push(await client.pullPage(pages.at(-1)?.nextSince, limit))
+  assert.deepEqual(
+    pages.map(page => [page.changes.length, page.hasMore]),
+    [[1, true], [500, true], [62, true], [37, false]]
+  )
+  assert.deepEqual(listIds(pages.flatMap(page => page.changes)).sort(), listIds(items).sort())
+  for (const query of ['limit=0', 'limit=1.5', 'limit=all', 'entities=%00'])
+    assertError(await client.sendRequest('GET', `/sync/pull?${query}`), 'invalid_request')
+})
+
+test('pull and push responses are compressed as Accept-Encoding allows', async () => {
+  const client = await server.createClient()
+  const items = Object.values(buildLinkedUpserts())
+  for (const [acceptedEncoding, expectedEncoding] of [['gzip', 'gzip'], ['br', 'br'], ['identity', null]]) {
+    const headers = { 'accept-encoding': acceptedEncoding }
+    const push = await client.sendRequest('POST', '/sync/push', { headers, json: items })
+    const pull = await client.sendRequest('GET', buildPullPath(), { headers })
+    for (const response of [push, pull]) assert.equal(response.headers.get('content-encoding'), expectedEncoding)
+    assert.deepEqual([listIds(push.body.results), listIds(pull.body.changes)], [listIds(items), listIds(items)])
+  }
+})
+
 test('a page of large records ends near 1 MB, so that a slow link can finish it', async () => {
   const client = await server.createClient()
   const items = Array.from({ length: 120 }, () => buildUpsert('session', { notes: '的'.repeat(LIMITS.notesLength) }))
   await assertPush(client, items)
 
-  const { headers, body } = await client.sendRequest('GET', '/sync/pull')
-  assert.ok(body.hasMore && Number(headers.get('content-length')) < 1_100_000)
+  const page = await client.pullPage()
+  assert.ok(page.hasMore && Buffer.byteLength(JSON.stringify(page)) < 1_100_000)
   assert.deepEqual(listIds(await client.pullChanges()), listIds(items))
 })
 
@@ -165,6 +195,6 @@ test('a reader that pulls while four writers push through two server processes m
     isWriting = false
   })
   await Promise.all([writers, runReader()])
-  assert.equal(pushedIds.length, 4400)
+  assert.equal(pushedIds.length, 5280)
   assert.deepEqual(pulledIds.sort(), pushedIds.sort())
 })

@@ -108,7 +108,7 @@ test('UUIDs are lowercased, so that letter case never makes a second record', as
   assert.deepEqual(result.record, { ...run.payload, deleted: false })
 })
 
-test('duplicate ids collapse to the newest valid item, wherever it stands', async () => {
+test('duplicate ids collapse to the newest valid item, at any index', async () => {
   const firearm = buildUpsert('firearm')
   const edits = [
     [1, 'First'],
@@ -167,6 +167,40 @@ test('an omitted field keeps its stored value, and only null clears one', async 
     { ...run.payload, sensitivity: null, updatedAt, deleted: false }
   ])
 })
+
+const PARTIAL_PAYLOADS = {
+  firearm: { division: 'Open' },
+  drill: { parMs: 1500 },
+  routine: { breakMs: 30_000 },
+  session: { notes: 'Windy' },
+  run: { reportedPoints: 20 },
+  photo: { width: 100 }
+}
+
+for (const entity of ENTITIES) {
+  const buildPatch = (item, second) => ({ ...item, payload: PARTIAL_PAYLOADS[entity], updatedAt: getTimestamp(second) })
+
+  test(`a partial ${entity} payload changes only its fields`, async () => {
+    const items = buildLinkedUpserts()
+    await assertPush(client, Object.values(items))
+    const [{ record }] = await assertPush(client, [buildPatch(items[entity], 1)])
+
+    const { payload } = buildEdit(items[entity], getTimestamp(1), { ...PARTIAL_PAYLOADS[entity], deleted: false })
+    assert.deepEqual([record, (await pullRecords()).at(-1)], [payload, payload])
+  })
+
+  test(`a partial payload for an unknown or deleted ${entity} gives incomplete_record`, async () => {
+    const session = buildUpsert('session')
+    const item = buildUpsert(entity, { sessionId: session.entityId })
+    const [, unknownResult] = await assertPush(client, [session, buildPatch(item, 1)], ['applied', 'rejected'])
+    await assertPush(client, [buildDelete(item, getTimestamp(2))])
+    await assertPush(client, [buildPatch(item, 1)], ['stale'])
+    const [deletedResult] = await assertPush(client, [buildPatch(item, 3)], ['rejected'])
+
+    for (const { error } of [unknownResult, deletedResult]) assert.equal(error.code, 'incomplete_record')
+    await assertPush(client, [buildEdit(item, getTimestamp(3), PARTIAL_PAYLOADS[entity])])
+  })
+}
 
 test('null empties optional text and lists, and is rejected for a required field', async () => {
   const session = buildUpsert('session', { location: 'Bay 3', notes: 'Windy' })

@@ -11,6 +11,7 @@ import {
   RECORD_SCHEMAS,
   SERVER_RECORD_SCHEMAS
 } from '@beepmark/protocol'
+import compress from '@fastify/compress'
 import { z } from 'zod'
 
 import { pullChanges } from './pullChanges.js'
@@ -26,6 +27,9 @@ const resultSchema = pushResultSchema.extend({ record: z.union(Object.values(SER
 const pullChangeSchema = describeChange(entity => SERVER_RECORD_SCHEMAS[entity])
 
 export async function registerSyncRoutes (server, { services }) {
+  // Registered in this plugin only, so that no response with a token is compressed.
+  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false })
+
   server.post('/sync/push', {
     bodyLimit: LIMITS.pushByteCount,
     schema: { summary: 'Store changed records', body: pushRequestSchema },
@@ -46,7 +50,9 @@ export async function registerSyncRoutes (server, { services }) {
       documentedSchema: { response: { 200: pullResponseSchema.extend({ changes: z.array(pullChangeSchema) }) } }
     }
   }, async (request, reply) => {
-    const body = await pullChanges(services, request.device.userId, request.query.since || INITIAL_SINCE)
+    const { since, limit, entities } = request.query
+    const query = { since: since || INITIAL_SINCE, limit, entities: entities.split(',') }
+    const body = await pullChanges(services, request.device.userId, query)
     return reply.type(JSON_CONTENT_TYPE).send(body)
   })
 }
