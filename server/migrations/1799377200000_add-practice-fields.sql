@@ -24,7 +24,8 @@ ALTER TABLE drills ADD COLUMN course jsonb;
 ALTER TABLE sessions
   ADD COLUMN utc_offset_minutes smallint,
   ADD COLUMN is_guest boolean DEFAULT false,
-  ADD COLUMN course jsonb;
+  ADD COLUMN course jsonb,
+  ADD COLUMN drill_snapshot jsonb;
 
 CREATE TYPE par_result AS ENUM ('made', 'missed');
 

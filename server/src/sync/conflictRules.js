@@ -20,7 +20,12 @@ export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions
   const { record, error } = parseRecord(item.entity, fields)
   if (error) return { error }
   const parentError = checkParent(TABLES[item.entity].parent, record, previous, versions)
-  return parentError ? { error: parentError } : { record }
+  if (parentError) return { error: parentError }
+  if (item.entity === 'run' && !('distance' in fields)) {
+    const { distance, distanceUnit } = versions.session.get(record.sessionId).record.setup
+    Object.assign(record, { distance, distanceUnit })
+  }
+  return { record }
 }
 
 export function resolveDelete (item, { stored, isNewer }, { serverTime, referencedIds }) {
