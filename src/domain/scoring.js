@@ -10,10 +10,11 @@ const POINTS_BY_POWER_FACTOR = {
   minor: { ...COMMON_POINTS, charlie: 3, delta: 1 }
 }
 
-/** Comstock points after penalties, never below zero. */
-export function getPoints (score) {
+/** Points after penalties, never below zero. `addedProceduralCount` is not part of `score`. */
+export function getPoints (score, addedProceduralCount = 0) {
   const points = POINTS_BY_POWER_FACTOR[score.powerFactor]
-  return Math.max(0, HIT_TYPES.reduce((sum, hitType) => sum + score[hitType] * points[hitType], 0))
+  const scoredPoints = HIT_TYPES.reduce((sum, hitType) => sum + score[hitType] * points[hitType], 0)
+  return Math.max(0, scoredPoints + addedProceduralCount * points.procedural)
 }
 
 /** Points divided by the time to two decimals, or null if the run has no score or no time. */

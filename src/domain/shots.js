@@ -30,7 +30,7 @@ export function applyShots (run, shots) {
 }
 
 /** Names the interval of a drill that ends at `shotIndex`: 'draw', 'reload', 'transition' or 'split'. */
-export function getDrillIntervalType ({ reloadShots, transitionShots }, shotIndex) {
+export function getDrillIntervalType ({ reloadShots = [], transitionShots = [] }, shotIndex) {
   if (shotIndex === 0) return 'draw'
   if (reloadShots.includes(shotIndex + 1)) return 'reload'
   return transitionShots.includes(shotIndex + 1) ? 'transition' : 'split'

@@ -1,11 +1,10 @@
-import { least, mean } from 'd3-array'
+import { greatest, groups, least, mean } from 'd3-array'
 
-import { getParResult } from '../domain/scoring.js'
-import { getCountedShots, getShotCountDifference } from '../domain/shots.js'
+import { annotateRuns } from '../domain/runResult.js'
 
-function summarizeField (runs, fieldName) {
-  const getTimeMs = run => run[fieldName]
-  const bestRun = least(runs, getTimeMs)
+function summarizeMetric (runs, metric, bestCandidates) {
+  const getTimeMs = run => run.result.metrics[metric]
+  const bestRun = least(bestCandidates, getTimeMs) ?? least(runs, getTimeMs)
   if (!bestRun) return null
   return {
     bestRunId: bestRun.id,
@@ -14,19 +13,34 @@ function summarizeField (runs, fieldName) {
   }
 }
 
+/** The runs with a total of the most frequent shot count above 1. */
+function selectComparableRuns (runs) {
+  const totalRuns = runs.filter(({ result }) => result.metrics.total !== null && result.comparison.shotCount > 1)
+  const runGroups = groups(totalRuns, run => run.result.comparison.shotCount)
+  return (
+    greatest(runGroups, ([countA, runsA], [countB, runsB]) => runsA.length - runsB.length || countA - countB)?.[1] ??
+    []
+  )
+}
+
 /**
- * Summarizes a series of repetitions. `firstShot` is null without a timed run, and `total` without a full multi-shot
- * run.
+ * Summarizes a series of repetitions, oldest first. `parRunCount` includes the short and the unheard ones, and a
+ * par-only one once its result is reported. `firstShot` and `total` are null without a value.
  */
-export function summarizeSeries (runs) {
-  const timedRuns = runs.filter(run => run.status === 'complete')
-  const multiShotRuns = timedRuns.filter(run => getCountedShots(run).length > 1 && getShotCountDifference(run) >= 0)
-  const parResults = timedRuns.map(getParResult).filter(Boolean)
+export function summarizeSeries (seriesRuns) {
+  const runs = annotateRuns(seriesRuns).filter(run => run.result.kind !== 'aborted')
+  const countRuns = predicate => runs.filter(predicate).length
+  const countKind = kind => countRuns(run => run.result.kind === kind)
+  const firstShotRuns = runs.filter(run => run.result.metrics.firstShot !== null)
+  const totalRuns = selectComparableRuns(runs)
   return {
-    finishedCount: runs.filter(run => run.status !== 'aborted').length,
-    parRunCount: parResults.length,
-    parMadeCount: parResults.filter(result => result.isMade).length,
-    firstShot: summarizeField(timedRuns, 'firstShotMs'),
-    total: summarizeField(multiShotRuns, 'totalMs')
+    finishedCount: countRuns(run => run.result.attempt.isLastString),
+    shortCount: countKind('short'),
+    unheardCount: countKind('noShots'),
+    parOnlyCount: countKind('parOnly'),
+    parRunCount: countRuns(({ parMs, result }) => result.par || (parMs && result.kind === 'noShots')),
+    parMadeCount: countRuns(run => run.result.par?.isMade),
+    firstShot: summarizeMetric(firstShotRuns, 'firstShot', firstShotRuns),
+    total: summarizeMetric(totalRuns, 'total', totalRuns.filter(run => run.result.isBestEligible))
   }
 }

@@ -5,6 +5,11 @@ export function toCentiseconds (timeMs) {
   return Math.round(timeMs / 10)
 }
 
+/** The displayed value of `timeMs`, in milliseconds: 1245 gives 1250. */
+export function roundToCentiseconds (timeMs) {
+  return Math.round(timeMs / 10) * 10
+}
+
 /** Formats a time as seconds with two decimals: 1245 gives '1.25'. */
 export function formatSeconds (timeMs) {
   return (toCentiseconds(timeMs) / 100).toFixed(2)

@@ -1,13 +1,13 @@
 import { toByteArray } from 'base64-js'
 
 import { isMinorOnlyDivision } from '../../domain/firearms.js'
+import { annotateRuns } from '../../domain/runResult.js'
 import { defineQuery } from '../db/index.js'
 import { getSession } from '../sessions/index.js'
 
-/** A session's runs, oldest first, each with its 1-based `number`. */
+/** A session's runs, oldest first, each with its 1-based `number` and its `result`. */
 export async function getSessionRuns (database, sessionId) {
-  const runs = await database.findRecords('run', 'sessionId = ? ORDER BY beepAt, id', [sessionId])
-  return runs.map((run, index) => ({ ...run, number: index + 1 }))
+  return annotateRuns(await database.findRecords('run', 'sessionId = ? ORDER BY beepAt, id', [sessionId]))
 }
 
 /** The run with its `number` in the session, or null if it is missing or deleted. */

@@ -1,7 +1,8 @@
 import { createCodedError } from '../../../tools/errors.js'
+import { getRunResult } from '../../../domain/runResult.js'
 import { applyShots, getCountedShots } from '../../../domain/shots.js'
 import { toCentiseconds } from '../../../tools/time.js'
-import { runTransaction } from '../../db/index.js'
+import { createPlaceholders, runTransaction } from '../../db/index.js'
 
 /**
  * Adds `shot`, or merges it over the shot with its id. Rejects with code 'duplicate_shot_time' if another counted shot
@@ -26,3 +27,20 @@ export const setShotRemoved = (runId, shotId, removed) => saveShot(runId, { id: 
 /** A null `score` removes the run's score. */
 export const setRunScore = (runId, score) =>
   runTransaction(transaction => transaction.saveRecord('run', { id: runId, score }))
+
+/**
+ * Records that the shooter made `madeCount` of the par-only repetitions among `runIds`; null withdraws the answer.
+ * Which ones is unknown, so the longest pars count as made.
+ */
+export const reportParMadeCount = (runIds, madeCount) => runTransaction(async transaction => {
+  const clause = `id IN (${createPlaceholders(runIds)}) ORDER BY parMs DESC, beepAt, id`
+  const runs = (await transaction.findRecords('run', clause, runIds)).filter(
+    run => getRunResult(run).kind === 'parOnly'
+  )
+  for (const [index, run] of runs.entries()) {
+    const parResult = index < madeCount ? 'made' : 'missed'
+    const reportedParResult = madeCount === null ? null : parResult
+    if (reportedParResult !== run.reportedParResult)
+      await transaction.saveRecord('run', { id: run.id, reportedParResult })
+  }
+})
