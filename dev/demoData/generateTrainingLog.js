@@ -60,7 +60,7 @@ export function generateTrainingLog ({
       const sessionTimeMs = startTimeMs + sessionIndex * SESSION_INTERVAL_MS
       const date = new Date(sessionTimeMs).toISOString()
       const runCount = random.getInteger(minRunCount, maxRunCount)
-      const drillSetup = createDrillSetup({}, findDrillByName(BUILT_IN_DRILLS, drillType))
+      const drillSetup = createDrillSetup(findDrillByName(BUILT_IN_DRILLS, drillType))
       const isParOnly = hasParOnlySessions && drillType === day.parOnlyDrillType
       const session = sessionSchema.parse({
         id: random.createId(),

@@ -1,8 +1,15 @@
-import { timerSetupSchema } from '@beepmark/protocol'
+import { courseSchema, timerSetupSchema } from '@beepmark/protocol'
 
 import { getDrillKey } from './drillNames.js'
 
-const DRILL_DEFAULTS = { reloadShots: [], transitionShots: [], distance: 7, distanceUnit: 'yd', repetitionCount: 1 }
+const DRILL_DEFAULTS = {
+  reloadShots: [],
+  transitionShots: [],
+  distance: 7,
+  distanceUnit: 'yd',
+  repetitionCount: 1,
+  course: null
+}
 
 /** The classic drills. `builtInKey` names the description in the language resources. Pars suit a club shooter. */
 export const BUILT_IN_DRILLS = [
@@ -30,7 +37,8 @@ export const BUILT_IN_DRILLS = [
     expectedShotCount: 6,
     transitionShots: [2, 3, 4, 5, 6],
     distance: 10,
-    parMs: 5000
+    parMs: 5000,
+    course: courseSchema.parse({ steelCount: 6 })
   }
 ].map(drill => ({ ...DRILL_DEFAULTS, ...drill }))
 
@@ -45,19 +53,49 @@ export function getDrillStructure (drill) {
   return { expectedShotCount, reloadShots, transitionShots }
 }
 
-/**
- * A set-up that labels shots as `drill` does but has no par or repetitions. Only the shooter's preferences carry over
- * from `setup`.
- */
-export function createPlainSetup ({ shotMode, restMs, minFirstShotMs, isFlashEnabled }, drill = null) {
-  return timerSetupSchema.parse({ shotMode, restMs, minFirstShotMs, isFlashEnabled, ...getDrillStructure(drill) })
+/** A set-up that labels shots as `drill` does but has no par or repetitions. */
+export function createPlainSetup (setup, drill = null) {
+  return timerSetupSchema.parse(getDrillStructure(drill))
 }
 
-/** The set-up that picking `drill` fills in. */
-export function createDrillSetup (setup, drill) {
-  return timerSetupSchema.parse({
-    ...createPlainSetup(setup),
-    ...drill,
-    shotMode: drill.expectedShotCount === 1 ? 'single' : 'multi'
-  })
+/** The set-up of a drill that has never been run. */
+export function createDrillSetup (drill) {
+  return timerSetupSchema.parse({ ...drill, shotMode: drill?.expectedShotCount === 1 ? 'single' : 'multi' })
+}
+
+// Each entry is [drill fields, set-up fields]: an edit of one of the former resets all of the latter.
+const RESET_RULES = [
+  [['expectedShotCount'], ['shotMode']],
+  [['parMs'], ['parMs']],
+  [['distance', 'distanceUnit'], ['distance', 'distanceUnit']],
+  [['repetitionCount'], ['repetitionCount']]
+]
+
+/** The set-up fields of `drill` that were edited after `session` started. */
+function getEditedSetupFields (drill, { drillSnapshot, createdAt }) {
+  const isEdited = name => drillSnapshot ? drill[name] !== drillSnapshot[name] : drill.updatedAt > createdAt
+  const drillSetup = createDrillSetup(drill)
+  const fieldNames = RESET_RULES.flatMap(([drillNames, setupNames]) => drillNames.some(isEdited) ? setupNames : [])
+  return Object.fromEntries(fieldNames.map(name => [name, drillSetup[name]]))
+}
+
+/** A session's `setup`, `course` and `drillSnapshot` for running `drill`, which may be null, with `setup`. */
+export function createDrillFields (drill, setup) {
+  const structure = drill && getDrillStructure(drill)
+  return {
+    setup: { ...setup, ...structure, isParOnly: setup.isParOnly && setup.parMs !== null },
+    course: drill?.course ?? null,
+    drillSnapshot: drill && { id: null, ...drill }
+  }
+}
+
+/**
+ * As createDrillFields, with the set-up of `previousSession`: the drill's latest session in the same mode, or null.
+ * A field of the drill that has been edited since replaces the remembered value.
+ */
+export function createRememberedFields (drill, previousSession) {
+  const isDrillDeleted = !drill && Boolean(previousSession?.drillSnapshot)
+  if (!previousSession || isDrillDeleted) return createDrillFields(drill, createDrillSetup(drill))
+  if (!drill) return { ...createDrillFields(null, previousSession.setup), course: previousSession.course }
+  return createDrillFields(drill, { ...previousSession.setup, ...getEditedSetupFields(drill, previousSession) })
 }

@@ -13,3 +13,19 @@ export function describeSetup ({ expectedShotCount, distance, distanceUnit, parM
 export function getDrillDescription (drill, t) {
   return drill.builtInKey ? t(`drills.descriptions.${drill.builtInKey}`) : drill.description
 }
+
+/** Summarizes a routine's step: '10 × 2.20 s', or '5 runs' without a par. */
+export function describeStep ({ setup: { repetitionCount: count, parMs } }, t) {
+  return parMs ? t('routines.stepValue', { count, seconds: formatSeconds(parMs) }) : t('common.runCount', { count })
+}
+
+/** Lists the options of `setup` that leave shots uncounted. It is empty if there are none. */
+export function describeLimits ({ shotMode, expectedShotCount, minFirstShotMs, isAutoStopEnabled, isParOnly }, t) {
+  if (isParOnly) return t('setup.parOnly')
+  const hasAutoStop = shotMode === 'multi' && isAutoStopEnabled && expectedShotCount
+  return [
+    shotMode === 'single' && expectedShotCount !== 1 && t('common.shotMode.single'),
+    minFirstShotMs && t('setup.minFirstShotValue', { seconds: formatSeconds(minFirstShotMs) }),
+    hasAutoStop && t('setup.autoStopValue', { count: expectedShotCount })
+  ].filter(Boolean).join(' · ')
+}

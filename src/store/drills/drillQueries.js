@@ -12,3 +12,4 @@ export async function findDrill (database, name) {
 }
 
 export const useDrillsQuery = defineQuery('drills', getDrills)
+export const useDrillQuery = defineQuery('drill', findDrill)

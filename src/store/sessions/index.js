@@ -1,4 +1,7 @@
+export * from './actions/continueSession.js'
 export * from './actions/editSession.js'
+export { discardProvisionalSession } from './actions/provisionalSession.js'
 export * from './actions/startSession.js'
 export * from './sessionFilter.js'
 export * from './sessionQueries.js'
+export * from './templateQueries.js'

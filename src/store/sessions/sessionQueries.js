@@ -1,9 +1,7 @@
-import { timerSetupSchema } from '@beepmark/protocol'
-
-import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
+import { getMaxSessionDate } from '../../domain/sessionDay.js'
 import { defineQuery } from '../db/index.js'
 
-export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
+export const HAS_RUNS_SQL = 'EXISTS (SELECT 1 FROM runs WHERE runs.sessionId = sessions.id AND runs.deleted = 0)'
 
 async function attachFirearm (database, session) {
   return session ? { ...session, firearm: await database.getRecord('firearm', session.firearmId) } : null
@@ -14,32 +12,22 @@ export async function getSession (database, sessionId) {
   return attachFirearm(database, await database.getRecord('session', sessionId))
 }
 
-export async function getLatestSession (database, condition = '1') {
-  const [session] = await database.findRecords('session', `${condition} ORDER BY date DESC, id DESC LIMIT 1`)
+/** `{ runCount, lastBeepAt }` of a session; `lastBeepAt` is null without runs. */
+export async function getRunActivity (database, sessionId) {
+  const sql = 'SELECT COUNT(*) AS runCount, MAX(beepAt) AS lastBeepAt FROM runs WHERE sessionId = ? AND deleted = 0'
+  return (await database.query(sql, [sessionId]))[0]
+}
+
+/** The latest session that matches `condition`, with its `firearm`. Guest and future-dated sessions are excluded. */
+export async function getLatestSession (database, nowMs, condition = '1', parameters = []) {
+  const clause = `(${condition}) AND isGuest = 0 AND date <= ? ORDER BY date DESC, id DESC LIMIT 1`
+  const [session] = await database.findRecords('session', clause, [...parameters, getMaxSessionDate(nowMs)])
   return attachFirearm(database, session)
 }
 
 /** The latest session that has runs, so that one opened by mistake does not replace it; else the latest session. */
-export async function getLastPracticedSession (database) {
-  return (
-    (await getLatestSession(database, 'EXISTS (SELECT 1 FROM sessionTotals WHERE sessionId = sessions.id)')) ??
-    getLatestSession(database)
-  )
-}
-
-/** What Quick Start reuses: the set-up of the session last started on this device, else of the latest session. */
-export async function getQuickStartTemplate (database) {
-  const session =
-    (await getSession(database, database.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId)) ??
-    (await getLatestSession(database))
-  const firearm = session?.firearm?.archived === false ? session.firearm : null
-  return {
-    firearm,
-    firearmId: firearm?.id ?? null,
-    drillType: session?.drillType ?? DEFAULT_DRILL_TYPE,
-    mode: session?.mode ?? 'live',
-    setup: session?.setup ?? timerSetupSchema.parse({})
-  }
+export async function getLastPracticedSession (database, nowMs) {
+  return (await getLatestSession(database, nowMs, HAS_RUNS_SQL)) ?? getLatestSession(database, nowMs)
 }
 
 /** The locations of the latest sessions, most recent first. */
@@ -55,14 +43,16 @@ export function getDrillNames (database) {
     SELECT drillKey, drillType, date AS lastDate FROM sessions WHERE rowid IN (
       WITH RECURSIVE drillKeys (currentKey) AS (
         SELECT '' UNION ALL
-        SELECT (SELECT MIN(drillKey) FROM sessions WHERE deleted = 0 AND drillKey > currentKey) FROM drillKeys WHERE currentKey IS NOT NULL
+        SELECT (SELECT MIN(drillKey) FROM sessions WHERE deleted = 0 AND drillKey > currentKey)
+        FROM drillKeys WHERE currentKey IS NOT NULL
       )
-      SELECT (SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY date DESC LIMIT 1) FROM drillKeys
+      SELECT (SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY date DESC LIMIT 1)
+      FROM drillKeys
     ) ORDER BY date DESC`)
 }
 
 export const useSessionQuery = defineQuery('session', getSession)
-export const useLastSessionQuery = defineQuery('lastSession', getLastPracticedSession)
-export const useQuickStartTemplateQuery = defineQuery('quickStartTemplate', getQuickStartTemplate)
+export const useLastSessionQuery = defineQuery('lastSession', (database, argument, context) =>
+  getLastPracticedSession(database, context?.platform.clock.getTime() ?? Date.now()))
 export const useRecentLocationsQuery = defineQuery('recentLocations', getRecentLocations)
 export const useDrillNamesQuery = defineQuery('drillNames', getDrillNames)

@@ -58,14 +58,14 @@ describe('Quick Start', () => {
   })
 
   it("replaces Home's last session only once it has a run", async () => {
-    const { database, dispatch, saveRecord } = await createTestStore()
+    const { database, dispatch, platform, saveRecord } = await createTestStore()
     const session = await saveRecord('session', buildSession())
     await saveRecord('run', buildRun({ sessionId: session.id }))
     const quickSession = await dispatch(startQuickSession())
-    expect((await getLastPracticedSession(database)).id).toBe(session.id)
+    expect((await getLastPracticedSession(database, platform.clock.getTime())).id).toBe(session.id)
 
     await saveRecord('run', buildRun({ sessionId: quickSession.id }))
-    expect((await getLastPracticedSession(database)).id).toBe(quickSession.id)
+    expect((await getLastPracticedSession(database, platform.clock.getTime())).id).toBe(quickSession.id)
   })
 
   it('leaves out a firearm that has been archived', async () => {
@@ -106,7 +106,7 @@ describe('editing a session', () => {
   })
 })
 
-it('queues the deletes of the runs and photos before that of their session, and leaves other sessions alone', async () => {
+it('queues the deletes of the runs and photos before that of their session, and deletes no others', async () => {
   const { database, dispatch, saveRecord } = await createTestStore()
   const [session, otherSession] = [
     await saveRecord('session', buildSession()),

@@ -52,7 +52,7 @@ function NewSessionForm ({ template, drills, navigation, route }) {
   const nextDrillValues = initialValues && { drillType: '', setup: createPlainSetup(template.setup), ...initialValues }
   const pickedDrillValues = pickedDrill && {
     drillType: pickedDrill.name,
-    setup: createDrillSetup(template.setup, pickedDrill)
+    setup: createDrillSetup(pickedDrill)
   }
   const date = new Date(clock.getTime()).toISOString()
 
@@ -80,7 +80,7 @@ function NewSessionForm ({ template, drills, navigation, route }) {
 
   function applyDrill (drill) {
     form.setValue('drillType', drill.name, { shouldDirty: true, shouldValidate: true })
-    setSetup(createDrillSetup(setup, drill))
+    setSetup(createDrillSetup(drill))
   }
 
   const applyPickedDrill = useEffectEvent(applyDrill)

@@ -2,6 +2,7 @@ import { getDrillKey } from '../../../domain/drillNames.js'
 import { getDrillStructure } from '../../../domain/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { findDrill } from '../../drills/index.js'
+import { clearProvisionalMark } from './provisionalSession.js'
 
 /**
  * Saves the caller's copy of `session` if a pull has deleted it meanwhile, so that a new run or photo stays visible.
@@ -32,6 +33,7 @@ async function applyDrill (transaction, session, drillType) {
 export const updateSession = (sessionId, changes) => runTransaction(async transaction => {
   const session = await transaction.getRecord('session', sessionId)
   if (!session) return null
+  clearProvisionalMark(transaction, sessionId)
   const isDrillChanged = getDrillKey(changes.drillType ?? session.drillType) !== getDrillKey(session.drillType)
   const drillSetup = isDrillChanged ? await applyDrill(transaction, session, changes.drillType) : {}
   return transaction.saveRecord('session', {

@@ -1,35 +1,82 @@
-import { isSameDay } from 'date-fns/isSameDay'
-
+import { getDrillKey } from '../../../domain/drillNames.js'
+import { createDateFields, isSessionToday } from '../../../domain/sessionDay.js'
 import { runTransaction } from '../../db/index.js'
-import { LAST_QUICK_START_PROPERTY, getLatestSession, getQuickStartTemplate } from '../sessionQueries.js'
+import { getLatestSession, getRunActivity } from '../sessionQueries.js'
+import {
+  LAST_QUICK_START_PROPERTY,
+  getLastUsedSession,
+  getQuickStartTemplate,
+  getRememberedFields,
+  getSessionTemplate
+} from '../templateQueries.js'
+import { PROVISIONAL_SESSION_PROPERTY, deleteUnusedProvisionalSession } from './provisionalSession.js'
 
-async function saveStartedSession (transaction, fields) {
-  const session = await transaction.saveRecord('session', fields)
-  transaction.setProperty(LAST_QUICK_START_PROPERTY, { sessionId: session.id })
+/** Makes `session` the one that Quick Start repeats, unless it is a guest's. */
+export function markSessionUsed (transaction, session, nowMs) {
+  if (session.isGuest) return
+  transaction.setProperty(LAST_QUICK_START_PROPERTY, { sessionId: session.id, usedAt: new Date(nowMs).toISOString() })
+}
+
+/** Creates a provisional session from `template`, at the location of today's latest session in the same mode. */
+export async function insertProvisionalSession (transaction, template, nowMs) {
+  const { firearmId, drillType, mode, setup, course, drillSnapshot, isGuest } = template
+  const latestSession = await getLatestSession(transaction, nowMs, 'mode = ?', [mode])
+  const location = latestSession && isSessionToday(latestSession, nowMs) ? latestSession.location : ''
+  await deleteUnusedProvisionalSession(transaction)
+  const session = await transaction.saveRecord('session', {
+    firearmId, drillType, mode, setup, course, drillSnapshot, isGuest, location, ...createDateFields(nowMs)
+  })
+  transaction.setProperty(PROVISIONAL_SESSION_PROPERTY, session.id)
   return session
 }
 
-async function isSessionReusable (transaction, session, template) {
-  if (['drillType', 'mode', 'firearmId'].some(name => session[name] !== template[name])) return false
-  const runs = await transaction.findRecords('run', 'sessionId = ? LIMIT 1', [session.id])
-  return runs.length === 0
+/** Creates a session. `fields.date` defaults to now, and `fields.setup` overrides the drill's remembered set-up. */
+export const startSession = fields => runTransaction(async (transaction, { platform }) => {
+  const nowMs = platform.clock.getTime()
+  await deleteUnusedProvisionalSession(transaction)
+  const rememberedFields = await getRememberedFields(transaction, fields, nowMs)
+  const session = await transaction.saveRecord('session', {
+    ...rememberedFields,
+    ...fields,
+    ...createDateFields(fields.date ?? nowMs),
+    setup: { ...rememberedFields.setup, ...fields.setup }
+  })
+  markSessionUsed(transaction, session, nowMs)
+  return session
+})
+
+/** The session with `sessionId` if this device started it, it is today's and it has no runs; else null. */
+async function findReusableSession (transaction, sessionId, nowMs) {
+  const localSessionIds = [
+    transaction.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId,
+    transaction.getProperty(PROVISIONAL_SESSION_PROPERTY)
+  ]
+  // Another device may delete its own empty session at any time.
+  if (!sessionId || !localSessionIds.includes(sessionId)) return null
+  const session = await transaction.getRecord('session', sessionId)
+  const isReusable = isSessionToday(session, nowMs) && (await getRunActivity(transaction, sessionId)).runCount === 0
+  return isReusable ? session : null
 }
 
-/** Creates a session and makes it the template for Quick Start. */
-export const startSession = fields => runTransaction(transaction => saveStartedSession(transaction, fields))
-
-/**
- * Returns today's latest session if it has no runs and the template's drill, mode and firearm, else a new session from
- * the template.
- */
+/** Repeats the last used session with the current version of its drill. */
 export const startQuickSession = () => runTransaction(async (transaction, { platform }) => {
-  const now = new Date(platform.clock.getTime())
-  const [template, latestSession] = await Promise.all([
-    getQuickStartTemplate(transaction),
-    getLatestSession(transaction)
-  ])
-  const todaySession = latestSession && isSameDay(latestSession.date, now) ? latestSession : null
-  if (todaySession && await isSessionReusable(transaction, todaySession, template)) return todaySession
-  const location = todaySession?.mode === template.mode ? todaySession.location : ''
-  return saveStartedSession(transaction, { ...template, location, date: now.toISOString() })
+  const nowMs = platform.clock.getTime()
+  const template = await getQuickStartTemplate(transaction, nowMs)
+  const reusableSession = await findReusableSession(transaction, template.sourceSessionId, nowMs)
+  return reusableSession
+    ? transaction.saveRecord('session', { ...template, id: reusableSession.id })
+    : insertProvisionalSession(transaction, template, nowMs)
+})
+
+/** Starts `drillType` with its remembered set-up. `mode` and `firearmId` default to those of its latest session. */
+export const startDrill = ({ drillType, mode, firearmId }) => runTransaction(async (transaction, { platform }) => {
+  const nowMs = platform.clock.getTime()
+  const parameters = [getDrillKey(drillType), mode ?? null]
+  const session =
+    (await getLatestSession(transaction, nowMs, 'drillKey = ? AND mode = IFNULL(?, mode)', parameters)) ??
+    (await getLastUsedSession(transaction, nowMs))
+  const template = await getSessionTemplate(transaction, { session, drillType, mode: mode ?? undefined }, nowMs)
+  const firearm = await transaction.getRecord('firearm', firearmId)
+  const firearmFields = firearm?.archived === false && { firearmId }
+  return insertProvisionalSession(transaction, { ...template, ...firearmFields }, nowMs)
 })

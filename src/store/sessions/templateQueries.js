@@ -1,0 +1,73 @@
+// A template holds the fields that a new session inherits from earlier ones.
+import { DEFAULT_DRILL_TYPE, getDrillKey } from '../../domain/drillNames.js'
+import { createRememberedFields } from '../../domain/drills.js'
+import { isSessionToday } from '../../domain/sessionDay.js'
+import { defineQuery } from '../db/index.js'
+import { findDrill } from '../drills/index.js'
+import { getLastPracticedSession, getLatestSession, getRunActivity, getSession } from './sessionQueries.js'
+
+/** `{ sessionId, usedAt }` of the session that this device last started or timed. Schema version 1 has no `usedAt`. */
+export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
+
+const IS_NOT_IMPORTED_SQL = "NOT EXISTS (SELECT 1 FROM runs WHERE sessionId = sessions.id AND source = 'import')"
+
+/** The flash suits the hearing protection of a mode, not a drill, so it carries over from one drill to the next. */
+export async function inheritFlashOption (database, { setup, mode }, nowMs) {
+  const session = await getLatestSession(database, nowMs, 'mode = ?', [mode])
+  return { ...setup, isFlashEnabled: session?.setup.isFlashEnabled ?? false }
+}
+
+/** The `setup`, `course` and `drillSnapshot` with which the drill named `drillType` starts in `mode`. */
+export async function getRememberedFields (database, { drillType, mode }, nowMs) {
+  const condition = `drillKey = ? AND mode = ? AND ${IS_NOT_IMPORTED_SQL}`
+  const [drill, previousSession] = await Promise.all([
+    findDrill(database, drillType),
+    getLatestSession(database, nowMs, condition, [getDrillKey(drillType), mode])
+  ])
+  const fields = createRememberedFields(drill, previousSession)
+  return { ...fields, setup: await inheritFlashOption(database, { setup: fields.setup, mode }, nowMs) }
+}
+
+/** The session last started or timed on this device, unless a later one has runs. An empty one lasts for its day. */
+export async function getLastUsedSession (database, nowMs) {
+  const lastUse = database.getProperty(LAST_QUICK_START_PROPERTY)
+  const [usedSession, practicedSession] = await Promise.all([
+    getSession(database, lastUse?.sessionId),
+    getLastPracticedSession(database, nowMs)
+  ])
+  if (!usedSession || usedSession.isGuest) return practicedSession
+  const usedAt = lastUse.usedAt ?? usedSession.date
+  if (practicedSession && practicedSession.date > usedAt) return practicedSession
+  const isCurrent =
+    isSessionToday({ date: usedAt }, nowMs) || (await getRunActivity(database, usedSession.id)).runCount > 0
+  return isCurrent ? usedSession : practicedSession
+}
+
+/** The template that repeats `session`, which may be null, with `drillType`. An archived firearm is left out. */
+export async function getSessionTemplate (database, { session, drillType, mode = session?.mode ?? 'live' }, nowMs) {
+  const firearm = session?.firearm?.archived === false ? session.firearm : null
+  const rememberedFields = await getRememberedFields(database, { drillType, mode }, nowMs)
+  return { firearm, firearmId: firearm?.id ?? null, drillType, mode, ...rememberedFields }
+}
+
+/** The present name of the drill of `session`. It is DEFAULT_DRILL_TYPE once that drill is deleted. */
+async function getCurrentDrillType (database, { drillType, drillSnapshot }) {
+  if (!drillSnapshot?.id) return drillType
+  const drill = (await database.getRecord('drill', drillSnapshot.id)) ?? (await findDrill(database, drillType))
+  return drill?.name ?? DEFAULT_DRILL_TYPE
+}
+
+/** The template of Quick Start, with the id of the session that it repeats as `sourceSessionId`. */
+export async function getQuickStartTemplate (database, nowMs) {
+  const session = await getLastUsedSession(database, nowMs)
+  const drillType = session ? await getCurrentDrillType(database, session) : DEFAULT_DRILL_TYPE
+  return { ...await getSessionTemplate(database, { session, drillType }, nowMs), sourceSessionId: session?.id ?? null }
+}
+
+export const loadRememberedFields = drillAndMode => (dispatch, getState, { databaseManager, platform }) =>
+  getRememberedFields(databaseManager.getDatabase(), drillAndMode, platform.clock.getTime())
+
+export const useQuickStartTemplateQuery = defineQuery('quickStartTemplate', (database, argument, context) =>
+  getQuickStartTemplate(database, context?.platform.clock.getTime() ?? Date.now()))
+export const useRememberedFieldsQuery = defineQuery('rememberedFields', (database, drillAndMode, context) =>
+  getRememberedFields(database, drillAndMode, context?.platform.clock.getTime() ?? Date.now()))
