@@ -57,11 +57,11 @@ async function getCurrentDrillType (database, { drillType, drillSnapshot }) {
   return drill?.name ?? DEFAULT_DRILL_TYPE
 }
 
-/** The template of Quick Start, with the id of the session that it repeats as `sourceSessionId`. */
+/** The template of Quick Start, with the session that it repeats, or null, as `sourceSession`. */
 export async function getQuickStartTemplate (database, nowMs) {
   const session = await getLastUsedSession(database, nowMs)
   const drillType = session ? await getCurrentDrillType(database, session) : DEFAULT_DRILL_TYPE
-  return { ...await getSessionTemplate(database, { session, drillType }, nowMs), sourceSessionId: session?.id ?? null }
+  return { ...await getSessionTemplate(database, { session, drillType }, nowMs), sourceSession: session }
 }
 
 export const loadRememberedFields = drillAndMode => (dispatch, getState, { databaseManager, platform }) =>

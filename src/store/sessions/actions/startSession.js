@@ -45,27 +45,15 @@ export const startSession = fields => runTransaction(async (transaction, { platf
   return session
 })
 
-/** The session with `sessionId` if this device started it, it is today's and it has no runs; else null. */
-async function findReusableSession (transaction, sessionId, nowMs) {
-  const localSessionIds = [
-    transaction.getProperty(LAST_QUICK_START_PROPERTY)?.sessionId,
-    transaction.getProperty(PROVISIONAL_SESSION_PROPERTY)
-  ]
-  // Another device may delete its own empty session at any time.
-  if (!sessionId || !localSessionIds.includes(sessionId)) return null
-  const session = await transaction.getRecord('session', sessionId)
-  const isReusable = isSessionToday(session, nowMs) && (await getRunActivity(transaction, sessionId)).runCount === 0
-  return isReusable ? session : null
-}
-
-/** Repeats the last used session with the current version of its drill. */
+/** Repeats the last used session with the current version of its drill. Today's is reused while it has no runs. */
 export const startQuickSession = () => runTransaction(async (transaction, { platform }) => {
   const nowMs = platform.clock.getTime()
-  const template = await getQuickStartTemplate(transaction, nowMs)
-  const reusableSession = await findReusableSession(transaction, template.sourceSessionId, nowMs)
-  return reusableSession
-    ? transaction.saveRecord('session', { ...template, id: reusableSession.id })
-    : insertProvisionalSession(transaction, template, nowMs)
+  const { sourceSession: session, ...template } = await getQuickStartTemplate(transaction, nowMs)
+  const isReusable =
+    session && isSessionToday(session, nowMs) && (await getRunActivity(transaction, session.id)).runCount === 0
+  if (!isReusable) return insertProvisionalSession(transaction, template, nowMs)
+  const hasEditableDrill = Boolean(template.drillSnapshot?.id ?? session.drillSnapshot?.id)
+  return hasEditableDrill ? transaction.saveRecord('session', { ...template, id: session.id }) : session
 })
 
 /** Starts `drillType` with its remembered set-up. `mode` and `firearmId` default to those of its latest session. */
