@@ -1,5 +1,7 @@
+import { greatest } from 'd3-array'
+
 import { clampNumber } from '../tools/numbers.js'
-import { createBeepLocator } from './beepLocator.js'
+import { SAME_SOURCE_POWER_RATIO, TONE_CONFIRMATION_MS, createBeepDetector } from './detection/beepDetector.js'
 import { convertMsToSamples } from './detection/units.js'
 import { START_TONE } from './tones.js'
 
@@ -8,8 +10,12 @@ export const DEFAULT_LATENCY_MS = 100
 
 const BEEP_TIMEOUT_MS = 900
 const BEEP_MASK_MS = START_TONE.durationMs + 100
-// requestIndex comes from the stream clock, which overestimates it for one window after a lost buffer.
-const REQUEST_TOLERANCE_MS = 150
+// The error of requestIndex. A tone that starts earlier than this before the request is another timer's.
+const REQUEST_TOLERANCE_MS = 40
+const SEARCH_PREROLL_MS = 100
+const SEARCH_BLOCK_MS = 20
+// A louder tone within this time of the request replaces an earlier one. No shot is reported meanwhile.
+const MAX_TYPICAL_LATENCY_MS = 400
 
 /**
  * Finds time zero of one run. Every sample of `processSamples` reaches `onSamples` in order, but samples that may
@@ -17,15 +23,18 @@ const REQUEST_TOLERANCE_MS = 150
  * null if the stream has no beep. No shot counts within `maskMs` of `zeroIndex`.
  */
 export function createTimeZeroFinder ({ sampleRate, latencyMs = DEFAULT_LATENCY_MS, onStart, onSamples }) {
-  const beepLocator = createBeepLocator({ sampleRate })
+  const beepDetector = createBeepDetector({ sampleRate })
   const pendingBuffers = []
   let receivedCount = 0
   let requestIndex = Infinity
   let stopIndex = Infinity
+  let searchStartIndex = null
+  let beep = null
   let zeroIndex = null
-  let isStartEstimated = false
+  let isBeepMissing = false
 
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
+  const getIndexAfterRequest = delayMs => requestIndex + getSampleCount(delayMs)
 
   function setTimeZero (index, { beepIndex = null, maskMs = BEEP_MASK_MS } = {}) {
     zeroIndex = index
@@ -34,23 +43,57 @@ export function createTimeZeroFinder ({ sampleRate, latencyMs = DEFAULT_LATENCY_
   }
 
   function estimateTimeZero () {
-    isStartEstimated = true
+    isBeepMissing = true
     setTimeZero(requestIndex + getSampleCount(latencyMs))
   }
 
+  function getCandidateTones () {
+    const minOnsetIndex = getIndexAfterRequest(-REQUEST_TOLERANCE_MS) - searchStartIndex
+    const maxOnsetIndex = Math.min(getIndexAfterRequest(BEEP_TIMEOUT_MS), stopIndex) - searchStartIndex
+    return beepDetector.getTones().filter(tone => tone.onsetIndex >= minOnsetIndex && tone.onsetIndex <= maxOnsetIndex)
+  }
+
+  /** Takes the loudest candidate as the beep. Unless `isFinal`, it waits until that tone is measured. */
+  function selectBeep (isFinal) {
+    const loudestTone = greatest(getCandidateTones(), tone => tone.power)
+    if (!isFinal && !loudestTone?.isMeasured) return
+    if (!loudestTone) return estimateTimeZero()
+    beep = loudestTone
+    const beepIndex = Math.max(0, searchStartIndex + beep.onsetIndex)
+    setTimeZero(beepIndex, { beepIndex })
+  }
+
+  // Decisions are made on a fixed grid of blocks, so that they do not depend on the buffer size.
+  function searchForBeep (samples, startIndex) {
+    const blockLength = getSampleCount(SEARCH_BLOCK_MS)
+    const minSelectionIndex = getIndexAfterRequest(Math.max(MAX_TYPICAL_LATENCY_MS, latencyMs) + TONE_CONFIRMATION_MS)
+    const searchEndIndex = getIndexAfterRequest(BEEP_TIMEOUT_MS + BEEP_MASK_MS)
+    const endIndex = Math.min(startIndex + samples.length, searchEndIndex)
+    searchStartIndex ??= startIndex
+    for (let index = startIndex; index < endIndex;) {
+      const blockEndIndex = Math.min(index - index % blockLength + blockLength, searchEndIndex)
+      beepDetector.processSamples(samples.subarray(index - startIndex, blockEndIndex - startIndex))
+      index = blockEndIndex
+      if (zeroIndex === null && index <= endIndex && index >= minSelectionIndex)
+        selectBeep(index >= Math.min(searchEndIndex, stopIndex + getSampleCount(START_TONE.durationMs)))
+    }
+  }
+
   function processSamples (samples) {
-    if (zeroIndex !== null) return onSamples(samples)
-    const minOnsetIndex = requestIndex - getSampleCount(REQUEST_TOLERANCE_MS)
-    const earlyCount = clampNumber(minOnsetIndex - receivedCount, 0, samples.length)
+    const earlyCount = clampNumber(getIndexAfterRequest(-SEARCH_PREROLL_MS) - receivedCount, 0, samples.length)
+    const startIndex = receivedCount + earlyCount
     receivedCount += samples.length
     if (earlyCount > 0) onSamples(samples.subarray(0, earlyCount))
-    if (earlyCount < samples.length) pendingBuffers.push(samples.slice(earlyCount))
+    if (earlyCount === samples.length) return
+    if (zeroIndex === null) pendingBuffers.push(samples.slice(earlyCount))
+    else onSamples(samples)
+    if (zeroIndex === null || beep) searchForBeep(samples.subarray(earlyCount), startIndex)
+  }
 
-    const maxOnsetIndex = Math.min(requestIndex + getSampleCount(BEEP_TIMEOUT_MS), stopIndex)
-    const beepIndex = beepLocator.findBeep(samples, minOnsetIndex)
-    if (beepIndex !== null && beepIndex <= maxOnsetIndex) setTimeZero(beepIndex, { beepIndex })
-    else if (beepIndex !== null || receivedCount >= maxOnsetIndex + getSampleCount(START_TONE.durationMs))
-      estimateTimeZero()
+  function isEstimated () {
+    if (!beep) return isBeepMissing
+    return Boolean(beep.isOnsetUncertain) ||
+      getCandidateTones().some(tone => tone !== beep && tone.power * SAME_SOURCE_POWER_RATIO > beep.power)
   }
 
   return {
@@ -69,19 +112,19 @@ export function createTimeZeroFinder ({ sampleRate, latencyMs = DEFAULT_LATENCY_
     },
     /** Calls `onStart`, if it is still pending, from the samples received so far. */
     endStream () {
-      if (zeroIndex === null) estimateTimeZero()
+      if (zeroIndex === null) selectBeep(true)
     },
     isStoppedBeforeRequest: () => stopIndex < requestIndex,
     /** Returns whether time zero precedes Stop. Without a beep, only `hasShots` or the beep timeout proves it. */
     hasStarted (hasShots) {
       if (zeroIndex === null) return false
-      if (!isStartEstimated) return stopIndex >= zeroIndex
+      if (!isBeepMissing) return stopIndex >= zeroIndex
       return hasShots || stopIndex > requestIndex + getSampleCount(BEEP_TIMEOUT_MS)
     },
-    /** Can become true after `onStart`. */
-    isEstimated: () => isStartEstimated,
+    /** True without a beep, or if another tone could be the beep, which can become known after `onStart`. */
+    isEstimated,
     /** Returns the delay from the request to the beep, or null unless it was measured. */
     getLatencyMs: () =>
-      isStartEstimated ? null : Math.max(0, Math.round((zeroIndex - requestIndex) * 1000 / sampleRate))
+      isEstimated() ? null : Math.max(0, Math.round((zeroIndex - requestIndex) * 1000 / sampleRate))
   }
 }
