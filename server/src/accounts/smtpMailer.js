@@ -6,7 +6,9 @@ import { ApiError } from '../http/errors.js'
 const TIMEOUTS = { dnsTimeout: 5000, connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 }
 
 export function createSmtpMailer ({ smtpUrl, mailFrom }) {
-  const transport = nodemailer.createTransport({ url: smtpUrl, ...TIMEOUTS })
+  // By default nodemailer sends the password unencrypted if the server does not offer STARTTLS.
+  const requireTLS = new URL(smtpUrl).password !== ''
+  const transport = nodemailer.createTransport({ url: smtpUrl, requireTLS, ...TIMEOUTS })
 
   return {
     async sendSignInCode ({ email, code, lifetimeMinutes }) {

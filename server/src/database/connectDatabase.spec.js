@@ -10,8 +10,10 @@ import {
   createTestDatabase,
   interruptPush,
   startDatabaseProxy,
-  startTestServer
+  startTestServer,
+  waitUntil
 } from '../../../test/server/index.js'
+import { connectDatabase } from './connectDatabase.js'
 import { migrateDatabase } from './migrateDatabase.js'
 
 const server = await startTestServer({ logging: { level: 'silent' } })
@@ -73,6 +75,40 @@ test('a transaction that throws is rolled back, and a constraint violation is no
     await transaction.query('INSERT INTO sync_state (is_singleton) VALUES (false)')
   }), { code: '23514' })
   assert.equal((await server.database.query('SELECT FROM sync_state')).rowCount, 1)
+})
+
+function connectWithParameters (t, parameters) {
+  const url = new URL(server.databaseUrl)
+  for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value)
+  const database = connectDatabase(url.href)
+  t.after(database.close)
+  return database
+}
+
+test('the URL\'s options apply together with the session settings, and DateStyle is always ISO', async t => {
+  const database = connectWithParameters(t, { options: '-c work_mem=7MB -c DateStyle=German' })
+  const { rows } = await database.query(`
+    SELECT current_setting('work_mem') AS work_mem, current_setting('jit') AS jit, 'epoch'::timestamptz AS date
+  `)
+  assert.deepEqual(rows, [{ work_mem: '7MB', jit: 'off', date: new Date(0) }])
+})
+
+test('timeoutMs replaces both default timeouts until the transaction ends', async t => {
+  const database = connectWithParameters(t, { statement_timeout: 500, query_timeout: 1000 })
+  await database.runTransaction(({ query }) => query('SELECT pg_sleep($1)', [1.1], { timeoutMs: 60_000 }))
+  await assert.rejects(database.query('SELECT pg_sleep($1)', [0.7]), { code: 'unavailable' })
+})
+
+test('a migration that loses its connection rejects without an uncaught exception', async () => {
+  const proxy = await startDatabaseProxy(server.databaseUrl)
+  await server.database.runTransaction(async ({ query }) => {
+    await query('LOCK TABLE migrations')
+    const rejection = assert.rejects(migrateDatabase(proxy.url))
+    await waitUntil(async () =>
+      (await query("SELECT FROM pg_locks WHERE relation = 'migrations'::regclass AND NOT granted")).rowCount > 0)
+    await proxy.stop()
+    await rejection
+  })
 })
 
 test('replicas that start together apply each migration once', async t => {

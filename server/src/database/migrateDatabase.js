@@ -11,6 +11,8 @@ const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.met
 export async function migrateDatabase (databaseUrl) {
   // A connection of its own, because the pool's statement timeout must not apply to a migration.
   const client = new pg.Client({ connectionString: addDefaultRole(databaseUrl), connectionTimeoutMillis: 10_000 })
+  // A lost connection also rejects the query in progress; without a listener it would be an uncaught exception.
+  client.on('error', () => {})
   await client.connect()
   try {
     const migrations = await runner({

@@ -15,6 +15,15 @@ class RequestLogController extends LogController {
       'request completed'
     )
   }
+
+  // Fastify's default messages for the next two events quote the URL.
+  replyAlreadySent (error, request, reply) {
+    reply.log.warn({ req: request }, 'reply already sent')
+  }
+
+  headersAlreadySent (error, request, reply) {
+    this.replyAlreadySent(error, request, reply)
+  }
 }
 
 /** Fastify's logging options. `level` and `stream` are pino's. */
