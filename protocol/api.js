@@ -50,6 +50,8 @@ export const healthResponseSchema = z.object({ status: z.literal('ok') })
 
 // Accounts
 
+export const SIGN_IN_CODE = { lifetimeMinutes: 10, maxAttemptCount: 5 }
+
 export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength, { abort: true }).check(z.email())
 
 export const signInCodeSchema = z.string().max(64, { abort: true })
@@ -98,7 +100,9 @@ export const changeSchema = z.object({
   entityId: idSchema,
   op: z.enum(OPERATIONS),
   payload: z.looseObject({}).nullish(),
-  updatedAt: timestampSchema
+  updatedAt: timestampSchema,
+  baseUpdatedAt: timestampSchema.nullish()
+    .describe('On a pushed upsert, the stored updatedAt that it requires; null requires that nothing is stored.')
 })
 
 /** Each element is validated separately with changeSchema. */

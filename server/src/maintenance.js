@@ -40,7 +40,8 @@ async function deleteExpiredRows ({ database }, signal) {
     do {
       result = await database.query(`
         DELETE FROM ${table} WHERE ${primaryKey} IN (
-          SELECT ${primaryKey} FROM ${table} WHERE expires_at <= now() LIMIT ${DELETE_BATCH_ROW_COUNT} FOR UPDATE SKIP LOCKED
+          SELECT ${primaryKey} FROM ${table} WHERE expires_at <= now()
+          LIMIT ${DELETE_BATCH_ROW_COUNT} FOR UPDATE SKIP LOCKED
         )
       `)
     } while (result.rowCount >= DELETE_BATCH_ROW_COUNT && !signal?.aborted)

@@ -104,6 +104,6 @@ test('expired devices, tokens, challenges and counters are deleted, and unexpire
   await runMaintenance(services)
   assert.deepEqual(
     await Promise.all(['devices', 'refresh_tokens', 'sign_in_challenges', 'throttle_counters'].map(countRows)),
-    [1, 1, 1, 3]
+    [1, 1, 1, 4]
   )
 })

@@ -20,8 +20,9 @@ export async function registerAccountRoutes (server, { services }) {
     config: { isPublic: true },
     schema: { summary: 'Email a sign-in code', body: codeRequestSchema, response: { 200: codeResponseSchema } }
   }, async request => {
-    await countRequest(services, 'codesPerNetwork', getNetwork(request.ip))
-    return { challengeId: await createChallenge(services, request.body.email) }
+    const network = getNetwork(request.ip)
+    await countRequest(services, 'codesPerNetwork', network)
+    return { challengeId: await createChallenge(services, request.body.email, network) }
   })
 
   server.post('/auth/session', {

@@ -1,40 +1,41 @@
 import { randomInt, randomUUID } from 'node:crypto'
 
-import { LIMITS } from '@beepmark/protocol'
+import { LIMITS, SIGN_IN_CODE } from '@beepmark/protocol'
 
 import { ApiError } from '../http/errors.js'
-import { countRequest, revertRequestCount } from './throttles.js'
+import { countRequest, getMailbox, revertRequestCount } from './throttles.js'
 
-const LIFETIME_MINUTES = 10
-const MAX_ATTEMPT_COUNT = 5
+const { lifetimeMinutes, maxAttemptCount } = SIGN_IN_CODE
 
 /** Mails a new code and returns its challenge id. It never reads `users`, so known and unknown addresses are alike. */
-export async function createChallenge (services, email) {
+export async function createChallenge (services, email, network) {
   const { database, mailer, signer } = services
-  await countRequest(services, 'codesPerEmail', email)
+  const mailbox = getMailbox(email)
+  // In this order, a request that the first limit refuses does not count against the second.
+  const throttles = [['codesPerMailboxAndNetwork', [mailbox, network]], ['codesPerMailbox', mailbox]]
+  for (const [name, subject] of throttles) await countRequest(services, name, subject)
 
   const challengeId = randomUUID()
   const code = String(randomInt(10 ** LIMITS.signInCodeLength)).padStart(LIMITS.signInCodeLength, '0')
   try {
-    await mailer.sendSignInCode({ email, code, lifetimeMinutes: LIFETIME_MINUTES })
+    await mailer.sendSignInCode({ email, code, lifetimeMinutes })
   } catch (cause) {
-    // Retries during a mail outage must not lock the address out. No challenge is stored, so they allow no extra
-    // attempts.
-    await revertRequestCount(services, 'codesPerEmail', email)
+    // Retries during a mail outage must not exhaust the limits. They store no challenge, so they add no attempts.
+    for (const [name, subject] of throttles) await revertRequestCount(services, name, subject)
     throw cause instanceof ApiError
       ? cause
       : new ApiError('mail_unavailable', 'The sign-in mail was not sent; retry later.', { cause })
   }
 
-  await database.query(
-    'INSERT INTO sign_in_challenges (id, email, code_hmac, expires_at) VALUES ($1, $2, $3, now() + make_interval(mins => $4))',
-    [challengeId, email, signer.computeHmac(challengeId, code), LIFETIME_MINUTES]
-  )
+  await database.query(`
+    INSERT INTO sign_in_challenges (id, email, code_hmac, expires_at)
+    VALUES ($1, $2, $3, now() + make_interval(mins => $4))
+  `, [challengeId, email, signer.computeHmac(challengeId, code), lifetimeMinutes])
   return challengeId
 }
 
 /**
- * Spends one attempt of the challenge. If `code` is correct, deletes the challenge and returns
+ * Counts one attempt of the challenge. If `code` is correct, deletes the challenge and returns
  * `onVerified(transaction, email)`, in one transaction so that a failed sign-in leaves the code usable.
  */
 export async function verifyChallenge ({ database, signer }, { challengeId, code }, onVerified) {
@@ -42,15 +43,17 @@ export async function verifyChallenge ({ database, signer }, { challengeId, code
     const { rows: [challenge] } = await transaction.query(`
       UPDATE sign_in_challenges SET attempt_count = attempt_count + 1
       WHERE id = $1 AND attempt_count < $2 AND expires_at > now()
-      RETURNING email, code_hmac = $3 AS is_correct
-    `, [challengeId, MAX_ATTEMPT_COUNT, signer.computeHmac(challengeId, code)])
+      RETURNING email, attempt_count, code_hmac = $3 AS is_correct
+    `, [challengeId, maxAttemptCount, signer.computeHmac(challengeId, code)])
 
     // Errors are returned, not thrown, so that the attempt is committed.
-    if (!challenge)
+    if (!challenge?.is_correct) {
       return {
-        error: new ApiError('code_expired', 'The code is expired, used or out of attempts; request a new one.')
+        error: challenge?.attempt_count < maxAttemptCount
+          ? new ApiError('code_incorrect', 'The code is incorrect.')
+          : new ApiError('code_expired', 'The code is expired, used or out of attempts; request a new one.')
       }
-    if (!challenge.is_correct) return { error: new ApiError('code_incorrect', 'The code is incorrect.') }
+    }
 
     await transaction.query('DELETE FROM sign_in_challenges WHERE id = $1', [challengeId])
     return { result: await onVerified(transaction, challenge.email) }

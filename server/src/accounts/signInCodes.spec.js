@@ -52,10 +52,16 @@ test('the fifth attempt still counts', async () => {
   assert.equal((await submitCode(challenge)).status, 200)
 })
 
+test('the fifth incorrect code gives code_expired, since no attempt remains', async () => {
+  const challenge = await requestChallenge()
+  for (let attempt = 1; attempt <= 4; attempt++) await submitIncorrectCode(challenge)
+  assertError(await submitIncorrectCode(challenge), 'code_expired')
+})
+
 test('concurrent guesses share five attempts, after which the correct code fails too', async () => {
   const challenge = await requestChallenge()
   const responses = await Promise.all(Array.from({ length: 8 }, () => submitIncorrectCode(challenge)))
-  assert.equal(responses.filter(response => response.body.code === 'code_incorrect').length, 5)
+  assert.equal(responses.filter(response => response.body.code === 'code_incorrect').length, 4)
   assertError(await submitCode(challenge), 'code_expired')
 })
 
@@ -72,7 +78,7 @@ test('a code lasts ten minutes', async () => {
   assertError(await submitAfter('10 minutes'), 'code_expired')
 })
 
-test('a code fits only its own challenge', async () => {
+test('a code is valid only for its own challenge', async () => {
   const [first, second] = [await requestChallenge(), await requestChallenge()]
   assertError(await submitCode({ ...first, code: second.code }), 'code_incorrect')
   assertError(await submitCode({ ...first, challengeId: randomUUID() }), 'code_expired')

@@ -5,7 +5,7 @@ import { after, beforeEach, test } from 'node:test'
 import { assertError, dumpDatabase, sendRequest, startTestServer } from '../../../test/server/index.js'
 
 const mailer = { async sendSignInCode () {} }
-const throttleLimits = { codesPerEmail: 2, codesPerNetwork: 4, signInsPerNetwork: 2 }
+const throttleLimits = { codesPerMailboxAndNetwork: 2, codesPerMailbox: 3, codesPerNetwork: 4, signInsPerNetwork: 2 }
 const directServer = await startTestServer({ mailer, throttleLimits, logging: { level: 'silent' } })
 const proxiedServer = await directServer.startDevReplica({ trustedProxies: ['127.0.0.1'] })
 const { database } = directServer
@@ -28,9 +28,24 @@ async function listStatuses (server, getForwardedFor) {
 
 const THROTTLED_STATUSES = [200, 200, 200, 200, 429]
 
-test('replicas share the limit per email address, which resets after its window', async () => {
+test('one network cannot lock a mailbox out, however many requests it sends', async () => {
+  const statuses = []
+  while (statuses.length < 4) statuses.push((await requestCode(proxiedServer, '192.0.2.1', 'owner@example.com')).status)
+  assert.deepEqual(statuses, [200, 200, 429, 429])
+  assertError(await requestCode(proxiedServer, '192.0.2.1', 'owner@example.com'), 'too_many_requests')
+  assert.equal((await requestCode(proxiedServer, '192.0.2.2', 'owner@example.com')).status, 200)
+})
+
+test('+tag variants share the limit per mailbox and network', async () => {
+  for (const email of ['tag@example.com', 'tag+1@example.com'])
+    assert.equal((await requestCode(directServer, '', email)).status, 200)
+  assertError(await requestCode(directServer, '', 'tag+2+3@example.com'), 'too_many_requests')
+})
+
+test('replicas, networks and +tag variants share the limit per mailbox, which resets after its window', async () => {
   assert.equal((await requestCode(directServer, '192.0.2.1', 'limit@example.com')).status, 200)
   assert.equal((await requestCode(proxiedServer, '192.0.2.2', 'Limit@example.com')).status, 200)
+  assert.equal((await requestCode(proxiedServer, '192.0.2.4', 'limit+range@example.com')).status, 200)
   const response = await requestCode(proxiedServer, '192.0.2.3', 'limit@example.com')
   assertError(response, 'too_many_requests')
   assert.match(response.headers.get('retry-after'), /^3\d{3}$/)
@@ -64,7 +79,7 @@ test('code submissions are limited per IP address across challenges', async () =
   }
 })
 
-test('retries during a mail outage do not use up the address\'s limit', async t => {
+test('retries during a mail outage do not count against the mailbox', async t => {
   const sendMock = t.mock.method(mailer, 'sendSignInCode', () => Promise.reject(new Error('Connection refused')))
   for (let attempt = 1; attempt <= 3; attempt++)
     assertError(await requestCode(directServer, '', 'outage@example.com'), 'mail_unavailable')
