@@ -10,7 +10,7 @@ async function findClosedPort () {
   return port
 }
 
-test('npm run dev exits with the address and what to do when PostgreSQL is unreachable, and hides the password', async () => {
+test('npm run dev prints an unreachable database\'s address without its password, and exits', async () => {
   const address = `127.0.0.1:${await findClosedPort()}/beepmark_dev`
   const env = { ...process.env, DATABASE_URL: `postgres://beepmark:private-marker@${address}` }
   const { status, stderr } = spawnSync(process.execPath, ['dev/main.js'], { env, encoding: 'utf8', timeout: 60_000 })

@@ -1,7 +1,8 @@
 -- Up Migration
 
 CREATE TABLE routines (
-  user_id uuid NOT NULL REFERENCES users,
+  -- The cascade lets a replica of the previous version delete an account.
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id uuid NOT NULL,
   changed_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
@@ -19,13 +20,20 @@ CREATE TABLE routines (
 
 CREATE UNIQUE INDEX ON routines (user_id, changed_at) WHERE changed_at IS NOT NULL;
 
-ALTER TABLE drills ADD COLUMN course jsonb;
+-- Each added_content_check extends its table's content_check. A tombstone may hold a column's default.
+
+ALTER TABLE drills
+  ADD COLUMN course jsonb,
+  ADD CONSTRAINT drills_added_content_check CHECK (NOT deleted OR course IS NULL);
 
 ALTER TABLE sessions
   ADD COLUMN utc_offset_minutes smallint,
   ADD COLUMN is_guest boolean DEFAULT false,
   ADD COLUMN course jsonb,
-  ADD COLUMN drill_snapshot jsonb;
+  ADD COLUMN drill_snapshot jsonb,
+  ADD CONSTRAINT sessions_added_content_check CHECK (CASE WHEN deleted
+    THEN num_nonnulls(utc_offset_minutes, nullif(is_guest, false), course, drill_snapshot) = 0
+    ELSE is_guest IS NOT NULL END);
 
 CREATE TYPE par_result AS ENUM ('made', 'missed');
 
@@ -40,7 +48,14 @@ ALTER TABLE runs
   ADD COLUMN needs_shot_confirmation boolean DEFAULT false,
   ADD COLUMN course jsonb,
   ADD COLUMN shot_labels jsonb DEFAULT '{}',
-  ADD COLUMN ignored_sounds jsonb DEFAULT '[]';
+  ADD COLUMN ignored_sounds jsonb DEFAULT '[]',
+  ADD CONSTRAINT runs_added_content_check CHECK (CASE WHEN deleted
+    THEN num_nonnulls(
+      attempt_id, reported_par_result, nullif(distance_unit, 'yd'), distance, string_index, reported_points,
+      is_par_only, nullif(needs_shot_confirmation, false), course, nullif(shot_labels, '{}'),
+      nullif(ignored_sounds, '[]')
+    ) = 0
+    ELSE num_nulls(distance_unit, needs_shot_confirmation, shot_labels, ignored_sounds) = 0 END);
 
 -- changed_at stays: the app's own migration resets its pull cursor.
 UPDATE runs
@@ -48,3 +63,12 @@ SET distance = (setup ->> 'distance')::smallint, distance_unit = (setup ->> 'dis
 FROM sessions
 WHERE sessions.user_id = runs.user_id AND sessions.id = session_id
   AND NOT runs.deleted AND setup ->> 'distance' IS NOT NULL;
+
+-- The user's rows in the record tables, tombstones included.
+ALTER TABLE users ADD COLUMN record_count integer NOT NULL DEFAULT 0;
+UPDATE users SET record_count =
+  (SELECT count(*) FROM firearms WHERE user_id = users.id) +
+  (SELECT count(*) FROM drills WHERE user_id = users.id) +
+  (SELECT count(*) FROM sessions WHERE user_id = users.id) +
+  (SELECT count(*) FROM runs WHERE user_id = users.id) +
+  (SELECT count(*) FROM photos WHERE user_id = users.id);

@@ -17,7 +17,8 @@ import { registerPhotoRoutes } from './photos/routes.js'
 import { createSigner } from './signer.js'
 import { registerSyncRoutes } from './sync/routes.js'
 
-const DEFAULT_PHOTO_QUOTA = { photoCount: 20_000, byteCount: 10 * 1024 ** 3 }
+/** Per account. recordCount includes tombstones; ten years of training are about 42,000 records. */
+export const DEFAULT_QUOTA = { recordCount: 500_000, photoCount: 20_000, photoByteCount: 10 * 1024 ** 3 }
 
 const HTTP_OPTIONS = {
   bodyLimit: 4096,
@@ -41,11 +42,11 @@ const HTTP_OPTIONS = {
  * @param options.photoStore from createFilePhotoStore
  * @param options.tokenSecret signs tokens and codes; equal on every replica
  * @param options.publicUrl the base of upload URLs, without a trailing slash; defaults to the listening address
- * @param options.trustedProxies IP addresses and CIDR ranges whose X-Forwarded-For header is believed
+ * @param options.trustedProxies IP addresses and CIDR ranges whose X-Forwarded-For header is trusted
  * @param options.logging pino's `{ level, stream }`
  */
 export async function createServer ({
-  database, mailer, photoStore, tokenSecret, publicUrl, trustedProxies = [], throttleLimits, photoQuota, logging
+  database, mailer, photoStore, tokenSecret, publicUrl, trustedProxies = [], throttleLimits, quota, logging
 }) {
   const server = Fastify({
     ...HTTP_OPTIONS,
@@ -60,7 +61,7 @@ export async function createServer ({
     log: server.log,
     signer: await createSigner(tokenSecret),
     throttleLimits: { ...DEFAULT_THROTTLE_LIMITS, ...throttleLimits },
-    photoQuota: { ...DEFAULT_PHOTO_QUOTA, ...photoQuota }
+    quota: { ...DEFAULT_QUOTA, ...quota }
   }
 
   server.setValidatorCompiler(validatorCompiler)

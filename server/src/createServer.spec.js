@@ -117,7 +117,7 @@ describe('a second user', () => {
     return JSON.parse(JSON.stringify(responses, omitVolatileField))
   }
 
-  test('can neither read nor detect the first user\'s records: every response is the same as if they did not exist', async () => {
+  test('gets the same responses for the first user\'s ids as for unknown ids', async () => {
     const items = buildLinkedUpserts()
     const photoBytes = buildJpegBytes()
     const expectedResponses = await recordResponses(items, photoBytes)
@@ -177,7 +177,8 @@ describe('a malformed request', () => {
 
   test('with a __proto__ key or deep nesting in one item leaves the other items unaffected', async () => {
     const client = await server.createClient()
-    const body = `[{"__proto__":{"op":"delete"}},${'['.repeat(100_000)}${']'.repeat(100_000)},${JSON.stringify(buildUpsert('firearm'))}]`
+    const nestedArray = '['.repeat(100_000) + ']'.repeat(100_000)
+    const body = `[{"__proto__":{"op":"delete"}},${nestedArray},${JSON.stringify(buildUpsert('firearm'))}]`
     const response = await client.sendRequest('POST', '/sync/push', { body, headers: JSON_HEADERS })
     assert.deepEqual(response.body.results.map(result => result.status), ['rejected', 'rejected', 'applied'])
   })

@@ -1,11 +1,10 @@
-// A client that shares no code with the app: plain fetch, and records with only the base fields and its own device-only
-// ones.
+// A client of API version 1.0 that shares no code with the app: plain fetch, base fields and its own device-only ones.
 
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, beforeEach, test } from 'node:test'
 
-import { buildJpegBytes, startTestServer } from '../../test/server/index.js'
+import { buildJpegBytes, buildPopulatedUpserts, buildUpsert, startTestServer } from '../../test/server/index.js'
 
 const CREATED_AT = '2026-05-01T10:00:00.000Z'
 const EDITED_AT = '2026-05-01T11:00:00.000Z'
@@ -115,16 +114,44 @@ test('a pull without since returns every pushed field except the unsynced ones',
   }
 })
 
-test('an edit keeps the fields that only the app knows', async () => {
-  const item = { entity: 'run', entityId: records.run.id, op: 'upsert' }
-  await assertStatuses([{ ...item, payload: { parMs: 2000 }, updatedAt: EDITED_AT }], 'applied')
-  await assertStatuses(
-    [{ ...item, payload: { ...records.run, sensitivity: 6 }, updatedAt: '2026-05-01T14:00:00+02:00' }],
-    'applied'
-  )
+for (const entity of ['session', 'run']) {
+  test(`a whole ${entity} payload keeps the stored fields that the client does not know`, async () => {
+    const item = { entity, entityId: records[entity].id, op: 'upsert' }
+    const { updatedAt, ...fields } = buildPopulatedUpserts().find(upsert => upsert.entity === entity).payload
+    const unknownFields = Object.fromEntries(Object.entries(fields).filter(([field]) => !(field in records[entity])))
+    await assertStatuses([{ ...item, payload: unknownFields, updatedAt: EDITED_AT }], 'applied')
+    await assertStatuses([{ ...item, payload: records[entity], updatedAt: '2026-05-01T14:00:00+02:00' }], 'applied')
 
-  const { parMs, sensitivity } = (await pullChanges()).at(-1).payload
-  assert.deepEqual({ parMs, sensitivity }, { parMs: 2000, sensitivity: 6 })
+    const { payload } = (await pullChanges()).at(-1)
+    assert.deepEqual(payload, { ...payload, ...unknownFields })
+  })
+}
+
+test('a new run without distance takes its session\'s, and a null or stored distance is kept', async () => {
+  const buildItem = (entity, entityId, payload) => ({ entity, entityId, op: 'upsert', payload, updatedAt: EDITED_AT })
+  await assertStatuses([
+    buildItem('session', records.session.id, { setup: { distance: 10, distanceUnit: 'm' } }),
+    buildItem('run', randomUUID(), records.run)
+  ], 'applied')
+  await assertStatuses([
+    buildItem('run', randomUUID(), records.run),
+    buildItem('run', randomUUID(), { ...records.run, distance: null }),
+    buildItem('run', records.run.id, records.run)
+  ], 'applied')
+
+  assert.deepEqual(
+    (await pullChanges()).slice(-4).map(({ payload }) => [payload.distance, payload.distanceUnit]),
+    [[10, 'm'], [10, 'm'], [null, 'yd'], [null, 'yd']]
+  )
+})
+
+test('a pull returns a routine only if entities names it', async () => {
+  await assertStatuses([buildUpsert('routine')], 'applied')
+  const page = await requestJson('GET', '/sync/pull')
+  assert.deepEqual([page.changes.map(change => change.entity), page.hasMore], [Object.keys(records), false])
+
+  const { changes } = await requestJson('GET', '/sync/pull?entities=routine,firearm,unknown')
+  assert.deepEqual(changes.map(change => change.entity), ['firearm', 'routine'])
 })
 
 const DELETE_FORMS = {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { after, before, beforeEach, describe, it } from 'node:test'
 
 import {
-  INITIAL_SINCE, codeResponseSchema, pullResponseSchema, pushResponseSchema, refreshResponseSchema, signInResponseSchema
+  buildPullPath, codeResponseSchema, pullResponseSchema, pushResponseSchema, refreshResponseSchema, signInResponseSchema
 } from '@beepmark/protocol'
 
 import { createApiClient } from '../../src/store/account/apiClient.js'
@@ -30,8 +30,8 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
     const postJson = (path, json, responseSchema) =>
       sendRequest(platform, { method: 'POST', path, body: JSON.stringify(json), responseSchema })
     const refreshTokens = ({ refreshToken }) => postJson('/auth/refresh', { refreshToken }, refreshResponseSchema)
-    const pullPage = (since = INITIAL_SINCE) =>
-      client.sendRequest({ method: 'GET', path: `/sync/pull?since=${since}`, responseSchema: pullResponseSchema })
+    const pullPage = since =>
+      client.sendRequest({ method: 'GET', path: buildPullPath({ since }), responseSchema: pullResponseSchema })
     const pushItems = async (...batch) =>
       (
         await client.sendRequest({

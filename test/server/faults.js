@@ -23,12 +23,10 @@ export async function interruptPush (database, sendPush, interrupt) {
     await transaction.query('LOCK TABLE photos IN SHARE MODE')
     response = sendPush()
     response.catch(() => {})
-    const findBlockedBackend = async () =>
-      (
-        await database.query(`
-      SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'beepmark' AND wait_event_type = 'Lock'
-    `)
-      ).rows[0]
+    const findBlockedBackend = async () => (await database.query(`
+      SELECT pid FROM pg_stat_activity
+      WHERE datname = current_database() AND application_name = 'beepmark' AND wait_event_type = 'Lock'
+    `)).rows[0]
     await waitUntil(findBlockedBackend)
     await interrupt((await findBlockedBackend()).pid)
   })

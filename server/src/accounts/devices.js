@@ -27,22 +27,17 @@ export function refreshTokens ({ database, signer }, refreshToken) {
       UPDATE devices SET expires_at = now() + $2::interval
       WHERE id = (SELECT device_id FROM refresh_tokens WHERE token_hash = $1) AND expires_at > now()
     `, [tokenHash, IDLE_LIFETIME])
-    const {
-      rows: [device]
-    } = await transaction.query(
-      'SELECT id, user_id FROM devices JOIN refresh_tokens ON device_id = id WHERE token_hash = $1 AND expires_at > now()',
-      [tokenHash]
-    )
+    const { rows: [device] } = await transaction.query(`
+      SELECT id, user_id FROM devices JOIN refresh_tokens ON device_id = id WHERE token_hash = $1 AND expires_at > now()
+    `, [tokenHash])
     assertSignedIn(device)
 
-    await transaction.query(
-      `
+    await transaction.query(`
       DELETE FROM refresh_tokens WHERE device_id = $1 AND token_hash <> $2 AND token_hash NOT IN (
-        SELECT token_hash FROM refresh_tokens WHERE device_id = $1 AND predecessor_hash = $2 ORDER BY created_at DESC LIMIT $3
+        SELECT token_hash FROM refresh_tokens WHERE device_id = $1 AND predecessor_hash = $2
+        ORDER BY created_at DESC LIMIT $3
       )
-    `,
-      [device.id, tokenHash, MAX_SUCCESSOR_COUNT - 1]
-    )
+    `, [device.id, tokenHash, MAX_SUCCESSOR_COUNT - 1])
     return issueTokens(transaction, signer, device, tokenHash)
   })
 }
@@ -60,6 +55,14 @@ export async function authenticateDevice ({ database, signer }, authorizationHea
 
 export async function revokeDevice ({ database }, deviceId) {
   await database.query('DELETE FROM devices WHERE id = $1', [deviceId])
+}
+
+/** Revokes every token and sign-in code. A deleted account's devices stay, so that they still get account_deleted. */
+export async function revokeAllCredentials (database) {
+  await database.runTransaction(async ({ query }) => {
+    await query('DELETE FROM sign_in_challenges')
+    await query('DELETE FROM devices WHERE user_id IS NOT NULL', [], { timeoutMs: 60 * 60_000 })
+  })
 }
 
 function assertSignedIn (device) {

@@ -124,7 +124,7 @@ describe('account deletion', () => {
     const identifiers = [client.user.id, client.user.email, ...Object.values(items).map(item => item.entityId)]
     assert.deepEqual(identifiers.filter(identifier => dump.includes(identifier)), [])
     const otherChanges = await other.client.pullChanges()
-    assert.equal(otherChanges.length, 6)
+    assert.equal(otherChanges.length, 7)
     assert.deepEqual(await listPhotoFiles(server), [otherChanges.at(-1).payload.remoteKey])
   })
 

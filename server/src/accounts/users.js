@@ -5,6 +5,9 @@ import { queueRemovals } from '../photos/removalQueue.js'
 import { TABLES } from '../sync/tables.js'
 import { runUserTransaction } from '../sync/userTransaction.js'
 
+// Deleting an account at its record quota can exceed the default statement timeout.
+const DELETE_OPTIONS = { timeoutMs: 10 * 60_000 }
+
 export async function findOrCreateUser (transaction, email) {
   // DO UPDATE returns the existing row and locks it against a concurrent deletion; DO NOTHING does neither.
   const { rows: [user] } = await transaction.query(`
@@ -19,14 +22,14 @@ export async function findOrCreateUser (transaction, email) {
 export function deleteUser ({ database }, userId) {
   return runUserTransaction(database, userId, async transaction => {
     for (const entity of ENTITIES.toReversed()) {
-      await transaction.query(`DELETE FROM ${TABLES[entity].name} WHERE user_id = $1`, [userId])
+      await transaction.query(`DELETE FROM ${TABLES[entity].name} WHERE user_id = $1`, [userId], DELETE_OPTIONS)
     }
     const { rows: [user] } = await transaction.query('DELETE FROM users WHERE id = $1 RETURNING email', [userId])
     // A concurrent sign-in holds its challenge's lock while it waits for the user's.
-    await transaction.query(
-      'DELETE FROM sign_in_challenges WHERE id IN (SELECT id FROM sign_in_challenges WHERE email = $1 FOR UPDATE SKIP LOCKED)',
-      [user.email]
-    )
+    await transaction.query(`
+      DELETE FROM sign_in_challenges
+      WHERE id IN (SELECT id FROM sign_in_challenges WHERE email = $1 FOR UPDATE SKIP LOCKED)
+    `, [user.email])
     await queueRemovals(transaction, [getUserKey(userId)])
   })
 }

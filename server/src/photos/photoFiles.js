@@ -12,7 +12,7 @@ export async function loadPhoto ({ query }, { userId, photoId }) {
 }
 
 /** Stores `chunks` as the photo's file and sets the record's remoteKey. */
-export async function savePhotoFile ({ database, photoStore, photoQuota }, { userId, photoId }, chunks) {
+export async function savePhotoFile ({ database, photoStore, quota }, { userId, photoId }, chunks) {
   await loadPhoto(database, { userId, photoId })
   // The transfer can take minutes, so it holds neither a connection nor the user lock.
   const stagedFile = await photoStore.stageFile(chunks).catch(throwStorageError)
@@ -20,7 +20,7 @@ export async function savePhotoFile ({ database, photoStore, photoQuota }, { use
     // Under the user lock, a concurrent deletion either precedes the second check or finds the file.
     await runUserTransaction(database, userId, async transaction => {
       const photo = await loadPhoto(transaction, { userId, photoId })
-      await reserveBytes(transaction, photoId, stagedFile.byteCount, photoQuota)
+      await reserveBytes(transaction, photoId, stagedFile.byteCount, quota)
 
       const remoteKey = getPhotoKey(userId, photoId)
       await cancelRemoval(transaction, remoteKey)
@@ -43,23 +43,17 @@ export async function openPhotoFile ({ database, photoStore, log }, { userId, ph
   throw new ApiError('not_found', 'The photo\'s file is missing from storage.')
 }
 
-async function reserveBytes ({ query, userId }, photoId, byteCount, photoQuota) {
-  const {
-    rows: [usage]
-  } = await query(
-    'SELECT coalesce(sum(byte_count), 0) AS byte_count FROM photos WHERE user_id = $1 AND id <> $2 AND remote_key IS NOT NULL',
-    [userId, photoId]
-  )
-  if (Number(usage.byte_count) + byteCount > photoQuota.byteCount) {
-    throw new ApiError(
-      'quota_exceeded',
-      `The account has reached its quota of ${photoQuota.byteCount} bytes of photos.`
-    )
-  }
+async function reserveBytes ({ query, userId }, photoId, byteCount, { photoByteCount }) {
+  const { rows: [usage] } = await query(`
+    SELECT coalesce(sum(byte_count), 0) AS byte_count FROM photos
+    WHERE user_id = $1 AND id <> $2 AND remote_key IS NOT NULL
+  `, [userId, photoId])
+  if (Number(usage.byte_count) + byteCount > photoByteCount)
+    throw new ApiError('quota_exceeded', `The account has reached its quota of ${photoByteCount} bytes of photos.`)
   await query('UPDATE photos SET byte_count = $3 WHERE user_id = $1 AND id = $2', [userId, photoId, byteCount])
 }
 
-// A full or detached volume is the operator's to repair, so the client gets a status that it retries.
+// A full or detached volume is a transient server fault, so the response is a 503, which the client retries.
 function throwStorageError (cause) {
   throw cause instanceof ApiError
     ? cause

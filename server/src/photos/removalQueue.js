@@ -11,14 +11,10 @@ export async function cancelRemoval (transaction, key) {
 /** Processes the removal of `key`, or by default any that is due. Returns false if there was none. */
 export function processRemoval ({ database, photoStore, log }, key = null) {
   return database.runTransaction(async transaction => {
-    const {
-      rows: [removal]
-    } = await transaction.query(
-      `
-      SELECT key FROM photo_removals WHERE next_attempt_at <= now() AND ($1::text IS NULL OR key = $1) LIMIT 1 FOR UPDATE SKIP LOCKED
-    `,
-      [key]
-    )
+    const { rows: [removal] } = await transaction.query(`
+      SELECT key FROM photo_removals WHERE next_attempt_at <= now() AND ($1::text IS NULL OR key = $1)
+      LIMIT 1 FOR UPDATE SKIP LOCKED
+    `, [key])
     if (!removal) return false
 
     try {

@@ -24,9 +24,9 @@ import {
 } from '../../../test/server/index.js'
 import { createFilePhotoStore } from './filePhotoStore.js'
 
-const PHOTO_QUOTA = { photoCount: 22, byteCount: LIMITS.photoByteCount + 500 }
+const PHOTO_QUOTA = { photoCount: 22, photoByteCount: LIMITS.photoByteCount + 500 }
 
-const server = await startTestServer({ photoQuota: PHOTO_QUOTA, logging: { level: 'silent' } })
+const server = await startTestServer({ quota: PHOTO_QUOTA, logging: { level: 'silent' } })
 after(server.close)
 
 let client, session, photo
@@ -178,7 +178,7 @@ test('a file that is missing from storage gives 404, and can be uploaded again',
   assert.deepEqual((await downloadPhoto()).body, bytes)
 })
 
-test('a session may exceed 20 photos, since devices add them concurrently, but an account may not exceed its quota', async () => {
+test('the photo count is limited per account, not per session', async () => {
   const photos = Array.from({ length: PHOTO_QUOTA.photoCount }, buildPhoto)
   const results = await assertPush(client, photos, [...Array(PHOTO_QUOTA.photoCount - 1).fill('applied'), 'rejected'])
   assert.equal(results.at(-1).error.code, 'quota_exceeded')

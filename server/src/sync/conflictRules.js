@@ -6,6 +6,7 @@ import { TABLES } from './tables.js'
 const STALE = {}
 
 export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions, requiredFirearmIds }) {
+  if (stored && item.baseUpdatedAt !== undefined && item.baseUpdatedAt !== stored.updatedAt) return STALE
   // A pushed session references this firearm, whose tombstone has no text; the outdated copy supplies it.
   const isRestoredAsArchived = !isNewer && stored.deleted && requiredFirearmIds.has(item.entityId)
   if (!isNewer && !isRestoredAsArchived) return STALE
@@ -21,6 +22,7 @@ export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions
   if (error) return { error }
   const parentError = checkParent(TABLES[item.entity].parent, record, previous, versions)
   if (parentError) return { error: parentError }
+  // Statistics compare runs by distance, so a new run that omits it takes its session's.
   if (item.entity === 'run' && !('distance' in fields)) {
     const { distance, distanceUnit } = versions.session.get(record.sessionId).record.setup
     Object.assign(record, { distance, distanceUnit })
@@ -36,10 +38,12 @@ export function resolveDelete (item, { stored, isNewer }, { serverTime, referenc
   return item.entity === 'firearm' ? { record: { ...stored, archived: true, updatedAt } } : STALE
 }
 
-// A device whose clock is ahead wins once, but does not block later edits. The stored value never decreases.
+// A timestamp in the future wins once, but does not block later edits. The stored value increases with every write,
+// so that it identifies a version.
 function capUpdatedAt (item, stored, serverTime) {
   const cappedUpdatedAt = item.updatedAt < serverTime ? item.updatedAt : serverTime
-  return stored && stored.updatedAt > cappedUpdatedAt ? stored.updatedAt : cappedUpdatedAt
+  if (!stored || cappedUpdatedAt > stored.updatedAt) return cappedUpdatedAt
+  return new Date(Date.parse(stored.updatedAt) + 1).toISOString()
 }
 
 function checkParent (reference, record, previous, versions) {

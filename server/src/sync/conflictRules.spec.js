@@ -46,14 +46,14 @@ describe('updatedAt', () => {
     ])
   })
 
-  test('the comparison precedes the cap, and the cap never decreases the stored value', async () => {
+  test('the comparison precedes the cap, and every write increases the stored value', async () => {
     const storedUpdatedAt = '2500-01-01T00:00:00.000Z'
     await server.database.query('UPDATE sessions SET updated_at = $2 WHERE id = $1', [
       session.entityId,
       storedUpdatedAt
     ])
     const [{ record }] = await assertPush(client, [buildEdit(session, FUTURE_TIMESTAMP, { notes: 'Ahead' })])
-    assert.deepEqual([record.notes, record.updatedAt], ['Ahead', storedUpdatedAt])
+    assert.deepEqual([record.notes, record.updatedAt], ['Ahead', '2500-01-01T00:00:00.001Z'])
   })
 
   test('of two future duplicates in one request the newer wins, although both exceed the cap', async () => {
@@ -140,7 +140,7 @@ describe('a deleted firearm that a session references', () => {
   })
 
   for (const isSameRequest of [true, false]) {
-    test(`becomes archived when the delete arrives first, with its text from ${isSameRequest ? 'the same' : 'a later'} request`, async () => {
+    test(`is restored as archived by an upsert in ${isSameRequest ? 'the same' : 'a later'} request`, async () => {
       const otherFirearm = buildUpsert('firearm')
       const otherSession = buildUpsert('session', { firearmId: otherFirearm.entityId })
       await assertPush(client, [otherFirearm])
@@ -157,7 +157,7 @@ describe('a deleted firearm that a session references', () => {
       assert.deepEqual(await pullRecord(otherFirearm), {
         ...otherFirearm.payload,
         archived: true,
-        updatedAt: getTimestamp(5),
+        updatedAt: '2020-01-01T00:00:05.001Z',
         deleted: false
       })
     })

@@ -93,7 +93,7 @@ async function createScenario () {
   }
 }
 
-test('each boundary value in each field is stored intact or fails alone, so no constraint is stricter than the schema', async () => {
+test('each boundary value in each field is stored intact or is rejected alone', async () => {
   const { buildItem, checkItems } = await createScenario()
   for (const entity of ENTITIES) {
     for (const path of listPaths(buildItem(entity))) {

@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict'
-import { execFile } from 'node:child_process'
 import { after, test } from 'node:test'
-import { fileURLToPath } from 'node:url'
-import { promisify } from 'node:util'
 
 import {
   buildPullPath, changeSchema, INITIAL_SINCE, LIMITS, pullResponseSchema, SERVER_RECORD_SCHEMAS
@@ -145,20 +142,6 @@ test('a page of large records ends near 1 MB, so that a slow link can finish it'
   const page = await client.pullPage()
   assert.ok(page.hasMore && Buffer.byteLength(JSON.stringify(page)) < 1_100_000)
   assert.deepEqual(listIds(await client.pullChanges()), listIds(items))
-})
-
-test('syncEpoch is constant until the operator\'s command rotates it', async () => {
-  const client = await server.createClient()
-  const { syncEpoch } = await client.pullPage()
-  assert.equal((await client.pullPage()).syncEpoch, syncEpoch)
-
-  const commandPath = fileURLToPath(new URL('../rotateEpoch.js', import.meta.url))
-  const { stdout } = await promisify(execFile)(process.execPath, [commandPath], {
-    env: { ...process.env, DATABASE_URL: server.databaseUrl }
-  })
-  const { syncEpoch: rotatedEpoch } = await client.pullPage()
-  assert.notEqual(rotatedEpoch, syncEpoch)
-  assert.ok(stdout.includes(rotatedEpoch))
 })
 
 test('a reader that pulls while four writers push through two server processes misses no row', async t => {

@@ -5,22 +5,23 @@ import { queueRemovals } from '../photos/removalQueue.js'
 import { resolveDelete, resolveUpsert } from './conflictRules.js'
 import { findRequiredFirearmIds, flagRequiredFirearms } from './firearmTombstones.js'
 import { parseId, parseItem } from './itemValidation.js'
-import { countRecords, findReferencedIds, loadRecords } from './recordQueries.js'
+import { findReferencedIds, loadRecords } from './recordQueries.js'
+import { createQuotaTracker } from './recordQuota.js'
 import { TABLES } from './tables.js'
 import { runUserTransaction } from './userTransaction.js'
 
-/** Applies the push items `inputs` in one transaction and returns the response body as JSON bytes. */
-export function pushChanges ({ database, photoQuota }, userId, inputs) {
+/** Applies the push items `inputs` in one transaction and returns the response body. */
+export function pushChanges ({ database, quota }, userId, inputs) {
   const items = inputs.map(parseItem)
   const parentKeys = listParentKeys(items)
-  const push = {
-    photoQuota,
-    errors: new Map(),
-    // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
-    versions: mapEntities(() => new Map())
-  }
 
   return runUserTransaction(database, userId, async transaction => {
+    const push = {
+      quotaTracker: await createQuotaTracker(transaction, quota, items),
+      errors: new Map(),
+      // By entity, then id: the current `record` and, if this request wrote it, the `appliedItem`.
+      versions: mapEntities(() => new Map())
+    }
     for (const { entity, record } of await loadRecords(transaction, [...items, ...parentKeys])) {
       push.versions[entity].set(record.id, { record })
     }
@@ -30,9 +31,8 @@ export function pushChanges ({ database, photoQuota }, userId, inputs) {
       const phaseItems = selectItems(items, phase)
       if (phaseItems.length > 0) await applyItems(transaction, push, phase, phaseItems)
     }
-    return Buffer.from(
-      JSON.stringify({ results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime })
-    )
+    await push.quotaTracker.saveRecordCount()
+    return { results: items.map(item => buildResult(item, push)), serverTime: transaction.serverTime }
   })
 }
 
@@ -45,9 +45,11 @@ async function applyItems (transaction, push, { entity, op }, items) {
     const { record: stored, appliedItem } = versions.get(item.entityId) ?? {}
     // Duplicates of one id are also compared with each other, since the stored updatedAt may be capped.
     const isNewer = [stored, appliedItem].every(other => !other || item.updatedAt > other.updatedAt)
-    const { record, error } = resolveItem(item, { stored, isNewer })
-    if (error) push.errors.set(item, error)
-    if (record) {
+    const { record, error: resolutionError } = resolveItem(item, { stored, isNewer })
+    const error = record ? push.quotaTracker.reserveRecord(entity, record, stored) : resolutionError
+    if (error) {
+      push.errors.set(item, error)
+    } else if (record) {
       versions.set(record.id, { record, appliedItem: item })
       changedRecords.set(record.id, record)
     }
@@ -59,24 +61,10 @@ async function applyItems (transaction, push, { entity, op }, items) {
   }
 }
 
-async function createUpsertResolver (transaction, entity, items, { photoQuota, versions }) {
+async function createUpsertResolver (transaction, entity, items, { versions }) {
   const requiredFirearmIds = entity === 'firearm' ? await findRequiredFirearmIds(transaction) : new Set()
   const context = { serverTime: transaction.serverTime, versions, requiredFirearmIds }
-  let remainingCount = entity === 'photo' ? photoQuota.photoCount - await countRecords(transaction, entity) : Infinity
-
-  return (item, version) => {
-    const resolution = resolveUpsert(item, version, context)
-    const isAddition = resolution.record && (!version.stored || version.stored.deleted)
-    if (isAddition && remainingCount-- <= 0) {
-      return {
-        error: {
-          code: 'quota_exceeded',
-          message: `The account has reached its quota of ${photoQuota.photoCount} photos.`
-        }
-      }
-    }
-    return resolution
-  }
+  return (item, version) => resolveUpsert(item, version, context)
 }
 
 async function createDeleteResolver (transaction, entity, items) {

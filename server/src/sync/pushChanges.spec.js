@@ -5,7 +5,8 @@ import { after, beforeEach, test } from 'node:test'
 import { ENTITIES, LIMITS, pushResponseSchema } from '@beepmark/protocol'
 
 import {
-  assertPush, buildDelete, buildEdit, buildLinkedUpserts, buildUpsert, getTimestamp, startTestServer
+  assertPush, buildDelete, buildEdit, buildLinkedUpserts, buildPopulatedUpserts, buildUpsert, getTimestamp,
+  startTestServer
 } from '../../../test/server/index.js'
 
 const server = await startTestServer()
@@ -19,32 +20,10 @@ beforeEach(async () => {
 const pullRecords = async () => (await client.pullChanges()).map(change => change.payload)
 
 test('every field of every entity is stored, and the push result equals the pulled record', async () => {
-  const structure = { expectedShotCount: 6, reloadShots: [4], transitionShots: [3, 5], parMs: 2500 }
-  const setup = { ...structure, distance: 7, distanceUnit: 'm', repetitionCount: 3 }
-  const firearm = buildUpsert('firearm', { archived: true })
-  const session = buildUpsert('session', {
-    firearmId: firearm.entityId,
-    location: 'Bay 3',
-    notes: 'Grip\nslipped',
-    setup
-  })
-  const sessionId = session.entityId
-  const run = buildUpsert('run', {
-    sessionId,
-    ...structure,
-    isStartEstimated: true,
-    score: { powerFactor: 'major', alpha: 5, miss: 1 }
-  })
-  Object.assign(run.payload.shots[0], { peakDb: -12.345678901234567 })
-  Object.assign(run.payload.shots[1], { peakDb: null, removed: true })
-  const items = [
-    firearm,
-    buildUpsert('drill', { description: 'Six', ...setup }),
-    buildUpsert('routine'),
-    session,
-    run,
-    buildUpsert('photo', { sessionId })
-  ]
+  const items = buildPopulatedUpserts()
+  const { shots } = items.find(item => item.entity === 'run').payload
+  Object.assign(shots[0], { peakDb: -12.345678901234567 })
+  Object.assign(shots[1], { peakDb: null, removed: true })
   assert.deepEqual(items.map(item => item.entity), ENTITIES)
 
   const { body } = await client.sendRequest('POST', '/sync/push', { json: items })
@@ -166,6 +145,19 @@ test('an omitted field keeps its stored value, and only null clears one', async 
     { ...session.payload, notes: 'Windy', updatedAt, deleted: false },
     { ...run.payload, sensitivity: null, updatedAt, deleted: false }
   ])
+})
+
+test('an upsert with baseUpdatedAt is stale if another version or a tombstone is stored', async () => {
+  const drill = buildUpsert('drill')
+  const buildItem = (second, baseUpdatedAt) => ({ ...buildEdit(drill, getTimestamp(second)), baseUpdatedAt })
+  await assertPush(client, [buildItem(1, null), { ...buildUpsert('drill'), baseUpdatedAt: getTimestamp(0) }])
+  await assertPush(client, [buildItem(2, getTimestamp(1))])
+  const results = await assertPush(client, [buildItem(3, getTimestamp(1)), buildItem(3, null)], ['stale', 'stale'])
+  assert.equal(results[0].record.updatedAt, getTimestamp(2))
+
+  await assertPush(client, [{ ...buildDelete(drill, getTimestamp(4)), baseUpdatedAt: null }])
+  await assertPush(client, [buildItem(5, null)], ['stale'])
+  await assertPush(client, [buildItem(5, getTimestamp(4))])
 })
 
 const PARTIAL_PAYLOADS = {

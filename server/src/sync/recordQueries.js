@@ -32,11 +32,3 @@ export async function findReferencedIds ({ query, userId }, entity, ids) {
   ])
   return new Set(rows.map(row => row.parent_id))
 }
-
-export async function countRecords ({ query, userId }, entity) {
-  const { rows } = await query(
-    `SELECT count(*)::integer FROM ${TABLES[entity].name} WHERE user_id = $1 AND NOT deleted`,
-    [userId]
-  )
-  return rows[0].count
-}

@@ -8,7 +8,8 @@ export function buildRecordSql (table) {
   const tombstoneColumns = table.columns.filter(({ field }) =>
     ['id', 'sessionId', 'updatedAt', 'deleted'].includes(field)
   )
-  return `CASE WHEN deleted THEN json_strip_nulls(${buildObjectSql(tombstoneColumns)}) ELSE ${buildObjectSql(table.columns)} END`
+  return `CASE WHEN deleted THEN json_strip_nulls(${buildObjectSql(tombstoneColumns)})
+    ELSE ${buildObjectSql(table.columns)} END`
 }
 
 function buildObjectSql (columns) {

@@ -17,8 +17,6 @@ import { z } from 'zod'
 import { pullChanges } from './pullChanges.js'
 import { pushChanges } from './pushChanges.js'
 
-const JSON_CONTENT_TYPE = 'application/json; charset=utf-8'
-
 const describeChange = getPayloadSchema =>
   z.union(ENTITIES.map(entity => changeSchema.extend({ entity: z.literal(entity), payload: getPayloadSchema(entity) })))
 
@@ -39,10 +37,7 @@ export async function registerSyncRoutes (server, { services }) {
         response: { 200: pushResponseSchema.extend({ results: z.array(resultSchema) }) }
       }
     }
-  }, async (request, reply) => {
-    const body = await pushChanges(services, request.device.userId, request.body)
-    return reply.type(JSON_CONTENT_TYPE).send(body)
-  })
+  }, request => pushChanges(services, request.device.userId, request.body))
 
   server.get('/sync/pull', {
     schema: { summary: 'Read a page of the changes after a cursor', querystring: pullQuerySchema },
@@ -53,6 +48,6 @@ export async function registerSyncRoutes (server, { services }) {
     const { since, limit, entities } = request.query
     const query = { since: since || INITIAL_SINCE, limit, entities: entities.split(',') }
     const body = await pullChanges(services, request.device.userId, query)
-    return reply.type(JSON_CONTENT_TYPE).send(body)
+    return reply.type('application/json').send(body)
   })
 }

@@ -3,7 +3,7 @@ import { buildUpsertSql, encodeRow } from './recordSql.js'
 import { TABLES } from './tables.js'
 
 /**
- * Runs `callback({ query, userId, serverTime, saveRecords })` in a transaction that holds the user's row lock.
+ * Runs `callback({ query, userId, serverTime, recordCount, saveRecords })` in a transaction that locks the user's row.
  * Every record write goes through saveRecords, so a user's changed_at values are unique and increase
  * in commit order, and a pull cursor never passes a row that is yet to commit.
  */
@@ -11,8 +11,8 @@ export function runUserTransaction (database, userId, callback) {
   return database.runTransaction(async ({ query }) => {
     // The outer query reads the clock after the lock is granted.
     const { rows: [user] } = await query(`
-      SELECT last_changed_at, clock_timestamp()
-      FROM (SELECT last_changed_at FROM users WHERE id = $1 FOR UPDATE) locked_user
+      SELECT last_changed_at, record_count, clock_timestamp()
+      FROM (SELECT last_changed_at, record_count FROM users WHERE id = $1 FOR UPDATE) locked_user
     `, [userId])
     if (!user) throw createAccountDeletedError()
 
@@ -27,6 +27,7 @@ export function runUserTransaction (database, userId, callback) {
       await query('UPDATE users SET last_changed_at = $2 WHERE id = $1', [userId, new Date(lastChangedAtMs)])
     }
 
-    return callback({ query, userId, serverTime: user.clock_timestamp.toISOString(), saveRecords })
+    const serverTime = user.clock_timestamp.toISOString()
+    return callback({ query, userId, serverTime, recordCount: user.record_count, saveRecords })
   })
 }
