@@ -50,7 +50,9 @@ export const startQuickSession = () => runTransaction(async (transaction, { plat
   const nowMs = platform.clock.getTime()
   const { sourceSession: session, ...template } = await getQuickStartTemplate(transaction, nowMs)
   const isReusable =
-    session && isSessionToday(session, nowMs) && (await getRunActivity(transaction, session.id)).runCount === 0
+    session?.firearmId === template.firearmId &&
+    isSessionToday(session, nowMs) &&
+    (await getRunActivity(transaction, session.id)).runCount === 0
   if (!isReusable) return insertProvisionalSession(transaction, template, nowMs)
   const hasEditableDrill = Boolean(template.drillSnapshot?.id ?? session.drillSnapshot?.id)
   return hasEditableDrill ? transaction.saveRecord('session', { ...template, id: session.id }) : session
