@@ -118,6 +118,8 @@ export const sessionSchema = z.object({
   notes: createLongTextSchema(LIMITS.notesLength).default(''),
   setup: timerSetupSchema.prefault({}),
   course: allowNull(courseSchema),
+  // The drill as it was when the session started, which shows what has been edited since. A built-in drill has no id.
+  drillSnapshot: allowNull(z.object({ id: allowNull(idSchema), ...drillSetupShape })),
   isGuest: z.boolean().default(false),
   createdAt: timestampSchema,
   updatedAt: timestampSchema

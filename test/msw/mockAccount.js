@@ -27,8 +27,11 @@ export function createMockAccount (email, clock) {
   }
 
   function applyUpsert (entity, fields) {
-    const { data: record } = RECORD_SCHEMAS[entity].safeParse(fields)
-    if (!record) return createErrorResult(fields.id, 'invalid_item')
+    const { data: record, error } = RECORD_SCHEMAS[entity].safeParse(fields)
+    if (error) {
+      const isIncomplete = error.issues.some(issue => fields[issue.path[0]] === undefined)
+      return createErrorResult(fields.id, isIncomplete ? 'incomplete_record' : 'invalid_item')
+    }
     const parentId = getParentId(record)
     if (parentId && !getRecord(parentId)) return createErrorResult(record.id, 'parent_unknown')
     if (parentId && getRecord(parentId).deleted) return createErrorResult(record.id, 'parent_deleted')
@@ -43,16 +46,19 @@ export function createMockAccount (email, clock) {
     const staleResult = { entityId: id, status: 'stale', record: stored }
     if (stored && item.updatedAt <= stored.updatedAt) return staleResult
 
-    const updatedAt = [[item.updatedAt, getServerTime()].sort()[0], stored?.updatedAt ?? ''].sort()[1]
-    if (item.op === 'upsert')
+    const minUpdatedAt = stored ? new Date(Date.parse(stored.updatedAt) + 1).toISOString() : ''
+    const updatedAt = [[item.updatedAt, getServerTime()].sort()[0], minUpdatedAt].sort()[1]
+    if (item.op === 'upsert') {
+      if (stored && input.baseUpdatedAt !== undefined && input.baseUpdatedAt !== stored.updatedAt) return staleResult
       return applyUpsert(entity, { ...stored, ...item.payload, id, updatedAt, remoteKey: stored?.remoteKey })
+    }
     if (!hasChildren(id)) return storeRecord(entity, { id, sessionId: stored?.sessionId, updatedAt, deleted: true })
     return entity === 'firearm' ? storeRecord(entity, { ...stored, archived: true, updatedAt }) : staleResult
   }
 
-  function readPage (since) {
+  function readPage (since, limit) {
     const entries = [...entriesById.values()].filter(entry => entry.changedAt > since)
-    const pageEntries = entries.slice(0, LIMITS.pullRecordCount)
+    const pageEntries = entries.slice(0, Math.min(limit, LIMITS.pullRecordCount))
     return {
       changes: pageEntries.map(({ entity, record }) => ({
         entity,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { INITIAL_SINCE, PHOTO_CONTENT_TYPE, pushRequestSchema } from '@beepmark/protocol'
+import { INITIAL_SINCE, PHOTO_CONTENT_TYPE, pullQuerySchema, pushRequestSchema } from '@beepmark/protocol'
 import { HttpResponse, http } from 'msw'
 
 import { MOCK_API_URL, createEmptyResponse, createErrorResponse } from './responses.js'
@@ -21,8 +21,9 @@ export function createSyncHandlers ({ requireDevice, getSyncEpoch, photoBytesByI
     })),
 
     http.get(`${MOCK_API_URL}/sync/pull`, requireDevice(({ request, account }) => {
-      const since = new URL(request.url).searchParams.get('since') ?? INITIAL_SINCE
-      return HttpResponse.json({ ...account.readPage(since), syncEpoch: getSyncEpoch() })
+      const query = Object.fromEntries(new URL(request.url).searchParams)
+      const { since = INITIAL_SINCE, limit } = pullQuerySchema.parse(query)
+      return HttpResponse.json({ ...account.readPage(since, limit), syncEpoch: getSyncEpoch() })
     })),
 
     http.post(`${MOCK_API_URL}/photos/upload-url`, requireDevice(async ({ request, account }) => {

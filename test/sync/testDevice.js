@@ -58,7 +58,7 @@ export async function createTestDevice (
     saveRecord: (entity, fields) =>
       device.dispatch(runTransaction(transaction => transaction.saveRecord(entity, fields))),
     deleteRecord: (entity, record) =>
-      device.dispatch(runTransaction(transaction => transaction.deleteRecord(entity, record))),
+      device.dispatch(runTransaction(transaction => transaction.deleteRecords(entity, [record.id]))),
     getPhotoPath: photoId => getPhotoPath(device.getDatabase().userId, photoId),
 
     /** Every non-deleted record, by entity and in order of id. */

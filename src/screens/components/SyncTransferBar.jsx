@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectSyncState } from '../../store/sync/index.js'
+import { selectSyncState, useIsLogIncomplete } from '../../store/sync/index.js'
 import { Card, IconText, Notice, ProgressBar, Text } from '../../ui/index.js'
 import { describeInterruption } from './syncMessages.js'
 
 /** A banner for a first or long sync, and for an interrupted one, whose partial log would look like data loss. */
 export function SyncTransferBar () {
   const { t } = useTranslation()
-  const { progress, isLogIncomplete, ...syncState } = useSelector(selectSyncState)
+  const { progress, ...syncState } = useSelector(selectSyncState)
+  const isLogIncomplete = useIsLogIncomplete()
   const reason = isLogIncomplete && !progress?.completedCount && describeInterruption(syncState, t)
   if (reason) return <Notice message={t('sync.progress.interrupted', { reason })} />
   if (!progress) return null

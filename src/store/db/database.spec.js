@@ -1,7 +1,7 @@
 import { buildFirearm, buildRun, buildSession, createFakeSqlite, createTestStore } from '../../../test/fakes/index.js'
 import { SYNC_CURSOR_PROPERTY, migrateDatabase } from './migrateDatabase.js'
 import { MIGRATIONS } from './migrations/index.js'
-import { SERVER_OFFSET_PROPERTY } from './transaction.js'
+import { SERVER_OFFSET_PROPERTY } from './timestamps.js'
 
 const failOnStatement = pattern => sql => {
   if (pattern.test(sql)) throw new Error('database or disk is full')

@@ -46,10 +46,11 @@ function injectEndpoint (name, queryType, readData, options) {
   const definition = {
     ...options,
     providesTags: (result, error, argument, dependencies) => createTags(dependencies),
-    async queryFn (argument, { extra: { databaseManager } }) {
+    async queryFn (argument, { extra: { databaseManager, platform } }) {
       const meta = { tableNames: new Set(), propertyNames: new Set() }
       try {
-        return { data: await readData(createTrackingReader(databaseManager.getDatabase(), meta), argument), meta }
+        const reader = createTrackingReader(databaseManager.getDatabase(), meta)
+        return { data: await readData(reader, argument, { platform }), meta }
       } catch (error) {
         return { error: miniSerializeError(error), meta }
       }
@@ -62,8 +63,8 @@ function injectEndpoint (name, queryType, readData, options) {
 const QUERY_OPTIONS = { selectFromResult: ({ data, currentData, isError }) => ({ data, currentData, isError }) }
 
 /**
- * Defines the endpoint `name`, which calls `readData(database, argument)`, and again after each commit to what that
- * call read. Returns its hook, whose result is `{ data, currentData, isError, refetch }`.
+ * Defines the endpoint `name`, which calls `readData(database, argument, { platform })`, and again after each commit
+ * to what that call read. Returns its hook, whose result is `{ data, currentData, isError, refetch }`.
  */
 export function defineQuery (name, readData) {
   const { useQuery } = injectEndpoint(name, 'query', readData)

@@ -1,7 +1,24 @@
 import { TABLE_NAMES, decodeRecord } from './recordTables.js'
+import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from './sql.js'
+import { isUneditedImport } from './timestamps.js'
+
+/** 'stored', 'deleted', or 'reverted' if only the undo of its import deleted the record. */
+export function getIdState (version) {
+  if (!version.deleted) return 'stored'
+  return isUneditedImport(version) ? 'reverted' : 'deleted'
+}
 
 /** The reading methods of a database, a transaction and a cached query, built on their `query` and `getProperty`. */
 export function createReader ({ userId, query, getProperty }) {
+  /** Runs `sql`, which ends in a column name, with `IN (ids)` appended, for any number of `ids`. */
+  async function queryByIds (sql, ids) {
+    const rows = []
+    for (const chunk of splitIntoChunks(ids, MAX_VARIABLE_COUNT)) {
+      rows.push(await query(`${sql} IN (${createPlaceholders(chunk)})`, chunk))
+    }
+    return rows.flat()
+  }
+
   /** The non-deleted records that match `clause`: a condition, optionally followed by ORDER BY and LIMIT. */
   async function findRecords (entity, clause = '1', parameters = []) {
     const tableName = TABLE_NAMES[entity]
@@ -15,5 +32,19 @@ export function createReader ({ userId, query, getProperty }) {
     return id ? (await findRecords(entity, 'id = ?', [id]))[0] ?? null : null
   }
 
-  return { userId, query, getProperty, findRecords, getRecord }
+  /** Maps each id that has a row or a tombstone to `{ id, deleted, updatedAt }`. Without `ids` it reads all. */
+  async function findVersions (entity, ids) {
+    const selectRows = sql => ids ? queryByIds(sql, ids) : query(`${sql} IS NOT NULL`)
+    const tombstones =
+      await selectRows(`SELECT id, 1 AS deleted, updatedAt FROM tombstones WHERE entity = '${entity}' AND id`)
+    const rows = await selectRows(`SELECT id, deleted, updatedAt FROM ${TABLE_NAMES[entity]} WHERE id`)
+    return new Map([...tombstones, ...rows].map(version => [version.id, version]))
+  }
+
+  /** As findVersions, with the result of getIdState as each value. */
+  async function findIdStates (entity, ids) {
+    return new Map(Array.from(await findVersions(entity, ids), ([id, version]) => [id, getIdState(version)]))
+  }
+
+  return { userId, query, queryByIds, getProperty, findRecords, getRecord, findVersions, findIdStates }
 }

@@ -25,7 +25,8 @@ export function createReplaceStatements (tableName, rows) {
   const constantNames =
     rows.length < MIN_BULK_ROW_COUNT ? [] : columnNames.filter(name => rows.every(row => row[name] === rows[0][name]))
   const variableNames = columnNames.filter(name => !constantNames.includes(name))
-  const tuple = `(${[...constantNames.map((name, index) => `?${index + 1}`), ...variableNames.map(() => '?')].join(', ')})`
+  const placeholders = [...constantNames.map((name, index) => `?${index + 1}`), ...variableNames.map(() => '?')]
+  const tuple = `(${placeholders.join(', ')})`
   const prefix = `INSERT OR REPLACE INTO ${tableName} (${[...constantNames, ...variableNames].join(', ')}) VALUES `
 
   return splitIntoChunks(

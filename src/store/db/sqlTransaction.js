@@ -1,7 +1,8 @@
 /**
- * Runs `callback({ query, executeSql })` as one SQLite transaction and returns its result. `executeSql` buffers its
- * statement until the next `query` or the commit, so a query reads the transaction's own writes. `onBegin` is called
- * before the first write; from then until the returned promise settles, `connection` exposes uncommitted rows.
+ * Runs `callback({ query, executeSql, flushStatements })` as one SQLite transaction and returns its result.
+ * `executeSql` buffers its statement until the next `query`, `flushStatements` or the commit, so a query reads the
+ * transaction's own writes. `onBegin` is called before the first write; from then until the returned promise settles,
+ * `connection` exposes uncommitted rows.
  */
 export async function runSqlTransaction (connection, callback, { onBegin } = {}) {
   const bufferedStatements = []
@@ -29,7 +30,7 @@ export async function runSqlTransaction (connection, callback, { onBegin } = {})
   }
 
   try {
-    const result = await callback({ query: selectRows, executeSql })
+    const result = await callback({ query: selectRows, executeSql, flushStatements })
     if (hasBegun) executeSql('COMMIT')
     await flushStatements()
     return result

@@ -1,5 +1,10 @@
 import { createPlaceholders } from './sql.js'
 
+export const LOG_COMPLETE_PROPERTY = 'isLogComplete'
+
+/** True before the first pull, and between the first and the last page of any pull. */
+export const isLogIncomplete = database => !database.getProperty(LOG_COMPLETE_PROPERTY)
+
 /** Maps each session id to `{ syncState, errorCode, errorMessage }`. A session's state covers its runs and photos. */
 export async function getSyncStatesBySessionId (database, sessionIds) {
   const placeholders = createPlaceholders(sessionIds)

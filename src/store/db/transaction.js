@@ -1,16 +1,16 @@
-import { RECORD_SCHEMAS } from '@beepmark/protocol'
+import { group } from 'd3-array'
 
-import { createOutboxRow } from './outbox.js'
+import { markRunsChanged } from './derivedData.js'
+import { createLocalWriter } from './localWrites.js'
+import { createOutboxRows, findOutboxItems } from './outbox.js'
 import { createReader } from './reader.js'
-import { TABLE_NAMES, encodeRecord } from './recordTables.js'
-import { createReplaceStatements } from './sql.js'
-
-export const SERVER_OFFSET_PROPERTY = 'serverOffsetMs'
+import { TABLE_NAMES, decodeRecord, encodeRecord } from './recordTables.js'
+import { MAX_VARIABLE_COUNT, createPlaceholders, createReplaceStatements, splitIntoChunks } from './sql.js'
 
 const WRITTEN_TABLE_PATTERN = /^(?:INSERT (?:OR \w+ )?INTO|UPDATE|DELETE FROM) (\w+)/
 
 /** The record-level methods over `sqlTransaction`, and the `changes` that they make. Reads see earlier writes. */
-export function createTransaction (sqlTransaction, { userId, getProperty }, { clock, createId }) {
+export function createTransaction (sqlTransaction, { userId, getProperty }, platform) {
   const changes = { tableNames: new Set(), properties: {}, hasLocalEdit: false }
   const reader = createReader({
     userId,
@@ -25,96 +25,87 @@ export function createTransaction (sqlTransaction, { userId, getProperty }, { cl
     sqlTransaction.executeSql(statement, parameters)
   }
 
+  /** Executes `sql`, which ends in a column name, with `IN (ids)` appended, for any number of `ids`. */
+  function executeByIds (sql, ids, parameters = []) {
+    for (const chunk of splitIntoChunks(ids, MAX_VARIABLE_COUNT - parameters.length)) {
+      executeSql(`${sql} IN (${createPlaceholders(chunk)})`, [...parameters, ...chunk])
+    }
+  }
+
   function replaceRows (tableName, rows) {
     for (const [sql, parameters] of createReplaceStatements(tableName, rows)) executeSql(sql, parameters)
   }
 
+  /** Writes nothing if `value` is the current value, so that no query reloads. */
   function setProperty (name, value) {
+    if (value === reader.getProperty(name)) return
     replaceRows('properties', [{ name, value: JSON.stringify(value) }])
     changes.properties[name] = value
   }
 
   /** Writes validated records without outbox items, as sync does when it adopts the server's copy. */
   function storeRecords (entity, records) {
+    if (entity === 'run') markRunsChanged({ executeSql }, records)
     replaceRows(TABLE_NAMES[entity], records.map(record => encodeRecord(entity, record)))
   }
 
-  function queueRecords (entity, op, records) {
-    // A second copy of each run would more than double the size of an import's transaction.
-    const hasPayload = entity !== 'run' || op !== 'upsert' || records.length === 1
-    replaceRows('outbox', records.map(record => createOutboxRow({ id: createId(), entity, op, record, hasPayload })))
-  }
-
-  /** Writes validated records and queues their upserts, leaving their timestamps as they are. */
-  function storeAndQueueRecords (entity, records) {
-    storeRecords(entity, records)
-    queueRecords(entity, 'upsert', records)
-  }
-
-  /** The server's estimated time, and at least 1 ms after `previousTimestamp`, if given. */
-  function createTimestamp (previousTimestamp) {
-    const serverTimeMs = clock.getTime() + (reader.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
-    return new Date(
-      previousTimestamp ? Math.max(serverTimeMs, Date.parse(previousTimestamp) + 1) : serverTimeMs
-    ).toISOString()
-  }
-
-  function writeLocalEdits (entity, fieldSets, updatedAt) {
-    const schema = RECORD_SCHEMAS[entity]
-    const records = fieldSets.map(fields =>
-      schema.parse(Object.assign({ createdAt: updatedAt }, fields, { id: fields.id ?? createId(), updatedAt })))
-    storeAndQueueRecords(entity, records)
-    changes.hasLocalEdit = true
-    return records
-  }
-
-  /** Validates and writes new records with their outbox items. `id` and `createdAt` are optional. */
-  function insertRecords (entity, fieldSets) {
-    return writeLocalEdits(entity, fieldSets, createTimestamp())
+  function purgeRecords (entity, ids) {
+    if (entity === 'run') markRunsChanged({ executeSql }, ids.map(id => ({ id })))
+    executeByIds(`DELETE FROM ${TABLE_NAMES[entity]} WHERE id`, ids)
   }
 
   /**
-   * Merges `fields` over the record with that id, or creates one. A deleted record is restored only from complete
-   * `fields`.
+   * The outbox item, with its `record`, of each of `ids` that has a row, deleted or not. A record that equals the
+   * server's gives an item without `op` and edits.
    */
-  async function saveRecord (entity, fields) {
-    if (!fields.id) return insertRecords(entity, [fields])[0]
-    const storedRecord = await reader.getRecord(entity, fields.id)
-    const [tombstone] = storedRecord
-      ? []
-      : await reader.query(`SELECT updatedAt FROM ${TABLE_NAMES[entity]} WHERE id = ?`, [fields.id])
-    const updatedAt = createTimestamp((storedRecord ?? tombstone ?? fields).updatedAt)
-    return writeLocalEdits(entity, [{ ...storedRecord, ...fields }], updatedAt)[0]
+  async function loadItems (entity, ids) {
+    const rows = await reader.queryByIds(`SELECT * FROM ${TABLE_NAMES[entity]} WHERE id`, ids)
+    const itemsById = await findOutboxItems(reader, entity, rows.map(row => row.id))
+    return rows.map(row => ({
+      ...itemsById.get(row.id) ?? { baseUpdatedAt: row.updatedAt, edits: {}, isComplete: false },
+      ...row.deleted && { op: 'delete' },
+      record: decodeRecord(entity, row)
+    }))
   }
 
-  /** Marks a record as deleted; sync purges the row once the server has confirmed. */
-  function deleteRecord (entity, record) {
-    const updatedAt = createTimestamp(record.updatedAt)
-    executeSql(`UPDATE ${TABLE_NAMES[entity]} SET deleted = 1, updatedAt = ? WHERE id = ?`, [updatedAt, record.id])
-    queueRecords(entity, 'delete', [{ ...record, updatedAt }])
-    changes.hasLocalEdit = true
+  /** Writes `items` (see outbox.js) to the outbox, and leaves their records' rows as they are. */
+  function queueItems (entity, op, items) {
+    replaceRows('outbox', createOutboxRows(entity, op, items, platform.createId))
   }
 
-  /** Deletes the record with `id` and returns it, or returns null if it is already deleted. */
-  async function deleteRecordById (entity, id) {
-    const record = await reader.getRecord(entity, id)
-    if (record) deleteRecord(entity, record)
-    return record
+  function writeUpserts (entity, items) {
+    storeRecords(entity, items.map(item => item.record))
+    queueItems(entity, 'upsert', items)
   }
 
-  const transaction = {
+  /** Marks the records of `items` as deleted. Sync purges each row once the server has confirmed. */
+  function writeDeletes (entity, items) {
+    const records = items.map(item => item.record)
+    if (entity === 'run') markRunsChanged({ executeSql }, records)
+    const sql = `UPDATE ${TABLE_NAMES[entity]} SET deleted = 1, updatedAt = ? WHERE id`
+    for (const [updatedAt, groupRecords] of group(records, record => record.updatedAt)) {
+      executeByIds(sql, groupRecords.map(record => record.id), [updatedAt])
+    }
+    queueItems(entity, 'delete', items)
+  }
+
+  const rowWriter = {
     ...reader,
     executeSql,
+    executeByIds,
+    /** Sends the buffered statements to SQLite, which frees their memory. They stay uncommitted. */
+    flushWrites: sqlTransaction.flushStatements,
     replaceRows,
     setProperty,
     storeRecords,
-    queueRecords,
-    storeAndQueueRecords,
-    createTimestamp,
-    insertRecords,
-    saveRecord,
-    deleteRecord,
-    deleteRecordById
+    purgeRecords,
+    loadItems,
+    queueItems,
+    writeUpserts,
+    writeDeletes
   }
-  return { transaction, changes }
+  const localWriter = createLocalWriter(rowWriter, platform, () => {
+    changes.hasLocalEdit = true
+  })
+  return { transaction: { ...rowWriter, ...localWriter }, changes }
 }

@@ -127,13 +127,10 @@ describe('clock skew', () => {
     async clockSkewMs => {
       first.clockSkewMs = clockSkewMs
       const { session } = await shareSession()
-      for (const [olderDevice, newerDevice] of [
-        [first, second],
-        [second, first]
-      ]) {
+      for (const [olderDevice, newerDevice, notes] of [[first, second, 'Second'], [second, first, 'First']]) {
         await editNotes(olderDevice, session, 'Older')
-        await editNotes(newerDevice, session, 'Newer')
-        expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+        await editNotes(newerDevice, session, notes)
+        expect((await readConvergedLog()).session).toMatchObject([{ notes }])
       }
     }
   )

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { buildFirearm } from '../../../test/fakes/index.js'
 import { PULL_ROUTE, createMockServer, dropRequest, runBeforeResponse } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice } from '../../../test/sync/index.js'
+import { isLogIncomplete } from '../db/index.js'
 import { getStats } from '../stats/index.js'
 import { getSyncStatus } from './syncStatus.js'
 
@@ -41,13 +42,14 @@ describe('pull', () => {
     await reader.syncNow()
     expect(await reader.readTable('runs')).toHaveLength(500)
     expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 0 })
-    expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: true })
+    await reader.restartApp()
+    expect(isLogIncomplete(reader.getDatabase())).toBe(true)
 
     const requestCount = server.getRequests(PULL_ROUTE).length
     await reader.syncNow()
     expect(server.getRequests(PULL_ROUTE)).toHaveLength(requestCount + 1)
     expect(await getStats(reader.getDatabase())).toMatchObject({ runCount: 600 })
-    expect(reader.getSyncState()).toMatchObject({ isLogIncomplete: false })
+    expect(isLogIncomplete(reader.getDatabase())).toBe(false)
   })
 
   it('keeps an edit made while the page was in flight', async () => {

@@ -1,11 +1,11 @@
 import { pushResponseSchema } from '@beepmark/protocol'
 
 import { createRequestError, isRefusal } from '../account/index.js'
-import { createPlaceholders } from '../db/index.js'
+import { createPlaceholders, isEqualValue } from '../db/index.js'
 import { mergeChanges } from './mergeChanges.js'
-import { MAX_BATCH_ITEM_COUNT, readPushBatch } from './pushBatch.js'
-import { queueParents } from './queueParents.js'
-import { DUE_CONDITION, recordFailedAttempt, recordRefusal } from './retries.js'
+import { queueCompleteRecords, queueParents } from './missingRecords.js'
+import { MAX_BATCH_ITEM_COUNT, preparePushBatch } from './pushBatch.js'
+import { DUE_CONDITION, recordFailedAttempt, recordRefusal, releaseUnsentRows } from './retries.js'
 import { parseServerRecord } from './serverRecords.js'
 
 const UNREADABLE_RECORD_ERROR = { code: 'unreadable_record', message: 'The push result has no readable record' }
@@ -18,13 +18,9 @@ function createItemFilter (items) {
   }
 }
 
-async function sendBatch (cycle, { items, body }) {
-  const { results } = await cycle.sendSyncRequest({
-    method: 'POST',
-    path: '/sync/push',
-    body,
-    responseSchema: pushResponseSchema
-  })
+async function sendBatch ({ pushLimit, sendSyncRequest }, { items, body, byteCount }) {
+  const { results } = await pushLimit.measureRequest(byteCount, () =>
+    sendSyncRequest({ method: 'POST', path: '/sync/push', body, responseSchema: pushResponseSchema }))
   const isResultOf = (item, result) => result.entityId === item.entityId || result.status === 'rejected'
   if (results.length !== items.length || !items.every((item, index) => isResultOf(item, results[index]))) {
     throw createRequestError(
@@ -41,43 +37,50 @@ async function sendBatch (cycle, { items, body }) {
   })
 }
 
-/** True if the server's `record` equals the local row, of which `item` is a copy. */
-function matchesItem ({ deleted, ...record }, item) {
-  return record.updatedAt === item.updatedAt && JSON.stringify(record) === item.payload
+/** True if the server stored the upsert `item` as it was sent, so that `record` equals the local row. */
+function matchesItem (record, item) {
+  if (item.op !== 'upsert' || record.updatedAt !== item.updatedAt) return false
+  return isEqualValue(record, { ...record, ...JSON.parse(item.payload) })
 }
 
-function createChange ({ item, record }) {
-  return {
-    entity: item.entity,
-    entityId: item.entityId,
-    record,
-    outboxId: item.id,
-    isUnchanged: matchesItem(record, item)
+function createChange ({ item, status, record }) {
+  const { entity, entityId, id: outboxId } = item
+  return { entity, entityId, record, outboxId, status, isUnchanged: status === 'applied' && matchesItem(record, item) }
+}
+
+async function storeFailure (transaction, { item, status, error }, nowMs) {
+  if (error.code === 'incomplete_record' && !item.isComplete) {
+    await queueCompleteRecords(transaction, item.entity, [item.entityId])
+  } else if (status === 'rejected') {
+    recordRefusal(transaction, createItemFilter([item]), error)
+  } else {
+    recordFailedAttempt(transaction, createItemFilter([item]), error, nowMs)
   }
 }
 
-async function storeResults ({ database, platform }, results) {
-  await database.runTransaction(async transaction => {
-    for (const { item, status, error } of results.filter(result => result.error)) {
-      if (status === 'rejected') recordRefusal(transaction, createItemFilter([item]), error)
-      else recordFailedAttempt(transaction, createItemFilter([item]), error, platform.clock.getTime())
-    }
-    await mergeChanges(transaction, results.filter(result => result.record).map(createChange))
-  })
+const storeResults = ({ database, platform }, results) => database.runTransaction(async transaction => {
+  await releaseUnsentRows(transaction, ['outbox'])
+  for (const result of results.filter(({ error }) => error)) {
+    await storeFailure(transaction, result, platform.clock.getTime())
+  }
+  await mergeChanges(transaction, results.filter(result => result.record).map(createChange))
+  await queueParents(transaction, results.filter(result => result.status === 'retry').map(result => result.item))
+})
 
-  const orphanItems = results.filter(result => result.status === 'retry').map(result => result.item)
-  await database.runTransaction(transaction => queueParents(transaction, orphanItems))
-}
-
-/** Sends the due outbox items in batches. Each item that is sent leaves the outbox or stops being due. */
+/**
+ * Sends the due outbox items in batches. Each item that is sent leaves the outbox, stops being due, or is rebased on
+ * the server's version and sent again.
+ */
 export async function pushChanges (cycle) {
-  const { database } = cycle
+  const { database, pushLimit } = cycle
   const [{ totalCount }] = await database.query(`SELECT COUNT(*) AS totalCount FROM outbox WHERE ${DUE_CONDITION}`)
+  const prepareBatch = () => preparePushBatch(database, pushLimit.getSize())
   let completedCount = 0
 
-  for (let batch = await readPushBatch(database); batch.items.length > 0; batch = await readPushBatch(database)) {
-    if (totalCount > MAX_BATCH_ITEM_COUNT && completedCount < totalCount)
+  for (let batch = await prepareBatch(); batch.items.length > 0; batch = await prepareBatch()) {
+    if (totalCount > MAX_BATCH_ITEM_COUNT && completedCount < totalCount) {
       cycle.reportProgress({ phase: 'push', completedCount, totalCount })
+    }
     try {
       await storeResults(cycle, await sendBatch(cycle, batch))
     } catch (error) {

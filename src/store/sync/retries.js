@@ -1,4 +1,5 @@
 import { getErrorCode } from '../account/index.js'
+import { createPlaceholders } from '../db/index.js'
 
 // A row of either table is due (state 'pending', no nextTryAt), backing off (state 'pending' with nextTryAt),
 // exhausted (state 'error' after MAX_ATTEMPT_COUNT attempts) or refused (state 'error' with fewer).
@@ -8,6 +9,7 @@ export const BACKOFF_CONDITION = "state = 'pending' AND nextTryAt IS NOT NULL"
 
 const BACKOFF_DELAYS_MS = [5000, 30_000, 120_000, 600_000]
 const MAX_ATTEMPT_COUNT = 10
+const CONNECTION_ERROR_CODES = ['network_failure', 'timeout', 'invalid_response', 'unavailable', 'internal_error']
 
 const formatTimestamp = timeMs => new Date(timeMs).toISOString()
 
@@ -36,12 +38,23 @@ export function recordRefusal (transaction, { tableName, condition, parameters }
   )
 }
 
-/** Updates both queue tables. A table without a matching row is not written, so that no screen reloads. */
-async function updateQueueRows (transaction, assignments, condition, parameters = []) {
-  for (const tableName of QUEUE_TABLES) {
+/** A table without a matching row is not written, so that no screen reloads. */
+async function updateQueueRows (transaction, assignments, condition, parameters = [], tableNames = QUEUE_TABLES) {
+  for (const tableName of tableNames) {
     const rows = await transaction.query(`SELECT 1 FROM ${tableName} WHERE ${condition} LIMIT 1`, parameters)
     if (rows.length > 0) transaction.executeSql(`UPDATE ${tableName} SET ${assignments} WHERE ${condition}`, parameters)
   }
+}
+
+/** Makes the rows of `tableNames` due, with no attempts, whose last failure was that the server was unreachable. */
+export function releaseUnsentRows (transaction, tableNames) {
+  return updateQueueRows(
+    transaction,
+    "state = 'pending', attempts = 0, nextTryAt = NULL, errorCode = NULL, errorMessage = NULL",
+    `(state = 'error' OR ${BACKOFF_CONDITION}) AND errorCode IN (${createPlaceholders(CONNECTION_ERROR_CODES)})`,
+    CONNECTION_ERROR_CODES,
+    tableNames
+  )
 }
 
 /** Which rows a cycle makes due, in ascending order; each scope includes the previous ones. */

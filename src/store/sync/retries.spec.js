@@ -9,7 +9,7 @@ import {
   respondWithHtml
 } from '../../../test/msw/index.js'
 import { createTestDevice } from '../../../test/sync/index.js'
-import { getSyncStatesBySessionId } from '../db/index.js'
+import { createCompleteItem, getSyncStatesBySessionId } from '../db/index.js'
 
 const TWO_HOURS_MS = 2 * 3600_000
 
@@ -116,9 +116,8 @@ describe('refusals', () => {
 
   it('sends the rest of a batch when one item is rejected', async () => {
     const { runs } = await device.addSession({ runCount: 3 })
-    await device
-      .getDatabase()
-      .runTransaction(transaction => transaction.queueRecords('run', 'upsert', [{ ...runs[1], status: 'unknown' }]))
+    const invalidItem = createCompleteItem({ ...runs[1], status: 'unknown' })
+    await device.getDatabase().runTransaction(transaction => transaction.queueItems('run', 'upsert', [invalidItem]))
     await device.syncNow()
     expect(await device.readTable('outbox')).toMatchObject([
       { entityId: runs[1].id, state: 'error', errorCode: 'invalid_item' }

@@ -1,4 +1,4 @@
-import { SERVER_RECORD_SCHEMAS, changeSchema } from '@beepmark/protocol'
+import { ENTITIES, SERVER_RECORD_SCHEMAS } from '@beepmark/protocol'
 
 const UNREADABLE_IDS_PROPERTY = 'unreadableRecordIds'
 const MAX_UNREADABLE_ID_COUNT = 100
@@ -9,15 +9,14 @@ export function parseServerRecord (entity, entityId, payload) {
   return record?.id === entityId ? record : null
 }
 
-/** Converts a pulled change to `{ entity, entityId, record }`, where `record` is null if it is unreadable. */
-export function parseChange (rawChange) {
-  const { data: change } = changeSchema.safeParse(rawChange)
-  if (!change) return { entity: null, entityId: String(rawChange?.entityId), record: null }
-  return {
-    entity: change.entity,
-    entityId: change.entityId,
-    record: parseServerRecord(change.entity, change.entityId, change.payload)
-  }
+/**
+ * Converts a pulled change to `{ entity, entityId, record }`, where `record` is null if it is unreadable. The payload
+ * repeats the change's other fields, so it alone is validated.
+ */
+export function parseChange (change) {
+  const { entity, entityId, payload } = change ?? {}
+  const record = ENTITIES.includes(entity) ? parseServerRecord(entity, entityId, payload) : null
+  return { entity, entityId: String(entityId), record }
 }
 
 const getUnreadableIds = database => database.getProperty(UNREADABLE_IDS_PROPERTY) ?? []

@@ -1,13 +1,26 @@
+import { LIMITS } from '@beepmark/protocol'
+
 import { assertNotCancelled } from '../account/index.js'
 import { updateServerOffset } from './clockSkew.js'
 import { removePurgedPhotoFiles } from './photos/removePhotoFiles.js'
 import { uploadPhotos } from './photos/uploadPhotos.js'
 import { pullChanges } from './pullChanges.js'
+import { MAX_BATCH_BYTE_COUNT } from './pushBatch.js'
 import { pushChanges } from './pushChanges.js'
-import { DUE_CONDITION, QUEUE_TABLES, recordFailedAttempt } from './retries.js'
+import { DUE_CONDITION, QUEUE_TABLES, recordFailedAttempt, releaseUnsentRows } from './retries.js'
+import { createTransferLimit } from './transferLimit.js'
+
+/** What one cycle has measured of the connection, for the next. */
+export function createConnectionState (clock) {
+  return {
+    pullLimit: createTransferLimit(clock, LIMITS.pullRecordCount),
+    pushLimit: createTransferLimit(clock, MAX_BATCH_BYTE_COUNT),
+    hasPullFailed: false
+  }
+}
 
 /** The context of one cycle. It is bound to one user's client and database, and ends when one of `signals` aborts. */
-function createCycle ({ platform, client, database, signals, reportProgress }) {
+function createCycle ({ platform, client, database, signals, reportProgress }, { pullLimit, pushLimit }) {
   const assertActive = () => assertNotCancelled(signals)
 
   /** Sends a pull or push request, and corrects the server offset from the response's serverTime. */
@@ -20,13 +33,27 @@ function createCycle ({ platform, client, database, signals, reportProgress }) {
     return response
   }
 
-  return { platform, client, database, signals, reportProgress, assertActive, sendSyncRequest }
+  return { platform, client, database, signals, reportProgress, pullLimit, pushLimit, assertActive, sendSyncRequest }
 }
 
-async function syncRecords (cycle) {
-  const { database, platform } = cycle
+/** Pulls. The first success after a failure ends the back-off that the outage caused. */
+async function pullAndEndOutage (cycle, connectionState) {
   try {
     await pullChanges(cycle)
+  } catch (error) {
+    cycle.assertActive()
+    connectionState.hasPullFailed = true
+    throw error
+  }
+  if (!connectionState.hasPullFailed) return
+  await cycle.database.runTransaction(transaction => releaseUnsentRows(transaction, QUEUE_TABLES))
+  connectionState.hasPullFailed = false
+}
+
+async function syncRecords (cycle, connectionState) {
+  const { database, platform } = cycle
+  try {
+    await pullAndEndOutage(cycle, connectionState)
     cycle.reportProgress(null)
     await pushChanges(cycle)
     cycle.reportProgress(null)
@@ -40,9 +67,9 @@ async function syncRecords (cycle) {
 }
 
 /** Pulls, pushes, then transfers photos. It rejects at the first failure that is not confined to single items. */
-export async function runSyncCycle (options) {
-  const cycle = createCycle(options)
-  await syncRecords(cycle)
+export async function runSyncCycle (options, connectionState) {
+  const cycle = createCycle(options, connectionState)
+  await syncRecords(cycle, connectionState)
   await uploadPhotos(cycle)
   await removePurgedPhotoFiles(cycle)
 }

@@ -1,32 +1,53 @@
 import { ENTITIES, LIMITS } from '@beepmark/protocol'
 
-import { SYNC_CURSOR_PROPERTY, TABLE_NAMES } from '../db/index.js'
+import { SYNC_CURSOR_PROPERTY, TABLE_NAMES, createCompleteItem } from '../db/index.js'
+import { queueCompleteRecords } from './missingRecords.js'
 
-export const SYNC_EPOCH_PROPERTY = 'syncEpoch'
+const SYNC_EPOCH_PROPERTY = 'syncEpoch'
+// A restore from a backup that predates the account gives the account a new user id.
+const SYNC_USER_ID_PROPERTY = 'syncUserId'
 
-/**
- * Queues the next records after `afterId` that have no outbox item, with their timestamps unchanged. Returns the last
- * id.
- */
+const PAGE_CLAUSE = `id > ? ORDER BY id LIMIT ${LIMITS.pullRecordCount}`
+
+export function isServerRestored ({ database, client }, syncEpoch) {
+  return (database.getProperty(SYNC_EPOCH_PROPERTY) ?? syncEpoch) !== syncEpoch ||
+    (database.getProperty(SYNC_USER_ID_PROPERTY) ?? database.userId) !== client.userId
+}
+
+export function storeSyncEpoch (transaction, client, syncEpoch) {
+  transaction.setProperty(SYNC_EPOCH_PROPERTY, syncEpoch)
+  transaction.setProperty(SYNC_USER_ID_PROPERTY, client.userId)
+}
+
+/** Queues the page of records that follows `afterId`, and returns its last id. */
 async function queueRecordPage (transaction, entity, afterId) {
-  const records = await transaction.findRecords(entity, `id IN (
-    SELECT id FROM ${TABLE_NAMES[entity]} AS candidate
-    WHERE id > ? AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity = ? AND entityId = candidate.id)
-    ORDER BY id LIMIT ${LIMITS.pullRecordCount}
-  ) ORDER BY id`, [afterId, entity])
-  transaction.queueRecords(entity, 'upsert', records)
-  return records.at(-1)?.id ?? null
+  const rows = await transaction.query(`SELECT id FROM ${TABLE_NAMES[entity]} WHERE ${PAGE_CLAUSE}`, [afterId])
+  await queueCompleteRecords(transaction, entity, rows.map(row => row.id))
+  return rows.at(-1)?.id
+}
+
+/** Queues a delete for the page of purged records that follows `afterId`, and returns its last id. */
+async function queueTombstonePage (transaction, entity, afterId) {
+  const tombstones = await transaction.query(`
+    SELECT id, sessionId, updatedAt FROM tombstones
+    WHERE entity = ? AND NOT EXISTS (SELECT 1 FROM ${TABLE_NAMES[entity]} WHERE id = tombstones.id) AND ${PAGE_CLAUSE}
+  `, [entity, afterId])
+  transaction.queueItems(entity, 'delete', tombstones.map(tombstone => createCompleteItem(tombstone)))
+  return tombstones.at(-1)?.id
 }
 
 /**
- * Offers a server that was restored from a backup everything this device holds, and restarts the pull.
- * `syncEpoch` is stored last, so an interrupted call is repeated by the next cycle.
+ * Queues every record, tombstone and photo file of this device for a server that was restored from a backup, with
+ * unchanged timestamps, and restarts the pull. `syncEpoch` is stored last, so the next cycle repeats an interrupted
+ * call.
  */
-export async function adoptSyncEpoch ({ database, assertActive }, syncEpoch) {
+export async function adoptSyncEpoch ({ database, client, assertActive }, syncEpoch) {
   for (const entity of ENTITIES) {
-    for (let lastId = ''; lastId !== null;) {
-      assertActive()
-      lastId = await database.runTransaction(transaction => queueRecordPage(transaction, entity, lastId))
+    for (const queuePage of [queueRecordPage, queueTombstonePage]) {
+      for (let lastId = ''; lastId !== undefined;) {
+        assertActive()
+        lastId = await database.runTransaction(transaction => queuePage(transaction, entity, lastId))
+      }
     }
   }
   await database.runTransaction(transaction => {
@@ -34,6 +55,6 @@ export async function adoptSyncEpoch ({ database, assertActive }, syncEpoch) {
       "UPDATE photoFiles SET uploadState = 'local', state = 'pending', attempts = 0, nextTryAt = NULL"
     )
     transaction.setProperty(SYNC_CURSOR_PROPERTY, null)
-    transaction.setProperty(SYNC_EPOCH_PROPERTY, syncEpoch)
+    storeSyncEpoch(transaction, client, syncEpoch)
   })
 }

@@ -1,9 +1,10 @@
-import { defineQuery } from '../db/index.js'
+import { defineQuery, isLogIncomplete } from '../db/index.js'
 import { hasUnreadableRecords } from './serverRecords.js'
 
 // A photo counts once: by its outbox item while it has one, then by its file.
 const UNSENT_FILES_SQL = `photoFiles JOIN photos ON photos.id = photoId
-  WHERE state = ? AND uploadState <> 'uploaded' AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity = 'photo' AND entityId = photoId)`
+  WHERE state = ? AND uploadState <> 'uploaded'
+    AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity = 'photo' AND entityId = photoId)`
 
 async function countItems (database, state) {
   const [{ itemCount }] = await database.query(
@@ -28,3 +29,10 @@ export async function getSyncSummary (database) {
 }
 
 export const useSyncSummaryQuery = defineQuery('syncSummary', getSyncSummary)
+
+const useIsLogIncompleteQuery = defineQuery('isLogIncomplete', isLogIncomplete)
+
+/** True while this device may lack records that the server has, so that an empty list does not mean an empty log. */
+export function useIsLogIncomplete () {
+  return useIsLogIncompleteQuery().data ?? false
+}

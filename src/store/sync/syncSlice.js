@@ -6,8 +6,6 @@ const IDLE_STATE = {
   isSyncing: false,
   // `{ phase, completedCount, totalCount }` during a first or long sync. A pull's totalCount is unknown, and null.
   progress: null,
-  // True from the start of a first or long pull until its last page, across failed cycles.
-  isLogIncomplete: false,
   // `{ errorCode, errorMessage }` if the last cycle failed.
   failure: null,
   lastSyncedAt: null

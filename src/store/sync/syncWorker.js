@@ -4,7 +4,7 @@ import { createPhotoDownloader } from './photos/photoDownloader.js'
 import { createOrphanFileRemover } from './photos/removePhotoFiles.js'
 import { resetInterruptedUploads } from './photos/uploadPhotos.js'
 import { RETRY_SCOPES, getBackoffDelayMs, getNextTryTimeMs, releaseQueueRows } from './retries.js'
-import { runSyncCycle } from './syncCycle.js'
+import { createConnectionState, runSyncCycle } from './syncCycle.js'
 import { selectIsOnline, updateSyncState } from './syncSlice.js'
 
 export const selectCanSync = state => selectIsOnline(state) && !selectIsRunActive(state)
@@ -12,6 +12,7 @@ export const selectCanSync = state => selectIsOnline(state) && !selectIsRunActiv
 /** Runs the sync cycles of one sign-in, one at a time. */
 export function createSyncWorker ({ store, platform, client, database }) {
   const removeOrphanFiles = createOrphanFileRemover({ database, platform })
+  const connectionState = createConnectionState(platform.clock)
   const listeners = new Set()
   // A failed reset is harmless, since a row in state 'uploading' is uploaded like any other.
   let lastCycle = resetInterruptedUploads(database).catch(() => {})
@@ -24,9 +25,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
     if (!client.signal.aborted) store.dispatch(updateSyncState(state))
   }
 
-  function reportProgress (progress) {
-    publishState({ progress, isLogIncomplete: progress?.phase === 'pull' })
-  }
+  const reportProgress = progress => publishState({ progress })
 
   /** Returns the delay after which another cycle has work to retry, or Infinity. */
   async function runCycle (signals) {
@@ -35,7 +34,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
     publishState({ isSyncing: true })
     try {
       await releaseQueueRows(database, cycleRetryScope, platform.clock.getTime())
-      await runSyncCycle({ platform, client, database, signals, reportProgress })
+      await runSyncCycle({ platform, client, database, signals, reportProgress }, connectionState)
       await removeOrphanFiles()
       failureCount = 0
       publishState({ failure: null, lastSyncedAt: new Date(platform.clock.getTime()).toISOString() })

@@ -1,6 +1,6 @@
 const ADDED_COLUMNS = {
   drills: ['course TEXT'],
-  sessions: ['utcOffsetMinutes INTEGER', 'course TEXT', 'isGuest INTEGER NOT NULL DEFAULT 0'],
+  sessions: ['utcOffsetMinutes INTEGER', 'course TEXT', 'drillSnapshot TEXT', 'isGuest INTEGER NOT NULL DEFAULT 0'],
   runs: [
     'distance INTEGER',
     "distanceUnit TEXT NOT NULL DEFAULT 'yd'",
