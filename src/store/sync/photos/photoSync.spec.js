@@ -138,7 +138,7 @@ describe('photo file removal', () => {
     }
   })
 
-  it('removes a file that has had no record since the launch, and not one whose record is about to be saved', async () => {
+  it('removes a file that has had no record since the launch, and keeps one that is being saved', async () => {
     const { files } = owner.platform
     const [orphanPath, newPath] = [randomUUID(), randomUUID()].map(owner.getPhotoPath)
     await files.writeBytes(orphanPath, BYTES)
