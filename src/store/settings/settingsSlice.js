@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 export const THEME_NAMES = ['dark', 'light']
+export const MAX_LEAD_IN_MS = 30_000
 export const SENSITIVITY_SETTING_NAMES = { live: 'liveSensitivity', dry: 'drySensitivity' }
 
 export const settingsSlice = createSlice({
@@ -11,6 +12,8 @@ export const settingsSlice = createSlice({
     drySensitivity: 10,
     delayMinMs: 1500,
     delayMaxMs: 3000,
+    // Time from Start or Resume to the first start delay of a set.
+    leadInMs: 5000,
     beepVolume: 1,
     theme: 'dark',
     // Time from the beep request to its onset in the microphone stream, as last measured; null before any run.
