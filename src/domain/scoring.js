@@ -1,4 +1,4 @@
-import { HIT_TYPES, LIMITS } from '@beepmark/protocol'
+import { HIT_TYPES, scoreSchema } from '@beepmark/protocol'
 
 import { clampNumber } from '../tools/numbers.js'
 import { getShotCountDifference } from './shots.js'
@@ -40,11 +40,34 @@ export function getParResult (run) {
   return { isMade, marginMs: Math.abs(differenceMs) }
 }
 
-// Each of these replaces an A hit. The other penalties are additional to the hits.
-const ALPHA_ALTERNATIVES = ['charlie', 'delta', 'steel', 'miss']
+/** The hit types that each account for one required hit. The other penalties are additional. */
+export const REQUIRED_HIT_TYPES = ['alpha', 'charlie', 'delta', 'steel', 'miss']
 
-/** Sets one count of `score`. A C, D, steel or miss is taken from the A hits, and returns to them. */
-export function setHitCount (score, hitType, count) {
-  const alphaChange = ALPHA_ALTERNATIVES.includes(hitType) ? score[hitType] - count : 0
-  return { ...score, alpha: clampNumber(score.alpha + alphaChange, 0, LIMITS.shotsPerRun), [hitType]: count }
+export function getScoredHitCount (score) {
+  return REQUIRED_HIT_TYPES.reduce((sum, hitType) => sum + score[hitType], 0)
+}
+
+/** The best score that `shotCount` shots give on a course of `hitCount` hits, `steelCount` of them on steel. */
+export function createDefaultScore (powerFactor, shotCount, { hitCount, steelCount }) {
+  const scoredCount = Math.min(shotCount, hitCount)
+  const steel = Math.min(steelCount, scoredCount)
+  return scoreSchema.parse({ powerFactor, steel, alpha: scoredCount - steel })
+}
+
+/**
+ * Sets one count of `score`. While all of `hitCount` hits are scored, a C, D, steel or miss is taken from the A hits
+ * (then from the steel) and returns to them; otherwise it changes no other count, so the order of entry is free.
+ */
+export function setHitCount (score, hitType, count, { hitCount, steelCount }) {
+  const newScore = { ...score, [hitType]: count }
+  if (hitCount === 0 || hitType === 'alpha' || !REQUIRED_HIT_TYPES.includes(hitType)) return newScore
+
+  const previousCount = getScoredHitCount(score)
+  const fullCount = Math.max(hitCount, previousCount)
+  const excessCount = getScoredHitCount(newScore) - fullCount
+  if (excessCount <= 0 && previousCount < hitCount) return newScore
+  const maxAlphaCount = Math.max(score.alpha, fullCount - steelCount - newScore.charlie - newScore.delta)
+  newScore.alpha = clampNumber(score.alpha - excessCount, 0, maxAlphaCount)
+  if (hitType !== 'steel') newScore.steel = Math.max(0, score.steel - excessCount + score.alpha - newScore.alpha)
+  return newScore
 }

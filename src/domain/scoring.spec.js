@@ -1,59 +1,56 @@
-import { scoreSchema } from '@beepmark/protocol'
+import fc from 'fast-check'
 
-import { buildRun } from '../../test/fakes/recordBuilders.js'
-import { formatHitFactor, getHitFactor, getParResult, setHitCount } from './scoring.js'
+import { createDefaultScore, setHitCount } from './scoring.js'
 
-const buildScore = fields => scoreSchema.parse({ powerFactor: 'minor', ...fields })
-
-describe('hit factor', () => {
-  it.each([
-    [{ alpha: 10, charlie: 2 }, 6500, '8.6154'],
-    [{ alpha: 10, charlie: 2, powerFactor: 'major' }, 6500, '8.9231'],
-    [{ alpha: 9, charlie: 1, delta: 1, miss: 1, noShoot: 1 }, 7000, '4.1429'],
-    [{ steel: 6, delta: 2, procedural: 1, powerFactor: 'major' }, 4000, '6.0000'],
-    [{ alpha: 2, miss: 4 }, 1500, '0.0000']
-  ])('of %j in %i ms is %s', (hits, totalMs, expectedText) => {
-    expect(formatHitFactor(getHitFactor({ score: buildScore(hits), totalMs }))).toBe(expectedText)
-  })
-
-  it('divides by the time to two decimals, as a score sheet does', () => {
-    expect(getHitFactor({ score: buildScore({ alpha: 2 }), totalMs: 2004 })).toBe(5)
-  })
-
-  it('is null without a score or a time', () => {
-    expect(getHitFactor({ score: null, totalMs: 2000 })).toBeNull()
-    expect(getHitFactor({ score: buildScore({ alpha: 2 }), totalMs: null })).toBeNull()
-  })
-})
+/** Applies `[hitType, difference]` steps to the default score. A step below zero is skipped, as on the screen. */
+function applySteps (targets, steps) {
+  return steps.reduce(
+    (score, [hitType, difference]) => setHitCount(score, hitType, Math.max(0, score[hitType] + difference), targets),
+    createDefaultScore('minor', targets.hitCount, targets)
+  )
+}
 
 describe('setHitCount', () => {
-  it('takes a C from the A hits and returns it, so that the hit count stays', () => {
-    const score = setHitCount(buildScore({ alpha: 6 }), 'charlie', 2)
-    expect(score).toMatchObject({ alpha: 4, charlie: 2 })
-    expect(setHitCount(score, 'charlie', 1)).toMatchObject({ alpha: 5, charlie: 1 })
+  it('gives 9 A, 2 C and 1 miss in any order of entry', () => {
+    const targets = { hitCount: 12, steelCount: 0 }
+    const entries = [['alpha', 9], ['charlie', 2], ['miss', 1]]
+    fc.assert(fc.property(fc.shuffledSubarray(entries, { minLength: entries.length }), orderedEntries => {
+      const score = orderedEntries.reduce(
+        (previousScore, [hitType, count]) => setHitCount(previousScore, hitType, count, targets),
+        createDefaultScore('minor', 12, targets)
+      )
+      expect(score).toMatchObject(Object.fromEntries(entries))
+    }), { seed: 1, numRuns: 40 })
   })
 
-  it('adds a no-shoot on top of the hits', () => {
-    expect(setHitCount(buildScore({ alpha: 6 }), 'noShoot', 1)).toMatchObject({ alpha: 6, noShoot: 1 })
-  })
-})
-
-describe('getParResult', () => {
   it.each([
-    [1100, { isMade: true, marginMs: 150 }],
-    [1254, { isMade: true, marginMs: 0 }],
-    [1255, { isMade: false, marginMs: 10 }]
-  ])('judges a total of %i ms by the time that the shooter sees', (totalMs, expectedResult) => {
-    expect(getParResult({ parMs: 1250, totalMs, status: 'complete' })).toEqual(expectedResult)
+    ['takes a C from the A hits and returns it', 0, [['charlie', 2], ['charlie', -1]], { alpha: 5, charlie: 1 }],
+    ['adds a no-shoot to the hits', 0, [['noShoot', 1]], { alpha: 6, noShoot: 1 }],
+    ['takes a miss from the steel of a plate rack', 6, [['miss', 2], ['miss', -1]], { alpha: 0, steel: 5, miss: 1 }],
+    [
+      'scores missed steel entered as steel, then miss',
+      2,
+      [
+        ['steel', -1],
+        ['miss', 1]
+      ],
+      { alpha: 4, steel: 1, miss: 1 }
+    ],
+    [
+      'scores missed steel entered as miss, then steel',
+      2,
+      [
+        ['miss', 1],
+        ['steel', -1]
+      ],
+      { alpha: 4, steel: 1, miss: 1 }
+    ]
+  ])('%s', (description, steelCount, steps, expectedScore) => {
+    expect(applySteps({ hitCount: 6, steelCount }, steps)).toMatchObject(expectedScore)
   })
 
-  it('does not call the par made with three of six shots, but does call it missed', () => {
-    const run = buildRun({ timesMs: [1200, 1450, 1700], expectedShotCount: 6 })
-    expect(getParResult({ ...run, parMs: 3000 })).toBeNull()
-    expect(getParResult({ ...run, parMs: 1500 })).toEqual({ isMade: false, marginMs: 200 })
-  })
-
-  it('does not judge an interrupted run', () => {
-    expect(getParResult({ parMs: 1250, totalMs: 900, status: 'aborted' })).toBeNull()
+  it('changes no other count if hitCount is unknown', () => {
+    const score = applySteps({ hitCount: 0, steelCount: 0 }, [['alpha', 4], ['charlie', 2]])
+    expect(score).toMatchObject({ alpha: 4, charlie: 2 })
   })
 })

@@ -1,3 +1,5 @@
+import { isSameDisplayedTime } from '../tools/time.js'
+
 export const MIN_TYPED_TIME_MS = 10
 
 // A shot this close to an impulse is that impulse, even if its time was typed or adjusted.
@@ -42,17 +44,19 @@ export function getShotCountDifference (run) {
   return run.expectedShotCount === null || shotCount === 0 ? 0 : shotCount - run.expectedShotCount
 }
 
-/**
- * As getDrillIntervalType. With a missing or extra shot, the drill's shot numbers no longer identify the reload and the
- * transitions.
- */
-export function getIntervalType (run, shotIndex) {
-  return shotIndex > 0 && getShotCountDifference(run) !== 0 ? 'split' : getDrillIntervalType(run, shotIndex)
+/** True if a counted shot other than `id` is displayed at `timeMs`. */
+export function hasShotAtTime (run, { id, timeMs }) {
+  return getCountedShots(run).some(shot => shot.id !== id && isSameDisplayedTime(shot.timeMs, timeMs))
 }
 
-/** The near-miss impulses (`[{ timeMs }]`) that are not yet among the run's shots, counted or removed. */
-export function getUnusedCandidates (run, candidates) {
-  return candidates.filter(candidate =>
-    run.shots.every(shot => Math.abs(shot.timeMs - candidate.timeMs) > SAME_IMPULSE_TOLERANCE_MS)
-  )
+/**
+ * In time order, the run's ignored sounds (with `isIgnored`), and those of the impulses just under the threshold
+ * (`candidates`) that are neither among them nor among its shots, counted or removed.
+ */
+export function getUncountedSounds (run, candidates) {
+  const knownSounds = [...run.shots, ...run.ignoredSounds]
+  const unusedCandidates = candidates.filter(candidate =>
+    knownSounds.every(sound => Math.abs(sound.timeMs - candidate.timeMs) > SAME_IMPULSE_TOLERANCE_MS))
+  const ignoredSounds = run.ignoredSounds.map(sound => ({ ...sound, isIgnored: true }))
+  return [...ignoredSounds, ...unusedCandidates].sort((a, b) => a.timeMs - b.timeMs)
 }

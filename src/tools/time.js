@@ -10,6 +10,10 @@ export function roundToCentiseconds (timeMs) {
   return Math.round(timeMs / 10) * 10
 }
 
+export function isSameDisplayedTime (timeMs, otherTimeMs) {
+  return toCentiseconds(timeMs) === toCentiseconds(otherTimeMs)
+}
+
 /** Formats a time as seconds with two decimals: 1245 gives '1.25'. */
 export function formatSeconds (timeMs) {
   return (toCentiseconds(timeMs) / 100).toFixed(2)

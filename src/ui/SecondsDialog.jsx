@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { clampNumber } from '../tools/numbers.js'
-import { formatSeconds, parseSeconds, toCentiseconds } from '../tools/time.js'
+import { formatSeconds, parseSeconds, roundToCentiseconds } from '../tools/time.js'
 import { Button, ButtonRow } from './Button.jsx'
 import { Dialog } from './Dialog.jsx'
 import { TextField } from './TextField.jsx'
@@ -10,19 +10,30 @@ import { TextField } from './TextField.jsx'
 const STEPS_MS = [1000, 100, 10]
 
 /**
- * Sets a time to 0.01 s, typed or stepped with a gloved finger. Saving a value in range calls `onDismiss`, then
- * `onSubmit(timeMs)`. `secondaryAction` replaces the Cancel button.
+ * Sets a time to 0.01 s, typed or stepped. Saving calls `onDismiss`, then `onSubmit(timeMs)`, unless the value is out
+ * of range or `getError(timeMs)` returns a message. `secondaryAction` replaces the Cancel button.
  */
-export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSubmit, onDismiss, ...dialogProps }) {
+export function SecondsDialog ({
+  initialMs,
+  minMs,
+  maxMs,
+  getError,
+  secondaryAction,
+  onSubmit,
+  onDismiss,
+  ...dialogProps
+}) {
   const { t } = useTranslation()
   const [text, setText] = useState(formatSeconds(initialMs))
   const [isErrorShown, setIsErrorShown] = useState(false)
   const parsedMs = parseSeconds(text)
-  const timeMs = parsedMs === null ? null : toCentiseconds(parsedMs) * 10
-  const isValid = timeMs !== null && timeMs >= minMs && timeMs <= maxMs
+  const timeMs = parsedMs === null ? null : roundToCentiseconds(parsedMs)
+  const error = timeMs !== null && timeMs >= minMs && timeMs <= maxMs
+    ? getError?.(timeMs)
+    : t('common.secondsDialog.range', { min: formatSeconds(minMs), max: formatSeconds(maxMs) })
 
   function handleSave () {
-    if (!isValid) return setIsErrorShown(true)
+    if (error) return setIsErrorShown(true)
     onDismiss()
     onSubmit(timeMs)
   }
@@ -44,11 +55,7 @@ export function SecondsDialog ({ initialMs, minMs, maxMs, secondaryAction, onSub
         value={text}
         onChangeText={setText}
         onSubmitEditing={handleSave}
-        error={
-          isErrorShown &&
-          !isValid &&
-          t('common.secondsDialog.range', { min: formatSeconds(minMs), max: formatSeconds(maxMs) })
-        }
+        error={isErrorShown && error}
       />
       {[1, -1].map(sign => (
         <ButtonRow key={sign}>

@@ -1,175 +1,167 @@
-// The definitions of docs/statistics.md over plain arrays. A log is `{ sessions, runs }` without its deleted records.
-// It shares only the scoring of a single run with the app.
+// The figures of docs/statistics.md over plain arrays. A log is `{ sessions, runs }` without its deleted records.
+// It imports nothing from the app.
 
-import { groups, least, mean, min, quantile, sort, sum } from 'd3-array'
+import { groups, least, max, mean, min, quantile, sort, sum } from 'd3-array'
 
-import { getHitFactor, getParResult } from '../../src/domain/scoring.js'
+import {
+  getComparison, getMetricValues, getRoundCount, getSplits, isBestEligible, isParMade, isParOnly
+} from './referenceRun.js'
 
 const BEST_METRICS = ['firstShot', 'total', 'hitFactor']
 
 const getDrillKey = session => session.drillType.trim().toLowerCase()
-const getGroupKey = session => [getDrillKey(session), session.firearmId, session.mode].join()
-const getShotTimes = run => run.shots.filter(shot => !shot.removed).map(shot => shot.timeMs)
-const getSplits = run =>
-  getShotTimes(run).flatMap((timeMs, index, timesMs) => (index === 0 ? [] : [timeMs - timesMs[index - 1]]))
-const omitNull = values => values.filter(value => value !== null)
 
-/** The sessions that match, oldest first, each with its `savedRuns` and its complete `runs`. */
-function selectSessions (log, { firearmId, drillKey, mode, fromDate, toDate } = {}) {
-  return sort(log.sessions, session => session.date, session => session.id)
-    .filter(session => !firearmId || firearmId === (session.firearmId ?? 'none'))
+function getDay ({ date, utcOffsetMinutes }) {
+  const offsetMinutes = utcOffsetMinutes ?? -new Date(date).getTimezoneOffset()
+  return new Date(Date.parse(date) + offsetMinutes * 60_000).toISOString().slice(0, 10)
+}
+
+function attachRuns (log, session) {
+  const savedRuns = sort(log.runs.filter(run => run.sessionId === session.id), run => run.beepAt + run.id)
+  return { ...session, day: getDay(session), savedRuns, runs: savedRuns.filter(run => run.status === 'complete') }
+}
+
+/** The shooter's own sessions that match, oldest first, each with its `day`, `savedRuns` and complete `runs`. */
+function selectSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } = {}) {
+  return sort(log.sessions.map(session => attachRuns(log, session)), ({ day, date, id }) => day + date + id)
+    .filter(session => !session.isGuest && (!firearmId || firearmId === (session.firearmId ?? 'none')))
     .filter(session => (!drillKey || drillKey === getDrillKey(session)) && (!mode || mode === session.mode))
-    .filter(session => (!fromDate || session.date >= fromDate) && (!toDate || session.date < toDate))
-    .map(session => {
-      const savedRuns = log.runs.filter(run => run.sessionId === session.id)
-      return { ...session, savedRuns, runs: savedRuns.filter(run => run.status === 'complete') }
-    })
+    .filter(session => (!firstDay || session.day >= firstDay) && (!lastDay || session.day <= lastDay))
 }
 
-function getMetricValues (run, metric) {
-  const shotCount = getShotTimes(run).length
-  if (metric === 'firstShot') return omitNull([run.firstShotMs])
-  if (metric === 'hitFactor') return omitNull([getHitFactor(run)])
-  if (metric === 'total') return shotCount > 0 && shotCount < run.expectedShotCount ? [] : omitNull([run.totalMs])
-
-  const { reloadShots, transitionShots } = run
-  if (reloadShots.length + transitionShots.length > 0 && shotCount !== (run.expectedShotCount ?? shotCount)) return []
-  const getType = shotNumber =>
-    reloadShots.includes(shotNumber) ? 'reload' : transitionShots.includes(shotNumber) ? 'transition' : 'split'
-  return getSplits(run).filter((splitMs, index) => getType(index + 2) === metric)
+/** `{ session, run, values, shotCount, distance, key }` for each run that has a value of `metric`. */
+function getSamples (session, metric) {
+  return session.runs.map(run => {
+    const { shotCount, distance } = getComparison(run, session.savedRuns)
+    const values = getMetricValues(run, session.savedRuns, metric)
+    return { session, run, values, shotCount, distance, key: `${shotCount},${distance}` }
+  }).filter(sample => sample.values.length > 0)
 }
 
-export function computeStats (log, filter) {
-  const sessions = selectSessions(log, filter)
+/** The samples of the session's most frequent shot count and distance. */
+function getUsualSamples (session, metric) {
+  const sampleGroups = groups(getSamples(session, metric), sample => sample.key).map(([, samples]) => samples)
+  return sort(sampleGroups, group => group.length, group => group[0].shotCount, group => group[0].distance).at(-1) ?? []
+}
+
+function isBestCandidate ({ session, run, shotCount }, metric) {
+  return isBestEligible(run, session.savedRuns) && !(metric === 'total' && shotCount === 1)
+}
+
+function summarizeSessions (sessions) {
+  const getValues = metric => sessions.flatMap(session => getSamples(session, metric)).flatMap(sample => sample.values)
+  const savedRuns = sessions.flatMap(session => session.savedRuns)
   const runs = sessions.flatMap(session => session.runs)
-  const bestFirstShotMs = min(runs, run => run.firstShotMs) ?? null
-  const parResults = omitNull(runs.map(getParResult))
+  const totals = sessions.flatMap(session => getUsualSamples(session, 'total'))
+  const firstShots = sessions.flatMap(session => getSamples(session, 'firstShot'))
+  const bestFirstShotMs = min(getValues('firstShot')) ?? null
+  const parOnlyRuns = savedRuns.filter(isParOnly)
   return {
     sessionCount: sessions.filter(session => session.runs.length > 0).length,
-    savedRunCount: sum(sessions, session => session.savedRuns.length),
+    savedRunCount: savedRuns.length,
     runCount: runs.length,
     bestFirstShotMs,
-    isBestFirstShotEstimated:
-      bestFirstShotMs !== null && runs.every(run => run.firstShotMs !== bestFirstShotMs || run.isStartEstimated),
-    averageFirstShotMs: mean(runs, run => run.firstShotMs) ?? null,
+    isBestFirstShotEstimated: bestFirstShotMs !== null &&
+      firstShots.every(({ run, values }) => values[0] !== bestFirstShotMs || run.isStartEstimated),
+    averageFirstShotMs: mean(getValues('firstShot')) ?? null,
     averageSplitMs: mean(runs.flatMap(getSplits)) ?? null,
     bestSplitMs: min(runs.flatMap(getSplits)) ?? null,
-    bestTotalMs: min(getBestCandidates(sessions, 'total'), candidate => candidate.value) ?? null,
-    averageTotalMs: mean(runs.flatMap(run => getMetricValues(run, 'total'))) ?? null,
-    parRunCount: parResults.length,
-    parMadeCount: parResults.filter(result => result.isMade).length
+    bestTotalMs: min(totals.filter(sample => isBestCandidate(sample, 'total')), sample => sample.values[0]) ?? null,
+    averageTotalMs: mean(totals, sample => sample.values[0]) ?? null,
+    maxHitFactor: max(getValues('hitFactor')) ?? null,
+    minParMs: min(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
+    parRunCount: runs.filter(run => isParMade(run) !== null).length,
+    parMadeCount: runs.filter(isParMade).length,
+    parOnlyRunCount: parOnlyRuns.length,
+    reportedRunCount: parOnlyRuns.filter(run => run.reportedParResult !== null).length,
+    reportedMadeCount: parOnlyRuns.filter(run => run.reportedParResult === 'made').length
   }
 }
 
-export function computeMetricStats (log, { filter, metric }) {
-  const sessions = selectSessions(log, filter)
-  const points = sessions
-    .map(session => ({ sessionId: session.id, value: mean(session.runs.flatMap(run => getMetricValues(run, metric))) }))
-    .filter(point => point.value !== undefined)
+export const computeStats = (log, filter) => summarizeSessions(selectSessions(log, filter))
+export const computeSessionStats = (log, session) => summarizeSessions([attachRuns(log, session)])
 
-  const runValues = sessions.flatMap(session => session.runs.flatMap(run => mean(getMetricValues(run, metric)) ?? []))
+/** The samples of each of the chart's points. */
+function selectChartSamples (allSessions, metric) {
+  const sessions = allSessions.filter(session => getSamples(session, metric).length > 0)
+  if (metric !== 'total' && metric !== 'hitFactor') return sessions.map(session => getSamples(session, metric))
+  const usualSamples = sessions.map(session => getUsualSamples(session, metric))
+  if (new Set(sessions.map(getDrillKey)).size !== 1) return usualSamples
+
+  const charts = usualSamples.map(([{ key }]) => sessions
+    .map(session => getSamples(session, metric).filter(sample => sample.key === key))
+    .filter(samples => samples.length > 0))
+  return charts.findLast(chart => chart.length > 1) ?? charts.at(-1)
+}
+
+export function computeMetricStats (log, { filter, metric }) {
+  const chart = selectChartSamples(selectSessions(log, filter), metric)
+  const points = chart.map(samples => {
+    const [{ session }] = samples
+    return { sessionId: session.id, day: session.day, value: mean(samples.flatMap(sample => sample.values)) }
+  })
+
+  const isOneDrill = new Set(chart.map(([{ session }]) => getDrillKey(session))).size === 1
+  const runValues = chart.flatMap(samples => isOneDrill ? samples : getSamples(samples[0].session, metric))
+    .map(sample => mean(sample.values))
   const hundredths = runValues.map(value => Math.round(metric === 'hitFactor' ? value * 100 : value / 10))
   const [lowerQuartile, median, upperQuartile] = [0.25, 0.5, 0.75]
     .map(probability => Math.round(quantile(hundredths, probability)))
     .map(value => metric === 'hitFactor' ? value / 100 : value * 10)
-  const consistency = {
-    runCount: runValues.length,
-    median,
-    lowerQuartile,
-    upperQuartile,
-    spread: upperQuartile - lowerQuartile
-  }
-  return { points, consistency: runValues.length > 0 ? consistency : null }
+  const runCount = runValues.length
+  const consistency = { runCount, median, lowerQuartile, upperQuartile, spread: upperQuartile - lowerQuartile }
+  return { points, consistency: runCount > 0 ? consistency : null }
 }
 
 export function computePracticeVolume (log, filter) {
   const sessions = selectSessions(log, filter)
-  const isPractice = run => run.status === 'complete' || (run.status === 'noShots' && run.parMs !== null)
-  const days = sessions
-    .filter(session => session.savedRuns.some(isPractice))
-    .map(session => new Date(session.date).toDateString())
-  const countRounds = run => getShotTimes(run).length || (run.status === 'complete' ? run.expectedShotCount : 0)
+  const practiceSessions = sessions.filter(session => session.runs.length > 0 || session.savedRuns.some(isParOnly))
   const liveRounds = groups(
     sessions.filter(session => session.mode === 'live'),
     session => session.firearmId
   )
     .map(([firearmId, group]) => ({
       firearmId,
-      roundCount: sum(
-        group.flatMap(session => session.savedRuns),
-        countRounds
-      )
+      roundCount: sum(group, session => sum(session.savedRuns, getRoundCount))
     }))
     .filter(entry => entry.roundCount > 0)
   return {
-    dayCount: new Set(days).size,
-    liveRounds: sort(
-      liveRounds,
-      entry => -entry.roundCount,
-      entry => entry.firearmId ?? ''
-    )
+    dayCount: new Set(practiceSessions.map(session => session.day)).size,
+    liveRounds: sort(liveRounds, entry => -entry.roundCount, entry => entry.firearmId ?? '')
   }
 }
 
-/** The runs that can be a personal best as `{ run, session, value, rank }`. A lower rank is better. */
-function getBestCandidates (sessions, metric) {
-  return sessions.flatMap(session => {
-    const shotCounts = session.runs.map(run => getShotTimes(run).length).filter(Boolean)
-    const usualShotCount = sort(
-      shotCounts,
-      count => shotCounts.filter(other => other === count).length,
-      count => count
-    ).at(-1)
-    return session.runs.flatMap(run => {
-      const shotCount = getShotTimes(run).length
-      const hasTooFewShots = shotCount > 0 && shotCount < (run.expectedShotCount ?? usualShotCount)
-      if (
-        run.isStartEstimated ||
-        (metric !== 'firstShot' && hasTooFewShots) ||
-        (metric === 'total' && shotCount === 1)
-      )
-        return []
-      return getMetricValues(run, metric).map(value => ({
-        run,
-        session,
-        value,
-        rank: metric === 'hitFactor' ? -Math.round(value * 10_000) : Math.round(value / 10)
-      }))
-    })
-  })
+/** `[key, candidates]` for each set of runs that compete for one best. A lower `rank` is better. */
+function groupBestCandidates (sessions, metric) {
+  const candidates = sessions.flatMap(session => getSamples(session, metric))
+    .filter(sample => isBestCandidate(sample, metric))
+    .map(({ values: [value], ...sample }) =>
+      ({ ...sample, value, rank: metric === 'hitFactor' ? -Math.round(value * 10_000) : Math.round(value / 10) }))
+  return groups(candidates, ({ session, distance, shotCount }) =>
+    [getDrillKey(session), session.firearmId, session.mode, distance, metric, metric === 'firstShot' ? null : shotCount]
+      .join())
 }
 
-/** Maps 'drillKey,firearmId,mode,metric' to the best's `{ value, date }`. */
+/** Maps 'drillKey,firearmId,mode,distance,metric,shotCount' to the best's `{ value, day }`. */
 export function computePersonalBests (log, filter) {
-  return Object.fromEntries(
-    groups(selectSessions(log, filter), getGroupKey).flatMap(([key, sessions]) =>
-      BEST_METRICS.flatMap(metric => {
-        const candidates = getBestCandidates(sessions, metric)
-        const session = least(candidates, candidate => candidate.rank)?.session
-        const values = candidates.filter(candidate => candidate.session === session).map(candidate => candidate.value)
-        return session
-          ? [
-              [
-                `${key},${metric}`,
-                { value: Math[metric === 'hitFactor' ? 'max' : 'min'](...values), date: session.date }
-              ]
-            ]
-          : []
-      })
-    )
-  )
+  const sessions = sort(selectSessions(log, filter), session => session.date)
+  return Object.fromEntries(BEST_METRICS.flatMap(metric => groupBestCandidates(sessions, metric).map(([key, group]) => {
+    const { session } = least(group, candidate => candidate.rank)
+    const values = group.filter(candidate => candidate.session === session).map(candidate => candidate.value)
+    return [key, { value: metric === 'hitFactor' ? max(values) : min(values), day: session.day }]
+  })))
 }
 
-export function computePersonalBestsForRun (log, run) {
-  const sessions = selectSessions(log)
-  const session = sessions.find(({ id }) => id === run.sessionId)
-  const comparableSessions = session ? sessions.filter(other => getGroupKey(other) === getGroupKey(session)) : []
-  return BEST_METRICS.filter(metric => {
-    const candidates = getBestCandidates(comparableSessions, metric)
-    const candidate = candidates.find(other => other.run.id === run.id)
-    const earlierCandidates = candidates.filter(other => other.run.beepAt + other.run.id < run.beepAt + run.id)
-    const maxShotCount = (metric === 'total' && getShotTimes(run).length) || Infinity
-    return candidate && earlierCandidates.every(other => other.rank > candidate.rank) &&
-      earlierCandidates.some(other => getShotTimes(other.run).length <= maxShotCount)
-  })
+export function computePersonalBestsForSession (log, { id }) {
+  const metricsByRunId = {}
+  for (const metric of BEST_METRICS) {
+    for (const [, group] of groupBestCandidates(selectSessions(log), metric)) {
+      const best = least(group.filter(candidate => candidate.session.id === id), candidate => candidate.rank)
+      const others = group.filter((candidate, index) => candidate.session.id !== id || index < group.indexOf(best))
+      if (best && others.length > 0 && others.every(other => other.rank > best.rank)) {
+        metricsByRunId[best.run.id] = [...metricsByRunId[best.run.id] ?? [], metric]
+      }
+    }
+  }
+  return metricsByRunId
 }

@@ -1,22 +1,28 @@
 import { useTranslation } from 'react-i18next'
 
-import { getParResult } from '../../domain/scoring.js'
+import { getRunResult } from '../../domain/runResult.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText } from '../../ui/index.js'
 
-/** Says whether `run` made its par, and by how much. It renders nothing for a run without a par or a time. */
+/** Says that `run` is short, or by how much it made or missed its par. Otherwise it renders nothing. */
 export function ParResult ({ run, variant }) {
   const { t } = useTranslation()
-  const result = getParResult(run)
-  if (!result) return null
-  const seconds = formatSeconds(result.marginMs)
-  return result.isMade ? (
-    <IconText icon="check-circle-outline" color="success" variant={variant}>
-      {t('common.run.parMade', { seconds })}
-    </IconText>
-  ) : (
-    <IconText icon="close-circle-outline" color="danger" variant={variant}>
-      {t('common.run.parMissed', { seconds })}
+  const { kind, drillShotCount, requiredShotCount, par } = getRunResult(run)
+  if (kind === 'short') {
+    return (
+      <IconText icon="alert-outline" color="danger" variant={variant}>
+        {t('run.short', { shotCount: drillShotCount, requiredShotCount })}
+      </IconText>
+    )
+  }
+  if (kind !== 'full' || !par) return null
+  return (
+    <IconText
+      icon={par.isMade ? 'check-circle-outline' : 'close-circle-outline'}
+      color={par.isMade ? 'success' : 'danger'}
+      variant={variant}
+    >
+      {t(par.isMade ? 'common.run.parMade' : 'common.run.parMissed', { seconds: formatSeconds(par.marginMs) })}
     </IconText>
   )
 }

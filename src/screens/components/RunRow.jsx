@@ -2,33 +2,32 @@ import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { formatHitFactor, getHitFactor } from '../../domain/scoring.js'
-import { getCountedShots } from '../../domain/shots.js'
+import { getRunResult } from '../../domain/runResult.js'
+import { formatHitFactor } from '../../domain/scoring.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText, ListRow, TimeText } from '../../ui/index.js'
 import { ParResult } from './ParResult.jsx'
+import { PersonalBestMark } from './PersonalBestMark.jsx'
 
-function describeRun (run, isParOnly, t) {
-  if (run.status === 'aborted') return t('common.run.aborted')
-  if (run.status === 'noShots' && isParOnly && run.parMs)
-    return t('common.run.parOnly', { seconds: formatSeconds(run.parMs) })
-  if (run.status === 'noShots') return t('common.run.noShots')
-  const shotCount = getCountedShots(run).length
-  if (shotCount > 0) return t('common.shotCount', { count: shotCount })
-  return t(run.totalMs === null ? 'common.run.firstShotOnly' : 'common.run.totalOnly')
+function describeRun (run, { kind, shotCount, intervals, totalMs }, t) {
+  if (run.status !== 'complete') return t(`common.run.${kind}`, { seconds: formatSeconds(run.parMs) })
+  if (intervals.length > 0 || shotCount === 1) return t('common.shotCount', { count: shotCount })
+  return t(totalMs === null ? 'common.run.firstShotOnly' : 'common.run.totalOnly')
 }
 
 /** One run of a session's list; it opens Run Detail. */
-export const RunRow = memo(function RunRow ({ run, isParOnly, isHighlighted }) {
+export const RunRow = memo(function RunRow ({ run, isHighlighted }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const timeMs = run.status === 'complete' ? run.totalMs ?? run.firstShotMs : null
-  const hitFactor = getHitFactor(run)
+  const result = run.result ?? getRunResult(run)
+  const timeMs = run.status === 'complete' ? result.totalMs ?? result.firstShotMs : null
+  const hitFactor = result.score?.hitFactor ?? null
+  const stringName = result.attempt.stringCount > 1 && t('run.string', { number: run.stringIndex + 1 })
 
   return (
     <ListRow
       title={t('common.run.title', { number: run.number })}
-      subtitle={describeRun(run, isParOnly, t)}
+      subtitle={[stringName, describeRun(run, result, t)].filter(Boolean).join(' · ')}
       right={
         timeMs !== null && (
           <TimeText timeMs={timeMs} color={isHighlighted ? 'highlight' : 'text'} isEstimated={run.isStartEstimated} />
@@ -42,6 +41,7 @@ export const RunRow = memo(function RunRow ({ run, isParOnly, isHighlighted }) {
           {t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) })}
         </IconText>
       )}
+      <PersonalBestMark run={run} />
     </ListRow>
   )
 })

@@ -4,22 +4,16 @@ import { getStatsBySessionId } from '../stats/index.js'
 
 export const HISTORY_PAGE_SIZE = 25
 
-const FIRST_PAGE_CURSOR = { date: '9999', id: '' }
+const FIRST_PAGE_CURSOR = { day: '9999-99', date: '', id: '' }
 
-/**
- * The sessions that match `filter` and precede `cursor` (`{ date, id }`), newest first, with their figures and sync
- * state.
- */
-export async function getHistoryPage (database, filter, cursor = FIRST_PAGE_CURSOR) {
+/** The sessions that match `filter` and precede the cursor, newest first, with their figures and sync state. */
+export async function getHistoryPage (database, filter, { day, date, id } = FIRST_PAGE_CURSOR) {
   const { condition, parameters } = createSessionFilter(filter)
-  const sessions = await database.query(
-    `
-    SELECT sessions.id AS id, drillType, date, mode, firearms.name AS firearmName
+  const sessions = await database.query(`
+    SELECT sessions.id AS id, drillType, day, date, mode, isGuest, firearms.name AS firearmName
     FROM sessions LEFT JOIN firearms ON firearms.id = firearmId
-    WHERE ${condition} AND date <= ? AND (date < ? OR sessions.id < ?)
-    ORDER BY date DESC, sessions.id DESC LIMIT ${HISTORY_PAGE_SIZE}`,
-    [...parameters, cursor.date, cursor.date, cursor.id]
-  )
+    WHERE ${condition} AND day <= ? AND (day < ? OR date || sessions.id < ?)
+    ORDER BY day DESC, date DESC, sessions.id DESC LIMIT ${HISTORY_PAGE_SIZE}`, [...parameters, day, day, date + id])
 
   const sessionIds = sessions.map(session => session.id)
   const [stats, syncStatuses] = await Promise.all([
@@ -34,7 +28,9 @@ async function getSessionSyncStatus (database, sessionId) {
 }
 
 function getNextCursor (page) {
-  return page.length < HISTORY_PAGE_SIZE ? undefined : { date: page.at(-1).date, id: page.at(-1).id }
+  if (page.length < HISTORY_PAGE_SIZE) return undefined
+  const { day, date, id } = page.at(-1)
+  return { day, date, id }
 }
 
 export const useHistoryInfiniteQuery = definePagedQuery('history', getHistoryPage, {

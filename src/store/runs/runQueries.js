@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 
 import { isMinorOnlyDivision } from '../../domain/firearms.js'
-import { annotateRuns } from '../../domain/runResult.js'
+import { annotateRuns, getAttemptRuns } from '../../domain/runResult.js'
 import { defineQuery } from '../db/index.js'
 import { getSession } from '../sessions/index.js'
 
@@ -10,14 +10,12 @@ export async function getSessionRuns (database, sessionId) {
   return annotateRuns(await database.findRecords('run', 'sessionId = ? ORDER BY beepAt, id', [sessionId]))
 }
 
-/** The run with its `number` in the session, or null if it is missing or deleted. */
+/** The run as in getSessionRuns, with the `attemptRuns` of getAttemptRuns; null if it is missing or deleted. */
 async function getRun (database, runId) {
-  const run = await database.getRecord('run', runId)
-  if (!run) return null
-  const rows = await database.query('SELECT id FROM runs WHERE sessionId = ? AND deleted = 0 ORDER BY beepAt, id', [
-    run.sessionId
-  ])
-  return { ...run, number: rows.findIndex(row => row.id === runId) + 1 }
+  const record = await database.getRecord('run', runId)
+  const sessionRuns = record ? await getSessionRuns(database, record.sessionId) : []
+  const run = sessionRuns.find(({ id }) => id === runId)
+  return run ? { ...run, attemptRuns: getAttemptRuns(run, sessionRuns) } : null
 }
 
 /** `{ binMs, levels, candidates }`, or null for a run that this device did not record. */
@@ -29,16 +27,17 @@ export async function getRunEnvelope (database, runId) {
 }
 
 /**
- * The power factor of the latest scored run with the session's firearm; 'minor' without one, and in minor-only
+ * The power factor of the latest scored run with this run's firearm; 'minor' without one, and in minor-only
  * divisions.
  */
-export async function getDefaultPowerFactor (database, sessionId) {
-  const firearm = (await getSession(database, sessionId))?.firearm
+export async function getDefaultPowerFactor (database, runId) {
+  const run = await database.getRecord('run', runId)
+  const firearm = (await getSession(database, run?.sessionId))?.firearm
   if (!firearm || isMinorOnlyDivision(firearm.division)) return 'minor'
   const [row] = await database.query(`
     SELECT score FROM sessions JOIN runs ON sessionId = sessions.id
-    WHERE firearmId = ? AND sessions.deleted = 0 AND runs.deleted = 0 AND hitFactor IS NOT NULL
-    ORDER BY date DESC, sessions.id DESC, beepAt DESC LIMIT 1`, [firearm.id])
+    WHERE firearmId = ? AND sessions.deleted = 0 AND runs.deleted = 0 AND score IS NOT NULL
+    ORDER BY day DESC, date DESC, sessions.id DESC, beepAt DESC LIMIT 1`, [firearm.id])
   return row ? JSON.parse(row.score).powerFactor : 'minor'
 }
 

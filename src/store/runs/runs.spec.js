@@ -5,15 +5,21 @@ import { getCountedShots } from '../../domain/shots.js'
 import { deleteSession } from '../sessions/index.js'
 import {
   addShot,
+  confirmShots,
+  countAbortedRun,
   deleteRun,
   getDefaultPowerFactor,
   getRunEnvelope,
   getSessionRuns,
+  keepFirstShots,
+  reportParMadeCount,
   restoreRun,
   saveManualRun,
   saveRun,
+  setShotLabel,
   setShotRemoved,
-  setShotTime
+  setShotTime,
+  updateManualTimes
 } from './index.js'
 
 const getSplitsMs = run => getCountedShots(run).map(shot => shot.splitMs)
@@ -44,9 +50,38 @@ describe('correcting a run', () => {
     })
   })
 
-  it('keeps an interrupted run out of the statistics', async () => {
+  it('keeps the status aborted until countAbortedRun', async () => {
     const { dispatch, run } = await createStoreWithRun({ status: 'aborted' })
     expect((await dispatch(addShot(run.id, { timeMs: 2000 }))).status).toBe('aborted')
+    expect(await dispatch(countAbortedRun(run.id))).toMatchObject({ status: 'complete', totalMs: 2000 })
+  })
+
+  it('writes nothing for a time that equals the displayed one', async () => {
+    const { database, dispatch, run } = await createStoreWithRun({ timesMs: [2376, 2634] })
+    await dispatch(setShotTime(run.id, run.shots[1].id, 2630))
+    await dispatch(updateManualTimes(run, { firstShotMs: 2380, totalMs: 2630 }))
+    expect(await database.getRecord('run', run.id)).toEqual(run)
+  })
+
+  it('keeps the first shots and the make-up shots between them', async () => {
+    const { dispatch, run } = await createStoreWithRun({ timesMs: [1000, 1200, 1400, 5000], expectedShotCount: 2 })
+    await dispatch(setShotLabel(run.id, run.shots[1].id, 'makeUp'))
+    expect(await dispatch(keepFirstShots(run.id, 2))).toMatchObject({ totalMs: 1400, shots: { length: 4 } })
+  })
+
+  it('moves a counted sound from ignoredSounds to shots', async () => {
+    const ignoredSounds = [{ timeMs: 800, peakDb: -18 }, { timeMs: 2100, peakDb: -15 }]
+    const { dispatch, run } = await createStoreWithRun({ ignoredSounds })
+    expect(await dispatch(addShot(run.id, ignoredSounds[1])))
+      .toMatchObject({ totalMs: 2100, ignoredSounds: [ignoredSounds[0]] })
+  })
+
+  it('counts exactly the confirmed sounds', async () => {
+    const { dispatch, run } = await createStoreWithRun({
+      timesMs: [600], ignoredSounds: [{ timeMs: 1300 }], needsShotConfirmation: true
+    })
+    expect(await dispatch(confirmShots(run.id, [1300])))
+      .toMatchObject({ firstShotMs: 1300, totalMs: 1300, ignoredSounds: [], needsShotConfirmation: false })
   })
 
   it('refuses a second shot at a time that is already shown', async () => {
@@ -140,8 +175,22 @@ it.each([
   ['Limited', 'major'],
   ['Production', 'minor']
 ])('after a run scored major, a firearm in %s defaults to %s', async (division, expected) => {
-  const { database, saveRecord, session } = await createStoreWithRun({ score: { powerFactor: 'major', alpha: 3 } })
+  const { database, saveRecord, session, run } = await createStoreWithRun({ score: { powerFactor: 'major', alpha: 3 } })
   const firearm = await saveRecord('firearm', buildFirearm({ division }))
   await saveRecord('session', { id: session.id, firearmId: firearm.id })
-  expect(await getDefaultPowerFactor(database, session.id)).toBe(expected)
+  expect(await getDefaultPowerFactor(database, run.id)).toBe(expected)
+})
+
+it('reports the longest pars of a par-only set as made, and withdraws the report for null', async () => {
+  const { database, dispatch, saveRecord, session, run } = await createStoreWithRun({ parMs: 2000 })
+  const runIds = [run.id]
+  for (const parMs of [1000, 1200, 1100]) {
+    runIds.push((await saveRecord('run', buildRun({ sessionId: session.id, timesMs: [], isParOnly: true, parMs }))).id)
+  }
+  const getReports = () => Promise.all(runIds.map(async id => (await database.getRecord('run', id)).reportedParResult))
+
+  await dispatch(reportParMadeCount(runIds, 2))
+  expect(await getReports()).toEqual([null, 'missed', 'made', 'made'])
+  await dispatch(reportParMadeCount(runIds, null))
+  expect(await getReports()).toEqual([null, null, null, null])
 })

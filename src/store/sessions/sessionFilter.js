@@ -3,15 +3,15 @@ export const NO_FIREARM = 'none'
 
 /**
  * Builds the WHERE condition on the `sessions` table that History, Stats and export share.
- * Each filter field is optional; `fromDate` (inclusive) and `toDate` (exclusive) are ISO timestamps.
+ * Each filter field is optional; `firstDay` and `lastDay` ('yyyy-MM-dd') are inclusive.
  */
-export function createSessionFilter ({ firearmId, drillKey, mode, fromDate, toDate } = {}) {
+export function createSessionFilter ({ firearmId, drillKey, mode, firstDay, lastDay } = {}) {
   const comparisons = [
     ['sessions.firearmId = ?', firearmId === NO_FIREARM ? null : firearmId],
     ['sessions.drillKey = ?', drillKey],
     ['sessions.mode = ?', mode],
-    ['sessions.date >= ?', fromDate],
-    ['sessions.date < ?', toDate]
+    ['sessions.day >= ?', firstDay],
+    ['sessions.day <= ?', lastDay]
   ].filter(([, value]) => value)
 
   const conditions = ['sessions.deleted = 0', ...comparisons.map(([sql]) => sql)]

@@ -1,30 +1,51 @@
-import { bisectRight, cumsum } from 'd3-array'
+import { bisectRight, cumsum, group } from 'd3-array'
 
-import { createSessionFilter } from '../sessions/index.js'
-import { JOIN_COMPLETE_RUNS, METRICS, SESSION_TOTALS } from './metrics.js'
+import { createComparisonOrder } from '../db/derivedDataSql.js'
+import { COMPARISON_TOTALS, COMPLETE_RUNS, METRICS, SESSION_TOTALS, createStatsFilter } from './metrics.js'
+import { MIN_SESSION_COUNT } from './summaryStats.js'
 
-/** Each session's average of `metric` as `[{ sessionId, date, mode, drillKey, value }]`, oldest first. */
-function getSessionAverages (database, { filter, metric }) {
-  const { sum, count } = METRICS[metric]
-  const { condition, parameters } = createSessionFilter(filter)
-  return database.query(`
-    SELECT sessionId, date, mode, drillKey, 1.0 * ${sum} / ${count} AS value FROM ${SESSION_TOTALS}
-    WHERE ${condition} AND ${count} > 0 ORDER BY date, id`, parameters)
-}
+const getComparisonKey = row => `${row.shotCount} ${row.distance}`
 
 /**
- * The quartiles of the runs' values rounded to two decimals, or null without a value. SQLite counts the runs of each
- * value.
+ * Reduces the rows of comparisonTotals to one per session. Those of a single drill are limited to one `comparison`:
+ * the latest shot count and distance that has a trend.
  */
-async function getConsistency (database, { filter, metric }) {
+function selectComparablePoints (rows) {
+  const sessionRows = rows.filter((row, index) => row.sessionId !== rows[index - 1]?.sessionId)
+  if (rows.length === 0 || rows.some(row => row.drillKey !== rows[0].drillKey)) {
+    return { points: sessionRows, comparison: null }
+  }
+  const rowsByKey = group(rows, getComparisonKey)
+  const getPoints = row => rowsByKey.get(getComparisonKey(row))
+  const latestRow = sessionRows.findLast(row => getPoints(row).length >= MIN_SESSION_COUNT) ?? sessionRows.at(-1)
+  return { points: getPoints(latestRow), comparison: { shotCount: latestRow.shotCount, distance: latestRow.distance } }
+}
+
+/** Each session's average of `metric` as `points` (`[{ sessionId, day, mode, drillKey, value }]`), oldest first. */
+async function getSessionAverages (database, { filter, metric }) {
+  const { sum, count, isWholeDrill } = METRICS[metric]
+  const { condition, parameters } = createStatsFilter(filter)
+  const columns = `sessionId, day, mode, drillKey, 1.0 * ${sum} / ${count} AS value`
+  const clause = `WHERE ${condition} AND ${count} > 0 ORDER BY day, date, id`
+  if (!isWholeDrill) {
+    const points = await database.query(`SELECT ${columns} FROM ${SESSION_TOTALS} ${clause}`, parameters)
+    return { points, comparison: null }
+  }
+  return selectComparablePoints(await database.query(`
+    SELECT ${columns}, comparedShotCount AS shotCount, comparedDistance AS distance
+    FROM ${COMPARISON_TOTALS} ${clause}, ${createComparisonOrder(count)}`, parameters))
+}
+
+/** The quartiles of the runs' values rounded to two decimals, or null without a value. */
+async function getConsistency (database, { filter, metric }, comparison) {
   const { isTime, runValue } = METRICS[metric]
-  const { condition, parameters } = createSessionFilter(filter)
-  const bins = await database.query(
-    `
+  const { condition, parameters } = createStatsFilter(filter)
+  const bins = await database.query(`
     SELECT CAST(${runValue} ${isTime ? '/ 10.0' : '* 100'} + 0.5 AS INTEGER) AS hundredths, COUNT(*) AS runCount
-    FROM sessions ${JOIN_COMPLETE_RUNS} WHERE ${condition} AND ${runValue} IS NOT NULL GROUP BY hundredths ORDER BY hundredths`,
-    parameters
-  )
+    FROM ${COMPLETE_RUNS} WHERE ${condition} AND ${runValue} IS NOT NULL
+      ${comparison ? 'AND comparedShotCount = ? AND comparedDistance = ?' : ''}
+    GROUP BY hundredths ORDER BY hundredths`,
+  comparison ? [...parameters, comparison.shotCount, comparison.distance] : parameters)
   if (bins.length === 0) return null
 
   const cumulativeCounts = cumsum(bins, bin => bin.runCount)
@@ -44,9 +65,7 @@ async function getConsistency (database, { filter, metric }) {
 
 /** The chart's `points` and the `consistency` of `argument.metric` in the sessions that match `argument.filter`. */
 export async function getMetricStats (database, argument) {
-  const [points, consistency] = await Promise.all([
-    getSessionAverages(database, argument),
-    getConsistency(database, argument)
-  ])
-  return { metric: argument.metric, points, consistency }
+  const { points, comparison } = await getSessionAverages(database, argument)
+  const consistency = await getConsistency(database, argument, comparison)
+  return { metric: argument.metric, points, comparison, consistency }
 }

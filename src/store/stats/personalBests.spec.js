@@ -6,9 +6,11 @@ import { getPersonalBests, getPersonalBestsForRun } from './index.js'
 const SCORE = { powerFactor: 'minor', alpha: 3 }
 const FIREARM_ID = '00000000-0000-4000-8000-00000000000f'
 
-async function getBestValues (database) {
+async function getBestValues (database, shotCount) {
   const [{ bests }] = await getPersonalBests(database)
-  return Object.fromEntries(bests.map(({ metric, value }) => [metric, value]))
+  return Object.fromEntries(
+    bests.filter(best => (best.shotCount ?? shotCount) === shotCount).map(({ metric, value }) => [metric, value])
+  )
 }
 
 describe.each([3, null])('after a run of 1.00, 1.50 and 2.00 s, with expectedShotCount %s', expectedShotCount => {
@@ -19,12 +21,10 @@ describe.each([3, null])('after a run of 1.00, 1.50 and 2.00 s, with expectedSho
       { timesMs: [1100, 1300, 1500], score: SCORE },
       { total: 1500, hitFactor: 10 }
     ],
-    [
-      'a faster total with a miss',
-      { timesMs: [1100, 1300, 1500], score: { ...SCORE, alpha: 2, miss: 1 } },
-      { total: 1500 }
-    ],
-    ['a typed-in total', describeTypedRun({ totalMs: 1900 }), { total: 1900 }],
+    ['a miss', { timesMs: [900, 1300, 1500], score: { ...SCORE, alpha: 2, miss: 1 } }, {}],
+    ['a no-shoot', { timesMs: [900, 1300, 1500], score: { ...SCORE, noShoot: 1 } }, {}],
+    ['unconfirmed shots', { timesMs: [900, 1300, 1500], needsShotConfirmation: true }, {}],
+    ['a typed-in total', describeTypedRun({ totalMs: 1900 }), expectedShotCount ? { total: 1900 } : {}],
     ['a gain that two decimals do not show', { timesMs: [996, 1500, 1996], score: SCORE }, {}],
     ['too few shots', { timesMs: [900, 1200], score: SCORE }, { firstShot: 900 }],
     ['an estimated start', { timesMs: [500, 700, 900], score: SCORE, isStartEstimated: true }, {}],
@@ -37,7 +37,7 @@ describe.each([3, null])('after a run of 1.00, 1.50 and 2.00 s, with expectedSho
     ])
 
     expect(await getPersonalBestsForRun(database, runs[2].id)).toEqual(Object.keys(expectedBests))
-    expect(await getBestValues(database)).toEqual({ firstShot: 1000, total: 2000, hitFactor: 7.5, ...expectedBests })
+    expect(await getBestValues(database, 3)).toEqual({ firstShot: 1000, total: 2000, hitFactor: 7.5, ...expectedBests })
   })
 })
 
@@ -82,12 +82,47 @@ test('bests are kept per drill, firearm and mode, the most recently improved fir
   )
 })
 
-test('removing a false shot or deleting a run gives the best back', async () => {
+test('removing a false shot or deleting a run restores the previous best', async () => {
   const { database, dispatch } = await createTestStore()
   const { runs: [, run] } = await saveSessions(database, [{ runs: [[1200, 1500], [400, 1100, 1400]] }])
 
   await dispatch(setShotRemoved(run.id, run.shots[0].id, true))
-  expect(await getBestValues(database)).toEqual({ firstShot: 1100, total: 1400 })
+  expect(await getBestValues(database, 2)).toEqual({ firstShot: 1100, total: 1400 })
   await dispatch(deleteRun(run.id))
-  expect(await getBestValues(database)).toEqual({ firstShot: 1200, total: 1500 })
+  expect(await getBestValues(database, 2)).toEqual({ firstShot: 1200, total: 1500 })
+})
+
+test('typed times of a one-shot drill compete only as first shots', async () => {
+  const { database } = await createTestStore()
+  const typedRuns = [{ firstShotMs: 1450, totalMs: 1450 }, { firstShotMs: 1300, totalMs: 1300 }, { totalMs: 950 }]
+  const { runs } = await saveSessions(database, [
+    { runs: [{ timesMs: [1000] }, ...typedRuns.map(describeTypedRun)].map(run => ({ ...run, expectedShotCount: 1 })) }
+  ])
+  expect(await Promise.all(runs.map(run => getPersonalBestsForRun(database, run.id)))).toEqual([
+    [],
+    [],
+    [],
+    ['firstShot']
+  ])
+})
+
+test.each([
+  [
+    'fewer shots than a timed run and a typed total',
+    [[1200, 1450, 1700, 1950, 2200, 2450], describeTypedRun({ totalMs: 3000 })],
+    { runs: [[1450, 1700]] }
+  ],
+  [
+    'a lower expectedShotCount',
+    [{ timesMs: [1000, 1500, 2000], expectedShotCount: 3 }],
+    { runs: [{ timesMs: [1200, 1700], expectedShotCount: 2 }] }
+  ],
+  ['another distance', [{ timesMs: [1500, 2000], distance: 25 }], { runs: [{ timesMs: [900, 1100], distance: 7 }] }],
+  ['a guest session', [[1500, 2000]], { isGuest: true, runs: [[1400, 1900], [900, 1100]] }],
+  ['a date before that of a faster run', [[1000, 1200]], { ageInDays: 400, runs: [[1500, 1900], [1100, 1400]] }],
+  ['a date before that of an equal run', [[1000, 1200]], { ageInDays: 400, runs: [[1500, 1900], [1000, 1200]] }]
+])('a run with %s is no personal best', async (description, otherRuns, session) => {
+  const { database } = await createTestStore()
+  const { runs } = await saveSessions(database, [{ ageInDays: 1, runs: otherRuns }, session])
+  expect(await getPersonalBestsForRun(database, runs.at(-1).id)).toEqual([])
 })

@@ -25,6 +25,15 @@ test('practice days end at local midnight', async () => {
   })
 })
 
+test('practice days and day ranges use the time zone in which each session was shot', async () => {
+  const { database } = await createTestStore()
+  // 23:00 on January 4 and 14:00 on January 5 in Los Angeles are one day in UTC and in Berlin.
+  const dates = ['2027-01-05T07:00:00.000Z', '2027-01-05T22:00:00.000Z']
+  await saveSessions(database, dates.map(date => ({ date, utcOffsetMinutes: -480, runs: [[1200]] })))
+  expect(await getPracticeVolume(database)).toMatchObject({ dayCount: 2 })
+  expect(await getPracticeVolume(database, { lastDay: '2027-01-04' })).toMatchObject({ dayCount: 1 })
+})
+
 test('live rounds count every shot that was fired, per firearm, and no dry fire', async () => {
   const firearmId = buildFirearm().id
   const { liveRounds } = await loadVolume([

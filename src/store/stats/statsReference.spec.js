@@ -3,15 +3,15 @@ import fc from 'fast-check'
 import { createTestStore } from '../../../test/fakes/index.js'
 import { batchArbitrary, filterArbitrary } from '../../../test/stats/changeArbitraries.js'
 import {
-  computeMetricStats, computePersonalBests, computePersonalBestsForRun, computePracticeVolume, computeStats
+  computeMetricStats, computePersonalBests, computePersonalBestsForSession, computePracticeVolume, computeSessionStats,
+  computeStats
 } from '../../../test/stats/referenceStats.js'
-import { clearLog } from '../../../test/transfer/storeTransfer.js'
 import { mergeChanges } from '../sync/mergeChanges.js'
 import {
   METRIC_NAMES,
   getMetricStats,
   getPersonalBests,
-  getPersonalBestsForRun,
+  getPersonalBestsForSession,
   getPracticeVolume,
   getSessionStats,
   getStats
@@ -44,28 +44,29 @@ async function expectFilteredFigures (database, log, filter) {
   }
 
   const bests = (await getPersonalBests(database, filter)).flatMap(entry =>
-    entry.bests.map(({ metric, value, date }) => [
-      [entry.drillKey, entry.firearmId, entry.mode, metric].join(),
-      { value, date }
+    entry.bests.map(({ metric, shotCount, value, day }) => [
+      [entry.drillKey, entry.firearmId, entry.mode, entry.distance, metric, shotCount].join(),
+      { value, day }
     ])
   )
   expect(Object.fromEntries(bests)).toEqual(computePersonalBests(log, filter))
 }
 
 async function expectRecordFigures (database, log) {
-  for (const session of log.sessions)
-    expect(await getSessionStats(database, session.id)).toEqual(computeStats({ ...log, sessions: [session] }))
-  for (const run of log.runs)
-    expect(await getPersonalBestsForRun(database, run.id)).toEqual(computePersonalBestsForRun(log, run))
+  for (const session of log.sessions) {
+    expect(await getSessionStats(database, session.id)).toEqual(computeSessionStats(log, session))
+    expect(await getPersonalBestsForSession(database, session.id)).toEqual(computePersonalBestsForSession(log, session))
+  }
 }
 
-test('after any local and pulled inserts, edits and deletes, every figure equals the reference under every filter', async () => {
-  const device = await createTestStore()
-  const { database } = device
+test('every figure equals the reference under every filter, after any local and pulled changes', async () => {
+  const { database } = await createTestStore()
   const steps = fc.array(fc.tuple(batchArbitrary, filterArbitrary), { minLength: 2, maxLength: 5 })
 
   await fc.assert(fc.asyncProperty(steps, async history => {
-    await clearLog(device)
+    await database.runTransaction(({ executeSql }) =>
+      database.tableNames.forEach(name => executeSql(`DELETE FROM ${name}`))
+    )
     const recordsByEntity = { session: new Map(), run: new Map() }
 
     for (const [{ isPulled, changes }, filter] of history) {
@@ -82,5 +83,5 @@ test('after any local and pulled inserts, edits and deletes, every figure equals
       await expectFilteredFigures(database, log, filter)
       await expectRecordFigures(database, log)
     }
-  }), { seed: 3, numRuns: 25 })
+  }), { seed: 3, numRuns: 25, endOnFailure: true })
 })

@@ -1,6 +1,5 @@
 import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from '../db/index.js'
-import { createSessionFilter, getLatestSession } from '../sessions/index.js'
-import { SESSION_TOTALS } from './metrics.js'
+import { SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
 /** The number of sessions that Stats needs to show its figures and a trend. */
 export const MIN_SESSION_COUNT = 2
@@ -9,18 +8,23 @@ const SUMMARY_COLUMNS = `
   TOTAL(runCount > 0) AS sessionCount,
   TOTAL(savedRunCount) AS savedRunCount,
   TOTAL(runCount) AS runCount,
-  MIN(bestFirstShotMs) AS bestFirstShotMs,
-  MIN(bestFirstShotMs) IS NOT MIN(bestMeasuredFirstShotMs) AS isBestFirstShotEstimated,
+  MIN(minFirstShotMs) AS bestFirstShotMs,
+  MIN(minFirstShotMs) IS NOT MIN(minMeasuredFirstShotMs) AS isBestFirstShotEstimated,
   TOTAL(firstShotSumMs) / SUM(firstShotCount) AS averageFirstShotMs,
   TOTAL(splitSumMs) / SUM(splitCount) AS averageSplitMs,
-  MIN(bestSplitMs) AS bestSplitMs,
+  MIN(minSplitMs) AS bestSplitMs,
   MIN(bestTotalMs) AS bestTotalMs,
   TOTAL(totalSumMs) / SUM(totalCount) AS averageTotalMs,
+  MAX(maxHitFactor) AS maxHitFactor,
+  MIN(minParMs) AS minParMs,
   TOTAL(parRunCount) AS parRunCount,
-  TOTAL(parMadeCount) AS parMadeCount`
+  TOTAL(parMadeCount) AS parMadeCount,
+  TOTAL(parOnlyRunCount) AS parOnlyRunCount,
+  TOTAL(reportedRunCount) AS reportedRunCount,
+  TOTAL(reportedMadeCount) AS reportedMadeCount`
 
 // sessionCount counts the sessions with a complete run, runCount the complete runs, and savedRunCount the runs of any
-// status.
+// status. parRunCount and parMadeCount cover timed runs; reported* cover the par-only ones that have a result.
 const EMPTY_SUMMARY = {
   sessionCount: 0,
   savedRunCount: 0,
@@ -32,15 +36,20 @@ const EMPTY_SUMMARY = {
   bestSplitMs: null,
   bestTotalMs: null,
   averageTotalMs: null,
+  maxHitFactor: null,
+  minParMs: null,
   parRunCount: 0,
-  parMadeCount: 0
+  parMadeCount: 0,
+  parOnlyRunCount: 0,
+  reportedRunCount: 0,
+  reportedMadeCount: 0
 }
 
 const decodeSummary = row => ({ ...row, isBestFirstShotEstimated: Boolean(row.isBestFirstShotEstimated) })
 
 /** The figures of the sessions that match `filter`, with the fields of EMPTY_SUMMARY. */
 export async function getStats (database, filter) {
-  const { condition, parameters } = createSessionFilter(filter)
+  const { condition, parameters } = createStatsFilter(filter)
   const [row] = await database.query(`SELECT ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE ${condition}`, parameters)
   return decodeSummary(row)
 }
@@ -50,11 +59,9 @@ export async function getStatsBySessionId (database, sessionIds) {
   const statsBySessionId = Object.fromEntries(sessionIds.map(sessionId => [sessionId, EMPTY_SUMMARY]))
   for (const chunk of splitIntoChunks(sessionIds, MAX_VARIABLE_COUNT)) {
     // The unary plus keeps the planner on the primary key instead of an index that starts with `deleted`.
-    const rows = await database.query(
-      `
-      SELECT id, ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE +deleted = 0 AND id IN (${createPlaceholders(chunk)}) GROUP BY id`,
-      chunk
-    )
+    const rows = await database.query(`
+      SELECT id, ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS}
+      WHERE +deleted = 0 AND id IN (${createPlaceholders(chunk)}) GROUP BY id`, chunk)
     for (const { id, ...row } of rows) statsBySessionId[id] = decodeSummary(row)
   }
   return statsBySessionId
@@ -68,9 +75,9 @@ export async function getSessionStats (database, sessionId) {
  * The mode that Stats opens on: the latest session's if that mode has enough sessions, otherwise null for both modes.
  */
 export async function getDefaultMode (database) {
-  const session = await getLatestSession(database)
+  const [session] = await database.findRecords('session', 'NOT isGuest ORDER BY day DESC, date DESC LIMIT 1')
   if (!session) return null
-  const { condition, parameters } = createSessionFilter({ mode: session.mode })
+  const { condition, parameters } = createStatsFilter({ mode: session.mode })
   const rows = await database.query(
     `SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND runCount > 0 LIMIT ${MIN_SESSION_COUNT}`,
     parameters

@@ -1,12 +1,11 @@
 import { createTestStore } from '../../../test/fakes/index.js'
 import { describeTypedRun, saveSessions } from '../../../test/stats/sessionBuilders.js'
-import { updateSession } from '../sessions/index.js'
 import { getDefaultMode, getMetricStats, getPreviousAverageFirstShotMs, getStats } from './index.js'
 
-let database, dispatch
+let database
 
 beforeEach(async () => {
-  ({ database, dispatch } = await createTestStore())
+  ({ database } = await createTestStore())
 })
 
 test('averages weigh each run and each split equally, and skip runs that lack the value', async () => {
@@ -43,16 +42,29 @@ test('par success compares displayed times, among the timed runs that have a par
   expect(await getStats(database)).toMatchObject({ parRunCount: 3, parMadeCount: 2 })
 })
 
-test('naming the drill separates its reload from the chart’s splits, and leaves the average split alone', async () => {
-  const { sessions } = await saveSessions(database, [{ drillType: 'Practice', runs: [[1000, 1200, 2600, 2800]] }])
-  await dispatch(updateSession(sessions[0].id, { drillType: 'Four Aces' }))
+test('a reload is excluded from the split metric and included in averageSplitMs', async () => {
+  await saveSessions(database, [{ runs: [{ timesMs: [1000, 1200, 2600, 2800], reloadShots: [3] }] }])
 
   expect(await getMetricStats(database, { metric: 'split' })).toMatchObject({ points: [{ value: 200 }] })
   expect(await getMetricStats(database, { metric: 'reload' })).toMatchObject({ points: [{ value: 1400 }] })
   expect(await getStats(database)).toMatchObject({ averageSplitMs: 600 })
 })
 
-test('consistency is the median and the width of the middle half, which one fumble does not move', async () => {
+test('the trend of totals holds one shot count: the latest that has two sessions', async () => {
+  const describeSession = (ageInDays, timesMs) => ({
+    ageInDays,
+    runs: [{ timesMs, expectedShotCount: timesMs.length }]
+  })
+  const getValues = async () => (await getMetricStats(database, { metric: 'total' })).points.map(point => point.value)
+
+  await saveSessions(database, [describeSession(4, [1000, 1500, 2100]), describeSession(3, [1000, 1500, 2000])])
+  await saveSessions(database, [describeSession(2, [1000, 1700])])
+  expect(await getValues()).toEqual([2100, 2000])
+  await saveSessions(database, [describeSession(1, [1000, 1800])])
+  expect(await getValues()).toEqual([1700, 1800])
+})
+
+test('consistency returns a median and an interquartile range that one outlier does not change', async () => {
   await saveSessions(database, [{ runs: [[1000], [1100], [1200], [1350], [9000]] }])
   expect(await getMetricStats(database, { metric: 'firstShot' })).toMatchObject({
     consistency: { median: 1200, spread: 250 }

@@ -118,7 +118,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
       <FlashList
         ref={listRef}
         data={visibleRuns}
-        renderItem={({ item }) => <RunRow run={item} isParOnly={session.setup.isParOnly} />}
+        renderItem={({ item }) => <RunRow run={item} />}
         keyExtractor={getRunId}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={listHeader}

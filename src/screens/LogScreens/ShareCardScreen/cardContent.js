@@ -1,3 +1,4 @@
+import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { formatDate } from '../../../tools/dates.js'
 import { formatSeconds } from '../../../tools/time.js'
 
@@ -9,7 +10,7 @@ export function createCardContent ({ session, stats, runs }, t) {
   // An imported or typed-in session may have total times only.
   const hasFirstShots = stats.bestFirstShotMs !== null
   if (!session || (!hasFirstShots && stats.bestTotalMs === null)) return null
-  const fieldName = hasFirstShots ? 'firstShotMs' : 'totalMs'
+  const metric = hasFirstShots ? 'firstShot' : 'total'
   const timeNames = (hasFirstShots ? ['averageFirstShot', 'bestSplit', 'bestTotal'] : ['averageTotal']).filter(
     name => stats[`${name}Ms`] !== null
   )
@@ -18,7 +19,7 @@ export function createCardContent ({ session, stats, runs }, t) {
     drillType: session.drillType,
     firearmName: session.firearm?.name ?? null,
     mode: t(`common.modeLong.${session.mode}`),
-    date: formatDate(session.date),
+    date: formatDate(getWallClockDate(session)),
     headline: {
       label: t(hasFirstShots ? 'stats.bestFirstShot' : 'stats.bestTotal'),
       value: `${stats.isBestFirstShotEstimated ? '≈' : ''}${formatSeconds(stats.bestFirstShotMs ?? stats.bestTotalMs)}`
@@ -28,8 +29,8 @@ export function createCardContent ({ session, stats, runs }, t) {
       ...timeNames.map(name => ({ label: t(`stats.${name}`), value: formatSeconds(stats[`${name}Ms`]) }))
     ],
     chart: {
-      title: t(`shareCard.chartTitle.${fieldName}`),
-      timesMs: runs.filter(run => run.status === 'complete' && run[fieldName] !== null).map(run => run[fieldName])
+      title: t(`shareCard.chartTitle.${metric}Ms`),
+      timesMs: runs.flatMap(run => run.result.metrics[metric] ?? [])
     }
   }
 }

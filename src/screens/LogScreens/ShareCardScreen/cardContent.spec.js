@@ -1,12 +1,14 @@
 import { createTestStore } from '../../../../test/fakes/index.js'
 import { describeTypedRun, saveSessions } from '../../../../test/stats/sessionBuilders.js'
 import { i18n } from '../../../i18n/index.js'
+import { getSessionRuns } from '../../../store/runs/index.js'
 import { getSessionStats } from '../../../store/stats/index.js'
 import { createCardContent } from './cardContent.js'
 
 async function loadContent (description) {
   const { database } = await createTestStore()
-  const { sessions: [session], runs } = await saveSessions(database, [description])
+  const { sessions: [session] } = await saveSessions(database, [description])
+  const runs = await getSessionRuns(database, session.id)
   return createCardContent({ session, runs, stats: await getSessionStats(database, session.id) }, i18n.t)
 }
 

@@ -1,10 +1,14 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { saveManualRun, useRunQuery } from '../../../store/runs/index.js'
+import { getNextString } from '../../../domain/runFields.js'
+import { saveManualRun, updateManualTimes, useSessionRunsQuery } from '../../../store/runs/index.js'
 import { useSessionQuery } from '../../../store/sessions/index.js'
-import { Button, Screen, SegmentedControl, Text } from '../../../ui/index.js'
+import { loadPersonalBestsForRun } from '../../../store/stats/index.js'
+import { Button, Screen, SectionTitle, SegmentedControl, Text, showToast } from '../../../ui/index.js'
 import { FormTextField } from '../../components/FormTextField.jsx'
+import { describePersonalBests } from '../../components/PersonalBestMark.jsx'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
 import { ENTRY_TYPES, createManualRunSchema, getManualRunValues } from './manualRunForm.js'
@@ -14,22 +18,40 @@ export function ManualRunScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const { sessionId, runId } = route.params
   const title = t(runId ? 'run.editTimes' : 'run.manual.title')
+  const queries = [useSessionQuery(sessionId), useSessionRunsQuery(sessionId)]
   return (
-    <RecordBoundary queries={[useSessionQuery(sessionId), useRunQuery(runId)]} screenTitle={title}>
-      {(session, run) => <ManualRunForm title={title} session={session} run={run} onClose={navigation.goBack} />}
+    <RecordBoundary queries={queries} screenTitle={title}>
+      {(session, runs) => (
+        <ManualRunForm
+          title={title}
+          session={session}
+          run={runs.find(run => run.id === runId)}
+          firstStringIndex={runId ? null : getNextString(session, runs, () => null).stringIndex}
+          onClose={navigation.goBack}
+        />
+      )}
     </RecordBoundary>
   )
 }
 
-function ManualRunForm ({ title, session, run, onClose }) {
+/** In a multi-string course it saves one string after another, from `firstStringIndex`; otherwise that is null. */
+function ManualRunForm ({ title, session, run, firstStringIndex, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const [stringIndex, setStringIndex] = useState(firstStringIndex)
+  const stringShotCounts = stringIndex === null ? [] : session.course?.stringShotCounts ?? []
+  const hasNextString = stringIndex + 1 < stringShotCounts.length
+
   const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
     schema: createManualRunSchema(t),
     defaultValues: getManualRunValues(run),
     async onSubmit (times) {
-      await dispatch(saveManualRun({ session, runId: run?.id, times }))
-      leaveScreen(onClose)
+      const savedRun = await dispatch(run ? updateManualTimes(run, times) : saveManualRun({ session, times }))
+      const bestMetrics = savedRun === run ? [] : await dispatch(loadPersonalBestsForRun(savedRun.id))
+      if (bestMetrics.length > 0) showToast(describePersonalBests(bestMetrics, t))
+      if (!hasNextString) return leaveScreen(onClose)
+      setStringIndex(stringIndex + 1)
+      form.reset({ ...getManualRunValues(null), entryType: form.getValues('entryType') })
     }
   })
   const { entryType, shots } = form.watch()
@@ -45,8 +67,18 @@ function ManualRunForm ({ title, session, run, onClose }) {
           { name: 'total', label: t('run.total') }
         ]
 
+  const saveLabel = t(hasNextString ? 'run.manual.nextString' : 'common.save')
   return (
-    <Screen title={title} footer={<Button variant="primary" label={t('common.save')} onPress={submitForm} />}>
+    <Screen title={title} footer={<Button variant="primary" label={saveLabel} onPress={submitForm} />}>
+      {stringShotCounts.length > 0 && (
+        <SectionTitle>
+          {t('run.manual.string', {
+            number: stringIndex + 1,
+            stringCount: stringShotCounts.length,
+            shots: t('common.shotCount', { count: stringShotCounts[stringIndex] })
+          })}
+        </SectionTitle>
+      )}
       {!run && (
         <SegmentedControl
           isLabelHidden

@@ -2,7 +2,7 @@ import { LIMITS } from '@beepmark/protocol'
 import { z } from 'zod'
 
 import { MIN_TYPED_TIME_MS } from '../../../domain/shots.js'
-import { formatSeconds, parseSeconds } from '../../../tools/time.js'
+import { formatSeconds, parseSeconds, toCentiseconds } from '../../../tools/time.js'
 
 export const ENTRY_TYPES = ['summary', 'shots']
 const SUMMARY_FIELD_NAMES = ['firstShot', 'total']
@@ -31,10 +31,11 @@ function findIssues (values, t) {
   )
   if (outOfRangeEntries.length > 0) return outOfRangeEntries.map(({ path }) => ({ path, message: rangeMessage }))
 
-  // A one-shot run's total equals its first shot, but no two shots share a time.
-  const minIntervalMs = isShotList ? 1 : 0
+  // A one-shot run's total equals its first shot, but no two shots share a displayed time.
+  const minDifference = isShotList ? 1 : 0
   return entries
-    .filter(({ timeMs }, index) => index > 0 && timeMs - entries[index - 1].timeMs < minIntervalMs)
+    .filter(({ timeMs }, index) =>
+      index > 0 && toCentiseconds(timeMs) - toCentiseconds(entries[index - 1].timeMs) < minDifference)
     .map(({ path }) => ({ path, message: t(isShotList ? 'run.manual.notIncreasing' : 'run.manual.totalBeforeFirst') }))
 }
 

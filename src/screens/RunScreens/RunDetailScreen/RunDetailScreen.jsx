@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { addShot, setShotRemoved, setShotTime, useRunEnvelopeQuery, useRunQuery } from '../../../store/runs/index.js'
-import { MIN_TYPED_TIME_MS, getCountedShots, getUnusedCandidates } from '../../../domain/shots.js'
-import { Button, ButtonRow, IconButton, Screen, SecondsDialog } from '../../../ui/index.js'
+import { getCountedShots, getUncountedSounds } from '../../../domain/shots.js'
+import { addShot, setShotRemoved, useRunEnvelopeQuery, useRunQuery } from '../../../store/runs/index.js'
+import { DoubleTapGuard } from '../../../ui/DoubleTapGuard.jsx'
+import { Button, ButtonRow, ChipRow, IconButton, Screen } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useRunDeletion } from '../../hooks/useRunDeletion.js'
-import { CandidateList } from './components/CandidateList.jsx'
 import { EnvelopeChart } from './components/EnvelopeChart.jsx'
-import { RunSummary } from './components/RunSummary.jsx'
+import { RunNotices } from './components/RunNotices.jsx'
+import { ScoreSummary } from './components/ScoreSummary.jsx'
+import { ShotDialog } from './components/ShotDialog.jsx'
 import { ShotRow } from './components/ShotRow.jsx'
+import { SoundList } from './components/SoundList.jsx'
+import { TimeBreakdown } from './components/TimeBreakdown.jsx'
 
 const TYPICAL_DRAW_MS = 1500
 const TYPICAL_SPLIT_MS = 250
@@ -33,29 +37,31 @@ function RunDetail ({ run, envelope, navigation }) {
   const dispatch = useDispatch()
   const handleDelete = useRunDeletion(navigation.goBack)
   const [applyCorrection] = useAction(dispatch, error => error.code === 'duplicate_shot_time' && t('run.duplicateTime'))
-  // The shot whose time the dialog edits; a new shot has no id.
   const [editedShot, setEditedShot] = useState(null)
 
   const canAddShot = run.shots.length < LIMITS.shotsPerRun
-  const candidates = envelope && canAddShot ? getUnusedCandidates(run, envelope.candidates) : []
+  const sounds = canAddShot ? getUncountedSounds(run, envelope?.candidates ?? []) : []
+  const lastString = run.attemptRuns.at(-1)
+  const stringOptions = run.attemptRuns.filter(Boolean)
+    .map(({ id, stringIndex }) => ({ value: id, label: t('run.string', { number: stringIndex + 1 }) }))
   // A typed or imported run can have times without shots; adding one shot would replace those times.
   const hasSummaryTimesOnly = run.status === 'complete' && run.shots.length === 0
 
   const handleAddShot = () =>
     setEditedShot({ timeMs: run.totalMs === null ? TYPICAL_DRAW_MS : run.totalMs + TYPICAL_SPLIT_MS })
   const handleEditTimes = () => navigation.navigate('ManualRun', { sessionId: run.sessionId, runId: run.id })
-  const handleScore = () => navigation.navigate('ScoreRun', { sessionId: run.sessionId, runId: run.id })
+  const handleScore = () => navigation.navigate('ScoreRun', { runId: lastString.id })
 
   const footer = (
     <ButtonRow>
       {hasSummaryTimesOnly
         ? <Button icon="pencil-outline" label={t('run.editTimes')} onPress={handleEditTimes} />
         : <Button icon="plus" label={t('run.addShot')} disabled={!canAddShot} onPress={handleAddShot} />}
-      {run.totalMs !== null && (
+      {run.result.attempt.totalMs !== null && (
         <Button
           variant="primary"
           icon="crosshairs"
-          label={t(run.score ? 'run.score.edit' : 'run.score.action')}
+          label={t(lastString.result.score ? 'run.score.edit' : 'run.score.action')}
           onPress={handleScore}
         />
       )}
@@ -67,33 +73,34 @@ function RunDetail ({ run, envelope, navigation }) {
 
   return (
     <Screen title={t('common.run.title', { number: run.number })} headerRight={deleteButton} footer={footer}>
-      <RunSummary run={run} />
-      {envelope && <EnvelopeChart envelope={envelope} shots={getCountedShots(run)} candidates={candidates} />}
+      {run.attemptRuns.length > 1 && (
+        <ChipRow
+          label={t('run.strings')}
+          options={stringOptions}
+          value={run.id}
+          onChange={runId => navigation.setParams({ runId })}
+        />
+      )}
+      <TimeBreakdown run={run} />
+      <RunNotices run={run} onCorrect={applyCorrection} />
+      <ScoreSummary run={run} />
+      {envelope && <EnvelopeChart envelope={envelope} shots={getCountedShots(run)} candidates={sounds} />}
       <View>
         {run.shots.map(shot => (
-          <ShotRow
-            key={shot.id}
-            run={run}
-            shot={shot}
-            onEdit={() => setEditedShot(shot)}
-            onToggleRemoved={() => applyCorrection(setShotRemoved(run.id, shot.id, !shot.removed))}
-          />
+          // Restore replaces Remove at the same position. A new key makes it another region of the guard.
+          <DoubleTapGuard key={`${shot.id} ${shot.removed}`}>
+            <ShotRow
+              run={run}
+              shot={shot}
+              onEdit={() => setEditedShot(shot)}
+              onToggleRemoved={() => applyCorrection(setShotRemoved(run.id, shot.id, !shot.removed))}
+            />
+          </DoubleTapGuard>
         ))}
       </View>
-      {candidates.length > 0 && (
-        <CandidateList candidates={candidates} onAdd={candidate => applyCorrection(addShot(run.id, candidate))} />
-      )}
+      {sounds.length > 0 && <SoundList sounds={sounds} onCount={sound => applyCorrection(addShot(run.id, sound))} />}
       {editedShot && (
-        <SecondsDialog
-          title={editedShot.id ? t('run.shot', { number: editedShot.index + 1 }) : t('run.addShot')}
-          message={t('run.shotTimeMessage')}
-          initialMs={editedShot.timeMs}
-          minMs={MIN_TYPED_TIME_MS}
-          maxMs={LIMITS.maxRunMs}
-          onSubmit={timeMs =>
-            applyCorrection(editedShot.id ? setShotTime(run.id, editedShot.id, timeMs) : addShot(run.id, { timeMs }))}
-          onDismiss={() => setEditedShot(null)}
-        />
+        <ShotDialog run={run} shot={editedShot} onCorrect={applyCorrection} onDismiss={() => setEditedShot(null)} />
       )}
     </Screen>
   )

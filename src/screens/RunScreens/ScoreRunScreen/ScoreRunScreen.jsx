@@ -1,27 +1,36 @@
-import { LIMITS, POWER_FACTORS, scoreSchema } from '@beepmark/protocol'
+import { LIMITS, POWER_FACTORS } from '@beepmark/protocol'
+import { sum } from 'd3-array'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { getRunResult } from '../../../domain/runResult.js'
+import {
+  REQUIRED_HIT_TYPES,
+  createDefaultScore,
+  formatHitFactor,
+  getScoredHitCount,
+  setHitCount
+} from '../../../domain/scoring.js'
 import { setRunScore, useDefaultPowerFactorQuery, useRunQuery } from '../../../store/runs/index.js'
 import { useStyles } from '../../../styles/index.js'
-import { formatHitFactor, getHitFactor, getPoints, setHitCount } from '../../../domain/scoring.js'
-import { getCountedShots } from '../../../domain/shots.js'
-import { Button, DeleteButton, Screen, SegmentedControl, Stepper, Text } from '../../../ui/index.js'
+import { Button, DeleteButton, Notice, Screen, SegmentedControl, Stepper, Text } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.jsx'
+import { describeExclusion, describePercentage, describeScoring } from '../resultText.js'
 
 // The most frequent first, so that a small screen shows them without scrolling.
-const HIT_TYPE_ORDER = ['alpha', 'charlie', 'delta', 'miss', 'noShoot', 'steel', 'procedural']
+const HIT_TYPE_ORDER = ['alpha', 'charlie', 'delta', 'miss', 'steel', 'noShoot', 'procedural']
 
+/** Scores the run `runId`, which in a multi-string course is the last string. */
 export function ScoreRunScreen ({ navigation, route }) {
   const { t } = useTranslation()
-  const { runId, sessionId } = route.params
+  const { runId } = route.params
   return (
     <RecordBoundary
-      queries={[useRunQuery(runId), useDefaultPowerFactorQuery(sessionId)]}
+      queries={[useRunQuery(runId), useDefaultPowerFactorQuery(runId)]}
       screenTitle={t('run.score.action')}
     >
       {(run, powerFactor) => <ScoreForm run={run} defaultPowerFactor={powerFactor} onClose={navigation.goBack} />}
@@ -36,12 +45,23 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
   const [editedScore, setEditedScore] = useState(null)
   const { leaveScreen, discardDialog } = useLeaveGuard(editedScore !== null)
 
-  // Comstock scores the required hits, so make-up shots add none.
-  const defaultScore = scoreSchema.parse({
-    powerFactor: defaultPowerFactor,
-    alpha: run.expectedShotCount ?? getCountedShots(run).length
-  })
-  const score = editedScore ?? run.score ?? defaultScore
+  const steelCount = run.course?.steelCount ?? 0
+  const targets = { hitCount: Math.max(run.result.attempt.requiredShotCount, steelCount), steelCount }
+  const shotCount = sum(run.attemptRuns, string => string?.result.shotCount) || targets.hitCount
+  const score = editedScore ?? run.score ?? createDefaultScore(defaultPowerFactor, shotCount, targets)
+  const result = getRunResult({ ...run, score }, run.attemptRuns.filter(Boolean))
+  const exclusionMessage = describeExclusion(result, t)
+
+  const scoredCount = getScoredHitCount(score)
+  const getUpdatedScore = (hitType, count) => setHitCount(score, hitType, count, targets)
+  // Without an expected count, hitCount is only the number of shots heard.
+  const maxScoredCount = run.expectedShotCount ? targets.hitCount : LIMITS.shotsPerRun
+  const isAtMaximum = hitType => REQUIRED_HIT_TYPES.includes(hitType) &&
+    getScoredHitCount(getUpdatedScore(hitType, score[hitType] + 1)) > maxScoredCount
+  const statusTexts = [
+    targets.hitCount > 0 && t('run.score.scored', { scoredCount, hitCount: targets.hitCount }),
+    describePercentage(result.score, t)
+  ]
 
   const [saveScore] = useAction(async savedScore => {
     await dispatch(setRunScore(run.id, savedScore))
@@ -53,11 +73,10 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
       <View role="group" aria-label={t('run.hitFactor')} style={styles.result}>
         <View style={styles.resultLabel}>
           <Text variant="label">{t('run.hitFactor')}</Text>
-          <Text color="secondary">{t('run.score.points', { count: getPoints(score) })}</Text>
+          <Text color="secondary">{t('run.score.points', { count: result.score.points })}</Text>
         </View>
-        <Text variant="time" color="highlight">
-          {formatHitFactor(getHitFactor({ score, totalMs: run.totalMs }) ?? 0)}
-        </Text>
+        <Text variant="time" color="highlight">{formatHitFactor(result.score.hitFactor ?? 0)}</Text>
+        <Text variant="label" style={styles.status}>{statusTexts.filter(Boolean).join(' · ')}</Text>
       </View>
       <Button variant="primary" label={t('common.save')} onPress={() => saveScore(score)} />
     </>
@@ -65,6 +84,8 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
 
   return (
     <Screen title={t('run.score.action')} footer={footer}>
+      {exclusionMessage && <Notice message={exclusionMessage} />}
+      {describeScoring(run, result, t).map(line => <Text key={line} color="secondary">{line}</Text>)}
       <SegmentedControl
         isLabelHidden
         label={t('run.score.powerFactor')}
@@ -78,11 +99,11 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
           label={t(`run.score.hits.${hitType}`)}
           value={score[hitType]}
           min={0}
-          max={LIMITS.shotsPerRun}
-          onChange={count => setEditedScore(setHitCount(score, hitType, count))}
+          max={isAtMaximum(hitType) ? score[hitType] : LIMITS.shotsPerRun}
+          onChange={count => setEditedScore(getUpdatedScore(hitType, count))}
         />
       ))}
-      {run.score && (
+      {run.result.score && (
         <DeleteButton
           label={t('run.score.remove')}
           title={t('run.score.removeTitle')}
@@ -104,6 +125,7 @@ function createStyles ({ colors, unit }) {
       borderColor: colors.divider,
       paddingTop: unit / 2
     },
-    resultLabel: { flexGrow: 1 }
+    resultLabel: { flexGrow: 1 },
+    status: { width: '100%' }
   }
 }

@@ -67,7 +67,7 @@ function FilteredStats ({ defaultMode, firearms }) {
               {hasEnoughData && <ConsistencySection {...metricStats} />}
               <PracticeSection stats={stats} volume={volume} firearms={firearms} />
               {hasEnoughData && (
-                <PersonalBestsSection entries={personalBests} firearms={firearms} isAllTime={!filter.fromDate} />
+                <PersonalBestsSection entries={personalBests} firearms={firearms} isAllTime={!filter.firstDay} />
               )}
             </>
           )

@@ -1,46 +1,79 @@
-import { createCodedError } from '../../../tools/errors.js'
 import { getRunResult } from '../../../domain/runResult.js'
-import { applyShots, getCountedShots } from '../../../domain/shots.js'
-import { toCentiseconds } from '../../../tools/time.js'
+import { applyShots, getCountedShots, hasShotAtTime } from '../../../domain/shots.js'
+import { createCodedError } from '../../../tools/errors.js'
+import { isSameDisplayedTime } from '../../../tools/time.js'
 import { createPlaceholders, runTransaction } from '../../db/index.js'
 
-/**
- * Adds `shot`, or merges it over the shot with its id. Rejects with code 'duplicate_shot_time' if another counted shot
- * has that time.
- */
-const saveShot = (runId, shot) => runTransaction(async (transaction, { platform }) => {
+/** Saves the fields that `getChanges(run, createId)` returns, or nothing for null. Resolves with the run. */
+const updateRun = (runId, getChanges) => runTransaction(async (transaction, { platform }) => {
   const run = await transaction.getRecord('run', runId)
-  const savedShot = { id: platform.createId(), ...run.shots.find(({ id }) => id === shot.id), ...shot }
-  const otherShots = run.shots.filter(({ id }) => id !== savedShot.id)
-
-  const isAtSameTime = ({ timeMs }) => toCentiseconds(timeMs) === toCentiseconds(savedShot.timeMs)
-  if (!savedShot.removed && getCountedShots({ shots: otherShots }).some(isAtSameTime)) {
-    throw createCodedError('duplicate_shot_time', `Run ${runId} already has a shot at timeMs ${savedShot.timeMs}`)
-  }
-  return transaction.saveRecord('run', applyShots(run, [...otherShots, savedShot]))
+  const changes = getChanges(run, platform.createId)
+  return changes ? transaction.saveRecord('run', { ...changes, id: runId }) : run
 })
 
-export const addShot = (runId, { timeMs, peakDb }) => saveShot(runId, { timeMs, peakDb })
-export const setShotTime = (runId, shotId, timeMs) => saveShot(runId, { id: shotId, timeMs })
-export const setShotRemoved = (runId, shotId, removed) => saveShot(runId, { id: shotId, removed })
+/** A correction that leaves no extra shot also answers which sounds were the shots. */
+function replaceShots (run, shots) {
+  const correctedRun = applyShots(run, shots)
+  const needsShotConfirmation = run.needsShotConfirmation && getRunResult(correctedRun).extraShotCount > 0
+  return { ...correctedRun, needsShotConfirmation }
+}
 
-/** A null `score` removes the run's score. */
-export const setRunScore = (runId, score) =>
-  runTransaction(transaction => transaction.saveRecord('run', { id: runId, score }))
+/** Adds `shot`, or merges it over the shot with its id. Throws 'duplicate_shot_time' if its time is taken. */
+function upsertShot (run, shot) {
+  const savedShot = { ...run.shots.find(({ id }) => id === shot.id), ...shot }
+  if (!savedShot.removed && hasShotAtTime(run, savedShot)) {
+    throw createCodedError('duplicate_shot_time', `Run ${run.id} already has a shot at timeMs ${savedShot.timeMs}`)
+  }
+  return replaceShots(run, [...run.shots.filter(({ id }) => id !== shot.id), savedShot])
+}
+
+/** Adds a typed shot, or counts a sound, which then leaves `ignoredSounds`. */
+export const addShot = (runId, { timeMs, peakDb }) => updateRun(runId, (run, createId) => ({
+  ...upsertShot(run, { id: createId(), timeMs, peakDb }),
+  ignoredSounds: run.ignoredSounds.filter(sound => !isSameDisplayedTime(sound.timeMs, timeMs))
+}))
+
+export const setShotRemoved = (runId, id, removed) => updateRun(runId, run => upsertShot(run, { id, removed }))
+
+/** Writes nothing if the shot is already displayed at `timeMs`. */
+export const setShotTime = (runId, id, timeMs) => updateRun(runId, run =>
+  isSameDisplayedTime(run.shots.find(shot => shot.id === id).timeMs, timeMs) ? null : upsertShot(run, { id, timeMs }))
+
+/** Removes every shot after the first `count` that are not marked as make-up shots. */
+export const keepFirstShots = (runId, count) => updateRun(runId, run => {
+  const { intervals } = getRunResult(run)
+  const lastShot = getCountedShots(run).filter(shot => intervals[shot.index].type !== 'makeUp')[count - 1]
+  return replaceShots(run, run.shots.map(shot => ({ ...shot, removed: shot.removed || shot.index > lastShot?.index })))
+})
+
+/** Counts exactly those of the run's shots and ignored sounds whose time is in `shotTimesMs`. */
+export const confirmShots = (runId, shotTimesMs) => updateRun(runId, (run, createId) => {
+  const isShot = sound => shotTimesMs.includes(sound.timeMs)
+  const shots = [
+    ...run.shots.map(shot => ({ ...shot, removed: !isShot(shot) })),
+    ...run.ignoredSounds.filter(isShot).map(sound => ({ id: createId(), ...sound }))
+  ]
+  const ignoredSounds = run.ignoredSounds.filter(sound => !isShot(sound))
+  return { ...applyShots(run, shots), ignoredSounds, needsShotConfirmation: false }
+})
+
+export const countAbortedRun = runId => updateRun(runId, run => applyShots({ ...run, status: 'complete' }, run.shots))
+
+/** `label` is one of SHOT_LABELS, for the interval that ends at the shot. */
+export const setShotLabel = (runId, shotId, label) =>
+  updateRun(runId, run => ({ shotLabels: { ...run.shotLabels, [shotId]: label } }))
+
+/** A null `score` removes the run's hits and its reported points. */
+export const setRunScore = (runId, score) => updateRun(runId, () => ({ score, reportedPoints: null }))
 
 /**
  * Records that the shooter made `madeCount` of the par-only repetitions among `runIds`; null withdraws the answer.
  * Which ones is unknown, so the longest pars count as made.
  */
 export const reportParMadeCount = (runIds, madeCount) => runTransaction(async transaction => {
-  const clause = `id IN (${createPlaceholders(runIds)}) ORDER BY parMs DESC, beepAt, id`
-  const runs = (await transaction.findRecords('run', clause, runIds)).filter(
-    run => getRunResult(run).kind === 'parOnly'
-  )
-  for (const [index, run] of runs.entries()) {
+  const clause = `id IN (${createPlaceholders(runIds)}) AND resultKind = 'parOnly' ORDER BY parMs DESC, beepAt, id`
+  for (const [index, { id }] of (await transaction.findRecords('run', clause, runIds)).entries()) {
     const parResult = index < madeCount ? 'made' : 'missed'
-    const reportedParResult = madeCount === null ? null : parResult
-    if (reportedParResult !== run.reportedParResult)
-      await transaction.saveRecord('run', { id: run.id, reportedParResult })
+    await transaction.saveRecord('run', { id, reportedParResult: madeCount === null ? null : parResult })
   }
 })

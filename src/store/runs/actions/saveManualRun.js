@@ -1,27 +1,30 @@
-import { getDrillStructure } from '../../../domain/drills.js'
+import { createRunFields, getNextString } from '../../../domain/runFields.js'
 import { applyShots } from '../../../domain/shots.js'
+import { isSameDisplayedTime } from '../../../tools/time.js'
 import { runTransaction } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
-
-function createManualRun (session, nowMs) {
-  const { shotMode, parMs } = session.setup
-  return {
-    sessionId: session.id,
-    source: 'manual',
-    beepAt: new Date(nowMs).toISOString(),
-    shotMode,
-    parMs,
-    ...getDrillStructure(session.setup)
-  }
-}
+import { getSessionRuns } from '../runQueries.js'
 
 /**
- * Saves typed times as a new run of `session`, or over the times of the run `runId`. `times` is `{ shotTimesMs }`, or
- * `{ firstShotMs, totalMs }`, either of which may be null; no other time is inferred from them.
+ * Saves typed times as the next run, or next string, of `session`. `times` is `{ shotTimesMs }`, or
+ * `{ firstShotMs, totalMs }`, either of which may be null.
  */
-export const saveManualRun = ({ session, runId, times }) => runTransaction(async (transaction, { platform }) => {
+export const saveManualRun = ({ session, times }) => runTransaction(async (transaction, { platform }) => {
   await restoreSessionIfDeleted(transaction, session)
-  const run = { ...(runId ? { id: runId } : createManualRun(session, platform.clock.getTime())), status: 'complete' }
+  const string = getNextString(session, await getSessionRuns(transaction, session.id), platform.createId)
+  const run = {
+    ...createRunFields(session, string),
+    source: 'manual',
+    status: 'complete',
+    isParOnly: false,
+    beepAt: new Date(platform.clock.getTime()).toISOString()
+  }
   const shots = times.shotTimesMs?.map(timeMs => ({ id: platform.createId(), timeMs }))
   return transaction.saveRecord('run', shots ? applyShots(run, shots) : { ...run, ...times })
+})
+
+/** Saves those of `times` (`{ firstShotMs, totalMs }`) that differ from what `run` displays. */
+export const updateManualTimes = (run, times) => runTransaction(transaction => {
+  const changes = Object.entries(times).filter(([name, timeMs]) => !isSameDisplayedTime(timeMs, run[name]))
+  return changes.length === 0 ? run : transaction.saveRecord('run', { id: run.id, ...Object.fromEntries(changes) })
 })

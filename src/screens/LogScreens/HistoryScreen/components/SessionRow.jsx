@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { parseISO } from 'date-fns/parseISO'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -23,10 +24,11 @@ export const SessionRow = memo(function SessionRow ({ session }) {
       </View>
       <View style={styles.detailRow}>
         <View style={styles.fill}>
-          <Text variant="label">{formatDay(session.date)}</Text>
+          <Text variant="label">{formatDay(parseISO(session.day))}</Text>
           <Text color="secondary" numberOfLines={1}>{session.firearmName ?? t('common.noFirearm')}</Text>
           <Text color="secondary">
             {t(`common.mode.${session.mode}`)} · {t('common.runCount', { count: stats.savedRunCount })}
+            {Boolean(session.isGuest) && ` · ${t('stats.guest')}`}
           </Text>
         </View>
         {stats.bestFirstShotMs !== null && (

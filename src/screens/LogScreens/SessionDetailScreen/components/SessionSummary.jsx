@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { useSessionSyncStatusQuery } from '../../../../store/history/index.js'
 import { useStyles } from '../../../../styles/index.js'
@@ -26,7 +27,7 @@ export function SessionSummary ({ session, stats }) {
           {syncStatus && <SessionSyncStatus {...syncStatus} />}
         </View>
         <IconText icon="calendar-outline" color="secondary">
-          {formatDateTime(session.date, locale)}
+          {formatDateTime(getWallClockDate(session), locale)}
         </IconText>
         <IconText icon="pistol" color="secondary">
           {session.firearm?.name ?? t('common.noFirearm')} · {t(`common.modeLong.${session.mode}`)}
@@ -36,6 +37,7 @@ export function SessionSummary ({ session, stats }) {
             {session.location}
           </IconText>
         )}
+        {session.isGuest && <IconText icon="account-outline" color="secondary">{t('stats.guestSession')}</IconText>}
       </Card>
       <TileGrid>
         <Tile

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import { getIntervalType } from '../../../../domain/shots.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { IconButton, ListRow, TimeText } from '../../../../ui/index.js'
 
@@ -25,17 +24,13 @@ export function ShotRow ({ run, shot, onEdit, onToggleRemoved }) {
 
   const number = shot.index + 1
   const isFirstShot = shot.index === 0
-  const intervalName = t(`run.interval.${getIntervalType(run, shot.index)}`)
+  const { type, durationMs } = run.result.intervals[shot.index]
+  const intervalName = t(`run.interval.${type}`)
   return (
     <ListRow
       title={t('run.shot', { number })}
       subtitle={isFirstShot ? intervalName : `${intervalName} ${t('run.at', { seconds })}`}
-      right={(
-        <TimeText
-          timeMs={isFirstShot ? shot.timeMs : shot.splitMs}
-          isEstimated={isFirstShot && run.isStartEstimated}
-        />
-      )}
+      right={<TimeText timeMs={durationMs} isEstimated={isFirstShot && run.isStartEstimated} />}
       action={(
         <IconButton
           icon="trash-can-outline"

@@ -1,16 +1,13 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { METRIC_NAMES, MIN_SESSION_COUNT, isTimeMetric } from '../../../../store/stats/index.js'
+import { METRIC_NAMES, MIN_SESSION_COUNT, isTimeMetric, isWholeDrillMetric } from '../../../../store/stats/index.js'
 import { useTheme } from '../../../../styles/index.js'
-import { Card, EmptyState, IconText, Select } from '../../../../ui/index.js'
+import { Card, EmptyState, IconText, Select, Text } from '../../../../ui/index.js'
 import { TrendText } from '../../../components/TrendText.jsx'
 import { getTrend } from '../chartLayout.js'
 import { formatCount, formatMetricValue } from '../statsText.js'
 import { TrendChart } from './TrendChart.jsx'
-
-// Across drills, these follow the choice of drill more than the shooter's skill.
-const DRILL_SPECIFIC_METRICS = ['total', 'hitFactor']
 
 function TrendSummary ({ metric, points }) {
   const { t } = useTranslation()
@@ -28,10 +25,12 @@ function TrendSummary ({ metric, points }) {
 }
 
 /** `metricStats` belongs to the previous metric until the query for `selectedMetric` has returned. */
-export function ChartCard ({ metricStats: { metric, points }, selectedMetric, onMetricChange }) {
+export function ChartCard ({ metricStats: { metric, points, comparison }, selectedMetric, onMetricChange }) {
   const { t } = useTranslation()
   const options = METRIC_NAMES.map(name => ({ value: name, label: t(`stats.metrics.${name}.chartTitle`) }))
-  const summary = DRILL_SPECIFIC_METRICS.includes(metric) && points.some(point => point.drillKey !== points[0].drillKey)
+  const { shotCount, distance } = comparison ?? {}
+  const comparisonTexts = [shotCount && t('common.shotCount', { count: shotCount }), distance].filter(Boolean)
+  const summary = isWholeDrillMetric(metric) && !comparison
     ? <IconText icon="information-outline" color="secondary">{t('stats.trend.mixedDrills')}</IconText>
     : <TrendSummary metric={metric} points={points} />
 
@@ -53,6 +52,7 @@ export function ChartCard ({ metricStats: { metric, points }, selectedMetric, on
       ) : (
         <>
           {summary}
+          {comparisonTexts.length > 0 && <Text color="secondary">{comparisonTexts.join(' · ')}</Text>}
           <TrendChart metric={metric} points={points} />
         </>
       )}

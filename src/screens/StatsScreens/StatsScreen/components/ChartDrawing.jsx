@@ -1,4 +1,5 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths'
+import { parseISO } from 'date-fns/parseISO'
 import { memo } from 'react'
 import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg'
 
@@ -17,7 +18,7 @@ export const ChartDrawing = memo(function ChartDrawing ({ layout }) {
   const { colors, type } = useTheme()
   const { width, plotLeft, ticks, points, linePoints, trendPoints, isDense } = layout
   const labelProps = { fill: colors.secondary, fontFamily: type.body.fontFamily, fontSize: type.body.fontSize }
-  const isYearAmbiguous = differenceInMonths(usePlatform().clock.getTime(), points[0].date) >= 11
+  const isYearAmbiguous = differenceInMonths(usePlatform().clock.getTime(), parseISO(points[0].day)) >= 11
   const formatAxisDate = isYearAmbiguous ? formatDate : formatMonthDay
 
   return (
@@ -28,9 +29,9 @@ export const ChartDrawing = memo(function ChartDrawing ({ layout }) {
           <SvgText x={0} y={y + LABEL_BASELINE_OFFSET} {...labelProps}>{label}</SvgText>
         </G>
       ))}
-      <SvgText x={plotLeft} y={DATE_BASELINE} {...labelProps}>{formatAxisDate(points[0].date)}</SvgText>
+      <SvgText x={plotLeft} y={DATE_BASELINE} {...labelProps}>{formatAxisDate(parseISO(points[0].day))}</SvgText>
       <SvgText x={width} y={DATE_BASELINE} textAnchor="end" {...labelProps}>
-        {formatAxisDate(points.at(-1).date)}
+        {formatAxisDate(parseISO(points.at(-1).day))}
       </SvgText>
 
       {isDense && <ChartMarkers points={points} isDense />}

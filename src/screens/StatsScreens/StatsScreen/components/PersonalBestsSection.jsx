@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { parseISO } from 'date-fns/parseISO'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,20 +11,27 @@ import { MetricValue } from './MetricValue.jsx'
 
 const INITIAL_CARD_COUNT = 3
 
-function PersonalBestCard ({ entry: { drillType, firearmId, mode, bests }, firearms }) {
+function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, bests }, firearms }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const details = [getFirearmName(firearms, firearmId, t), t(`common.modeLong.${mode}`), distance]
+  const hasSeveralShotCounts = new Set(bests.flatMap(best => best.shotCount ?? [])).size > 1
+
+  function getTitle (metric, shotCount) {
+    const name = t(`stats.metrics.${metric}.name`)
+    return hasSeveralShotCounts && shotCount ? `${name}, ${t('common.shotCount', { count: shotCount })}` : name
+  }
 
   return (
     <Card>
       <Text variant="title" color="highlight">{drillType}</Text>
-      <Text color="secondary">{getFirearmName(firearms, firearmId, t)} · {t(`common.modeLong.${mode}`)}</Text>
+      <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
       <View>
-        {bests.map(({ metric, value, sessionId, date }) => (
+        {bests.map(({ metric, shotCount, value, sessionId, day }) => (
           <ListRow
-            key={metric}
-            title={t(`stats.metrics.${metric}.name`)}
-            subtitle={formatDate(date)}
+            key={`${metric} ${shotCount}`}
+            title={getTitle(metric, shotCount)}
+            subtitle={formatDate(parseISO(day))}
             right={<MetricValue metric={metric} value={value} />}
             onPress={() => navigation.navigate('SessionDetail', { sessionId })}
           />
@@ -43,7 +51,7 @@ export function PersonalBestsSection ({ entries, firearms, isAllTime }) {
       <SectionTitle>{t(isAllTime ? 'stats.personalBests.title' : 'stats.personalBests.periodTitle')}</SectionTitle>
       {entries.slice(0, visibleCount).map(entry => (
         <PersonalBestCard
-          key={`${entry.mode} ${entry.firearmId} ${entry.drillKey}`}
+          key={`${entry.mode} ${entry.firearmId} ${entry.distance}/${entry.drillKey}`}
           entry={entry}
           firearms={firearms}
         />

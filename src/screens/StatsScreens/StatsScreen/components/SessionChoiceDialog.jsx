@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,7 +11,7 @@ function PointRow ({ metric, point, onSelect }) {
   const { data: session } = useSessionQuery(point.sessionId)
   return (
     <ListRow
-      title={formatDate(point.date)}
+      title={formatDate(parseISO(point.day))}
       subtitle={session?.drillType}
       right={<MetricValue metric={metric} value={point.value} />}
       onPress={() => onSelect(point)}

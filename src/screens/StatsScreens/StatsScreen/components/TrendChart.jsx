@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { parseISO } from 'date-fns/parseISO'
 import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -27,7 +28,7 @@ export function TrendChart ({ metric, points }) {
     [metric, points, width]
   )
   const [first, last] = [points[0], points.at(-1)].map(point =>
-    t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(point.date) })
+    t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(parseISO(point.day)) })
   )
 
   function openSession ({ sessionId }) {

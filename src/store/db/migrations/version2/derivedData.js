@@ -1,1 +1,66 @@
-export const DERIVED_DATA_STEPS = []
+import { updateDerivedColumns } from '../../derivedData.js'
+import { REFRESH_TOTALS_STATEMENTS } from '../../derivedDataSql.js'
+import { createReader } from '../../reader.js'
+
+const PAGE_ROW_COUNT = 1000
+
+const VERSION_1_OBJECTS = {
+  TRIGGER: ['refreshSessionTotals'],
+  INDEX: ['sessionsByFirearm', 'sessionsByDrill', 'comparableSessions', 'runMetricsBySession'],
+  TABLE: ['sessionTotals']
+}
+
+// This step calls current code, which writes the current schema's columns. A later version that adds a derived column
+// must therefore move REBUILD_STEPS to the end of its own steps.
+async function rebuildDerivedColumns (transaction) {
+  const { findRecords } = createReader(transaction)
+  for (const entity of ['session', 'run']) {
+    let records = []
+    do {
+      records = await findRecords(entity, `id > ? ORDER BY id LIMIT ${PAGE_ROW_COUNT}`, [records.at(-1)?.id ?? ''])
+      for (const record of records) updateDerivedColumns(transaction, entity, record)
+    } while (records.length === PAGE_ROW_COUNT)
+  }
+}
+
+const REBUILD_STEPS = [
+  rebuildDerivedColumns,
+  'INSERT OR IGNORE INTO staleSessions SELECT sessionId FROM runs',
+  ...REFRESH_TOTALS_STATEMENTS
+]
+
+export const DERIVED_DATA_STEPS = [
+  ...Object.entries(VERSION_1_OBJECTS).flatMap(([type, names]) => names.map(name => `DROP ${type} ${name}`)),
+  'ALTER TABLE sessions ADD COLUMN day TEXT',
+  ...['resultKind TEXT', 'validFirstShotMs INTEGER', 'isBestEligible INTEGER', 'comparedShotCount INTEGER',
+    'comparedDistance TEXT'].map(column => `ALTER TABLE runs ADD COLUMN ${column}`),
+  `CREATE TABLE sessionTotals (
+    sessionId TEXT PRIMARY KEY NOT NULL, lastBeepAt TEXT, savedRunCount INTEGER, runCount INTEGER, roundCount INTEGER,
+    firstShotCount INTEGER, firstShotSumMs INTEGER, minFirstShotMs INTEGER, minMeasuredFirstShotMs INTEGER,
+    minSplitMs INTEGER, maxHitFactor REAL, splitCount INTEGER, splitSumMs INTEGER,
+    sameTargetCount INTEGER, sameTargetSumMs INTEGER, transitionCount INTEGER, transitionSumMs INTEGER,
+    reloadCount INTEGER, reloadSumMs INTEGER, minParMs INTEGER, parRunCount INTEGER, parMadeCount INTEGER,
+    parOnlyRunCount INTEGER, reportedRunCount INTEGER, reportedMadeCount INTEGER,
+    comparedShotCount INTEGER, comparedDistance TEXT, totalCount INTEGER, totalSumMs INTEGER, bestTotalMs INTEGER
+  ) WITHOUT ROWID`,
+  `CREATE TABLE comparisonTotals (
+    sessionId TEXT NOT NULL, comparedShotCount INTEGER NOT NULL, comparedDistance TEXT NOT NULL,
+    totalCount INTEGER, totalSumMs INTEGER, hitFactorCount INTEGER, hitFactorSum REAL,
+    bestFirstShotMs INTEGER, bestTotalMs INTEGER, bestHitFactor REAL,
+    PRIMARY KEY (sessionId, comparedShotCount, comparedDistance)
+  )`,
+  ...REBUILD_STEPS,
+  'CREATE INDEX sessionTotalsByLastBeep ON sessionTotals (lastBeepAt)',
+  // The columns after `id` cover the filters and results of Stats.
+  'CREATE INDEX sessionsByDay ON sessions (deleted, day, date, id, isGuest, mode, firearmId, drillKey)',
+  'CREATE INDEX sessionsByFirearm ON sessions (deleted, firearmId, day, date, id, isGuest, mode, drillKey)',
+  'CREATE INDEX sessionsByDrill ON sessions (deleted, drillKey, day, date, id, isGuest, mode, firearmId)',
+  `CREATE INDEX comparableSessions ON sessions (
+    deleted, drillKey, firearmId, mode, day, date, id, isGuest, drillType
+  )`,
+  // Covers the figures that need single runs, so that they never read the wide rows that hold the shots.
+  `CREATE INDEX runMetricsBySession ON runs (
+    sessionId, deleted, status, comparedShotCount, comparedDistance, validFirstShotMs, validTotalMs, hitFactor,
+    sameTargetCount, sameTargetSumMs, transitionCount, transitionSumMs, reloadCount, reloadSumMs
+  )`
+]

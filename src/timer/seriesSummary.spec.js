@@ -1,0 +1,31 @@
+import { buildRun } from '../../test/fakes/recordBuilders.js'
+import { summarizeSeries } from './seriesSummary.js'
+
+const summarizeRepetitions = fieldSets => summarizeSeries(
+  fieldSets.map(fields => buildRun({ timesMs: [], expectedShotCount: 2, parMs: 3500, isParOnly: false, ...fields }))
+)
+
+it('counts late, short and unheard repetitions against the par, but not an aborted one', () => {
+  const timeLists = [[1200, 3300], [1200, 4100], [1200, 3200], [1200], []]
+  expect(summarizeRepetitions([...timeLists.map(timesMs => ({ timesMs })), { status: 'aborted' }])).toMatchObject({
+    finishedCount: 5,
+    parMadeCount: 2,
+    parRunCount: 5,
+    shortCount: 1,
+    unheardCount: 1,
+    total: { best: { timeMs: 3200 } }
+  })
+})
+
+it('counts par-only repetitions against the par once they are reported', () => {
+  const summarizeReports = results =>
+    summarizeRepetitions(results.map(reportedParResult => ({ isParOnly: true, reportedParResult })))
+  expect(summarizeReports([null, null])).toMatchObject({ parOnlyCount: 2, parRunCount: 0, firstShot: null })
+  expect(summarizeReports(['made', 'missed'])).toMatchObject({ parRunCount: 2, parMadeCount: 1 })
+})
+
+it('compares only totals of the most frequent shot count', () => {
+  const timeLists = [[1000, 1200], [1000, 1300, 1600], [1000, 1400, 1800]]
+  const { total } = summarizeRepetitions(timeLists.map(timesMs => ({ timesMs, expectedShotCount: null })))
+  expect(total).toMatchObject({ best: { timeMs: 1600 }, average: { timeMs: 1700 } })
+})
