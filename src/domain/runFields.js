@@ -2,7 +2,7 @@ import { sum } from 'd3-array'
 
 const ONLY_STRING = { attemptId: null, stringIndex: null }
 
-const getStringCount = ({ course }) => course?.stringShotCounts.length || 1
+export const getStringCount = ({ course }) => course?.stringShotCounts.length || 1
 
 /**
  * The `{ attemptId, stringIndex }` of the run that follows `sessionRuns` (oldest first). Both are null in a drill of

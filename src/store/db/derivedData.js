@@ -81,7 +81,7 @@ async function refreshAttempts (transaction) {
 
 /** Recomputes the derived data of the sessions that markRunsChanged listed. It runs before each commit. */
 export async function refreshDerivedTables (transaction, changes) {
-  if (!changes.tableNames.has('runs')) return
+  if (!changes.tableNames.has('staleSessions')) return
   await refreshAttempts(transaction)
   for (const sql of REFRESH_TOTALS_STATEMENTS) transaction.executeSql(sql)
 }

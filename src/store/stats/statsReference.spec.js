@@ -4,7 +4,7 @@ import { createTestStore } from '../../../test/fakes/index.js'
 import { batchArbitrary, filterArbitrary } from '../../../test/stats/changeArbitraries.js'
 import {
   computeMetricStats, computePersonalBests, computePersonalBestsForSession, computePracticeVolume, computeSessionStats,
-  computeStats
+  computeStats, getRank
 } from '../../../test/stats/referenceStats.js'
 import { mergeChanges } from '../sync/mergeChanges.js'
 import {
@@ -46,7 +46,7 @@ async function expectFilteredFigures (database, log, filter) {
   const bests = (await getPersonalBests(database, filter)).flatMap(entry =>
     entry.bests.map(({ metric, shotCount, value, day }) => [
       [entry.drillKey, entry.firearmId, entry.mode, entry.distance, metric, shotCount].join(),
-      { value, day }
+      { rank: getRank(metric, value), day }
     ])
   )
   expect(Object.fromEntries(bests)).toEqual(computePersonalBests(log, filter))

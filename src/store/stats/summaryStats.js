@@ -1,4 +1,5 @@
 import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from '../db/index.js'
+import { getLatestSession } from '../sessions/index.js'
 import { SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
 /** The number of sessions that Stats needs to show its figures and a trend. */
@@ -74,8 +75,8 @@ export async function getSessionStats (database, sessionId) {
 /**
  * The mode that Stats opens on: the latest session's if that mode has enough sessions, otherwise null for both modes.
  */
-export async function getDefaultMode (database) {
-  const [session] = await database.findRecords('session', 'NOT isGuest ORDER BY day DESC, date DESC LIMIT 1')
+export async function getDefaultMode (database, nowMs) {
+  const session = await getLatestSession(database, nowMs)
   if (!session) return null
   const { condition, parameters } = createStatsFilter({ mode: session.mode })
   const rows = await database.query(

@@ -77,7 +77,7 @@ test.each([
   [['dry', 'live', 'dry'], 'dry']
 ])('after sessions in the modes %j, Stats opens on %s', async (modes, expectedMode) => {
   await saveSessions(database, modes.map((mode, index) => ({ ageInDays: modes.length - index, mode, runs: [[1200]] })))
-  expect(await getDefaultMode(database)).toBe(expectedMode)
+  expect(await getDefaultMode(database, Date.now())).toBe(expectedMode)
 })
 
 test('Home compares with the previous timed session of the same drill, firearm and mode', async () => {

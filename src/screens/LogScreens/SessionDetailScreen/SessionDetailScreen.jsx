@@ -48,7 +48,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
   const listRef = useRef(null)
   const [isExpanded, setIsExpanded] = useState(false)
   const visibleRuns = isExpanded ? runs : runs.slice(0, COLLAPSED_RUN_COUNT)
-  const { id: sessionId, firearmId, location, mode } = session
+  const { id: sessionId, firearmId, location, mode, isGuest } = session
   const openScreen = name => navigation.navigate(name, { sessionId })
 
   const [handleDelete] = useAction(async () => {
@@ -78,7 +78,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
         <Button label={t('session.typeRun')} onPress={() => openScreen('ManualRun')} />
         <Button
           label={t('session.nextDrill')}
-          onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode } })}
+          onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode, isGuest } })}
         />
       </ButtonRow>
       <PhotoSection session={session} photos={photos} />

@@ -11,8 +11,10 @@ import {
   usePracticeVolumeQuery,
   useStatsQuery
 } from '../../../store/stats/index.js'
+import { useIsLogIncomplete } from '../../../store/sync/index.js'
 import { useIsShortScreen } from '../../../styles/index.js'
 import { EmptyState, Screen } from '../../../ui/index.js'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { ChartCard } from './components/ChartCard.jsx'
 import { ConsistencySection } from './components/ConsistencySection.jsx'
@@ -26,6 +28,7 @@ function FilteredStats ({ defaultMode, firearms }) {
   const { t } = useTranslation()
   // On a short screen, three pinned rows of filters would leave too little height for the chart.
   const areFiltersPinned = !useIsShortScreen()
+  const isLogIncomplete = useIsLogIncomplete()
   const now = usePlatform().clock.getTime()
   const [selection, setSelection] = useState({
     mode: defaultMode,
@@ -55,9 +58,9 @@ function FilteredStats ({ defaultMode, firearms }) {
           const hasEnoughData = stats.sessionCount >= MIN_SESSION_COUNT
           return (
             <>
-              {hasEnoughData ? (
-                <SummaryTiles stats={stats} isMixed={filter.mode === null} />
-              ) : (
+              <IncompleteLogNotice />
+              {hasEnoughData && <SummaryTiles stats={stats} isMixed={filter.mode === null} />}
+              {!hasEnoughData && !isLogIncomplete && (
                 <EmptyState icon="chart-line" title={t('stats.empty.title')} message={emptyMessage} />
               )}
               {hasEnoughData && (

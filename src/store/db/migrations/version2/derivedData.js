@@ -5,7 +5,7 @@ import { createReader } from '../../reader.js'
 const PAGE_ROW_COUNT = 1000
 
 const VERSION_1_OBJECTS = {
-  TRIGGER: ['refreshSessionTotals'],
+  TRIGGER: ['markStaleOnRunInsert', 'markStaleOnRunUpdate', 'markStaleOnRunDelete', 'refreshSessionTotals'],
   INDEX: ['sessionsByFirearm', 'sessionsByDrill', 'comparableSessions', 'runMetricsBySession'],
   TABLE: ['sessionTotals']
 }
