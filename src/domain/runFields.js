@@ -4,21 +4,27 @@ const ONLY_STRING = { attemptId: null, stringIndex: null }
 
 export const getStringCount = ({ course }) => course?.stringShotCounts.length || 1
 
+const isStringFinished = run => run.status === 'complete' || (run.status === 'noShots' && run.isParOnly)
+
 /**
- * The `{ attemptId, stringIndex }` of the run that follows `sessionRuns` (oldest first). Both are null in a drill of
- * one string. A string that was aborted or unheard is repeated.
+ * The indexes of the strings that the latest attempt in `sessionRuns` (oldest first) lacks; all of them if it lacks
+ * none, and `[]` in a drill of one string. A string that was aborted or unheard counts as missing.
  */
+export function getMissingStringIndexes (session, sessionRuns) {
+  const indexes = getStringCount(session) > 1 ? [...session.course.stringShotCounts.keys()] : []
+  const finishedRuns = sessionRuns.filter(isStringFinished)
+  const attemptRuns = finishedRuns.filter(run => run.attemptId && run.attemptId === finishedRuns.at(-1).attemptId)
+  const missingIndexes = indexes.filter(index => attemptRuns.every(run => run.stringIndex !== index))
+  return missingIndexes.length > 0 ? missingIndexes : indexes
+}
+
+/** The `{ attemptId, stringIndex }` of the run that follows `sessionRuns`. Both are null in a drill of one string. */
 export function getNextString (session, sessionRuns, createId) {
-  const stringCount = getStringCount(session)
-  if (stringCount === 1) return ONLY_STRING
-  const finishedRuns = sessionRuns.filter(
-    run => run.status === 'complete' || (run.status === 'noShots' && run.isParOnly)
-  )
-  const attemptId = finishedRuns.at(-1)?.attemptId
-  const stringIndex = session.course.stringShotCounts.findIndex((shotCount, index) =>
-    !finishedRuns.some(run => run.attemptId === attemptId && run.stringIndex === index))
-  const isAttemptOpen = attemptId && stringIndex !== -1
-  return isAttemptOpen ? { attemptId, stringIndex } : { attemptId: createId(), stringIndex: 0 }
+  const indexes = getMissingStringIndexes(session, sessionRuns)
+  if (indexes.length === 0) return ONLY_STRING
+  const isNewAttempt = indexes.length === getStringCount(session)
+  const attemptId = isNewAttempt ? createId() : sessionRuns.findLast(isStringFinished).attemptId
+  return { attemptId, stringIndex: indexes[0] }
 }
 
 /** Converts the shot numbers of `setup`, which span all strings, to those of one string. */

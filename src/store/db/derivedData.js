@@ -4,7 +4,7 @@ import { getDrillKey } from '../../domain/drillNames.js'
 import { getRunResult } from '../../domain/runResult.js'
 import { getSessionDay } from '../../domain/sessionDay.js'
 import { REFRESH_TOTALS_STATEMENTS } from './derivedDataSql.js'
-import { MAX_VARIABLE_COUNT, createPlaceholders, createReplaceStatements, splitIntoChunks } from './sql.js'
+import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from './sql.js'
 
 /** split* covers every interval after the first shot, and sameTarget* the intervals of type 'split'. */
 function getResultColumns ({ kind, shotCount, intervals, par, metrics, isBestEligible, comparison }) {
@@ -66,9 +66,9 @@ export function markRunsChanged ({ executeSql }, runs) {
     const condition = `id IN (${createPlaceholders(runIds)})`
     executeSql(`INSERT OR IGNORE INTO staleSessions SELECT sessionId FROM runs WHERE ${condition}`, runIds)
   }
-  const sessionIds = new Set(runs.map(run => run.sessionId).filter(Boolean))
-  const rows = Array.from(sessionIds, sessionId => ({ sessionId }))
-  for (const [sql, parameters] of createReplaceStatements('staleSessions', rows)) executeSql(sql, parameters)
+  for (const sessionId of new Set(runs.map(run => run.sessionId))) {
+    if (sessionId) executeSql('INSERT OR IGNORE INTO staleSessions VALUES (?)', [sessionId])
+  }
 }
 
 /** A row is written with the result of its run alone, but that of a string also depends on the other strings. */

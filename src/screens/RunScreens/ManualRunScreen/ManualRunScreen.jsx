@@ -1,8 +1,7 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { getNextString } from '../../../domain/runFields.js'
+import { getMissingStringIndexes } from '../../../domain/runFields.js'
 import { saveManualRun, updateManualTimes, useSessionRunsQuery } from '../../../store/runs/index.js'
 import { useSessionQuery } from '../../../store/sessions/index.js'
 import { loadPersonalBestsForRun } from '../../../store/stats/index.js'
@@ -26,7 +25,7 @@ export function ManualRunScreen ({ navigation, route }) {
           title={title}
           session={session}
           run={runs.find(run => run.id === runId)}
-          firstStringIndex={runId ? null : getNextString(session, runs, () => null).stringIndex}
+          stringIndexes={runId ? [] : getMissingStringIndexes(session, runs)}
           onClose={navigation.goBack}
         />
       )}
@@ -34,13 +33,12 @@ export function ManualRunScreen ({ navigation, route }) {
   )
 }
 
-/** In a multi-string course it saves one string after another, from `firstStringIndex`; otherwise that is null. */
-function ManualRunForm ({ title, session, run, firstStringIndex, onClose }) {
+/** In a multi-string course it saves each of `stringIndexes` in turn. */
+function ManualRunForm ({ title, session, run, stringIndexes, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const [stringIndex, setStringIndex] = useState(firstStringIndex)
-  const stringShotCounts = stringIndex === null ? [] : session.course?.stringShotCounts ?? []
-  const hasNextString = stringIndex + 1 < stringShotCounts.length
+  const [stringIndex] = stringIndexes
+  const hasNextString = stringIndexes.length > 1
 
   const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
     schema: createManualRunSchema(t),
@@ -50,7 +48,6 @@ function ManualRunForm ({ title, session, run, firstStringIndex, onClose }) {
       const bestMetrics = savedRun === run ? [] : await dispatch(loadPersonalBestsForRun(savedRun.id))
       if (bestMetrics.length > 0) showToast(describePersonalBests(bestMetrics, t))
       if (!hasNextString) return leaveScreen(onClose)
-      setStringIndex(stringIndex + 1)
       form.reset({ ...getManualRunValues(null), entryType: form.getValues('entryType') })
     }
   })
@@ -70,12 +67,12 @@ function ManualRunForm ({ title, session, run, firstStringIndex, onClose }) {
   const saveLabel = t(hasNextString ? 'run.manual.nextString' : 'common.save')
   return (
     <Screen title={title} footer={<Button variant="primary" label={saveLabel} onPress={submitForm} />}>
-      {stringShotCounts.length > 0 && (
+      {stringIndexes.length > 0 && (
         <SectionTitle>
           {t('run.manual.string', {
             number: stringIndex + 1,
-            stringCount: stringShotCounts.length,
-            shots: t('common.shotCount', { count: stringShotCounts[stringIndex] })
+            stringCount: session.course.stringShotCounts.length,
+            shots: t('common.shotCount', { count: session.course.stringShotCounts[stringIndex] })
           })}
         </SectionTitle>
       )}

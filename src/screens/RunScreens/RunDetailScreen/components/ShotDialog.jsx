@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { MIN_TYPED_TIME_MS, hasShotAtTime } from '../../../../domain/shots.js'
 import { addShot, setShotLabel, setShotTime } from '../../../../store/runs/index.js'
+import { formatSeconds } from '../../../../tools/time.js'
 import { Button, ButtonRow, Dialog, SecondsDialog, SegmentedControl } from '../../../../ui/index.js'
 
 const LABEL_ROWS = [['split', 'transition'], ['reload', 'makeUp']]
@@ -29,6 +30,9 @@ export function ShotDialog ({ run, shot, onCorrect, onDismiss }) {
     )
   }
 
+  const { type, durationMs = 0 } = run.result.intervals[shot.index] ?? {}
+  const message = t('run.labelMessage', { seconds: formatSeconds(durationMs) })
+
   function handleLabelChange (label) {
     onDismiss()
     onCorrect(setShotLabel(run.id, shot.id, label))
@@ -41,14 +45,14 @@ export function ShotDialog ({ run, shot, onCorrect, onDismiss }) {
     </ButtonRow>
   )
   return (
-    <Dialog title={title} message={t('run.labelMessage')} actions={actions} onDismiss={onDismiss}>
+    <Dialog title={title} message={message} actions={actions} onDismiss={onDismiss}>
       {LABEL_ROWS.map(labels => (
         <SegmentedControl
           key={labels[0]}
           isLabelHidden
-          label={t('run.labelMessage')}
+          label={message}
           options={labels.map(label => ({ value: label, label: t(`run.interval.${label}`) }))}
-          value={run.result.intervals[shot.index]?.type}
+          value={type}
           onChange={handleLabelChange}
         />
       ))}

@@ -29,7 +29,7 @@ export function TimeBreakdown ({ run }) {
 
   return (
     <>
-      {totalMs !== null && (
+      {totalMs !== null && totalMs !== firstShotMs && (
         <Card role="group" aria-label={t('run.total')} style={styles.totalCard}>
           <View style={styles.totalRow}>
             <Text color="secondary">{t('run.total')}</Text>
@@ -44,6 +44,8 @@ export function TimeBreakdown ({ run }) {
           )}
         </Card>
       )}
+      <ParResult run={run} variant="label" />
+      <PersonalBestMark run={run} variant="label" />
       <TileGrid>
         {firstShotMs !== null && (
           <Tile label={t('run.firstShot')} timeMs={firstShotMs} isEstimated={run.isStartEstimated}>
@@ -62,8 +64,6 @@ export function TimeBreakdown ({ run }) {
           )
         })}
       </TileGrid>
-      <ParResult run={run} variant="label" />
-      <PersonalBestMark run={run} variant="label" />
     </>
   )
 }
@@ -76,11 +76,11 @@ function createStyles ({ colors, unit }) {
     legend: { flexDirection: 'row', alignItems: 'center', gap: unit * 0.75 },
     legendText: { flexShrink: 1 },
     swatch: { width: unit * 1.25, height: unit * 2 },
-    draw: { backgroundColor: colors.highlight },
+    draw: { backgroundColor: colors.accent },
     split: { backgroundColor: colors.outline },
     transition: { backgroundColor: colors.text },
     reload: { backgroundColor: colors.success },
     makeUp: { backgroundColor: colors.danger },
-    unlabeled: { borderWidth: 1, borderColor: colors.outline }
+    unlabeled: { backgroundColor: colors.divider }
   }
 }
