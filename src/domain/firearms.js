@@ -1,3 +1,5 @@
+import { sort } from 'd3-array'
+
 export const CALIBERS = [
   '9mm',
   '.40 S&W',
@@ -24,6 +26,22 @@ export const DIVISIONS = [
   'Revolver'
 ]
 
+const isSameText = (text, otherText) => text.toLowerCase() === otherText.toLowerCase()
+
 export function isMinorOnlyDivision (division) {
-  return MINOR_ONLY_DIVISIONS.some(name => name.toLowerCase() === division.toLowerCase())
+  return MINOR_ONLY_DIVISIONS.some(name => isSameText(name, division))
+}
+
+/**
+ * The name of `firearm`, followed by what differs among those of `firearms` that have the same name. Identical ones
+ * are numbered in order of creation.
+ */
+export function getFirearmLabel (firearm, firearms) {
+  const findEqualFirearms = fieldNames =>
+    firearms.filter(other => fieldNames.every(name => isSameText(other[name], firearm[name])))
+  const sameNameCount = findEqualFirearms(['name']).length
+  const differingFields = ['caliber', 'division'].filter(name => findEqualFirearms(['name', name]).length < sameNameCount)
+  const label = ['name', ...differingFields].map(name => firearm[name]).join(' · ')
+  const identicalFirearms = sort(findEqualFirearms(['name', 'caliber', 'division']), ({ createdAt, id }) => createdAt + id)
+  return identicalFirearms.length > 1 ? `${label} #${identicalFirearms.indexOf(firearm) + 1}` : label
 }

@@ -6,6 +6,7 @@ import { DRILL_SCREENS } from './DrillScreens/routes.js'
 import { FIREARM_SCREENS } from './FirearmScreens/routes.js'
 import { HomeScreen } from './HomeScreen/HomeScreen.jsx'
 import { LOG_SCREENS } from './LogScreens/routes.js'
+import { ROUTINE_SCREENS } from './RoutineScreens/routes.js'
 import { RUN_SCREENS } from './RunScreens/routes.js'
 import { SETTINGS_SCREENS } from './SettingsScreens/routes.js'
 import { STATS_SCREENS } from './StatsScreens/routes.js'
@@ -24,6 +25,7 @@ export const SIGNED_IN_SCREENS = {
   ...DRILL_SCREENS,
   ...FIREARM_SCREENS,
   ...LOG_SCREENS,
+  ...ROUTINE_SCREENS,
   ...RUN_SCREENS,
   ...SETTINGS_SCREENS,
   ...STATS_SCREENS,

@@ -11,7 +11,7 @@ import { Field } from './Field.jsx'
 import { ValueBox } from './ValueBox.jsx'
 
 /** Edits the ISO timestamp `value`. `mode` is 'date' or 'datetime'. */
-export function DateField ({ label, value, mode = 'datetime', error, onChange }) {
+export function DateField ({ label, value, mode = 'datetime', error, submitCount, onChange }) {
   const { t } = useTranslation()
   const { components: { DatePicker }, locale } = usePlatform()
   const theme = useTheme()
@@ -20,7 +20,7 @@ export function DateField ({ label, value, mode = 'datetime', error, onChange })
   const closeDialog = () => setIsOpen(false)
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} submitCount={submitCount}>
       <ValueBox text={text} icon="calendar-outline" aria-label={`${label}: ${text}`} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Dialog

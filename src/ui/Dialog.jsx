@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStyles } from '../styles/index.js'
 import { Button, ButtonRow } from './Button.jsx'
 import { DoubleTapGuard } from './DoubleTapGuard.jsx'
+import { RevealFieldContext, useFieldScrolling } from './fieldScrolling.js'
 import { Text } from './Text.jsx'
 
 /** A bottom sheet, open for as long as it is mounted. `children` scroll; `actions` stay within reach of the thumb. */
@@ -13,6 +15,8 @@ export function Dialog ({ title, message, actions, onDismiss, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
+  const scrollRef = useRef(null)
+  const revealField = useFieldScrolling(scrollRef)
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onDismiss}>
@@ -21,10 +25,10 @@ export function Dialog ({ title, message, actions, onDismiss, children }) {
           <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
             <Pressable role="button" aria-label={t('common.close')} onPress={onDismiss} style={styles.dismissArea} />
             <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 <Text variant="title" role="heading">{title}</Text>
                 {Boolean(message) && <Text>{message}</Text>}
-                {children}
+                <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
               </ScrollView>
               <View style={styles.actions}>{actions}</View>
             </View>

@@ -1,17 +1,27 @@
+import { useContext, useEffect, useRef } from 'react'
 import { View } from 'react-native'
 
 import { useStyles } from '../styles/index.js'
+import { RevealFieldContext } from './fieldScrolling.js'
 import { IconText } from './IconText.jsx'
 import { Text } from './Text.jsx'
 
 /**
  * The frame of a form control: its label and optional `valueText` above, an `action` button beside it, its `error` or
- * `hint` below.
+ * `hint` below. It scrolls into view when `error` appears, and again if `submitCount` changes while it remains.
  */
-export function Field ({ label, valueText, hint, error, action, children }) {
+export function Field ({ label, valueText, hint, error, submitCount, action, children }) {
   const styles = useStyles(createStyles)
+  const revealField = useContext(RevealFieldContext)
+  const viewRef = useRef(null)
+  const hasError = Boolean(error)
+
+  useEffect(() => {
+    if (hasError) revealField?.(viewRef.current)
+  }, [hasError, submitCount, revealField])
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       {Boolean(label) && (
         <View style={styles.row}>
           <Text color="secondary" style={styles.fill}>{label}</Text>
@@ -19,7 +29,7 @@ export function Field ({ label, valueText, hint, error, action, children }) {
         </View>
       )}
       {action ? <View style={styles.row}><View style={styles.fill}>{children}</View>{action}</View> : children}
-      {Boolean(error) && <IconText icon="alert-circle-outline" color="danger" role="alert">{error}</IconText>}
+      {hasError && <IconText icon="alert-circle-outline" color="danger" role="alert">{error}</IconText>}
       {!error && Boolean(hint) && <Text color="secondary">{hint}</Text>}
     </View>
   )

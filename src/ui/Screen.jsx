@@ -1,21 +1,14 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useContext, useEffect, useRef } from 'react'
+import { useContext, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/index.js'
 import { IconButton } from './Button.jsx'
 import { DoubleTapGuard } from './DoubleTapGuard.jsx'
+import { RevealFieldContext, useFieldScrolling } from './fieldScrolling.js'
 import { Text } from './Text.jsx'
-
-// The keyboard shrinks the scroll view, and only Android then keeps the focused field inside it.
-function scrollToFocusedField (scrollView) {
-  const field = TextInput.State.currentlyFocusedInput()
-  if (!field || !scrollView?.contains(field)) return
-  const hiddenHeight = field.getBoundingClientRect().bottom - scrollView.getBoundingClientRect().bottom
-  if (hiddenHeight > 0) scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight })
-}
 
 /**
  * The frame of a screen: a header if it has a `title`, padded content that scrolls, and a `footer` pinned above the
@@ -41,13 +34,7 @@ export function Screen ({
   const leftContent = headerLeft ?? backButton
   const defaultScrollRef = useRef(null)
   const scrollRef = providedScrollRef ?? defaultScrollRef
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollToFocusedField(scrollRef.current?.getNativeScrollRef())
-    )
-    return () => subscription.remove()
-  }, [scrollRef])
+  const revealField = useFieldScrolling(scrollRef)
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
@@ -63,7 +50,7 @@ export function Screen ({
         )}
         {isScrollable ? (
           <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-            {children}
+            <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
           </ScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>

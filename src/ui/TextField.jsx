@@ -11,6 +11,7 @@ export function TextField ({
   isLabelHidden,
   hint,
   error,
+  submitCount,
   action,
   variant = 'body',
   onFocus,
@@ -32,7 +33,7 @@ export function TextField ({
   }
 
   return (
-    <Field label={isLabelHidden ? null : label} hint={hint} error={error} action={action}>
+    <Field label={isLabelHidden ? null : label} hint={hint} error={error} submitCount={submitCount} action={action}>
       <TextInput
         aria-label={label}
         keyboardAppearance={theme.name}

@@ -19,9 +19,9 @@ export function FirearmFilter (props) {
   const { data: firearms = [] } = useFirearmsQuery()
   const options = [
     { value: null, label: t('history.filter.allFirearms') },
-    ...firearms.map(({ id, name, archived }) => ({
+    ...firearms.map(({ id, label, archived }) => ({
       value: id,
-      label: archived ? t('firearms.archivedName', { name }) : name
+      label: archived ? t('firearms.archivedName', { name: label }) : label
     })),
     { value: NO_FIREARM, label: t('common.noFirearm') }
   ]

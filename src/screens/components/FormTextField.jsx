@@ -7,23 +7,15 @@ const MAX_SUGGESTION_COUNT = 16
 
 const toSearchKey = text => text.trim().toLowerCase()
 
-/**
- * A text field of a `useRecordForm` form. The `suggestions` that match come first; `onValueChange(text, { isSuggestion
- * })` follows each change.
- */
-export function FormTextField ({ control, name, label, suggestions = [], onValueChange, ...textFieldProps }) {
+/** A text field of a `useRecordForm` form. The `suggestions` that match come first. */
+export function FormTextField ({ control, name, label, suggestions = [], ...textFieldProps }) {
   const { t } = useTranslation()
-  const { field, fieldState } = useController({ control, name })
+  const { field, fieldState, formState } = useController({ control, name })
   const searchKey = toSearchKey(field.value)
   const selectedSuggestion = suggestions.find(text => toSearchKey(text) === searchKey)
-  // A selection keeps the order, so that the chips do not move under the finger.
+  // A selection keeps the order, so that a tapped chip does not move.
   const matches = selectedSuggestion ? [] : suggestions.filter(text => toSearchKey(text).includes(searchKey))
   const orderedSuggestions = [...new Set([...matches, ...suggestions])]
-
-  function changeValue (text, isSuggestion) {
-    field.onChange(text)
-    onValueChange?.(text, { isSuggestion })
-  }
 
   return (
     <>
@@ -32,7 +24,8 @@ export function FormTextField ({ control, name, label, suggestions = [], onValue
         label={label}
         value={field.value}
         error={fieldState.error?.message}
-        onChangeText={text => changeValue(text, false)}
+        submitCount={formState.submitCount}
+        onChangeText={field.onChange}
         onBlur={field.onBlur}
         {...textFieldProps}
       />
@@ -40,7 +33,7 @@ export function FormTextField ({ control, name, label, suggestions = [], onValue
         label={t('common.suggestions', { label })}
         options={orderedSuggestions.slice(0, MAX_SUGGESTION_COUNT).map(text => ({ value: text, label: text }))}
         value={selectedSuggestion}
-        onChange={text => changeValue(text, true)}
+        onChange={field.onChange}
       />
     </>
   )

@@ -1,14 +1,17 @@
-import { MODES } from '@beepmark/protocol'
+import { MODES, sessionSchema } from '@beepmark/protocol'
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { startOfMinute } from 'date-fns/startOfMinute'
+import { useEffect, useSyncExternalStore } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { getDrillKey } from '../../domain/drillNames.js'
+import { getMaxSessionDate, getTimestampAtOffset, getWallClockDate } from '../../domain/sessionDay.js'
+import { usePlatform } from '../../platformContext.js'
 import { useDrillsQuery } from '../../store/drills/index.js'
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import { useDrillNamesQuery, useRecentLocationsQuery } from '../../store/sessions/index.js'
-import { getDrillKey } from '../../domain/drillNames.js'
-import { DateField, IconButton, SegmentedControl, Select } from '../../ui/index.js'
+import { DateField, IconButton, SegmentedControl, Select, SwitchRow } from '../../ui/index.js'
 import { FormTextField } from './FormTextField.jsx'
 
 // The fields that New Session and Edit session share. Each takes the form's `control`.
@@ -28,7 +31,7 @@ export function FirearmField ({ control }) {
 
   const options = firearms
     .filter(firearm => !firearm.archived || firearm.id === formState.defaultValues.firearmId)
-    .map(firearm => ({ value: firearm.id, label: firearm.name }))
+    .map(firearm => ({ value: firearm.id, label: firearm.label }))
   const handleAdd = () => navigation.navigate('FirearmForm', { returnRouteName: route.name })
 
   return (
@@ -64,11 +67,15 @@ export function DrillField (props) {
   )
 }
 
-export function ModeField ({ control }) {
+export function ModeControl (props) {
   const { t } = useTranslation()
-  const { field } = useController({ control, name: 'mode' })
   const options = MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) }))
-  return <SegmentedControl label={t('session.mode')} options={options} value={field.value} onChange={field.onChange} />
+  return <SegmentedControl label={t('session.mode')} options={options} {...props} />
+}
+
+export function ModeField ({ control }) {
+  const { field } = useController({ control, name: 'mode' })
+  return <ModeControl value={field.value} onChange={field.onChange} />
 }
 
 export function LocationField ({ control }) {
@@ -85,15 +92,32 @@ export function LocationField ({ control }) {
   )
 }
 
-export function SessionDateField ({ control }) {
+/** The session's date schema, which also refuses a date in the future. */
+export function useSessionDateSchema () {
   const { t } = useTranslation()
-  const { field, fieldState } = useController({ control, name: 'date' })
+  const { clock } = usePlatform()
+  return sessionSchema.shape.date.refine(date => date <= getMaxSessionDate(clock.getTime()), t('session.futureDate'))
+}
+
+/** Shows and edits the date as local time at `utcOffsetMinutes`. A null value is the current time. */
+export function SessionDateField ({ control, utcOffsetMinutes }) {
+  const { t } = useTranslation()
+  const { appState, clock } = usePlatform()
+  const { field, fieldState, formState } = useController({ control, name: 'date' })
+  const nowMs = useSyncExternalStore(appState.subscribe, () => startOfMinute(clock.getTime()).getTime())
   return (
     <DateField
       label={t('session.date')}
-      value={field.value}
+      value={getWallClockDate({ date: field.value ?? nowMs, utcOffsetMinutes }).toISOString()}
       error={fieldState.error?.message}
-      onChange={field.onChange}
+      submitCount={formState.submitCount}
+      onChange={date => field.onChange(getTimestampAtOffset(date, utcOffsetMinutes))}
     />
   )
+}
+
+export function GuestField ({ control }) {
+  const { t } = useTranslation()
+  const { field: { value, onChange } } = useController({ control, name: 'isGuest' })
+  return <SwitchRow label={t('session.guest')} description={t('session.guestHint')} value={value} onChange={onChange} />
 }

@@ -29,3 +29,13 @@ export function describeLimits ({ shotMode, expectedShotCount, minFirstShotMs, i
     hasAutoStop && t('setup.autoStopValue', { count: expectedShotCount })
   ].filter(Boolean).join(' · ')
 }
+
+/** describeSetup, followed by the course and the limits. */
+export function describeDrill ({ setup, course }, t) {
+  return [
+    course?.stringShotCounts.length > 1 && t('drills.stringValue', { count: course.stringShotCounts.length }),
+    describeSetup(setup, t),
+    course?.scoringMethod === 'virginia' && t('drills.scoringMethod.virginia'),
+    describeLimits(setup, t)
+  ].filter(Boolean).join(' · ')
+}

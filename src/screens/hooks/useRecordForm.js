@@ -12,19 +12,23 @@ function describeIssue (issue, t) {
   return t('common.validation.invalid')
 }
 
-function getChangedValues (values, { defaultValues }) {
-  return Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== defaultValues[name]))
+function getChangedValues (values, initialValues) {
+  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name])
+  return Object.fromEntries(Object.entries(values).filter(isChanged))
 }
 
 /**
- * A form validated by `schema`, with the members of useLeaveGuard. `onSubmit(values, changedValues)` saves it; saving
- * only `changedValues` keeps what another device changed while the form was open.
+ * A form validated by `schema`, with the members of useLeaveGuard. `onSubmit(values, changedValues, options)` saves it;
+ * saving only `changedValues` keeps what another device changed while the form was open. `options` is the argument of
+ * `submitWithOptions`, and null after `submitForm`.
  */
 export function useRecordForm ({ schema, defaultValues, onSubmit }) {
   const { t } = useTranslation()
   const form = useForm({ defaultValues, resolver: zodResolver(schema, { error: issue => describeIssue(issue, t) }) })
-  const [submitForm] = useAction(() =>
-    form.handleSubmit(values => onSubmit(values, getChangedValues(values, form.formState)))()
-  )
-  return { form, submitForm, ...useLeaveGuard(form.formState.isDirty) }
+  const [submitWithOptions] = useAction(options => form.handleSubmit(values => {
+    const initialValues = form.formState.defaultValues
+    return onSubmit(values, getChangedValues(values, schema.safeParse(initialValues).data ?? initialValues), options)
+  })())
+  const submitForm = () => submitWithOptions(null)
+  return { form, submitForm, submitWithOptions, ...useLeaveGuard(form.formState.isDirty) }
 }

@@ -17,14 +17,18 @@ export async function inheritFlashOption (database, { setup, mode }, nowMs) {
   return { ...setup, isFlashEnabled: session?.setup.isFlashEnabled ?? false }
 }
 
+/** The latest session of a drill in `mode`: under `drillType`, or else under a name that `drill` had before. */
+async function findPreviousSession (database, { drill, drillType, mode }, nowMs) {
+  const findSession = (condition, value) =>
+    getLatestSession(database, nowMs, `${condition} AND mode = ? AND ${IS_NOT_IMPORTED_SQL}`, [value, mode])
+  const session = await findSession('drillKey = ?', getDrillKey(drillType))
+  return session || !drill?.id ? session : findSession('INSTR(drillSnapshot, ?)', drill.id)
+}
+
 /** The `setup`, `course` and `drillSnapshot` with which the drill named `drillType` starts in `mode`. */
 export async function getRememberedFields (database, { drillType, mode }, nowMs) {
-  const condition = `drillKey = ? AND mode = ? AND ${IS_NOT_IMPORTED_SQL}`
-  const [drill, previousSession] = await Promise.all([
-    findDrill(database, drillType),
-    getLatestSession(database, nowMs, condition, [getDrillKey(drillType), mode])
-  ])
-  const fields = createRememberedFields(drill, previousSession)
+  const drill = await findDrill(database, drillType)
+  const fields = createRememberedFields(drill, await findPreviousSession(database, { drill, drillType, mode }, nowMs))
   return { ...fields, setup: await inheritFlashOption(database, { setup: fields.setup, mode }, nowMs) }
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -18,18 +18,26 @@ export function GuideScreen ({ navigation }) {
   const { components: { Pager }, microphone } = usePlatform()
   const styles = useStyles(createStyles)
   const [pageIndex, setPageIndex] = useState(0)
+  const [isPermissionGranted, setIsPermissionGranted] = useState(false)
+
+  useEffect(() => {
+    microphone.getPermission().then(permission => setIsPermissionGranted(permission === 'granted'))
+  }, [microphone])
 
   // A refusal also ends the guide; the Timer explains what to do about it.
   const [handleFinish] = useAction(async () => {
-    await microphone.requestPermission()
+    if (!isPermissionGranted) await microphone.requestPermission()
     dispatch(updateSettings({ guideSeen: true }))
     if (navigation.canGoBack()) navigation.goBack()
     else navigation.replace('Home')
   })
 
+  const finishProps = isPermissionGranted
+    ? { label: t('common.done') }
+    : { label: t('guide.allowMicrophone'), icon: 'microphone' }
   const footer = pageIndex < STEPS.length - 1
     ? <Button variant="primary" label={t('guide.next')} onPress={() => setPageIndex(pageIndex + 1)} />
-    : <Button variant="primary" icon="microphone" label={t('guide.allowMicrophone')} onPress={handleFinish} />
+    : <Button variant="primary" onPress={handleFinish} {...finishProps} />
 
   return (
     <Screen title={t('guide.title')} isScrollable={false} footer={footer}>

@@ -1,8 +1,10 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { deleteDrill, saveDrill, useDrillsQuery } from '../../../store/drills/index.js'
+import { deleteDrill, saveDrill, useDrillSessionCountQuery, useDrillsQuery } from '../../../store/drills/index.js'
 import { Button, DeleteButton, Notice, Screen } from '../../../ui/index.js'
+import { ChoiceDialog } from '../../components/ChoiceDialog.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
@@ -25,12 +27,15 @@ function DrillForm ({ title, drills, drillId, onClose }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const drill = drills.find(({ id, builtInKey }) => (id ?? builtInKey) === drillId)
+  const { data: sessionCount } = useDrillSessionCountQuery(drill?.name ?? '')
+  const [isRenameOffered, setIsRenameOffered] = useState(false)
 
-  const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
-    schema: createDrillFormSchema(drills.filter(({ id }) => id && id !== drillId), t),
+  const { form, submitForm, submitWithOptions, leaveScreen, discardDialog } = useRecordForm({
+    schema: createDrillFormSchema({ drill, drills }, t),
     defaultValues: getDrillFormValues(drill, t),
-    async onSubmit (values) {
-      await dispatch(saveDrill({ ...values, id: drill?.id }))
+    async onSubmit (values, changedValues, options) {
+      if (drill?.id && changedValues.name && sessionCount > 0 && !options) return setIsRenameOffered(true)
+      await dispatch(saveDrill(drill?.id ? { ...changedValues, id: drill.id } : values, options ?? {}))
       leaveScreen(onClose)
     }
   })
@@ -50,6 +55,14 @@ function DrillForm ({ title, drills, drillId, onClose }) {
           title={t('drills.delete.title')}
           message={t('drills.delete.message')}
           onConfirm={handleDelete}
+        />
+      )}
+      {isRenameOffered && (
+        <ChoiceDialog
+          textKey="drills.rename"
+          textValues={{ count: sessionCount, name: drill?.name }}
+          onAnswer={shouldRenameSessions => submitWithOptions({ shouldRenameSessions })}
+          onDismiss={() => setIsRenameOffered(false)}
         />
       )}
       {discardDialog}

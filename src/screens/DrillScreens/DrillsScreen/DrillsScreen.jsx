@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { findDrillByName } from '../../../domain/drills.js'
 import { useDrillsQuery } from '../../../store/drills/index.js'
 import { Button, IconButton, ListRow, Screen, SectionTitle, Text } from '../../../ui/index.js'
-import { describeSetup, getDrillDescription } from '../../components/describeSetup.js'
+import { describeDrill, getDrillDescription } from '../../components/describeSetup.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 
-export function DrillsScreen ({ navigation }) {
+/** A tapped drill becomes the parameter `pickedDrill` of the route `returnRouteName`, by default New Session. */
+export function DrillsScreen ({ navigation, route }) {
   const { t } = useTranslation()
+  const returnRouteName = route.params?.returnRouteName ?? 'NewSession'
 
-  function renderRow (drill) {
+  function renderRow (drill, index, drills) {
     const drillId = drill.id ?? drill.builtInKey
     const description = getDrillDescription(drill, t)
     const handleEdit = () => navigation.navigate('DrillForm', { drillId })
@@ -18,7 +21,7 @@ export function DrillsScreen ({ navigation }) {
         key={drillId}
         title={drill.name}
         color="highlight"
-        subtitle={describeSetup(drill, t)}
+        subtitle={describeDrill({ setup: drill, course: drill.course }, t)}
         action={(
           <IconButton
             icon="pencil-outline"
@@ -27,9 +30,10 @@ export function DrillsScreen ({ navigation }) {
             onPress={handleEdit}
           />
         )}
-        onPress={() => navigation.popTo('NewSession', { pickedDrill: { ...drill } }, { merge: true })}
+        onPress={() => navigation.popTo(returnRouteName, { pickedDrill: { name: drill.name } }, { merge: true })}
       >
         {Boolean(description) && <Text>{description}</Text>}
+        {findDrillByName(drills, drill.name) !== drill && <Text color="danger">{t('drills.duplicateNotice')}</Text>}
       </ListRow>
     )
   }

@@ -12,7 +12,7 @@ export function FirearmsScreen ({ navigation }) {
     <ListRow
       key={firearm.id}
       icon={firearm.archived ? 'archive-outline' : 'pistol'}
-      title={firearm.name}
+      title={firearm.label}
       subtitle={`${firearm.caliber} · ${firearm.division}\n${t('common.sessionCount', { count: firearm.sessionCount })}`}
       onPress={() => navigation.navigate('FirearmForm', { firearmId: firearm.id })}
     />

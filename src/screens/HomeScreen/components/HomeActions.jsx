@@ -17,7 +17,10 @@ export function HomeActions () {
         <Button icon="pistol" label={t('home.firearms')} onPress={() => navigation.navigate('Firearms')} />
         <Button icon="cog-outline" label={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
       </ButtonRow>
-      <Button icon="plus" label={t('home.newSession')} onPress={() => navigation.navigate('NewSession')} />
+      <ButtonRow>
+        <Button icon="format-list-checks" label={t('routines.title')} onPress={() => navigation.navigate('Routines')} />
+        <Button icon="plus" label={t('home.newSession')} onPress={() => navigation.navigate('NewSession')} />
+      </ButtonRow>
       <QuickStartButton />
     </>
   )

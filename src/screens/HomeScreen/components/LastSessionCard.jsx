@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { usePreviousAverageFirstShotQuery, useSessionStatsQuery } from '../../../store/stats/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { formatSeconds, toCentiseconds } from '../../../tools/time.js'
@@ -42,7 +43,7 @@ export const LastSessionCard = memo(function LastSessionCard ({ session }) {
     <QueryBoundary queries={queries}>
       {(stats, previousAverageMs) => (
         <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
-          <Text color="secondary">{t('stats.lastSession.title', { day: formatDay(session.date) })}</Text>
+          <Text color="secondary">{t('stats.lastSession.title', { day: formatDay(getWallClockDate(session)) })}</Text>
           <Text variant="title" numberOfLines={2}>
             {session.drillType}
           </Text>

@@ -1,110 +1,106 @@
 import { SHOT_MODES, sessionSchema } from '@beepmark/protocol'
-import { useEffect, useEffectEvent } from 'react'
-import { useController } from 'react-hook-form'
+import { useEffect } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
+import { z } from 'zod'
 
-import { usePlatform } from '../../../platformContext.js'
-import { useDrillsQuery } from '../../../store/drills/index.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
-import { startSession, useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
-import { createDrillSetup, createPlainSetup, findDrillByName } from '../../../domain/drills.js'
-import { Button, IconButton, Screen, SegmentedControl } from '../../../ui/index.js'
-import { describeSetup } from '../../components/describeSetup.js'
+import { startSession, useQuickStartTemplateQuery, useRememberedFieldsQuery } from '../../../store/sessions/index.js'
+import { Button, IconButton, Screen } from '../../../ui/index.js'
+import { describeDrill } from '../../components/describeSetup.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import {
   DrillField,
   FirearmField,
+  GuestField,
   LocationField,
   ModeField,
-  SessionDateField
+  SessionDateField,
+  useSessionDateSchema
 } from '../../components/SessionFields.jsx'
+import { ShotModeField } from '../../components/SetupFields.jsx'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
 
-const formSchema = sessionSchema.pick({
-  firearmId: true,
-  drillType: true,
-  location: true,
-  date: true,
-  mode: true,
-  setup: true
-})
+// A null shotMode is that of the drill's remembered set-up, and a null date is the time at which Start is pressed.
+const formSchema = sessionSchema
+  .pick({ firearmId: true, drillType: true, location: true, mode: true, isGuest: true })
+  .extend({ shotMode: z.enum(SHOT_MODES).nullable() })
 
-export function NewSessionScreen (screenProps) {
+/** "Next drill" passes the parameter `initialValues`, and the Drills screen returns with `pickedDrill`. */
+export function NewSessionScreen ({ navigation, route }) {
   const { t } = useTranslation()
+  const { initialValues, pickedDrill } = route.params ?? {}
+
+  function getDefaultValues (template, firearms) {
+    const { firearmId, mode, location = '', isGuest = false } = initialValues ?? template
+    return {
+      firearmId: firearms.find(({ id, archived }) => id === firearmId && !archived)?.id ?? null,
+      drillType: pickedDrill?.name ?? (initialValues ? '' : template.drillType),
+      mode,
+      shotMode: null,
+      location,
+      date: null,
+      isGuest
+    }
+  }
+
   return (
-    <QueryBoundary
-      queries={[useQuickStartTemplateQuery(), useDrillsQuery(), useFirearmsQuery()]}
-      screenTitle={t('session.newTitle')}
-    >
-      {(template, drills) => <NewSessionForm template={template} drills={drills} {...screenProps} />}
+    <QueryBoundary queries={[useQuickStartTemplateQuery(), useFirearmsQuery()]} screenTitle={t('session.newTitle')}>
+      {(template, firearms) => (
+        <NewSessionForm
+          defaultValues={getDefaultValues(template, firearms)}
+          pickedDrill={pickedDrill}
+          navigation={navigation}
+        />
+      )}
     </QueryBoundary>
   )
 }
 
-/** "Next drill" passes the parameter `initialValues`, and the Drills screen returns with `pickedDrill`. */
-function NewSessionForm ({ template, drills, navigation, route }) {
+function NewSessionForm ({ defaultValues, pickedDrill, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { clock } = usePlatform()
-  const { initialValues, pickedDrill } = route.params ?? {}
-  const { firearmId, drillType, mode } = template
-  const nextDrillValues = initialValues && { drillType: '', setup: createPlainSetup(template.setup), ...initialValues }
-  const pickedDrillValues = pickedDrill && {
-    drillType: pickedDrill.name,
-    setup: createDrillSetup(pickedDrill)
-  }
-  const date = new Date(clock.getTime()).toISOString()
+  const { form: { control, getFieldState, resetField, setValue }, submitForm, leaveScreen, discardDialog } =
+    useRecordForm({
+      schema: formSchema.extend({ date: useSessionDateSchema().nullable() }),
+      defaultValues,
+      async onSubmit ({ shotMode, ...fields }) {
+        const session = await dispatch(startSession({ ...fields, setup: shotMode && { shotMode } }))
+        leaveScreen(() =>
+          navigation.reset({ routes: [{ name: 'Home' }, { name: 'Timer', params: { sessionId: session.id } }] })
+        )
+      }
+    })
+  const { drillType, mode, shotMode, isGuest } = useWatch({ control })
+  const { data: rememberedFields } = useRememberedFieldsQuery({ drillType, mode })
+  const setup = { ...rememberedFields?.setup, ...(shotMode && { shotMode }) }
 
-  const { form, submitForm, leaveScreen, discardDialog } = useRecordForm({
-    schema: formSchema,
-    defaultValues: {
-      firearmId,
-      drillType,
-      mode,
-      setup: template.setup,
-      location: '',
-      date,
-      ...nextDrillValues,
-      ...pickedDrillValues
-    },
-    async onSubmit (values) {
-      const session = await dispatch(startSession(values))
-      leaveScreen(() =>
-        navigation.reset({ routes: [{ name: 'Home' }, { name: 'Timer', params: { sessionId: session.id } }] })
-      )
-    }
-  })
-  const { control } = form
-  const { field: { value: setup, onChange: setSetup } } = useController({ control, name: 'setup' })
-
-  function applyDrill (drill) {
-    form.setValue('drillType', drill.name, { shouldDirty: true, shouldValidate: true })
-    setSetup(createDrillSetup(drill))
-  }
-
-  const applyPickedDrill = useEffectEvent(applyDrill)
   useEffect(() => {
-    if (pickedDrill) applyPickedDrill(pickedDrill)
-  }, [pickedDrill])
+    if (pickedDrill) setValue('drillType', pickedDrill.name, { shouldDirty: true, shouldValidate: true })
+  }, [pickedDrill, setValue])
 
-  // A typed name only labels the shots; picking a drill also sets its par and repetitions.
-  function handleDrillChange (name, { isSuggestion }) {
-    const drill = findDrillByName(drills, name)
-    if (drill && isSuggestion) applyDrill(drill)
-    else setSetup(createPlainSetup(setup, drill))
-  }
+  // The preselected drill can be renamed or deleted on the Drills screen while this form is open.
+  useEffect(() => {
+    if (!getFieldState('drillType').isDirty) resetField('drillType', { defaultValue: defaultValues.drillType })
+  }, [defaultValues.drillType, getFieldState, resetField])
+
+  const footer = (
+    <Button
+      isLarge
+      variant="primary"
+      label={t('session.start')}
+      caption={isGuest && t('session.guest')}
+      onPress={submitForm}
+    />
+  )
 
   return (
-    <Screen
-      title={t('session.newTitle')}
-      footer={<Button isLarge variant="primary" label={t('session.start')} onPress={submitForm} />}
-    >
+    <Screen title={t('session.newTitle')} footer={footer}>
       <FirearmField control={control} />
       <DrillField
         control={control}
-        hint={describeSetup(setup, t)}
-        onValueChange={handleDrillChange}
+        hint={describeDrill({ ...rememberedFields, setup }, t)}
         action={(
           <IconButton
             isFilled
@@ -115,14 +111,10 @@ function NewSessionForm ({ template, drills, navigation, route }) {
         )}
       />
       <ModeField control={control} />
-      <SegmentedControl
-        label={t('session.shotMode')}
-        options={SHOT_MODES.map(shotMode => ({ value: shotMode, label: t(`common.shotMode.${shotMode}`) }))}
-        value={setup.shotMode}
-        onChange={shotMode => setSetup({ ...setup, shotMode })}
-      />
+      <ShotModeField setup={setup} onChange={changes => setValue('shotMode', changes.shotMode)} />
       <LocationField control={control} />
       <SessionDateField control={control} />
+      <GuestField control={control} />
       {discardDialog}
     </Screen>
   )

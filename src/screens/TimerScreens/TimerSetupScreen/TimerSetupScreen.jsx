@@ -1,36 +1,39 @@
 import { useTranslation } from 'react-i18next'
 
+import { useRoutineProgressQuery } from '../../../store/routines/index.js'
 import { useSessionQuery } from '../../../store/sessions/index.js'
 import { Button, ButtonRow, ListRow, Screen } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { CalibrationRow } from './components/CalibrationRow.jsx'
-import { SetupFields } from './components/SetupFields.jsx'
+import { SessionModeField } from './components/SessionModeField.jsx'
+import { SessionSetupFields } from './components/SessionSetupFields.jsx'
 
 export function TimerSetupScreen ({ navigation, route: { params: { sessionId } } }) {
   const { t } = useTranslation()
 
-  const renderFooter = ({ firearmId, location, mode }) => (
+  const renderFooter = ({ firearmId, location, mode, isGuest }) => (
     <ButtonRow>
       <Button
         label={t('setup.nextDrill')}
-        onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode } })}
+        onPress={() => navigation.replace('NewSession', { initialValues: { firearmId, location, mode, isGuest } })}
       />
       <Button variant="primary" label={t('common.done')} onPress={navigation.goBack} />
     </ButtonRow>
   )
 
   return (
-    <RecordBoundary queries={[useSessionQuery(sessionId)]} screenTitle={t('setup.title')}>
-      {session => (
+    <RecordBoundary queries={[useSessionQuery(sessionId), useRoutineProgressQuery()]} screenTitle={t('setup.title')}>
+      {(session, routineProgress) => (
         <Screen title={t('setup.title')} footer={renderFooter(session)}>
-          <SetupFields session={session}>
+          {routineProgress?.sessionId !== session.id && <SessionModeField session={session} />}
+          <SessionSetupFields key={session.mode} session={session}>
             <CalibrationRow sessionId={sessionId} />
             <ListRow
               title={t('setup.manualRun')}
               subtitle={t('setup.manualRunHint')}
               onPress={() => navigation.navigate('ManualRun', { sessionId })}
             />
-          </SetupFields>
+          </SessionSetupFields>
         </Screen>
       )}
     </RecordBoundary>

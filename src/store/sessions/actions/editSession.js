@@ -1,53 +1,72 @@
 import { getDrillKey } from '../../../domain/drillNames.js'
-import { getDrillStructure } from '../../../domain/drills.js'
+import { createDrillFields, createDrillSetup } from '../../../domain/drills.js'
+import { createRunFields, getNextString } from '../../../domain/runFields.js'
+import { getRunResult } from '../../../domain/runResult.js'
 import { runTransaction } from '../../db/index.js'
 import { findDrill } from '../../drills/index.js'
 import { clearProvisionalMark } from './provisionalSession.js'
 
-/**
- * Saves the caller's copy of `session` if a pull has deleted it meanwhile, so that a new run or photo stays visible.
- */
+/** Saves the caller's copy of `session` if it has been deleted meanwhile, so that a new run or photo has a parent. */
 export async function restoreSessionIfDeleted (transaction, session) {
   if (!await transaction.getRecord('session', session.id)) await transaction.saveRecord('session', session)
 }
 
-/** Gives a session's runs the structure of the drill named `drillType`, and returns the changes to its set-up. */
-async function applyDrill (transaction, session, drillType) {
-  const [previousDrill, drill] = await Promise.all(
-    [session.drillType, drillType].map(name => findDrill(transaction, name))
-  )
-  const structure = getDrillStructure(drill)
-  for (const run of await transaction.findRecords('run', 'sessionId = ?', [session.id])) {
-    if (JSON.stringify(getDrillStructure(run)) !== JSON.stringify(structure))
-      await transaction.saveRecord('run', { id: run.id, ...structure })
+/**
+ * Gives the runs of `session` its shot structure, course, distance and par, and assigns their strings in order.
+ * A par-only run keeps its parMs, which is its only time.
+ */
+export async function relabelRuns (transaction, session) {
+  const relabeledRuns = []
+  const fieldSets = []
+  for (const run of await transaction.findRecords('run', 'sessionId = ? ORDER BY beepAt, id', [session.id])) {
+    const isParOnly = getRunResult(run).kind === 'parOnly'
+    const fields = {
+      ...createRunFields(session, getNextString(session, relabeledRuns, () => run.id)),
+      ...(isParOnly && { parMs: run.parMs }),
+      id: run.id,
+      shotMode: run.shotMode,
+      isParOnly
+    }
+    fieldSets.push(fields)
+    relabeledRuns.push({ ...run, ...fields })
   }
-  // A par that the shooter set stays, and the previous drill's par does not.
-  const hasDrillPar = session.setup.parMs !== null && session.setup.parMs === previousDrill?.parMs
-  return drill && hasDrillPar ? { ...structure, parMs: drill.parMs } : structure
+  await transaction.updateRecordsIndirectly('run', fieldSets)
+}
+
+/** The further fields that change when `session` is renamed to `drillType`. */
+async function getDrillChanges (transaction, session, { drillType = session.drillType, shouldApplyDrill }) {
+  if (getDrillKey(drillType) === getDrillKey(session.drillType)) return {}
+  const drill = await findDrill(transaction, drillType)
+  const { shotMode, parMs, distance, distanceUnit } = createDrillSetup(drill)
+  const fields = createDrillFields(drill, { ...session.setup, shotMode, parMs, distance, distanceUnit })
+  return drill && shouldApplyDrill ? fields : { drillSnapshot: fields.drillSnapshot }
 }
 
 /**
- * Merges `changes`, and `changes.setup` within the set-up. Another drill name relabels the runs, whose reloads and
- * transitions would otherwise be those of the previous drill. Returns null without writing if the session is deleted.
+ * Merges `changes`, and `changes.setup` within the set-up. A new `drillType` changes only the name; with
+ * `shouldApplyDrill`, the session and its runs also take the shots, distance and par of the drill of that name.
+ * Resolves with null, without writing, if the session is deleted.
  */
-export const updateSession = (sessionId, changes) => runTransaction(async transaction => {
+export const updateSession = (sessionId, changes, { shouldApplyDrill } = {}) => runTransaction(async transaction => {
   const session = await transaction.getRecord('session', sessionId)
   if (!session) return null
   clearProvisionalMark(transaction, sessionId)
-  const isDrillChanged = getDrillKey(changes.drillType ?? session.drillType) !== getDrillKey(session.drillType)
-  const drillSetup = isDrillChanged ? await applyDrill(transaction, session, changes.drillType) : {}
-  return transaction.saveRecord('session', {
+  const drillChanges = await getDrillChanges(transaction, session, { drillType: changes.drillType, shouldApplyDrill })
+  const savedSession = await transaction.saveRecord('session', {
+    ...drillChanges,
     ...changes,
     id: sessionId,
-    setup: { ...session.setup, ...drillSetup, ...changes.setup }
+    setup: { ...session.setup, ...drillChanges.setup, ...changes.setup }
   })
+  if (drillChanges.setup) await relabelRuns(transaction, savedSession)
+  return savedSession
 })
 
 /** Deletes the runs and photos that this device holds, then the session; the server does not cascade. */
 export const deleteSession = sessionId => runTransaction(async transaction => {
   for (const entity of ['run', 'photo']) {
-    for (const record of await transaction.findRecords(entity, 'sessionId = ?', [sessionId]))
-      transaction.deleteRecord(entity, record)
+    const records = await transaction.findRecords(entity, 'sessionId = ?', [sessionId])
+    await transaction.deleteRecords(entity, records.map(record => record.id))
   }
   await transaction.deleteRecordById('session', sessionId)
 })

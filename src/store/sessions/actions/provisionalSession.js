@@ -17,7 +17,7 @@ export async function deleteUnusedProvisionalSession (transaction) {
     'SELECT id FROM runs WHERE sessionId = ? UNION ALL SELECT id FROM photos WHERE sessionId = ? LIMIT 1',
     [session.id, session.id]
   )
-  if (childRows.length === 0 && session.notes === '') transaction.deleteRecord('session', session)
+  if (childRows.length === 0 && session.notes === '') await transaction.deleteRecordById('session', session.id)
   clearProvisionalMark(transaction, session.id)
 }
 

@@ -1,56 +1,56 @@
-import { DISTANCE_UNITS, LIMITS } from '@beepmark/protocol'
+import { LIMITS, SCORING_METHODS } from '@beepmark/protocol'
+import { sum } from 'd3-array'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { SegmentedControl, Stepper } from '../../../../ui/index.js'
+import { Field, SectionTitle, SegmentedControl, Stepper } from '../../../../ui/index.js'
 import { FormTextField } from '../../../components/FormTextField.jsx'
 import { ParField } from '../../../components/ParField.jsx'
-import { ShotNumberField } from './ShotNumberField.jsx'
+import { DistanceUnitField } from '../../../components/SetupFields.jsx'
+import { ShotNumberFields } from './ShotNumberFields.jsx'
+import { StringFields } from './StringFields.jsx'
 
-const SHOT_LIST_NAMES = ['reloadShots', 'transitionShots']
-
-export function DrillFields ({ form }) {
+export function DrillFields ({ form: { control, formState, setValue } }) {
   const { t } = useTranslation()
-  const values = form.watch()
-  const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true })
-  const bindField = name => ({ value: values[name], onChange: value => setValue(name, value) })
+  const values = useWatch({ control })
+  const shotCount = Math.min(sum(values.shotCounts), LIMITS.shotsPerRun)
+  const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted }
 
-  // A shot has one label, so selecting it in one list removes it from the other.
-  function toggleShotNumber (listName, shotNumber) {
-    const isAdded = !values[listName].includes(shotNumber)
-    for (const name of SHOT_LIST_NAMES) {
-      const otherNumbers = values[name].filter(number => number !== shotNumber)
-      setValue(name, name === listName && isAdded ? [...otherNumbers, shotNumber] : otherNumbers)
-    }
+  function changeValues (changes) {
+    for (const [name, value] of Object.entries(changes)) setValue(name, value, changeOptions)
   }
+
+  const bindField = name => ({ value: values[name], onChange: value => changeValues({ [name]: value }) })
+  const bindTextField = name => ({ control, name, label: t(`drills.${name}`) })
 
   return (
     <>
-      <FormTextField control={form.control} name="name" label={t('drills.name')} autoCapitalize="words" />
-      <FormTextField control={form.control} name="description" label={t('drills.description')} multiline />
-      <Stepper label={t('drills.shotCount')} min={1} max={LIMITS.shotsPerRun} {...bindField('expectedShotCount')} />
-      {SHOT_LIST_NAMES.map(name => (
-        <ShotNumberField
-          key={name}
-          label={t(`drills.${name}`)}
-          shotCount={values.expectedShotCount}
-          value={values[name]}
-          onToggle={shotNumber => toggleShotNumber(name, shotNumber)}
-        />
-      ))}
-      <FormTextField control={form.control} name="distance" label={t('drills.distance')} inputMode="numeric" />
-      <SegmentedControl
-        isLabelHidden
-        label={t('drills.distanceUnit')}
-        options={DISTANCE_UNITS.map(unit => ({ value: unit, label: t(`drills.unit.${unit}`) }))}
-        {...bindField('distanceUnit')}
-      />
+      <FormTextField autoCapitalize="words" {...bindTextField('name')} />
+      <StringFields control={control} shotCounts={values.shotCounts} onChange={changeValues} />
+      <ShotNumberFields shotCount={shotCount} values={values} onChange={changeValues} />
+      <FormTextField inputMode="numeric" {...bindTextField('distance')} />
+      <DistanceUnitField setup={values} onChange={changeValues} />
       <ParField {...bindField('parMs')} />
       <Stepper
-        label={t('drills.repetitions')}
+        canType
+        label={t('setup.repetitions')}
         min={1}
         max={LIMITS.maxRepetitionCount}
         {...bindField('repetitionCount')}
       />
+      <FormTextField multiline {...bindTextField('description')} />
+
+      <SectionTitle>{t('drills.scoring')}</SectionTitle>
+      <Field hint={t(`drills.scoringHint.${values.scoringMethod}`)}>
+        <SegmentedControl
+          isLabelHidden
+          label={t('drills.scoring')}
+          options={SCORING_METHODS.map(value => ({ value, label: t(`drills.scoringMethod.${value}`) }))}
+          {...bindField('scoringMethod')}
+        />
+      </Field>
+      <FormTextField inputMode="numeric" {...bindTextField('steelCount')} />
+      <FormTextField inputMode="decimal" hint={t('drills.highHitFactorHint')} {...bindTextField('highHitFactor')} />
     </>
   )
 }

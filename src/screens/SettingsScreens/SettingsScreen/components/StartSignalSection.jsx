@@ -1,13 +1,11 @@
-import { LIMITS } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { playTestBeep, updateSettings } from '../../../../store/settings/index.js'
 import { Button, Notice, SectionTitle, Slider } from '../../../../ui/index.js'
+import { StartDelaySliders } from '../../../components/StartDelaySliders.jsx'
 import { useAction } from '../../../hooks/useAction.js'
 
-const DELAY_SETTING_NAMES = ['delayMinMs', 'delayMaxMs']
-const DELAY_STEP_MS = 250
 const VOLUME_STEP_PERCENT = 10
 
 export function StartSignalSection ({ settings }) {
@@ -18,18 +16,7 @@ export function StartSignalSection ({ settings }) {
   return (
     <>
       <SectionTitle>{t('settings.startSignal')}</SectionTitle>
-      {DELAY_SETTING_NAMES.map(name => (
-        <Slider
-          key={name}
-          label={t(`settings.${name}`)}
-          value={settings[name]}
-          min={0}
-          max={LIMITS.maxStartDelayMs}
-          step={DELAY_STEP_MS}
-          formatValue={delayMs => t('common.seconds', { seconds: delayMs / 1000 })}
-          onChange={delayMs => dispatch(updateSettings({ [name]: delayMs }))}
-        />
-      ))}
+      <StartDelaySliders />
       <Slider
         label={t('settings.beepVolume')}
         value={Math.round(settings.beepVolume * 100)}

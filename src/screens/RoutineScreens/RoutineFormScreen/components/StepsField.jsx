@@ -1,0 +1,95 @@
+import { LIMITS } from '@beepmark/protocol'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { usePlatform } from '../../../../platformContext.js'
+import { loadRememberedFields } from '../../../../store/sessions/index.js'
+import { useStyles } from '../../../../styles/index.js'
+import { Button, Field, IconButton, ListRow } from '../../../../ui/index.js'
+import { describeLimits, describeStep } from '../../../components/describeSetup.js'
+import { useAction } from '../../../hooks/useAction.js'
+
+const DEFAULT_REPETITION_COUNTS = { live: 5, dry: 10 }
+const MOVE_OFFSETS = { up: -1, down: 1 }
+
+/**
+ * The ordered steps of the routine form. The Drills screen returns to its route with the parameter `pickedDrill`, and
+ * the step screen with `stepEdit`: `{ id, setup }`, where a null `setup` removes the step.
+ */
+export function StepsField ({ control, mode }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const { pickedDrill, stepEdit } = useRoute().params ?? {}
+  const { createId } = usePlatform()
+  const styles = useStyles(createStyles)
+  const { field: { value: steps, onChange }, fieldState, formState } = useController({ control, name: 'steps' })
+
+  const [addStep] = useAction(async drillType => {
+    const { setup, course } = await dispatch(loadRememberedFields({ drillType, mode }))
+    const repetitionCount = setup.repetitionCount > 1 ? setup.repetitionCount : DEFAULT_REPETITION_COUNTS[mode]
+    onChange([...steps, { id: createId(), drillType, setup: { ...setup, repetitionCount }, course }])
+  })
+
+  const applyPickedDrill = useEffectEvent(drill => addStep(drill.name))
+  useEffect(() => {
+    if (pickedDrill) applyPickedDrill(pickedDrill)
+  }, [pickedDrill])
+
+  const applyStepEdit = useEffectEvent(({ id, setup }) =>
+    onChange(steps.map(step => step.id === id ? { ...step, setup } : step).filter(step => step.setup)))
+  useEffect(() => {
+    if (stepEdit) applyStepEdit(stepEdit)
+  }, [stepEdit])
+
+  function moveStep (step, newIndex) {
+    const otherSteps = steps.filter(({ id }) => id !== step.id)
+    onChange([...otherSteps.slice(0, newIndex), step, ...otherSteps.slice(newIndex)])
+  }
+
+  const renderRow = (step, index) => (
+    <ListRow
+      key={step.id}
+      title={`${index + 1}. ${step.drillType}`}
+      subtitle={[describeStep(step, t), describeLimits(step.setup, t)].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('RoutineStep', { step, mode })}
+      action={(
+        <View style={styles.moveButtons}>
+          {Object.entries(MOVE_OFFSETS).map(([direction, offset]) => (
+            <IconButton
+              key={direction}
+              isFilled
+              icon={`arrow-${direction}`}
+              label={t(`routines.move.${direction}`, { name: step.drillType })}
+              disabled={!steps[index + offset]}
+              onPress={() => moveStep(step, index + offset)}
+            />
+          ))}
+        </View>
+      )}
+    />
+  )
+
+  return (
+    <Field label={t('routines.steps')} error={fieldState.error?.message} submitCount={formState.submitCount}>
+      {steps.length > 0 && <View style={styles.list}>{steps.map(renderRow)}</View>}
+      <Button
+        icon="plus"
+        label={t('routines.addStep')}
+        disabled={steps.length >= LIMITS.stepsPerRoutine}
+        onPress={() => navigation.navigate('Drills', { returnRouteName: 'RoutineForm' })}
+      />
+    </Field>
+  )
+}
+
+function createStyles ({ unit }) {
+  return {
+    list: { marginBottom: unit },
+    moveButtons: { flexDirection: 'row', gap: unit / 2, paddingVertical: unit }
+  }
+}
