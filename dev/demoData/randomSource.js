@@ -12,7 +12,7 @@ export function createRandomSource (seed) {
     getFraction,
     getInteger,
     pickItem: items => items[getInteger(0, items.length - 1)],
-    /** A log-normal factor around 1: a fumble costs more time than a good run saves. */
+    /** A log-normal factor around 1, since the distribution of times is right-skewed. */
     getFactor: deviation => Math.exp(deviation * (getSigned() + getSigned() + getSigned())),
     createId: () => createUuid({ random: new Uint8Array(16).map(() => getInteger(0, 255)) })
   }

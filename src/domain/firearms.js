@@ -40,8 +40,10 @@ export function getFirearmLabel (firearm, firearms) {
   const findEqualFirearms = fieldNames =>
     firearms.filter(other => fieldNames.every(name => isSameText(other[name], firearm[name])))
   const sameNameCount = findEqualFirearms(['name']).length
-  const differingFields = ['caliber', 'division'].filter(name => findEqualFirearms(['name', name]).length < sameNameCount)
+  const differingFields =
+    ['caliber', 'division'].filter(name => findEqualFirearms(['name', name]).length < sameNameCount)
   const label = ['name', ...differingFields].map(name => firearm[name]).join(' · ')
-  const identicalFirearms = sort(findEqualFirearms(['name', 'caliber', 'division']), ({ createdAt, id }) => createdAt + id)
+  const identicalFirearms =
+    sort(findEqualFirearms(['name', 'caliber', 'division']), ({ createdAt, id }) => createdAt + id)
   return identicalFirearms.length > 1 ? `${label} #${identicalFirearms.indexOf(firearm) + 1}` : label
 }

@@ -3,6 +3,7 @@ import { sum } from 'd3-array'
 
 import { clampNumber } from '../tools/numbers.js'
 import { BUILT_IN_DRILLS, createDrillFields, createDrillSetup, findDrillByName } from './drills.js'
+import { getStringCount } from './runFields.js'
 
 export const DEFAULT_BREAK_MS = 15_000
 
@@ -69,8 +70,6 @@ export const BUILT_IN_ROUTINES = [
     ]
   }
 ].map(routine => ({ breakMs: DEFAULT_BREAK_MS, ...routine }))
-
-const getStringCount = ({ course }) => course?.stringShotCounts.length || 1
 
 /** The number of runs that finish `step`. Each string of a repetition is a run. */
 export function getStepRunCount (step) {

@@ -8,13 +8,13 @@ import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 export function FirearmsScreen ({ navigation }) {
   const { t } = useTranslation()
 
-  const renderRow = firearm => (
+  const renderRow = ({ id, label, caliber, division, archived, sessionCount }) => (
     <ListRow
-      key={firearm.id}
-      icon={firearm.archived ? 'archive-outline' : 'pistol'}
-      title={firearm.label}
-      subtitle={`${firearm.caliber} · ${firearm.division}\n${t('common.sessionCount', { count: firearm.sessionCount })}`}
-      onPress={() => navigation.navigate('FirearmForm', { firearmId: firearm.id })}
+      key={id}
+      icon={archived ? 'archive-outline' : 'pistol'}
+      title={label}
+      subtitle={`${caliber} · ${division}\n${t('common.sessionCount', { count: sessionCount })}`}
+      onPress={() => navigation.navigate('FirearmForm', { firearmId: id })}
     />
   )
 
