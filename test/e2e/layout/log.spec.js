@@ -60,7 +60,7 @@ test('Settings and the Guide', async ({ page }) => {
   await pressButton(page, 'Next')
   await checkScreen(page, 'guide-beep', 'Wait for the beep')
   await pressButton(page, 'Next')
-  await checkScreen(page, 'guide-shoot', 'Allow microphone')
+  await checkScreen(page, 'guide-shoot', 'Done')
 })
 
 test('Home, History and Firearms with the longest text', async ({ page, device }) => {

@@ -71,7 +71,7 @@ test('a session can be edited, and deleted with its runs', async ({ device, page
   expect(await device.findRecords('run')).toEqual([])
 })
 
-test('a photo is resized to 2048 px, survives a restart and can be deleted; a file that is no picture is refused', async ({ device, page }) => {
+test('a photo is resized, survives a restart and can be deleted; a text file is refused', async ({ device, page }) => {
   await openSessionWithRuns(device)
   const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') }
   await chooseFiles(page, 'Library', [textFile, await createTargetPhoto(page, { width: 1800, height: 2400 })])
