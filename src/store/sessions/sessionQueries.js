@@ -52,7 +52,7 @@ export function getDrillNames (database) {
 }
 
 export const useSessionQuery = defineQuery('session', getSession)
-export const useLastSessionQuery = defineQuery('lastSession', (database, argument, context) =>
-  getLastPracticedSession(database, context?.platform.clock.getTime() ?? Date.now()))
+export const useLastSessionQuery = defineQuery('lastSession', (database, argument, { platform }) =>
+  getLastPracticedSession(database, platform.clock.getTime()))
 export const useRecentLocationsQuery = defineQuery('recentLocations', getRecentLocations)
 export const useDrillNamesQuery = defineQuery('drillNames', getDrillNames)

@@ -71,7 +71,7 @@ export async function getQuickStartTemplate (database, nowMs) {
 export const loadRememberedFields = drillAndMode => (dispatch, getState, { databaseManager, platform }) =>
   getRememberedFields(databaseManager.getDatabase(), drillAndMode, platform.clock.getTime())
 
-export const useQuickStartTemplateQuery = defineQuery('quickStartTemplate', (database, argument, context) =>
-  getQuickStartTemplate(database, context?.platform.clock.getTime() ?? Date.now()))
-export const useRememberedFieldsQuery = defineQuery('rememberedFields', (database, drillAndMode, context) =>
-  getRememberedFields(database, drillAndMode, context?.platform.clock.getTime() ?? Date.now()))
+export const useQuickStartTemplateQuery = defineQuery('quickStartTemplate', (database, argument, { platform }) =>
+  getQuickStartTemplate(database, platform.clock.getTime()))
+export const useRememberedFieldsQuery = defineQuery('rememberedFields', (database, drillAndMode, { platform }) =>
+  getRememberedFields(database, drillAndMode, platform.clock.getTime()))

@@ -5,6 +5,7 @@ import { findDrillByName } from '../../../domain/drills.js'
 import { useDrillsQuery } from '../../../store/drills/index.js'
 import { Button, IconButton, ListRow, Screen, SectionTitle, Text } from '../../../ui/index.js'
 import { describeDrill, getDrillDescription } from '../../components/describeSetup.js'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 
 /** A tapped drill becomes the parameter `pickedDrill` of the route `returnRouteName`, by default New Session. */
@@ -51,6 +52,7 @@ export function DrillsScreen ({ navigation, route }) {
   )
   return (
     <Screen title={t('drills.title')} footer={footer}>
+      <IncompleteLogNotice />
       <QueryBoundary queries={[useDrillsQuery()]}>
         {drills => (
           <>

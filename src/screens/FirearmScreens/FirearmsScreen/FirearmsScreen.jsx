@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
+import { useIsLogIncomplete } from '../../../store/sync/index.js'
 import { Button, EmptyState, ListRow, Screen, SectionTitle } from '../../../ui/index.js'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 
 export function FirearmsScreen ({ navigation }) {
   const { t } = useTranslation()
+  const isLogIncomplete = useIsLogIncomplete()
 
   const renderRow = ({ id, label, caliber, division, archived, sessionCount }) => (
     <ListRow
@@ -19,8 +22,11 @@ export function FirearmsScreen ({ navigation }) {
   )
 
   function renderList (firearms) {
-    if (firearms.length === 0)
-      return <EmptyState icon="pistol" title={t('firearms.empty.title')} message={t('firearms.empty.message')} />
+    if (firearms.length === 0) {
+      return !isLogIncomplete && (
+        <EmptyState icon="pistol" title={t('firearms.empty.title')} message={t('firearms.empty.message')} />
+      )
+    }
     const archivedFirearms = firearms.filter(firearm => firearm.archived)
     return (
       <>
@@ -45,6 +51,7 @@ export function FirearmsScreen ({ navigation }) {
   )
   return (
     <Screen title={t('firearms.title')} footer={footer}>
+      <IncompleteLogNotice />
       <QueryBoundary queries={[useFirearmsQuery()]}>{renderList}</QueryBoundary>
     </Screen>
   )

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { useLastSessionQuery } from '../../../store/sessions/index.js'
-import { selectSyncState } from '../../../store/sync/index.js'
+import { useIsLogIncomplete } from '../../../store/sync/index.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { LastSessionCard } from './LastSessionCard.jsx'
 import { PromptCard } from './PromptCard.jsx'
@@ -13,7 +12,7 @@ export function HomeCards () {
   const { t } = useTranslation()
   const navigation = useNavigation()
   // While a new device is still fetching the log, an empty table does not mean an empty log.
-  const isLogIncomplete = useSelector(state => selectSyncState(state).isLogIncomplete)
+  const isLogIncomplete = useIsLogIncomplete()
 
   const renderPrompt = (name, icon, routeName) => !isLogIncomplete && (
     <PromptCard

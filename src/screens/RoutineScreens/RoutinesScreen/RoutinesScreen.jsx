@@ -5,6 +5,7 @@ import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { startRoutine, useRoutinesQuery } from '../../../store/routines/index.js'
 import { useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
 import { Button, ButtonRow, Screen } from '../../../ui/index.js'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { RoutineProgressCard } from '../../components/RoutineProgressCard.jsx'
 import { FirearmField } from '../../components/SessionFields.jsx'
@@ -21,6 +22,7 @@ export function RoutinesScreen ({ navigation }) {
   )
   return (
     <Screen title={t('routines.title')} footer={footer}>
+      <IncompleteLogNotice />
       <RoutineProgressCard />
       <QueryBoundary queries={[useRoutinesQuery(), useQuickStartTemplateQuery(), useFirearmsQuery()]}>
         {(routines, { firearmId }) => <RoutineList routines={routines} firearmId={firearmId} navigation={navigation} />}

@@ -14,10 +14,10 @@ export async function deleteUnusedProvisionalSession (transaction) {
   if (!session) return
   // Deleted rows count, because Undo needs their session.
   const childRows = await transaction.query(
-    'SELECT id FROM runs WHERE sessionId = ? UNION ALL SELECT id FROM photos WHERE sessionId = ? LIMIT 1',
-    [session.id, session.id]
+    'SELECT id FROM runs WHERE sessionId = ?1 UNION ALL SELECT id FROM photos WHERE sessionId = ?1 LIMIT 1',
+    [session.id]
   )
-  if (childRows.length === 0 && session.notes === '') await transaction.deleteRecordById('session', session.id)
+  if (childRows.length === 0 && session.notes === '') await transaction.deleteRecordsIndirectly('session', [session.id])
   clearProvisionalMark(transaction, session.id)
 }
 
