@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
 import { generateDataset } from '../../bench/dataset.js'
 import { annotateRuns } from '../../src/domain/runResult.js'
+import { getSessionDay } from '../../src/domain/sessionDay.js'
 import { getStats } from '../../src/store/stats/index.js'
 import { createTestStore } from '../../test/fakes/index.js'
 import { loadDemoData } from './index.js'
@@ -18,9 +19,9 @@ describe('loadDemoData', () => {
     expect(differenceInCalendarDays(nowMs, sessions[0].date)).toBeGreaterThan(180)
     expect(nowMs - Date.parse(sessions.at(-1).date)).toBe(20 * 60_000)
 
-    const middleDate = sessions[sessions.length / 2].date
+    const middleDay = getSessionDay(sessions[sessions.length / 2])
     const [earlyStats, lateStats] = await Promise.all(
-      [{ toDate: middleDate }, { fromDate: middleDate }].map(filter => getStats(database, filter))
+      [{ lastDay: middleDay }, { firstDay: middleDay }].map(filter => getStats(database, filter))
     )
     expect(lateStats.averageFirstShotMs).toBeLessThan(earlyStats.averageFirstShotMs - 100)
   })

@@ -31,7 +31,7 @@ export function getRoutineProgress (database) {
 
 /** The latest practice days as `{ day, mode, steps }`, newest first. A day with both modes has an entry for each. */
 export async function getPastPractices (database) {
-  const clause = `isGuest = 0 AND ${HAS_RUNS_SQL} ORDER BY date DESC, id DESC LIMIT ${RECENT_SESSION_COUNT}`
+  const clause = `isGuest = 0 AND ${HAS_RUNS_SQL} ORDER BY day DESC, date DESC LIMIT ${RECENT_SESSION_COUNT}`
   const sessions = await database.findRecords('session', clause)
   const sessionIds = sessions.map(session => session.id)
   const countRows = await database.query(`

@@ -20,7 +20,7 @@ export async function getRunActivity (database, sessionId) {
 
 /** The latest session that matches `condition`, with its `firearm`. Guest and future-dated sessions are excluded. */
 export async function getLatestSession (database, nowMs, condition = '1', parameters = []) {
-  const clause = `(${condition}) AND isGuest = 0 AND date <= ? ORDER BY date DESC, id DESC LIMIT 1`
+  const clause = `(${condition}) AND isGuest = 0 AND date <= ? ORDER BY day DESC, date DESC, id DESC LIMIT 1`
   const [session] = await database.findRecords('session', clause, [...parameters, getMaxSessionDate(nowMs)])
   return attachFirearm(database, session)
 }
@@ -46,8 +46,9 @@ export function getDrillNames (database) {
         SELECT (SELECT MIN(drillKey) FROM sessions WHERE deleted = 0 AND drillKey > currentKey)
         FROM drillKeys WHERE currentKey IS NOT NULL
       )
-      SELECT (SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY date DESC LIMIT 1)
-      FROM drillKeys
+      SELECT (
+        SELECT rowid FROM sessions WHERE deleted = 0 AND drillKey = currentKey ORDER BY day DESC, date DESC LIMIT 1
+      ) FROM drillKeys
     ) ORDER BY date DESC`)
 }
 

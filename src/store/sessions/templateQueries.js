@@ -1,7 +1,7 @@
 // A template holds the fields that a new session inherits from earlier ones.
 import { DEFAULT_DRILL_TYPE, getDrillKey } from '../../domain/drillNames.js'
 import { createRememberedFields } from '../../domain/drills.js'
-import { isSessionToday } from '../../domain/sessionDay.js'
+import { getMaxSessionDate, isSessionToday } from '../../domain/sessionDay.js'
 import { defineQuery } from '../db/index.js'
 import { findDrill } from '../drills/index.js'
 import { getLastPracticedSession, getLatestSession, getRunActivity, getSession } from './sessionQueries.js'
@@ -32,19 +32,24 @@ export async function getRememberedFields (database, { drillType, mode }, nowMs)
   return { ...fields, setup: await inheritFlashOption(database, { setup: fields.setup, mode }, nowMs) }
 }
 
-/** The session last started or timed on this device, unless a later one has runs. An empty one lasts for its day. */
+/**
+ * The session last started or timed on this device, or the latest session if that is more recent.
+ * A session without runs qualifies only for the rest of the day.
+ */
 export async function getLastUsedSession (database, nowMs) {
   const lastUse = database.getProperty(LAST_QUICK_START_PROPERTY)
-  const [usedSession, practicedSession] = await Promise.all([
-    getSession(database, lastUse?.sessionId),
-    getLastPracticedSession(database, nowMs)
-  ])
-  if (!usedSession || usedSession.isGuest) return practicedSession
+  const [usedSession, latestSession] =
+    await Promise.all([getSession(database, lastUse?.sessionId), getLatestSession(database, nowMs)])
+  const fallbackSession = latestSession && isSessionToday(latestSession, nowMs)
+    ? latestSession
+    : await getLastPracticedSession(database, nowMs)
+  if (!usedSession || usedSession.isGuest) return fallbackSession
+
   const usedAt = lastUse.usedAt ?? usedSession.date
-  if (practicedSession && practicedSession.date > usedAt) return practicedSession
-  const isCurrent =
+  if (fallbackSession && (fallbackSession.date > usedAt || usedAt > getMaxSessionDate(nowMs))) return fallbackSession
+  const isQualified =
     isSessionToday({ date: usedAt }, nowMs) || (await getRunActivity(database, usedSession.id)).runCount > 0
-  return isCurrent ? usedSession : practicedSession
+  return isQualified ? usedSession : fallbackSession
 }
 
 /** The template that repeats `session`, which may be null, with `drillType`. An archived firearm is left out. */

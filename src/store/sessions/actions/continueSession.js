@@ -1,5 +1,5 @@
 import { createDateFields, isSessionToday } from '../../../domain/sessionDay.js'
-import { runTransaction } from '../../db/index.js'
+import { SERVER_OFFSET_PROPERTY, runTransaction } from '../../db/index.js'
 import { getRunActivity } from '../sessionQueries.js'
 import { LAST_QUICK_START_PROPERTY, getLastUsedSession, getRememberedFields } from '../templateQueries.js'
 import { insertProvisionalSession, markSessionUsed } from './startSession.js'
@@ -13,16 +13,15 @@ const MAX_IDLE_MS = 4 * 3_600_000
 async function resolveCurrentSession (transaction, session, nowMs) {
   if (isSessionToday(session, nowMs)) return session
   const { lastBeepAt } = await getRunActivity(transaction, session.id)
-  // beepAt is in device time, and createdAt in server time. A session that was just backdated keeps its date.
-  const idleMs = lastBeepAt
-    ? nowMs - Date.parse(lastBeepAt)
-    : Date.parse(transaction.createTimestamp()) - Date.parse(session.createdAt)
-  if (Math.abs(idleMs) < MAX_IDLE_MS) return session
+  // createdAt, unlike date, leaves a session that was just backdated as it is. It is in server time.
+  const createdAtMs = Date.parse(session.createdAt) - (transaction.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
+  const lastActivityMs = lastBeepAt ? Date.parse(lastBeepAt) : createdAtMs
+  if (Math.abs(nowMs - lastActivityMs) < MAX_IDLE_MS) return session
 
   const photos = await transaction.findRecords('photo', 'sessionId = ? LIMIT 1', [session.id])
   const isEmpty = !lastBeepAt && photos.length === 0 && session.notes === ''
   return isEmpty
-    ? transaction.saveRecord('session', { ...session, ...createDateFields(nowMs) })
+    ? transaction.saveRecord('session', { id: session.id, ...createDateFields(nowMs) })
     : insertProvisionalSession(transaction, session, nowMs)
 }
 

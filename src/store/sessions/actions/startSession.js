@@ -1,6 +1,7 @@
 import { getDrillKey } from '../../../domain/drillNames.js'
 import { createDateFields, isSessionToday } from '../../../domain/sessionDay.js'
 import { runTransaction } from '../../db/index.js'
+import { createSessionFilter } from '../sessionFilter.js'
 import { getLatestSession, getRunActivity } from '../sessionQueries.js'
 import {
   LAST_QUICK_START_PROPERTY,
@@ -61,9 +62,9 @@ export const startQuickSession = () => runTransaction(async (transaction, { plat
 /** Starts `drillType` with its remembered set-up. `mode` and `firearmId` default to those of its latest session. */
 export const startDrill = ({ drillType, mode, firearmId }) => runTransaction(async (transaction, { platform }) => {
   const nowMs = platform.clock.getTime()
-  const parameters = [getDrillKey(drillType), mode ?? null]
+  const { condition, parameters } = createSessionFilter({ drillKey: getDrillKey(drillType), mode })
   const session =
-    (await getLatestSession(transaction, nowMs, 'drillKey = ? AND mode = IFNULL(?, mode)', parameters)) ??
+    (await getLatestSession(transaction, nowMs, condition, parameters)) ??
     (await getLastUsedSession(transaction, nowMs))
   const template = await getSessionTemplate(transaction, { session, drillType, mode: mode ?? undefined }, nowMs)
   const firearm = await transaction.getRecord('firearm', firearmId)

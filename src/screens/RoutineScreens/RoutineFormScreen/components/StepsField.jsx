@@ -51,6 +51,7 @@ export function StepsField ({ control, mode }) {
     onChange([...otherSteps.slice(0, newIndex), step, ...otherSteps.slice(newIndex)])
   }
 
+  const label = t(steps.length > 0 ? 'routines.editableSteps' : 'routines.steps')
   const renderRow = (step, index) => (
     <ListRow
       key={step.id}
@@ -75,7 +76,7 @@ export function StepsField ({ control, mode }) {
   )
 
   return (
-    <Field label={t('routines.steps')} error={fieldState.error?.message} submitCount={formState.submitCount}>
+    <Field label={label} error={fieldState.error?.message} submitCount={formState.submitCount}>
       {steps.length > 0 && <View style={styles.list}>{steps.map(renderRow)}</View>}
       <Button
         icon="plus"
