@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useSelector } from 'react-redux'
 
-import { selectUser } from '../store/account/index.js'
+import { selectPendingSignIn, selectUser } from '../store/account/index.js'
 import { selectIsGuideSeen } from '../store/settings/index.js'
 import { useTheme } from '../styles/index.js'
 import { ScreenErrorBoundary } from './components/ErrorScreen.jsx'
@@ -14,17 +14,21 @@ const Stack = createNativeStackNavigator()
 // iOS 26 goes back on a swipe anywhere by default, which takes a slider's drag and lets a stray touch end a run.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
 
+const PENDING_SIGN_IN_STATE = { routes: [{ name: 'SignIn' }, { name: 'SignInCode' }] }
+
 const renderScreenLayout = ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
 
 export function Navigator () {
   const theme = useTheme()
   const user = useSelector(selectUser)
+  const pendingSignIn = useSelector(selectPendingSignIn)
   const isGuideSeen = useSelector(selectIsGuideSeen)
   const signedInRouteName = isGuideSeen ? 'Home' : 'Guide'
 
   return (
     <NavigationContainer
       key={user?.id}
+      initialState={pendingSignIn ? PENDING_SIGN_IN_STATE : undefined}
       theme={theme.isDark ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >

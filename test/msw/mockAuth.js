@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto'
 
-import { LIMITS, codeRequestSchema } from '@beepmark/protocol'
+import { LIMITS, SIGN_IN_CODE, codeRequestSchema } from '@beepmark/protocol'
 import { HttpResponse, http } from 'msw'
 
 import { createMockAccount } from './mockAccount.js'
@@ -44,16 +44,18 @@ export function createMockAuth (clock) {
       if (!data) return createErrorResponse('invalid_request')
       const challengeId = randomUUID()
       const code = String(randomInt(10 ** LIMITS.signInCodeLength)).padStart(LIMITS.signInCodeLength, '0')
-      challengesById.set(challengeId, { email: data.email, code })
+      challengesById.set(challengeId, { email: data.email, code, attemptCount: 0 })
       return HttpResponse.json({ challengeId })
     }),
 
     http.post(`${MOCK_API_URL}/auth/session`, async ({ request }) => {
       const { challengeId, code } = await request.json()
       const challenge = challengesById.get(challengeId)
-      if (challenge?.code !== code) return createErrorResponse(challenge ? 'code_incorrect' : 'code_expired')
+      const isCorrect = challenge?.code === code
+      if (challenge && !isCorrect && ++challenge.attemptCount < SIGN_IN_CODE.maxAttemptCount)
+        return createErrorResponse('code_incorrect')
       challengesById.delete(challengeId)
-      return HttpResponse.json(signIn(challenge.email))
+      return isCorrect ? HttpResponse.json(signIn(challenge.email)) : createErrorResponse('code_expired')
     }),
 
     http.post(`${MOCK_API_URL}/auth/refresh`, async ({ request }) => {

@@ -10,6 +10,7 @@ import {
   runBeforeResponse
 } from '../../../test/msw/index.js'
 import { DEFAULT_EMAIL, createTestDevice, syncDevices } from '../../../test/sync/index.js'
+import { getSessionPhotos } from '../photos/index.js'
 import { downloadPhoto } from '../sync/index.js'
 import { deleteAccount, requestSignInCode, restoreAccount, signIn, signOut } from './index.js'
 
@@ -28,10 +29,12 @@ beforeEach(async () => {
 
 const getAccountState = () => device.store.getState().account
 
-async function signInWithCode (email) {
-  const { challengeId } = await device.dispatch(requestSignInCode(email))
-  await device.dispatch(signIn({ challengeId, code: server.readSignInCode(email) }))
+async function requestCode (email) {
+  await device.dispatch(requestSignInCode(email))
+  return server.readSignInCode(email)
 }
+
+const signInWithCode = async email => device.dispatch(signIn(await requestCode(email)))
 
 async function describeStoredData ({ platform } = device) {
   return {
@@ -55,6 +58,50 @@ describe('launch', () => {
     await device.dispatch(restoreAccount())
     expect(getAccountState().status).toBe('signedIn')
     expect(await device.readLog()).toEqual(log)
+  })
+})
+
+describe('sign-in', () => {
+  beforeEach(() => device.dispatch(signOut()))
+
+  it('accepts the code after a restart, and then stores no pending sign-in', async () => {
+    const code = await requestCode(DEFAULT_EMAIL)
+    await device.restartApp()
+    await device.dispatch(signIn(code))
+    expect(getAccountState().user.email).toBe(DEFAULT_EMAIL)
+
+    await device.dispatch(signOut())
+    await device.restartApp()
+    expect(getAccountState()).toMatchObject({ status: 'signedOut', pendingSignIn: null })
+  })
+
+  it('discards a pending sign-in at a launch after its code has expired', async () => {
+    await requestCode(DEFAULT_EMAIL)
+    await server.clock.advanceTime(10 * 60_000)
+    await device.restartApp()
+    expect(getAccountState()).toMatchObject({ status: 'signedOut', pendingSignIn: null })
+    expect(await device.platform.settingsStorage.getItem('pendingSignIn')).toBeNull()
+  })
+
+  it.each([0, 1, 2])('accepts the code at index %d of three requested for one address', async index => {
+    const codes = [await requestCode(DEFAULT_EMAIL), await requestCode(DEFAULT_EMAIL), await requestCode(DEFAULT_EMAIL)]
+    await device.dispatch(signIn(codes[index]))
+    expect(getAccountState().status).toBe('signedIn')
+  })
+
+  it('refuses the code of a previously entered address', async () => {
+    const code = await requestCode('other@example.com')
+    await requestCode(DEFAULT_EMAIL)
+    await expect(device.dispatch(signIn(code))).rejects.toMatchObject({ code: 'code_incorrect' })
+  })
+
+  it('reports code_expired at the fifth incorrect code, and the newest challenge\'s error after a resend', async () => {
+    const submitIncorrectCode = () => device.dispatch(signIn('incorrect')).catch(error => error.code)
+    await requestCode(DEFAULT_EMAIL)
+    for (let attempt = 1; attempt <= 4; attempt++) expect(await submitIncorrectCode()).toBe('code_incorrect')
+    expect(await submitIncorrectCode()).toBe('code_expired')
+    await requestCode(DEFAULT_EMAIL)
+    expect(await submitIncorrectCode()).toBe('code_incorrect')
   })
 })
 
@@ -130,6 +177,19 @@ describe('sign-out', () => {
       body: JSON.stringify(credentials)
     })
     expect(response.status).toBe(401)
+  })
+
+  it('leaves no placeholder, on any device, for a photo whose upload had not finished', async () => {
+    server.addFault('PUT /uploads', dropRequest)
+    await device.syncNow()
+    await device.dispatch(signOut())
+    await signInWithCode(DEFAULT_EMAIL)
+
+    for (const viewer of [device, await createTestDevice(server)]) {
+      await viewer.syncNow()
+      expect(await viewer.getRecord('session', session.id)).not.toBeNull()
+      expect(await getSessionPhotos(viewer.getDatabase(), session.id)).toEqual([])
+    }
   })
 
   it('works when the server is unreachable', async () => {
@@ -219,10 +279,18 @@ describe('account deletion', () => {
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
   })
 
-  it('completes on a second try after the first response was lost', async () => {
+  it('completes when the first response is lost', async () => {
     server.addFault('DELETE /account', dropResponse, 1)
-    await expect(device.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_failure' })
     await device.dispatch(deleteAccount())
+    expect(getAccountState().signOutReason).toBe('account_deleted')
+    expect(await describeStoredData()).toEqual(NO_STORED_DATA)
+  })
+
+  it('completes at the next sync when every response is lost', async () => {
+    server.addFault('DELETE /account', dropResponse)
+    await expect(device.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_failure' })
+    expect(await describeStoredData()).toEqual(ALL_STORED_DATA)
+    await device.syncNow()
     expect(await describeStoredData()).toEqual(NO_STORED_DATA)
   })
 })

@@ -1,3 +1,4 @@
+export * from './accountQueries.js'
 export * from './accountSlice.js'
 export * from './actions/restoreAccount.js'
 export * from './actions/signIn.js'

@@ -6,7 +6,7 @@ import {
 
 const getLastSessionCard = page => page.getByRole('button', { name: /Last session/ })
 
-test('sign-out warns of unsynced changes, and after Sync now the log comes back with the next sign-in', async ({ device, page }) => {
+test('sign-out warns of unsynced changes, and Sync now keeps them for the next sign-in', async ({ device, page }) => {
   const restoreNetwork = await dropRequests(device, '/sync')
   await device.insertRecords({ sessions: [buildSession()] })
   await reconnectDevice(device)
@@ -23,6 +23,7 @@ test('sign-out warns of unsynced changes, and after Sync now the log comes back 
   await restoreNetwork()
   await pressButton(page, 'Sync now')
   await expect(dialog).toContainText('It stays in your account')
+  await expect(dialog).toContainText(/Calibrations.* are kept only on this phone/)
   const [response] = await Promise.all([page.waitForResponse(/auth\/session/), pressButton(page, 'Sign out')])
   expect(response.status()).toBe(204)
 
@@ -57,7 +58,7 @@ test('an expired sign-in returns to Sign-in and keeps the unsynced changes', asy
   await expectSyncStatus(page, 'Synced')
 })
 
-test('account deletion erases nothing until the server confirms, and then every device', async ({ device, page, openDevice }) => {
+test('account deletion erases every device only after the server confirms', async ({ device, page, openDevice }) => {
   await device.insertRecords({ sessions: [buildSession()] })
   await pushOutbox(device)
   const secondDevice = await openDevice({ email: device.email })
@@ -68,7 +69,7 @@ test('account deletion erases nothing until the server confirms, and then every 
   await openAccountSection(page)
   await pressButton(page, 'Delete account')
   await pressButton(page, 'Delete everything')
-  await expect(page.getByRole('alert')).toContainText('Couldn’t delete your account. The server can’t be reached.')
+  await expect(page.getByRole('alert')).toContainText(/The deletion isn’t confirmed.*The server can’t be reached/)
   expect(await device.findRecords('session')).toHaveLength(1)
 
   await restoreNetwork()

@@ -1,7 +1,9 @@
 import { expect, getVisibleText, pressButton, test } from '../support/index.js'
-import { dropRequests, readEmailedCode, signIn, submitCode, submitEmail } from './interactions.js'
+import {
+  FAILED_REQUEST_PATTERN, dropRequests, readEmailedCode, signIn, submitCode, submitEmail
+} from './interactions.js'
 
-test('acceptance 1: the Guide follows the first sign-in, and later launches go straight to Home', async ({ openDevice }) => {
+test('acceptance 1: the Guide follows the first sign-in, and later launches open Home', async ({ openDevice }) => {
   const device = await openDevice({ isFreshInstall: true })
   const { page } = device
   await expect(page.getByRole('button')).toHaveText(['Continue with account'])
@@ -45,11 +47,27 @@ test('sign-in names each error, keeps the typed text, and retries on a tap', asy
     ])
     if (attemptCount === 0) await expect(getVisibleText(page, 'That code isn’t right.')).toBeVisible()
   }
-  await submitCode(page, firstCode)
   await expect(getVisibleText(page, 'That code no longer works.')).toBeVisible()
 
   await pressButton(page, 'Send a new code')
   await expect(getVisibleText(page, 'A new code is on its way.')).toBeVisible()
   await submitCode(page, (await readEmailedCode(device)).replace(/\d{4}/, '$& '))
+  await expect(page.getByRole('button', { name: 'Quick Start' })).toBeVisible()
+})
+
+test('the code screen is restored after a restart, and accepts a superseded code', async ({ openDevice }) => {
+  const device = await openDevice({ isSignedIn: false })
+  const { page } = device
+  device.allowConsoleError(FAILED_REQUEST_PATTERN)
+  await pressButton(page, 'Continue with account')
+  await submitEmail(page, device.email)
+  const firstCode = await readEmailedCode(device)
+
+  await device.restartApp()
+  await expect(getVisibleText(page, device.email)).toBeVisible()
+  await pressButton(page, 'Change address')
+  await submitEmail(page, device.email)
+  expect(await readEmailedCode(device)).not.toBe(firstCode)
+  await submitCode(page, firstCode)
   await expect(page.getByRole('button', { name: 'Quick Start' })).toBeVisible()
 })

@@ -1,29 +1,32 @@
 import { LIMITS, signInCodeSchema } from '@beepmark/protocol'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
-import { requestSignInCode, signIn } from '../../../store/account/index.js'
+import { requestSignInCode, selectPendingSignIn, signIn } from '../../../store/account/index.js'
 import { Button, Notice, Screen, Text, TextField } from '../../../ui/index.js'
 import { useAccountAction } from '../../hooks/useAccountAction.js'
 import { useSignInField } from './useSignInField.js'
 
 const CODE_PLACEHOLDER = '-'.repeat(LIMITS.signInCodeLength)
 
-export function SignInCodeScreen ({ navigation, route }) {
+export function SignInCodeScreen ({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { email, challengeId, isResent } = route.params
+  const email = useSelector(selectPendingSignIn)?.email
+  const [isResent, setIsResent] = useState(false)
 
   const { fieldProps, buttonProps } = useSignInField({
     schema: signInCodeSchema,
     invalidMessage: t('account.code.invalid', { length: LIMITS.signInCodeLength }),
-    onSubmit: code => dispatch(signIn({ challengeId, code }))
+    onSubmit: code => dispatch(signIn(code))
   })
 
   const resendAction = useAccountAction(async () => {
-    navigation.setParams({ isResent: false })
-    navigation.setParams({ ...await dispatch(requestSignInCode(email)), isResent: true })
+    setIsResent(false)
+    await dispatch(requestSignInCode(email))
+    setIsResent(true)
     fieldProps.onChangeText('')
   })
 
@@ -57,7 +60,11 @@ export function SignInCodeScreen ({ navigation, route }) {
         isLoading={resendAction.isPending}
         onPress={resendAction.runAction}
       />
-      <Button icon="pencil-outline" label={t('account.code.changeEmail')} onPress={() => navigation.goBack()} />
+      <Button
+        icon="pencil-outline"
+        label={t('account.code.changeEmail')}
+        onPress={() => navigation.popTo('SignInEmail')}
+      />
     </Screen>
   )
 }

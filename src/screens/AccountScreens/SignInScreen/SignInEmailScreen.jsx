@@ -14,8 +14,8 @@ export function SignInEmailScreen ({ navigation }) {
     schema: emailSchema,
     invalidMessage: t('account.email.invalid'),
     async onSubmit (email) {
-      const { challengeId } = await dispatch(requestSignInCode(email))
-      if (navigation.isFocused()) navigation.navigate('SignInCode', { email, challengeId })
+      await dispatch(requestSignInCode(email))
+      if (navigation.isFocused()) navigation.navigate('SignInCode')
     }
   })
 

@@ -13,10 +13,16 @@ export const signOut = () => async (dispatch, getState, { platform }) => {
     .catch(() => {})
 }
 
-/** Deletes the account on the server, then on this device. If the server does not confirm, nothing is erased. */
+/**
+ * Deletes the account on the server, then on this device. A rejection means that the outcome is unknown: nothing is
+ * erased, and the next sync cycle erases the log if the account is gone.
+ */
 export const deleteAccount = () => async (dispatch, getState, { apiClientManager }) => {
+  const client = apiClientManager.getClient()
+  const requestDeletion = () => client.sendRequest({ method: 'DELETE', path: '/account' })
   try {
-    await apiClientManager.getClient().sendRequest({ method: 'DELETE', path: '/account' })
+    // The request is idempotent, so repeating it determines the outcome after a lost response.
+    await requestDeletion().catch(error => error.status === null ? requestDeletion() : Promise.reject(error))
   } catch (error) {
     // An earlier request succeeded and its response was lost.
     if (error.code !== 'account_deleted') throw error

@@ -33,7 +33,7 @@ export function DeleteAccountDialog ({ onDismiss }) {
     >
       {errorMessage && (
         <IconText icon="alert-circle-outline" color="danger" role="alert">
-          {t('account.delete.failed', { reason: errorMessage })}
+          {t('account.delete.unconfirmed', { reason: errorMessage })}
         </IconText>
       )}
     </Dialog>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { signOut } from '../../../../store/account/index.js'
+import { signOut, useUnsentPhotoCountQuery } from '../../../../store/account/index.js'
 import { selectFailedSaveCount } from '../../../../store/timer/index.js'
-import { Button, Dialog, Notice } from '../../../../ui/index.js'
+import { Button, Dialog, Notice, Text } from '../../../../ui/index.js'
 import { useAccountAction } from '../../../hooks/useAccountAction.js'
 import { useSyncStatus } from '../../../hooks/useSyncStatus.js'
 import { SyncDetails } from './SyncDetails.jsx'
@@ -16,6 +16,11 @@ export function SignOutDialog ({ onDismiss }) {
   const signOutAction = useAccountAction(() => dispatch(signOut()))
   const unsyncedCount = useSelector(selectFailedSaveCount) + (summary ? summary.pendingCount + summary.errorCount : 0)
   const hasUnsyncedItems = unsyncedCount > 0
+  const { data: unsentPhotoCount } = useUnsentPhotoCountQuery()
+  const unsyncedMessage = [
+    t('account.signOut.unsyncedMessage', { count: unsyncedCount }),
+    unsentPhotoCount && t('account.signOut.unsentPhotos', { count: unsentPhotoCount })
+  ].filter(Boolean).join(' ')
   const defaultMessage = t(summary ? 'account.signOut.message' : 'account.signOut.unknownMessage')
 
   const actions = (
@@ -34,10 +39,11 @@ export function SignOutDialog ({ onDismiss }) {
   return (
     <Dialog
       title={t(hasUnsyncedItems ? 'account.signOut.unsyncedTitle' : 'account.signOut.title')}
-      message={hasUnsyncedItems ? t('account.signOut.unsyncedMessage', { count: unsyncedCount }) : defaultMessage}
+      message={hasUnsyncedItems ? unsyncedMessage : defaultMessage}
       actions={actions}
       onDismiss={onDismiss}
     >
+      <Text color="secondary">{t('account.signOut.deviceOnlyMessage')}</Text>
       {hasUnsyncedItems && <SyncDetails areCountsHidden />}
       {signOutAction.errorMessage && <Notice tone="error" message={t('account.signOut.failed')} />}
     </Dialog>
