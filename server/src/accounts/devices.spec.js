@@ -56,7 +56,7 @@ describe('tokens', () => {
     for (const accessToken of invalidTokens) assertError(await sendPull({ accessToken }), 'unauthorized')
   })
 
-  test('a refresh token stays valid until a successor is used, so a lost response locks nobody out', async () => {
+  test('a refresh token stays valid until a successor is used, so a lost response causes no sign-out', async () => {
     const original = await server.signIn()
     const receivedSuccessor = await assertRefresh(original)
     const lostSuccessor = await assertRefresh(original)
@@ -128,7 +128,7 @@ describe('account deletion', () => {
     assert.deepEqual(await listPhotoFiles(server), [otherChanges.at(-1).payload.remoteKey])
   })
 
-  test('tells the user\'s other devices, while an unknown token never reports a deletion', async () => {
+  test('gives account_deleted to the user\'s other devices, and never to an unknown token', async () => {
     const client = await server.createClient()
     const otherDevice = await server.signIn(client.user.email)
     await client.sendRequest('DELETE', '/account')

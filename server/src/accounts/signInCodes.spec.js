@@ -84,7 +84,7 @@ test('a code is valid only for its own challenge', async () => {
   assertError(await submitCode({ ...first, challengeId: randomUUID() }), 'code_expired')
 })
 
-test('the database holds neither a code nor a refresh token, so a leaked backup signs nobody in', async () => {
+test('the database holds neither a code nor a refresh token in plain text', async () => {
   const { refreshToken } = await server.signIn()
   const { code } = await requestChallenge()
   const dump = await dumpDatabase(server)

@@ -1,10 +1,12 @@
 import { errorSchema } from '@beepmark/protocol'
 
+import { createCodedError } from '../../tools/errors.js'
+
 const REQUEST_TIMEOUT_MS = 15_000
 
 /** `status` is the HTTP status if the error came from our server, and null for every other failure. */
 export function createRequestError (code, message, status = null) {
-  return Object.assign(new Error(message), { name: 'RequestError', code, status })
+  return Object.assign(createCodedError(code, message), { name: 'RequestError', status })
 }
 
 /** The code of a request error. Any other failure of sync or sign-in comes from the device's storage. */
