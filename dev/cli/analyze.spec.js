@@ -32,6 +32,7 @@ test('prints the beep and the shots counted from it', () => {
   expect(JSON.parse(stdout)).toEqual({
     file: wavPath,
     beepMs: matchTime(500),
+    ignoredSounds: [],
     shots: [
       { timeMs: matchTime(1000), splitMs: 0, peakDb: expect.closeTo(-6, 0) },
       { timeMs: matchTime(1250), splitMs: matchTime(250), peakDb: expect.closeTo(-6, 0) }

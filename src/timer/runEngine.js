@@ -1,22 +1,41 @@
-import { MAX_DETECTION_LATENCY_MS, createShotDetector } from './detection/index.js'
-import { convertMsToSamples } from './detection/units.js'
+import { LIMITS } from '@beepmark/protocol'
+
+import { CALIBRATION_RUN_MS } from './detection/calibration.js'
+import { MAX_DETECTION_LATENCY_MS, createImpulseDetector } from './detection/impulseDetector.js'
+import { NEAR_MISS_DB, getThresholdDb } from './detection/thresholds.js'
+import { convertMsToSamples, roundToTenth } from './detection/units.js'
 import { createEnvelopeRecorder } from './envelopeRecorder.js'
+import { createRunSounds } from './runSounds.js'
 import { getDeadlineMs, getShotLimit } from './stopRules.js'
 import { createTimeZeroFinder } from './timeZero.js'
+
+// A run continues this long after its final shot, because a later sound can replace it: the hammer fall after a
+// take-up and, without a profile, the shot after the holster.
+const CALIBRATED_HOLD_MS = 200
+const UNCALIBRATED_HOLD_MS = 1500
+
+function getCalibrationOptions ({ sampleRate, mode, latencyMs }) {
+  return { sampleRate, mode, latencyMs, sensitivity: LIMITS.maxSensitivity, shotMode: 'multi', isCalibration: true }
+}
 
 /**
  * Times one run. Every index counts samples from the first one passed to `processSamples`.
  *
  * `options` holds `sampleRate`, `mode`, `sensitivity` and `shotMode`, and optionally `parMs`, `isParOnly`,
- * `expectedShotCount`, `isAutoStopEnabled`, `minFirstShotMs`, `isRepetition` and `latencyMs`.
+ * `expectedShotCount`, `isAutoStopEnabled`, `minFirstShotMs`, `isRepetition`, `latencyMs`, `profile` (from
+ * `buildCalibration`) and `referenceShots` (the counted sounds of the session's earlier runs). With `isCalibration`,
+ * the run only collects sounds for `buildCalibration`, and needs only `sampleRate` and `mode`.
  */
-export function createRunEngine (options) {
-  const { sampleRate, mode, sensitivity, parMs = null, minFirstShotMs, isParOnly, latencyMs } = options
+export function createRunEngine (runOptions) {
+  const options = runOptions.isCalibration ? getCalibrationOptions(runOptions) : runOptions
+  const { sampleRate, mode, sensitivity, parMs = null, minFirstShotMs, isParOnly, isCalibration, latencyMs } = options
+  const thresholdDb = getThresholdDb(sensitivity)
+  const minPeakDb = thresholdDb - NEAR_MISS_DB
   const timeZero = createTimeZeroFinder({ sampleRate, latencyMs, onStart: handleStart, onSamples: analyzeSamples })
-  const shotDetector = createShotDetector({ sampleRate, mode, sensitivity, onFramePeak: recordPeak })
+  const impulseDetector = createImpulseDetector({ sampleRate, mode, minPeakDb, onFramePeak: recordPeak })
   const envelopeRecorder = createEnvelopeRecorder({ sampleRate })
   const shotLimit = getShotLimit(options)
-  let shots = []
+  const runSounds = createRunSounds(options, shotLimit)
   let receivedCount = 0
   let analyzedCount = 0
   let stopIndex = Infinity
@@ -24,12 +43,20 @@ export function createRunEngine (options) {
 
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
   const getTimeMs = index => Math.round((index - zeroIndex) * 1000 / sampleRate)
-  const getEndMs = () => Math.min(getDeadlineMs(options, shots), getTimeMs(stopIndex))
+  const getEndMs = () => Math.min(getAutomaticEndMs(), getTimeMs(stopIndex))
 
-  function addImpulse ({ onsetIndex, peakDb, isShot }) {
-    const impulse = { timeMs: getTimeMs(onsetIndex), peakDb: Math.round(peakDb * 10) / 10 }
-    if (impulse.timeMs < 0 || impulse.timeMs > getEndMs() || shots.length >= shotLimit) return
-    if (isShot) shots = [...shots, impulse]
+  function getAutomaticEndMs () {
+    if (isCalibration) return CALIBRATION_RUN_MS
+    const shots = runSounds.getShots()
+    if (shots.length < shotLimit) return getDeadlineMs(options, shots)
+    return Math.min(shots.at(-1).timeMs + (options.profile ? CALIBRATED_HOLD_MS : UNCALIBRATED_HOLD_MS), LIMITS.maxRunMs)
+  }
+
+  function addImpulse ({ onsetIndex, peakDb, features }) {
+    const impulse = { timeMs: getTimeMs(onsetIndex), peakDb: roundToTenth(peakDb) }
+    if (impulse.timeMs < 0 || impulse.timeMs > getEndMs()) return
+    // Calibration takes near misses too, so that it can report a click that is too quiet.
+    if (peakDb > thresholdDb || isCalibration) runSounds.addSound({ ...impulse, features })
     else envelopeRecorder.addCandidate(impulse)
   }
 
@@ -38,13 +65,13 @@ export function createRunEngine (options) {
   }
 
   function analyzeSamples (samples) {
-    if (!isParOnly) shotDetector.processSamples(samples).forEach(addImpulse)
+    if (!isParOnly) impulseDetector.processSamples(samples).forEach(addImpulse)
     analyzedCount += samples.length
   }
 
   function handleStart (start) {
     zeroIndex = start.zeroIndex
-    shotDetector.setStart({
+    impulseDetector.setStart({
       beepIndex: start.beepIndex,
       countFromIndex: zeroIndex + getSampleCount(Math.max(start.maskMs, minFirstShotMs ?? 0)),
       parMs
@@ -61,7 +88,7 @@ export function createRunEngine (options) {
   function setStop (index) {
     stopIndex = Math.min(stopIndex, index)
     timeZero.setStop(stopIndex)
-    if (zeroIndex !== null) shots = shots.filter(shot => shot.timeMs <= getTimeMs(stopIndex))
+    if (zeroIndex !== null) runSounds.removeSoundsAfter(getTimeMs(stopIndex))
   }
 
   /** Ends the run on the samples received so far. The padding makes the detector report its last impulse. */
@@ -78,14 +105,20 @@ export function createRunEngine (options) {
     return getTimeMs(analyzedCount) > getEndMs() + MAX_DETECTION_LATENCY_MS
   }
 
-  /** `shots` keeps its identity until it changes. `isFinishing` means that the run only waits for its last samples. */
+  /**
+   * A sound can move between `shots` and `ignoredSounds` until the run ends; each keeps its identity until it changes.
+   * `isFinishing` means that the run has been stopped or has its final shot.
+   */
   function getProgress () {
+    const shots = runSounds.getShots()
+    const ignoredSounds = runSounds.getIgnoredSounds()
     const isFinishing = stopIndex < Infinity || shots.length >= shotLimit
-    return { zeroIndex, isStartEstimated: timeZero.isEstimated(), shots, isFinishing }
+    return { zeroIndex, isStartEstimated: timeZero.isEstimated(), shots, ignoredSounds, isFinishing }
   }
 
   /** Returns the ended run, or null if it was stopped before the beep. `latencyMs` is null unless it was measured. */
   function getResult () {
+    const shots = runSounds.getShots()
     if (!timeZero.hasStarted(shots.length > 0)) return null
     const endMs = getEndMs()
     return {
@@ -93,7 +126,7 @@ export function createRunEngine (options) {
       isStartEstimated: timeZero.isEstimated(),
       latencyMs: timeZero.getLatencyMs(),
       endMs,
-      shots,
+      ...runSounds.getResult(),
       envelope: envelopeRecorder.getEnvelope({ endMs, lastShotMs: shots.at(-1)?.timeMs })
     }
   }

@@ -3,6 +3,9 @@ export { getSampleCount, normalizePeak } from './levels.js'
 export { mixSignal, splitIntoBuffers } from './mix.js'
 export { createRandomGenerator } from './random.js'
 export {
+  CLICK_RESONANCES_HZ,
+  IMPULSE_GENERATORS,
+  createClick,
   createDampedSine,
   createImpulse,
   createNoise,

@@ -47,6 +47,31 @@ export function createDampedSine ({ sampleRate, peakDb = -6, frequencyHz = 1000,
   return normalizePeak(generateSamples(sampleRate, 10 * decayMs, getSample), peakDb)
 }
 
+/** The resonances of three different parts, for `createClick`. */
+export const CLICK_RESONANCES_HZ = {
+  hammer: [1150, 2300, 3350, 4100, 5200, 6700],
+  slide: [800, 1850, 2800, 3700, 4750, 7300],
+  holster: [600, 1350, 2550, 3050, 5700, 6200]
+}
+
+/** A metal part that is struck: a short impulse that rings at `resonancesHz`. Each `seed` is another take. */
+export function createClick ({ sampleRate, peakDb = -20, resonancesHz = CLICK_RESONANCES_HZ.hammer, seed = 1 }) {
+  const getNextRandom = createRandomGenerator(seed)
+  const modes = resonancesHz.map(frequencyHz => ({ frequencyHz, gain: 0.25 + 0.08 * getNextRandom() }))
+  return normalizePeak(generateSamples(sampleRate, 80, timeMs => {
+    const ringing = modes.reduce((sum, mode) => sum + mode.gain * sin(2 * PI * mode.frequencyHz * timeMs / 1000), 0)
+    return getNextRandom() * exp(-timeMs / 2) + ringing * exp(-timeMs / 8)
+  }), peakDb)
+}
+
+/** Generators of impulses with very different shapes. Each takes `sampleRate`, `peakDb`, `seed` and `size`, 1 to 25. */
+export const IMPULSE_GENERATORS = {
+  clap: ({ size, ...options }) => createImpulse({ ...options, decayMs: size }),
+  knock: ({ size, ...options }) => createDampedSine({ ...options, frequencyHz: 100 + 200 * size }),
+  burst: ({ size, ...options }) => normalizePeak(createNoise({ ...options, durationMs: size }), options.peakDb),
+  spike: ({ peakDb }) => normalizePeak(Float32Array.of(1), peakDb)
+}
+
 /**
  * A gunshot in a room: an impulse, then a duller tail that starts `tailDb` below it and falls 60 dB in `rt60Ms`.
  * A `peakDb` above 0 overloads the microphone once `mixSignal` clips it.

@@ -1,58 +1,110 @@
+import { greatest, least, max, min, range } from 'd3-array'
+
 import { LIMITS } from '@beepmark/protocol'
 
-import { createShotDetector } from './shotDetector.js'
+import { selectDistinctSounds } from './shotClassifier.js'
+import { compareSounds, getStrengthDb } from './soundFeatures.js'
 import { getThresholdDb } from './thresholds.js'
 
-export const CALIBRATION_SHOT_COUNT = 3
+export const CALIBRATION_RUN_COUNT = 3
+/** The duration of a calibration run from its beep. It includes a slow shot and the rack after it. */
+export const CALIBRATION_RUN_MS = 5000
 
-// Below every sensitivity's threshold, so that a click too faint to be timed is still noticed.
-const LISTENING_THRESHOLD_DB = -50
-// The least distance of a proposed threshold from the weakest shot and from the loudest other impulse.
+const MIN_SHOT_COUNT = 2
+const MAX_PROFILE_SHOT_COUNT = 8
+const MAX_PROFILE_OTHER_COUNT = 24
+
+// A live sound this much weaker than the strongest of all runs has another source.
+const MAX_LIVE_SPREAD_DB = 12
+// A sound this soon before a stronger one is its take-up.
+const TAKE_UP_MS = 100
+// Limits of `compareSounds().distance`: for a sound to recur, and for a run's closest sound to be the same click.
+const MAX_RECURRING_DISTANCE = 1
+const MAX_CLICK_DISTANCE = 3
+// A sound whose distance to the shots exceeds their own by less than this may be an extra shot.
+const EXTRA_SHOT_MARGIN = 1
+
+// The least distance of a proposed threshold from the weakest shot and from a quieter source.
 const MIN_MARGIN_DB = 2
-// Room for later shots to be quieter, where the surroundings allow it.
-const PREFERRED_MARGIN_DB = 10
-// In live fire, an impulse this far below the loudest is a neighbor's shot or handling noise. Clicks vary more.
-const MAX_SHOT_SPREAD_DB = { live: 10, dry: Infinity }
+const MIN_SEPARATION_DB = 12
+// Headroom for shots from other positions.
+const PREFERRED_MARGIN_DB = 20
 
-function findSensitivity (weakestShotDb, loudestOtherDb) {
-  const idealThresholdDb = Math.max(weakestShotDb - PREFERRED_MARGIN_DB, (weakestShotDb + loudestOtherDb) / 2)
-  const getDistanceDb = sensitivity => Math.abs(getThresholdDb(sensitivity) - idealThresholdDb)
-  let bestSensitivity = null
-  for (let sensitivity = LIMITS.minSensitivity; sensitivity <= LIMITS.maxSensitivity; sensitivity++) {
-    const thresholdDb = getThresholdDb(sensitivity)
-    if (Math.min(weakestShotDb - thresholdDb, thresholdDb - loudestOtherDb) < MIN_MARGIN_DB) continue
-    if (bestSensitivity === null || getDistanceDb(sensitivity) < getDistanceDb(bestSensitivity))
-      bestSensitivity = sensitivity
-  }
-  return bestSensitivity
+const getDistance = (sound, reference) => compareSounds(sound, reference).distance
+
+/** Returns whether two dry sounds can be takes of the same click. */
+export const isSameSource = (sound, reference) => getDistance(sound, reference) < MAX_CLICK_DISTANCE
+
+function findLiveShots (runs) {
+  const strongestSounds = runs.map(sounds => greatest(sounds, getStrengthDb))
+  const minStrengthDb = max(strongestSounds, getStrengthDb) - MAX_LIVE_SPREAD_DB
+  return strongestSounds.filter(sound => getStrengthDb(sound) >= minStrengthDb)
+}
+
+// The rack recurs too and is louder, but the shooter answers the beep with the click, so that recurs first.
+function findDryShots (runs) {
+  const isTakeUp = (sound, index, sounds) => sounds.slice(index + 1).some(next =>
+    next.timeMs - sound.timeMs <= TAKE_UP_MS && getStrengthDb(next) > getStrengthDb(sound))
+  const mainRuns = runs.map(sounds => sounds.filter((...args) => !isTakeUp(...args)))
+  const candidates = mainRuns.flatMap(sounds => {
+    const otherSounds = mainRuns.filter(run => run !== sounds).flat()
+    const click = sounds.find(sound => otherSounds.some(other => getDistance(sound, other) < MAX_RECURRING_DISTANCE))
+    if (!click) return []
+    const matches = mainRuns.map(run => least(run, sound => getDistance(sound, click)))
+    return [matches.filter(sound => isSameSource(sound, click))]
+  })
+  return least(candidates, shots => min(shots, shot => shot.timeMs)) ?? []
+}
+
+function findOtherSounds (runs, shots) {
+  const getShotDistance = sound => min(shots, shot => shot === sound ? undefined : getDistance(sound, shot))
+  const minDistance = max(shots, getShotDistance) + EXTRA_SHOT_MARGIN
+  return runs
+    .flatMap(sounds => selectDistinctSounds(sounds.filter(sound => !shots.includes(sound)), 'live'))
+    .filter(sound => getShotDistance(sound) > minDistance)
+}
+
+/** Returns the sensitivity that leaves the shots their headroom and, in live fire, rejects a far quieter source. */
+function findSensitivity (shots, neighborSounds) {
+  const shotDb = min(shots, shot => shot.peakDb)
+  const otherDb = max(neighborSounds, sound => sound.peakDb) ?? -Infinity
+  const midpointDb = shotDb - otherDb >= MIN_SEPARATION_DB ? (shotDb + otherDb) / 2 : -Infinity
+  const targetDb = Math.max(shotDb - PREFERRED_MARGIN_DB, midpointDb)
+  const sensitivities = range(LIMITS.minSensitivity, LIMITS.maxSensitivity + 1)
+    .filter(sensitivity => getThresholdDb(sensitivity) <= shotDb - MIN_MARGIN_DB)
+  return least(sensitivities, sensitivity => Math.abs(getThresholdDb(sensitivity) - targetDb)) ?? null
 }
 
 /**
- * Listens to three shots and proposes the sensitivity that separates them from the surroundings.
- * The loudest impulses are taken to be the shots, so `shotCount` falls when a much louder one arrives.
- *
- * `getResult()` may be called at any time and returns `{ shotCount, sensitivity, reason }`:
- * `sensitivity` is 1 to 10 with `reason` null, or null with `reason` 'tooFewShots' or 'noSeparation'.
+ * Returns `profile`, which may be null, with the sounds that the shooter counted or removed. The result keeps the
+ * newest examples of each kind, and is null while it has no shot.
  */
-export function createCalibration ({ sampleRate, mode }) {
-  const detector = createShotDetector({ sampleRate, mode, thresholdDb: LISTENING_THRESHOLD_DB })
-  detector.setStart({ countFromIndex: 0 })
-  let loudestPeaksDb = []
+export function updateProfile (profile, { countedSounds = [], removedSounds = [] }) {
+  const getKey = ({ peakDb, features }) => [peakDb, features.energyDb, ...features.bandsDb].join()
+  const newKeys = new Set([...countedSounds, ...removedSounds].map(getKey))
+  const appendSounds = (examples = [], sounds) => [
+    ...examples.filter(example => !newKeys.has(getKey(example))),
+    ...sounds.map(({ peakDb, features }) => ({ peakDb, features }))
+  ]
+  const shots = appendSounds(profile?.shots, countedSounds).slice(-MAX_PROFILE_SHOT_COUNT)
+  const otherSounds = appendSounds(profile?.otherSounds, removedSounds).slice(-MAX_PROFILE_OTHER_COUNT)
+  return shots.length > 0 ? { shots, otherSounds } : null
+}
 
-  function processSamples (samples) {
-    const peaksDb = detector.processSamples(samples).filter(impulse => impulse.isShot).map(impulse => impulse.peakDb)
-    loudestPeaksDb = [...loudestPeaksDb, ...peaksDb].sort((a, b) => b - a).slice(0, CALIBRATION_SHOT_COUNT + 1)
-  }
-
-  function getResult () {
-    const shotPeaksDb = loudestPeaksDb
-      .slice(0, CALIBRATION_SHOT_COUNT)
-      .filter(peakDb => loudestPeaksDb[0] - peakDb <= MAX_SHOT_SPREAD_DB[mode])
-    const shotCount = shotPeaksDb.length
-    if (shotCount < CALIBRATION_SHOT_COUNT) return { shotCount, sensitivity: null, reason: 'tooFewShots' }
-    const sensitivity = findSensitivity(shotPeaksDb.at(-1), loudestPeaksDb[CALIBRATION_SHOT_COUNT] ?? -Infinity)
-    return { shotCount, sensitivity, reason: sensitivity === null ? 'noSeparation' : null }
-  }
-
-  return { processSamples, getResult }
+/**
+ * Takes the results of calibration runs, each with one shot, and returns `{ sensitivity, profile, reason }`. `reason`
+ * is null, or else 'tooFewShots', 'inconsistent' or 'tooQuiet' with the other two null.
+ */
+export function buildCalibration ({ mode, runs: results }) {
+  const createFailure = reason => ({ sensitivity: null, profile: null, reason })
+  const runs = results.map(result => result.sounds).filter(sounds => sounds.length > 0)
+  if (runs.length < MIN_SHOT_COUNT) return createFailure('tooFewShots')
+  const shots = mode === 'live' ? findLiveShots(runs) : findDryShots(runs)
+  if (shots.length < MIN_SHOT_COUNT) return createFailure('inconsistent')
+  const otherSounds = findOtherSounds(runs, shots)
+  const sensitivity = findSensitivity(shots, mode === 'live' ? otherSounds : [])
+  if (sensitivity === null) return createFailure('tooQuiet')
+  // The profile keeps the last examples, and the strongest are the most useful.
+  const removedSounds = otherSounds.sort((a, b) => getStrengthDb(a) - getStrengthDb(b))
+  return { sensitivity, profile: updateProfile(null, { countedSounds: shots, removedSounds }), reason: null }
 }

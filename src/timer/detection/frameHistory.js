@@ -47,6 +47,11 @@ export function createFrameHistory ({ sampleRate }) {
     )
   }
 
+  function getUnclippedShare (startFrame, endFrame) {
+    const unclippedCount = unclippedTotals[endFrame & slotMask] - unclippedTotals[startFrame & slotMask]
+    return unclippedCount / ((endFrame - Math.max(0, startFrame)) * frameLength) || 1
+  }
+
   function getPeak (startFrame, endFrame) {
     let peak = 0
     for (let frame = startFrame; frame < endFrame; frame++) {
@@ -80,6 +85,7 @@ export function createFrameHistory ({ sampleRate }) {
     getFrameCount,
     getPeakPower,
     getSlopePower,
+    getUnclippedShare,
     getPeak,
     getTonePower,
     getSamples

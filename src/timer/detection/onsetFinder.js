@@ -31,6 +31,14 @@ export function getPeakRise ({ getPeakPower }, frame) {
   return getPeakPower(frame, frame + 1) / getPeakPower(frame - BACKGROUND_MS, frame) / PEAK_RISE_DIVISOR
 }
 
+/** Returns the highest slope power of any ATTACK_MS block in a range of frames. */
+export function getMaxAttackPower ({ getSlopePower }, startFrame, endFrame) {
+  let maxPower = 0
+  for (let frame = startFrame; frame + ATTACK_MS <= endFrame; frame += ATTACK_MS)
+    maxPower = Math.max(maxPower, getSlopePower(frame, frame + ATTACK_MS))
+  return maxPower
+}
+
 export function getRise (history, frame) {
   const slopeRise = getSlopeRise(history, frame)
   const peakRise = getPeakRise(history, frame)

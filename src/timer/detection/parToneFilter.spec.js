@@ -1,5 +1,5 @@
-import { detectImpulses } from '../../../test/signals/detectImpulses.js'
-import { createImpulse, createTone, getSampleCount } from '../../../test/signals/index.js'
+import { createImpulse, createTone } from '../../../test/signals/index.js'
+import { timeSounds } from '../../../test/signals/timeSounds.js'
 import { PAR_TONE, START_TONE } from '../tones.js'
 
 const PAR_MS = 400
@@ -8,9 +8,8 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
   const createParTone = (peakDb, fadeMs) => createTone({ ...PAR_TONE, sampleRate, peakDb, fadeMs })
   const createClick = peakDb => createImpulse({ sampleRate, peakDb })
 
-  function getShotTimes (sounds, { sensitivity = 10, beepIndex = 0 } = {}) {
-    const start = { beepIndex, countFromIndex: getSampleCount(350, sampleRate), parMs: PAR_MS }
-    return detectImpulses(sounds, { sampleRate, mode: 'dry', sensitivity, start }).shotTimesMs
+  function getShotTimes (sounds, options) {
+    return timeSounds(sounds, { sampleRate, mode: 'dry', parMs: PAR_MS, ...options }).shotTimesMs
   }
 
   test.each([
@@ -58,7 +57,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
         [850, createTone({ ...START_TONE, sampleRate, peakDb })],
         [850 + PAR_MS, createParTone(peakDb)]
       ]
-      expect(getShotTimes(sounds, { beepIndex: null })).toEqual([])
+      expect(getShotTimes(sounds, { isBeepMissing: true })).toEqual([])
     }
   )
 
@@ -70,7 +69,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
           [toneMs, createParTone(-6)],
           [toneMs + 100, createClick(-30)]
         ],
-        { beepIndex: null }
+        { isBeepMissing: true }
       )
     ).toEqual([toneMs + 100])
   })

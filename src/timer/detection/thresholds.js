@@ -5,3 +5,6 @@ export const REFRACTORY_MS = Object.freeze({ live: 80, dry: 150 })
 export function getThresholdDb (sensitivity) {
   return -6 - (sensitivity - 1) * 4
 }
+
+/** An impulse up to this far below the threshold is a near miss. */
+export const NEAR_MISS_DB = 6

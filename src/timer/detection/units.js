@@ -17,3 +17,8 @@ export function convertPowerToDb (power) {
 export function convertDbToPower (db) {
   return 10 ** (db / 10)
 }
+
+export function roundToTenth (value) {
+  // Adding 0 turns -0, which JSON cannot hold, into 0.
+  return Math.round(value * 10) / 10 + 0
+}

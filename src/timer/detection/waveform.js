@@ -2,7 +2,6 @@
 
 const HIGH_PASS_HZ = 400
 const ANALYSIS_RATE_HZ = 16_000
-const TIMBRE_LAG_MS = 1
 // The range of voice pitch. A higher tone also repeats at some multiple of its period within it.
 const MIN_PERIOD_MS = 2.5
 const MAX_PERIOD_MS = 12.5
@@ -47,19 +46,4 @@ export function measurePeriodicity (samples, sampleRate) {
     periodicity = Math.max(periodicity, sumProducts(values, 0, lag, length) / Math.sqrt(energy * laggedEnergy))
   }
   return periodicity
-}
-
-/** Returns the spectral shape of `samples`, whatever their level, as a normalized autocorrelation. */
-export function measureTimbre (samples, sampleRate) {
-  const { values, valuesPerMs } = decimateSamples(samples, sampleRate)
-  const mean = values.reduce((sum, value) => sum + value) / values.length
-  const centered = values.map(value => value - mean)
-  const sumAtLag = lag => sumProducts(centered, 0, lag, centered.length - lag)
-  const energy = sumAtLag(0) || 1
-  return Array.from({ length: Math.round(TIMBRE_LAG_MS * valuesPerMs) }, (_, index) => sumAtLag(index + 1) / energy)
-}
-
-/** Returns the RMS difference of two results of `measureTimbre`. */
-export function getTimbreDistance (first, second) {
-  return Math.hypot(...first.map((value, index) => value - second[index])) / Math.sqrt(first.length)
 }

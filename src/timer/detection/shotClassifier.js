@@ -1,0 +1,66 @@
+import { greatest } from 'd3-array'
+
+import { evaluateNetwork } from './network.js'
+import { getNeighborInputs, getProfileInputs, getStrongestInputs } from './shotInputs.js'
+import { getStrengthDb } from './soundFeatures.js'
+import { REFRACTORY_MS } from './thresholds.js'
+
+// Bounds the work per sound. Older sounds are scored again only when the run has a new strongest sound.
+const RESCORED_SOUND_COUNT = 40
+// In log-odds. Below it, a sound that is no shot is more likely a fluctuation of a tail or of noise than an impulse.
+const MIN_DISTINCT_IMPULSE_SCORE = -1
+
+/** Keeps one sound per refractory window: the first, unless `shouldReplace(kept, next)`. */
+function applyRefractoryWindow (sounds, mode, shouldReplace) {
+  const keptSounds = []
+  for (const sound of sounds) {
+    const lastSound = keptSounds.at(-1)
+    if (!lastSound || sound.timeMs - lastSound.timeMs >= REFRACTORY_MS[mode]) keptSounds.push(sound)
+    else if (shouldReplace(lastSound, sound)) keptSounds[keptSounds.length - 1] = sound
+  }
+  return keptSounds
+}
+
+const isWeaker = (first, second) => getStrengthDb(first) < getStrengthDb(second)
+
+/** Returns the strongest impulse of each refractory window, without those that are a part of one of `shots`. */
+export function selectDistinctSounds (sounds, mode, shots = []) {
+  const isDistinct = sound =>
+    sound.features.impulseScore >= MIN_DISTINCT_IMPULSE_SCORE &&
+    !shots.some(shot => Math.abs(sound.timeMs - shot.timeMs) < REFRACTORY_MS[mode])
+  return applyRefractoryWindow(sounds.filter(isDistinct), mode, isWeaker)
+}
+
+/**
+ * Returns a function that takes a run's sounds above the threshold, in time order, and returns those that are the
+ * shooter's shots. Call it after each new sound. `profile` may be null.
+ */
+export function createShotClassifier ({ mode, profile, network }) {
+  const states = new WeakMap()
+  let strongestSound = null
+
+  function updateScore (sound, neighborInputs) {
+    if (!states.has(sound)) states.set(sound, { profileInputs: getProfileInputs(sound, profile) })
+    const state = states.get(sound)
+    if (state.strongestSound !== strongestSound) {
+      state.strongestSound = strongestSound
+      state.inputs = state.profileInputs.concat(getStrongestInputs(sound, strongestSound))
+    }
+    state.score = evaluateNetwork(network, state.inputs.concat(neighborInputs))
+  }
+
+  const getScore = sound => states.get(sound).score
+
+  return function selectShots (sounds) {
+    if (sounds.length === 0) return []
+    const previousStrongestSound = strongestSound
+    strongestSound = greatest(sounds, getStrengthDb)
+    const rescoredSounds = strongestSound === previousStrongestSound ? sounds.slice(-RESCORED_SOUND_COUNT) : sounds
+    getNeighborInputs(rescoredSounds, strongestSound).forEach((inputs, index) => updateScore(rescoredSounds[index], inputs))
+    return applyRefractoryWindow(
+      sounds.filter(sound => getScore(sound) > 0),
+      mode,
+      (shot, sound) => isWeaker(shot, sound) && getScore(sound) > getScore(shot)
+    )
+  }
+}

@@ -1,0 +1,109 @@
+// A sound's features are levels and one magnitude spectrum of 20 ms, so no audio can be rebuilt from them.
+import { pairs } from 'd3-array'
+
+import { getBandsDb, getResonancesDb, measureSpectrum } from './spectrum.js'
+import { convertPowerToDb, roundToTenth } from './units.js'
+
+/** The audio after an onset that describes a sound. */
+export const SOUND_MS = 40
+
+// Later audio is mostly the room, which all of a firearm's sounds share.
+const SPECTRUM_MS = 20
+const ENVELOPE_WINDOWS_MS = pairs([0, 4, 10, 20, SOUND_MS])
+const ENERGY_BLOCK_MS = 5
+// Bounds the overload correction of `energyDb` at 20 dB.
+const MIN_UNCLIPPED_SHARE = 0.1
+const REFERENCE_SAMPLE_RATE = 48_000
+
+// Weights of `distance`: each is about the difference between two takes of one sound.
+const TAKE_STRENGTH_DB = 6
+const TAKE_BAND_DB = 3
+const TAKE_ENVELOPE_DB = 3
+const TAKE_CORRELATION = 0.12
+
+// A signal that exceeds full scale n times is unclipped for about 1/n of the time.
+function measureEnergy ({ getPeakPower, getUnclippedShare }, onsetFrame) {
+  let energy = 0
+  for (let frame = onsetFrame; frame < onsetFrame + SOUND_MS; frame += ENERGY_BLOCK_MS) {
+    const unclippedShare = Math.max(MIN_UNCLIPPED_SHARE, getUnclippedShare(frame, frame + ENERGY_BLOCK_MS))
+    energy += getPeakPower(frame, frame + ENERGY_BLOCK_MS) / unclippedShare ** 2
+  }
+  return energy * ENERGY_BLOCK_MS / SOUND_MS
+}
+
+/**
+ * Describes the sound at `onsetFrame`. `energyDb` follows its low frequencies and `slopeDb` its high ones; both keep
+ * growing when the microphone clips. A muzzle blast has no resonances, so only dry fire measures them.
+ */
+export function measureFeatures (history, onsetFrame, mode) {
+  const { sampleRate, getSlopePower, getTonePower } = history
+  const toDb = power => roundToTenth(convertPowerToDb(power))
+  const slopePower = getSlopePower(onsetFrame, onsetFrame + SOUND_MS)
+  const powers = measureSpectrum(history.getSamples(onsetFrame - 1, onsetFrame - 1 + SPECTRUM_MS), sampleRate)
+  return {
+    energyDb: toDb(measureEnergy(history, onsetFrame)),
+    slopeDb: toDb(slopePower * (sampleRate / REFERENCE_SAMPLE_RATE) ** 2),
+    clippedPercent: roundToTenth(100 - 100 * history.getUnclippedShare(onsetFrame, onsetFrame + SOUND_MS)),
+    isInParTone: [onsetFrame - 2, onsetFrame + SPECTRUM_MS].some(frame => getTonePower(frame, frame + 1) > slopePower),
+    envelopeDb: ENVELOPE_WINDOWS_MS.map(([start, end]) =>
+      toDb(getSlopePower(onsetFrame + start, onsetFrame + end) / slopePower)),
+    bandsDb: getBandsDb(powers),
+    resonancesDb: mode === 'dry' ? getResonancesDb(powers) : []
+  }
+}
+
+export function getStrengthDb ({ features }) {
+  return (features.energyDb + features.slopeDb) / 2
+}
+
+/** Returns how two curves differ apart from their mean levels: on average, and in the slope from first to last. */
+function compareShapes (firstDb, secondDb) {
+  const length = Math.min(firstDb.length, secondDb.length)
+  let offsetDb = 0
+  for (let index = 0; index < length; index++) offsetDb += (firstDb[index] - secondDb[index]) / length
+  let deviationDb = 0
+  let tiltDb = 0
+  for (let index = 0; index < length; index++) {
+    const differenceDb = (firstDb[index] - secondDb[index] - offsetDb) / length
+    deviationDb += differenceDb < 0 ? -differenceDb : differenceDb
+    tiltDb += differenceDb * (2 * index / (length - 1) - 1)
+  }
+  return { deviationDb, tiltDb }
+}
+
+function getCorrelation (first, second) {
+  let product = 0
+  let firstEnergy = 0
+  let secondEnergy = 0
+  for (let index = Math.min(first.length, second.length) - 1; index >= 0; index--) {
+    const firstValue = first[index]
+    const secondValue = second[index]
+    product += firstValue * secondValue
+    firstEnergy += firstValue * firstValue
+    secondEnergy += secondValue * secondValue
+  }
+  return product / (Math.sqrt(firstEnergy * secondEnergy) || 1)
+}
+
+/** Returns how `sound` differs from `reference`. `distance` combines the other values; a lower one is more alike. */
+export function compareSounds (sound, reference) {
+  const { features } = sound
+  const bands = compareShapes(features.bandsDb, reference.features.bandsDb)
+  const envelope = compareShapes(features.envelopeDb, reference.features.envelopeDb)
+  const correlation = getCorrelation(features.resonancesDb, reference.features.resonancesDb)
+  return {
+    peakDb: sound.peakDb - reference.peakDb,
+    energyDb: features.energyDb - reference.features.energyDb,
+    slopeDb: features.slopeDb - reference.features.slopeDb,
+    bandDeviationDb: bands.deviationDb,
+    bandTiltDb: bands.tiltDb,
+    envelopeDeviationDb: envelope.deviationDb,
+    envelopeTiltDb: envelope.tiltDb,
+    correlation,
+    distance:
+      Math.abs(getStrengthDb(sound) - getStrengthDb(reference)) / TAKE_STRENGTH_DB +
+      bands.deviationDb / TAKE_BAND_DB +
+      envelope.deviationDb / TAKE_ENVELOPE_DB -
+      correlation / TAKE_CORRELATION
+  }
+}
