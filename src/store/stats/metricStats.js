@@ -1,4 +1,4 @@
-import { bisectRight, cumsum, group } from 'd3-array'
+import { group, quantileSorted } from 'd3-array'
 
 import { createComparisonOrder } from '../db/derivedDataSql.js'
 import { COMPARISON_TOTALS, COMPLETE_RUNS, METRICS, SESSION_TOTALS, createStatsFilter } from './metrics.js'
@@ -40,26 +40,19 @@ async function getSessionAverages (database, { filter, metric }) {
 async function getConsistency (database, { filter, metric }, comparison) {
   const { isTime, runValue } = METRICS[metric]
   const { condition, parameters } = createStatsFilter(filter)
-  const bins = await database.query(`
-    SELECT CAST(${runValue} ${isTime ? '/ 10.0' : '* 100'} + 0.5 AS INTEGER) AS hundredths, COUNT(*) AS runCount
-    FROM ${COMPLETE_RUNS} WHERE ${condition} AND ${runValue} IS NOT NULL
-      ${comparison ? 'AND comparedShotCount = ? AND comparedDistance = ?' : ''}
-    GROUP BY hundredths ORDER BY hundredths`,
+  const comparisonCondition = comparison ? 'AND comparedShotCount = ? AND comparedDistance = ?' : ''
+  // One text value crosses the native bridge much faster than one row per run.
+  const [{ valueList }] = await database.query(`
+    SELECT GROUP_CONCAT(CAST(${runValue} ${isTime ? '/ 10.0' : '* 100'} + 0.5 AS INTEGER)) AS valueList
+    FROM ${COMPLETE_RUNS} WHERE ${condition} ${comparisonCondition}`,
   comparison ? [...parameters, comparison.shotCount, comparison.distance] : parameters)
-  if (bins.length === 0) return null
+  if (valueList === null) return null
 
-  const cumulativeCounts = cumsum(bins, bin => bin.runCount)
-  const runCount = cumulativeCounts[bins.length - 1]
-  const getSortedValue = index => bins[bisectRight(cumulativeCounts, index)].hundredths
-
-  function getQuantile (probability) {
-    const position = (runCount - 1) * probability
-    const [lowerValue, upperValue] = [Math.floor(position), Math.ceil(position)].map(getSortedValue)
-    const hundredths = Math.round(lowerValue + (upperValue - lowerValue) * (position % 1))
-    return isTime ? hundredths * 10 : hundredths / 100
-  }
-
-  const [lowerQuartile, median, upperQuartile] = [0.25, 0.5, 0.75].map(getQuantile)
+  const sortedHundredths = new Int32Array(JSON.parse(`[${valueList}]`)).sort()
+  const runCount = sortedHundredths.length
+  const [lowerQuartile, median, upperQuartile] = [0.25, 0.5, 0.75]
+    .map(probability => Math.round(quantileSorted(sortedHundredths, probability)))
+    .map(hundredths => isTime ? hundredths * 10 : hundredths / 100)
   return { runCount, median, lowerQuartile, upperQuartile, spread: upperQuartile - lowerQuartile }
 }
 

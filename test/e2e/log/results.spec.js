@@ -41,7 +41,7 @@ test('a make-up shot is marked, a stray sound removed and an ignored sound count
   await checkLayout(page, 'run-breakdown')
 })
 
-test('Run Detail counts an aborted run, rejects a duplicate time and ignores a second tap', async ({ device, page }) => {
+test('Run Detail counts an aborted run, and rejects a duplicate time or tap', async ({ device, page }) => {
   await openSession(device, { runs: [{ timesMs: [2376, 2634, 2896], status: 'aborted' }] })
   await pressButton(page, /^Run 1/)
   await expect(getShotRows(page)).toHaveText([/2\.38/, /2\.63 s0\.25/, /2\.90 s0\.27/])
@@ -118,7 +118,8 @@ test.describe('in Berlin', () => {
   test.use({ deviceOptions: { timezoneId: 'Europe/Berlin' } })
 
   test('a session from Los Angeles keeps its day and time', async ({ device, page }) => {
-    await device.insertRecords(buildSessions([{ date: '2026-03-03T03:30:00.000Z', utcOffsetMinutes: -480, runs: [[1200]] }]))
+    const session = { date: '2026-03-03T03:30:00.000Z', utcOffsetMinutes: -480, runs: [[1200]] }
+    await device.insertRecords(buildSessions([session]))
     await pressButton(page, 'History')
     await pressButton(page, /Bill Drill.*Mar 2, 2026/)
     await expect(getVisibleText(page, 'Mar 2, 2026, 7:30 PM')).toBeVisible()
