@@ -30,6 +30,12 @@ test.each([
     [9500, 8500].map(totalMs => describeTypedRun({ totalMs })),
     ['Best total 8.50', 'Runs 2', 'Avg total 9.00'],
     [9500, 8500]
+  ],
+  [
+    'one total and a miss',
+    [describeTypedRun({ totalMs: 9500, score: { powerFactor: 'minor', alpha: 11, miss: 1 } })],
+    ['Avg total 9.50', 'Runs 1'],
+    [9500]
   ]
 ])(
   'the card of runs with %s shows the figures that exist',

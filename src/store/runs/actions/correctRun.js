@@ -63,8 +63,9 @@ export const countAbortedRun = runId => updateRun(runId, run => applyShots({ ...
 export const setShotLabel = (runId, shotId, label) =>
   updateRun(runId, run => ({ shotLabels: { ...run.shotLabels, [shotId]: label } }))
 
-/** A null `score` removes the run's hits and its reported points. */
-export const setRunScore = (runId, score) => updateRun(runId, () => ({ score, reportedPoints: null }))
+/** A null `score` removes the run's hits or, if it has none, its reported points. */
+export const setRunScore = (runId, score) =>
+  updateRun(runId, run => score || run.score ? { score } : { reportedPoints: null })
 
 /**
  * Records that the shooter made `madeCount` of the par-only repetitions among `runIds`; null withdraws the answer.
