@@ -1,6 +1,6 @@
 const SECONDS_PATTERN = /^(\d*)(?:[.,](\d*))?\s*(?:s|secs?|seconds?)?$/i
 
-/** Rounds to the hundredths that a shot timer reports. Comparisons that the shooter can see use this value. */
+/** Rounds to the hundredths that a shot timer reports. Comparisons of displayed times use this value. */
 export function toCentiseconds (timeMs) {
   return Math.round(timeMs / 10)
 }

@@ -157,7 +157,7 @@ describe('saving and deleting a run', () => {
     expect(restoredRun.updatedAt > tombstone.updatedAt).toBe(true)
   })
 
-  it('invents no first shot for a typed total', async () => {
+  it('leaves firstShotMs null for a typed total', async () => {
     const { dispatch, session } = await createStoreWithRun()
     expect(await dispatch(saveManualRun({ session, times: { firstShotMs: null, totalMs: 6500 } }))).toMatchObject({
       source: 'manual',

@@ -80,7 +80,7 @@ test('a corrected run appears on a second device', async ({ device, page, openDe
   await expect(getShotRows(secondPage)).toHaveText(expectedRows)
 })
 
-test("picking the shooter's own drill after Next drill fills the set-up and keeps the location and mode", async ({ device, page }) => {
+test("Next drill keeps the location and mode, and takes an own drill's set-up", async ({ device, page }) => {
   await device.insertRecords({
     sessions: [buildSession({ mode: 'dry', location: 'Garage', date: '2026-01-01T10:00:00.000Z' })]
   })
@@ -89,7 +89,9 @@ test("picking the shooter's own drill after Next drill fills the set-up and keep
   await pressButton(page, 'Browse drills')
   await pressButton(page, 'New drill')
   await fillField(page, 'Name', 'Three-Reload-Three')
-  await getTile(page, 'First shot after a reload').getByRole('checkbox', { name: '4' }).click()
+  await pressButton(page, /^First shot after a reload/)
+  await page.getByRole('checkbox', { name: '4' }).click()
+  await pressButton(page, 'Done')
   await pressButton(page, 'Increase Repetitions')
   await pressButton(page, 'Save')
   await pressButton(page, /^Three-Reload-Three/)

@@ -31,7 +31,7 @@ async function inspectDownloadedImage (page, startDownload) {
 
 const EXPECTED_IMAGE = { format: 'PNG', width: 1080, height: 1920, cornerColors: [BLACK, ACCENT] }
 
-test('acceptance 11: Share on a synced session previews the drill, firearm and best time, and opens the share sheet', async ({ page, device }) => {
+test('acceptance 11: Share previews the card and opens the share sheet', async ({ page, device }) => {
   const firearm = buildFirearm()
   const privateFields = { location: 'Secret range', notes: 'Secret note' }
   await insertSessions(
@@ -67,7 +67,7 @@ test('acceptance 11: Share on a synced session previews the drill, firearm and b
   )
 })
 
-test('Save to photos explains a denial, then saves a full-size card offline, with markup in a name as text', async ({ openDevice }) => {
+test('Save to photos reports a denial, then saves offline with markup escaped', async ({ openDevice }) => {
   const device = await openDevice({
     deviceScaleFactor: 2.625,
     conditions: { isPhotoAccessDenied: true, isAirplaneMode: true }

@@ -15,7 +15,7 @@ import { insertSessions, tapChartPoint } from '../support/statsPage.js'
 const expectTile = (page, label, value) => expect(getTile(page, label)).toHaveText(`${label}${value}`)
 const expectOpenSession = (page, location) => expect(page.getByText(location)).toBeVisible()
 
-test('acceptance 10: averages of 1.5 s and 1.3 s give a best at or below 1.3 s and a falling line with 2 points', async ({ page, device }) => {
+test('acceptance 10: averages of 1.5 s and 1.3 s give a best and a falling line', async ({ page, device }) => {
   await insertSessions(device, [{ ageInDays: 2, runs: [[1400, 1700], [1600, 1800]] }])
   await pressButton(page, 'Stats')
   await expect(page.getByText('Not enough data yet')).toBeVisible()
@@ -63,7 +63,7 @@ test('Home, Session Detail, the card, History and Stats report the same figures'
   await expectTile(page, 'Runs', '4')
 })
 
-test('a tap beside a chart point opens its session on a scrolled screen, and a tap on several asks which', async ({ page, device }) => {
+test('a tap near one chart point opens its session, and near several a dialog', async ({ page, device }) => {
   await page.setViewportSize(VIEWPORTS.small)
   const sessions = Array.from({ length: 20 }, (_, index) =>
     ({ ageInDays: 20 - index, drillType: `Stage ${index}`, location: `Bay ${index}`, runs: [[1500 - 10 * index]] }))
@@ -80,7 +80,7 @@ test('a tap beside a chart point opens its session on a scrolled screen, and a t
   await expectOpenSession(page, 'Bay 9')
 })
 
-test('Stats opens on the latest mode and filters by mode, archived firearm, drill and date', async ({ page, device }) => {
+test('Stats opens on the latest mode and filters by mode, firearm, drill and date', async ({ page, device }) => {
   const firearm = buildFirearm({ archived: true })
   await insertSessions(device, [
     { ageInDays: 200, firearmId: firearm.id, runs: [[1100]] },
@@ -125,7 +125,7 @@ test('Stats opens on the latest mode and filters by mode, archived firearm, dril
   await expectTile(page, 'Runs', '3')
 })
 
-test('the chart and the consistency follow the chosen metric, and a personal best opens its session', async ({ page, device }) => {
+test('chart and consistency follow the metric, and a best opens its session', async ({ page, device }) => {
   const fourAces = { expectedShotCount: 4, reloadShots: [3], parMs: 3000, score: { powerFactor: 'minor', alpha: 4 } }
   await insertSessions(device, [
     { ageInDays: 2, runs: [{ ...fourAces, timesMs: [1000, 1200, 3000, 3200] }] },

@@ -13,12 +13,12 @@ const AXIS_CHARACTER_WIDTH = 11.3
 const MAX_CONNECTED_POINT_COUNT = 24
 const MAX_AVERAGE_POINT_COUNT = 16
 const MIN_POINTS_PER_AVERAGE = 5
-const FINGER_RADIUS = 24
+const HIT_RADIUS = 24
 const MAX_CANDIDATE_COUNT = 5
 
 /**
- * The trend line's `[start, end]` values. An outlier counts as the nearest ordinary value, so that one forgotten
- * timer cannot reverse the trend.
+ * The trend line's `[start, end]` values. An outlier counts as the nearest ordinary value, so that it
+ * cannot reverse the trend.
  */
 export function getTrend (values) {
   const [minValue, maxValue] = getInlierExtent(values)
@@ -66,14 +66,14 @@ export function createChartLayout ({ points, unitSize, width }) {
 }
 
 /**
- * The points that a tap at `position` may mean, newest first: the closest few under the finger, else the closest one.
+ * The points that a tap at `position` selects, newest first: the closest few within HIT_RADIUS, else the closest one.
  * A keyboard gives a null `position`, which selects the latest points.
  */
 export function findTappedPoints (points, position) {
   if (!position) return points.slice(-MAX_CANDIDATE_COUNT).reverse()
   const getDistance = point => Math.hypot(point.x - position.x, point.y - position.y)
   const coveredPoints = sort(
-    points.filter(point => getDistance(point) <= FINGER_RADIUS),
+    points.filter(point => getDistance(point) <= HIT_RADIUS),
     getDistance
   ).slice(0, MAX_CANDIDATE_COUNT)
   return coveredPoints.length > 0 ? sort(coveredPoints, point => -point.x) : [least(points, getDistance)]

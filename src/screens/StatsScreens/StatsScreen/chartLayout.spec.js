@@ -10,7 +10,7 @@ const LABEL_HEIGHT = 20
 const createLayout = timesMs =>
   createChartLayout({ points: timesMs.map((value, index) => ({ index, value })), unitSize: 1000, width: WIDTH })
 
-test('any times give at least two distinct axis labels that do not overlap, and everything stays inside the chart', () => {
+test('any times give at least two distinct, non-overlapping axis labels and coordinates within the chart', () => {
   const times = fc
     .tuple(fc.nat(LIMITS.maxRunMs / 2), fc.constantFrom(0, 3, 40, 700, LIMITS.maxRunMs / 2))
     .chain(([min, span]) =>
@@ -32,14 +32,14 @@ test('the line of 2,000 sessions follows a few averages', () => {
   expect([points.length, linePoints.length]).toEqual([2000, 16])
 })
 
-test('one forgotten timer is drawn off the scale and does not reverse the trend', () => {
+test('one outlier is drawn off the scale and does not reverse the trend', () => {
   const timesMs = [1600, 1560, 1520, 1480, 1440, 1400, 1360, 1320, 1280, 60_000, 1200]
   const [startMs, endMs] = getTrend(timesMs)
   expect(endMs).toBeLessThan(startMs)
   expect(createLayout(timesMs).points.filter(point => point.isOffScale)).toMatchObject([{ index: 9 }])
 })
 
-test('a tap selects the points under the finger, else the nearest, and a keyboard selects the latest', () => {
+test('a tap selects the points within HIT_RADIUS, else the nearest, and a keyboard selects the latest', () => {
   const { points } = createLayout(Array.from({ length: 20 }, () => 1500))
   const findIndexes = position => findTappedPoints(points, position).map(point => point.index)
   expect(findIndexes(points[10])).toEqual([11, 10, 9])

@@ -13,10 +13,7 @@ import { ChartDrawing } from './ChartDrawing.jsx'
 import { ChartLegend } from './ChartMarkers.jsx'
 import { SessionChoiceDialog } from './SessionChoiceDialog.jsx'
 
-/**
- * The whole chart is one tap target: a tap opens the nearest point's session, or asks which if the finger covers
- * several.
- */
+/** The whole chart is one tap target. A tap opens the session of findTappedPoints, or a dialog if it finds several. */
 export function TrendChart ({ metric, points }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
