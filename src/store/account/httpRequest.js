@@ -29,11 +29,19 @@ function parseJson (text, schema) {
   }
 }
 
+/** On Android, expo/fetch resolves with the partial body if the connection is lost during it. */
+async function readBytes (response) {
+  const bytes = new Uint8Array(await response.arrayBuffer())
+  const contentLength = Number(response.headers.get('Content-Length'))
+  if (bytes.length < contentLength) throw new Error(`The body ended after ${bytes.length} of ${contentLength} bytes`)
+  return bytes
+}
+
 async function fetchResponse (platform, url, init, isBinary) {
   try {
     const response = await platform.fetch(url, init)
     const { ok, status } = response
-    return { ok, status, body: ok && isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.text() }
+    return { ok, status, body: ok && isBinary ? await readBytes(response) : await response.text() }
   } catch (error) {
     throw createRequestError('network_failure', error.message)
   }

@@ -7,6 +7,7 @@ function createBufferedResponse (status, bytes) {
   return {
     ok: status < 300,
     status,
+    headers: new Headers({ 'Content-Length': bytes.length }),
     text: async () => bytes.toString(),
     arrayBuffer: async () => Uint8Array.from(bytes).buffer
   }

@@ -1,10 +1,13 @@
-import { DeviceEventEmitter } from 'react-native'
+import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { SharedObject } from './expoRuntime.js'
 
 let networkState
 
-/** `handleRequest({ url, method, headers, body })` returns `{ status, body }`, or throws to fail the connection. */
+/**
+ * `handleRequest({ url, method, headers, body })` returns `{ status, body }`, or throws to fail the connection. If the
+ * result has `deliveredByteCount`, the connection is lost after that many bytes of the body.
+ */
 export const httpServer = { handleRequest: jest.fn() }
 
 beforeEach(() => {
@@ -32,15 +35,18 @@ class NativeResponse extends SharedObject {
   }
 
   get _rawHeaders () {
-    return []
+    return [['content-length', String(new TextEncoder().encode(responseData.get(this).body).length)]]
   }
 
   async text () {
-    return responseData.get(this).body
+    return new TextDecoder().decode(await NativeResponse.prototype.arrayBuffer.call(this))
   }
 
+  // After an IOException, NativeResponse.kt still enters BODY_COMPLETED. ExpoFetchModule.swift rejects.
   async arrayBuffer () {
-    return new TextEncoder().encode(responseData.get(this).body).buffer
+    const { body, deliveredByteCount } = responseData.get(this)
+    if (deliveredByteCount !== undefined && Platform.OS === 'ios') throw new Error('The network connection was lost.')
+    return new TextEncoder().encode(body).slice(0, deliveredByteCount).buffer
   }
 }
 
