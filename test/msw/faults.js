@@ -2,10 +2,18 @@ import { HttpResponse } from 'msw'
 
 import { createErrorResponse } from './responses.js'
 
-// A fault is a function of `{ forwardRequest, timers }` that returns the response which the client receives.
+// A fault is a function of `{ forwardRequest, timers, body }` that returns the response which the client receives.
 
 export const delayResponse = delayMs => async ({ forwardRequest, timers }) => {
   const [response] = await Promise.all([forwardRequest(), new Promise(resolve => timers.setTimeout(resolve, delayMs))])
+  return response
+}
+
+/** Delays the response by the time that both bodies take, uncompressed. */
+export const limitBandwidth = kilobitsPerSecond => async ({ forwardRequest, timers, body = '' }) => {
+  const response = await forwardRequest()
+  const byteCount = Buffer.byteLength(body + await response.clone().text())
+  await new Promise(resolve => timers.setTimeout(resolve, 8 * byteCount / kilobitsPerSecond))
   return response
 }
 

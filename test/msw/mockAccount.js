@@ -12,7 +12,7 @@ function createErrorResult (entityId, code) {
 export function createMockAccount (email, clock) {
   const getServerTime = () => new Date(clock.getTime()).toISOString()
   // In order of changedAt.
-  const entriesById = new Map()
+  let entriesById = new Map()
   let lastChangedAtMs = 0
 
   const getRecord = id => entriesById.get(id)?.record
@@ -49,7 +49,7 @@ export function createMockAccount (email, clock) {
     const minUpdatedAt = stored ? new Date(Date.parse(stored.updatedAt) + 1).toISOString() : ''
     const updatedAt = [[item.updatedAt, getServerTime()].sort()[0], minUpdatedAt].sort()[1]
     if (item.op === 'upsert') {
-      if (stored && input.baseUpdatedAt !== undefined && input.baseUpdatedAt !== stored.updatedAt) return staleResult
+      if (stored && item.baseUpdatedAt !== undefined && item.baseUpdatedAt !== stored.updatedAt) return staleResult
       return applyUpsert(entity, { ...stored, ...item.payload, id, updatedAt, remoteKey: stored?.remoteKey })
     }
     if (!hasChildren(id)) return storeRecord(entity, { id, sessionId: stored?.sessionId, updatedAt, deleted: true })
@@ -79,6 +79,13 @@ export function createMockAccount (email, clock) {
     getRecord,
     storeRecord,
     readPage,
+    /** Returns the function that restores the current records. */
+    createBackup () {
+      const entries = [...entriesById]
+      return () => {
+        entriesById = new Map(entries)
+      }
+    },
     pushItems: inputs => ({ results: inputs.map(applyItem), serverTime: getServerTime() })
   }
 }

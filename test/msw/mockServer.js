@@ -34,7 +34,7 @@ export function createMockServer () {
     const forwardRequest = async () => await getResponse(handlers, request) ?? createErrorResponse('not_found')
     const fault = faults.find(candidate => candidate.route === route && candidate.remainingCount > 0)
     if (fault) fault.remainingCount--
-    const response = await (fault ? fault.applyFault({ forwardRequest, timers }) : forwardRequest())
+    const response = await (fault ? fault.applyFault({ forwardRequest, timers, body: init.body }) : forwardRequest())
     if (response.type === 'error') throw new Error('Network request failed')
     return response
   }

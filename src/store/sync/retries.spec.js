@@ -83,6 +83,21 @@ describe('failed attempts', () => {
     expect(await device.readTable('outbox')).toEqual([])
   })
 
+  it.each([
+    ['are dropped', dropRequest],
+    ['time out', delayResponse(20_000)],
+    ['get a 503', refuseRequest('unavailable')]
+  ])('sends an item within 60 s of the end of an outage in which requests %s', async (title, fault) => {
+    for (const outageMs of [180_000, 200_000, 220_000, 240_000, TWO_HOURS_MS]) {
+      server.addFault(PULL_ROUTE, fault)
+      await device.saveRecord('firearm', buildFirearm())
+      await server.clock.advanceTime(outageMs)
+      server.clearFaults()
+      await server.clock.advanceTime(60_000)
+      expect(await device.readTable('outbox')).toEqual([])
+    }
+  })
+
   it('ends a back-off that the device clock has stepped back from', async () => {
     server.addFault(PUSH_ROUTE, dropRequest, 1)
     await device.saveRecord('firearm', buildFirearm())

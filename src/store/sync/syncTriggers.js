@@ -29,6 +29,12 @@ export function startSyncTriggers ({ store, platform, databaseManager, worker })
     timer = { dueMs, id: timers.setTimeout(() => requestCycle(), delayMs) }
   }
 
+  /** SYNC_INTERVAL_MS counts from the start of a cycle, so that a request's timeout does not extend it. */
+  function handleCycleEnd ({ retryDelayMs, durationMs }) {
+    const intervalDelayMs = Math.max(SYNC_INTERVAL_MS - durationMs, WRITE_DELAY_MS)
+    if (appState.isActive()) scheduleCycle(Math.min(retryDelayMs, intervalDelayMs))
+  }
+
   function handleStateChange () {
     if (canSync === selectCanSync(store.getState())) return
     canSync = !canSync
@@ -48,7 +54,7 @@ export function startSyncTriggers ({ store, platform, databaseManager, worker })
     // A phone rarely restarts an app, so returning to it counts as a launch. Leaving it is the last chance to push.
     appState.subscribe(isActive => requestCycle(isActive ? RETRY_SCOPES.exhausted : RETRY_SCOPES.elapsed)),
     databaseManager.subscribe(({ hasLocalEdit }) => hasLocalEdit && scheduleCycle(WRITE_DELAY_MS)),
-    worker.subscribe(retryDelayMs => appState.isActive() && scheduleCycle(Math.min(retryDelayMs, SYNC_INTERVAL_MS)))
+    worker.subscribe(handleCycleEnd)
   ]
   requestCycle(RETRY_SCOPES.exhausted)
 

@@ -59,8 +59,10 @@ export function createSyncWorker ({ store, platform, client, database }) {
     isCycleQueued = false
     if (client.signal.aborted || !selectCanSync(store.getState())) return
     cycleController = new AbortController()
+    const startMs = platform.clock.getMonotonicTime()
     const retryDelayMs = await runCycle([client.signal, cycleController.signal])
-    listeners.forEach(listener => listener(retryDelayMs))
+    const durationMs = platform.clock.getMonotonicTime() - startMs
+    listeners.forEach(listener => listener({ retryDelayMs, durationMs }))
   }
 
   return {
@@ -76,7 +78,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
     },
     /** Ends the current cycle at no cost in attempts. */
     cancelCycle: () => cycleController?.abort(),
-    /** Calls `listener(retryDelayMs)` after each cycle. */
+    /** Calls `listener({ retryDelayMs, durationMs })` after each cycle. */
     subscribe (listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
