@@ -82,7 +82,7 @@ describe('sync faults against the real server', () => {
     assert.ok(stepCount >= 10, `The cycle had only ${stepCount} steps`)
   })
 
-  it('keeps the stored pages and the unsent runs when the disk fills up during a pull, and resumes once there is room', async () => {
+  it('keeps the stored pages and the unsent runs when the disk fills up during a pull, and resumes', async () => {
     const { apiClient, device, otherDevice } = await createAccount()
     await otherDevice.addSession({ runCount: 600 })
     await otherDevice.syncNow()
@@ -101,7 +101,7 @@ describe('sync faults against the real server', () => {
     await assertConverged(device, serverLog)
   })
 
-  it('reports a photo whose file is missing, syncs everything else, and recovers when that photo is deleted', async () => {
+  it('reports a photo whose file is missing, syncs everything else, and recovers when it is deleted', async () => {
     const { apiClient, device } = await createAccount()
     const { session } = await device.addSession()
     const [missingPhoto, photo] = [await addPhoto(device, session), await addPhoto(device, session)]

@@ -108,7 +108,6 @@ export function createLocalWriter (transaction, { clock, createId }, onWrite) {
     insertRecords,
     saveRecord,
     deleteRecords,
-    deleteRecord: (entity, record) => deleteRecords(entity, [record.id]),
     deleteRecordById,
     importRecords,
     updateRecordsIndirectly,

@@ -2,7 +2,8 @@ import { ENTITIES } from '@beepmark/protocol'
 import { group } from 'd3-array'
 
 import { findOutboxItems, incrementTimestamp, savePhotoFile } from '../db/index.js'
-import { rebaseItem } from './mergeFields.js'
+import { relabelRuns } from '../sessions/index.js'
+import { hasDrillConflict, rebaseItem } from './mergeFields.js'
 import { trackUnreadableRecords } from './serverRecords.js'
 import { storeTombstones } from './tombstones.js'
 
@@ -16,7 +17,7 @@ function getResolution ({ record, outboxId, status }, item) {
   if (isResultOfItem && status === 'applied') return 'adopt'
   const isItemNewer = item.updatedAt > record.updatedAt
   if (record.deleted && !isItemNewer) return 'adopt'
-  if (item.op === 'upsert') return isItemNewer && item.baseUpdatedAt === record.updatedAt ? 'ignore' : 'rebase'
+  if (item.op === 'upsert') return 'rebase'
 
   // A delete from a slow clock ties with an indirect write.
   if (item.updatedAt === record.updatedAt) return 'rebase'
@@ -36,11 +37,14 @@ async function rebaseItems (transaction, entity, changes, itemsById) {
   const adoptedChanges = []
   for (const item of await transaction.loadItems(entity, idsByOp.get('upsert') ?? [])) {
     const remote = remotesById.get(item.record.id)
-    const rebasedItem = remote.deleted
-      ? { ...item, baseUpdatedAt: remote.updatedAt, isComplete: true }
-      : rebaseItem(entity, item, remote)
+    if (remote.deleted) {
+      rebasedItems.push({ ...item, baseUpdatedAt: remote.updatedAt, isComplete: true })
+      continue
+    }
+    const rebasedItem = rebaseItem(entity, item, remote)
     if (rebasedItem) rebasedItems.push(rebasedItem)
     else adoptedChanges.push({ record: remote })
+    if (hasDrillConflict(item, remote)) await relabelRuns(transaction, rebasedItem?.record ?? remote)
   }
   transaction.writeUpserts(entity, rebasedItems)
   await adoptChanges(transaction, entity, adoptedChanges, itemsById)

@@ -1,46 +1,19 @@
 import { buildFirearm, buildRun } from '../../../test/fakes/index.js'
-import { PULL_ROUTE, PUSH_ROUTE, createMockServer, runBeforeResponse } from '../../../test/msw/index.js'
-import { createTestDevice, syncDevices } from '../../../test/sync/index.js'
+import { PUSH_ROUTE } from '../../../test/msw/index.js'
+import { ARRIVAL_ORDERS, createDevicePair } from '../../../test/sync/devicePair.js'
+import { DEFAULT_EMAIL, createTestDevice, syncDevices } from '../../../test/sync/index.js'
 import { deleteFirearm } from '../firearms/index.js'
 import { deleteRun, restoreRun, saveRun } from '../runs/index.js'
 import { deleteSession } from '../sessions/index.js'
 
 const ONE_DAY_MS = 24 * 3600_000
 
-let server, first, second
+let pair, server, first, second
 
 beforeEach(async () => {
-  server = createMockServer()
-  first = await createTestDevice(server)
-  second = await createTestDevice(server)
+  pair = await createDevicePair()
+  ;({ server, first, second } = pair)
 })
-
-async function syncBetweenPullAndPush (outerDevice, innerDevice) {
-  server.addFault(PULL_ROUTE, runBeforeResponse(innerDevice.syncNow), 1)
-  await outerDevice.syncNow()
-}
-
-const ARRIVAL_ORDERS = [
-  ['first syncs before second', () => syncDevices(first, second)],
-  ['second syncs before first', () => syncDevices(second, first)],
-  ['first syncs between second\'s pull and push', () => syncBetweenPullAndPush(second, first)],
-  ['second syncs between first\'s pull and push', () => syncBetweenPullAndPush(first, second)]
-]
-
-async function readConvergedLog () {
-  await syncDevices(first, second, first)
-  const log = await first.readLog()
-  expect(await second.readLog()).toEqual(log)
-  expect([...await first.readTable('outbox'), ...await second.readTable('outbox')]).toEqual([])
-  return log
-}
-
-async function shareSession (fields) {
-  const records = await first.addSession(fields)
-  await syncDevices(first, second)
-  await server.clock.advanceTime(1000)
-  return records
-}
 
 async function editNotes (device, session, notes) {
   await device.saveRecord('session', { id: session.id, notes })
@@ -49,29 +22,30 @@ async function editNotes (device, session, notes) {
 
 describe.each(ARRIVAL_ORDERS)('conflicts when %s', (title, deliverChanges) => {
   it('keeps the newer of two edits', async () => {
-    const { session } = await shareSession()
+    const { session } = await pair.shareSession()
     await editNotes(first, session, 'Older')
     await editNotes(second, session, 'Newer')
-    await deliverChanges()
-    expect((await readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
+    await deliverChanges(pair)
+    expect((await pair.readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
   })
 
   it('keeps a deleted session, with its notes, for the runs that the deleting device never saw', async () => {
-    const { session } = await shareSession({ notes: 'Grip' })
+    const { session } = await pair.shareSession({ notes: 'Grip' })
     const newRun = await second.saveRecord('run', buildRun({ sessionId: session.id }))
     await server.clock.advanceTime(1000)
     await first.dispatch(deleteSession(session.id))
-    await deliverChanges()
-    expect(await readConvergedLog()).toMatchObject({ session: [{ id: session.id, notes: 'Grip' }], run: [newRun] })
+    await deliverChanges(pair)
+    expect(await pair.readConvergedLog())
+      .toMatchObject({ session: [{ id: session.id, notes: 'Grip' }], run: [newRun] })
   })
 
   it('deletes a session whose run was edited before the delete', async () => {
-    const { session, runs } = await shareSession()
+    const { session, runs } = await pair.shareSession()
     await second.saveRecord('run', { id: runs[0].id, parMs: 2000 })
     await server.clock.advanceTime(1000)
     await first.dispatch(deleteSession(session.id))
-    await deliverChanges()
-    expect(await readConvergedLog()).toMatchObject({ session: [], run: [] })
+    await deliverChanges(pair)
+    expect(await pair.readConvergedLog()).toMatchObject({ session: [], run: [] })
   })
 
   it('archives a deleted firearm that the other device has used', async () => {
@@ -79,8 +53,8 @@ describe.each(ARRIVAL_ORDERS)('conflicts when %s', (title, deliverChanges) => {
     await syncDevices(first, second)
     await second.addSession({ firearmId: firearm.id })
     await first.dispatch(deleteFirearm(firearm.id))
-    await deliverChanges()
-    expect(await readConvergedLog()).toMatchObject({
+    await deliverChanges(pair)
+    expect(await pair.readConvergedLog()).toMatchObject({
       firearm: [{ name: firearm.name, archived: true }],
       session: [{ firearmId: firearm.id }]
     })
@@ -112,12 +86,38 @@ describe('tombstones', () => {
   })
 
   it('restores a run by Undo after its delete has synced', async () => {
-    const { runs } = await shareSession()
+    const { runs } = await pair.shareSession()
     const run = await first.dispatch(deleteRun(runs[0].id))
     await syncDevices(first, second)
     await server.clock.advanceTime(1000)
     await first.dispatch(restoreRun(run))
-    expect((await readConvergedLog()).run).toMatchObject([{ id: run.id, shots: run.shots }])
+    expect((await pair.readConvergedLog()).run).toMatchObject([{ id: run.id, shots: run.shots }])
+  })
+})
+
+describe('a server that was restored from a backup', () => {
+  it('regains the edits and deletes made since, also from a device that only pulled them', async () => {
+    const { session } = await pair.shareSession()
+    const { session: deletedSession } = await pair.shareSession()
+    const restoreBackup = server.getAccount(DEFAULT_EMAIL).createBackup()
+    await editNotes(second, session, 'Grip')
+    await second.dispatch(deleteSession(deletedSession.id))
+    const log = await pair.readConvergedLog()
+
+    restoreBackup()
+    server.rotateSyncEpoch()
+    const newDevice = await createTestDevice(server)
+    await syncDevices(first, newDevice)
+    expect(await newDevice.readLog()).toEqual(log)
+  })
+
+  it('gets the whole record after an edit of one that it lacks, even before the epoch is rotated', async () => {
+    const restoreBackup = server.getAccount(DEFAULT_EMAIL).createBackup()
+    const { session } = await pair.shareSession({ location: 'Bay 2' })
+    restoreBackup()
+    await editNotes(second, session, 'Grip')
+    await second.syncNow()
+    expect(server.getAccount(DEFAULT_EMAIL).getRecord(session.id)).toMatchObject({ location: 'Bay 2', notes: 'Grip' })
   })
 })
 
@@ -126,11 +126,11 @@ describe('clock skew', () => {
     'orders offline edits by server time when one clock is off by %d ms',
     async clockSkewMs => {
       first.clockSkewMs = clockSkewMs
-      const { session } = await shareSession()
+      const { session } = await pair.shareSession()
       for (const [olderDevice, newerDevice, notes] of [[first, second, 'Second'], [second, first, 'First']]) {
         await editNotes(olderDevice, session, 'Older')
         await editNotes(newerDevice, session, notes)
-        expect((await readConvergedLog()).session).toMatchObject([{ notes }])
+        expect((await pair.readConvergedLog()).session).toMatchObject([{ notes }])
       }
     }
   )

@@ -8,6 +8,8 @@ import { findChangedFields, getLaterTimestamp, incrementTimestamp, isEqualValue 
 // db/outbox.js describes knownValues, which is empty if the confirmed value is unknown.
 
 const RUN_TIME_FIELDS = ['shots', 'firstShotMs', 'totalMs', 'status']
+const DRILL_STRUCTURE_KEYS = ['expectedShotCount', 'reloadShots', 'transitionShots']
+const DRILL_SETUP_KEYS = [...DRILL_STRUCTURE_KEYS, 'shotMode', 'parMs', 'distance', 'distanceUnit']
 
 const isChangedRemotely = ({ knownValues, remote }) => knownValues.every(value => !isEqualValue(value, remote))
 
@@ -30,10 +32,6 @@ const indexShots = shots => Object.fromEntries(shots.map(shot => [shot.id, shot]
 
 function mergeShots (versions) {
   const [local, remote, ...knownValues] = [versions.local, versions.remote, ...versions.knownValues].map(indexShots)
-  const keepsConfirmedShots = shots => Object.keys(knownValues[0] ?? {}).every(id => id in shots)
-  // Typing a run's times again replaces every shot id, and a union of two such lists would double the run.
-  if (!keepsConfirmedShots(local) || !keepsConfirmedShots(remote)) return mergeWhole(versions)
-
   const shots = Object.values(mergeByKey({ ...versions, knownValues, local, remote }, mergeByKey))
   // Two devices that add the same missed shot give it different ids.
   const remoteTimes = getCountedShots({ shots })
@@ -53,6 +51,19 @@ function reconcileRun (run, { edits, local, remote }) {
   const { shots, firstShotMs, totalMs } = derivedRun
   if (shots.length <= LIMITS.shotsPerRun && (firstShotMs ?? 0) <= (totalMs ?? Infinity)) return derivedRun
   return { ...run, ...pickFields(local.updatedAt > remote.updatedAt ? local : remote, RUN_TIME_FIELDS) }
+}
+
+/** True if the session `item` and `remote` each have another new drill, and the two differ in their shots. */
+export function hasDrillConflict ({ record, edits }, remote) {
+  const knownValues = edits.drillType?.knownValues ?? []
+  return knownValues.length > 0 && ![...knownValues, record.drillType].includes(remote.drillType) &&
+    DRILL_STRUCTURE_KEYS.some(key => !isEqualValue(record.setup[key], remote.setup[key]))
+}
+
+/** Gives `session` the whole drill of the side whose drillType won, since a merge by key would mix two drills. */
+function reconcileDrill (session, { local, remote }) {
+  const { setup, course, drillSnapshot } = session.drillType === local.drillType ? local : remote
+  return { ...session, course, drillSnapshot, setup: { ...session.setup, ...pickFields(setup, DRILL_SETUP_KEYS) } }
 }
 
 /**
@@ -84,16 +95,19 @@ export function rebaseItem (entity, item, remote) {
     record[field] = mergeField({ knownValues, local: local[field], remote: remote[field], isLocalNewer })
   }
   if (entity === 'run') record = reconcileRun(record, { edits, local, remote })
+  if (hasDrillConflict(item, remote)) record = reconcileDrill(record, { local, remote })
 
   // An edit that gave the server's value is pushed too if it is newer, so that it wins against older edits and deletes.
   const changedFields = findChangedFields(entity, record, remote)
   if (changedFields.length === 0 && local.updatedAt <= remote.updatedAt) return null
   const newerFields = Object.keys(edits).filter(field => getEditTimestamp(field) > remote.updatedAt)
+  // While the server's version is the item's base, an unacknowledged push can still be applied.
+  const getSentValues = field => remote.updatedAt === item.baseUpdatedAt ? edits[field]?.knownValues.slice(1) ?? [] : []
   return {
     record: { ...record, updatedAt: getLaterTimestamp(local.updatedAt, incrementTimestamp(remote.updatedAt)) },
     baseUpdatedAt: remote.updatedAt,
     edits: Object.fromEntries([...changedFields, ...newerFields].map(field =>
-      [field, { editedAt: edits[field]?.editedAt ?? null, knownValues: [remote[field]] }])),
+      [field, { editedAt: edits[field]?.editedAt ?? null, knownValues: [remote[field], ...getSentValues(field)] }])),
     isComplete: false
   }
 }

@@ -5,9 +5,11 @@ import { createFakeClock, flushPromises } from '../../fakes/index.js'
 import { createTestDevice } from '../../sync/index.js'
 import {
   assertConverged,
-  assertLastWriteWins,
+  assertDeletesKept,
+  assertEditsKept,
   assertNothingLost,
   assertPhotosVisible,
+  assertRunsConsistent,
   readServerLog
 } from './invariants.js'
 import { createSimulatedNetwork } from './network.js'
@@ -16,7 +18,7 @@ import { createSimulatedUser } from './simulatedUser.js'
 
 const DEVICE_COUNT = 3
 const STEP_COUNT = 160
-const INITIAL_ACTIONS = ['addFirearm', 'addDrill', 'addSession', 'addRun', 'addFirearm']
+const INITIAL_ACTIONS = ['addFirearm', 'addDrill', 'addSession', 'addRun', 'addFirearm', 'importSheet']
 const CLOCK_SKEWS_MS = [0, 45_000, -45_000, 3600_000, -3600_000, 400 * 86_400_000, -400 * 86_400_000]
 const FAULT_WEIGHTS = { none: 44, loss: 3, captivePortal: 1, expiredToken: 2 }
 
@@ -100,13 +102,14 @@ async function runUntilIdle ({ clock, network, devices }) {
 
 /**
  * Plays the random history of `seed` on three devices and asserts the invariants. Even seeds have correct clocks, which
- * makes the winner of each conflict known; odd seeds have clock skew, and half of those also restore the server from a
+ * makes the winner of each conflict known; odd seeds have clock skew. A quarter of each restore the server from a
  * backup.
  */
 export async function runHistory (server, seed) {
   const history = await createHistory(server, seed)
   const { random, clock, network, devices, user } = history
   const hasClockSkew = seed % 2 === 1
+  const hasRestores = seed % 8 >= 6
   const stepWeights = {
     editLog: 30,
     advanceNetwork: 36,
@@ -116,11 +119,15 @@ export async function runHistory (server, seed) {
     toggleTimedRun: 3,
     restartApp: 5,
     stepClock: hasClockSkew ? 4 : 0,
-    backUpOrRestoreServer: seed % 4 === 3 ? 2 : 0
+    backUpOrRestoreServer: hasRestores ? 2 : 0
   }
 
   try {
     for (const actionName of INITIAL_ACTIONS) await user.performAction(devices[0], actionName)
+    // The last device imports the same sheet before its first pull.
+    devices.at(-1).platform.connectivity.setOnline(false)
+    await devices.at(-1).restartApp()
+    await user.performAction(devices.at(-1), 'importSheet')
     for (const device of devices) await network.completeOperation(device.syncNow())
 
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
@@ -132,12 +139,15 @@ export async function runHistory (server, seed) {
 
     const serverLog = await readServerLog(await server.createClient(history.email))
     assertNothingLost(serverLog, user.journal)
-    if (!hasClockSkew) assertLastWriteWins(serverLog, user.journal)
+    assertRunsConsistent(serverLog)
+    // After a restore no device knows which fields the server has lost, so the newer copy of a record wins.
+    if (!hasRestores) assertEditsKept(serverLog, user.journal, !hasClockSkew)
+    if (!hasClockSkew) assertDeletesKept(serverLog, user.journal)
     for (const device of devices) {
       await assertConverged(device, serverLog)
       await assertPhotosVisible(device, user, network)
     }
-    const writeCount = [...user.journal.values()].flatMap(entry => entry.writes).length
+    const writeCount = user.journal.length
     // A photo's remoteKey contains the user id, which the server draws at random.
     const photoIds = serverLog.photo.map(photo => photo.id)
     return { writeCount, requestCount: network.getRequestCount(), log: { ...serverLog, photo: photoIds } }

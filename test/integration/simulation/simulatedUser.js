@@ -1,35 +1,35 @@
-import { USER_ACTIONS } from './userActions.js'
+import { findWrites } from './journal.js'
+import { USER_ACTIONS, createSheet } from './userActions.js'
 
 const ACTION_WEIGHTS = Object.fromEntries(Object.entries(USER_ACTIONS).map(([name, [weight]]) => [name, weight]))
 
 /** Edits the log on any device, and keeps the journal that the invariants are checked against. */
 export function createSimulatedUser (random) {
-  // By record id: `{ entity, writes }`, where each write is the saved record, or null for a delete.
-  const journal = new Map()
+  // In order, each result of findWrites with its `device`, its `actionIndex` and `isIndirect`.
+  const journal = []
   const photoBytesById = new Map()
+  const shotTimesMs = new Set()
+  const sheet = createSheet({ random, shotTimesMs })
   // By device: what its open screens hold, which a pull may have deleted since.
   const screenStates = new Map()
-
-  function recordWrite ({ entity, entityId, op, payload }) {
-    if (!journal.has(entityId)) journal.set(entityId, { entity, writes: [] })
-    journal.get(entityId).writes.push(op === 'delete' ? null : JSON.parse(payload))
-  }
 
   async function performAction (device, actionName = random.pickKey(ACTION_WEIGHTS)) {
     if (!screenStates.has(device)) screenStates.set(device, {})
     const screenState = screenStates.get(device)
-    const pickRecord = async entity => random.pickItem(await device.getDatabase().findRecords(entity, '1 ORDER BY id'))
+    const log = await device.readLog()
+    const pickRecord = entity => random.pickItem(log[entity])
 
-    async function pickParent (entity) {
-      if (!screenState[entity] || random.getBoolean(0.7)) screenState[entity] = await pickRecord(entity)
+    function pickParent (entity) {
+      if (!screenState[entity] || random.getBoolean(0.7)) screenState[entity] = pickRecord(entity)
       return screenState[entity]
     }
 
-    const previousItemIds = new Set((await device.readTable('outbox')).map(item => item.id))
-    const [, runAction] = USER_ACTIONS[actionName]
-    await runAction({ device, random, pickRecord, pickParent, screenState, photoBytesById })
-    const items = await device.readTable('outbox')
-    items.filter(item => !previousItemIds.has(item.id)).forEach(recordWrite)
+    const [, runAction, indirectEntities = []] = USER_ACTIONS[actionName]
+    await runAction({ device, random, log, pickRecord, pickParent, screenState, photoBytesById, shotTimesMs, sheet })
+    const actionIndex = journal.length
+    for (const write of findWrites(log, await device.readLog())) {
+      journal.push({ ...write, device, actionIndex, isIndirect: indirectEntities.includes(write.entity) })
+    }
   }
 
   return { journal, photoBytesById, performAction }

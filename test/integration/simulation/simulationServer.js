@@ -2,11 +2,12 @@ import { connectDatabase } from '../../../server/src/index.js'
 import { TABLE_NAMES } from '../../../src/store/db/index.js'
 import { createTestDatabase, startTestServer } from '../../server/index.js'
 
-/** Shadows clock_timestamp() and now(), the server's sources of sync time, with functions that read a sequence. */
-async function installSimulatedClock (databaseUrl) {
+/** Loads `dumpSql`, and shadows clock_timestamp() and now(), the server's sources of sync time, with a sequence. */
+async function prepareDatabase (databaseUrl, dumpSql) {
   const database = connectDatabase(databaseUrl)
   const databaseName = new URL(databaseUrl).pathname.slice(1)
   await database.query(`
+    ${dumpSql}
     CREATE SEQUENCE simulated_time_ms;
     CREATE FUNCTION public.clock_timestamp() RETURNS timestamptz LANGUAGE sql
       AS $$ SELECT timestamptz 'epoch' + last_value * interval '1 millisecond' FROM simulated_time_ms $$;
@@ -19,9 +20,9 @@ async function installSimulatedClock (databaseUrl) {
 /**
  * The real server on a throwaway database whose clock the caller sets, so that a seed always gives the same history.
  */
-export async function startSimulationServer () {
+export async function startSimulationServer ({ dumpSql = '' } = {}) {
   const testDatabase = await createTestDatabase()
-  await installSimulatedClock(testDatabase.url)
+  await prepareDatabase(testDatabase.url, dumpSql)
   const server = await startTestServer({ databaseUrl: testDatabase.url, logging: { level: 'silent' } })
   const { query } = server.database
   const tableNames = Object.values(TABLE_NAMES)

@@ -1,0 +1,191 @@
+import { buildFirearm, buildRun, buildSession } from '../../../test/fakes/index.js'
+import { PUSH_ROUTE, dropResponse } from '../../../test/msw/index.js'
+import { ARRIVAL_ORDERS, createDevicePair } from '../../../test/sync/devicePair.js'
+import { syncDevices } from '../../../test/sync/index.js'
+import { getCountedShots } from '../../domain/shots.js'
+import { runTransaction } from '../db/index.js'
+import {
+  addShot, deleteRun, restoreRun, saveManualRun, setRunScore, setShotRemoved, updateManualTimes
+} from '../runs/index.js'
+import { deleteSession, updateSession } from '../sessions/index.js'
+
+const SCORE = { powerFactor: 'minor', alpha: 3 }
+
+let pair, server, first, second
+
+beforeEach(async () => {
+  pair = await createDevicePair()
+  ;({ server, first, second } = pair)
+})
+
+async function dispatchLater (device, action) {
+  await server.clock.advanceTime(1000)
+  return device.dispatch(action)
+}
+
+const saveRecord = (entity, fields) => runTransaction(transaction => transaction.saveRecord(entity, fields))
+const applyDrill = (session, drillType) => updateSession(session.id, { drillType }, { shouldApplyDrill: true })
+const getShotTimes = run => getCountedShots(run).map(shot => shot.timeMs)
+
+function buildSheet () {
+  const firearm = buildFirearm()
+  const sessions = [buildSession({ firearmId: firearm.id }), buildSession()]
+  return { firearm: [firearm], session: sessions, run: sessions.map(({ id }) => buildRun({ sessionId: id })) }
+}
+
+const importSheet = sheet => runTransaction(async transaction => {
+  for (const [entity, records] of Object.entries(sheet)) await transaction.importRecords(entity, records)
+})
+
+const undoImport = sheet =>
+  runTransaction(transaction => transaction.deleteRecordsIndirectly('run', sheet.run.map(run => run.id)))
+
+describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChanges) => {
+  async function readMergedLog () {
+    await deliverChanges(pair)
+    return pair.readConvergedLog()
+  }
+
+  it('keeps each field and setup key that one device changed, and the newer of a field that both changed', async () => {
+    const { session: { id } } = await pair.shareSession()
+    await dispatchLater(first, updateSession(id, { notes: 'Grip', location: 'Bay 1', setup: { parMs: 2500 } }))
+    await dispatchLater(second, updateSession(id, { location: 'Bay 2', setup: { shotMode: 'single' } }))
+    expect((await readMergedLog()).session)
+      .toMatchObject([{ notes: 'Grip', location: 'Bay 2', setup: { parMs: 2500, shotMode: 'single' } }])
+  })
+
+  it('merges shots and their labels by shot id, and recomputes the splits and times', async () => {
+    const { runs: [{ id, shots }] } = await pair.shareSession()
+    await dispatchLater(first, setRunScore(id, SCORE))
+    await dispatchLater(first, addShot(id, { timeMs: 2000 }))
+    await dispatchLater(first, saveRecord('run', { id, shotLabels: { [shots[1].id]: 'reload' } }))
+    await dispatchLater(second, setShotRemoved(id, shots[0].id, true))
+    await dispatchLater(second, saveRecord('run', { id, shotLabels: { [shots[2].id]: 'makeUp' } }))
+
+    const [run] = (await readMergedLog()).run
+    expect(run).toMatchObject({ score: SCORE, firstShotMs: 1450, totalMs: 2000 })
+    expect(run.shotLabels).toEqual({ [shots[1].id]: 'reload', [shots[2].id]: 'makeUp' })
+    expect(getCountedShots(run).map(shot => shot.splitMs)).toEqual([0, 250, 300])
+  })
+
+  it('lets a later relabel override no score, correction or delete', async () => {
+    const { session, runs } = await pair.shareSession({ runCount: 3 })
+    await dispatchLater(first, setRunScore(runs[0].id, SCORE))
+    await dispatchLater(first, saveRecord('run', { id: runs[0].id, expectedShotCount: 3 }))
+    await dispatchLater(first, setShotRemoved(runs[1].id, runs[1].shots[0].id, true))
+    await dispatchLater(first, deleteRun(runs[2].id))
+    await dispatchLater(second, applyDrill(session, 'Four Aces'))
+
+    await readMergedLog()
+    expect(await Promise.all(runs.map(run => second.getRecord('run', run.id)))).toMatchObject([
+      { reloadShots: [3], expectedShotCount: 3, score: SCORE },
+      { reloadShots: [3], expectedShotCount: 4, firstShotMs: 1450 },
+      null
+    ])
+  })
+
+  it('gives a session and its runs the whole of the newer of two drills', async () => {
+    const { session } = await pair.shareSession()
+    await dispatchLater(first, applyDrill(session, 'Four Aces'))
+    await dispatchLater(second, applyDrill(session, 'Blake Drill'))
+    const structure = { expectedShotCount: 6, reloadShots: [], transitionShots: [3, 5] }
+    expect(await readMergedLog())
+      .toMatchObject({ session: [{ drillType: 'Blake Drill', setup: structure }], run: [structure] })
+  })
+
+  it('lets an import before the first pull override no edit and revive nothing', async () => {
+    const sheet = buildSheet()
+    await first.dispatch(importSheet(sheet))
+    await first.syncNow()
+    await dispatchLater(first, setRunScore(sheet.run[0].id, SCORE))
+    await dispatchLater(first, updateSession(sheet.session[0].id, { notes: 'Grip' }))
+    await dispatchLater(first, deleteSession(sheet.session[1].id))
+    await dispatchLater(second, importSheet(sheet))
+    await dispatchLater(second, updateSession(sheet.session[0].id, { location: 'Bay 2' }))
+    expect(await readMergedLog())
+      .toMatchObject({ session: [{ notes: 'Grip', location: 'Bay 2' }], run: [{ score: SCORE }] })
+  })
+
+  it('keeps a run that one device scored before the other undid its import', async () => {
+    const sheet = buildSheet()
+    await first.dispatch(importSheet(sheet))
+    await syncDevices(first, second)
+    await dispatchLater(second, setRunScore(sheet.run[0].id, SCORE))
+    await dispatchLater(first, undoImport(sheet))
+    expect((await readMergedLog()).run).toMatchObject([{ score: SCORE }])
+  })
+})
+
+describe('times that both devices changed', () => {
+  it('counts a missed shot once if both added it', async () => {
+    const { runs: [{ id }] } = await pair.shareSession()
+    for (const device of [first, second]) await dispatchLater(device, addShot(id, { timeMs: 2000 }))
+    expect((await pair.readConvergedLog()).run.map(getShotTimes)).toEqual([[1200, 1450, 1700, 2000]])
+  })
+
+  it('takes both typed times from the newer edit if the merged first shot would follow the total', async () => {
+    const { session } = await first.addSession({ runCount: 0 })
+    const run = await first.dispatch(saveManualRun({ session, times: { firstShotMs: 1000, totalMs: 3000 } }))
+    await syncDevices(first, second)
+    await dispatchLater(first, updateManualTimes(run, { firstShotMs: 2500 }))
+    await dispatchLater(second, updateManualTimes(run, { totalMs: 2000 }))
+    expect((await pair.readConvergedLog()).run).toMatchObject([{ firstShotMs: 1000, totalMs: 2000 }])
+  })
+})
+
+describe('an outbox item', () => {
+  it('holds only the changed fields once the server has confirmed the record', async () => {
+    const { session } = await pair.shareSession()
+    await first.saveRecord('session', session)
+    expect(await first.readTable('outbox')).toEqual([])
+
+    await first.saveRecord('session', { ...session, notes: 'Grip' })
+    await first.saveRecord('session', { id: session.id, location: 'Bay 2' })
+    await first.syncNow()
+    const [item] = JSON.parse(server.getRequests(PUSH_ROUTE).at(-1).body)
+    expect([item.payload, item.baseUpdatedAt]).toEqual([{ notes: 'Grip', location: 'Bay 2' }, session.updatedAt])
+  })
+
+  it('does not take its own unacknowledged value for a newer edit by another device', async () => {
+    const { session: { id } } = await pair.shareSession()
+    server.addFault(PUSH_ROUTE, dropResponse, 1)
+    await dispatchLater(first, updateSession(id, { notes: 'Grip' }))
+    await first.syncNow()
+    await dispatchLater(first, updateSession(id, { notes: 'Grip harder' }))
+    await dispatchLater(second, updateSession(id, { location: 'Bay 2' }))
+    await second.syncNow()
+    expect((await pair.readConvergedLog()).session).toMatchObject([{ notes: 'Grip harder', location: 'Bay 2' }])
+  })
+
+  it('keeps its edits through a delete and an Undo', async () => {
+    const { runs: [{ id, shots }] } = await pair.shareSession()
+    await dispatchLater(first, setRunScore(id, SCORE))
+    await dispatchLater(second, setShotRemoved(id, shots[0].id, true))
+    await second.syncNow()
+    await dispatchLater(first, restoreRun(await first.dispatch(deleteRun(id))))
+    expect((await pair.readConvergedLog()).run).toMatchObject([{ score: SCORE, firstShotMs: 1450 }])
+  })
+
+  it('deletes a relabeled run although the clock of its device has stepped back', async () => {
+    const { session, runs } = await pair.shareSession()
+    first.clockSkewMs = -3600_000
+    await dispatchLater(first, deleteRun(runs[0].id))
+    await dispatchLater(second, applyDrill(session, 'Four Aces'))
+    await second.syncNow()
+    expect((await pair.readConvergedLog()).run).toEqual([])
+  })
+})
+
+test('a repeated import on any device skips a deleted id, and adds one whose import was undone', async () => {
+  const sheet = buildSheet()
+  const [deletedRun, revertedRun] = sheet.run
+  await first.dispatch(importSheet(sheet))
+  await first.dispatch(deleteRun(deletedRun.id))
+  await first.dispatch(undoImport(sheet))
+  await syncDevices(first, second)
+  expect(await second.getDatabase().findIdStates('run'))
+    .toEqual(new Map([[deletedRun.id, 'deleted'], [revertedRun.id, 'reverted']]))
+
+  await second.dispatch(importSheet(sheet))
+  expect((await pair.readConvergedLog()).run).toMatchObject([{ id: revertedRun.id }])
+})
