@@ -3,6 +3,7 @@ import { buildUpsert } from '../../server/pushItems.js'
 import {
   buildRun,
   buildSession,
+  checkLayout,
   chooseFiles,
   createTargetPhoto,
   expect,
@@ -17,6 +18,7 @@ import {
   corruptPushedSessions,
   dropRequests,
   expectSyncStatus,
+  interceptRequests,
   openAccountSection,
   pushOutbox,
   reconnectDevice,
@@ -36,7 +38,7 @@ function expectPhotoVisible (page) {
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS, conditions: { isAirplaneMode: true } } })
 
-test('acceptance 9: two runs and a photo saved offline are pending, sync on reconnect and appear on a second device', async ({
+test('acceptance 9: offline runs and a photo are pending, sync on reconnect and reach a second device', async ({
   device, page, openDevice
 }) => {
   await device.queueScripts([{ clapTimesMs: [700] }, { clapTimesMs: [500] }])
@@ -79,7 +81,7 @@ test('a run corrected on one device changes the open screen of another', async (
   await expect(getTile(secondDevice.page, 'Best first shot')).toContainText('1.45')
 })
 
-test('a full disk during the first sync is explained on Home, and the log loads once there is room', async ({ device, page }) => {
+test('a full disk during the first sync is explained on Home until the log has loaded', async ({ device, page }) => {
   await createApiClient(device.apiUrl, device.credentials).pushItems([buildUpsert('session')])
   await device.configure({ isDiskFull: true, isAirplaneMode: false })
   await expect(getVisibleText(page, /Your log hasn’t finished loading.*Free up some storage/)).toBeVisible()
@@ -88,6 +90,36 @@ test('a full disk during the first sync is explained on Home, and the log loads 
   await reconnectDevice(device)
   await expect(page.getByRole('button', { name: /Last session/ })).toBeVisible()
   await expect(page.getByText('hasn’t finished loading')).toBeHidden()
+})
+
+test('after an interrupted first sync and an offline restart, each list says that the log is loading', async ({
+  device, page
+}) => {
+  await createApiClient(device.apiUrl, device.credentials).pushItems([buildUpsert('drill'), buildUpsert('session')])
+  const restoreNetwork = await interceptRequests(device, '/sync/pull', route => {
+    const url = route.request().url()
+    return url.includes('since=1970') ? route.continue({ url: url.replace(/limit=\d+/, 'limit=1') }) : route.abort()
+  })
+  await device.configure({ isAirplaneMode: false })
+  await expect.poll(() => device.findRecords('drill')).toHaveLength(1)
+  await device.configure({ isAirplaneMode: true })
+  await device.restartApp()
+  await expect(getVisibleText(page, /Your log hasn’t finished loading/)).toBeVisible()
+  await checkLayout(page, 'home-incomplete-log')
+
+  const notice = getVisibleText(page, /Your log is still loading/)
+  for (const screenName of ['Firearms', 'Stats', 'History']) {
+    await pressButton(page, screenName)
+    await expect(notice).toBeVisible()
+    await expect(getVisibleText(page, / yet$/)).toBeHidden()
+    if (screenName !== 'History') await pressButton(page, 'Back')
+  }
+  await checkLayout(page, 'history-incomplete-log')
+
+  await restoreNetwork()
+  await device.configure({ isAirplaneMode: false })
+  await expect(getIcon(page, 'Synced')).toBeVisible()
+  await expect(notice).toBeHidden()
 })
 
 test('History shows why the server refused a session, until Sync now succeeds', async ({ device, page }) => {
@@ -123,7 +155,7 @@ test('a photo whose file is missing is reported, and deleting it clears the erro
   await expect(getIcon(page, 'Synced')).toBeVisible()
 })
 
-test('a photo whose download failed appears after the next sync, without reopening the screen', async ({ device, page }) => {
+test('a photo whose download failed appears after the next sync on the open screen', async ({ device, page }) => {
   await device.insertRecords({ sessions: [buildSession()] })
   await openLastSession(page)
   await addPhoto(page)

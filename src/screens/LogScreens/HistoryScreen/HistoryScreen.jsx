@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useIsLogIncomplete } from '../../../store/sync/index.js'
 import { Button, ButtonRow, EmptyState, IconButton, Screen } from '../../../ui/index.js'
 import { DrillFilter, FirearmFilter } from '../../components/FilterSelects.jsx'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { SessionRow } from './components/SessionRow.jsx'
 import { useHistoryPages } from './useHistoryPages.js'
@@ -23,8 +25,10 @@ export function HistoryScreen ({ navigation }) {
   const sessions = query.data
   const isFiltered = Boolean(filter.firearmId ?? filter.drillKey)
   const isEmpty = sessions?.length === 0
+  const isLogIncomplete = useIsLogIncomplete()
 
   function renderContent () {
+    if (isEmpty && isLogIncomplete) return null
     if (isEmpty && !isFiltered)
       return <EmptyState icon="history" title={t('history.empty.title')} message={t('history.empty.message')} />
     if (isEmpty) {
@@ -70,6 +74,7 @@ export function HistoryScreen ({ navigation }) {
 
   return (
     <Screen title={t('history.title')} isScrollable={false} headerRight={!isEmpty && exportButton} footer={footer}>
+      <IncompleteLogNotice />
       <QueryBoundary queries={[query]}>{renderContent}</QueryBoundary>
     </Screen>
   )
