@@ -20,7 +20,8 @@ export async function getRunActivity (database, sessionId) {
 
 /** The latest session that matches `condition`, with its `firearm`. Guest and future-dated sessions are excluded. */
 export async function getLatestSession (database, nowMs, condition = '1', parameters = []) {
-  const clause = `(${condition}) AND isGuest = 0 AND date <= ? ORDER BY day DESC, date DESC, id DESC LIMIT 1`
+  // The unary plus excludes the index on date, so that SQLite uses the one that matches ORDER BY.
+  const clause = `(${condition}) AND isGuest = 0 AND +date <= ? ORDER BY day DESC, date DESC, id DESC LIMIT 1`
   const [session] = await database.findRecords('session', clause, [...parameters, getMaxSessionDate(nowMs)])
   return attachFirearm(database, session)
 }

@@ -12,11 +12,9 @@ export function clearProvisionalMark (transaction, sessionId) {
 export async function deleteUnusedProvisionalSession (transaction) {
   const session = await transaction.getRecord('session', transaction.getProperty(PROVISIONAL_SESSION_PROPERTY))
   if (!session) return
-  // Deleted rows count, because Undo needs their session.
-  const childRows = await transaction.query(
-    'SELECT id FROM runs WHERE sessionId = ?1 UNION ALL SELECT id FROM photos WHERE sessionId = ?1 LIMIT 1',
-    [session.id]
-  )
+  // Deleted records count, because Undo needs their session.
+  const selects = ['runs', 'photos', 'tombstones'].map(tableName => `SELECT id FROM ${tableName} WHERE sessionId = ?1`)
+  const childRows = await transaction.query(`${selects.join(' UNION ALL ')} LIMIT 1`, [session.id])
   if (childRows.length === 0 && session.notes === '') await transaction.deleteRecordsIndirectly('session', [session.id])
   clearProvisionalMark(transaction, session.id)
 }
