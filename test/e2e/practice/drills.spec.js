@@ -35,3 +35,22 @@ test('a classifier is typed in, started, and renamed with its session', async ({
   await expect(page.getByRole('textbox', { name: 'Drill' })).toHaveValue('Qualifier')
   expect(await device.findRecords('session')).toMatchObject([{ drillType: 'Qualifier' }])
 })
+
+test('both of two drills with one name can be edited, and a string can be removed', async ({ device, page }) => {
+  const drill = { name: 'Stage', expectedShotCount: 12, course: { stringShotCounts: [2, 4, 6] } }
+  await device.insertRecords({ drills: [drill, drill] })
+  for (const name of ['Settings', 'Drills']) await pressButton(page, name)
+  await expect(getVisibleText(page, 'Another drill has this name')).toBeVisible()
+
+  // The drill that was edited last is listed first, so pressButton opens the other.
+  for (const stringNumber of [1, 2]) {
+    await pressButton(page, 'Edit Stage')
+    await fillField(page, `Shots in string ${stringNumber}`, 'x')
+    await pressButton(page, 'Save')
+    await expect(getVisibleText(page, 'Enter a whole number from 1 to 100.')).toBeInViewport()
+    for (const name of [`Remove string ${stringNumber}`, 'Save']) await pressButton(page, name)
+    await expect(getVisibleText(page, '2 strings')).toHaveCount(stringNumber)
+  }
+  const drills = await device.findRecords('drill', '1 ORDER BY updatedAt')
+  expect(drills.map(({ course }) => course.stringShotCounts)).toEqual([[4, 6], [2, 6]])
+})

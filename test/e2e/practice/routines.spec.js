@@ -47,3 +47,17 @@ test('a past day becomes a routine, which can be deleted', async ({ device, page
   for (const name of ['Edit Tuesday', 'Delete routine', 'Delete']) await pressButton(page, name)
   await expect.poll(findRoutines).toEqual([])
 })
+
+test('an edited built-in routine replaces the original, and can be ended from Home', async ({ device, page }) => {
+  await pressButton(page, 'Routines')
+  for (const drillNames of ['Pair, Draw, Bill Drill', 'Pair, Bill Drill, Draw']) {
+    for (const name of ['Edit Range day', 'Move Draw down', /^Save/]) await pressButton(page, name)
+    await expect(getVisibleText(page, drillNames)).toBeVisible()
+  }
+  await page.getByRole('button', { name: 'Start Range day' }).click()
+  await expect(page.getByRole('heading', { name: 'Pair' })).toBeVisible()
+  for (const name of ['Back', 'End routine', 'End routine']) await pressButton(page, name)
+
+  await expect(getVisibleText(page, 'Resume Range day')).toBeHidden()
+  expect(await device.findRecords('session')).toEqual([])
+})
