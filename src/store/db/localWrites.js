@@ -1,5 +1,6 @@
 import { ENTITY_DEFINITIONS, RECORD_SCHEMAS } from '@beepmark/protocol'
 
+import { compileSchema } from '../../tools/compileSchema.js'
 import { createCompleteItem, extendItem, findChangedFields, findOutboxItems } from './outbox.js'
 import { getIdState } from './reader.js'
 import { IMPORT_TIMESTAMP, SERVER_OFFSET_PROPERTY, getLaterTimestamp, incrementTimestamp } from './timestamps.js'
@@ -21,7 +22,7 @@ export function createLocalWriter (transaction, { clock, createId }, onWrite) {
 
   function parseRecord (entity, fields, updatedAt, createdAt = updatedAt) {
     const id = fields.id ?? createId()
-    return RECORD_SCHEMAS[entity].parse(Object.assign({ createdAt }, fields, { id, updatedAt }))
+    return compileSchema(RECORD_SCHEMAS[entity]).parse(Object.assign({ createdAt }, fields, { id, updatedAt }))
   }
 
   function writeUpserts (entity, items) {

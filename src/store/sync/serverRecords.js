@@ -1,11 +1,13 @@
 import { ENTITIES, SERVER_RECORD_SCHEMAS } from '@beepmark/protocol'
 
+import { compileSchema } from '../../tools/compileSchema.js'
+
 const UNREADABLE_IDS_PROPERTY = 'unreadableRecordIds'
 const MAX_UNREADABLE_ID_COUNT = 100
 
 /** The validated record or tombstone, or null if this release cannot read it. */
 export function parseServerRecord (entity, entityId, payload) {
-  const { data: record } = SERVER_RECORD_SCHEMAS[entity].safeParse(payload)
+  const { data: record } = compileSchema(SERVER_RECORD_SCHEMAS[entity]).safeParse(payload)
   return record?.id === entityId ? record : null
 }
 
