@@ -1,35 +1,33 @@
 const MIN_ZERO_MS = 500
-const MIN_NOISE_FLOOR_MS = 1000
-// A noise gate also delivers zeros, so a stream that has had them must show a much longer noise floor.
-const MIN_GATED_NOISE_FLOOR_MS = 30_000
+// A shorter signal between two stretches of zeros is a noise gate opening, not the interval between two calls.
+const MAX_GATE_OPEN_MS = 1500
+// A longer continuous signal is a noise floor, which a gated microphone does not have.
+const MIN_NOISE_FLOOR_MS = 30_000
 
 /**
- * Detects that the system has muted the stream, as Android does in a call: exact zeros replace a continuous noise
- * floor.
+ * Detects that the system has muted the microphone, as Android does in a call: it delivers exact zeros and is not known
+ * to have a noise gate. One detector must span every reopening of the stream.
  */
-export function createMuteDetector ({ sampleRate }) {
+export function createMuteDetector () {
   let signalMs = 0
   let zeroMs = 0
+  let isSignalAfterZeros = false
   let isGated = false
 
-  function addBuffer (frameCount, peakAmplitude) {
-    const durationMs = frameCount * 1000 / sampleRate
+  function addBuffer (durationMs, peakAmplitude) {
     if (peakAmplitude === 0) {
       zeroMs += durationMs
+      isGated ||= zeroMs >= MIN_ZERO_MS && isSignalAfterZeros && signalMs < MAX_GATE_OPEN_MS
       return
     }
-    // A few zero buffers before the first signal are only the microphone starting.
-    if (zeroMs > 0 && (signalMs > 0 || zeroMs >= MIN_ZERO_MS)) {
-      isGated = true
+    if (zeroMs >= MIN_ZERO_MS) {
+      isSignalAfterZeros = true
       signalMs = 0
     }
     zeroMs = 0
     signalMs += durationMs
+    if (signalMs >= MIN_NOISE_FLOOR_MS) isGated = false
   }
 
-  function isMuted () {
-    return zeroMs >= MIN_ZERO_MS && signalMs >= (isGated ? MIN_GATED_NOISE_FLOOR_MS : MIN_NOISE_FLOOR_MS)
-  }
-
-  return { addBuffer, isMuted }
+  return { addBuffer, isMuted: () => zeroMs >= MIN_ZERO_MS && !isGated }
 }

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux'
 
 /**
  * Keeps the controller of `openController` (`openTimer` or `openCalibration`) open while the screen is focused.
- * `callbacks` must keep its identity between renders. `fault` is 'denied', 'failed' or null.
+ * `callbacks` must keep its identity between renders. `fault` is 'denied', 'muted', 'failed' or null.
  */
 export function useMicrophoneController (openController, callbacks) {
   const dispatch = useDispatch()

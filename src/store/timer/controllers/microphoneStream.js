@@ -14,15 +14,21 @@ const REOPEN_DELAY_MS = 1000
 /**
  * Keeps the microphone open and the screen on, in the foreground, until `close()`. It reopens after an interruption.
  *
- * `onStatusChange` receives 'open', 'denied' or 'failed'. `onBuffer` receives `{ samples, sampleRate, streamClock }`,
- * `onLevel` the buffer's peak from 0 to 1, and `onInterruption` 'background' or 'noAudio'.
+ * `onStatusChange` receives 'open', 'denied', 'muted' or 'failed'. `onBuffer` receives `{ samples, sampleRate,
+ * streamClock }`, `onLevel` the buffer's peak from 0 to 1, and `onInterruption` 'background' or 'noAudio'.
  */
 export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuffer, onInterruption }) {
   const { appState, clock, keepAwake, microphone, timers } = platform
+  const muteDetector = createMuteDetector()
   let connection = null
   let timerId = null
   let hasRequestedPermission = false
-  let hasFailed = false
+  let status = 'open'
+
+  function setStatus (nextStatus) {
+    if (nextStatus !== status) onStatusChange(nextStatus)
+    status = nextStatus
+  }
 
   function setTimer (callback, delayMs) {
     timers.clearTimeout(timerId)
@@ -37,9 +43,9 @@ export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuf
   }
 
   function handleMissingAudio () {
-    hasFailed = !connection.streamClock
+    const hasFailed = !connection.streamClock
     closeConnection()
-    if (hasFailed) onStatusChange('failed')
+    if (hasFailed) setStatus('failed')
     setTimer(openConnection, hasFailed ? REOPEN_DELAY_MS : 0)
     onInterruption('noAudio')
   }
@@ -52,19 +58,25 @@ export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuf
     else setTimer(() => checkBufferTimeout(deadlineMs), TIMEOUT_RECHECK_MS)
   }
 
+  // A muted buffer does not extend deadlineMs, so the stream is reopened periodically during a call.
+  function handleMutedBuffer () {
+    if (status === 'muted') return
+    setStatus('muted')
+    onInterruption('noAudio')
+  }
+
   function handleBuffer ({ samples, sampleRate }) {
     const arrivalMs = clock.getMonotonicTime()
     const peakAmplitude = getPeakAmplitude(samples)
     connection.sampleRate ??= sampleRate
     connection.streamClock ??= createStreamClock({ sampleRate })
-    connection.muteDetector ??= createMuteDetector({ sampleRate })
-    connection.deadlineMs = arrivalMs + BUFFER_TIMEOUT_MS
+    if (connection.sampleRate !== sampleRate) return handleMissingAudio()
     connection.streamClock.addBuffer(samples.length, arrivalMs)
-    connection.muteDetector.addBuffer(samples.length, peakAmplitude)
-    if (connection.muteDetector.isMuted() || connection.sampleRate !== sampleRate) return handleMissingAudio()
+    muteDetector.addBuffer(samples.length * 1000 / sampleRate, peakAmplitude)
+    if (muteDetector.isMuted()) return handleMutedBuffer()
 
-    if (hasFailed) onStatusChange('open')
-    hasFailed = false
+    connection.deadlineMs = arrivalMs + BUFFER_TIMEOUT_MS
+    setStatus('open')
     onLevel(convertAmplitudeToLevel(peakAmplitude))
     onBuffer({ samples, sampleRate, streamClock: connection.streamClock })
   }
@@ -84,7 +96,7 @@ export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuf
       const permission = await obtainPermission()
       if (connection !== attempt) return
       if (permission !== 'granted') return onStatusChange('denied')
-      onStatusChange(hasFailed ? 'failed' : 'open')
+      onStatusChange(status)
 
       attempt.handle = await microphone.open(buffer => connection === attempt && handleBuffer(buffer))
       if (connection !== attempt) return attempt.handle.close()
