@@ -22,6 +22,12 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
 // Five characters fill a 360 pt screen at this size, and six fill it at the theme's hero size.
 const ENLARGED_FONT_SIZE = 140
 const MAX_ENLARGED_LENGTH = 5
+// Both are fractions of fontSize. iOS shifts text whose lineHeight is below the font's, so margins trim the line instead.
+const NATURAL_LINE_HEIGHT = 1.18
+const LINE_TRIM = 0.19
+
+const getRowStyle = fontSize =>
+  ({ height: Math.ceil(fontSize * NATURAL_LINE_HEIGHT), marginVertical: -Math.round(fontSize * LINE_TRIM) })
 
 function useMaxFontSize () {
   const { fontSize } = useTheme().type.hero
@@ -36,10 +42,9 @@ export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
   const maxFontSize = useMaxFontSize()
   const text = formatSeconds(timeMs)
   const isEnlarged = text.length + (isEstimated ? 1 : 0) <= MAX_ENLARGED_LENGTH
-  const textStyle = { color: theme.colors[color], lineHeight: maxFontSize }
 
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" aria-label={label} style={[styles.row, getRowStyle(maxFontSize)]}>
       {Boolean(isEstimated) && (
         <Text
           variant={isEnlarged ? 'display' : 'label'}
@@ -53,7 +58,7 @@ export function HeroTime ({ label, timeMs, color = 'text', isEstimated }) {
       <NativeText
         testID="time"
         allowFontScaling={false}
-        style={[styles.digits, textStyle, isEnlarged && { fontSize: maxFontSize }]}
+        style={[styles.digits, { color: theme.colors[color] }, isEnlarged && { fontSize: maxFontSize }]}
       >
         {text}
       </NativeText>
@@ -92,30 +97,24 @@ export function RunningHeroTime ({ label, zeroTimeMs, clock }) {
   }))
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, getRowStyle(maxFontSize)]}>
       <AnimatedTextInput
         readOnly
         aria-label={label}
         allowFontScaling={false}
         defaultValue={formatSeconds(0)}
         animatedProps={animatedProps}
-        style={[styles.digits, styles.input, { height: maxFontSize, lineHeight: maxFontSize }, sizeStyle]}
+        style={[styles.digits, styles.input, sizeStyle]}
       />
     </View>
   )
 }
 
-function createStyles ({ colors, type, unit }) {
+function createStyles ({ colors, type }) {
+  const { fontFamily, fontSize, fontVariant } = type.hero
   return {
-    // Digits leave the top and bottom of their line empty.
-    row: {
-      marginVertical: -unit,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      pointerEvents: 'none'
-    },
-    digits: { ...type.hero, color: colors.text, textAlign: 'center', includeFontPadding: false },
-    input: { width: '100%', padding: 0 }
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    digits: { fontFamily, fontSize, fontVariant, color: colors.text, textAlign: 'center', includeFontPadding: false },
+    input: { width: '100%', height: '100%', padding: 0 }
   }
 }

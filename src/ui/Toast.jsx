@@ -2,7 +2,7 @@ import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
-import { useStyles, useTheme } from '../styles/index.js'
+import { useStyles } from '../styles/index.js'
 import { Button } from './Button.jsx'
 import { Text } from './Text.jsx'
 
@@ -34,9 +34,9 @@ const TOAST_CONFIG = {
   notice: ({ isVisible, text1, props }) => isVisible ? <ToastContent message={text1} {...props} /> : null
 }
 
-/** Toasts appear below the header, so that they cover neither Back nor the primary action. */
+/** Toasts appear over the header's title, so that they cover neither Back, the Timer's time nor the primary action. */
 export function ToastHost () {
-  const topOffset = useSafeAreaInsets().top + useTheme().tapTarget
+  const topOffset = useSafeAreaInsets().top
   return <Toast config={TOAST_CONFIG} topOffset={topOffset} visibilityTime={VISIBILITY_MS} />
 }
 
@@ -47,8 +47,10 @@ function createStyles ({ colors, radius, tapTarget, unit }) {
       flexDirection: 'row',
       alignItems: 'center',
       minHeight: tapTarget,
-      marginHorizontal: unit * 2,
-      padding: unit,
+      marginLeft: tapTarget,
+      marginRight: unit,
+      marginTop: unit / 2,
+      padding: unit / 2,
       borderWidth: 2,
       borderColor: colors.highlight,
       borderRadius: radius,
