@@ -5,7 +5,7 @@ import { accountSlice, createApiClientManager } from './account/index.js'
 import { createDatabaseManager, databaseApi, invalidateQueries } from './db/index.js'
 import { settingsSlice } from './settings/index.js'
 import { createSyncManager, syncSlice } from './sync/index.js'
-import { timerSlice } from './timer/index.js'
+import { createJournaledTimerReducer, recoverRunsOnSignIn } from './timer/index.js'
 
 export function createStore (platform) {
   const databaseManager = createDatabaseManager(platform)
@@ -20,7 +20,7 @@ export function createStore (platform) {
         settingsSlice.reducer
       ),
       sync: syncSlice.reducer,
-      timer: timerSlice.reducer,
+      timer: createJournaledTimerReducer(platform.settingsStorage),
       [databaseApi.reducerPath]: databaseApi.reducer
     },
     middleware: getDefaultMiddleware => getDefaultMiddleware({
@@ -32,6 +32,7 @@ export function createStore (platform) {
   })
 
   services.syncManager = createSyncManager(store, services)
+  recoverRunsOnSignIn(store)
   persistStore(store)
   databaseManager.subscribe(commit => store.dispatch(invalidateQueries(commit)))
   return store

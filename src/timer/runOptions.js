@@ -1,5 +1,6 @@
 import { LIMITS } from '@beepmark/protocol'
 
+import { createRunFields } from '../domain/runFields.js'
 import { clampNumber } from '../tools/numbers.js'
 import { DEFAULT_LATENCY_MS } from './timeZero.js'
 
@@ -8,17 +9,18 @@ export function getRepetitionParMs ({ parMs, parStepMs }, repetitionIndex) {
   return parMs === null ? null : clampNumber(parMs + repetitionIndex * parStepMs, LIMITS.minParMs, LIMITS.maxParMs)
 }
 
-/** Returns the options of one run of `session`, with a newly drawn start delay. */
-export function createRunOptions ({ session: { mode, setup }, settings, sensitivity, repetitionIndex }) {
-  return {
-    ...setup,
-    mode,
+/**
+ * Returns the `fields` of the next run of `session`, with a new random start delay, and the engine's `options`.
+ * `string` is the result of `getNextString`.
+ */
+export function planRun ({ session, string, settings, sensitivity, repetitionIndex, isRepetition }) {
+  const { delayMinMs, delayMaxMs, beepLatencyMs, beepVolume } = settings
+  const fields = {
+    ...createRunFields(session, string),
     sensitivity,
-    parMs: getRepetitionParMs(setup, repetitionIndex),
-    isParOnly: setup.isParOnly && setup.parMs !== null,
-    isRepetition: setup.repetitionCount > 1,
-    latencyMs: settings.beepLatencyMs ?? DEFAULT_LATENCY_MS,
-    startDelayMs: settings.delayMinMs + Math.floor(Math.random() * (settings.delayMaxMs - settings.delayMinMs + 1)),
-    beepVolume: settings.beepVolume
+    parMs: getRepetitionParMs(session.setup, repetitionIndex),
+    startDelayMs: delayMinMs + Math.floor(Math.random() * (delayMaxMs - delayMinMs + 1))
   }
+  const latencyMs = beepLatencyMs ?? DEFAULT_LATENCY_MS
+  return { fields, options: { ...session.setup, ...fields, mode: session.mode, isRepetition, latencyMs, beepVolume } }
 }

@@ -1,12 +1,12 @@
 import { LIMITS, timerSetupSchema } from '@beepmark/protocol'
 
-import { createRunOptions, getRepetitionParMs } from './runOptions.js'
+import { getRepetitionParMs, planRun } from './runOptions.js'
 
-const createOptions = (setup, settings) => createRunOptions({
+const createOptions = (setup, settings) => planRun({
   session: { mode: 'live', setup: timerSetupSchema.parse(setup) },
   settings: { delayMinMs: 0, delayMaxMs: 0, beepLatencyMs: null, ...settings },
   repetitionIndex: 0
-})
+}).options
 
 test('the start delay takes every whole value of its range, both ends included', () => {
   const delaysMs = Array.from(

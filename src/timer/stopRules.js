@@ -10,12 +10,12 @@ const FINAL_SHOT_HOLD_MS = 100
 
 // A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot or the beep.
 const REPETITION_TIMEOUTS = {
-  // An incomplete string outlasts a fumbled reload or a malfunction; a complete one waits for a make-up shot.
+  // silenceMs must exceed a slow reload while incomplete, and the delay of a make-up shot once complete.
   live: {
     incomplete: { afterParMs: 2000, silenceMs: SILENCE_TIMEOUT_MS },
     complete: { afterParMs: 0, silenceMs: 3000 }
   },
-  // A complete repetition ends before the shooter racks the slide.
+  // A late click must be recorded as a missed par. Once complete, silenceMs must end before the slide is racked.
   dry: { incomplete: { afterParMs: 2000, silenceMs: 5000 }, complete: { afterParMs: 500, silenceMs: 1000 } }
 }
 
@@ -27,10 +27,18 @@ export function getShotLimit ({ mode, shotMode, expectedShotCount, isAutoStopEna
   return (shouldStopAtExpectedCount && expectedShotCount) || LIMITS.shotsPerRun
 }
 
-function isRepetitionComplete ({ mode, parMs, expectedShotCount }, shotCount) {
-  if (mode === 'live') return Boolean(expectedShotCount) && shotCount >= expectedShotCount
-  // A striker pistol clicks once whatever the expected count, so the par ends the repetition.
-  return shotCount > 0 && (Boolean(parMs) || !expectedShotCount)
+/**
+ * Returns whether the string is over `elapsedMs` after the beep, although the run may still be listening: it has its
+ * shot count, or no shot for `silenceMs`.
+ */
+export function isStringOver (options, shots, { elapsedMs, silenceMs }) {
+  if (options.isParOnly) return elapsedMs >= options.parMs
+  const shotCount = Math.min(options.expectedShotCount ?? Infinity, getShotLimit(options))
+  return shots.length >= shotCount || elapsedMs - shots.at(-1)?.timeMs >= silenceMs
+}
+
+function isRepetitionComplete ({ mode, expectedShotCount }, shotCount) {
+  return expectedShotCount ? shotCount >= expectedShotCount : mode === 'dry' && shotCount > 0
 }
 
 function getRepetitionDeadlineMs (options, shotCount, lastShotMs) {

@@ -1,5 +1,5 @@
 import { convertMsToSamples } from './detection/units.js'
-import { PAR_TONE, START_TONE } from './tones.js'
+import { END_TONES, PAR_TONE, START_TONE } from './tones.js'
 
 // Low enough to keep a 60 s par under 2 MB, and every millisecond is a whole number of samples.
 const SAMPLE_RATE = 16_000
@@ -10,6 +10,11 @@ const PEAK_VALUE = 0.95 * 0x7FFF
 const FADE_MS = 3
 // Some players drop the end of a file.
 const TRAILING_SILENCE_MS = 100
+// ExoPlayer is reported to skip files shorter than about one second.
+const MIN_FILE_MS = 1600
+
+/** The silence before the first tone. An idle Android speaker can drop the start of a file. */
+export const TONE_PREROLL_MS = 200
 
 const getSampleCount = durationMs => convertMsToSamples(durationMs, SAMPLE_RATE)
 
@@ -41,16 +46,22 @@ function writeTone (view, { frequencyHz, durationMs }, startMs) {
   }
 }
 
-/**
- * Returns a WAV file with the start beep and, unless `parMs` is null, the par tone. One file keeps their interval
- * exact.
- */
-export function createToneWav (parMs) {
-  const durationMs = (parMs === null ? START_TONE.durationMs : parMs + PAR_TONE.durationMs) + TRAILING_SILENCE_MS
+function encodeTones (tones, prerollMs) {
+  const lastTone = tones.at(-1)
+  const durationMs = Math.max(MIN_FILE_MS, prerollMs + lastTone.startMs + lastTone.durationMs + TRAILING_SILENCE_MS)
   const bytes = new Uint8Array(HEADER_BYTE_COUNT + getSampleCount(durationMs) * SAMPLE_BYTE_COUNT)
   const view = new DataView(bytes.buffer)
   writeHeader(view)
-  writeTone(view, START_TONE, 0)
-  if (parMs !== null) writeTone(view, PAR_TONE, parMs)
+  for (const tone of tones) writeTone(view, tone, prerollMs + tone.startMs)
   return bytes
+}
+
+/**
+ * Returns a WAV file with the END_TONES named `endToneName`, or else with the start beep and, unless `parMs` is null,
+ * the par tone. One file keeps their interval exact.
+ */
+export function createToneWav ({ parMs = null, endToneName, prerollMs = TONE_PREROLL_MS } = {}) {
+  if (endToneName) return encodeTones(END_TONES[endToneName], prerollMs)
+  const parTones = parMs === null ? [] : [{ ...PAR_TONE, startMs: parMs }]
+  return encodeTones([{ ...START_TONE, startMs: 0 }, ...parTones], prerollMs)
 }

@@ -22,13 +22,19 @@ function findTones (wavBytes) {
   }))
 }
 
-test('without a par the file holds only the 2 kHz, 250 ms beep', () => {
-  expect(findTones(createToneWav(null))).toEqual([{ startMs: 0, endMs: 250, frequencyHz: 2000 }])
+test('without a par the file has 200 ms of silence and the 2 kHz, 250 ms beep, and lasts over 1.5 s', () => {
+  const wav = new WaveFile(createToneWav())
+  expect(findTones(createToneWav())).toEqual([{ startMs: 200, endMs: 450, frequencyHz: 2000 }])
+  expect(wav.getSamples().length / wav.fmt.sampleRate).toBeGreaterThan(1.5)
 })
 
-test('the par tone starts exactly at the par, and differs from the beep in pitch and length', () => {
-  expect(findTones(createToneWav(1250))).toEqual([
+test('the par tone starts exactly at the par, and differs from the beep in frequency and duration', () => {
+  expect(findTones(createToneWav({ parMs: 1250, prerollMs: 0 }))).toEqual([
     { startMs: 0, endMs: 250, frequencyHz: 2000 },
     { startMs: 1250, endMs: 1450, frequencyHz: 1500 }
   ])
+})
+
+test.each([['set', 2], ['routine', 4]])('the end of a %s has %i tones', (endToneName, toneCount) => {
+  expect(findTones(createToneWav({ endToneName }))).toHaveLength(toneCount)
 })

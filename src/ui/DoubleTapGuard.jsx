@@ -1,10 +1,12 @@
 // A tap often replaces the control under the finger: it opens a screen, or opens or closes a dialog.
 // The second tap of a double tap must not reach the replacement.
-import { createContext, useContext, useId, useState, useSyncExternalStore } from 'react'
+import { createContext, useContext, useId, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 // Android's limit between the two taps.
 const DOUBLE_TAP_TIMEOUT_MS = 300
+// Also covers a late tap on a control that was replaced without a tap, such as Stop when a run ends.
+const TARGET_CHANGE_TIMEOUT_MS = 500
 const UNGUARDED_REGION_ID = 'unguarded'
 const STYLES = StyleSheet.create({ blocked: { pointerEvents: 'none' } })
 
@@ -15,20 +17,18 @@ const TapTrackerContext = createContext(null)
 // tap.
 function createTapTracker () {
   const listeners = new Set()
-  let tappedRegionId = null
-  let timerId
-
-  function setTappedRegionId (regionId) {
-    tappedRegionId = regionId
-    listeners.forEach(listener => listener())
-  }
+  const timerIdsByRegionId = new Map()
+  const notifyListeners = () => listeners.forEach(listener => listener())
 
   return {
-    isBlocked: regionId => tappedRegionId !== null && tappedRegionId !== regionId,
-    reportTap (regionId) {
-      setTappedRegionId(regionId)
-      clearTimeout(timerId)
-      timerId = setTimeout(() => setTappedRegionId(null), DOUBLE_TAP_TIMEOUT_MS)
+    isBlocked: regionId => [...timerIdsByRegionId.keys()].some(tappedRegionId => tappedRegionId !== regionId),
+    blockOtherRegions (regionId, durationMs) {
+      clearTimeout(timerIdsByRegionId.get(regionId))
+      timerIdsByRegionId.set(regionId, setTimeout(() => {
+        timerIdsByRegionId.delete(regionId)
+        notifyListeners()
+      }, durationMs))
+      notifyListeners()
     },
     subscribe (listener) {
       listeners.add(listener)
@@ -44,9 +44,20 @@ export function DoubleTapProvider ({ children }) {
 
 /** Returns the function that a control calls on each tap. */
 export function useTapReporter () {
-  const { reportTap } = useContext(TapTrackerContext)
+  const { blockOtherRegions } = useContext(TapTrackerContext)
   const regionId = useContext(RegionIdContext)
-  return () => reportTap(regionId)
+  return () => blockOtherRegions(regionId, DOUBLE_TAP_TIMEOUT_MS)
+}
+
+/** Blocks every DoubleTapGuard when `target`, which identifies what the guarded controls act on, changes. */
+export function useTapTarget (target) {
+  const { blockOtherRegions } = useContext(TapTrackerContext)
+  const regionId = useId()
+  const previousTargetRef = useRef(target)
+  useLayoutEffect(() => {
+    if (target !== previousTargetRef.current) blockOtherRegions(regionId, TARGET_CHANGE_TIMEOUT_MS)
+    previousTargetRef.current = target
+  }, [blockOtherRegions, regionId, target])
 }
 
 /** A view that ignores touches for DOUBLE_TAP_TIMEOUT_MS after a tap on a control outside it. */
@@ -54,8 +65,9 @@ export function DoubleTapGuard ({ style, children }) {
   const regionId = useId()
   const tracker = useContext(TapTrackerContext)
   const isBlocked = useSyncExternalStore(tracker.subscribe, () => tracker.isBlocked(regionId))
+  // Without collapsable={false}, toggling pointerEvents flattens the view and re-parents its native children.
   return (
-    <View style={[style, isBlocked && STYLES.blocked]}>
+    <View collapsable={false} style={[style, isBlocked && STYLES.blocked]}>
       <RegionIdContext value={regionId}>{children}</RegionIdContext>
     </View>
   )

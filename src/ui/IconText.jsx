@@ -17,7 +17,7 @@ export function IconText ({ icon, color, variant, children, ...viewProps }) {
 
 function createStyles ({ unit }) {
   return {
-    row: { flexDirection: 'row', gap: unit },
+    row: { flexDirection: 'row', gap: unit, maxWidth: '100%' },
     text: { flexShrink: 1, minWidth: 0, alignSelf: 'center' }
   }
 }

@@ -5,12 +5,23 @@ import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } f
 import { useStyles } from '../styles/index.js'
 import { clampNumber } from '../tools/numbers.js'
 import { Field } from './Field.jsx'
+import { Text } from './Text.jsx'
 
 const THUMB_SIZE = 40
 const DRAG_THRESHOLD = 8
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
-/** A stepped slider, set by a tap or a sideways drag. `children` sit between the label and the track. */
+function InlineField ({ label, valueText, children }) {
+  const styles = useStyles(createStyles)
+  return (
+    <View style={styles.row}>
+      <Text color="secondary" style={styles.inlineLabel}>{`${label} ${valueText}`}</Text>
+      <View style={styles.inlineControl}>{children}</View>
+    </View>
+  )
+}
+
+/** A stepped slider, set by a tap or a sideways drag. With a custom `track`, it is a single row. */
 export function Slider ({
   label,
   value,
@@ -19,8 +30,8 @@ export function Slider ({
   step = 1,
   formatValue = String,
   disabled = false,
-  onChange,
-  children
+  track,
+  onChange
 }) {
   const styles = useStyles(createStyles)
   const widthRef = useRef(0)
@@ -48,10 +59,10 @@ export function Slider ({
     onActivate: handleTouch
   })
   const gesture = useCompetingGestures(panGesture, tapGesture)
+  const Frame = track ? InlineField : Field
 
   return (
-    <Field label={label} valueText={formatValue(value)}>
-      {children}
+    <Frame label={label} valueText={formatValue(value)}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -71,20 +82,26 @@ export function Slider ({
           }}
           style={styles.target}
         >
-          <View style={styles.track}>
-            <View style={[styles.fill, disabled && styles.disabled, { width: percentage }]} />
-          </View>
+          {track ?? (
+            <View style={styles.track}>
+              <View style={[styles.fill, disabled && styles.disabled, { width: percentage }]} />
+            </View>
+          )}
           <View style={styles.thumbRange}>
             <View style={[styles.thumb, disabled && styles.disabled, { left: percentage }]} />
           </View>
         </View>
       </GestureDetector>
-    </Field>
+    </Frame>
   )
 }
 
 function createStyles ({ colors, tapTarget, unit }) {
   return {
+    row: { flexDirection: 'row', alignItems: 'center', gap: unit },
+    // A two-digit value must not resize the track during a drag.
+    inlineLabel: { minWidth: unit * 15.5 },
+    inlineControl: { flex: 1 },
     target: { height: tapTarget, justifyContent: 'center' },
     track: { height: unit, borderRadius: unit / 2, overflow: 'hidden', backgroundColor: colors.divider },
     fill: { height: unit, backgroundColor: colors.highlight },

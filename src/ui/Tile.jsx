@@ -1,17 +1,21 @@
 import { Children } from 'react'
 import { View } from 'react-native'
 
-import { useStyles } from '../styles/index.js'
+import { useIsShortScreen, useStyles } from '../styles/index.js'
 import { Card } from './Card.jsx'
 import { Text } from './Text.jsx'
 import { TimeText } from './TimeText.jsx'
 
-/** A labelled figure: the time `timeMs`, or any other `value` at the same size. It is a group named by its label. */
-export function Tile ({ label, timeMs, value, color, isEstimated, children }) {
+/**
+ * A labelled figure: the time `timeMs`, or any other `value` at the same size. It is a group named by its label.
+ * `isCompact` removes its spare height on a short screen.
+ */
+export function Tile ({ label, timeMs, value, color, isEstimated, isCompact, children }) {
   const styles = useStyles(createStyles)
+  const isShort = useIsShortScreen() && isCompact
   return (
-    <Card role="group" aria-label={label} style={styles.tile}>
-      <Text color="secondary">{label}</Text>
+    <Card role="group" aria-label={label} style={[styles.tile, isShort && styles.shortTile]}>
+      <Text color="secondary" style={isShort && styles.shortLabel}>{label}</Text>
       {value === undefined
         ? <TimeText timeMs={timeMs} color={color} isEstimated={isEstimated} />
         : <Text variant="time" color={color}>{value}</Text>}
@@ -34,6 +38,8 @@ function createStyles ({ unit }) {
   return {
     // Without right padding, a four-digit time still fits half of a 360 pt screen.
     tile: { flexGrow: 1, gap: 0, paddingRight: 0, paddingTop: unit * 1.25, paddingBottom: unit / 2 },
+    shortTile: { paddingTop: unit / 2, paddingBottom: 0 },
+    shortLabel: { marginBottom: -unit * 1.25 },
     details: { paddingRight: unit * 1.5, paddingBottom: unit },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -unit / 2 },
     cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: unit / 2 }

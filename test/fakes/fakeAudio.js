@@ -1,4 +1,5 @@
 import { createImpulse, createNoise, getSampleCount } from '../signals/index.js'
+import { findStartToneOnset } from './startToneOnset.js'
 
 // The rate of the app's own WAV files, so that the microphone can mix them in without resampling.
 const SAMPLE_RATE = 16_000
@@ -26,8 +27,8 @@ export function createFakeAudio ({ clock, timers }) {
     openDelayMs: 0,
     speakerLatencyMs: 60,
     isSpeakerAudible: true,
-    /** Called with the speaker latency at each play request. */
-    onPlay: null,
+    /** Called with the time until the beep whenever a file with a start tone is played. */
+    onBeep: null,
     playTimesMs: [],
     openStreamCount: 0,
     loadedPlayerCount: 0,
@@ -69,7 +70,8 @@ export function createFakeAudio ({ clock, timers }) {
     audio.loadedPlayerCount++
     return {
       async play () {
-        audio.onPlay?.(audio.speakerLatencyMs)
+        const onsetIndex = findStartToneOnset(samples, SAMPLE_RATE)
+        if (onsetIndex >= 0) audio.onBeep?.(audio.speakerLatencyMs + onsetIndex * 1000 / SAMPLE_RATE)
         audio.playTimesMs.push(clock.getMonotonicTime())
         if (audio.isSpeakerAudible) sound = addSound(audio.speakerLatencyMs, samples)
       },

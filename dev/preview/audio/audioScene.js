@@ -1,23 +1,11 @@
-import { START_TONE } from '../../../src/timer/tones.js'
 import { clampNumber } from '../../../src/tools/numbers.js'
+import { findStartToneOnset } from '../../../test/fakes/startToneOnset.js'
 import { createImpulse, createNoise, getSampleCount } from '../../../test/signals/index.js'
 import { SAMPLE_RATE } from './format.js'
 
 export const DEFAULT_SCRIPT = { clapTimesMs: [1200, 1500, 1800], peakDb: -3 }
 
 const SPEAKER_TO_MICROPHONE_GAIN = 0.5
-const FREQUENCY_WINDOW_MS = 100
-const FREQUENCY_TOLERANCE_HZ = 100
-
-/** Returns the index at which `samples` begins with the start tone, or -1 for any other sound. */
-function findStartToneOnset (samples) {
-  const onsetIndex = samples.findIndex(sample => Math.abs(sample) > 0.001)
-  const toneSamples = samples.subarray(onsetIndex, onsetIndex + getSampleCount(FREQUENCY_WINDOW_MS, SAMPLE_RATE))
-  const cycleCount = toneSamples.filter((sample, index) => sample >= 0 && toneSamples[index - 1] < 0).length
-  return Math.abs((cycleCount * 1000) / FREQUENCY_WINDOW_MS - START_TONE.frequencyHz) < FREQUENCY_TOLERANCE_HZ
-    ? onsetIndex
-    : -1
-}
 
 /**
  * The signal at the simulated microphone: sounds on a timeline whose sample index follows `clock`.
@@ -63,7 +51,7 @@ export function createAudioScene ({ simulation, clock }) {
       }
       sounds.push(tone)
 
-      const onsetIndex = findStartToneOnset(toneSamples)
+      const onsetIndex = findStartToneOnset(toneSamples, SAMPLE_RATE)
       if (onsetIndex >= 0) {
         // The remainder of the previous script would otherwise be timed as part of this run.
         sounds = sounds.filter(sound => !sound.isScripted)

@@ -3,21 +3,30 @@ import { createSlice } from '@reduxjs/toolkit'
 import { setSignedIn, setSignedOut } from '../account/accountSlice.js'
 import { SENSITIVITY_SETTING_NAMES, updateSettings } from '../settings/settingsSlice.js'
 
+const MAX_REFERENCE_SHOT_COUNT = 24
+
 const IDLE_STATE = {
-  // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream) or 'resting' (between
-  // repetitions)
+  // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream), or a countdown: 'leadIn',
+  // 'resting' (between repetitions) or 'break' (between the steps of a routine)
   phase: 'idle',
-  repetitionIndex: 0,
-  parMs: null,
+  // The fields of the run in progress that are known before its beep.
+  runFields: null,
   shots: [],
+  isResultShown: false,
   // Both are times on the platform's monotonic clock.
   zeroTimeMs: null,
-  restEndTimeMs: null
+  countdownEndTimeMs: null,
+  // `{ fields, session }`: the run in progress as it is saved at the next launch if the process dies.
+  checkpoint: null
 }
 
 const initialState = {
   ...IDLE_STATE,
-  // The owner of `pendingSaves`.
+  // `{ sessionId, runIds, hasEnded, isRoutineEnd }` of the last set. While `phase` is 'idle', it is paused or has ended.
+  set: null,
+  // `{ sessionId, shots }`: the latest counted shots, for the engine's `referenceShots`.
+  reference: null,
+  // The owner of `pendingSaves`, `checkpoint` and `set`.
   userId: null,
   // `{ fields, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
   pendingSaves: [],
@@ -29,18 +38,33 @@ export const timerSlice = createSlice({
   name: 'timer',
   initialState,
   reducers: {
-    enterStandby: (state, { payload: { repetitionIndex, parMs } }) => ({
-      ...state,
-      ...IDLE_STATE,
-      phase: 'standby',
-      repetitionIndex,
-      parMs
-    }),
-    updateRunProgress: (state, { payload: { zeroTimeMs, shots, isFinishing } }) =>
-      ({ ...state, phase: isFinishing ? 'finishing' : 'running', zeroTimeMs, shots }),
-    enterRest: (state, { payload: restEndTimeMs }) => ({ ...state, phase: 'resting', restEndTimeMs }),
+    enterStandby (state, { payload: runFields }) {
+      Object.assign(state, IDLE_STATE, { phase: 'standby', runFields })
+      state.set?.runIds.push(runFields.id)
+    },
+    updateRunProgress: (state, { payload: { isFinishing, ...progress } }) =>
+      ({ ...state, ...progress, phase: isFinishing ? 'finishing' : 'running' }),
+    enterCountdown: (state, { payload: { phase, endTimeMs } }) =>
+      ({ ...state, ...IDLE_STATE, phase, countdownEndTimeMs: endTimeMs }),
     enterIdle: state => ({ ...state, ...IDLE_STATE }),
+    beginSet (state, { payload: { sessionId, runIds } }) {
+      state.set = { sessionId, runIds, hasEnded: false, isRoutineEnd: false }
+    },
+    endSet (state, { payload }) {
+      if (state.set) Object.assign(state.set, { hasEnded: true }, payload)
+    },
+    clearSet (state) {
+      state.set = null
+    },
+    dismissSetSummary (state) {
+      if (state.set?.hasEnded) state.set = null
+    },
+    addReferenceShots (state, { payload: { sessionId, shots } }) {
+      const earlierShots = state.reference?.sessionId === sessionId ? state.reference.shots : []
+      state.reference = { sessionId, shots: [...earlierShots, ...shots].slice(-MAX_REFERENCE_SHOT_COUNT) }
+    },
     addPendingSave (state, { payload }) {
+      state.checkpoint = null
       state.pendingSaves.push({ ...payload, isSaving: true, hasFailed: false })
     },
     updatePendingSave (state, { payload: { runId, ...changes } }) {
@@ -70,15 +94,18 @@ export const timerSlice = createSlice({
   selectors: {
     selectTimer: timer => timer,
     selectTimerPhase: timer => timer.phase,
-    /** True from Start until the run, or the series of repetitions, has ended. */
+    /** True from Start until the run, set or routine has ended or is paused. */
     selectIsRunActive: timer => timer.phase !== 'idle',
+    selectSessionSet: (timer, sessionId) => timer.set?.sessionId === sessionId ? timer.set : null,
+    selectReferenceShots: (timer, sessionId) => timer.reference?.sessionId === sessionId ? timer.reference.shots : [],
     selectPendingSaves: timer => timer.pendingSaves,
     selectFailedSaveCount: timer => timer.pendingSaves.filter(save => save.hasFailed).length,
     selectSensitivityOverride: (timer, { firearmId, mode }) => timer.sensitivityOverrides[mode][firearmId] ?? null
   }
 })
 
-export const { overrideSensitivity } = timerSlice.actions
+export const { dismissSetSummary, overrideSensitivity } = timerSlice.actions
 export const {
-  selectTimer, selectTimerPhase, selectIsRunActive, selectPendingSaves, selectFailedSaveCount, selectSensitivityOverride
+  selectTimer, selectTimerPhase, selectIsRunActive, selectSessionSet, selectReferenceShots, selectPendingSaves,
+  selectFailedSaveCount, selectSensitivityOverride
 } = timerSlice.selectors

@@ -51,8 +51,41 @@ test('repetitions and their summary keep the layout rules', async ({ device, pag
   await page.clock.fastForward(setup.restMs)
   await expect(timer.getButton('Run 2')).toBeVisible()
   await device.configure({ call: 'ios' })
-  await expect(page.getByRole('dialog')).toContainText(/2 of 100 repetitions.*Repetitions interrupted/)
+  await expect(page.getByText('Set paused by a call')).toBeVisible()
+  await device.configure({ call: 'none' })
+  await checkLayout(page, 'timer-paused')
+
+  await timer.stopButton.click()
+  await expect(page.getByText('2 of 100 done')).toBeVisible()
   await checkLayout(page, 'timer-summary')
+})
+
+test('at 360×640 a scored result needs no scroll, and a toast does not cover its time', async ({ device, page }) => {
+  const { id: sessionId } = buildSession()
+  const setup = { parMs: 2000, expectedShotCount: 6 }
+  const buildScoredRun = (second, timesMs) => buildRun({
+    ...setup,
+    sessionId,
+    timesMs,
+    beepAt: `2020-01-01T00:00:0${second}.000Z`,
+    score: { powerFactor: 'minor', alpha: 5, charlie: 1 },
+    ignoredSounds: [{ timeMs: 600, peakDb: -20 }]
+  })
+  const timer = await openTimer(device, { id: sessionId, drillType: 'Bill Drill', setup })
+  await device.insertRecords({
+    runs: [buildScoredRun(1, [1000, 1200, 1400, 1600, 1800, 2010]), buildScoredRun(2, [960, 1150, 1330, 1520, 1700, 1890])]
+  })
+  await expect(timer.getButton('Run 2')).toContainText('6 shots · 1 other sound ignoredHit factor 14.8148')
+  await checkLayout(page, 'timer-result')
+
+  await page.setViewportSize({ width: 360, height: 640 })
+  await expect(timer.sensitivity).toBeInViewport({ ratio: 1 })
+  await timer.getButton('Delete last run').click()
+  const toast = page.getByRole('alert').filter({ hasText: 'Run 2 deleted' })
+  await toast.hover()
+  const [toastBox, timeBox] = await Promise.all([toast.boundingBox(), timer.time.boundingBox()])
+  // The top sixth of the time's line box is empty.
+  expect(toastBox.y + toastBox.height).toBeLessThan(timeBox.y + timeBox.height / 6)
 })
 
 test('Timer setup and Calibration keep the layout rules', async ({ device, page }) => {
@@ -93,7 +126,7 @@ test('a dry-fire calibration and par-only practice keep the layout rules', async
   await page.clock.install()
   const timer = await openTimer(device, { mode: 'dry', setup: { parMs: 500, isParOnly: true } })
   await timer.startButton.click()
-  await expect(page.getByText('Logged as practice')).toBeVisible()
+  await expect(timer.getButton('Run 1')).toBeVisible()
   await checkLayout(page, 'timer-par-only')
 
   await openCalibration(timer)

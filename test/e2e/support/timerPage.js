@@ -4,7 +4,7 @@ import { buildSession } from '../../fakes/recordBuilders.js'
 
 const TIME_TOLERANCE_MS = 10
 
-export const NO_DELAY_SETTINGS = { delayMinMs: 0, delayMaxMs: 0 }
+export const NO_DELAY_SETTINGS = { delayMinMs: 0, delayMaxMs: 0, leadInMs: 0 }
 
 /** The Timer's locators. */
 export function locateTimer (page) {
@@ -13,8 +13,8 @@ export function locateTimer (page) {
   return {
     getButton,
     getGroup,
-    startButton: getButton(/^Start( Par| \d|$)/),
-    stopButton: getButton('Stop'),
+    startButton: getButton(/^Start( Par| String| Run| \d|$)/),
+    stopButton: getButton(/^Stop$/),
     time: getGroup('Time').getByTestId('time'),
     elapsedTime: page.getByRole('textbox', { name: 'Elapsed time' }),
     shotCount: getGroup('Shots').getByText(/^\d+$/),

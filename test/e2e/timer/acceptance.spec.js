@@ -30,7 +30,7 @@ test.describe(() => {
     expect(Date.now() - Date.parse(run.beepAt)).toBeGreaterThanOrEqual(11_400)
     expectShotTimes(run, [500, 800, 1100, 1400])
     await expect(timer.time).toHaveText('1.40')
-    await expect(timer.getButton('Run 1')).toContainText('4 shots1.40')
+    await expect(timer.getButton('Run 1')).toContainText('4 shotsSplits 0.30 0.30 0.30')
   })
 
   test('acceptance 6: at sensitivity 10 the beep is not a shot, and the run is saved as noShots', async ({ device }) => {

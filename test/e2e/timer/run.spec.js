@@ -53,6 +53,29 @@ test('a call saves the run as aborted with a notice, and the Timer recovers afte
   await expect(timer.shotCount).toHaveText('2')
 })
 
+test('an Android call disables Start and shows the reason until it ends', async ({ device, page }) => {
+  await device.configure({ call: 'android' })
+  const timer = await openTimer(device)
+  await expect(page.getByText('End the call')).toBeInViewport()
+  await expect(timer.startButton).toBeDisabled()
+  await device.configure({ call: 'none' })
+  await expect(timer.startButton).toBeEnabled()
+})
+
+test('a complete string shows its time while listening, and is saved after a crash', async ({ device, page }) => {
+  await device.setScript({ clapTimesMs: [500, 800] })
+  const timer = await openTimer(device, { setup: { expectedShotCount: 2, parMs: 1000 } })
+  await timer.startButton.click()
+  await expect(timer.time).toHaveText('0.80')
+  await expect(page.getByText('Par made by 0.20 s')).toBeVisible()
+  await expect(timer.stopButton).toBeVisible()
+
+  await device.restartApp()
+  const [run] = await waitForRuns(device, 1)
+  expect(run.status).toBe('complete')
+  expectShotTimes(run, [500, 800])
+})
+
 test('a failed save keeps the run for another try, also after leaving the Timer', async ({ device, page }) => {
   const timer = await openTimer(device, { setup: { shotMode: 'single' } })
   const notice = page.getByRole('alert').filter({ hasText: '1 run is not saved yet' })

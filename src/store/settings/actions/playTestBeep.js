@@ -1,11 +1,11 @@
 import { createToneWav } from '../../../timer/index.js'
 import { selectSettings } from '../settingsSlice.js'
 
-// Covers the 250 ms beep and the output latency of Bluetooth hearing protection.
-const PLAYBACK_DURATION_MS = 1000
+// Covers the preroll, the beep and the output latency of Bluetooth hearing protection.
+const PLAYBACK_DURATION_MS = 1200
 
 export const playTestBeep = () => async (dispatch, getState, { platform }) => {
-  const tone = await platform.tonePlayer.load(createToneWav(null))
+  const tone = await platform.tonePlayer.load(createToneWav())
   try {
     await tone.play(selectSettings(getState()).beepVolume)
     await new Promise(resolve => platform.timers.setTimeout(resolve, PLAYBACK_DURATION_MS))

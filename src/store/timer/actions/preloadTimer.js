@@ -1,4 +1,6 @@
 import { databaseApi } from '../../db/index.js'
+// Defines the endpoint 'calibratedSensitivity'.
+import '../../calibrations/index.js'
 
 const ENDPOINT_NAMES = ['session', 'sessionRuns', 'calibratedSensitivity']
 
@@ -7,7 +9,8 @@ const SUBSCRIPTION_DURATION_MS = 5000
 
 /** Reads what the Timer shows for a session, so that it renders once, without a loading state. */
 export const preloadTimer = sessionId => async (dispatch, getState, { platform }) => {
-  const subscriptions = ENDPOINT_NAMES.map(name => dispatch(databaseApi.endpoints[name].initiate(sessionId)))
+  const subscribe = (name, argument) => dispatch(databaseApi.endpoints[name].initiate(argument))
+  const subscriptions = [subscribe('routineProgress'), ...ENDPOINT_NAMES.map(name => subscribe(name, sessionId))]
   platform.timers.setTimeout(
     () => subscriptions.forEach(subscription => subscription.unsubscribe()),
     SUBSCRIPTION_DURATION_MS

@@ -1,3 +1,6 @@
+import { original } from '@reduxjs/toolkit'
+
+import { annotateRuns } from '../../../domain/runResult.js'
 import { updateQueryResult } from '../../db/index.js'
 import { saveRun } from '../../runs/index.js'
 import { selectPendingSaves, timerSlice } from '../timerSlice.js'
@@ -6,13 +9,15 @@ const { addPendingSave, removePendingSave, updatePendingSave } = timerSlice.acti
 
 // The Timer shows a pending run until the list has it, so the list is updated without waiting for its refetch.
 const appendToRunList = run => updateQueryResult('sessionRuns', run.sessionId, runs => {
-  if (runs.every(({ id }) => id !== run.id)) runs.push({ ...run, number: runs.length + 1 })
+  if (runs.every(({ id }) => id !== run.id)) runs.push(annotateRuns([...original(runs), run]).at(-1))
 })
 
-const attemptSave = ({ fields, envelope, session }) => async dispatch => {
+const attemptSave = ({ fields, envelope, session, isRecovered }) => async (dispatch, getState, { databaseManager }) => {
   dispatch(updatePendingSave({ runId: fields.id, isSaving: true }))
   try {
-    dispatch(appendToRunList(await dispatch(saveRun(fields, { envelope, session }))))
+    // The process can die between the commit and the journal's update.
+    const isSaved = isRecovered && await databaseManager.getDatabase().getRecord('run', fields.id)
+    if (!isSaved) dispatch(appendToRunList(await dispatch(saveRun(fields, { envelope, session }))))
     dispatch(removePendingSave(fields.id))
     return true
   } catch {
@@ -27,29 +32,8 @@ export const retryFailedSaves = () => async (dispatch, getState) => {
   return (await Promise.all(failedSaves.map(save => dispatch(attemptSave(save))))).every(Boolean)
 }
 
-/**
- * Saves an ended run (see `startActiveRun`), after any whose save failed earlier. On failure it stays in
- * `pendingSaves`.
- */
-export const saveTimedRun = ({ runId, session, options, result, beepAt, isAborted }) => dispatch => {
-  const { shotMode, sensitivity, startDelayMs, expectedShotCount, reloadShots, transitionShots, parMs, isParOnly } =
-    options
-  const fields = {
-    id: runId,
-    sessionId: session.id,
-    shotMode,
-    sensitivity,
-    startDelayMs,
-    beepAt,
-    expectedShotCount,
-    reloadShots,
-    transitionShots,
-    parMs,
-    shots: result?.shots ?? [],
-    isStartEstimated: Boolean(result?.isStartEstimated) && !isParOnly,
-    ...(isAborted && { status: 'aborted' })
-  }
-  const pendingSave = { fields, envelope: isParOnly ? undefined : result?.envelope, session }
+/** Saves `{ fields, envelope, session }` after any run whose save failed. On failure it stays in `pendingSaves`. */
+export const saveTimedRun = pendingSave => dispatch => {
   dispatch(retryFailedSaves())
   dispatch(addPendingSave(pendingSave))
   return dispatch(attemptSave(pendingSave))

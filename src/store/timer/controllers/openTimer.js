@@ -1,109 +1,145 @@
-import { createRunOptions } from '../../../timer/index.js'
-import { selectSettings, updateSettings } from '../../settings/index.js'
-import { startActiveRun } from './activeRun.js'
+import { continueSession } from '../../sessions/index.js'
+import { selectSettings } from '../../settings/index.js'
+import { preloadTimer } from '../actions/preloadTimer.js'
+import { appendPendingRuns, getSetProgress } from '../setProgress.js'
+import { selectPendingSaves, selectSessionSet, timerSlice } from '../timerSlice.js'
+import { startActiveSet } from './activeSet.js'
 import { openMicrophoneStream } from './microphoneStream.js'
-import { timerSlice } from '../timerSlice.js'
+import { createRoutineRunner } from './routineRunner.js'
 import { createToneCache } from './toneCache.js'
-import { saveTimedRun } from '../actions/saveTimedRun.js'
 
-const { enterIdle, enterRest, enterStandby, updateRunProgress } = timerSlice.actions
+const { beginSet, clearSet, endSet, enterIdle } = timerSlice.actions
+
+// Time from the start of the last par tone to the end tones.
+const END_TONE_DELAY_MS = 500
 
 /**
- * Opens the microphone and returns the Timer's controller. A single run is a series of one repetition.
+ * Opens the microphone and returns the Timer's controller.
  *
- * `onSeriesEnd({ runIds, failure })` lists the runs that were kept; `failure` is null, 'interrupted',
- * 'restInterrupted' or 'toneFailed'. `onStatusChange` and `onLevel` are those of `openMicrophoneStream`.
+ * `onSessionChange(sessionId)` reports that the Timer continues in another session. `onFailure` receives a `failure` of
+ * `startActiveSet`, or 'stepFailed'. `onStatusChange` and `onLevel` are those of `openMicrophoneStream`.
  */
-export const openTimer = ({ onStatusChange, onLevel, onSeriesEnd }) => (dispatch, getState, { platform }) => {
-  const { clock, timers } = platform
-  const toneCache = createToneCache(platform.tonePlayer)
-  let series = null
-  let activeRun = null
-  let restTimerId = null
-  let isClosed = false
+export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure }) =>
+  (dispatch, getState, { platform }) => {
+    const { timers } = platform
+    const toneCache = createToneCache(platform.tonePlayer)
+    let activeSet = null
+    // `{ isCancelled }` while a start waits for the database.
+    let pendingStart = null
+    let lastSensitivity = null
+    let endToneTimerId = null
+    let isClosed = false
 
-  const stream = openMicrophoneStream(platform, {
-    onStatusChange,
-    onLevel,
-    onBuffer: buffer => activeRun?.processBuffer(buffer),
-    onInterruption (reason) {
-      // A player that is paused by backgrounding would resume its tone in the foreground.
-      toneCache.releaseTones()
-      if (activeRun) activeRun.interruptRun(reason)
-      else if (series) endSeries('restInterrupted')
-    }
-  })
+    const routineRunner = dispatch(createRoutineRunner({
+      onBreakEnd: () => startNextStep({ sensitivity: lastSensitivity, leadInMs: 0 })
+    }))
 
-  function releaseDevices () {
-    toneCache.releaseTones()
-    stream.close()
-  }
-
-  function endSeries (failure = null) {
-    const { runIds } = series
-    series = null
-    timers.clearTimeout(restTimerId)
-    if (failure) toneCache.releaseTones()
-    if (isClosed) releaseDevices()
-    dispatch(enterIdle())
-    onSeriesEnd({ runIds, failure })
-  }
-
-  // A repetition can end on its last shot before the par tone, which the rest must not cut short.
-  function startRest (parTimeMs) {
-    const nowMs = clock.getMonotonicTime()
-    const restEndTimeMs = Math.max(nowMs, parTimeMs) + series.session.setup.restMs
-    restTimerId = timers.setTimeout(startRepetition, Math.round(restEndTimeMs - nowMs))
-    dispatch(enterRest(restEndTimeMs))
-  }
-
-  function handleRunEnd (options, { result, beepAt, zeroTimeMs, failure }) {
-    const { session, runIds, isStopped } = series
-    const isAborted = failure === 'interrupted'
-    activeRun = null
-    if (result || isAborted) {
-      runIds.push(platform.createId())
-      dispatch(saveTimedRun({ runId: runIds.at(-1), session, options, result, beepAt, isAborted }))
-    }
-    if (result && result.latencyMs !== null) dispatch(updateSettings({ beepLatencyMs: result.latencyMs }))
-
-    if (failure || isStopped || runIds.length >= session.setup.repetitionCount) endSeries(failure)
-    else startRest(zeroTimeMs + (options.parMs ?? 0))
-  }
-
-  function startRepetition () {
-    const { session, sensitivity, runIds: { length: repetitionIndex } } = series
-    const options = createRunOptions({ session, settings: selectSettings(getState()), sensitivity, repetitionIndex })
-    activeRun = startActiveRun(platform, {
-      options,
-      loadPlayer: () => toneCache.loadTones(options.parMs),
-      onProgress: progress => dispatch(updateRunProgress(progress)),
-      onEnd: outcome => handleRunEnd(options, outcome)
+    const stream = openMicrophoneStream(platform, {
+      onStatusChange,
+      onLevel,
+      onBuffer: buffer => activeSet?.processBuffer(buffer),
+      onInterruption (cause) {
+        cancelScheduledWork()
+        // A player that is paused by backgrounding would resume its tone in the foreground.
+        toneCache.releaseTones()
+        activeSet?.interruptSet(cause)
+      }
     })
-    dispatch(enterStandby({ repetitionIndex, parMs: options.parMs }))
-  }
 
-  function startSeries ({ session, sensitivity }) {
-    if (series || isClosed) return
-    series = { session, sensitivity, runIds: [], isStopped: false }
-    startRepetition()
-  }
+    function cancelScheduledWork () {
+      if (pendingStart) pendingStart.isCancelled = true
+      timers.clearTimeout(endToneTimerId)
+      routineRunner.cancelBreak()
+    }
 
-  /** Call it when the finger lands, not when it lifts. */
-  function stopSeries () {
-    if (!series || series.isStopped) return
-    series.isStopped = true
-    toneCache.stopTones()
-    if (activeRun) activeRun.stopRun()
-    else endSeries()
-  }
+    function releaseDevices () {
+      toneCache.releaseTones()
+      stream.close()
+    }
 
-  /** Closes the microphone; a run in progress is first stopped, drained and saved. */
-  function closeTimer () {
-    isClosed = true
-    if (series) stopSeries()
-    else releaseDevices()
-  }
+    function playEndTones (endToneName) {
+      toneCache.loadTones({ endToneName })
+        .then(player => player.play(selectSettings(getState()).beepVolume))
+        .catch(toneCache.releaseTones)
+    }
 
-  return { startSeries, stopSeries, close: closeTimer }
-}
+    function handleSetEnd (session, { reason, failure, parDelayMs }) {
+      activeSet = null
+      if (reason !== 'paused') dispatch(endSet())
+      dispatch(enterIdle())
+      if (isClosed) releaseDevices()
+      if (failure) {
+        toneCache.releaseTones()
+        onFailure(failure)
+      } else if (reason === 'finished' && selectSessionSet(getState(), session.id)) {
+        const endToneName = routineRunner.finishStep(session) ? 'routine' : 'set'
+        endToneTimerId = timers.setTimeout(() => playEndTones(endToneName), Math.round(parDelayMs) + END_TONE_DELAY_MS)
+      }
+    }
+
+    /** Returns the ids of the runs that the next set already has: those of a paused set, or of an unfinished step. */
+    function getResumedRunIds (session, runs) {
+      const set = selectSessionSet(getState(), session.id)
+      const runIds = set?.runIds ?? (routineRunner.isHandsFree(session) ? runs.map(run => run.id) : [])
+      return set?.hasEnded || getSetProgress(session, runs, runIds).isFinished ? [] : runIds
+    }
+
+    function runSet ({ session, runs, sensitivity, leadInMs = selectSettings(getState()).leadInMs }) {
+      const isSet = session.setup.repetitionCount > 1 || routineRunner.isHandsFree(session)
+      dispatch(isSet ? beginSet({ sessionId: session.id, runIds: getResumedRunIds(session, runs) }) : clearSet())
+      lastSensitivity = sensitivity
+      const onEnd = outcome => handleSetEnd(session, outcome)
+      activeSet = dispatch(startActiveSet({ session, runs, sensitivity, leadInMs, toneCache, onEnd }))
+    }
+
+    /** Shows the session that `resolveSession` gives, and passes it to `onReady` unless the start was cancelled. */
+    async function prepareSession (previousSessionId, resolveSession, onReady) {
+      if (activeSet || pendingStart || isClosed) return
+      cancelScheduledWork()
+      pendingStart = { isCancelled: false }
+      try {
+        const session = await resolveSession()
+        if (session.id !== previousSessionId) {
+          await dispatch(preloadTimer(session.id))
+          if (!isClosed) onSessionChange(session.id)
+        }
+        if (!pendingStart.isCancelled) onReady(session)
+      } finally {
+        pendingStart = null
+      }
+    }
+
+    /** Starts a run or a set, or resumes a paused set. `runs` are those of `session`, oldest first. */
+    function startTimer ({ session, runs, sensitivity }) {
+      const allRuns = appendPendingRuns(runs, selectPendingSaves(getState()), session.id)
+      return prepareSession(session.id, () => dispatch(continueSession(session)), currentSession =>
+        runSet({ session: currentSession, runs: currentSession.id === session.id ? allRuns : [], sensitivity }))
+    }
+
+    /** Opens the routine's next step, and starts it if the routine is dry. */
+    function startNextStep (setOptions) {
+      return prepareSession(null, routineRunner.createNextSession, session => {
+        if (routineRunner.isHandsFree(session)) runSet({ ...setOptions, session, runs: [] })
+      }).catch(() => onFailure('stepFailed'))
+    }
+
+    function requestEnd (reason, touchTimeMs) {
+      cancelScheduledWork()
+      if (activeSet) activeSet.requestEnd(reason, touchTimeMs)
+      else if (reason === 'stopped') dispatch(endSet())
+    }
+
+    return {
+      startTimer,
+      startNextStep,
+      /** Call both from onPressIn, with the event's timestamp. Pausing a single run stops it. */
+      stopTimer: touchTimeMs => requestEnd('stopped', touchTimeMs),
+      pauseTimer: touchTimeMs => requestEnd('paused', touchTimeMs),
+      /** Pauses, and closes the microphone once a run in progress is saved. */
+      close () {
+        isClosed = true
+        if (!activeSet) releaseDevices()
+        requestEnd('paused')
+      }
+    }
+  }

@@ -1,9 +1,11 @@
 import { createTestTimer } from '../../../../test/fakes/testTimer.js'
+import { createTestStore } from '../../../../test/fakes/testStore.js'
+import { TONE_PREROLL_MS } from '../../../timer/index.js'
 import { formatSeconds } from '../../../tools/time.js'
 import { selectUser, setSignedIn, setSignedOut } from '../../account/accountSlice.js'
-import { getRunEnvelope } from '../../runs/index.js'
+import { getRunEnvelope, getSessionRuns } from '../../runs/index.js'
 import { updateSettings } from '../../settings/index.js'
-import { retryFailedSaves, selectFailedSaveCount, selectPendingSaves } from '../index.js'
+import { retryFailedSaves, selectFailedSaveCount, selectPendingSaves, selectTimer } from '../index.js'
 
 const formatShotTimes = run => run.shots.map(shot => formatSeconds(shot.timeMs))
 const SINGLE_SHOT = { shotMode: 'single' }
@@ -38,7 +40,7 @@ describe('a run', () => {
       const startMs = timer.platform.clock.getMonotonicTime()
       timer.pressStart()
       const run = (await timer.waitForRuns()).at(-1)
-      expect(timer.audio.playTimesMs.at(-1) - startMs).toBe(run.startDelayMs)
+      expect(timer.audio.playTimesMs.at(-1) + TONE_PREROLL_MS - startMs).toBe(run.startDelayMs)
       delaysMs.push(run.startDelayMs)
     }
     expect(new Set(delaysMs).size).toBeGreaterThan(3)
@@ -63,14 +65,51 @@ describe('a run', () => {
     expect([run.isStartEstimated, ...formatShotTimes(run)]).toEqual([true, '0.50'])
   })
 
+  test.each([
+    [2, 1300],
+    [null, 2800]
+  ])('with expectedShotCount=%s shows its result at %i ms and keeps listening', async (expectedShotCount, timeMs) => {
+    const timer = await createTestTimer({ setup: { expectedShotCount }, shotTimesMs: [1000, 1300, 4000] })
+    timer.pressStart()
+    await timer.advanceUntil(state => state.isResultShown)
+    const delayMs = timer.platform.clock.getMonotonicTime() - selectTimer(timer.store.getState()).zeroTimeMs - timeMs
+    expect(delayMs).toBeGreaterThanOrEqual(0)
+    expect(delayMs).toBeLessThan(250)
+    expect((await timer.waitForRuns())[0].shots).toHaveLength(3)
+  })
+
+  test('of a two-string course is saved with its string, and the second string ends the attempt', async () => {
+    const setup = { expectedShotCount: 3, isAutoStopEnabled: true, distance: 10, distanceUnit: 'm' }
+    const timer = await createTestTimer({ setup, course: { stringShotCounts: [2, 1] }, shotTimesMs: [900, 1200] })
+    let runs = []
+    while (runs.length < 3) {
+      timer.pressStart({ runs })
+      runs = await timer.waitForRuns()
+    }
+    expect(runs.map(run => [run.stringIndex, run.shots.length, run.attemptId === runs[0].attemptId]))
+      .toEqual([[0, 2, true], [1, 1, true], [0, 2, false]])
+    expect(runs[1]).toMatchObject({ course: timer.session.course, distance: 10, distanceUnit: 'm', isParOnly: false })
+  })
+
+  test.each([[1, 1], [20, 2]])('%i h after the previous one is in session number %i', async (hourCount, sessionCount) => {
+    const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [900] })
+    const { clock } = timer.platform
+    timer.pressStart()
+    await timer.waitForRuns()
+    clock.setTime(clock.getTime() + hourCount * 3_600_000)
+    timer.pressStart()
+    expect(await timer.waitForRuns()).toHaveLength(3 - sessionCount)
+    expect(timer.sessionIds).toHaveLength(sessionCount)
+  })
+
   test('whose beep cannot be played is reported and not saved', async () => {
     const timer = await createTestTimer()
-    timer.audio.onPlay = () => {
+    timer.audio.onBeep = () => {
       throw new Error('Session activation failed')
     }
     timer.pressStart()
     expect(await timer.waitForRuns()).toEqual([])
-    expect(timer.outcomes).toEqual([{ runIds: [], failure: 'toneFailed' }])
+    expect(timer.failures).toEqual(['toneFailed'])
   })
 })
 
@@ -79,7 +118,7 @@ describe('Stop', () => {
     const timer = await createTestTimer()
     timer.pressStart()
     await timer.advanceTime(1000)
-    timer.controller.stopSeries()
+    timer.controller.stopTimer()
     await timer.advanceTime(5000)
     expect(await timer.waitForRuns()).toEqual([])
     expect(timer.audio.playTimesMs).toEqual([])
@@ -93,9 +132,20 @@ describe('Stop', () => {
     timer.audio.addImpulse(2)
     timer.audio.addImpulse(92)
     await timer.advanceTime(98)
-    timer.controller.stopSeries()
+    timer.controller.stopTimer()
     const [run] = await timer.waitForRuns()
     expect(run.shots).toHaveLength(2)
+  })
+
+  test('cuts at touchTimeMs when the event is handled 300 ms late', async () => {
+    const timer = await createTestTimer({ shotTimesMs: [600] })
+    timer.pressStart()
+    await timer.advanceUntil(state => state.isResultShown)
+    const touchTimeMs = timer.platform.clock.getMonotonicTime()
+    timer.audio.addImpulse(0)
+    await timer.advanceTime(300)
+    timer.controller.stopTimer(touchTimeMs)
+    expect((await timer.waitForRuns()).map(formatShotTimes)).toEqual([['0.60']])
   })
 })
 
@@ -118,7 +168,7 @@ describe('an interruption', () => {
     await interruptRun(timer)
     const [run] = await timer.waitForRuns()
     expect([run.status, ...formatShotTimes(run)]).toEqual(['aborted', '0.80', '1.10'])
-    expect(timer.outcomes).toEqual([{ runIds: [run.id], failure: 'interrupted' }])
+    expect(timer.failures).toEqual(['interrupted'])
 
     timer.audio.inputState = 'normal'
     if (!timer.platform.appState.isActive()) timer.platform.appState.setActive(true)
@@ -144,6 +194,67 @@ describe('an interruption', () => {
     timer.platform.appState.setActive(false)
     expect(await timer.waitForRuns()).toMatchObject([{ status: 'aborted', shots: [] }])
     expect(timer.audio.openStreamCount).toBe(0)
+  })
+})
+
+describe('an Android call', () => {
+  test('disables the Timer if it began before the microphone opened', async () => {
+    const timer = await createTestTimer({ inputState: 'zeros' })
+    await timer.advanceTime(10_000)
+    expect(new Set(timer.statuses.slice(1))).toEqual(new Set(['muted']))
+    timer.audio.inputState = 'normal'
+    await timer.advanceTime(200)
+    expect([timer.statuses.at(-1), timer.audio.openStreamCount]).toEqual(['open', 1])
+  })
+
+  test('aborts a run also when it is the second within 30 s', async () => {
+    const timer = await createTestTimer({ shotTimesMs: [800] })
+    for (let callCount = 0; callCount < 2; callCount++) {
+      timer.pressStart()
+      await timer.advanceUntil(state => state.shots.length === 1)
+      timer.audio.inputState = 'zeros'
+      await timer.advanceTime(5000)
+      timer.audio.inputState = 'normal'
+      await timer.advanceTime(500)
+    }
+    expect(await timer.waitForRuns()).toMatchObject([{ status: 'aborted' }, { status: 'aborted' }])
+    expect(timer.failures).toEqual(['interrupted', 'interrupted'])
+  })
+})
+
+/** Starts a second store on the same device once the journal has `journalText`, and returns the session's runs. */
+async function restartApp ({ platform, session, advanceTime }, journalText) {
+  const readJournal = async () => (await platform.settingsStorage.getItem('persist:timer'))?.replaceAll('\\', '')
+  while (!(await readJournal())?.includes(journalText)) await new Promise(resolve => setTimeout(resolve))
+  const { database } = await createTestStore(platform)
+  await advanceTime(0)
+  return getSessionRuns(database, session.id)
+}
+
+describe.each([
+  ['the expected count is reached', { expectedShotCount: 2 }, 0, 'complete'],
+  ['6 s have passed since the last shot', {}, 6000, 'complete'],
+  ['1 s has passed since the last shot', {}, 1000, 'aborted']
+])('when %s', (description, setup, delayMs, status) => {
+  async function fireString () {
+    const timer = await createTestTimer({ setup, shotTimesMs: [800, 1100] })
+    timer.pressStart()
+    await timer.advanceUntil(state => state.shots.length === 2)
+    await timer.advanceTime(delayMs)
+    return timer
+  }
+
+  test(`locking the phone saves the run as ${status}`, async () => {
+    const timer = await fireString()
+    timer.platform.appState.setActive(false)
+    const [run] = await timer.waitForRuns()
+    expect([run.status, ...formatShotTimes(run)]).toEqual([status, '0.80', '1.10'])
+  })
+
+  test(`the next launch after a crash saves the run as ${status}`, async () => {
+    const timer = await fireString()
+    const [run] = await restartApp(timer, JSON.stringify(selectTimer(timer.store.getState()).checkpoint))
+    expect([run.status, ...formatShotTimes(run)]).toEqual([status, '0.80', '1.10'])
   })
 })
 
@@ -214,7 +325,12 @@ describe('a failed save', () => {
     expect(selectPendingSaves(timer.store.getState())).toEqual([])
   })
 
-  test('outlasts an expired sign-in, and never reaches another account', async () => {
+  test('is repeated at the next launch', async () => {
+    const timer = await createTimerWithFailedSave()
+    expect((await restartApp(timer, '"pendingSaves":"[{')).map(formatShotTimes)).toEqual([['1.20']])
+  })
+
+  test('is kept after an expired sign-in, and never reaches another account', async () => {
     const { dispatch, store } = await createTimerWithFailedSave()
     const owner = selectUser(store.getState())
     const failedSaveCounts = [owner, { ...owner, id: 'another-user' }].map(user => {

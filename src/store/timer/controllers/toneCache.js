@@ -2,7 +2,7 @@ import { createToneWav } from '../../../timer/index.js'
 
 const ignoreError = () => {}
 
-/** Holds the loaded tones for one par time, so that runs with the same par reuse one player. */
+/** Holds one loaded tone file, so that runs with equal tones reuse one player. */
 export function createToneCache (tonePlayer) {
   let entry = null
 
@@ -16,13 +16,14 @@ export function createToneCache (tonePlayer) {
     entry = null
   }
 
-  /** Resolves to the player for `parMs`. A par tone still pending from the previous run is cancelled. */
-  function loadTones (parMs) {
-    if (entry?.parMs === parMs) {
+  /** Resolves to the player for the options of `createToneWav`, and cancels any pending tone. */
+  function loadTones (toneOptions) {
+    const key = JSON.stringify(toneOptions)
+    if (entry?.key === key) {
       stopTones()
     } else {
       releaseTones()
-      entry = { parMs, promise: tonePlayer.load(createToneWav(parMs)) }
+      entry = { key, promise: tonePlayer.load(createToneWav(toneOptions)) }
     }
     return entry.promise
   }

@@ -6,8 +6,8 @@ import { selectIsRunActive } from '../../../../store/timer/index.js'
 import { IconButton } from '../../../../ui/index.js'
 import { useDeferredSelector } from '../useDeferredSelector.js'
 
-/** Stops a run when the finger lands, as Stop does, so that its tap is not a shot either. */
-export const BackButton = memo(function BackButton ({ onStop }) {
+/** Calls `onPause` from onPressIn, so that the sound of the tap is cut from the run. */
+export const BackButton = memo(function BackButton ({ onPause }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -15,7 +15,7 @@ export const BackButton = memo(function BackButton ({ onStop }) {
       icon="arrow-left"
       label={t('common.back')}
       delayPressIn={0}
-      onPressIn={onStop}
+      onPressIn={onPause}
       onPress={navigation.goBack}
     />
   )

@@ -19,9 +19,8 @@ export const SensitivitySlider = memo(function SensitivitySlider ({ session, lev
       min={LIMITS.minSensitivity}
       max={LIMITS.maxSensitivity}
       disabled={isRunActive}
+      track={<LevelMeter level={level} sensitivity={sensitivity} />}
       onChange={setSensitivity}
-    >
-      <LevelMeter level={level} sensitivity={sensitivity} />
-    </Slider>
+    />
   )
 })

@@ -1,69 +1,51 @@
-import { useCallback, useMemo, useRef, useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
-import { openTimer } from '../../../../store/timer/index.js'
-import { Screen, showToast } from '../../../../ui/index.js'
-import { useMicrophoneController } from '../../../hooks/useMicrophoneController.js'
+import { selectSessionSet } from '../../../../store/timer/index.js'
+import { Screen } from '../../../../ui/index.js'
+import { useTimerControls } from '../useTimerControls.js'
+import { useTimerRuns } from '../useTimerRuns.js'
 import { BeepFlash } from './BeepFlash.jsx'
 import { BackButton, SetupButton } from './HeaderButtons.jsx'
-import { SeriesSummaryDialog } from './SeriesSummaryDialog.jsx'
 import { TimerActions } from './TimerActions.jsx'
 import { TimerContent } from './TimerContent.jsx'
-import { useSensitivity } from '../useSensitivity.js'
 
-/**
- * The Timer of a loaded session. Its parts select the run's state themselves, so that Start and shots do not render the
- * screen.
- */
-export function SessionTimer ({ session, runs }) {
+/** The Timer of a loaded session. Its parts select the state of a run themselves, so a shot does not render it. */
+export function SessionTimer ({ session, runs: savedRuns, routineProgress, shouldStart }) {
   const { t } = useTranslation()
-  const listRef = useRef(null)
-  const { sensitivity } = useSensitivity(session)
-  const [endedSeries, setEndedSeries] = useState(null)
-
-  const { controllerRef, level, isOpen, fault } = useMicrophoneController(openTimer, useMemo(() => ({
-    onSeriesEnd ({ runIds, failure }) {
-      if (runIds.length > 1 || failure === 'restInterrupted') setEndedSeries({ runIds, failure })
-      else if (failure) showToast(t(`timer.failure.${failure}`))
-    }
-  }), [t]))
-
-  function handleStart () {
-    if (endedSeries) setEndedSeries(null)
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-    controllerRef.current.startSeries({ session, sensitivity })
+  const navigation = useNavigation()
+  const { controls, level, microphoneFault } = useTimerControls(session, savedRuns)
+  const runs = useTimerRuns(session.id, savedRuns)
+  const storedSet = useSelector(state => selectSessionSet(state, session.id))
+  const isSetEmpty = storedSet?.hasEnded && !runs.some(run => storedSet.runIds.includes(run.id))
+  const timerProps = {
+    session,
+    runs,
+    routineProgress,
+    set: isSetEmpty ? null : storedSet,
+    savedRunCount: savedRuns.length
   }
 
-  const handleStop = useCallback(() => controllerRef.current.stopSeries(), [controllerRef])
+  useEffect(() => {
+    if (!shouldStart || !controls.isReady) return
+    navigation.setParams({ shouldStart: false })
+    controls.startTimer()
+  }, [controls, navigation, shouldStart])
 
   return (
     <>
       <Screen
-        title={session.drillType}
+        title={session.isGuest ? t('timer.guestTitle', { drill: session.drillType }) : session.drillType}
         isScrollable={false}
-        headerLeft={<BackButton onStop={handleStop} />}
+        headerLeft={<BackButton onPause={controls.pauseTimer} />}
         headerRight={<SetupButton sessionId={session.id} />}
-        footer={(
-          <TimerActions
-            session={session}
-            lastRun={runs.at(-1)}
-            isReady={isOpen}
-            onStart={handleStart}
-            onStop={handleStop}
-          />
-        )}
+        footer={<TimerActions {...timerProps} controls={controls} />}
       >
-        <TimerContent listRef={listRef} session={session} runs={runs} level={level} microphoneFault={fault} />
+        <TimerContent {...timerProps} level={level} microphoneFault={microphoneFault} />
       </Screen>
       {session.setup.isFlashEnabled && <BeepFlash />}
-      {endedSeries && (
-        <SeriesSummaryDialog
-          runs={runs.filter(run => endedSeries.runIds.includes(run.id))}
-          failure={endedSeries.failure}
-          setup={session.setup}
-          onDismiss={() => setEndedSeries(null)}
-        />
-      )}
     </>
   )
 }

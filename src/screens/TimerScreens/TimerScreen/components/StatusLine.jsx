@@ -1,15 +1,38 @@
-import { memo, useEffect, useReducer } from 'react'
+import { useEffect, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { usePlatform } from '../../../../platformContext.js'
-import { useStyles } from '../../../../styles/index.js'
+import { selectTimer, selectTimerPhase } from '../../../../store/timer/index.js'
 import { Text } from '../../../../ui/index.js'
-import { describeSetup } from '../../../components/describeSetup.js'
+import { joinPhrases } from '../timerText.js'
 
-function RestCountdown ({ endTimeMs }) {
+const STYLES = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  name: { flexShrink: 1 },
+  position: { flexShrink: 0 }
+})
+const PHASE_KEYS = { idle: 'paused', standby: 'standby', running: 'running', finishing: 'running' }
+
+/** 'Live · Shadow 2' followed by `position`, or the routine and its step. Only the name is truncated. */
+export function ContextLine ({ session: { mode, firearm }, routineProgress, position }) {
+  const { t } = useTranslation()
+  const { routine, stepIndex } = routineProgress ?? {}
+  const name = routine?.name ?? joinPhrases([t(`common.mode.${mode}`), firearm?.name])
+  const suffix = routine ? t('timer.routine.step', { number: stepIndex + 1, total: routine.steps.length }) : position
+  return (
+    <View style={STYLES.row}>
+      <Text color="secondary" numberOfLines={1} style={STYLES.name}>{name}</Text>
+      {Boolean(suffix) && <Text color="secondary" style={STYLES.position}>{` · ${suffix}`}</Text>}
+    </View>
+  )
+}
+
+function Countdown ({ phase }) {
   const { t } = useTranslation()
   const { clock, timers } = usePlatform()
+  const endTimeMs = useSelector(state => selectTimer(state).countdownEndTimeMs)
   const [, renderAgain] = useReducer(renderCount => renderCount + 1, 0)
   const remainingMs = Math.max(1, endTimeMs - clock.getMonotonicTime())
 
@@ -19,41 +42,16 @@ function RestCountdown ({ endTimeMs }) {
     return () => timers.clearTimeout(timerId)
   })
 
-  return t('timer.rest', { seconds: Math.ceil(remainingMs / 1000) })
+  return t(`timer.countdown.${phase}`, { seconds: Math.ceil(remainingMs / 1000) })
 }
 
-/** The line above the time: the session's set-up when idle, and otherwise what the Timer is doing. */
-export const StatusLine = memo(function StatusLine ({
-  session: { mode, setup, firearm },
-  phase,
-  parMs,
-  restEndTimeMs
-}) {
+/** Names the Timer's phase, followed by `detail`. The phase 'idle' is that of a paused set. */
+export function PhaseTitle ({ variant = 'display', detail }) {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
-  const shotModeText = t(
-    setup.isParOnly && setup.parMs !== null ? 'setup.parOnly' : `common.shotMode.${setup.shotMode}`
-  )
-  const description = [t(`common.mode.${mode}`), shotModeText, firearm?.name].filter(Boolean).join(' · ')
-  const activity = [t(phase === 'standby' ? 'timer.standby' : 'timer.running'), describeSetup({ parMs }, t)]
-    .filter(Boolean)
-    .join(' · ')
-
+  const phase = useSelector(selectTimerPhase)
   return (
-    <View style={styles.line}>
-      {phase === 'idle' ? (
-        <Text color="secondary" align="center" numberOfLines={1}>
-          {description}
-        </Text>
-      ) : (
-        <Text variant="title" color="highlight" align="center">
-          {phase === 'resting' ? <RestCountdown endTimeMs={restEndTimeMs} /> : activity}
-        </Text>
-      )}
-    </View>
+    <Text variant={variant} color="highlight" align="center">
+      {phase in PHASE_KEYS ? joinPhrases([t(`timer.${PHASE_KEYS[phase]}`), detail]) : <Countdown phase={phase} />}
+    </Text>
   )
-})
-
-function createStyles ({ type }) {
-  return { line: { minHeight: type.title.lineHeight, justifyContent: 'center' } }
 }

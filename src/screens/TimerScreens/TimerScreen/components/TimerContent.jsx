@@ -1,75 +1,83 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useMemo } from 'react'
+import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { selectIsRunActive } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { Text } from '../../../../ui/index.js'
-import { MicrophoneNotice } from '../../components/MicrophoneNotice.jsx'
+import { describeLimits } from '../../../components/describeSetup.js'
 import { RunRow } from '../../../components/RunRow.jsx'
 import { UnsavedRunsNotice } from '../../../components/UnsavedRunsNotice.jsx'
+import { MicrophoneNotice } from '../../components/MicrophoneNotice.jsx'
 import { useDeferredSelector } from '../useDeferredSelector.js'
+import { ParOnlyDisplay } from './ParOnlyDisplay.jsx'
+import { RunDisplay } from './RunDisplay.jsx'
 import { SensitivitySlider } from './SensitivitySlider.jsx'
-import { TimerDisplay } from './TimerDisplay.jsx'
+import { SetSummary } from './SetSummary.jsx'
 
 // New runs are prepended, and keeping the old rows in position would scroll the time off the screen.
 const POSITION_OPTIONS = { disabled: true }
 
-function HiddenDuringRun ({ children }) {
-  return useDeferredSelector(selectIsRunActive) ? null : children
-}
-
 /** A tap that misses Stop must not open an earlier run. */
 function InertDuringRun ({ children }) {
-  return <View style={{ pointerEvents: useDeferredSelector(selectIsRunActive) ? 'none' : 'auto' }}>{children}</View>
+  const pointerEvents = useDeferredSelector(selectIsRunActive) ? 'none' : 'auto'
+  return <View collapsable={false} style={{ pointerEvents }}>{children}</View>
 }
 
 const getRunKey = run => run.id
+const renderRun = ({ item }) => <InertDuringRun><RunRow run={item} /></InertDuringRun>
 
-/** The display and the slider, scrolling together with the session's runs, newest first. */
-export const TimerContent = memo(function TimerContent ({ listRef, session, runs, level, microphoneFault }) {
+/** The display and the slider, scrolling together with the session's other runs, newest first. */
+export const TimerContent = memo(function TimerContent ({ level, microphoneFault, ...timerProps }) {
+  const { session, runs, savedRunCount, set } = timerProps
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const newestFirstRuns = useMemo(() => [...runs].reverse(), [runs])
-  const renderRun = ({ item, index }) => (
-    <InertDuringRun>
-      <RunRow run={item} isParOnly={session.setup.isParOnly} isHighlighted={index === 0} />
-    </InertDuringRun>
-  )
+  const listRef = useRef(null)
+  const isRunActive = useDeferredSelector(selectIsRunActive)
+  const isParOnly = session.setup.isParOnly && session.setup.parMs !== null
+  const ActiveDisplay = isParOnly ? ParOnlyDisplay : RunDisplay
+  const Display = set?.hasEnded ? SetSummary : ActiveDisplay
+  const limitsText = describeLimits({ ...session.setup, isParOnly }, t)
+
+  const isLastRunDisplayed = Display === RunDisplay && !set
+  const rowCount = isParOnly && set ? 0 : Math.min(savedRunCount, runs.length - Number(isLastRunDisplayed))
+  const rows = useMemo(() => runs.slice(0, rowCount).reverse(), [rowCount, runs])
+
+  useEffect(() => {
+    if (isRunActive) listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [isRunActive])
 
   return (
     <FlashList
       ref={listRef}
-      data={newestFirstRuns}
+      data={rows}
       keyExtractor={getRunKey}
       renderItem={renderRun}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={(
-        <View style={styles.header}>
-          <MicrophoneNotice fault={microphoneFault} />
-          <HiddenDuringRun>
-            <UnsavedRunsNotice />
-          </HiddenDuringRun>
-          <TimerDisplay session={session} lastSavedRun={runs.at(-1)} />
-          <SensitivitySlider session={session} level={level} />
+        <View style={rows.length > 0 && styles.divider}>
+          <View style={styles.notices}>
+            <MicrophoneNotice fault={microphoneFault} />
+            {!isRunActive && <UnsavedRunsNotice />}
+          </View>
+          <Display {...timerProps} />
+          {Display === RunDisplay && (
+            <>
+              {limitsText !== '' && <Text color="highlight" align="center">{limitsText}</Text>}
+              <SensitivitySlider session={session} level={level} />
+              {runs.length === 0 && !set && !isRunActive && (
+                <Text color="secondary" align="center">{t('timer.noRuns')}</Text>
+              )}
+            </>
+          )}
         </View>
-      )}
-      ListEmptyComponent={(
-        <HiddenDuringRun>
-          <Text color="secondary" align="center" style={styles.empty}>
-            {t('timer.noRuns')}
-          </Text>
-        </HiddenDuringRun>
       )}
     />
   )
 })
 
 function createStyles ({ colors, unit }) {
-  return {
-    header: { gap: unit, borderBottomWidth: 1, borderColor: colors.divider },
-    empty: { padding: unit * 2 }
-  }
+  return { notices: { gap: unit }, divider: { borderBottomWidth: 1, borderColor: colors.divider } }
 }

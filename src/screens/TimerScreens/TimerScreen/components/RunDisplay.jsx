@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { getRunResult } from '../../../../domain/runResult.js'
+import { applyShots } from '../../../../domain/shots.js'
+import { usePlatform } from '../../../../platformContext.js'
+import { selectTimer } from '../../../../store/timer/index.js'
+import { useStyles } from '../../../../styles/index.js'
+import { HeroTime, RunningHeroTime, Tile, TileGrid } from '../../../../ui/index.js'
+import { describeSetup } from '../../../components/describeSetup.js'
+import { describeString } from '../timerText.js'
+import { RepetitionProgress } from './RepetitionProgress.jsx'
+import { RunFeedback } from './RunFeedback.jsx'
+import { RunResult, RunTime } from './RunResult.jsx'
+import { Stack } from './Stack.jsx'
+import { ContextLine, PhaseTitle } from './StatusLine.jsx'
+
+function createActiveRun (fields, shots) {
+  const run = applyShots(fields, shots)
+  return { ...run, result: getRunResult(run) }
+}
+
+/** The run in progress, the last repetition of a set, or else the session's last run. */
+export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set }) {
+  const { t } = useTranslation()
+  const { clock } = usePlatform()
+  const styles = useStyles(createStyles)
+  const { phase, runFields, shots, isResultShown, zeroTimeMs } = useSelector(selectTimer)
+  const lastRun = runs.at(-1)
+
+  if (!set && !runFields && lastRun) {
+    const position = describeString(lastRun, t) ?? t('common.run.title', { number: lastRun.number })
+    return (
+      <RunResult run={lastRun} isSaved={runs.length === savedRunCount}>
+        <ContextLine session={session} routineProgress={routineProgress} position={position} />
+      </RunResult>
+    )
+  }
+
+  const lastRepetition = set?.runIds.includes(lastRun?.id) ? lastRun : null
+  const run = runFields ? createActiveRun(runFields, shots) : lastRepetition
+  const hasResult = runFields ? shots.length > 0 && (isResultShown || phase === 'finishing') : Boolean(run)
+  const intervals = run?.result.intervals ?? []
+  const detail = runFields && (describeString(runFields, t) ?? describeSetup({ parMs: runFields.parMs }, t))
+
+  return (
+    <Stack>
+      {(set || !runFields) && <ContextLine session={session} routineProgress={routineProgress} />}
+      {(set || runFields) && <View style={styles.phase}><PhaseTitle variant="title" detail={detail} /></View>}
+      {hasResult && <RunTime run={run} />}
+      {!hasResult && (phase === 'running'
+        ? <RunningHeroTime label={t('timer.elapsedTime')} zeroTimeMs={zeroTimeMs} clock={clock} />
+        : <HeroTime label={t('timer.time')} timeMs={0} />)}
+      <View style={styles.feedback}>{hasResult && <RunFeedback run={run} isEnded={!runFields} />}</View>
+      {set && <RepetitionProgress session={session} runs={runs} set={set} />}
+      <TileGrid>
+        <Tile isCompact label={t('timer.shots')} value={intervals.length} />
+        <Tile isCompact label={t('timer.lastSplit')} timeMs={intervals.slice(1).at(-1)?.durationMs} />
+      </TileGrid>
+    </Stack>
+  )
+}
+
+function createStyles ({ iconSize, type }) {
+  return {
+    // The title takes the height of the line that it replaces, so that the time does not move.
+    phase: { marginVertical: (type.body.lineHeight - type.title.lineHeight) / 2 },
+    feedback: { minHeight: iconSize }
+  }
+}

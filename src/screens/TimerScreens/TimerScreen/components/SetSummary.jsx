@@ -1,0 +1,75 @@
+import { sum } from 'd3-array'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectTimerPhase } from '../../../../store/timer/index.js'
+import { summarizeSeries } from '../../../../timer/index.js'
+import { Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
+import { ParOnlySummary } from './ParOnlySummary.jsx'
+import { PersonalBest } from './PersonalBest.jsx'
+import { Stack } from './Stack.jsx'
+import { ContextLine, PhaseTitle } from './StatusLine.jsx'
+
+const METRICS = ['firstShot', 'total']
+
+function TimedSummary ({ runs, summary }) {
+  const { t } = useTranslation()
+  const { finishedCount, parRunCount, parMadeCount, shortCount, unheardCount } = summary
+  const metrics = METRICS.filter(metric => summary[metric])
+  return (
+    <>
+      {parRunCount > 0 && (
+        <Text variant="title" color="highlight" align="center">
+          {t('timer.summary.parMade', { count: parMadeCount, total: parRunCount })}
+        </Text>
+      )}
+      <Text color="secondary" align="center">
+        {joinPhrases([
+          t('timer.summary.repetitionCount', { count: finishedCount }),
+          shortCount > 0 && t('timer.summary.short', { count: shortCount }),
+          unheardCount > 0 && t('timer.summary.unheard', { count: unheardCount }),
+          describeIgnoredSounds(sum(runs, run => run.ignoredSounds.length), t)
+        ])}
+      </Text>
+      {metrics.map(metric => (
+        <TileGrid key={metric}>
+          <Tile isCompact label={t(`timer.summary.best.${metric}`)} color="highlight" {...summary[metric].best} />
+          <Tile isCompact label={t(`timer.summary.average.${metric}`)} {...summary[metric].average} />
+        </TileGrid>
+      ))}
+      {metrics.map(metric => <PersonalBest key={metric} runId={summary[metric].bestRunId} metric={metric} />)}
+    </>
+  )
+}
+
+function getTitle (set, count, total, t) {
+  if (set.isRoutineEnd) return t('timer.summary.routineDone')
+  return count < total ? t('timer.summary.stopped', { count, total }) : t('timer.summary.setDone')
+}
+
+/** Summarizes an ended set. During a routine's break, its title is the countdown and the next drill. */
+export function SetSummary ({ session, runs: sessionRuns, routineProgress, set }) {
+  const { t } = useTranslation()
+  const isBreak = useSelector(selectTimerPhase) === 'break'
+  const runs = sessionRuns.filter(run => set.runIds.includes(run.id))
+  const summary = summarizeSeries(runs)
+  const parOnlyRuns = runs.filter(run => run.result.kind === 'parOnly')
+  const title = getTitle(set, summary.finishedCount, session.setup.repetitionCount, t)
+
+  return (
+    <Stack>
+      <ContextLine session={session} routineProgress={routineProgress} />
+      <View>
+        {isBreak && <PhaseTitle variant="title" />}
+        <Text variant="display" align="center" role="heading" aria-level={2} numberOfLines={2}>
+          {isBreak ? routineProgress?.nextStep?.drillType : title}
+        </Text>
+      </View>
+      {parOnlyRuns.length > 0
+        ? <ParOnlySummary sessionId={session.id} runs={parOnlyRuns} finishedCount={summary.finishedCount} />
+        : <TimedSummary runs={runs} summary={summary} />}
+    </Stack>
+  )
+}

@@ -1,0 +1,48 @@
+// The journal holds what the database does not have yet: the run in progress, failed saves and the position in a set.
+// It is in the settings storage, which is independent of a database that rejects writes.
+import { createTransform, persistReducer } from 'redux-persist'
+
+import { selectUser } from '../account/accountSlice.js'
+import { retryFailedSaves } from './actions/saveTimedRun.js'
+import { selectTimer, timerSlice } from './timerSlice.js'
+
+const omitEnvelopes = createTransform(
+  pendingSaves => pendingSaves.map(({ fields, session }) => ({ fields, session })),
+  null,
+  { whitelist: ['pendingSaves'] }
+)
+
+function mergeJournal (journal, previousState, state) {
+  if (!journal?.userId || (state.userId && state.userId !== journal.userId)) return state
+  const { userId, pendingSaves, checkpoint, set } = journal
+  return {
+    ...state,
+    userId,
+    set: set?.hasEnded ? null : set,
+    pendingSaves: [...pendingSaves, checkpoint]
+      .filter(Boolean)
+      .map(save => ({ ...save, isRecovered: true, isSaving: false, hasFailed: true }))
+  }
+}
+
+export function createJournaledTimerReducer (storage) {
+  return persistReducer({
+    key: 'timer',
+    storage,
+    timeout: 0,
+    whitelist: ['userId', 'pendingSaves', 'checkpoint', 'set'],
+    transforms: [omitEnvelopes],
+    stateReconciler: mergeJournal
+  }, timerSlice.reducer)
+}
+
+/** Saves the journal's runs once it has loaded and their owner's database is open. */
+export function recoverRunsOnSignIn (store) {
+  let isReady = false
+  store.subscribe(() => {
+    const state = store.getState()
+    const wasReady = isReady
+    isReady = Boolean(selectUser(state) && selectTimer(state)._persist?.rehydrated)
+    if (isReady && !wasReady) store.dispatch(retryFailedSaves())
+  })
+}
