@@ -22,7 +22,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
 // Five characters fill a 360 pt screen at this size, and six fill it at the theme's hero size.
 const ENLARGED_FONT_SIZE = 140
 const MAX_ENLARGED_LENGTH = 5
-// Both are fractions of fontSize. iOS shifts text whose lineHeight is below the font's, so margins trim the line instead.
+// Both are fractions of fontSize. iOS shifts text whose lineHeight is below the font's, so margins trim the line.
 const NATURAL_LINE_HEIGHT = 1.18
 const LINE_TRIM = 0.19
 

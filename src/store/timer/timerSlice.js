@@ -22,7 +22,7 @@ const IDLE_STATE = {
 
 const initialState = {
   ...IDLE_STATE,
-  // `{ sessionId, runIds, hasEnded, isRoutineEnd }` of the last set. While `phase` is 'idle', it is paused or has ended.
+  // `{ sessionId, runIds, hasEnded, isRoutineEnd }` of the last set. In phase 'idle' it is paused, unless `hasEnded`.
   set: null,
   // `{ sessionId, shots }`: the latest counted shots, for the engine's `referenceShots`.
   reference: null,

@@ -3,7 +3,9 @@ import { NO_DELAY_SETTINGS, openCalibration, openTimer } from '../support/timerP
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
-test('the Timer keeps the layout rules when empty, with runs, running and after each failure', async ({ device, page }) => {
+test('the Timer keeps the layout rules when empty, with runs, running and after each failure', async ({
+  device, page
+}) => {
   const firearm = buildFirearm({ name: 'Shadow 2' })
   const { id: sessionId } = buildSession()
   const insertRun = (second, fields) =>
@@ -50,9 +52,9 @@ test('repetitions and their summary keep the layout rules', async ({ device, pag
 
   await page.clock.fastForward(setup.restMs)
   await expect(timer.getButton('Run 2')).toBeVisible()
-  await device.configure({ call: 'ios' })
+  await device.configure({ isInBackground: true })
   await expect(page.getByText('Set paused by a call')).toBeVisible()
-  await device.configure({ call: 'none' })
+  await device.configure({ isInBackground: false })
   await checkLayout(page, 'timer-paused')
 
   await timer.stopButton.click()
@@ -73,7 +75,10 @@ test('at 360×640 a scored result needs no scroll, and a toast does not cover it
   })
   const timer = await openTimer(device, { id: sessionId, drillType: 'Bill Drill', setup })
   await device.insertRecords({
-    runs: [buildScoredRun(1, [1000, 1200, 1400, 1600, 1800, 2010]), buildScoredRun(2, [960, 1150, 1330, 1520, 1700, 1890])]
+    runs: [
+      buildScoredRun(1, [1000, 1200, 1400, 1600, 1800, 2010]),
+      buildScoredRun(2, [960, 1150, 1330, 1520, 1700, 1890])
+    ]
   })
   await expect(timer.getButton('Run 2')).toContainText('6 shots · 1 other sound ignoredHit factor 14.8148')
   await checkLayout(page, 'timer-result')

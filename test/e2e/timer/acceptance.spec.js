@@ -1,7 +1,9 @@
 import { expect, test } from '../support/index.js'
 import { NO_DELAY_SETTINGS, expectShotTimes, openTimer, waitForRuns } from '../support/timerPage.js'
 
-test('acceptance 4: in Single Shot the beep follows a 1.5–3 s delay, and a clap 1.2 s later stops the run', async ({ device }) => {
+test('acceptance 4: in Single Shot the beep follows a 1.5–3 s delay, and a clap 1.2 s later stops the run', async ({
+  device
+}) => {
   await device.setScript({ clapTimesMs: [1200, 1500] })
   const timer = await openTimer(device, { setup: { shotMode: 'single' } })
   const startTimeMs = Date.now()
@@ -19,7 +21,9 @@ test('acceptance 4: in Single Shot the beep follows a 1.5–3 s delay, and a cla
 test.describe(() => {
   test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
-  test('acceptance 5: four claps 0.3 s apart are four shots, and the run ends 10 s after the last', async ({ device }) => {
+  test('acceptance 5: four claps 0.3 s apart are four shots, and the run ends 10 s after the last', async ({
+    device
+  }) => {
     await device.setScript({ clapTimesMs: [500, 800, 1100, 1400] })
     const timer = await openTimer(device)
     await timer.startButton.click()
@@ -33,7 +37,9 @@ test.describe(() => {
     await expect(timer.getButton('Run 1')).toContainText('4 shotsSplits 0.30 0.30 0.30')
   })
 
-  test('acceptance 6: at sensitivity 10 the beep is not a shot, and the run is saved as noShots', async ({ device }) => {
+  test('acceptance 6: at sensitivity 10 the beep is not a shot, and the run is saved as noShots', async ({
+    device
+  }) => {
     await device.setScript({})
     const timer = await openTimer(device, { mode: 'dry' })
     await timer.startButton.click()
@@ -46,7 +52,9 @@ test.describe(() => {
     await expect(timer.getButton('Run 1')).toContainText('No shots')
   })
 
-  test('acceptance 7: removing shot 2 of 3 leaves a split from shot 1 to shot 3, and restoring it gives the original splits', async ({ device }) => {
+  test('acceptance 7: removing shot 2 of 3 leaves a split from shot 1 to shot 3, and it can be restored', async ({
+    device
+  }) => {
     await device.setScript({ clapTimesMs: [500, 700, 1050] })
     const timer = await openTimer(device, { setup: { expectedShotCount: 3, isAutoStopEnabled: true } })
     await timer.startButton.click()
@@ -60,7 +68,9 @@ test.describe(() => {
   })
 })
 
-test('acceptance 8: with the microphone denied the Timer says so and disables Start, until it is allowed', async ({ device, page }) => {
+test('acceptance 8: with the microphone denied the Timer says so and disables Start, until it is allowed', async ({
+  device, page
+}) => {
   await device.configure({ permission: 'denied' })
   const timer = await openTimer(device)
   await expect(page.getByText('Microphone needed to detect shots')).toBeVisible()

@@ -19,7 +19,9 @@ test('a clap is saved when Back is pressed mid-run, and is still there after a r
   expectShotTimes((await waitForRuns(device, 1))[0], [500])
 })
 
-test('the elapsed time never runs backwards when the beep is late, and a long press on Stop starts nothing', async ({ device }) => {
+test('the elapsed time never runs backwards when the beep is late, and a long press on Stop starts nothing', async ({
+  device
+}) => {
   await device.configure({ latencyMs: 400 })
   const timer = await openTimer(device)
   await timer.startButton.click()

@@ -4,7 +4,9 @@ import { NO_DELAY_SETTINGS, expectShotTimes, openCalibration, openTimer, waitFor
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
-test('one tap runs twenty hands-free draws against a par of 1.25 that was set without typing', async ({ device, page }) => {
+test('one tap runs twenty hands-free draws against a par of 1.25 that was set without typing', async ({
+  device, page
+}) => {
   const drawTimesMs = Array.from({ length: 20 }, (_, index) => 1000 + 20 * index)
   // The second sound of each script is the slide, racked during the rest.
   await device.queueScripts(drawTimesMs.map(timeMs => ({ clapTimesMs: [timeMs, 1900], peakDb: -20 })))
@@ -38,7 +40,9 @@ test('one tap runs twenty hands-free draws against a par of 1.25 that was set wi
   runs.forEach((run, index) => expectShotTimes(run, [drawTimesMs[index]]))
 })
 
-test('calibration rejects a neighbor 15 dB quieter, and the Timer opens on it after a restart', async ({ device, page }) => {
+test('calibration rejects a neighbor 15 dB quieter, and the Timer opens on it after a restart', async ({
+  device, page
+}) => {
   await page.clock.install()
   const timer = await openTimer(device)
   await openCalibration(timer)
@@ -60,7 +64,9 @@ test('calibration rejects a neighbor 15 dB quieter, and the Timer opens on it af
   await expect(timer.sensitivity).toHaveAttribute('aria-valuenow', sensitivity)
 })
 
-test('the screen flashes on the beep and the par, and the slider keeps its value for the next session', async ({ device, page }) => {
+test('the screen flashes on the beep and the par, and the slider keeps its value for the next session', async ({
+  device, page
+}) => {
   await device.setScript({ clapTimesMs: [1500] })
   const timer = await openTimer(device, { setup: { shotMode: 'single', parMs: 1000, isFlashEnabled: true } })
   const flash = page.getByTestId('beep-flash')

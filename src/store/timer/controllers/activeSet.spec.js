@@ -97,7 +97,8 @@ test.each([[1, 0], [2, 8000]])('with repetitionCount=%i the lead-in lasts %i ms'
 
 describe('Pause', () => {
   test.each(['resting', 'standby', 'running'])('while %s resumes at the first unfinished repetition', async phase => {
-    const timer = await createTestTimer({ setup: { repetitionCount: 4, parMs: 2000, parStepMs: -100, isParOnly: true } })
+    const setup = { repetitionCount: 4, parMs: 2000, parStepMs: -100, isParOnly: true }
+    const timer = await createTestTimer({ setup })
     timer.pressStart()
     await timer.advanceUntil(state => state.phase === phase && state.set.runIds.length === 3)
     timer.controller.pauseTimer()

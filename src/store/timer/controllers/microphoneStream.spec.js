@@ -1,7 +1,7 @@
 import { createAudioTestStore } from '../../../../test/fakes/testTimer.js'
 import { openMicrophoneStream } from './microphoneStream.js'
 
-test('consecutive stalls of the JavaScript thread are no interruption, although the timeout runs before the queued buffers', async () => {
+test('reports no interruption when a stalled thread runs the timeout before its queued buffers', async () => {
   const { advanceTime, platform } = await createAudioTestStore()
   const open = jest.fn(async () => ({ close () {} }))
   const timers = { setTimeout: jest.fn(), clearTimeout () {} }

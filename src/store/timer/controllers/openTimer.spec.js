@@ -91,7 +91,7 @@ describe('a run', () => {
     expect(runs[1]).toMatchObject({ course: timer.session.course, distance: 10, distanceUnit: 'm', isParOnly: false })
   })
 
-  test.each([[1, 1], [20, 2]])('%i h after the previous one is in session number %i', async (hourCount, sessionCount) => {
+  test.each([[1, 1], [20, 2]])('%i h after the previous one is in session %i', async (hourCount, sessionCount) => {
     const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [900] })
     const { clock } = timer.platform
     timer.pressStart()

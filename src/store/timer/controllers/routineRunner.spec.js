@@ -19,8 +19,8 @@ async function startTestRoutine (mode, repetitionCounts) {
     session,
     async waitForRunCounts () {
       await timer.waitForRuns()
-      const rows = await timer.database.query('SELECT COUNT(*) AS count FROM runs GROUP BY sessionId ORDER BY MIN(beepAt)')
-      return rows.map(row => row.count)
+      const sql = 'SELECT COUNT(*) AS count FROM runs GROUP BY sessionId ORDER BY MIN(beepAt)'
+      return (await timer.database.query(sql)).map(row => row.count)
     }
   }
 }

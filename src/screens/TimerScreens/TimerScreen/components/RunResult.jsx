@@ -31,7 +31,7 @@ function describeScore ({ attempt, score }, t) {
   return joinPhrases([
     hasAttemptTotal && t('timer.attemptTotal', { seconds: formatSeconds(attempt.totalMs) }),
     hitFactor !== null && t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) }),
-    percentage !== null && t('timer.percentage', { percentage: percentage.toFixed(2) })
+    percentage !== null && t('run.score.percentage', { percentage: percentage.toFixed(2) })
   ])
 }
 
@@ -45,7 +45,7 @@ export function RunResult ({ run, isSaved, children }) {
   const ignoredText = describeIgnoredSounds(run.ignoredSounds.length, t)
   const scoreText = describeScore(run.result, t)
   const isShotCountKnown = shotCount > 0 || run.status !== 'complete'
-  const typedTimeKey = totalMs === null ? 'timer.firstShot' : 'timer.total'
+  const typedTimeKey = totalMs === null ? 'run.firstShot' : 'run.total'
 
   return (
     <Touchable
@@ -59,7 +59,7 @@ export function RunResult ({ run, isSaved, children }) {
         <RunFeedback isEnded run={run} />
         {firstShotMs !== null && totalMs > firstShotMs && (
           <TileGrid>
-            <Tile isCompact label={t('timer.firstShot')} timeMs={firstShotMs} isEstimated={run.isStartEstimated} />
+            <Tile isCompact label={t('run.firstShot')} timeMs={firstShotMs} isEstimated={run.isStartEstimated} />
             {splitsMs.length > 0 && <Tile isCompact label={t('timer.lastSplit')} timeMs={splitsMs.at(-1)} />}
           </TileGrid>
         )}
