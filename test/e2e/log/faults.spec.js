@@ -14,15 +14,15 @@ test('a screen that throws says so, and the rest of the app keeps working', asyn
   const session = buildSession()
   await device.configure({ isAirplaneMode: true })
   await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })
-  // Only Run Detail reads reloadShots, and it expects an array.
+  // Only Run Detail reads ignoredSounds, and it expects an array.
   await page.evaluate(() =>
     window.beepmarkDev.dispatch((dispatch, getState, { databaseManager }) =>
       databaseManager
         .getDatabase()
-        .runTransaction(transaction => transaction.executeSql("UPDATE runs SET reloadShots = 'null'"))
+        .runTransaction(transaction => transaction.executeSql("UPDATE runs SET ignoredSounds = 'null'"))
     )
   )
-  device.allowConsoleError(/reading 'includes'/)
+  device.allowConsoleError(/not iterable/)
 
   await openLastSession(page)
   await pressButton(page, /^Run 1/)
@@ -31,7 +31,7 @@ test('a screen that throws says so, and the rest of the app keeps working', asyn
   await expect(getTile(page, 'Best first shot')).toContainText('1.20')
 })
 
-test('a form that cannot be saved on a full disk says why and keeps its text for another try', async ({ device, page }) => {
+test('a form that fails to save on a full disk shows the cause and keeps its text', async ({ device, page }) => {
   await pressButton(page, 'New Session')
   await fillField(page, 'Drill', 'Doubles')
   await device.configure({ isDiskFull: true })
