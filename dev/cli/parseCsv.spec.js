@@ -6,10 +6,10 @@ import path from 'node:path'
 const directory = mkdtempSync(path.join(tmpdir(), 'parse-csv-'))
 afterAll(() => rmSync(directory, { recursive: true }))
 
-function runCommand (text, timeZone = 'UTC') {
+function runCommand (text, timeZone = 'UTC', options = []) {
   writeFileSync(path.join(directory, 'log.csv'), text)
   const env = { ...process.env, TZ: timeZone, INIT_CWD: directory }
-  return spawnSync(process.execPath, ['dev/cli/parseCsv.js', 'log.csv'], { encoding: 'utf8', env })
+  return spawnSync(process.execPath, ['dev/cli/parseCsv.js', 'log.csv', ...options], { encoding: 'utf8', env })
 }
 
 test('prints the runs and bad rows, with a date on its local day west of UTC', () => {
@@ -26,10 +26,12 @@ test('prints the runs and bad rows, with a date on its local day west of UTC', (
         firearmName: 'P320',
         drillType: 'Practice',
         firstShotMs: 1250,
-        totalMs: null
+        totalMs: null,
+        hitFactor: null
       }
     ],
-    errors: [{ row: 3, message: 'Draw “slow” is not a time in seconds, like 1.25.' }]
+    errors: [{ row: 3, message: 'Draw “slow” is not a time in seconds, like 1.25.' }],
+    notImported: []
   })
 })
 
@@ -38,5 +40,13 @@ test('exits with the cause where the app would ask', () => {
     status: 1,
     stdout: '',
     stderr: expect.stringContaining('03/04/2026 in row 2')
+  })
+})
+
+test('prints the hit factor and the columns that are not imported, and takes the year as an option', () => {
+  const { stdout } = runCommand('Date,Drill,Time,C,D,Wind\n4-Mar,Blake Drill,2.50,2,1,calm', 'UTC', ['--year', '2026'])
+  expect(JSON.parse(stdout)).toMatchObject({
+    runs: [{ date: '2026-03-04T12:00:00Z', hitFactor: 8.8 }],
+    notImported: ['Wind']
   })
 })

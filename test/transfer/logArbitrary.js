@@ -1,4 +1,7 @@
-import { HIT_TYPES, LIMITS, MODES, POWER_FACTORS, RUN_SOURCES, SHOT_MODES } from '@beepmark/protocol'
+import {
+  DISTANCE_UNITS, HIT_TYPES, LIMITS, MODES, PAR_RESULTS, POWER_FACTORS, RUN_SOURCES, SCORING_METHODS, SHOT_LABELS,
+  SHOT_MODES
+} from '@beepmark/protocol'
 import fc from 'fast-check'
 
 import { applyShots } from '../../src/domain/shots.js'
@@ -40,12 +43,43 @@ const drillStructure = {
   expectedShotCount: fc.option(createIntegerArbitrary(1, 6)),
   reloadShots: shotNumbers,
   transitionShots: shotNumbers,
-  parMs: fc.option(createIntegerArbitrary(LIMITS.minParMs, LIMITS.maxParMs))
+  parMs: fc.option(createIntegerArbitrary(LIMITS.minParMs, LIMITS.maxParMs)),
+  distance: fc.option(createIntegerArbitrary(1, 50)),
+  distanceUnit: fc.constantFrom(...DISTANCE_UNITS)
 }
+const repetitionCount = createIntegerArbitrary(1, LIMITS.maxRepetitionCount)
+const shotMode = fc.constantFrom(...SHOT_MODES)
+const mode = fc.constantFrom(...MODES)
 
-const shot = fc.record({ id: fc.uuid(), timeMs, removed: fc.constantFrom(false, false, false, true) })
+const course = fc.option(fc.record({
+  stringShotCounts: fc.array(createIntegerArbitrary(1, 6), { maxLength: 3 }),
+  scoringMethod: fc.constantFrom(...SCORING_METHODS),
+  steelCount: createIntegerArbitrary(0, 3),
+  highHitFactor: fc.constantFrom(null, 9.1234)
+}), { freq: 2 })
+
+const setup = fc.record({
+  ...drillStructure,
+  repetitionCount,
+  shotMode,
+  restMs: createIntegerArbitrary(LIMITS.minRestMs, LIMITS.maxRestMs),
+  parStepMs: createIntegerArbitrary(-LIMITS.maxParStepMs, LIMITS.maxParStepMs),
+  minFirstShotMs: createIntegerArbitrary(0, LIMITS.maxMinFirstShotMs),
+  isParOnly: fc.boolean(),
+  isAutoStopEnabled: fc.boolean(),
+  isFlashEnabled: fc.boolean()
+}, { requiredKeys: [] })
+
+const shot = fc.record({
+  timeMs,
+  removed: fc.constantFrom(false, false, false, true),
+  label: fc.option(fc.constantFrom(...SHOT_LABELS), { freq: 2 })
+})
 const timedResult = fc.tuple(fc.constantFrom('complete', 'complete', 'aborted'), fc.array(shot, { maxLength: 6 }))
-  .map(([status, shots]) => applyShots({ status }, shots))
+  .map(([status, shots]) => ({
+    ...applyShots({ status }, shots.map((fields, index) => ({ ...fields, id: createId(1000 + index) }))),
+    shotLabels: Object.fromEntries(shots.flatMap(({ label }, index) => label ? [[createId(1000 + index), label]] : []))
+  }))
 const typedResult = fc
   .tuple(timeMs, timeMs, fc.constantFrom({}, { firstShotMs: null }, { totalMs: null }))
   .map(([a, b, omittedTimes]) => ({
@@ -55,31 +89,41 @@ const typedResult = fc
     ...omittedTimes
   }))
 
-const run = fc.tuple(fc.oneof(timedResult, timedResult, typedResult), fc.record({
+const score = fc.record({
+  powerFactor: fc.constantFrom(...POWER_FACTORS),
+  ...Object.fromEntries(HIT_TYPES.map(hitType => [hitType, createIntegerArbitrary(0, 12)]))
+})
+const scoreFields =
+  fc.oneof(fc.constant({}), fc.record({ score }), fc.record({ reportedPoints: createIntegerArbitrary(0, 60) }))
+
+const run = fc.tuple(fc.oneof(timedResult, timedResult, typedResult), scoreFields, fc.record({
   ...drillStructure,
-  shotMode: fc.constantFrom(...SHOT_MODES),
+  shotMode,
   source: fc.constantFrom(...RUN_SOURCES),
   sensitivity: fc.option(createIntegerArbitrary(LIMITS.minSensitivity, LIMITS.maxSensitivity)),
   startDelayMs: fc.option(createIntegerArbitrary(0, LIMITS.maxStartDelayMs)),
   isStartEstimated: fc.boolean(),
   beepAt: timestamp,
-  score: fc.option(fc.record({
-    powerFactor: fc.constantFrom(...POWER_FACTORS),
-    ...Object.fromEntries(HIT_TYPES.map(hitType => [hitType, createIntegerArbitrary(0, 12)]))
-  }))
-})).map(([result, fields]) => ({ ...result, ...fields }))
+  isParOnly: fc.option(fc.boolean()),
+  reportedParResult: fc.option(fc.constantFrom(...PAR_RESULTS)),
+  course,
+  attemptId: fc.constantFrom(null, createId(2000), createId(2001)),
+  stringIndex: fc.option(createIntegerArbitrary(0, 2)),
+  ignoredSounds: fc.array(fc.record({ timeMs }), { maxLength: 2 }),
+  needsShotConfirmation: fc.boolean()
+})).map(fieldSets => Object.assign({}, ...fieldSets))
 
 const session = fc.record({
   firearmIndex: createIntegerArbitrary(0, 2),
   drillType: fc.oneof(fc.constant('Bill Drill'), name),
-  mode: fc.constantFrom(...MODES),
+  mode,
   date: timestamp,
+  utcOffsetMinutes: fc.constantFrom(null, 0, -480, 345, 780),
   location: text,
   notes: text,
-  setup: fc.record(
-    { ...drillStructure, distance: createIntegerArbitrary(1, 50), isParOnly: fc.boolean() },
-    { requiredKeys: [] }
-  ),
+  setup,
+  course,
+  isGuest: fc.boolean(),
   // Each list of runs becomes one session, so two lists give two sessions that differ in nothing else.
   runLists: fc.array(fc.array(run, { maxLength: 4 }), { minLength: 1, maxLength: 2 })
 })
@@ -91,10 +135,22 @@ const firearm = fc.record({
   archived: fc.boolean()
 })
 
-/** Logs as `{ firearm, session, run }`, each a list of fields for `insertRecords`. Every firearm has a session. */
+const drill = fc.record({ ...drillStructure, name, description: text, repetitionCount, course })
+
+const routine = fc.record({
+  name,
+  mode,
+  breakMs: createIntegerArbitrary(LIMITS.minBreakMs, LIMITS.maxBreakMs),
+  steps: fc.array(fc.record({ id: fc.uuid(), drillType: name, setup, course }), { minLength: 1, maxLength: 2 })
+})
+
+/** Logs as an object that maps each exported entity to a list of fields for `insertRecords`. */
 export const logArbitrary = fc
-  .tuple(fc.array(firearm, { maxLength: 3 }), fc.array(session, { minLength: 1, maxLength: 4 }))
-  .map(([firearmFields, sessionFields]) => {
+  .tuple(
+    ...[firearm, drill, routine].map(record => fc.array(record, { maxLength: 3 })),
+    fc.array(session, { minLength: 1, maxLength: 4 })
+  )
+  .map(([firearmFields, drillFields, routineFields, sessionFields]) => {
     let idCount = 0
     const addId = fields => ({ ...fields, id: createId(++idCount) })
     const firearms = firearmFields.map(addId)
@@ -102,7 +158,9 @@ export const logArbitrary = fc
       fields.runLists.map(runs => addId({ ...fields, runs, firearmId: firearms[fields.firearmIndex]?.id }))
     )
     return {
-      firearm: firearms.filter(({ id }) => sessions.some(({ firearmId }) => firearmId === id)),
+      firearm: firearms,
+      drill: drillFields.map(addId),
+      routine: routineFields.map(addId),
       session: sessions,
       run: sessions.flatMap(({ id, runs }) => runs.map(fields => addId({ ...fields, sessionId: id })))
     }

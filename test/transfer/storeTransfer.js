@@ -4,14 +4,14 @@ import { exportLog, importSessions, previewImport, readImportFile } from '../../
 export async function previewText ({ dispatch }, text, options, taskOptions) {
   const bytes = Buffer.from(text)
   const document = { name: 'log.csv', byteCount: bytes.length, readBytes: async () => bytes }
-  const { table, columnKeys } = await dispatch(readImportFile(document, taskOptions))
-  return dispatch(previewImport(table, { columnKeys, ...options }, taskOptions))
+  const { table, layout, columnKeys } = await dispatch(readImportFile(document, taskOptions))
+  return dispatch(previewImport(table, { layout, columnKeys, ...options }, taskOptions))
 }
 
 /** Previews and imports `text`, and returns the summary with the bad rows. */
 export async function importText (device, text, options, taskOptions) {
-  const { sessions, errors } = await previewText(device, text, options, taskOptions)
-  return { ...await device.dispatch(importSessions(sessions, taskOptions)), errors }
+  const preview = await previewText(device, text, options, taskOptions)
+  return { ...await device.dispatch(importSessions(preview, 'log.csv', taskOptions)), errors: preview.errors }
 }
 
 /** The text of the exported file, with its byte order mark. */
@@ -23,7 +23,7 @@ export async function exportText ({ dispatch, platform }, filter, taskOptions) {
 /** Empties a test store, which is much faster than creating another. */
 export function clearLog ({ database }) {
   return database.runTransaction(transaction => {
-    for (const tableName of ['firearms', 'sessions', 'runs', 'outbox'])
+    for (const tableName of database.tableNames.filter(name => name !== 'properties'))
       transaction.executeSql(`DELETE FROM ${tableName}`)
   })
 }

@@ -9,6 +9,9 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst']
 
 const MIN_YEAR = 1970
 const MAX_YEAR = 8999
+const MAX_OFFSET_HOURS = 14
+// A date without a year is validated in a leap year, which has every day.
+const LEAP_YEAR = '2000'
 const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
 const UNIX_EPOCH_SERIAL = 25_569
@@ -16,22 +19,16 @@ const UNIX_EPOCH_SERIAL = 25_569
 const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::(\d\d)(?:[.,](\d+))?)?|(?= ?[ap]\.?m))(?: ?([ap])\.?m\.?)?`
 const ZONE = String.raw`(?: ?(z|utc|gmt)?(?:([+-])(\d\d?)(?::?(\d\d))?)?)`
 const TIME_OF_DAY_PATTERN = new RegExp(`^${CLOCK}${ZONE}$`)
-const TIME_SUFFIX_PATTERN = new RegExp(`(?:t|,? (?:at |- )?)${CLOCK}${ZONE}(?: \\([a-z ]+\\))?$`)
+const TIME_SUFFIX_PATTERN = new RegExp(`(?:[t_]|,? (?:at |- )?)${CLOCK}${ZONE}(?: \\([a-z ]+\\))?$`)
 const WEEKDAY_PATTERN = /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\)?\.?,?/
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,](\d+))?$/
+const UNIX_TIME_PATTERN = /^([12]\d{9})(?:(\d{3})|[.,]\d+)?$/
+// `1.25` is a time, so a day and month that a dot separates need the final dot.
+const YEARLESS_PATTERN = /[a-z]{3}|^\d\d?[/-]\d\d?$|^\d\d?\. ?\d\d?\.$/
 
-function createTimeOfDay ([
-  ,
-  hours,
-  minutes = 0,
-  seconds = 0,
-  fraction = '',
-  meridiem,
-  zoneName,
-  sign,
-  offsetHours,
-  offsetMinutes = 0
-]) {
+function createTimeOfDay ([, hours, minutes = 0, seconds = 0, fraction = '', meridiem, ...zoneGroups]) {
+  const [zoneName, sign, offsetHours, offsetMinutes = 0] = zoneGroups
+  if (offsetHours > MAX_OFFSET_HOURS) return null
   if (hours > (meridiem ? 12 : 23) || minutes > 59 || seconds > 59) return null
   const hourOfDay = meridiem ? (hours % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours)
   const zoneOffsetMs = sign ? Number(`${sign}1`) * (offsetHours * 60 + Number(offsetMinutes)) * MINUTE_MS : 0
@@ -71,6 +68,8 @@ function parseMonthName (name) {
 function matchDay (text) {
   const tokens = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+|[a-z]+|[^ ,./'_-]/g) ?? [])
     .filter(token => !/^(?:st|nd|rd|th|of)$/.test(token))
+  if (tokens.length === 2 && YEARLESS_PATTERN.test(text))
+    return { ...matchDay(`${text} ${LEAP_YEAR}`), isYearMissing: true }
   if (tokens.length !== 3) return { days: [] }
 
   const [first, second, third] = tokens
@@ -93,24 +92,35 @@ function matchDay (text) {
   }
 }
 
+function getUtcDay (timeMs) {
+  const date = new Date(timeMs)
+  return { year: date.getUTCFullYear(), monthIndex: date.getUTCMonth(), day: date.getUTCDate() }
+}
+
 function matchSerialDate ([, serial, fraction]) {
-  const date = new Date((serial - UNIX_EPOCH_SERIAL) * DAY_MS)
   const clockMs = Math.round(Number(`0.${fraction ?? 0}`) * DAY_MS / 1000) * 1000
   return {
-    days: [{ year: date.getUTCFullYear(), monthIndex: date.getUTCMonth(), day: date.getUTCDate() }],
+    days: [getUtcDay((serial - UNIX_EPOCH_SERIAL) * DAY_MS)],
     timeOfDay: clockMs > 0 ? { clockMs, offsetMs: null } : null
   }
 }
 
+function matchUnixTime ([, seconds, milliseconds = 0]) {
+  const timeMs = seconds * 1000 + Number(milliseconds)
+  return { days: [getUtcDay(timeMs)], timeOfDay: { clockMs: timeMs % DAY_MS, offsetMs: 0 } }
+}
+
 /**
- * Reads a date cell as `{ days, timeOfDay, separator, dateOrder }`, or null. `days` has two entries if day and month
- * are ambiguous. `dateOrder` is set if the text proves an order for the dates that share its `separator`.
+ * Reads a date cell as `{ days, timeOfDay, separator, dateOrder, isYearMissing }`, or null. `days` has two entries if
+ * day and month are ambiguous. `dateOrder` is set if the text proves an order for the dates that share its `separator`.
  */
 export function matchDate (text) {
   if (text.length > 80) return null
   const normalizedText = normalizeDateText(text)
   const serialMatch = SERIAL_PATTERN.exec(normalizedText)
   if (serialMatch) return matchSerialDate(serialMatch)
+  const unixTimeMatch = UNIX_TIME_PATTERN.exec(normalizedText)
+  if (unixTimeMatch) return matchUnixTime(unixTimeMatch)
 
   const timeMatch = TIME_SUFFIX_PATTERN.exec(normalizedText)
   const timeOfDay = timeMatch && createTimeOfDay(timeMatch)

@@ -42,6 +42,8 @@ test.each([
   ['3/25/2026 12:05 a.m.', new Date(2026, 2, 25, 0, 5)],
   ['Sept 25, 2026 at 6pm', new Date(2026, 8, 25, 18)],
   ['46106,75', new Date(2026, 2, 25, 18)],
+  ['1774463400', new Date('2026-03-25T18:30:00Z')],
+  ['1774463400250', new Date('2026-03-25T18:30:00.250Z')],
   ['2026-03-25T18:30:00Z', new Date('2026-03-25T18:30:00Z')],
   ['2026-03-25 18:30:00 -0330', new Date('2026-03-25T22:00:00Z')]
 ])('%s keeps its time of day', (text, expectedDate) => {
@@ -56,8 +58,6 @@ test('a date has two readings only if day and month can be swapped to give anoth
 test.each([
   '2026-02-30',
   '13/13/2026',
-  '25 Mar',
-  '3/25',
   'March 2026',
   '1.25',
   '1250',
@@ -69,4 +69,8 @@ test.each([
   'yesterday'
 ])('%s is not a date, so no day is guessed', text => {
   expect(matchDate(text)).toBeNull()
+})
+
+test.each(['25-Mar', 'Mar 25', 'Wed 3/25', '25.3.', '25 Mar 18:30'])('%s is a date without a year', text => {
+  expect(matchDate(text)).toMatchObject({ isYearMissing: true, days: [{ monthIndex: 2, day: 25 }] })
 })

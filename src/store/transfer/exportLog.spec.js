@@ -23,11 +23,12 @@ test('the file starts with a byte order mark and the documented columns, and for
   const [header, line] = getLines(await exportText(await createDevice()))
   expect(header).toMatch(/^\uFEFFDate,Mode,Firearm,Drill,First shot,Total,Shot times,/)
   expect(line).toContain(
-    '2026-03-25 18:30:15,Live,Česká,Bill Drill,1.253,6.50,1.253 6.50,"a;=b",\'=1+1,9mm,Production,7.00,Minor,10,2,0,0,0,0,0,56,8.6154,'
+    '2026-03-25 18:30:15,Live,Česká,Bill Drill,1.253,6.50,1.253 6.50,"a;=b",\'=1+1,9mm,Production,' +
+    '7.00,Minor,10,2,0,0,0,0,0,56,8.6154,'
   )
 })
 
-test('a decimal-comma locale gets semicolons for Excel, and quoted numbers for LibreOffice, which also splits on commas', async () => {
+test('a decimal-comma locale gets semicolons for Excel, and quoted numbers for LibreOffice', async () => {
   expect(await exportText(await createDevice(','))).toContain(';Bill Drill;"1,253";"6,50";"1,253 6,50";')
 })
 

@@ -1,6 +1,6 @@
 import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid'
 
-import { processItems, scaleProgress } from '../../csv/index.js'
+import { CATALOG_SCHEMAS } from '../../csv/index.js'
 
 // Changing this, or the parts of a derived id, makes files that users have already imported look new.
 const ID_NAMESPACE = parseUuid('3f0c6f0e-5b1d-4c57-9a43-7d2e8b61c4a9')
@@ -10,44 +10,40 @@ export function deriveId (...parts) {
   return createNameBasedUuid(parts.join('|'), ID_NAMESPACE)
 }
 
-/** The values by which a row without an id equals a run. */
-export function getRunSignature ({ status, firstShotMs, totalMs, shotTimesMs }) {
-  return `${status} ${firstShotMs} ${totalMs} ${shotTimesMs}`
-}
-
-// Local time, as the file states it, so that the id does not depend on the device's time zone.
-function getMinuteOfDay (timeMs) {
-  const date = new Date(timeMs)
-  return timeMs === null ? null : date.getHours() * 60 + date.getMinutes()
-}
-
-function findRepeatedIds (drafts) {
-  const ids = new Set()
-  const repeatedIds = new Set()
-  for (const { id } of drafts) (ids.has(id) ? repeatedIds : ids).add(id)
-  return repeatedIds
+/** Clears each `exportedId` that several of `drafts` have, because the user has copied a row. */
+export function clearRepeatedIds (drafts) {
+  const firstDraftsById = new Map()
+  for (const draft of drafts.filter(({ exportedId }) => exportedId)) {
+    const firstDraft = firstDraftsById.get(draft.exportedId)
+    if (firstDraft) firstDraft.exportedId = draft.exportedId = null
+    else firstDraftsById.set(draft.exportedId, draft)
+  }
 }
 
 /**
- * Sets the id of each session draft and run. An exported id is used unless the user has copied it to other rows.
- * Any other id derives from the content and its occurrence number, so equal rows stay separate runs.
+ * By entity, a Map from each id that an import cannot write to its state: 'stored', 'deleted', or 'replaceable' if the
+ * record is deleted but may be added again under another id.
  */
-export async function assignIds (sessions, onProgress) {
-  const runs = sessions.flatMap(session => session.runs)
-  const repeatedIds = findRepeatedIds([...sessions, ...runs])
-  const hasExportedId = ({ id }) => id !== null && !repeatedIds.has(id)
-  const occurrenceCounts = new Map()
+export async function loadIdStates (database, { addsDeleted }) {
+  const undoneIds = new Set((await database.query('SELECT id FROM undoneRuns')).map(row => row.id))
+  const idStates = {}
+  for (const entity of [...Object.keys(CATALOG_SCHEMAS), 'session', 'run']) {
+    const states = await database.findIdStates(entity)
+    states.forEach((state, id) => {
+      if (state === 'reverted') states.delete(id)
+      else if (state === 'deleted' && (addsDeleted || undoneIds.has(id))) states.set(id, 'replaceable')
+    })
+    idStates[entity] = states
+  }
+  return idStates
+}
 
-  await processItems(sessions, session => {
-    session.hasExportedId = hasExportedId(session)
-    if (!session.hasExportedId) session.id = deriveId('session', session.key)
-  }, scaleProgress(onProgress, 0, 0.1))
+/** `id`, or the id that replaces it if its state is 'replaceable'. */
+export function getCurrentId (states, id) {
+  return states.get(id) === 'replaceable' ? getCurrentId(states, deriveId(id)) : id
+}
 
-  await processItems(runs, run => {
-    run.hasExportedId = hasExportedId(run)
-    if (run.hasExportedId) return
-    const content = `${run.rowKey} ${getMinuteOfDay(run.rowTimeMs)} ${getRunSignature(run)}`
-    occurrenceCounts.set(content, (occurrenceCounts.get(content) ?? 0) + 1)
-    run.id = deriveId('run', content, occurrenceCounts.get(content))
-  }, scaleProgress(onProgress, 0.1, 1))
+/** `id`, or the id that replaces it if the record is deleted. It is the parent of new records. */
+export function getParentId (states, id) {
+  return states.has(id) && states.get(id) !== 'stored' ? getParentId(states, deriveId(id)) : id
 }

@@ -1,4 +1,5 @@
 export * from './actions/exportLog.js'
 export * from './actions/importSessions.js'
 export * from './actions/previewImport.js'
+export * from './actions/undoImport.js'
 export * from './transferQueries.js'

@@ -1,159 +1,134 @@
-import { LIMITS } from '@beepmark/protocol'
-import { group } from 'd3-array'
+import { extent, sum } from 'd3-array'
 
-import { getGroupKey } from '../../csv/index.js'
-import { getCountedShots } from '../../domain/shots.js'
-import { deriveId, getRunSignature } from './importIds.js'
+import { CATALOG_SCHEMAS, getFirearmKey, getGroupKey, processItems } from '../../csv/index.js'
+import { createContextFingerprint, formatIdPrefix, formatRunId } from './fingerprints.js'
+import { clearRepeatedIds, deriveId, getCurrentId, getParentId, loadIdStates } from './importIds.js'
+import { matchRuns } from './matchRuns.js'
 import { resolveFirearms } from './resolveFirearms.js'
 
-const CLOCK_TOLERANCE_MS = 60_000
+/** Gives each run draft either an `exportedId` that no other has, or a `fingerprint` and an `idPrefix`. */
+export async function identifyDrafts (sessions, onProgress) {
+  const runs = sessions.flatMap(session => session.runs)
+  clearRepeatedIds([...sessions, ...runs])
+  await processItems(runs.filter(run => !run.exportedId), run => {
+    run.fingerprint = run.context.fingerprint ??= createContextFingerprint(run.context)
+    run.idPrefix = formatIdPrefix(run.fingerprint, run)
+  }, onProgress)
+}
 
-const getRunIds = sessions => new Set(sessions.flatMap(session => session.runs.map(run => run.id)))
+async function loadLog (database, options) {
+  const sessions = await database.query(`
+    SELECT sessions.id, date, utcOffsetMinutes, drillType, mode, firearmId, firearms.name AS firearmName
+    FROM sessions LEFT JOIN firearms ON firearms.id = sessions.firearmId WHERE sessions.deleted = 0`)
+  return {
+    idStates: await loadIdStates(database, options),
+    sessionsById: new Map(sessions.map(session => [session.id, { ...session, groupKey: getGroupKey(session) }]))
+  }
+}
 
-async function loadLogIndex (database) {
-  const [sessionRows, runRows] = await Promise.all([
-    database.query(`
-      SELECT sessions.id, date, drillType, mode, firearms.name AS firearmName
-      FROM sessions LEFT JOIN firearms ON firearms.id = sessions.firearmId WHERE sessions.deleted = 0`),
-    database.query('SELECT id, sessionId, source FROM runs WHERE deleted = 0')
-  ])
-  const groupKeysBySessionId = new Map(
-    sessionRows.map(row => [row.id, getGroupKey({ ...row, timeMs: Date.parse(row.date) })])
-  )
-  const sessionIdsByGroupKey = group(groupKeysBySessionId.keys(), id => groupKeysBySessionId.get(id))
-  const sessionIdsByRunId = new Map(
-    runRows.filter(row => groupKeysBySessionId.has(row.sessionId)).map(row => [row.id, row.sessionId])
-  )
-  const datesBySessionId = new Map(sessionRows.map(row => [row.id, row.date]))
-  return { runRows, datesBySessionId, groupKeysBySessionId, sessionIdsByGroupKey, sessionIdsByRunId }
+/** Returns a function that gives a new run the first id that its exported id or its fingerprint leaves free. */
+function createRunIdGenerator (states) {
+  const occurrencesByPrefix = new Map()
+  return function createRunId ({ exportedId, idPrefix }) {
+    if (exportedId) return getCurrentId(states, exportedId)
+    let occurrence = occurrencesByPrefix.get(idPrefix) ?? 0
+    while (states.has(formatRunId(idPrefix, occurrence))) occurrence++
+    occurrencesByPrefix.set(idPrefix, occurrence + 1)
+    return formatRunId(idPrefix, occurrence)
+  }
+}
+
+/** The notes of `newRuns` that neither the stored session nor a row that was imported earlier has. */
+async function findNewNotes (database, sessionId, draft, newRuns) {
+  const newNotes = new Set(newRuns.map(run => run.values.notes).filter(Boolean))
+  if (newNotes.size === 0 || draft.exportedId) return []
+  const newRunSet = new Set(newRuns)
+  for (const run of draft.runs) if (!newRunSet.has(run)) newNotes.delete(run.values.notes)
+  const notes = (await database.getRecord('session', sessionId))?.notes ?? ''
+  return [...newNotes].filter(text => !`\n${notes}\n`.includes(`\n${text}\n`))
 }
 
 /**
- * Run ids ignore the default mode and drill, so a file is recognized whichever defaults the user picks. An id that is
- * stored in another group is the same run only if the file is mostly known and holds that whole session. Otherwise a
- * row of another sheet happens to be equal, and gets an id of its own.
+ * Returns `draft` with the `id` of its session, only the `runs` that the log lacks, and `storedSession` if they join
+ * one. Returns null if it adds nothing.
  */
-function resolveIdCollisions (sessions, { runRows, groupKeysBySessionId, sessionIdsByRunId }) {
-  const fileRunIds = getRunIds(sessions)
-  const knownRunCount = runRows.filter(row => fileRunIds.has(row.id)).length
-  const partialSessionIds = new Set(
-    runRows.filter(row => row.source === 'import' && !fileRunIds.has(row.id)).map(row => row.sessionId)
-  )
+async function planSession (database, draft, { idStates, sessionsById }, { knownRunsByRow, exactRows }) {
+  const runs = draft.runs.filter(run => !knownRunsByRow.has(run))
+  if (runs.length === 0 && draft.runs.length > 0) return null
+  const ownId = getCurrentId(idStates.session, draft.exportedId ?? deriveId('session', draft.key))
+  if (runs.length === 0 && idStates.session.has(ownId)) return null
 
-  function isCollision (run, groupKey) {
-    const sessionId = sessionIdsByRunId.get(run.id)
-    if (!sessionId || run.hasExportedId || run.rowKey === groupKey || groupKeysBySessionId.get(sessionId) === groupKey)
-      return false
-    return knownRunCount <= fileRunIds.size / 2 || partialSessionIds.has(sessionId)
+  const siblingRow = draft.runs.findLast(run => exactRows.has(run) && knownRunsByRow.get(run).session)
+  const id = siblingRow ? knownRunsByRow.get(siblingRow).sessionId : getParentId(idStates.session, ownId)
+  const storedSession = sessionsById.get(id)
+  if (!storedSession && (draft.exportedId || runs.length === draft.runs.length)) return { ...draft, id, runs }
+  const newNotes = await findNewNotes(database, id, draft, runs)
+  if (!storedSession) return { ...draft, id, runs, notes: newNotes.join('\n') }
+
+  // An import changes no stored record, so rows that the stored session does not describe start another.
+  const isSameSession = siblingRow || draft.exportedId || storedSession.groupKey === draft.groupKey
+  if (isSameSession && newNotes.length === 0) return { ...draft, id, runs, storedSession }
+  const otherId = getParentId(idStates.session, deriveId('session', draft.key, runs[0].idPrefix, ...newNotes))
+  return { ...draft, id: otherId, runs, notes: newNotes.join('\n'), storedSession: sessionsById.get(otherId) }
+}
+
+/** By entity, the file's drills, routines and unused firearms whose id and name the log does not know. */
+async function planCatalog (database, catalogRecords, { idStates }) {
+  const catalog = {}
+  for (const entity of Object.keys(CATALOG_SCHEMAS)) {
+    const storedNames = new Set((await database.findRecords(entity)).map(record => getFirearmKey(record.name)))
+    const records = catalogRecords
+      .filter(record => record.entity === entity)
+      .map(record => ({ ...record, id: getCurrentId(idStates[entity], record.id) }))
+      .filter(({ id, name }) => !idStates[entity].has(id) && !storedNames.has(getFirearmKey(name)))
+    catalog[entity] = [...new Map(records.map(record => [record.id, record])).values()]
+  }
+  return catalog
+}
+
+/** Maps the key of each firearm name in the file to the firearm that its known rows have, which may be renamed. */
+function findFirearmAliases ({ knownRunsByRow }) {
+  const idsByName = new Map()
+  knownRunsByRow.forEach(({ session }, { context: { labels } }) => {
+    if (session?.firearmId && labels.firearmName) idsByName.set(labels.firearmName, session.firearmId)
+  })
+  return new Map(Array.from(idsByName, ([name, id]) => [getFirearmKey(name), id]))
+}
+
+/**
+ * Compares the result of `buildRuns`, after `identifyDrafts`, with the log. Returns what to add as `{ catalog,
+ * sessions, createRunId }` (see planCatalog and planSession), with the `summary` that the screens show.
+ */
+export async function planImport (database, { sessions: drafts, catalogRecords, addsDeleted }, onProgress) {
+  const log = await loadLog(database, { addsDeleted })
+  const matches = await matchRuns(database, log, drafts.flatMap(draft => draft.runs), () => onProgress?.(0))
+  const sessions = []
+  for (const [index, draft] of drafts.entries()) {
+    const session = await planSession(database, draft, log, matches)
+    if (session) sessions.push(session)
+    await onProgress?.((index + 1) / drafts.length)
   }
 
-  return sessions.map(session => ({
-    ...session,
-    runs: session.runs.map(run =>
-      isCollision(run, session.groupKey) ? { ...run, id: deriveId(run.id, session.groupKey) } : run
-    )
+  const catalog = await planCatalog(database, catalogRecords, log)
+  catalog.firearm = catalog.firearm.concat(resolveFirearms(sessions.filter(session => !session.storedSession), {
+    storedFirearms: await database.findRecords('firearm', '1 ORDER BY archived, id'),
+    aliases: findFirearmAliases(matches),
+    states: log.idStates.firearm
   }))
-}
 
-/**
- * Returns a function that pairs a row with an equal stored run of its group. Each run outside `fileRunIds` is paired
- * once.
- */
-function createContentMatcher (database, { datesBySessionId, sessionIdsByGroupKey }, fileRunIds) {
-  const runsByContent = new Map()
-  const loadedGroupKeys = new Set()
-
-  async function loadGroup (groupKey) {
-    loadedGroupKeys.add(groupKey)
-    for (const sessionId of sessionIdsByGroupKey.get(groupKey)) {
-      for (const run of await database.findRecords('run', 'sessionId = ?', [sessionId])) {
-        const content =
-          groupKey + getRunSignature({ ...run, shotTimesMs: getCountedShots(run).map(shot => shot.timeMs) })
-        if (!runsByContent.has(content)) runsByContent.set(content, [])
-        if (!fileRunIds.has(run.id)) runsByContent.get(content).push({ sessionId, beepAt: run.beepAt })
-      }
-    }
+  const [firstDate, lastDate] = extent(sessions, session => session.timeMs)
+  const deletedRunCount = sum(matches.knownRunsByRow.values(), run => run.isDeleted)
+  const summary = {
+    runCount: sum(sessions, session => session.runs.length),
+    sessionCount: new Set(sessions.map(session => session.id)).size,
+    existingRunCount: matches.knownRunsByRow.size - deletedRunCount,
+    deletedRunCount,
+    newFirearmNames: catalog.firearm.map(firearm => firearm.name),
+    drillCount: catalog.drill.length,
+    routineCount: catalog.routine.length,
+    isEmpty: [sessions, ...Object.values(catalog)].every(records => records.length === 0),
+    firstDate,
+    lastDate
   }
-
-  return async function findEqualRun (groupKey, run) {
-    if (!loadedGroupKeys.has(groupKey)) await loadGroup(groupKey)
-    const candidates = runsByContent.get(groupKey + getRunSignature(run)) ?? []
-    const isRowTime = timestamp =>
-      run.rowTimeMs === null || Math.abs(Date.parse(timestamp) - run.rowTimeMs) < CLOCK_TOLERANCE_MS
-    const index = candidates.findLastIndex(
-      ({ sessionId, beepAt }) => isRowTime(beepAt) || isRowTime(datesBySessionId.get(sessionId))
-    )
-    return index < 0 ? null : candidates.splice(index, 1)[0]
-  }
-}
-
-/**
- * Adds new rows to a stored session, with the lines of notes that it lacks. If those do not fit, the rows start another
- * session.
- */
-async function planExtension (database, { session, sessionId, runs }) {
-  const { notes: storedNotes } = await database.getRecord('session', sessionId)
-  const storedLines = storedNotes.split('\n')
-  const notes = [storedNotes, ...session.notes.split('\n').filter(line => !storedLines.includes(line))]
-    .filter(Boolean)
-    .join('\n')
-  if (notes.length <= LIMITS.notesLength)
-    return { session, sessionId, runs, changedNotes: notes === storedNotes ? null : notes }
-  const id = deriveId('session', runs[0].run.id)
-  return { session: { ...session, id }, sessionId: id, runs, isNewSession: true }
-}
-
-/**
- * Compares session drafts with the log. Returns `{ newFirearms, newSessions, additions, existingRunCount }`. An
- * addition is `{ session, sessionId, runs, isNewSession, changedNotes }`, where `runs` holds `{ run, index }` for each
- * run that the log lacks.
- */
-export async function planImport (database, sessionDrafts, onProgress) {
-  const logIndex = await loadLogIndex(database)
-  const sessions = resolveIdCollisions(sessionDrafts, logIndex)
-  const findEqualRun = createContentMatcher(database, logIndex, getRunIds(sessions))
-  const additions = []
-  let existingRunCount = 0
-
-  for (const [sessionIndex, session] of sessions.entries()) {
-    const runs = []
-    let sessionId = session.id
-    for (const [index, run] of session.runs.entries()) {
-      let storedSessionId = logIndex.sessionIdsByRunId.get(run.id)
-      if (!storedSessionId && logIndex.sessionIdsByGroupKey.has(session.groupKey)) {
-        storedSessionId = (await findEqualRun(session.groupKey, run))?.sessionId
-      }
-      if (storedSessionId) sessionId = storedSessionId
-      else runs.push({ run, index })
-    }
-    existingRunCount += session.runs.length - runs.length
-    if (!logIndex.groupKeysBySessionId.has(sessionId)) additions.push({ session, sessionId, runs, isNewSession: true })
-    else if (runs.length > 0) additions.push(await planExtension(database, { session, sessionId, runs }))
-    await onProgress?.((sessionIndex + 1) / sessions.length)
-  }
-
-  const newSessions = additions.filter(addition => addition.isNewSession).map(addition => addition.session)
-  const { firearmIds, newFirearms } = resolveFirearms(
-    newSessions,
-    await database.findRecords('firearm', '1 ORDER BY archived, id')
-  )
-  return {
-    newFirearms,
-    newSessions: newSessions.map((session, index) => ({ ...session, firearmId: firearmIds[index] })),
-    additions,
-    existingRunCount
-  }
-}
-
-/** The counts that the preview and the result show, and the dates of the first and last affected session. */
-export function summarizePlan ({ newFirearms, additions, existingRunCount }) {
-  const timesMs = additions.map(({ session }) => session.timeMs).sort((a, b) => a - b)
-  return {
-    runCount: additions.reduce((count, { runs }) => count + runs.length, 0),
-    sessionCount: new Set(additions.map(({ sessionId }) => sessionId)).size,
-    existingRunCount,
-    newFirearmNames: newFirearms.map(firearm => firearm.name),
-    firstDate: timesMs[0] ?? null,
-    lastDate: timesMs.at(-1) ?? null
-  }
+  return { catalog, sessions, createRunId: createRunIdGenerator(log.idStates.run), summary }
 }

@@ -1,15 +1,15 @@
 import { greatest } from 'd3-array'
 
 import { getFirearmKey } from '../../csv/index.js'
-import { deriveId } from './importIds.js'
+import { deriveId, getParentId } from './importIds.js'
 
 const UNKNOWN_VALUE = 'Unknown'
 
 /**
- * Finds or creates the firearm of each session draft, and returns `{ firearmIds, newFirearms }` with one id or null per
- * draft. The name decides. An exported id only separates firearms that share a name.
+ * Sets `firearmId` of each session draft, and returns the firearms to create. The name decides. An exported id only
+ * separates firearms that share a name, and `aliases` maps the key of a former name to its firearm's id.
  */
-export function resolveFirearms (sessions, storedFirearms) {
+export function resolveFirearms (sessions, { storedFirearms, aliases, states }) {
   const firearmsById = new Map()
   const firearmsByKey = new Map()
   const storedIds = new Set(storedFirearms.map(firearm => firearm.id))
@@ -27,12 +27,13 @@ export function resolveFirearms (sessions, storedFirearms) {
     const candidates = (firearmsByKey.get(key) ?? []).filter(
       ({ id }) => !firearmId || id === firearmId || storedIds.has(id)
     )
-    const id = firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key)
+    const id = getParentId(states, firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key))
     const getMatchScore = firearm =>
       2 * (firearm.caliber === caliber && firearm.division === division) + (firearm.name === firearmName)
     return candidates.find(firearm => firearm.id === firearmId) ??
       greatest(candidates, getMatchScore) ??
-      // An earlier import created this firearm, and the user has renamed it since.
+      // The user has renamed the firearm since an earlier import.
+      firearmsById.get(aliases.get(key)) ??
       firearmsById.get(id) ??
       registerFirearm({
         id,
@@ -46,12 +47,12 @@ export function resolveFirearms (sessions, storedFirearms) {
   storedFirearms.forEach(registerFirearm)
   // Firearms with exported ids come first, so that rows added to an export by hand join them.
   sessions.filter(session => session.firearmId).forEach(resolveFirearm)
-  const firearmIds = sessions.map(session => {
+  for (const session of sessions) {
     const firearm = resolveFirearm(session)
     for (const name of firearm && !storedIds.has(firearm.id) ? ['caliber', 'division'] : []) {
       if (firearm[name] === UNKNOWN_VALUE && session[name]) firearm[name] = session[name]
     }
-    return firearm?.id ?? null
-  })
-  return { firearmIds, newFirearms: [...firearmsById.values()].filter(firearm => !storedIds.has(firearm.id)) }
+    session.firearmId = firearm?.id ?? null
+  }
+  return [...firearmsById.values()].filter(firearm => !storedIds.has(firearm.id))
 }

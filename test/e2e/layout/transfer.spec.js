@@ -41,6 +41,28 @@ test('the steps of an import', async ({ page }) => {
   await checkStep('errors', '“fumbled” is not a time')
   await pressButton(page, 'Import 2 runs')
   await checkStep('result', '2 runs imported')
+  await pressButton(page, 'Done')
+  await pressButton(page, 'Import from a spreadsheet')
+  await checkStep('earlier', 'Earlier imports')
+  await pressButton(page, 'Undo import of range log.csv')
+  await checkStep('undo', 'Undo this import?')
+  await pressButton(page, 'Undo')
+  await expect(page.getByText('Earlier imports')).toBeHidden()
+})
+
+test('the questions about columns and the year, and several runs above the fold', async ({ page }) => {
+  await openImport(page)
+  await chooseCsvFile(page, 'Date,Drill,Time,Total\n4-Mar,Bill Drill,2.50,28\n,,2.40,26\n,,2.30,30')
+  await expect(page.getByText('“Total” and “Time” hold different times.')).toBeVisible()
+  await checkLayout(page, 'import-question')
+  await getPicker(page, 'Total').selectOption({ label: 'Points' })
+  await pressButton(page, 'Continue')
+  await expect(page.getByText('Which year is 4-Mar in?')).toBeVisible()
+  await checkLayout(page, 'import-year')
+  await pressButton(page, 'Continue')
+
+  await page.setViewportSize({ width: 360, height: 640 })
+  await expect(page.getByText('Hit factor 10.8333')).toBeInViewport({ ratio: 1 })
 })
 
 test('Export, empty and filtered', async ({ page, device }) => {

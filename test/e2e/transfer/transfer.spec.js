@@ -31,7 +31,7 @@ async function expectImportedStats (page) {
   await expect(getTile(page, 'Runs')).toContainText('5')
 }
 
-test('a messy file shows in Stats and on a second device, where importing it again adds nothing', async ({ page, device, openDevice }) => {
+test('a messy file shows in Stats on two devices, and is not added twice', async ({ page, device, openDevice }) => {
   async function answerQuestions (page) {
     await openImport(page)
     await chooseCsvFile(page, MESSY_TEXT)
@@ -67,6 +67,27 @@ test('a messy file shows in Stats and on a second device, where importing it aga
   await expect(secondDevice.page.getByText('There is nothing new in this file.')).toBeVisible()
 })
 
+test('an import is undone from its result, and repeated with another mode', async ({ page, device }) => {
+  const text = 'Date,Gun,Shot #,Time\n2026-03-14,P320,1,1.50\n2026-03-14,P320,2,1.80'
+  await openImport(page)
+  await chooseCsvFile(page, text)
+  await expect(page.getByText('2 shots · First shot 1.50')).toBeVisible()
+  await pressButton(page, 'Import 1 run')
+  await pressButton(page, 'Undo import')
+  await pressButton(page, 'Undo')
+  await expect(page.getByText('1 run removed')).toBeVisible()
+  expect(await device.findRecords('firearm')).toEqual([])
+
+  await expect.poll(() => device.queryDatabase('SELECT id FROM outbox')).toEqual([])
+  await chooseCsvFile(page, text)
+  await chooseOption(page, 'Dry')
+  await pressButton(page, 'Import 1 run')
+  await expect(page.getByText('1 run imported')).toBeVisible()
+  await expect.poll(() => device.queryDatabase('SELECT id FROM outbox')).toEqual([])
+  expect(await device.findRecords('session')).toMatchObject([{ mode: 'dry' }])
+  expect(await device.findRecords('run')).toMatchObject([{ firstShotMs: 1500, totalMs: 1800 }])
+})
+
 test('a refused file and a failed save say what to do, and the import can be repeated', async ({ page, device }) => {
   const text = 'Date,Drill,Total\n2026-03-25,El Présidente,9.5'
   await openImport(page)
@@ -84,7 +105,7 @@ test('a refused file and a failed save say what to do, and the import can be rep
   expect(await device.findRecords('session')).toMatchObject([{ drillType: 'El Présidente' }])
 })
 
-test('History’s filter or everything is shared as CSV, which restores the log in another time zone', async ({ page, device, openDevice }) => {
+test('a shared export restores the log in another time zone', async ({ page, device, openDevice }) => {
   const firearm = buildFirearm({ name: 'Česká 75' })
   const sessions = [
     buildSession({ firearmId: firearm.id, notes: '=1+1' }),

@@ -2,8 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { usePlatform } from '../../../platformContext.js'
+import { useIsLogIncomplete } from '../../../store/sync/index.js'
 import { exportLog, useExportSummaryQuery } from '../../../store/transfer/index.js'
 import { Button, EmptyState, IconText, Screen, SegmentedControl } from '../../../ui/index.js'
+import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { TaskProgress } from '../components/TaskProgress.jsx'
 import { TransferCounts } from '../components/TransferCounts.jsx'
@@ -24,6 +26,7 @@ export function ExportScreen ({ route }) {
   const [fileParts, setFileParts] = useState(null)
   const filter = scope === 'filtered' ? route.params.filter : undefined
   const summaryQuery = useExportSummaryQuery(filter)
+  const isLogIncomplete = useIsLogIncomplete()
 
   const [shareLog] = useAction(async () => {
     const files = await runTask('export', taskOptions => exportLog(filter, taskOptions)) ?? []
@@ -38,13 +41,14 @@ export function ExportScreen ({ route }) {
       variant="primary"
       icon="share-variant"
       label={t('transfer.export.share')}
-      disabled={!summaryQuery.data?.sessionCount}
+      disabled={summaryQuery.data?.isEmpty ?? true}
       onPress={shareLog}
     />
   )
 
   return (
     <Screen title={t('transfer.export.title')} footer={footer}>
+      <IncompleteLogNotice />
       {hasFilter && (
         <SegmentedControl
           isLabelHidden
@@ -59,7 +63,7 @@ export function ExportScreen ({ route }) {
       )}
       <QueryBoundary queries={[summaryQuery]}>
         {summary =>
-          summary.sessionCount === 0 ? (
+          summary.isEmpty ? !isLogIncomplete && (
             <EmptyState
               icon="file-export-outline"
               title={t('transfer.export.emptyTitle')}
@@ -67,9 +71,10 @@ export function ExportScreen ({ route }) {
             />
           ) : (
             <>
-              <TransferCounts summary={summary} />
+              {summary.sessionCount > 0 && <TransferCounts summary={summary} />}
               {Boolean(filter) && <IconText icon="filter-outline">{describeFilter(filter, summary, t)}</IconText>}
-              <IconText icon="image-off-outline">{t('transfer.export.noPhotos')}</IconText>
+              <IconText icon="format-list-checks">{t(`transfer.export.catalog.${scope}`)}</IconText>
+              <IconText icon="image-off-outline">{t('transfer.export.omitted')}</IconText>
               <IconText icon="file-delimited-outline" color="secondary">
                 {t('transfer.export.contents')}
               </IconText>

@@ -6,12 +6,14 @@ import { FileStep } from './components/FileStep.jsx'
 import { ImportingStep } from './components/ImportingStep.jsx'
 import { PreviewStep } from './components/PreviewStep.jsx'
 import { ResultStep } from './components/ResultStep.jsx'
+import { YearStep } from './components/YearStep.jsx'
 import { useImportFlow } from './useImportFlow.js'
 
 const STEP_COMPONENTS = {
   file: FileStep,
   columns: ColumnsStep,
   dateOrder: DateOrderStep,
+  year: YearStep,
   preview: PreviewStep,
   result: ResultStep
 }

@@ -6,8 +6,10 @@ import { CsvError, IMPORT_DEFAULTS, getMissingColumnCode } from '../../../csv/in
 import { useAction } from '../../hooks/useAction.js'
 import { useTransferTask } from '../../hooks/useTransferTask.js'
 
+const QUESTION_STEPS = { ambiguousDate: 'dateOrder', missingYear: 'year' }
+
 /**
- * The state and actions of an import. `step` is 'file', 'columns', 'dateOrder', 'preview' or 'result'; the two
+ * The state and actions of an import. `step` is 'file', 'columns', 'dateOrder', 'year', 'preview' or 'result'; the
  * questions are skipped when the file answers them. `error` is `{ code, details }`.
  */
 export function useImportFlow () {
@@ -22,8 +24,9 @@ export function useImportFlow () {
       const preview = await runTask('check', taskOptions => previewImport(file.table, options, taskOptions))
       if (preview) updateState({ step: 'preview', options, preview })
     } catch (error) {
-      if (error.code === 'ambiguousDate')
-        updateState({ step: 'dateOrder', options, preview: null, dateQuestion: error.details })
+      const step = QUESTION_STEPS[error.code]
+      if (step) updateState({ step, options, preview: null, [`${step}Question`]: error.details })
+      else if (error instanceof CsvError) setState({ step: 'file', error })
       else updateState({ error: { code: 'checkFailed' } })
     }
   }
@@ -33,8 +36,8 @@ export function useImportFlow () {
       const document = await documentPicker.pickDocument()
       const file = document && await runTask('read', taskOptions => readImportFile(document, taskOptions))
       if (!file) return
-      const options = { columnKeys: file.columnKeys, defaults: IMPORT_DEFAULTS }
-      const hasColumnQuestion = Boolean(file.duplicateHeader ?? getMissingColumnCode(file.columnKeys))
+      const options = { layout: file.layout, columnKeys: file.columnKeys, defaults: IMPORT_DEFAULTS }
+      const hasColumnQuestion = Boolean(file.question ?? getMissingColumnCode(file.columnKeys))
       setState({ step: hasColumnQuestion ? 'columns' : 'file', file, options })
       if (!hasColumnQuestion) await showPreview(file, options)
     } catch (error) {
@@ -44,8 +47,9 @@ export function useImportFlow () {
 
   const [startImport] = useAction(async () => {
     try {
-      const summary = await runTask('import', taskOptions => importSessions(state.preview.sessions, taskOptions))
-      if (summary) setState({ step: 'result', summary, errorCount: state.preview.errors.length })
+      const { preview, file: { name: fileName } } = state
+      const summary = await runTask('import', taskOptions => importSessions(preview, fileName, taskOptions))
+      if (summary) setState({ step: 'result', summary, fileName, errorCount: preview.errors.length })
     } catch {
       updateState({ error: { code: 'importFailed' } })
     }

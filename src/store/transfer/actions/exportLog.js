@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format'
 
-import { createFileWriter, createSessionFormatter } from '../../../csv/index.js'
+import { CATALOG_SCHEMAS, createFileWriter, formatCatalogLine, formatSessionLines } from '../../../csv/index.js'
 import { createPlaceholders, runTransaction, splitIntoChunks } from '../../db/index.js'
 import { createSessionFilter } from '../../sessions/index.js'
 import { createProgressReporter } from '../progress.js'
@@ -31,10 +31,15 @@ const formatLog = (filter, taskOptions) => runTransaction(async (transaction, { 
   for (const page of splitIntoChunks(sessions, PAGE_SESSION_COUNT)) {
     const runsBySessionId = await loadRunsBySessionId(transaction, page)
     for (const session of page) {
-      const formatRunLine = createSessionFormatter(session, firearmsById.get(session.firearmId), platform.locale)
-      const runs = runsBySessionId.get(session.id)
-      for (const run of runs.length > 0 ? runs : [null]) writer.addLine(formatRunLine(run))
+      const records = { session, firearm: firearmsById.get(session.firearmId), runs: runsBySessionId.get(session.id) }
+      formatSessionLines(records, platform.locale).forEach(writer.addLine)
       await reportProgress(++sessionCount / sessions.length)
+    }
+  }
+  const usedFirearmIds = new Set(sessions.map(session => session.firearmId))
+  for (const entity of filter ? [] : Object.keys(CATALOG_SCHEMAS)) {
+    for (const record of await transaction.findRecords(entity, '1 ORDER BY name, id')) {
+      if (!usedFirearmIds.has(record.id)) writer.addLine(formatCatalogLine(entity, record, platform.locale))
     }
   }
   return writer.getTexts()
@@ -42,7 +47,8 @@ const formatLog = (filter, taskOptions) => runTransaction(async (transaction, { 
 
 /**
  * Writes the sessions that match `filter` to temporary CSV files, and returns `[{ uri, mimeType, fileName }]` for the
- * share sheet. There is one file unless the log exceeds what a single import accepts.
+ * share sheet. Without `filter` it adds drills, routines and unused firearms. There is one file
+ * unless the log exceeds what a single import accepts.
  */
 export const exportLog = (filter, taskOptions) => async (dispatch, getState, { platform }) => {
   const texts = await dispatch(formatLog(filter, taskOptions))

@@ -1,48 +1,56 @@
-import { processInBatches, scaleProgress } from '../../../csv/index.js'
+import { groups } from 'd3-array'
+
+import { createRunRecord, createSessionRecord, processInBatches, scaleProgress } from '../../../csv/index.js'
 import { findDrillByName } from '../../../domain/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { getDrills } from '../../drills/index.js'
-import { createRunRecord, createSessionRecord } from '../importRecords.js'
-import { planImport, summarizePlan } from '../planImport.js'
+import { planImport } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
 // The commit reports no progress, and takes the rest of the bar.
-const COMMIT_START_FRACTION = 0.6
+const COMMIT_START_FRACTION = 0.9
 
-/** Adds what the log lacks of a preview's `sessions`, in one transaction, and returns the summary of what was added. */
-export const importSessions = (sessions, taskOptions) => runTransaction(async (transaction, { platform }) => {
+/**
+ * Adds what the log lacks of `preview` in one transaction. Returns the summary of what was added, with the `importId`
+ * that `undoImport` takes.
+ */
+export const importSessions = (preview, fileName, taskOptions) => runTransaction(async (transaction, { platform }) => {
   const reportProgress = createProgressReporter(platform, taskOptions)
   // A pull may have changed the log since the preview.
-  const plan = await planImport(transaction, sessions, scaleProgress(reportProgress, 0, 0.05))
-  const newRuns = plan.additions.flatMap(({ session, sessionId, runs }) =>
-    runs.map(({ run, index }) => ({ run, index, session, sessionId }))
-  )
+  const { catalog, sessions, createRunId, summary } =
+    await planImport(transaction, preview, scaleProgress(reportProgress, 0, 0.05))
+  const importId = platform.createId()
+  if (summary.isEmpty) return { ...summary, importId }
+
+  function importInBatches (entity, items, createRecord, onProgress) {
+    return processInBatches(items, async batch => {
+      for (const [hasExportedIds, group] of groups(batch, item => Boolean(item.exportedId))) {
+        const records = await transaction.importRecords(entity, group.map(createRecord))
+        const recordIds = JSON.stringify(records.map(record => record.id))
+        transaction.replaceRows('importBatches', [{ importId, entity, hasExportedIds, recordIds }])
+      }
+      await transaction.flushWrites()
+    }, onProgress)
+  }
+
+  for (const [entity, records] of Object.entries(catalog)) await importInBatches(entity, records, record => record)
+  const newSessions = sessions.filter(session => !session.storedSession)
+  await importInBatches('session', newSessions, createSessionRecord, scaleProgress(reportProgress, 0.05, 0.1))
+
   const drills = await getDrills(transaction)
-  const drillsByType = new Map(sessions.map(({ drillType }) => [drillType, findDrillByName(drills, drillType)]))
-
-  function insertInBatches (entity, items, createRecord, startFraction, endFraction) {
-    const insertBatch = batch => transaction.insertRecords(entity, batch.map(createRecord))
-    return processInBatches(items, insertBatch, scaleProgress(reportProgress, startFraction, endFraction))
-  }
-
-  await insertInBatches('firearm', plan.newFirearms, firearm => firearm, 0.05, 0.05)
-  await insertInBatches(
-    'session',
-    plan.newSessions,
-    session => createSessionRecord(session, drillsByType.get(session.drillType)),
-    0.05,
-    0.1
-  )
-  for (const { sessionId, changedNotes } of plan.additions) {
-    if (changedNotes) await transaction.saveRecord('session', { id: sessionId, notes: changedNotes })
-  }
-  await insertInBatches(
+  const newRuns = sessions.flatMap(({ id: sessionId, storedSession, drill: namedDrill, runs }) => {
+    const drill = storedSession ? findDrillByName(drills, storedSession.drillType) : namedDrill
+    return runs.map(run => ({ run, sessionId, drill, exportedId: run.exportedId }))
+  })
+  await importInBatches(
     'run',
     newRuns,
-    entry => createRunRecord(entry, drillsByType.get(entry.session.drillType)),
-    0.1,
-    COMMIT_START_FRACTION
+    ({ run, sessionId, drill }) => createRunRecord(run, { id: createRunId(run), sessionId, drill }),
+    scaleProgress(reportProgress, 0.1, COMMIT_START_FRACTION)
   )
+
+  const importedAt = new Date(platform.clock.getTime()).toISOString()
+  transaction.replaceRows('imports', [{ id: importId, fileName, importedAt, runCount: summary.runCount }])
   taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })
-  return summarizePlan(plan)
+  return { ...summary, importId }
 })

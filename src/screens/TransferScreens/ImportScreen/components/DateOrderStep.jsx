@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next'
 
 import { DATE_ORDERS } from '../../../../csv/index.js'
-import { formatDate } from '../../../../tools/dates.js'
+import { formatDate, formatMonthDay } from '../../../../tools/dates.js'
 import { Button, EmptyState } from '../../../../ui/index.js'
 import { StepScreen } from './StepScreen.jsx'
 
 export function DateOrderStep ({ flow }) {
   const { t } = useTranslation()
-  const { value, row, timesMs } = flow.dateQuestion
+  const { value, row, timesMs, isYearMissing } = flow.dateOrderQuestion
+  const formatDay = isYearMissing ? formatMonthDay : formatDate
 
   // Neither answer is the primary action, because the file gives no reason to prefer one.
   const actions = DATE_ORDERS.map(dateOrder => (
     <Button
       key={dateOrder}
-      label={formatDate(timesMs[dateOrder])}
+      label={formatDay(timesMs[dateOrder])}
       caption={t(`transfer.dateOrder.${dateOrder}`)}
       onPress={() => flow.changeOptions({ dateOrder })}
     />

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { Button, Card, EmptyState, IconText } from '../../../../ui/index.js'
+import { IncompleteLogNotice } from '../../../components/IncompleteLogNotice.jsx'
+import { EarlierImports } from './EarlierImports.jsx'
 import { StepScreen } from './StepScreen.jsx'
 
 export function FileStep ({ flow }) {
@@ -14,6 +16,7 @@ export function FileStep ({ flow }) {
       error={null}
       actions={<Button variant="primary" icon="folder-open-outline" label={label} onPress={flow.chooseFile} />}
     >
+      <IncompleteLogNotice />
       {error ? (
         <EmptyState
           icon="file-alert-outline"
@@ -31,6 +34,7 @@ export function FileStep ({ flow }) {
             <IconText icon="eye-outline">{t('transfer.import.introPreview')}</IconText>
             <IconText icon="content-duplicate">{t('transfer.import.introDuplicates')}</IconText>
           </Card>
+          <EarlierImports />
         </>
       )}
     </StepScreen>

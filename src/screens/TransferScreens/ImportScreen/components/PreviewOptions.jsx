@@ -1,35 +1,23 @@
-import { MODES, POWER_FACTORS } from '@beepmark/protocol'
+import { DISTANCE_UNITS, MODES, POWER_FACTORS } from '@beepmark/protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getSampleCells } from '../../../../csv/index.js'
-import { ListRow, SegmentedControl } from '../../../../ui/index.js'
-import { getColumnName } from '../columnNames.js'
+import { ListRow, SegmentedControl, SwitchRow } from '../../../../ui/index.js'
 import { DefaultDrillDialog } from './DefaultDrillDialog.jsx'
 
 const CHOICES = {
   mode: { values: MODES, labelPrefix: 'common.mode' },
-  powerFactor: { values: POWER_FACTORS, labelPrefix: 'run.score' }
+  powerFactor: { values: POWER_FACTORS, labelPrefix: 'run.score' },
+  distanceUnit: { values: DISTANCE_UNITS, labelPrefix: 'drills.unit' }
 }
 
-function describeColumns (table, columnKeys, t) {
-  const names = columnKeys.flatMap((key, columnIndex) =>
-    !key && (table.headers[columnIndex] || getSampleCells(table, columnIndex).length > 0)
-      ? [getColumnName(table, columnIndex, t)]
-      : []
-  )
-  return names.length > 0
-    ? t('transfer.columns.skipped', { names: names.join(', ') })
-    : t('transfer.columns.allMatched')
-}
-
-/** The choices that change how the file is read: defaults for missing values, the columns and the date order. */
+/** The choices that change how the file is read: defaults for missing values, and the answers about dates. */
 export function PreviewOptions ({ flow }) {
   const { t } = useTranslation()
   const [isDrillDialogOpen, setIsDrillDialogOpen] = useState(false)
-  const { columnKeys, dateOrder, defaults } = flow.options
-  const { defaultedKeys } = flow.preview
+  const { dateOrder, year, defaults, addsDeleted = false } = flow.options
+  const { defaultedKeys, summary } = flow.preview
   const changeDefaults = changes => flow.changeOptions({ defaults: { ...defaults, ...changes } })
 
   return (
@@ -51,16 +39,21 @@ export function PreviewOptions ({ flow }) {
             onPress={() => setIsDrillDialogOpen(true)}
           />
         )}
-        <ListRow
-          title={t('transfer.columns.title')}
-          subtitle={describeColumns(flow.file.table, columnKeys, t)}
-          onPress={() => flow.showStep('columns')}
-        />
         {Boolean(dateOrder) && (
           <ListRow
             title={t('transfer.dateOrder.title')}
             subtitle={t(`transfer.dateOrder.${dateOrder}`)}
             onPress={() => flow.showStep('dateOrder')}
+          />
+        )}
+        {Boolean(year) && (
+          <ListRow title={t('transfer.year.title')} subtitle={String(year)} onPress={() => flow.showStep('year')} />
+        )}
+        {(addsDeleted || summary.deletedRunCount > 0) && (
+          <SwitchRow
+            label={t('transfer.preview.addDeleted')}
+            value={addsDeleted}
+            onChange={value => flow.changeOptions({ addsDeleted: value })}
           />
         )}
       </View>

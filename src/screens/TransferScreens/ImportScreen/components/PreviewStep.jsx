@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useIsLogIncomplete } from '../../../../store/sync/index.js'
 import { useStyles } from '../../../../styles/index.js'
-import { Button, ListRow, SectionTitle } from '../../../../ui/index.js'
+import { Button, IconText, ListRow, Notice, SectionTitle } from '../../../../ui/index.js'
+import { getColumnName } from '../columnNames.js'
 import { PreviewOptions } from './PreviewOptions.jsx'
 import { PreviewSummary } from './PreviewSummary.jsx'
 import { SampleRun } from './SampleRun.jsx'
@@ -25,31 +27,55 @@ function RowError ({ error: { row, code, details } }) {
 
 const renderRowError = ({ item }) => <RowError error={item} />
 
+function getImportLabel ({ runCount, sessionCount }, t) {
+  if (runCount > 0) return t('transfer.preview.importRuns', { count: runCount })
+  return t(sessionCount > 0 ? 'transfer.preview.importSessions' : 'transfer.preview.importRecords', {
+    count: sessionCount
+  })
+}
+
+function describeColumns (skippedColumns, t) {
+  const names = skippedColumns.map(column => getColumnName(column, t)).join(', ')
+  return names ? t('transfer.columns.skipped', { names }) : t('transfer.columns.allMatched')
+}
+
 export function PreviewStep ({ flow }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { sessions, errors, summary: { runCount, sessionCount } } = flow.preview
-  const importLabel = t(runCount > 0 ? 'transfer.preview.importRuns' : 'transfer.preview.importSessions', {
-    count: runCount || sessionCount
-  })
+  const { sessions, samples, skippedColumns, errors, summary } = flow.preview
+  // Only an exported id lets the server recognize a run that this device has not pulled yet.
+  const mustWaitForLog = useIsLogIncomplete() && sessions.some(session => !session.exportedId)
+  const hasOnlyErrors = sessions.length === 0 && errors.length > 0
 
-  const action =
-    sessionCount > 0 ? (
-      <Button variant="primary" icon="tray-arrow-down" label={importLabel} onPress={flow.startImport} />
-    ) : (
-      <Button
-        variant="primary"
-        icon="folder-open-outline"
-        label={t('transfer.import.chooseAnother')}
-        onPress={flow.chooseFile}
-      />
-    )
+  const actionProps = summary.isEmpty
+    ? { icon: 'folder-open-outline', label: t('transfer.import.chooseAnother'), onPress: flow.chooseFile }
+    : {
+        icon: 'tray-arrow-down',
+        label: getImportLabel(summary, t),
+        disabled: mustWaitForLog,
+        onPress: flow.startImport
+      }
+  const action = <Button variant="primary" {...actionProps} />
 
   const header = (
     <View style={styles.header}>
-      <PreviewSummary fileName={flow.file.name} preview={flow.preview} />
+      {mustWaitForLog && <Notice message={t('transfer.import.waitForLog')} />}
+      {summary.isEmpty && <Notice message={t(`transfer.preview.${hasOnlyErrors ? 'nothingValid' : 'nothingNew'}`)} />}
+      <View>
+        {errors.length > 0 && (
+          <IconText icon="alert-circle-outline" color="danger">
+            {t('transfer.preview.errorCount', { count: errors.length })}
+          </IconText>
+        )}
+        <ListRow
+          title={t('transfer.columns.title')}
+          subtitle={describeColumns(skippedColumns, t)}
+          onPress={() => flow.showStep('columns')}
+        />
+        {samples.map(sample => <SampleRun key={sample.rowNumber} {...sample} />)}
+      </View>
+      <PreviewSummary summary={summary} />
       <PreviewOptions flow={flow} />
-      <SampleRun sessions={sessions} />
       {errors.length > 0 && <SectionTitle>{t('transfer.preview.errorsTitle')}</SectionTitle>}
     </View>
   )

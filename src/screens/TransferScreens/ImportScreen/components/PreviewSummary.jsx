@@ -1,39 +1,29 @@
 import { useTranslation } from 'react-i18next'
 
-import { IconText, Notice, Text } from '../../../../ui/index.js'
+import { IconText } from '../../../../ui/index.js'
 import { TransferCounts } from '../../components/TransferCounts.jsx'
 
 const MAX_NAME_COUNT = 5
 
-export function PreviewSummary ({ fileName, preview: { sessions, errors, summary } }) {
+export function PreviewSummary ({ summary }) {
   const { t } = useTranslation()
-  const { sessionCount, existingRunCount, newFirearmNames } = summary
+  const { newFirearmNames } = summary
   const names =
     newFirearmNames.slice(0, MAX_NAME_COUNT).join(', ') + (newFirearmNames.length > MAX_NAME_COUNT ? '…' : '')
+  const lines = [
+    { name: 'existingCount', icon: 'check-all', count: summary.existingRunCount },
+    { name: 'deletedCount', icon: 'trash-can-outline', count: summary.deletedRunCount },
+    { name: 'newFirearms', icon: 'pistol', count: newFirearmNames.length },
+    { name: 'newDrills', icon: 'target', count: summary.drillCount },
+    { name: 'newRoutines', icon: 'format-list-checks', count: summary.routineCount }
+  ]
 
   return (
     <>
-      <Text color="secondary" numberOfLines={1}>
-        {fileName}
-      </Text>
-      {sessionCount > 0 ? (
-        <TransferCounts summary={summary} />
-      ) : (
-        <Notice message={t(sessions.length > 0 ? 'transfer.preview.nothingNew' : 'transfer.preview.nothingValid')} />
-      )}
-      {errors.length > 0 && (
-        <IconText icon="alert-circle-outline" color="danger">
-          {t('transfer.preview.errorCount', { count: errors.length })}
-        </IconText>
-      )}
-      {existingRunCount > 0 && (
-        <IconText icon="check-all">{t('transfer.preview.existingCount', { count: existingRunCount })}</IconText>
-      )}
-      {newFirearmNames.length > 0 && (
-        <IconText icon="pistol">
-          {t('transfer.preview.newFirearms', { count: newFirearmNames.length, names })}
-        </IconText>
-      )}
+      {summary.sessionCount > 0 && <TransferCounts summary={summary} />}
+      {lines.map(({ name, icon, count }) => count > 0 && (
+        <IconText key={name} icon={icon}>{t(`transfer.preview.${name}`, { count, names })}</IconText>
+      ))}
     </>
   )
 }

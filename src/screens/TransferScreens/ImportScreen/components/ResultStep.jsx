@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, EmptyState, IconText } from '../../../../ui/index.js'
 import { StepScreen } from './StepScreen.jsx'
+import { UndoImportDialog } from './UndoImportDialog.jsx'
 
 export function ResultStep ({ flow }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { summary: { runCount, sessionCount }, errorCount } = flow
+  const [isUndoDialogOpen, setIsUndoDialogOpen] = useState(false)
+  const { summary: { importId, runCount, sessionCount }, fileName, errorCount } = flow
 
   const actions = (
     <>
+      <Button icon="undo" label={t('transfer.undo.action')} onPress={() => setIsUndoDialogOpen(true)} />
       <Button icon="chart-line" label={t('transfer.result.stats')} onPress={() => navigation.replace('Stats')} />
       <Button variant="primary" label={t('common.done')} onPress={() => navigation.goBack()} />
     </>
@@ -20,8 +24,8 @@ export function ResultStep ({ flow }) {
     <StepScreen flow={flow} actions={actions}>
       <EmptyState
         icon="check-circle-outline"
-        title={t('transfer.result.title', { count: runCount })}
-        message={t('transfer.result.message', { count: sessionCount })}
+        title={runCount > 0 ? t('transfer.result.title', { count: runCount }) : t('transfer.result.catalogTitle')}
+        message={sessionCount > 0 && t('transfer.result.message', { count: sessionCount })}
       >
         {errorCount > 0 && (
           <IconText icon="alert-circle-outline" color="danger">
@@ -29,6 +33,14 @@ export function ResultStep ({ flow }) {
           </IconText>
         )}
       </EmptyState>
+      {isUndoDialogOpen && (
+        <UndoImportDialog
+          importId={importId}
+          fileName={fileName}
+          onUndo={() => flow.showStep('file')}
+          onDismiss={() => setIsUndoDialogOpen(false)}
+        />
+      )}
     </StepScreen>
   )
 }

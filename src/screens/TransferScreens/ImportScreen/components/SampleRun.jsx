@@ -1,29 +1,31 @@
 import { useTranslation } from 'react-i18next'
 
+import { formatHitFactor } from '../../../../domain/scoring.js'
+import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { formatDate } from '../../../../tools/dates.js'
-import { SectionTitle, Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { formatSeconds } from '../../../../tools/time.js'
+import { ListRow, Text, TimeText } from '../../../../ui/index.js'
 
-/** The file's first run as it was understood, so that a wrong column or date order shows before the import. */
-export function SampleRun ({ sessions }) {
+/** A run as it will be in the log, so that a wrong column or date order shows before the import. */
+export function SampleRun ({ session, result: { firstShotMs, totalMs, intervals, score } }) {
   const { t } = useTranslation()
-  const session = sessions.find(({ runs }) => runs.length > 0)
-  if (!session) return null
-
-  const [run] = session.runs
+  const hitFactor = score?.hitFactor ?? null
+  const labels = [t(`common.mode.${session.mode}`), session.firearmName].filter(Boolean)
   const details = [
-    formatDate(session.timeMs),
-    session.drillType,
-    session.firearmName ?? t('common.noFirearm'),
-    t(`common.mode.${session.mode}`)
-  ]
+    intervals.length > 0 && t('common.shotCount', { count: intervals.length }),
+    firstShotMs !== null && t('transfer.preview.firstShot', { seconds: formatSeconds(firstShotMs) }),
+    hitFactor !== null && t('transfer.preview.hitFactor', { hitFactor: formatHitFactor(hitFactor) })
+  ].filter(Boolean)
+
   return (
-    <>
-      <SectionTitle>{t('transfer.preview.sampleTitle', { row: run.rowNumber })}</SectionTitle>
-      <Text color="secondary">{details.join(' · ')}</Text>
-      <TileGrid>
-        <Tile label={t('transfer.fields.firstShotMs')} timeMs={run.firstShotMs} isEstimated={run.isStartEstimated} />
-        <Tile label={t('transfer.fields.totalMs')} timeMs={run.totalMs} isEstimated={run.isStartEstimated} />
-      </TileGrid>
-    </>
+    <ListRow
+      testID="sample-run"
+      title={session.drillType}
+      subtitle={formatDate(getWallClockDate(session))}
+      right={<TimeText timeMs={totalMs ?? firstShotMs} />}
+    >
+      <Text color="secondary" numberOfLines={1}>{labels.join(' · ')}</Text>
+      {details.length > 0 && <Text>{details.join(' · ')}</Text>}
+    </ListRow>
   )
 }

@@ -1,9 +1,10 @@
 import { greatest } from 'd3-array'
 import Papa from 'papaparse'
 
-import { matchDate } from './cells/dates.js'
-import { findHeaderCandidates } from './headers.js'
-import { CSV_LIMITS } from './limits.js'
+import { matchDate } from '../cells/dates.js'
+import { CSV_LIMITS } from '../limits.js'
+import { describeHeader } from './headers.js'
+import { escapeStrayQuotes } from './strayQuotes.js'
 
 // A tie goes to the earlier delimiter, because commas also occur inside numbers.
 const DELIMITERS = ['\t', ';', '|', ',']
@@ -15,42 +16,43 @@ export const isFilledCell = cell => cell.trim() !== ''
 function describeRow (cells, index) {
   const filledCells = cells.slice(0, CSV_LIMITS.columnCount).filter(isFilledCell)
   const hasDate = filledCells.some(matchDate)
-  const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => findHeaderCandidates(cell).length > 0).length
+  const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => describeHeader(cell).ranks.size > 0).length
   return {
     index,
     hasDate,
     knownHeaderCount,
-    cellCount: filledCells.length,
+    cellCount: cells.length,
+    filledCellCount: filledCells.length,
     isPadded: cells.slice(1).every(cell => cell.startsWith(' '))
   }
 }
 
 function evaluateDelimiter (text, delimiter) {
-  const rows = Papa.parse(text, { delimiter, newline: '\n' }).data
+  const rows = Papa.parse(escapeStrayQuotes(text, delimiter), { delimiter, newline: '\n' }).data
     .map((cells, index) => [cells, index])
     .filter(([cells]) => cells.some(isFilledCell))
     .slice(0, PREVIEW_ROW_COUNT)
     .map(([cells, index]) => describeRow(cells, index))
   if (rows.length === 0) return { delimiter, headerIndex: -1, score: 0 }
 
-  const { index, knownHeaderCount, isPadded } = greatest(rows, row => row.knownHeaderCount)
-  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, isPadded, score: 1 + knownHeaderCount }
+  const { index, knownHeaderCount, cellCount, isPadded } = greatest(rows, row => row.knownHeaderCount)
+  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, cellCount, isPadded, score: 1 + knownHeaderCount }
 
   // Without known headers, the header is the last row of several cells above the first date.
-  const multiCellRows = rows.filter(row => row.cellCount > 1)
+  const multiCellRows = rows.filter(row => row.filledCellCount > 1)
   const dataIndex = multiCellRows.findIndex(row => row.hasDate)
   if (dataIndex >= 0) return { delimiter, headerIndex: multiCellRows[dataIndex - 1]?.index ?? -1, score: 2 }
   return { delimiter, headerIndex: (multiCellRows[0] ?? rows[0]).index, score: multiCellRows.length > 0 ? 1 : 0 }
 }
 
 /**
- * Finds `{ delimiter, headerIndex, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set if a space
- * follows each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and decimal
- * commas mislead, so the delimiter that reveals the most known headers wins.
+ * Finds `{ delimiter, headerIndex, cellCount, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set
+ * if a space follows each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and
+ * decimal commas mislead, so the delimiter that gives the most known headers is chosen.
  */
-export function detectTableLayout (text) {
+export function findHeaderRow (text) {
   return greatest(
     DELIMITERS.map(delimiter => evaluateDelimiter(text.slice(0, PREVIEW_LENGTH), delimiter)),
-    layout => layout.score
+    result => result.score
   )
 }

@@ -1,5 +1,5 @@
 import { formatHeaderLine } from './formatRows.js'
-import { CSV_LIMITS } from './limits.js'
+import { CSV_LIMITS } from '../limits.js'
 
 /** Collects lines into as few files as import accepts. `getTexts()` returns each file's content. */
 export function createFileWriter (locale, limits = CSV_LIMITS) {

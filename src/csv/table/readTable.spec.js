@@ -1,23 +1,27 @@
-import { CSV_LIMITS } from './limits.js'
-import { readTable } from './readTable.js'
+import { CSV_LIMITS } from '../limits.js'
+import { readRows, readTable } from './readTable.js'
 
 const HEADER = 'Date,Total\n'
 const ROW = '2026-03-25,1.5\n'
 
-const readText = text => readTable(Buffer.from(text))
+async function readText (text, onProgress) {
+  const rows = []
+  await readRows(await readTable(Buffer.from(text)), row => rows.push(row), onProgress)
+  return rows
+}
 
-test('rows are numbered as a spreadsheet shows them, with titles and empty rows counted and a multi-line cell as one row', async () => {
-  const table = await readText('Log\n\nDate,Total,Notes\n2026-03-25,1.5,"a\nb"\n,,\n2026-03-26,1.6,\n')
-  expect(table.rows.map(row => row.number)).toEqual([4, 6])
+test('row numbers count titles and empty rows, and a multi-line cell once', async () => {
+  const rows = await readText('Log\n\nDate,Total,Notes\n2026-03-25,1.5,"a\nb"\n,,\n2026-03-26,1.6,\n')
+  expect(rows.map(row => row.number)).toEqual([4, 6])
 })
 
 test('quoted cells survive chunk boundaries, and progress rises to 1', async () => {
   const notes = Array.from({ length: 20_000 }, (_, index) => `line "${index}",\nend`)
   const text = `Date,Total,Notes\n${notes.map(note => `2026-03-25,1.5,"${note.replaceAll('"', '""')}" \n`).join('')}`
   const fractions = []
-  const table = await readTable(Buffer.from(text), fraction => fractions.push(fraction))
+  const rows = await readText(text, fraction => fractions.push(fraction))
 
-  expect(table.rows.map(row => row.cells[2])).toEqual(notes)
+  expect(rows.map(row => row.cells[2])).toEqual(notes)
   expect(new Set(fractions).size).toBeGreaterThan(2)
   expect(fractions.at(-1)).toBe(1)
 })
@@ -37,13 +41,23 @@ test.each([
 })
 
 test('empty rows do not count against the row limit, because spreadsheets save them unseen', async () => {
-  const table = await readText(HEADER + ROW.repeat(CSV_LIMITS.rowCount) + ',\n'.repeat(1000))
-  expect(table.rows.length).toBe(CSV_LIMITS.rowCount)
+  const rows = await readText(HEADER + ROW.repeat(CSV_LIMITS.rowCount) + ',\n'.repeat(1000))
+  expect(rows.length).toBe(CSV_LIMITS.rowCount)
 })
 
-test('an unclosed quotation mark refuses the file at its row, instead of swallowing the rows below', async () => {
-  await expect(readText(`${HEADER}${ROW}2026-03-26,"1.5\n${ROW}`)).rejects.toMatchObject({
-    code: 'unbalancedQuote',
-    details: { row: 3 }
-  })
+test.each([
+  ['8" plate', 'ok'],
+  ['"Fast" run', 'ok'],
+  ['"Fast" run', 'the "new" grip'],
+  ['"unclosed', 'ok'],
+  ['"unclosed', 'group of 3"'],
+  ['"', '"']
+])('the unquoted notes %j and %j keep their quotation marks and their rows', async (...notes) => {
+  const rows = await readText(`Date,Total,Notes\n${notes.map(note => `2026-03-25,1.5,${note}\n`).join('')}`)
+  expect(rows.map(row => row.cells[2])).toEqual(notes)
+})
+
+test.each([', wet', ',', '\nwet', 'cold\nwet, windy, late'])('the quoted note %j stays one cell', async note => {
+  expect(await readText(`Date,Total,Notes\n2026-03-25,1.5,"${note}"\n`))
+    .toEqual([{ number: 2, cells: ['2026-03-25', '1.5', note] }])
 })

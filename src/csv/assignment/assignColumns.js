@@ -1,0 +1,112 @@
+// Step 2 of an import: what each column holds. A header proposes a meaning, and the sampled cells have to confirm it.
+
+import { HIT_TYPES } from '@beepmark/protocol'
+
+import { COLUMNS, COLUMNS_BY_KEY, LIST_COLUMN_KEYS, TIME_COLUMN_KEYS } from '../columns.js'
+import { getFilledTexts, getSampleValues, isClockColumn, isDurationColumn } from '../table/samples.js'
+import { assignRunRowTimes } from './runRowTimes.js'
+import { assignPoints } from './scoreColumns.js'
+import { assignShotRowTimes } from './shotRowTimes.js'
+
+const ARITHMETIC_KEYS = [...TIME_COLUMN_KEYS, 'points', 'shotNumber', 'runNumber']
+const HEADER_KEYS = COLUMNS.map(column => column.key).filter(key => !ARITHMETIC_KEYS.includes(key))
+
+// Cells that identify their column under any header.
+const CONTENT_PATTERNS = { date: /\d{4}\D\d\d?\D\d|\D\d\d?\D+\d{4}|[a-z]{3}.*\d{4}/i, mode: /^(?:live|dry)/i }
+
+const countValidCells = (column, key) => getSampleValues(column, key).filter(value => value !== undefined).length
+
+function isContentPlausible (column, key) {
+  const cellCount = getFilledTexts(column).length
+  const isOwnHeader = column.ranks.get(key) === 0
+  if (cellCount === 0 || COLUMNS_BY_KEY[key].type.isText) return true
+  // Under a required column's own header, a row error explains more than a missing column would.
+  if (TIME_COLUMN_KEYS.includes(key)) return isOwnHeader || isDurationColumn(column)
+  if (key === 'date' && isOwnHeader) return true
+  if (column.ranks.has('totalMs') || column.ranks.has('shotTimesMs')) {
+    if (key === 'timeOfDay') return isClockColumn(column)
+    if (key === 'date' && isDurationColumn(column) && column.name !== 'timestamp') return false
+  }
+  const validCount = countValidCells(column, key)
+  // A run is valid without a distance, so a column with cells such as "7-15" is left out instead of their rows.
+  if (key === 'distance') return validCount === cellCount
+  return isOwnHeader ? validCount > 0 : validCount >= cellCount / 2
+}
+
+/** The state that the steps of `assignColumns` share. */
+function createAssignment ({ columns }) {
+  const result = { columnKeys: columns.map(() => null), question: null }
+  const getColumns = key => columns.filter(column => result.columnKeys[column.index] === key)
+
+  return {
+    result,
+    getColumns,
+    /** The unassigned columns that can hold `key`, by rank of header. Empty ones count only if there is no other. */
+    findCandidates (key) {
+      const candidates = getColumns(null)
+        .filter(column => column.ranks.has(key) && isContentPlausible(column, key))
+        .sort((a, b) => a.ranks.get(key) - b.ranks.get(key))
+      const filledCandidates = candidates.filter(column => column.number !== null || getFilledTexts(column).length > 0)
+      return filledCandidates.length > 0 ? filledCandidates : candidates
+    },
+    /** Skips undefined elements of `assignedColumns`. */
+    assignKey (key, ...assignedColumns) {
+      for (const column of assignedColumns.filter(Boolean)) result.columnKeys[column.index] = key
+    },
+    askUser (code, column, otherColumn) {
+      result.question ??= { code, details: { column: column?.header, otherColumn: otherColumn?.header } }
+    }
+  }
+}
+
+function assignByHeader ({ findCandidates, assignKey, askUser }) {
+  for (const key of HEADER_KEYS) {
+    const [column, otherColumn] = findCandidates(key)
+    assignKey(key, column)
+    const affectsResult = key === 'date' || HIT_TYPES.includes(key)
+    if (affectsResult && otherColumn && otherColumn.name === column.name) askUser('duplicateColumn', column)
+  }
+}
+
+function assignByContent ({ getColumns, assignKey }) {
+  for (const [key, pattern] of Object.entries(CONTENT_PATTERNS)) {
+    if (getColumns(key).length > 0) continue
+    const columns = getColumns(null).filter(column => {
+      const texts = getFilledTexts(column)
+      return (
+        texts.length > 0 && texts.every(text => pattern.test(text)) && countValidCells(column, key) === texts.length
+      )
+    })
+    if (columns.length === 1) assignKey(key, columns[0])
+  }
+}
+
+/**
+ * Returns `{ columnKeys, question }`: a column key or null for each column of `table`, and `{ code, details }` if the
+ * user has to confirm them.
+ */
+export function assignColumns (table, layout) {
+  const assignment = createAssignment(table)
+  if (layout.isAmbiguous) assignment.askUser('ambiguousLayout')
+  assignByHeader(assignment)
+  assignByContent(assignment)
+
+  if (assignment.getColumns('sessionId').length > 0) {
+    // In an export, Hit factor spans all strings of a course, so its arithmetic is no evidence.
+    for (const key of ARITHMETIC_KEYS)
+      assignment.assignKey(key, assignment.getColumns(null).find(column => column.ranks.get(key) === 0))
+  } else {
+    const scoredTimeColumn = assignPoints(assignment)
+    if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout.shotPairs, scoredTimeColumn)
+    else assignRunRowTimes(assignment, scoredTimeColumn)
+  }
+  return assignment.result
+}
+
+/** Returns `columnKeys` with `key` at `columnIndex`, and removed from other columns unless they can share it. */
+export function reassignColumn (columnKeys, columnIndex, key) {
+  return columnKeys.map((currentKey, index) => {
+    if (index === columnIndex) return key
+    return currentKey === key && !LIST_COLUMN_KEYS.includes(key) ? null : currentKey
+  })
+}

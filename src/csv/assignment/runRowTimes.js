@@ -1,0 +1,118 @@
+// Assigns the time columns of a table with one row per run.
+
+import { convertSplitsToShotTimes } from '../runs/runTimes.js'
+import { getSampleTimeLists, getSampleTimes, hasDecimals, isSameTime, isTrueOfMostRows } from '../table/samples.js'
+
+const isNamedInterval = column => /^(?:reload|trans)/.test(column.name)
+const isRisingList = timesMs => timesMs.every((timeMs, index) => index === 0 || timeMs > timesMs[index - 1])
+
+/** The numbered candidates in order if no number is missing, or else the best candidate without a number. */
+function selectSeries (candidates) {
+  const columns = candidates.filter(column => column.number !== null).sort((a, b) => a.number - b.number)
+  const isComplete =
+    columns[0]?.number <= 2 && columns.every(({ number }, index) => number === columns[0].number + index)
+  return isComplete ? columns : candidates.filter(column => column.number === null).slice(0, 1)
+}
+
+/** Each sampled row's non-zero times in `columns`, or undefined if it has none. */
+function getSeriesTimes (columns) {
+  const listsByColumn = columns.map(getSampleTimeLists)
+  return listsByColumn[0].map((_, index) => {
+    const timesMs = listsByColumn.flatMap(lists => lists[index]).filter(Boolean)
+    return timesMs.length > 0 ? timesMs : undefined
+  })
+}
+
+/** The total columns that equal the sum of `columns` as splits (`sumColumn`) and their last value (`lastColumn`). */
+function findMatchingTotals ({ getColumns, findCandidates }, columns) {
+  const [firstShotTimesMs = []] = getColumns('firstShotMs').map(getSampleTimes)
+  const timeLists = getSeriesTimes(columns)
+  const rows = timeLists.map((timesMs, index) => timesMs && { timesMs, firstShotMs: firstShotTimesMs[index] })
+  const findTotal = predicate =>
+    findCandidates('totalMs').find(column => isTrueOfMostRows([rows, getSampleTimes(column)], predicate))
+
+  return {
+    rows,
+    hasTotal: Boolean(findTotal(() => true)),
+    lastColumn: findTotal(({ timesMs }, totalMs) => isSameTime(timesMs.at(-1), totalMs)),
+    sumColumn: findTotal(({ timesMs, firstShotMs }, totalMs) => {
+      const shotTimesMs = convertSplitsToShotTimes({ splitsMs: timesMs, firstShotMs, totalMs })
+      return isSameTime(shotTimesMs.at(-1), totalMs)
+    })
+  }
+}
+
+/** Assigns columns whose headers name shot times, and returns the total column that agrees with them. */
+function assignShotSeries (assignment, columns) {
+  const { rows, hasTotal, lastColumn, sumColumn } = findMatchingTotals(assignment, columns)
+  const areSplits = !lastColumn && Boolean(sumColumn)
+  assignment.assignKey(areSplits ? 'splitsMs' : 'shotTimesMs', ...columns)
+  if (lastColumn || sumColumn) return lastColumn ?? sumColumn
+
+  const startsAtSecondShot = columns[0].number === 2
+  const timeLists = rows.map(row => row && (startsAtSecondShot ? [row.firstShotMs ?? 0, ...row.timesMs] : row.timesMs))
+  const hasOwnHeader = columns[0].ranks.get('shotTimesMs') === 0
+  if (!hasOwnHeader && isTrueOfMostRows([timeLists], timesMs => !isRisingList(timesMs)))
+    assignment.askUser('shotsOrSplits', columns.at(-1))
+  if (hasTotal && !timeLists.some(timesMs => timesMs?.length > 1))
+    assignment.askUser('competingColumns', columns[0], assignment.findCandidates('totalMs')[0])
+  return undefined
+}
+
+/** Assigns columns whose headers name splits, if they are all of a run's intervals. Returns the agreeing total. */
+function assignSplitSeries (assignment) {
+  const candidates = assignment.findCandidates('splitsMs')
+  const series = selectSeries(candidates.filter(column => !isNamedInterval(column)))
+  const intervals = [...series, ...candidates.filter(isNamedInterval)]
+  const columnSets = intervals.length > series.length ? [series, intervals.sort((a, b) => a.index - b.index)] : [series]
+
+  for (const columns of columnSets.filter(set => set.length > 0)) {
+    const { sumColumn, lastColumn } = findMatchingTotals(assignment, columns)
+    if (!sumColumn && !lastColumn) continue
+    assignment.assignKey(sumColumn ? 'splitsMs' : 'shotTimesMs', ...columns)
+    return sumColumn ?? lastColumn
+  }
+  if (series.length === 0) return undefined
+
+  const { rows, hasTotal } = findMatchingTotals(assignment, series)
+  const timeLists = rows.map(row => row?.timesMs.length > 1 ? [row.firstShotMs ?? 0, ...row.timesMs] : undefined)
+  // A lone "Split" that no total confirms is usually the run's average split.
+  if (series[0].number === null ? !timeLists.some(Boolean) : !rows.some(Boolean)) return undefined
+
+  if (hasTotal) {
+    assignment.askUser('splitsDisagree', series[0], assignment.findCandidates('totalMs')[0])
+    return undefined
+  }
+  assignment.assignKey('splitsMs', ...intervals)
+  if (intervals.length > series.length) assignment.askUser('extraInterval', intervals.find(isNamedInterval))
+  if (isTrueOfMostRows([timeLists], timesMs => isRisingList(timesMs.slice(1)) && timesMs[1] >= timesMs[0]))
+    assignment.askUser('shotsOrSplits', series.at(-1))
+  return undefined
+}
+
+/** Asks the user if two of `columns` hold different times. */
+export function askIfTimesDiffer ({ askUser }, [column, ...otherColumns]) {
+  const otherColumn = otherColumns.find(other => !isTrueOfMostRows([column, other].map(getSampleTimes), isSameTime))
+  if (otherColumn) askUser('competingColumns', column, otherColumn)
+}
+
+export function assignRunRowTimes (assignment, scoredTimeColumn) {
+  const { findCandidates, assignKey } = assignment
+  const series = selectSeries(findCandidates('shotTimesMs'))
+  // "Shot 1" alone is the first shot.
+  const shotColumns = series.length === 1 && series[0].number === 1 ? [] : series
+
+  const firstShotColumns = findCandidates('firstShotMs').filter(column => !shotColumns.includes(column))
+  assignKey('firstShotMs', firstShotColumns[0])
+  askIfTimesDiffer(assignment, firstShotColumns.filter(column => column.name === firstShotColumns[0].name))
+
+  const seriesTotalColumn = shotColumns.length > 0
+    ? assignShotSeries(assignment, shotColumns)
+    : assignSplitSeries(assignment)
+  const confirmedColumn = seriesTotalColumn ?? scoredTimeColumn
+  // A "Duration" of whole numbers without a unit is a session's length in minutes.
+  const totalColumns = findCandidates('totalMs')
+    .filter(column => column.name !== 'duration' || column.unit || hasDecimals(column))
+  assignKey('totalMs', confirmedColumn ?? totalColumns.find(hasDecimals) ?? totalColumns[0])
+  if (!confirmedColumn) askIfTimesDiffer(assignment, totalColumns)
+}

@@ -1,0 +1,138 @@
+// Step 3 of an import: the runs that the rows describe, grouped into session drafts.
+
+import { HIT_TYPES } from '@beepmark/protocol'
+import { millisecondsInDay } from 'date-fns/constants'
+
+import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
+import { BUILT_IN_DRILLS } from '../../domain/drills.js'
+import { processItems, scaleProgress } from '../batches.js'
+import { getMissingColumnCode } from '../columns.js'
+import { CsvError } from '../csvError.js'
+import { getFilledTexts } from '../table/samples.js'
+import { parseRows } from './parseRows.js'
+import { getAssignedColumns } from './rowValues.js'
+import { getExportedScore, getSheetScore } from './runScore.js'
+import { getRunTimes } from './runTimes.js'
+import { addRowToSession, createContextReader } from './sessionDrafts.js'
+import { createShotRowGrouper } from './shotRows.js'
+
+const MAX_DATE_LEAD_MS = 366 * millisecondsInDay
+
+export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor', distanceUnit: 'yd' }
+
+/** Returns null for the row of an exported session that has no runs. */
+function createRunDraft ({ number, rowNumbers, otherNumbers, values }, context, { defaults, startsAtSecondShot }) {
+  const times = getRunTimes(values, startsAtSecondShot)
+  const hasTime = times.firstShotMs !== null || times.totalMs !== null
+  const { status = 'complete' } = values
+  if (!hasTime && values.sessionId && !values.status && !values.runId) return null
+  if (!hasTime && status === 'complete') throw new CsvError('missingTime')
+
+  const { score, reportedPoints } = values.runId
+    ? getExportedScore(values, defaults.powerFactor)
+    : getSheetScore(values, times, context.drill, defaults.powerFactor)
+  return {
+    exportedId: values.runId ?? null,
+    rowNumber: number,
+    rowCount: rowNumbers?.length ?? 1,
+    index: 0,
+    firstShotMs: times.firstShotMs,
+    totalMs: times.totalMs,
+    shotTimesMs: times.shotTimesMs,
+    status: status === 'noShots' && hasTime ? 'complete' : status,
+    score,
+    reportedPoints,
+    distance: values.distance?.distance ?? null,
+    distanceUnit: values.distanceUnit ?? (values.distance && (values.distance.unit ?? defaults.distanceUnit)),
+    otherNumbers,
+    values,
+    context
+  }
+}
+
+/** The keys of IMPORT_DEFAULTS that some of `runs` needed. */
+function findDefaultedKeys (runs) {
+  const predicates = {
+    mode: ({ context }) => !context.stated.mode,
+    drillType: ({ context }) => !context.stated.drillType,
+    powerFactor: ({ score, values }) => score && !values.powerFactor,
+    distanceUnit: ({ values }) => values.distance && !values.distance.unit && !values.distanceUnit
+  }
+  return Object.keys(predicates).filter(key => runs.some(predicates[key]))
+}
+
+/** The columns of which nothing reaches the log: unassigned ones, and hits or points that gave no run a score. */
+function findSkippedColumns (table, columnKeys, runs) {
+  const hasHits = runs.some(run => run.score)
+  const hasPoints = hasHits || runs.some(run => run.reportedPoints !== null)
+  const unusedKeys = ['shotCount', 'hasPenalty', ...hasHits ? [] : [...HIT_TYPES, 'powerFactor']]
+    .concat(hasPoints ? [] : ['points', 'hitFactor'])
+  return table.columns.filter(column => {
+    const key = columnKeys[column.index]
+    if (key && !unusedKeys.includes(key)) return false
+    return getFilledTexts(column).length > 0 || (!key && column.header !== '')
+  })
+}
+
+/**
+ * Returns `{ sessions, catalogRecords, errors, defaultedKeys, skippedColumns }`. `errors` has `{ row, code, details }`
+ * for each bad row. Rejects with a CsvError if a required column is not assigned, if the file exceeds a limit, or if a
+ * date needs `options.dateOrder` or `options.year`.
+ */
+export async function buildRuns (table, options, onProgress) {
+  const { layout, columnKeys, nowMs, defaults = IMPORT_DEFAULTS, drills = BUILT_IN_DRILLS } = options
+  const missingColumnCode = getMissingColumnCode(columnKeys)
+  if (missingColumnCode) throw new CsvError(missingColumnCode)
+
+  const columns = getAssignedColumns(table, columnKeys)
+  const shotColumn = columns.find(({ key }) => key === 'shotTimesMs')
+  const startsAtSecondShot =
+    shotColumn?.number === 2 || (shotColumn?.ranks.has('splitsMs') && columnKeys.includes('firstShotMs'))
+  const runOptions = { defaults, startsAtSecondShot }
+  const getContext = createContextReader(defaults, drills)
+  const sessionsByKey = new Map()
+  const catalogRecords = []
+  const errors = []
+
+  function addRun (row) {
+    const { values } = row
+    if (!values.date) throw new CsvError('missingDate')
+    const context = getContext(values)
+    if (!values.sessionId && context.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
+    addRowToSession(sessionsByKey, values, context, createRunDraft(row, context, runOptions))
+  }
+
+  function reportError ({ number, rowNumbers = [number] }, { row = number, code, details }) {
+    for (const rowNumber of rowNumbers)
+      errors.push(rowNumber === row ? { row, code, details } : { row: rowNumber, code: 'sameRun', details: { row } })
+  }
+
+  function addRow (row) {
+    try {
+      if (row.error) reportError(row, row.error)
+      else if (row.values.catalogRecord) catalogRecords.push(row.values.catalogRecord)
+      else addRun(row)
+    } catch (error) {
+      if (!(error instanceof CsvError)) throw error
+      reportError(row, error)
+    }
+  }
+
+  if (layout.rowKind === 'shot') {
+    const grouper = createShotRowGrouper(layout)
+    await parseRows(table, columns, options, grouper.addRow, scaleProgress(onProgress, 0, 0.7))
+    await processItems(grouper.getMergedRows(), addRow, scaleProgress(onProgress, 0.7, 1))
+  } else {
+    await parseRows(table, columns, options, addRow, onProgress)
+  }
+
+  const sessions = [...sessionsByKey.values()]
+  const runs = sessions.flatMap(session => session.runs)
+  return {
+    sessions,
+    catalogRecords,
+    errors: errors.sort((a, b) => a.row - b.row),
+    defaultedKeys: findDefaultedKeys(runs),
+    skippedColumns: findSkippedColumns(table, columnKeys, runs)
+  }
+}

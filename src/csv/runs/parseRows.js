@@ -1,0 +1,95 @@
+import { TIME_COLUMN_KEYS } from '../columns.js'
+import { isHeaderRow } from '../table/headers.js'
+import { readRows } from '../table/readTable.js'
+import { isDurationColumn } from '../table/samples.js'
+import { createBlockFiller } from './blockValues.js'
+import { completeDates, isIncompleteDate } from './dateColumn.js'
+import { createRowParser } from './rowValues.js'
+
+// After this many rows that each have a date, a last row without one is a sum or an average, and no run.
+const MIN_DATED_ROW_COUNT = 3
+const CONTENT_PATTERN = /[^\s\-–—=_*`]/
+
+const hasRunValue = values => TIME_COLUMN_KEYS.some(key => values[key] !== undefined) || values.notes !== undefined
+
+/** The columns of numbers that another choice of columns could have read as the first shot or the total. */
+function findNumberColumns (table, columns) {
+  const readKeys = ['date', 'firstShotMs', 'shotTimesMs']
+  const readIndexes = columns.filter(({ key }) => readKeys.includes(key)).map(({ index }) => index)
+  return table.columns.filter(column => !readIndexes.includes(column.index) && isDurationColumn(column))
+}
+
+/**
+ * Calls `onRow({ number, values, error, otherNumbers })` for each row that holds anything, with the values of its block
+ * filled in and `values.date.day` set. `otherNumbers` holds its numeric cells, separated by tabs.
+ */
+export async function parseRows (table, columns, options, onRow, onProgress) {
+  const [dateColumn, sessionIdColumn, catalogColumn] = ['date', 'sessionId', 'catalogRecord']
+    .map(key => columns.find(column => column.key === key))
+  const numberColumns = findNumberColumns(table, columns)
+  const parseCells = createRowParser(table, columns)
+  const fillCells = createBlockFiller(columns, options.layout)
+  let otherHeaderRow = null
+  let daysByRow = null
+  let blockDay = null
+  let datedRowCount = 0
+  let hasBlocks = false
+  // Each row is held back until the next one shows whether it is a block's heading or the last row.
+  let previousRow = null
+
+  function parseRow (number, cells) {
+    // Below a different header the columns have other meanings, although their cells may still parse.
+    if (/^\D+$/.test(cells[dateColumn.index] ?? '') && isHeaderRow(cells)) otherHeaderRow ??= number
+    if (otherHeaderRow) return { number, values: {}, error: { code: 'otherTable', details: { row: otherHeaderRow } } }
+    const isExported = Boolean(cells[sessionIdColumn?.index] || cells[catalogColumn?.index])
+    if (!isExported && !cells.some(cell => CONTENT_PATTERN.test(cell))) return { values: null }
+
+    const continuesBlock = !isExported && fillCells(cells)
+    const { values, error } = parseCells(cells)
+    const isHeading = !isExported && !error && values !== null && !hasRunValue(values)
+    const otherNumbers = isExported
+      ? ''
+      : numberColumns.map(({ index, unit }) => (cells[index] ?? '') + (unit === 'ms' ? unit : '')).join('\t')
+    return { number, values, error, otherNumbers, continuesBlock, isHeading }
+  }
+
+  function setDay (row) {
+    const { date } = row.values
+    if (!isIncompleteDate(date)) {
+      date.day ??= date.days[0]
+      return
+    }
+    if (!row.continuesBlock) blockDay = daysByRow.get(row.number)
+    row.values.date = blockDay ? { day: blockDay, timeOfDay: date.timeOfDay } : undefined
+    if (!blockDay) row.error ??= { code: 'missingLeapDay', details: {} }
+  }
+
+  function addRow (row) {
+    if (row.values.date) setDay(row)
+    if (previousRow) {
+      if (!(previousRow.isHeading && !previousRow.continuesBlock && row.continuesBlock)) onRow(previousRow)
+      hasBlocks ||= previousRow.continuesBlock
+      datedRowCount++
+    }
+    previousRow = row
+  }
+
+  // Most files have complete dates, so the date column is read by itself only once an incomplete date occurs.
+  let interruptedRow = null
+  function handleRow ({ number, cells }) {
+    const row = number <= interruptedRow?.number ? { values: null } : parseRow(number, cells)
+    if (!daysByRow && row.values?.date && isIncompleteDate(row.values.date)) interruptedRow = row
+    else if (row.values) addRow(row)
+    return row !== interruptedRow
+  }
+
+  await readRows(table, handleRow, onProgress)
+  if (interruptedRow) {
+    daysByRow = await completeDates(table, dateColumn, options, () => onProgress?.(0))
+    addRow(interruptedRow)
+    await readRows(table, handleRow, onProgress)
+  }
+  if (previousRow?.continuesBlock && !hasBlocks && datedRowCount >= MIN_DATED_ROW_COUNT)
+    previousRow.error ??= { code: 'missingDate', details: {} }
+  if (previousRow) onRow(previousRow)
+}

@@ -1,0 +1,83 @@
+// The id of a sheet's run encodes its row as the file stated it. An id never changes, reaches every device and outlasts
+// deletion, so a later import recognizes the row whatever has happened to the run.
+
+import { MODES } from '@beepmark/protocol'
+import { millisecondsInMinute } from 'date-fns/constants'
+
+import { getFirearmKey } from '../../csv/index.js'
+import { getDrillKey } from '../../domain/drillNames.js'
+import { toCentiseconds } from '../../tools/time.js'
+import { deriveId } from './importIds.js'
+
+// Hexadecimal digits per field. The last five digits of the id number equal rows. Changing this layout or hashText
+// makes files that users have already imported look new.
+const FIELD_WIDTHS = {
+  year: 2, month: 1, day: 2, minute: 3, firearm: 3, drill: 3, mode: 1, defaults: 2, firstShot: 4, total: 4
+}
+const FIELDS = Object.entries(FIELD_WIDTHS)
+const OCCURRENCE_WIDTH = 5
+const VERSION_INDEX = 14
+
+/** A number from 1 to `prime`. */
+function hashText (text, prime) {
+  let hash = 0
+  for (let index = 0; index < text.length; index++) hash = (hash * 131 + text.charCodeAt(index)) % prime
+  return hash + 1
+}
+
+/** Hundredths, so that a time keeps its code when a spreadsheet rounds it. */
+export const encodeTime = timeMs => timeMs === null ? 0 : toCentiseconds(timeMs)
+
+/** The fingerprint fields that the rows of one context share. A value that the file does not state is 0. */
+export function createContextFingerprint ({ stated, labels }) {
+  const { day: { year, monthIndex, day }, timeOfDay, firearmName, drillType, mode } = stated
+  return {
+    year: year % 256,
+    month: monthIndex + 1,
+    day,
+    minute: timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) + 1 : 0,
+    firearm: firearmName ? hashText(getFirearmKey(firearmName), 4093) : 0,
+    drill: drillType ? hashText(getDrillKey(drillType), 4093) : 0,
+    mode: MODES.indexOf(mode) + 1,
+    defaults: hashText(getDrillKey(labels.drillType), 127) * 2 + MODES.indexOf(labels.mode)
+  }
+}
+
+/** The start of a version 8 UUID, the version that RFC 9562 leaves to applications. */
+export function formatIdPrefix (contextFingerprint, { firstShotMs, totalMs }) {
+  const fingerprint = { ...contextFingerprint, firstShot: encodeTime(firstShotMs), total: encodeTime(totalMs) }
+  const digits = FIELDS.map(field => fingerprint[field[0]].toString(16).padStart(field[1], '0')).join('')
+  return digits.replace(/(.{8})(.{4})(.{3})(.{3})/, '$1-$2-8$3-8$4-')
+}
+
+export const formatRunId = (prefix, occurrence) => prefix + occurrence.toString(16).padStart(OCCURRENCE_WIDTH, '0')
+export const getIdPrefix = id => id.slice(0, -OCCURRENCE_WIDTH)
+export const hasFingerprint = id => id[VERSION_INDEX] === '8'
+
+export function parseFingerprint (id) {
+  const digits = id.replace(/(.{8})-(.{4})-.(.{3})-.(.{3})-/, '$1$2$3$4')
+  let end = 0
+  return Object.fromEntries(FIELDS.map(([name, width]) => [name, Number.parseInt(digits.slice(end, end += width), 16)]))
+}
+
+/** Whether `id` may be one that release 1.0 gave to a sheet's run: a version 5 UUID. */
+export const isHashedId = id => id[VERSION_INDEX] === '5'
+
+/** Returns a function that gives the ids which release 1.0 gave to the runs of a file, when called in their order. */
+export function createHashedIdGenerator () {
+  const occurrenceCounts = new Map()
+
+  return function getHashedId ({ context: { stated, timeMs }, status, firstShotMs, totalMs, shotTimesMs }) {
+    const date = new Date(timeMs)
+    const rowKey = JSON.stringify([
+      `${date.getFullYear()}-${date.getMonth() + 1}-${date.getDate()}`,
+      getFirearmKey(stated.firearmName ?? ''),
+      getDrillKey(stated.drillType ?? ''),
+      stated.mode
+    ])
+    const minute = stated.timeOfDay ? date.getHours() * 60 + date.getMinutes() : null
+    const content = `${rowKey} ${minute} ${status} ${firstShotMs} ${totalMs} ${shotTimesMs}`
+    occurrenceCounts.set(content, (occurrenceCounts.get(content) ?? 0) + 1)
+    return deriveId('run', content, occurrenceCounts.get(content))
+  }
+}
