@@ -286,6 +286,7 @@ describe('files', () => {
 
   it("imports and exports UTF-8 text with Expo's TextDecoder", async () => {
     const csvText = '\uFEFFDate,Drill,First shot,Total time\r\n2026-11-03,Übung 🎯,1.21,2.43\r\n'
+    httpServer.handleRequest.mockImplementation(createEmptyPullResponse)
     await launchApp()
     RNDocumentPicker.pick.mockResolvedValue([
       { ...writeExternalFile('log.csv', csvText), name: 'log.csv', size: csvText.length }
