@@ -53,11 +53,6 @@ export function getDrillStructure (drill) {
   return { expectedShotCount, reloadShots, transitionShots }
 }
 
-/** A set-up that labels shots as `drill` does but has no par or repetitions. */
-export function createPlainSetup (setup, drill = null) {
-  return timerSetupSchema.parse(getDrillStructure(drill))
-}
-
 /** The set-up of a drill that has never been run. */
 export function createDrillSetup (drill) {
   return timerSetupSchema.parse({ ...drill, shotMode: drill?.expectedShotCount === 1 ? 'single' : 'multi' })

@@ -7,6 +7,7 @@ import { INITIAL_SINCE, LIMITS } from '@beepmark/protocol'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import ReactNative, { DeviceEventEmitter, NativeModules, Platform, ScrollView, TextInput } from 'react-native'
 
+import { BUILT_IN_ROUTINES } from '../../src/domain/routines.js'
 import { i18n } from '../../src/i18n/index.js'
 import { SIGNED_IN_SCREENS } from '../../src/screens/routes.js'
 import { runTransaction } from '../../src/store/db/index.js'
@@ -171,9 +172,11 @@ describe('the Timer', () => {
 describe('screens', () => {
   it('loads and renders each one with native components', async () => {
     const parameters = await launchAppWithLog()
+    const [{ mode, steps: [step] }] = BUILT_IN_ROUTINES
+    const extraParameters = { RoutineForm: { routineId: 'shortDry' }, RoutineStep: { mode, step } }
 
     for (const [routeName, ScreenComponent] of Object.entries(SIGNED_IN_SCREENS)) {
-      await openScreen(routeName, parameters)
+      await openScreen(routeName, { ...parameters, ...extraParameters[routeName] })
 
       expect({
         routeName,

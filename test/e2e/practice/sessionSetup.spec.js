@@ -18,7 +18,8 @@ test.use({ deviceOptions: { viewport: VIEWPORTS.small, timezoneId: 'Europe/Berli
 
 async function insertSessionWithRun (device, fields) {
   const session = buildSession(fields)
-  await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id, parMs: 3000 })] })
+  const run = buildRun({ sessionId: session.id, beepAt: session.date, parMs: 3000 })
+  await device.insertRecords({ sessions: [session], runs: [run] })
   await openLastSession(device.page)
 }
 
@@ -46,6 +47,18 @@ test('New Session left open overnight starts today, with the set-up of the typed
   await expect.poll(() => device.findRecords('session')).toMatchObject([
     { date: '2027-01-07T08:00:00.000Z', utcOffsetMinutes: 60, isGuest: true, setup: { parMs: 4000 } }
   ])
+})
+
+test("More runs on an earlier day's session are saved in a session dated today", async ({ device, page }) => {
+  await device.updateSettings({ delayMinMs: 0, delayMaxMs: 0 })
+  await device.setScript({ clapTimesMs: [500] })
+  const startDate = new Date().toISOString()
+  await insertSessionWithRun(device, { date: '2026-06-01T10:00:00.000Z', setup: { shotMode: 'single' } })
+  for (const name of ['More runs', /^Start/]) await pressButton(page, name)
+
+  await expect.poll(() => device.findRecords('run')).toHaveLength(2)
+  const [todaySession] = await device.findRecords('session', 'date >= ?', [startDate])
+  expect(await device.findRecords('run', 'sessionId = ?', [todaySession.id])).toHaveLength(1)
 })
 
 test('a future date is refused, and each submit scrolls to the error', async ({ device, page }) => {
