@@ -1,4 +1,4 @@
-// About two seconds of deliveries.
+// Buffer count; about two seconds.
 const WINDOW_LENGTH = 20
 // One lost buffer is a step of about 100 ms. Delivery jitter does not stay this high for a whole window.
 const MIN_GAP_MS = 70
@@ -7,7 +7,7 @@ const getMinOffsetMs = deliveries => Math.min(...deliveries.map(delivery => deli
 
 /**
  * Maps JavaScript time to the stream's sample index. A buffer's offset is its arrival time minus the
- * stream's duration so far. Buffers are only ever late, so the lowest recent offset is the most accurate.
+ * stream's duration so far. Delivery delay is never negative, so the lowest recent offset is the most accurate.
  */
 export function createStreamClock ({ sampleRate }) {
   let deliveries = []

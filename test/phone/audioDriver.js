@@ -2,13 +2,15 @@
 import { act } from '@testing-library/react-native'
 import { WaveFile } from 'wavefile'
 
+import { TONE_PREROLL_MS } from '../../src/timer/index.js'
 import { createImpulse, mixSignal, splitIntoBuffers } from '../signals/index.js'
 import { advanceTime } from './appDriver.jsx'
 import { audioDevice } from './nativeModules/index.js'
 
 const SAMPLE_RATE = 48000
 const BUFFER_DURATION_MS = 100
-const BEEP_START_MS = 30
+// The first queued buffer starts up to BUFFER_DURATION_MS before the play request.
+const PLAYBACK_START_MS = BUFFER_DURATION_MS + 30
 const MAX_BEEP_DELAY_MS = 4000
 
 const createBuffers = (durationMs, sounds) =>
@@ -46,11 +48,11 @@ export function startAudioInput () {
       })
       expect(audioDevice.playbacks).toHaveLength(1)
 
-      const durationMs = Math.ceil(shotTimesMs.at(-1) / 1000 + 0.5) * 1000
+      const durationMs = Math.ceil(shotTimesMs.at(-1) / 1000 + 0.8) * 1000
       queuedBuffers = createBuffers(durationMs, [
-        { startMs: BEEP_START_MS, samples: decodeTone(audioDevice.playbacks[0]) },
+        { startMs: PLAYBACK_START_MS, samples: decodeTone(audioDevice.playbacks[0]) },
         ...shotTimesMs.map(timeMs => ({
-          startMs: BEEP_START_MS + timeMs,
+          startMs: PLAYBACK_START_MS + TONE_PREROLL_MS + timeMs,
           samples: createImpulse({ sampleRate: SAMPLE_RATE })
         }))
       ])

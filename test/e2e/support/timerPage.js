@@ -55,3 +55,8 @@ export function expectShotTimes (run, expectedTimesMs) {
     Math.abs(timeMs - expectedTimesMs[index]) <= TIME_TOLERANCE_MS ? expectedTimesMs[index] : timeMs
   expect(run.shots.map(snapToExpected)).toEqual(expectedTimesMs)
 }
+
+/** Advances the installed clock in steps below the microphone's timeout until `locator` is visible. */
+export async function advanceUntilVisible (locator) {
+  while (!await locator.isVisible()) await locator.page().clock.fastForward(630)
+}

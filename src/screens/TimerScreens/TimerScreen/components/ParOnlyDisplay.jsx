@@ -30,7 +30,11 @@ export function ParOnlyDisplay ({ session, runs, routineProgress, set }) {
         <Text color="secondary" align="center">{t('timer.par')}</Text>
         <HeroTime label={t('timer.par')} timeMs={getRepetitionParMs(session.setup, finishedCount)} />
       </Card>
-      {Boolean(description) && <Text color="secondary" align="center">{description}</Text>}
+      {Boolean(description) && (
+        <Text color="secondary" align="center" numberOfLines={isShortScreen && routineProgress ? 1 : undefined}>
+          {description}
+        </Text>
+      )}
     </Stack>
   )
 }

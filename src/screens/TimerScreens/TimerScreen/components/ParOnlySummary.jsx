@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -8,18 +9,25 @@ import { reportParMadeCount } from '../../../../store/runs/index.js'
 import { useEarlierParQuery } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { formatSeconds } from '../../../../tools/time.js'
-import { Card, IconButton, Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { Card, IconButton, Text, showToast } from '../../../../ui/index.js'
 import { TrendText } from '../../../components/TrendText.jsx'
-import { useAction } from '../../../hooks/useAction.js'
 
 /** Until it is answered, + reports every run as made, and − all but one. */
 function MadeCountQuestion ({ runs }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
-  const madeCount = runs.some(run => run.result.par) ? runs.filter(run => run.result.par?.isMade).length : null
-  const [reportCount] = useAction(count => dispatch(reportParMadeCount(runs.map(run => run.id), count)))
+  // The state leads the database, so that consecutive taps all count.
+  const [madeCount, setMadeCount] = useState(null)
   const label = t('timer.summary.madeCount')
+
+  function reportCount (count) {
+    setMadeCount(count)
+    dispatch(reportParMadeCount(runs.map(run => run.id), count)).catch(() => {
+      setMadeCount(madeCount)
+      showToast(t('common.errors.actionFailed'))
+    })
+  }
 
   return (
     <Card role="group" aria-label={t('timer.summary.madeQuestion')} style={styles.card}>
@@ -47,19 +55,14 @@ function MadeCountQuestion ({ runs }) {
   )
 }
 
-export function ParOnlySummary ({ sessionId, runs, finishedCount }) {
+export function ParOnlySummary ({ sessionId, runs }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { parMs } = runs.at(-1)
   const { currentData: earlierPar } = useEarlierParQuery(sessionId)
   const changeMs = earlierPar ? runs[0].parMs - earlierPar.parMs : 0
 
   return (
     <>
-      <TileGrid>
-        <Tile isCompact label={t('timer.par')} color="highlight" timeMs={parMs} />
-        <Tile isCompact label={t('timer.summary.repetitions')} value={finishedCount} />
-      </TileGrid>
       <MadeCountQuestion runs={runs} />
       {changeMs < 0 && (
         <View style={styles.trend}>

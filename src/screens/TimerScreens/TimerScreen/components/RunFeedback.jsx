@@ -23,7 +23,7 @@ export function RunFeedback ({ run, isEnded }) {
   return (
     <View style={styles.root}>
       <ParResult run={run} variant="label" />
-      {isEnded && <PersonalBest runId={run.id} isCompact={run.result.par !== null} />}
+      {isEnded && <PersonalBest sessionId={run.sessionId} runId={run.id} isCompact={run.result.par !== null} />}
       {note !== null && <IconText icon="information-outline" color="secondary">{note}</IconText>}
     </View>
   )

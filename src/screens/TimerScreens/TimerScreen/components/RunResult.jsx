@@ -25,11 +25,9 @@ export function RunTime ({ run: { isStartEstimated, result: { par, totalMs, firs
   )
 }
 
-function describeScore ({ attempt, score }, t) {
-  const hasAttemptTotal = attempt.stringCount > 1 && attempt.isLastString && attempt.totalMs !== null
+function describeScore (score, t) {
   const { hitFactor = null, percentage = null } = score ?? {}
   return joinPhrases([
-    hasAttemptTotal && t('timer.attemptTotal', { seconds: formatSeconds(attempt.totalMs) }),
     hitFactor !== null && t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) }),
     percentage !== null && t('run.score.percentage', { percentage: percentage.toFixed(2) })
   ])
@@ -40,10 +38,14 @@ export function RunResult ({ run, isSaved, children }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
-  const { firstShotMs, totalMs, shotCount, intervals } = run.result
+  const { firstShotMs, totalMs, shotCount, intervals, attempt, score } = run.result
   const splitsMs = intervals.slice(1).map(interval => interval.durationMs)
-  const ignoredText = describeIgnoredSounds(run.ignoredSounds.length, t)
-  const scoreText = describeScore(run.result, t)
+  const hasAttemptTotal = attempt.stringCount > 1 && attempt.isLastString && attempt.totalMs !== null
+  const detailText = joinPhrases([
+    hasAttemptTotal && t('timer.attemptTotal', { seconds: formatSeconds(attempt.totalMs) }),
+    describeIgnoredSounds(run.ignoredSounds.length, t)
+  ])
+  const scoreText = describeScore(score, t)
   const isShotCountKnown = shotCount > 0 || run.status !== 'complete'
   const typedTimeKey = totalMs === null ? 'run.firstShot' : 'run.total'
 
@@ -69,7 +71,7 @@ export function RunResult ({ run, isSaved, children }) {
               <Text variant="label">
                 {t(isShotCountKnown ? 'common.shotCount' : typedTimeKey, { count: shotCount })}
               </Text>
-              {ignoredText && ` · ${ignoredText}`}
+              {detailText !== '' && ` · ${detailText}`}
             </Text>
             {scoreText !== '' && <Text variant="label" color="highlight">{scoreText}</Text>}
             {splitsMs.length > 1 && (

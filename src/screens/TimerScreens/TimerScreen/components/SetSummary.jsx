@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectTimerPhase } from '../../../../store/timer/index.js'
 import { summarizeSeries } from '../../../../timer/index.js'
 import { Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { describeStep } from '../../../components/describeSetup.js'
 import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
 import { ParOnlySummary } from './ParOnlySummary.jsx'
 import { PersonalBest } from './PersonalBest.jsx'
@@ -14,7 +15,7 @@ import { ContextLine, PhaseTitle } from './StatusLine.jsx'
 
 const METRICS = ['firstShot', 'total']
 
-function TimedSummary ({ runs, summary }) {
+function TimedSummary ({ sessionId, runs, summary }) {
   const { t } = useTranslation()
   const { finishedCount, parRunCount, parMadeCount, shortCount, unheardCount } = summary
   const metrics = METRICS.filter(metric => summary[metric])
@@ -39,7 +40,9 @@ function TimedSummary ({ runs, summary }) {
           <Tile isCompact label={t(`timer.summary.average.${metric}`)} {...summary[metric].average} />
         </TileGrid>
       ))}
-      {metrics.map(metric => <PersonalBest key={metric} runId={summary[metric].bestRunId} metric={metric} />)}
+      {metrics.map(metric => (
+        <PersonalBest key={metric} sessionId={sessionId} runId={summary[metric].bestRunId} metric={metric} />
+      ))}
     </>
   )
 }
@@ -52,7 +55,7 @@ function getTitle (set, count, total, t) {
 /** Summarizes an ended set. During a routine's break, its title is the countdown and the next drill. */
 export function SetSummary ({ session, runs: sessionRuns, routineProgress, set }) {
   const { t } = useTranslation()
-  const isBreak = useSelector(selectTimerPhase) === 'break'
+  const nextStep = useSelector(selectTimerPhase) === 'break' ? routineProgress?.nextStep : null
   const runs = sessionRuns.filter(run => set.runIds.includes(run.id))
   const summary = summarizeSeries(runs)
   const parOnlyRuns = runs.filter(run => run.result.kind === 'parOnly')
@@ -62,14 +65,21 @@ export function SetSummary ({ session, runs: sessionRuns, routineProgress, set }
     <Stack>
       <ContextLine session={session} routineProgress={routineProgress} />
       <View>
-        {isBreak && <PhaseTitle variant="title" />}
+        {nextStep && <PhaseTitle variant="title" />}
         <Text variant="display" align="center" role="heading" aria-level={2} numberOfLines={2}>
-          {isBreak ? routineProgress?.nextStep?.drillType : title}
+          {nextStep?.drillType ?? title}
         </Text>
+        {nextStep && <Text variant="title" align="center">{describeStep(nextStep, t)}</Text>}
       </View>
+      {parOnlyRuns.length > 0 && !nextStep && (
+        <TileGrid>
+          <Tile isCompact label={t('timer.par')} color="highlight" timeMs={parOnlyRuns.at(-1).parMs} />
+          <Tile isCompact label={t('timer.summary.repetitions')} value={summary.finishedCount} />
+        </TileGrid>
+      )}
       {parOnlyRuns.length > 0
-        ? <ParOnlySummary sessionId={session.id} runs={parOnlyRuns} finishedCount={summary.finishedCount} />
-        : <TimedSummary runs={runs} summary={summary} />}
+        ? <ParOnlySummary sessionId={session.id} runs={parOnlyRuns} />
+        : <TimedSummary sessionId={session.id} runs={runs} summary={summary} />}
     </Stack>
   )
 }

@@ -15,6 +15,7 @@ import { ParOnlyDisplay } from './ParOnlyDisplay.jsx'
 import { RunDisplay } from './RunDisplay.jsx'
 import { SensitivitySlider } from './SensitivitySlider.jsx'
 import { SetSummary } from './SetSummary.jsx'
+import { TimerPrompt } from './TimerPrompt.jsx'
 
 // New runs are prepended, and keeping the old rows in position would scroll the time off the screen.
 const POSITION_OPTIONS = { disabled: true }
@@ -40,7 +41,7 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
   const Display = set?.hasEnded ? SetSummary : ActiveDisplay
   const limitsText = describeLimits({ ...session.setup, isParOnly }, t)
 
-  const isLastRunDisplayed = Display === RunDisplay && !set
+  const isLastRunDisplayed = Display === RunDisplay && !set && !isRunActive
   const rowCount = isParOnly && set ? 0 : Math.min(savedRunCount, runs.length - Number(isLastRunDisplayed))
   const rows = useMemo(() => runs.slice(0, rowCount).reverse(), [rowCount, runs])
 
@@ -66,10 +67,8 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
           {Display === RunDisplay && (
             <>
               {limitsText !== '' && <Text color="highlight" align="center">{limitsText}</Text>}
+              {!isRunActive && <TimerPrompt {...timerProps} />}
               <SensitivitySlider session={session} level={level} />
-              {runs.length === 0 && !set && !isRunActive && (
-                <Text color="secondary" align="center">{t('timer.noRuns')}</Text>
-              )}
             </>
           )}
         </View>
