@@ -1,21 +1,17 @@
 // Step 1 of an import: what a row of the table stands for.
 
-import { groups, pairs as getPairs, range } from 'd3-array'
+import { groups, mean, pairs as getPairs, range } from 'd3-array'
 
-import {
-  getSampleTimes,
-  getSampleValues,
-  isDittoCell,
-  isDurationColumn,
-  isSameTime,
-  isTrueOfMostRows
-} from './table/samples.js'
+import { getSampleTimes, getSampleValues, isDittoCell, isDurationColumn, isSameTime } from './table/samples.js'
 
 export const ROW_KINDS = ['run', 'shot']
 
 // Times in random order rise this many times in a row with a probability of at most 1 in 32.
 const MIN_CONCLUSIVE_PAIR_COUNT = 5
+const MIN_CONCLUSIVE_FRACTION = 0.9
+const LABEL_KEYS = ['date', 'runNumber', 'drillType', 'firearmName', 'mode', 'distance']
 
+const isUnknownTextColumn = column => column.ranks.size === 0 && !isDurationColumn(column)
 const findColumns = (table, ...keys) => table.columns.filter(column => keys.some(key => column.ranks.has(key)))
 const findTimeColumns = table =>
   findColumns(table, 'shotTimesMs', 'totalMs').filter(
@@ -23,10 +19,8 @@ const findTimeColumns = table =>
   )
 const findSplitColumns = table => findColumns(table, 'splitsMs').filter(isDurationColumn)
 
-/** The indexes of each sample row and the next one, which is the next with the same run number if every row has one. */
-function getAdjacentPairs (table) {
-  const runColumn = findColumns(table, 'runNumber')
-    .find(({ texts }) => texts.every(text => text && !isDittoCell(text)) && new Set(texts).size < texts.length)
+/** The index of each sample row with that of the next one, or of the next one with the same text in `runColumn`. */
+function getAdjacentPairs (table, runColumn) {
   return groups(range(table.sampleRowCount), index => runColumn?.texts[index]).flatMap(([, rows]) => getPairs(rows))
 }
 
@@ -36,26 +30,49 @@ export function getPairTimes (column, pairs) {
   return [0, 1].map(side => pairs.map(pair => timesMs[pair[side]]))
 }
 
-export function isRisingColumn (column, pairs) {
-  return isTrueOfMostRows(getPairTimes(column, pairs), (earlierMs, laterMs) => laterMs > earlierMs)
+/** The fraction of `pairs` with two times in which the later one is greater, or undefined if there is none. */
+function getRisingFraction (column, pairs) {
+  const [earlierTimesMs, laterTimesMs] = getPairTimes(column, pairs)
+  return mean(laterTimesMs, (timeMs, index) => Math.max(0, Math.sign(timeMs - earlierTimesMs[index])))
 }
 
-/** A shot number counts up, or down if the latest shot comes first. */
+export const isRisingColumn = (column, pairs) => getRisingFraction(column, pairs) > 0.5
+
+/** The pairs of rows between which `numbers` counts up, or down if the latest shot comes first. */
+function getCountedPairs (table, numbers) {
+  // A sorted table interleaves its runs.
+  const runColumn = findColumns(table, 'runNumber')
+    .find(({ texts }) => texts.every(text => text && !isDittoCell(text)) && new Set(texts).size < texts.length)
+  const adjacentPairs = getAdjacentPairs(table, runColumn)
+  const [ascendingPairs, descendingPairs] = [adjacentPairs, adjacentPairs.map(([a, b]) => [b, a])]
+    .map(pairs => pairs.filter(([earlier, later]) => numbers[later] === numbers[earlier] + 1))
+  return numbers[0] > 1 && descendingPairs.length >= ascendingPairs.length ? descendingPairs : ascendingPairs
+}
+
+/** A header names a shot number. */
 function matchShotNumbers (table) {
-  const [numbers] = findColumns(table, 'shotNumber')
+  const numbers = findColumns(table, 'shotNumber')
     .map(column => getSampleValues(column, 'shotNumber'))
-    .filter(values => values.some(number => number <= 1))
+    .find(values => values.some(number => number <= 1))
   const [timeColumns, splitColumns] = [findTimeColumns(table), findSplitColumns(table)]
   if (!numbers || timeColumns.length + splitColumns.length === 0) return null
 
-  const adjacentPairs = getAdjacentPairs(table)
-  const [ascendingPairs, descendingPairs] = [adjacentPairs, adjacentPairs.map(([a, b]) => [b, a])]
-    .map(pairs => pairs.filter(([earlier, later]) => numbers[later] === numbers[earlier] + 1))
-  const shotPairs = numbers[0] > 1 && descendingPairs.length >= ascendingPairs.length ? descendingPairs : ascendingPairs
+  const shotPairs = getCountedPairs(table, numbers)
   const isConclusive = splitColumns.length > 0 ||
     !numbers.some(number => number > 1) ||
-    timeColumns.some(column => isRisingColumn(column, shotPairs))
+    timeColumns.some(column => getRisingFraction(column, shotPairs) >= MIN_CONCLUSIVE_FRACTION)
   return { shotPairs, isConclusive }
+}
+
+/** A column with an unknown header, such as "#", counts from 1 more than once, and the times rise with it. */
+function matchUnnamedCounter (table) {
+  const shotPairs = table.columns
+    .filter(({ ranks, texts }) => ranks.size === 0 && texts[0] === '1' && texts.lastIndexOf('1') > 1)
+    .map(column => getSampleValues(column, 'shotNumber'))
+    .filter(numbers => numbers.every((number, index) => number === 1 || number === numbers[index - 1] + 1))
+    .map(numbers => getCountedPairs(table, numbers))
+    .find(pairs => findTimeColumns(table).some(column => getRisingFraction(column, pairs) >= MIN_CONCLUSIVE_FRACTION))
+  return shotPairs && { shotPairs, isConclusive: shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT }
 }
 
 /** A row's split is its time minus the time of the row above. */
@@ -78,25 +95,24 @@ function matchSplitDifferences (table) {
 function matchRepeatedLabels (table) {
   const runColumns = findColumns(table, 'runNumber').filter(column => column.texts.some(Boolean))
   const timeColumns = findTimeColumns(table)
-  const labelColumns = findColumns(table, 'runNumber', 'drillType', 'firearmName', 'date')
-    .filter(column => !timeColumns.includes(column))
+  const labelColumns = table.columns.filter(column =>
+    LABEL_KEYS.some(key => column.ranks.has(key)) ? !timeColumns.includes(column) : isUnknownTextColumn(column))
   // With a run number, each shot may have its own time of day.
   const getLabel = text => runColumns.length > 0 ? text.replace(/\d\d?:\d\d.*/, '') : text
   const shotPairs = getAdjacentPairs(table).filter(([earlier, later]) => labelColumns.every(
     ({ texts }) => !texts[later] || isDittoCell(texts[later]) || getLabel(texts[later]) === getLabel(texts[earlier])
   ))
-  const risingColumn = timeColumns.find(column => {
-    const [earlierTimesMs, laterTimesMs] = getPairTimes(column, shotPairs)
-    return shotPairs.length > 0 && laterTimesMs.every((timeMs, index) => timeMs > earlierTimesMs[index])
-  })
-  const hasShotHeader = risingColumn?.ranks.has('shotTimesMs') && risingColumn.ranks.get('shotTimesMs') > 0
-  if (!risingColumn || (runColumns.length === 0 && !hasShotHeader)) return null
+  const risingColumn = timeColumns.find(column => isRisingColumn(column, shotPairs))
+  if (!risingColumn) return null
 
+  const hasShotHeader = risingColumn.ranks.get('shotTimesMs') > 0 && risingColumn.number === null
+  const isAlwaysRising = getRisingFraction(risingColumn, shotPairs) >= MIN_CONCLUSIVE_FRACTION
   // A session's rows may be its runs, sorted by time.
   const hasRunHeader = runColumns.some(column => !column.name.startsWith('session'))
-  const isConclusive = hasRunHeader ||
-    (hasShotHeader && (runColumns.length > 0 || shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT))
-  return isConclusive || hasShotHeader || shotPairs.length > 1 ? { shotPairs, isConclusive } : null
+  const isConclusive = isAlwaysRising &&
+    (hasRunHeader || (hasShotHeader && (runColumns.length > 0 || shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT)))
+  const isPossible = hasShotHeader || (runColumns.length > 0 && isAlwaysRising && shotPairs.length > 1)
+  return isConclusive || isPossible ? { shotPairs, isConclusive } : null
 }
 
 /** Whether an empty cell follows a value at least as often as the same value does. */
@@ -110,7 +126,8 @@ function isWrittenOncePerBlock ({ texts }) {
  * consecutive shots of one run. In a column of `blockColumnIndexes`, an empty cell repeats the value above it.
  */
 export function findLayout (table) {
-  const match = matchShotNumbers(table) ?? matchSplitDifferences(table) ?? matchRepeatedLabels(table)
+  const match =
+    matchShotNumbers(table) ?? matchSplitDifferences(table) ?? matchUnnamedCounter(table) ?? matchRepeatedLabels(table)
   return {
     rowKind: match?.isConclusive ? 'shot' : 'run',
     isAmbiguous: match?.isConclusive === false,

@@ -25,6 +25,8 @@ describe('one row per shot', () => {
     'session_id,created_at,shot_index,elapsed_ms⏎a,@,0,1500⏎a,@,1,1800⏎b,@,0,1400',
     'id,date,shotNumber,timestampMs⏎1,@,1,1500⏎2,@,2,1800⏎3,@,1,1400',
     'Date,#,Time,Split⏎@,1,1.5,-⏎@,2,1.8,0.3⏎@,1,1.4,-',
+    'Date,Drill,Shot,Time (ms)⏎@,Pair,1,1 500⏎@,PAIR.,2,1 800⏎@,Pair,1,1 400',
+    'Date,Shot,Time⏎2026-03-13 23:59:59,1,1.5⏎@ 00:00:00,2,1.8⏎@ 00:01:00,1,1.4',
     'Date,Run,Time⏎@,1,1.5⏎@,1,1.8⏎@,2,1.4',
     'Date,String,Shot,Time⏎@,1,1,1.5⏎,,2,1.8⏎,2,1,1.4',
     'Date,Shot,Time⏎@,2,1.8⏎@,1,1.5⏎@,1,1.4',
@@ -32,6 +34,11 @@ describe('one row per shot', () => {
     'Date,Shot,Time⏎@,0,0⏎@,1,1.5⏎@,2,1.8⏎@,0,0⏎@,1,1.4'
   ])('%s has runs of two shots and one', async text => {
     expect(await parseShotTimes(text)).toEqual([[1500, 1800], [1400]])
+  })
+
+  test('is found from a counter under any header, given enough rising times', async () => {
+    const lines = '⏎@,1,1⏎@,2,2⏎@,3,3⏎@,4,4'
+    expect(await parseShotTimes(`Date,Round,Time${lines}${lines}`)).toEqual(Array(2).fill([1000, 2000, 3000, 4000]))
   })
 
   test('with the latest shot first, a longer run after a shorter one stays whole', async () => {
@@ -62,6 +69,8 @@ describe('one row per shot', () => {
 
   test.each([
     'Date,Rep,Time⏎@,1,1.5⏎@,2,1.8⏎@,3,2.1',
+    'Date,Yards,Rep,Time⏎@,7,1,1.5⏎@,15,1,1.8⏎@,25,1,2.1',
+    'Date,Hand,Run,Time⏎@,Both,1,1.5⏎@,Strong,1,1.8⏎@,Weak,1,2.1',
     'Date,Shots,Time⏎@,1,1.5⏎@,2,1.8⏎@,3,2.1',
     'Date,Time⏎@ 10:00,1.5⏎@ 10:00,1.8⏎@ 10:00,2.1',
     'Date,Session,Time⏎@,1,1.5⏎@,1,1.8⏎@,1,1.6'
@@ -71,6 +80,8 @@ describe('one row per shot', () => {
 
   test.each([
     'Date,Shot,Time⏎@,1,1.5⏎@,2,1.4⏎@,3,1.6',
+    'Date,#,Time⏎@,1,1.5⏎@,2,1.8⏎@,1,1.4⏎@,2,1.7',
+    'Date,Shot time⏎@,1.5⏎@,1.8⏎@,1.4⏎@,1.7',
     'Date,Session,Time⏎@,1,1.5⏎@,1,1.8⏎@,1,2.1'
   ])('%s is a question for the user', async text => {
     await expect(parseRuns(text)).rejects.toMatchObject({ code: 'ambiguousLayout' })

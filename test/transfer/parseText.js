@@ -18,7 +18,7 @@ export async function parseRuns (text, options) {
     const record = createRunRecord(run)
     const { score } = getRunResult(record)
     const hitFactor = score && formatHitFactor(score.hitFactor)
-    return { ...record, firearmName, drillType, mode, shotTimesMs: run.shotTimesMs, hitFactor }
+    return { ...record, firearmName, drillType, mode, shotTimesMs: [...run.shotTimesMs], hitFactor }
   }))
   return { runs, errors, sessionCount: sessions.length, skippedHeaders: skippedColumns.map(column => column.header) }
 }

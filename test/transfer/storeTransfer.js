@@ -1,17 +1,18 @@
 import { exportLog, importSessions, previewImport, readImportFile } from '../../src/store/transfer/index.js'
 
-/** Reads `text` as a picked file on a test store, and returns the preview. */
-export async function previewText ({ dispatch }, text, options, taskOptions) {
+/** Reads `text` as a picked file on a test store, and returns the preview with its `file` and `options`. */
+export async function previewText ({ dispatch }, text, optionChanges, taskOptions) {
   const bytes = Buffer.from(text)
   const document = { name: 'log.csv', byteCount: bytes.length, readBytes: async () => bytes }
-  const { table, layout, columnKeys } = await dispatch(readImportFile(document, taskOptions))
-  return dispatch(previewImport(table, { layout, columnKeys, ...options }, taskOptions))
+  const file = await dispatch(readImportFile(document, taskOptions))
+  const options = { layout: file.layout, columnKeys: file.columnKeys, ...optionChanges }
+  return { ...await dispatch(previewImport(file.table, options, taskOptions)), file, options }
 }
 
 /** Previews and imports `text`, and returns the summary with the bad rows. */
-export async function importText (device, text, options, taskOptions) {
-  const preview = await previewText(device, text, options, taskOptions)
-  return { ...await device.dispatch(importSessions(preview, 'log.csv', taskOptions)), errors: preview.errors }
+export async function importText (device, text, optionChanges, taskOptions) {
+  const { file, options, errors } = await previewText(device, text, optionChanges, taskOptions)
+  return { ...await device.dispatch(importSessions(file, options, taskOptions)), errors }
 }
 
 /** The text of the exported file, with its byte order mark. */

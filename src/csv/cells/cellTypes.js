@@ -11,8 +11,8 @@ import { formatDuration, parseDuration, parseDurationList } from './durations.js
 import { collapseSpaces, escapeText, normalizeKeyword, unescapeText } from './text.js'
 
 const PLACEHOLDER_PATTERN = /^(?:[-–—?`]*|#?n\/?a|nan|null|none)$/i
-// Most cells are numbers, dates and ids that need no cleaning.
-const CLEAN_CELL_PATTERN = /^\w+(?:[ .:-]\w+)*$/
+// Most cells are numbers, dates and ids that need no cleaning. Each word of PLACEHOLDER_PATTERN starts with n.
+const CLEAN_CELL_PATTERN = /^(?!n)\w+(?:[ .:-]\w+)*$/i
 // The one format that every engine's Date parses, many times faster than parseISO.
 const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/
 const MIN_MAJOR_POWER_FACTOR = 165
@@ -20,10 +20,10 @@ const DEFAULT_SETUP = timerSetupSchema.parse({})
 
 /** Returns the text to parse, which is empty if the cell holds no value. Text in an exported row is taken exactly. */
 export function getCellText (cell, type, isExportedRow = false) {
-  if (cell === '' || (type.isText && isExportedRow)) return cell
+  if (cell === '' || (type.isText && isExportedRow) || CLEAN_CELL_PATTERN.test(cell)) return cell
   const text = cell.trim()
   if (PLACEHOLDER_PATTERN.test(text)) return ''
-  if (type.isVerbatim || CLEAN_CELL_PATTERN.test(text)) return text
+  if (type.isVerbatim) return text
   // A no-break or double space in a typed name would start a second firearm or drill.
   return type.isText ? collapseSpaces(text) : text.replace(/^'|[″”]$/g, '').normalize('NFKC')
 }

@@ -7,6 +7,7 @@ import { CsvError } from '../csvError.js'
 export const ROUNDING_TOLERANCE_MS = 10
 
 const PLAIN_SECONDS_PATTERN = /^\d+(?:\.\d{1,3})?$/
+const PLAIN_LIST_PATTERN = /^[\d.]+(?: [\d.]+)*$/
 const MILLISECONDS_SUFFIX_PATTERN = /\s?(?:ms|msecs?|milliseconds?)$/i
 const DIGIT_GROUPS_PATTERN = /^[1-9]\d{0,2}[.,'’\s]\d{3}(?:[.,]\d+)?$/
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?e[+-]?\d\d?$/i
@@ -39,6 +40,8 @@ export function parseDuration (text, { unit, minMs, maxMs }) {
 
 /** Splits a list at spaces, semicolons, bars, slashes or commas. It may stand in square brackets. */
 export function splitDurationList (text, unit) {
+  if (unit === 'ms' && /^[1-9]\d?\s\d{3}$/.test(text)) return [text]
+  if (PLAIN_LIST_PATTERN.test(text)) return text.split(' ')
   // A comma without a space separates times only where it cannot be a decimal or thousands separator.
   const hasCommaSeparators = unit === 'ms' ? /\d{4},|,\d{4}|,\d+,\d/.test(text) : /\.\d+[a-z]*,/i.test(text)
   const separatorPattern = hasCommaSeparators ? /[\s;|/,]+/ : /,?[\s;|/]+/
@@ -46,7 +49,7 @@ export function splitDurationList (text, unit) {
 }
 
 export function parseDurationList (text, options) {
-  const items = PLAIN_SECONDS_PATTERN.test(text) ? [text] : splitDurationList(text, options.unit)
+  const items = splitDurationList(text, options.unit)
   if (items.length > LIMITS.shotsPerRun) throw new CsvError('tooManyShots', { max: LIMITS.shotsPerRun })
   return items.map(item => parseDuration(item, options))
 }

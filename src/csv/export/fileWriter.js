@@ -7,14 +7,19 @@ export function createFileWriter (locale, limits = CSV_LIMITS) {
   const headerLine = formatHeaderLine(locale)
   const files = []
 
-  function addLine (line) {
+  function addLine (line, sessionId) {
     const byteCount = encoder.encode(line).length
     let file = files.at(-1)
-    if (!file || file.lines.length === limits.rowCount || file.byteCount + byteCount > limits.byteCount) {
-      file = { lines: [], byteCount: encoder.encode(headerLine).length }
+    const isFull = !file ||
+      file.lines.length === limits.rowCount ||
+      file.byteCount + byteCount > limits.byteCount ||
+      (file.sessionIds.size === limits.sessionCount && !file.sessionIds.has(sessionId))
+    if (isFull) {
+      file = { lines: [], sessionIds: new Set(), byteCount: encoder.encode(headerLine).length }
       files.push(file)
     }
     file.lines.push(line)
+    file.sessionIds.add(sessionId)
     file.byteCount += byteCount
   }
 

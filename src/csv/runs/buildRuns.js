@@ -8,20 +8,23 @@ import { BUILT_IN_DRILLS } from '../../domain/drills.js'
 import { processItems, scaleProgress } from '../batches.js'
 import { getMissingColumnCode } from '../columns.js'
 import { CsvError } from '../csvError.js'
+import { CSV_LIMITS } from '../limits.js'
 import { getFilledTexts } from '../table/samples.js'
 import { parseRows } from './parseRows.js'
 import { getAssignedColumns } from './rowValues.js'
 import { getExportedScore, getSheetScore } from './runScore.js'
 import { getRunTimes } from './runTimes.js'
-import { addRowToSession, createContextReader } from './sessionDrafts.js'
+import { addRowToSession, createRowLocator } from './sessionDrafts.js'
 import { createShotRowGrouper } from './shotRows.js'
 
+const NO_SHOT_TIMES = new Uint32Array()
 const MAX_DATE_LEAD_MS = 366 * millisecondsInDay
 
 export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor', distanceUnit: 'yd' }
 
 /** Returns null for the row of an exported session that has no runs. */
-function createRunDraft ({ number, rowNumbers, otherNumbers, values }, context, { defaults, startsAtSecondShot }) {
+function createRunDraft ({ number, rowNumbers, otherNumbers, values }, position, { defaults, startsAtSecondShot }) {
+  const { timeMs, minuteOfDay, context } = position
   const times = getRunTimes(values, startsAtSecondShot)
   const hasTime = times.firstShotMs !== null || times.totalMs !== null
   const { status = 'complete' } = values
@@ -38,7 +41,9 @@ function createRunDraft ({ number, rowNumbers, otherNumbers, values }, context, 
     index: 0,
     firstShotMs: times.firstShotMs,
     totalMs: times.totalMs,
-    shotTimesMs: times.shotTimesMs,
+    shotTimesMs: times.shotTimesMs.length > 0 ? new Uint32Array(times.shotTimesMs) : NO_SHOT_TIMES,
+    timeMs,
+    minuteOfDay,
     status: status === 'noShots' && hasTime ? 'complete' : status,
     score,
     reportedPoints,
@@ -89,7 +94,7 @@ export async function buildRuns (table, options, onProgress) {
   const startsAtSecondShot =
     shotColumn?.number === 2 || (shotColumn?.ranks.has('splitsMs') && columnKeys.includes('firstShotMs'))
   const runOptions = { defaults, startsAtSecondShot }
-  const getContext = createContextReader(defaults, drills)
+  const locateRow = createRowLocator(defaults, drills)
   const sessionsByKey = new Map()
   const catalogRecords = []
   const errors = []
@@ -97,9 +102,12 @@ export async function buildRuns (table, options, onProgress) {
   function addRun (row) {
     const { values } = row
     if (!values.date) throw new CsvError('missingDate')
-    const context = getContext(values)
-    if (!values.sessionId && context.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
-    addRowToSession(sessionsByKey, values, context, createRunDraft(row, context, runOptions))
+    const position = locateRow(values)
+    if (!values.sessionId && position.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
+    addRowToSession(sessionsByKey, values, position, createRunDraft(row, position, runOptions))
+    // The draft retains `values`, and has the shot times in half the memory.
+    values.shotTimesMs &&= undefined
+    values.splitsMs &&= undefined
   }
 
   function reportError ({ number, rowNumbers = [number] }, { row = number, code, details }) {
@@ -116,6 +124,8 @@ export async function buildRuns (table, options, onProgress) {
       if (!(error instanceof CsvError)) throw error
       reportError(row, error)
     }
+    if (sessionsByKey.size > CSV_LIMITS.sessionCount)
+      throw new CsvError('tooManySessions', { max: CSV_LIMITS.sessionCount })
   }
 
   if (layout.rowKind === 'shot') {

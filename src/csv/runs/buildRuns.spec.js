@@ -1,4 +1,5 @@
 import { parseText } from '../../../test/transfer/parseText.js'
+import { CSV_LIMITS } from '../limits.js'
 
 const getSessionDates = ({ sessions }) => sessions.map(session => new Date(session.timeMs))
 
@@ -107,9 +108,9 @@ test('no time is invented, and shot times give the first shot and the total', as
     'Date,First shot,Total,Shot times\n2026-03-25,1,,\n2026-03-25,,2,\n2026-03-25,1.25,,1.253 1.5'
   )
   expect(sessions[0].runs).toMatchObject([
-    { firstShotMs: 1000, totalMs: null, shotTimesMs: [] },
-    { firstShotMs: null, totalMs: 2000, shotTimesMs: [] },
-    { firstShotMs: 1253, totalMs: 1500, shotTimesMs: [1253, 1500] }
+    { firstShotMs: 1000, totalMs: null, shotTimesMs: Uint32Array.of() },
+    { firstShotMs: null, totalMs: 2000, shotTimesMs: Uint32Array.of() },
+    { firstShotMs: 1253, totalMs: 1500, shotTimesMs: Uint32Array.of(1253, 1500) }
   ])
 })
 
@@ -118,7 +119,7 @@ test('an empty cell between shot columns is a bad row, and not a faster first sh
     await parseText('Date,Shot 1,Shot 2,Shot 3\n2026-03-25,,1.4,1.6\n2026-03-25,1.2,,1.6\n2026-03-25,1.2,1.4,')
   ).toMatchObject({
     errors: ['Shot 1', 'Shot 2'].map(column => ({ code: 'missingShot', details: { column } })),
-    sessions: [{ runs: [{ shotTimesMs: [1200, 1400] }] }]
+    sessions: [{ runs: [{ shotTimesMs: Uint32Array.of(1200, 1400) }] }]
   })
 })
 
@@ -167,4 +168,9 @@ test('missing modes, drills and power factors take the defaults, which are repor
       }
     ]
   })
+})
+
+test('a file with too many sessions is refused', async () => {
+  const lines = Array.from({ length: CSV_LIMITS.sessionCount + 1 }, (_, index) => `2026-03-25,Drill ${index},2`)
+  await expect(parseText(`Date,Drill,Total\n${lines.join('\n')}`)).rejects.toMatchObject({ code: 'tooManySessions' })
 })

@@ -26,7 +26,7 @@ export function createSessionRecord (session) {
 const SHOT_IDS = range(LIMITS.shotsPerRun).map(index => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`)
 
 function createShots ({ shotTimesMs, values: { removedShotTimesMs = [] } }) {
-  const shots = shotTimesMs.concat(removedShotTimesMs).map((timeMs, index) => ({
+  const shots = Array.from(shotTimesMs).concat(removedShotTimesMs).map((timeMs, index) => ({
     id: SHOT_IDS[index],
     index,
     timeMs,
@@ -37,7 +37,7 @@ function createShots ({ shotTimesMs, values: { removedShotTimesMs = [] } }) {
 }
 
 export function createRunRecord (run, { id, sessionId, drill = run.context.drill } = {}) {
-  const { values, context, firstShotMs, totalMs } = run
+  const { values, firstShotMs, totalMs } = run
   const hasOwnStructure = Boolean(
     run.exportedId ?? values.expectedShotCount ?? values.reloadShots ?? values.transitionShots
   )
@@ -53,7 +53,7 @@ export function createRunRecord (run, { id, sessionId, drill = run.context.drill
     sensitivity: values.sensitivity,
     startDelayMs: values.startDelayMs,
     // The offset keeps the file's order among runs that have no time of their own.
-    beepAt: new Date(values.beepAt?.timeMs ?? context.timeMs + run.index).toISOString(),
+    beepAt: new Date(values.beepAt?.timeMs ?? run.timeMs + run.index).toISOString(),
     firstShotMs,
     totalMs,
     status: run.status,

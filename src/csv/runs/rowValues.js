@@ -64,13 +64,13 @@ export function createRowParser (table, columns) {
 
     for (let index = 0; index < readers.length; index++) {
       const reader = readers[index]
-      const { key, index: cellIndex } = reader.column
-      const cell = cells[cellIndex] ?? ''
+      const cell = cells[reader.column.index] ?? ''
       if (reader.cell !== cell) parseCell(reader, cell, isExportedRow)
       if (reader.value === undefined) {
         error ??= reader.error
         continue
       }
+      const { key } = reader.column
       hasValue = true
       if (!reader.isList || readers[index - 1]?.column.key !== key) {
         values[key] = reader.value

@@ -1,5 +1,5 @@
 import { LIMITS } from '@beepmark/protocol'
-import { millisecondsInMinute } from 'date-fns/constants'
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants'
 
 import { getDrillKey } from '../../domain/drillNames.js'
 import { getSessionDay, getUtcOffsetMinutes } from '../../domain/sessionDay.js'
@@ -34,14 +34,9 @@ function getStatedMode (values) {
   return 'isLive' in values ? 'dry' : null
 }
 
-function createContext (values, defaults, drillsByKey) {
-  const timeOfDay = values.timeOfDay ?? values.date.timeOfDay
-  const timeMs = convertToTimeMs(values.date.day, timeOfDay)
-  // A time in UTC does not say where it was shot.
-  const utcOffsetMinutes = timeOfDay?.offsetMs ? timeOfDay.offsetMs / millisecondsInMinute : getUtcOffsetMinutes(timeMs)
+function createContext (values, timeMs, utcOffsetMinutes, { defaults, drillsByKey }) {
   const stated = {
     day: values.date.day,
-    timeOfDay,
     firearmName: values.firearmName || null,
     drillType: values.drillType || null,
     mode: getStatedMode(values)
@@ -53,23 +48,37 @@ function createContext (values, defaults, drillsByKey) {
   }
   const groupKey = getGroupKey({ ...labels, date: timeMs, utcOffsetMinutes })
   const drill = drillsByKey.get(getDrillKey(labels.drillType)) ?? null
-  return { stated, labels, drill, timeMs, utcOffsetMinutes, groupKey, sessionKey: groupKey + (values.sessionId ?? '') }
+  return { stated, labels, drill, utcOffsetMinutes, groupKey, sessionKey: groupKey + (values.sessionId ?? '') }
 }
 
 /**
- * Returns a function that gives a row's context: `stated`, its date and labels as the file has them; `labels`, with
- * `defaults` filled in; and the `drill` that they name. Consecutive rows with equal values share one context.
+ * Returns a function that gives a row's `{ timeMs, minuteOfDay, context }`. `minuteOfDay` is null without a time of
+ * day. The rows with one day and equal labels share a context: `stated`, those values as the file has them; `labels`,
+ * with `defaults` filled in; and the `drill` that they name.
  */
-export function createContextReader (defaults, drills) {
+export function createRowLocator (defaults, drills) {
   const drillsByKey = new Map([...drills].reverse().map(drill => [getDrillKey(drill.name), drill]))
+  const contextsByKey = new Map()
   let previousValues = {}
-  let context
+  let position
 
-  return function getContext (values) {
-    if (CONTEXT_KEYS.some(key => values[key] !== previousValues[key]))
-      context = createContext(values, defaults, drillsByKey)
+  function createPosition (values) {
+    const { date, timeOfDay = date.timeOfDay, firearmName, drillType, sessionId } = values
+    const timeMs = convertToTimeMs(date.day, timeOfDay)
+    // A time in UTC does not say where it was shot.
+    const offsetMinutes = timeOfDay?.offsetMs ? timeOfDay.offsetMs / millisecondsInMinute : getUtcOffsetMinutes(timeMs)
+    const localDayIndex = Math.floor((timeMs + offsetMinutes * millisecondsInMinute) / millisecondsInDay)
+    const key = JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, getStatedMode(values), sessionId])
+    if (!contextsByKey.has(key))
+      contextsByKey.set(key, createContext(values, timeMs, offsetMinutes, { defaults, drillsByKey }))
+    const minuteOfDay = timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) : null
+    return { timeMs, minuteOfDay, context: contextsByKey.get(key) }
+  }
+
+  return function locateRow (values) {
+    if (CONTEXT_KEYS.some(key => values[key] !== previousValues[key])) position = createPosition(values)
     previousValues = values
-    return context
+    return position
   }
 }
 
@@ -91,7 +100,7 @@ function joinText (session, values, { key, separator, maxLength }) {
   return joinedText
 }
 
-function createSessionDraft ({ labels, drill, timeMs, utcOffsetMinutes, groupKey, sessionKey }, sessionId = null) {
+function createSessionDraft ({ labels, drill, utcOffsetMinutes, groupKey, sessionKey }, timeMs, sessionId = null) {
   return {
     key: sessionKey,
     groupKey,
@@ -110,8 +119,8 @@ function createSessionDraft ({ labels, drill, timeMs, utcOffsetMinutes, groupKey
 }
 
 /** Adds a row and its `run`, if any, to its session in `sessionsByKey`, or throws a CsvError and changes nothing. */
-export function addRowToSession (sessionsByKey, values, context, run) {
-  const session = sessionsByKey.get(context.sessionKey) ?? createSessionDraft(context, values.sessionId)
+export function addRowToSession (sessionsByKey, values, { timeMs, context }, run) {
+  const session = sessionsByKey.get(context.sessionKey) ?? createSessionDraft(context, timeMs, values.sessionId)
   const location = joinText(session, values, LOCATION_FIELD)
   session.notes = joinText(session, values, NOTES_FIELD)
   session.location = location
@@ -119,7 +128,7 @@ export function addRowToSession (sessionsByKey, values, context, run) {
     if (values[key] !== undefined) session[key] ??= values[key]
   }
   session.exportedTimeMs ??= getExportedTimeMs(values)
-  session.timeMs = session.exportedTimeMs ?? Math.min(session.timeMs, context.timeMs)
+  session.timeMs = session.exportedTimeMs ?? Math.min(session.timeMs, timeMs)
   sessionsByKey.set(session.key, session)
   if (!run) return
   // An export of version 1 has a run's distance only in its session's Timer setup.

@@ -9,7 +9,7 @@ const MAX_SHOT_POINTS = 5
 
 function getRunKey ({ date, runNumber, firearmName, drillType, mode }) {
   const day = date ? `${date.day.year}-${date.day.monthIndex}-${date.day.day}` : ''
-  return `${day}\n${runNumber}\n${firearmName}\n${drillType}\n${mode}`
+  return `${day}\n${runNumber}\n${firearmName}\n${drillType}\n${mode}`.normalize().toLowerCase()
 }
 
 const getClockMs = values => (values.timeOfDay ?? values.date?.timeOfDay)?.clockMs
@@ -82,8 +82,9 @@ export function createShotRowGrouper ({ shotPairs }) {
   function addRow (row) {
     const { values, error } = row
     const key = getRunKey(values)
-    // A row with an invalid cell may lack a part of its key, and then belongs to the run above it.
-    const openRun = openRunsByKey.get(key) ?? (error && values.shotNumber !== 1 ? runs.at(-1) : null)
+    // A mistyped or invalid cell, or midnight, changes the key of a row that belongs to the run above it.
+    const followsLatestRun = values.shotNumber > 1 ? !isLatestShotFirst : error && values.shotNumber === undefined
+    const openRun = openRunsByKey.get(key) ?? (followsLatestRun ? runs.at(-1) : null)
     const isShot = !('shotNumber' in values) || values.shotNumber !== undefined || values.shotTimesMs || error
     const continuesRun = isShot && openRun && !startsRun(openRun, values, isLatestShotFirst)
     const run = continuesRun ? openRun : { rows: [], shotNumbers: new Set() }

@@ -2,7 +2,6 @@
 // deletion, so a later import recognizes the row whatever has happened to the run.
 
 import { MODES } from '@beepmark/protocol'
-import { millisecondsInMinute } from 'date-fns/constants'
 
 import { getFirearmKey } from '../../csv/index.js'
 import { getDrillKey } from '../../domain/drillNames.js'
@@ -28,14 +27,14 @@ function hashText (text, prime) {
 /** Hundredths, so that a time keeps its code when a spreadsheet rounds it. */
 export const encodeTime = timeMs => timeMs === null ? 0 : toCentiseconds(timeMs)
 
-/** The fingerprint fields that the rows of one context share. A value that the file does not state is 0. */
-export function createContextFingerprint ({ stated, labels }) {
-  const { day: { year, monthIndex, day }, timeOfDay, firearmName, drillType, mode } = stated
+/** A row's fingerprint without its shot times. A value that the file does not state is 0. */
+export function createContextFingerprint ({ stated, labels }, minuteOfDay = null) {
+  const { day: { year, monthIndex, day }, firearmName, drillType, mode } = stated
   return {
     year: year % 256,
     month: monthIndex + 1,
     day,
-    minute: timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) + 1 : 0,
+    minute: minuteOfDay === null ? 0 : minuteOfDay + 1,
     firearm: firearmName ? hashText(getFirearmKey(firearmName), 4093) : 0,
     drill: drillType ? hashText(getDrillKey(drillType), 4093) : 0,
     mode: MODES.indexOf(mode) + 1,
@@ -47,7 +46,13 @@ export function createContextFingerprint ({ stated, labels }) {
 export function formatIdPrefix (contextFingerprint, { firstShotMs, totalMs }) {
   const fingerprint = { ...contextFingerprint, firstShot: encodeTime(firstShotMs), total: encodeTime(totalMs) }
   const digits = FIELDS.map(field => fingerprint[field[0]].toString(16).padStart(field[1], '0')).join('')
-  return digits.replace(/(.{8})(.{4})(.{3})(.{3})/, '$1-$2-8$3-8$4-')
+  return [
+    digits.slice(0, 8),
+    digits.slice(8, 12),
+    `8${digits.slice(12, 15)}`,
+    `8${digits.slice(15, 18)}`,
+    digits.slice(18)
+  ].join('-')
 }
 
 export const formatRunId = (prefix, occurrence) => prefix + occurrence.toString(16).padStart(OCCURRENCE_WIDTH, '0')
@@ -67,7 +72,8 @@ export const isHashedId = id => id[VERSION_INDEX] === '5'
 export function createHashedIdGenerator () {
   const occurrenceCounts = new Map()
 
-  return function getHashedId ({ context: { stated, timeMs }, status, firstShotMs, totalMs, shotTimesMs }) {
+  return function getHashedId (run) {
+    const { context: { stated }, timeMs, minuteOfDay, status, firstShotMs, totalMs, shotTimesMs } = run
     const date = new Date(timeMs)
     const rowKey = JSON.stringify([
       `${date.getFullYear()}-${date.getMonth() + 1}-${date.getDate()}`,
@@ -75,7 +81,7 @@ export function createHashedIdGenerator () {
       getDrillKey(stated.drillType ?? ''),
       stated.mode
     ])
-    const minute = stated.timeOfDay ? date.getHours() * 60 + date.getMinutes() : null
+    const minute = minuteOfDay === null ? null : date.getHours() * 60 + date.getMinutes()
     const content = `${rowKey} ${minute} ${status} ${firstShotMs} ${totalMs} ${shotTimesMs}`
     occurrenceCounts.set(content, (occurrenceCounts.get(content) ?? 0) + 1)
     return deriveId('run', content, occurrenceCounts.get(content))

@@ -90,10 +90,10 @@ describe('nothing is written', () => {
   })
 
   test('if the user cancels', async () => {
-    const preview = await previewText(device, TEXT)
+    const { file, options } = await previewText(device, TEXT)
     const controller = new AbortController()
     const taskOptions = { signal: controller.signal, onProgress: () => controller.abort() }
-    await expect(device.dispatch(importSessions(preview, 'log.csv', taskOptions)))
+    await expect(device.dispatch(importSessions(file, options, taskOptions)))
       .rejects.toMatchObject({ code: 'cancelled' })
   })
 

@@ -36,8 +36,9 @@ function createContentMatcher (knownRuns) {
   const runsByContent = group(knownRuns.filter(run => run.session), run => getContentKey(run.session.groupKey, run))
 
   return function findEqualRun (row) {
-    const { groupKey, stated, timeMs } = row.context
-    const isRowTime = timestamp => !stated.timeOfDay || Math.abs(Date.parse(timestamp) - timeMs) < CLOCK_TOLERANCE_MS
+    const { context: { groupKey }, minuteOfDay, timeMs } = row
+    const isRowTime = timestamp =>
+      minuteOfDay === null || Math.abs(Date.parse(timestamp) - timeMs) < CLOCK_TOLERANCE_MS
     const runs = runsByContent.get(getContentKey(groupKey, row)) ?? []
     // Two timed runs with different ids are different runs, however equal their times.
     const index = runs.findLastIndex(run =>

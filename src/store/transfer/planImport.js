@@ -1,20 +1,10 @@
 import { extent, sum } from 'd3-array'
 
-import { CATALOG_SCHEMAS, getFirearmKey, getGroupKey, processItems } from '../../csv/index.js'
-import { createContextFingerprint, formatIdPrefix, formatRunId } from './fingerprints.js'
-import { clearRepeatedIds, deriveId, getCurrentId, getParentId, loadIdStates } from './importIds.js'
+import { CATALOG_SCHEMAS, getFirearmKey, getGroupKey } from '../../csv/index.js'
+import { formatRunId } from './fingerprints.js'
+import { deriveId, getCurrentId, getParentId, loadIdStates } from './importIds.js'
 import { matchRuns } from './matchRuns.js'
 import { resolveFirearms } from './resolveFirearms.js'
-
-/** Gives each run draft either an `exportedId` that no other has, or a `fingerprint` and an `idPrefix`. */
-export async function identifyDrafts (sessions, onProgress) {
-  const runs = sessions.flatMap(session => session.runs)
-  clearRepeatedIds([...sessions, ...runs])
-  await processItems(runs.filter(run => !run.exportedId), run => {
-    run.fingerprint = run.context.fingerprint ??= createContextFingerprint(run.context)
-    run.idPrefix = formatIdPrefix(run.fingerprint, run)
-  }, onProgress)
-}
 
 async function loadLog (database, options) {
   const sessions = await database.query(`
@@ -96,11 +86,11 @@ function findFirearmAliases ({ knownRunsByRow }) {
 }
 
 /**
- * Compares the result of `buildRuns`, after `identifyDrafts`, with the log. Returns what to add as `{ catalog,
+ * Compares the result of `loadDrafts` with the log. Returns what to add as `{ catalog,
  * sessions, createRunId }` (see planCatalog and planSession), with the `summary` that the screens show.
  */
-export async function planImport (database, { sessions: drafts, catalogRecords, addsDeleted }, onProgress) {
-  const log = await loadLog(database, { addsDeleted })
+export async function planImport (database, { sessions: drafts, catalogRecords }, options, onProgress) {
+  const log = await loadLog(database, options)
   const matches = await matchRuns(database, log, drafts.flatMap(draft => draft.runs), () => onProgress?.(0))
   const sessions = []
   for (const [index, draft] of drafts.entries()) {

@@ -47,9 +47,9 @@ export function useImportFlow () {
 
   const [startImport] = useAction(async () => {
     try {
-      const { preview, file: { name: fileName } } = state
-      const summary = await runTask('import', taskOptions => importSessions(preview, fileName, taskOptions))
-      if (summary) setState({ step: 'result', summary, fileName, errorCount: preview.errors.length })
+      const { preview, file } = state
+      const summary = await runTask('import', taskOptions => importSessions(file, state.options, taskOptions))
+      if (summary) setState({ step: 'result', summary, fileName: file.name, errorCount: preview.errors.length })
     } catch {
       updateState({ error: { code: 'importFailed' } })
     }

@@ -32,7 +32,7 @@ const formatLog = (filter, taskOptions) => runTransaction(async (transaction, { 
     const runsBySessionId = await loadRunsBySessionId(transaction, page)
     for (const session of page) {
       const records = { session, firearm: firearmsById.get(session.firearmId), runs: runsBySessionId.get(session.id) }
-      formatSessionLines(records, platform.locale).forEach(writer.addLine)
+      for (const line of formatSessionLines(records, platform.locale)) writer.addLine(line, session.id)
       await reportProgress(++sessionCount / sessions.length)
     }
   }

@@ -4,6 +4,7 @@ import { createRunRecord, createSessionRecord, processInBatches, scaleProgress }
 import { findDrillByName } from '../../../domain/drills.js'
 import { runTransaction } from '../../db/index.js'
 import { getDrills } from '../../drills/index.js'
+import { loadDrafts } from '../importDrafts.js'
 import { planImport } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
@@ -11,14 +12,16 @@ import { createProgressReporter } from '../progress.js'
 const COMMIT_START_FRACTION = 0.9
 
 /**
- * Adds what the log lacks of `preview` in one transaction. Returns the summary of what was added, with the `importId`
- * that `undoImport` takes.
+ * Adds what the log lacks of a file from `readImportFile`, in one transaction. `options` are those of `previewImport`.
+ * Returns the summary of what was added, with the `importId` that `undoImport` takes.
  */
-export const importSessions = (preview, fileName, taskOptions) => runTransaction(async (transaction, { platform }) => {
+export const importSessions = (file, options, taskOptions) => runTransaction(async (transaction, { platform }) => {
   const reportProgress = createProgressReporter(platform, taskOptions)
+  const drafts =
+    await loadDrafts({ database: transaction, platform }, file.table, options, scaleProgress(reportProgress, 0, 0))
   // A pull may have changed the log since the preview.
   const { catalog, sessions, createRunId, summary } =
-    await planImport(transaction, preview, scaleProgress(reportProgress, 0, 0.05))
+    await planImport(transaction, drafts, options, scaleProgress(reportProgress, 0, 0.05))
   const importId = platform.createId()
   if (summary.isEmpty) return { ...summary, importId }
 
@@ -50,7 +53,7 @@ export const importSessions = (preview, fileName, taskOptions) => runTransaction
   )
 
   const importedAt = new Date(platform.clock.getTime()).toISOString()
-  transaction.replaceRows('imports', [{ id: importId, fileName, importedAt, runCount: summary.runCount }])
+  transaction.replaceRows('imports', [{ id: importId, fileName: file.name, importedAt, runCount: summary.runCount }])
   taskOptions?.onProgress?.({ progress: COMMIT_START_FRACTION, isCommitting: true })
   return { ...summary, importId }
 })

@@ -1,9 +1,9 @@
 import {
-  assertByteCount, assignColumns, buildRuns, createRunRecord, findLayout, readTable, scaleProgress
+  assertByteCount, assignColumns, createRunRecord, findLayout, readTable, scaleProgress
 } from '../../../csv/index.js'
 import { getRunResult } from '../../../domain/runResult.js'
-import { getDrills } from '../../drills/index.js'
-import { identifyDrafts, planImport } from '../planImport.js'
+import { loadDrafts } from '../importDrafts.js'
+import { planImport } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
 /** Reads a picked document into `{ name, table, layout, columnKeys, question }`, or rejects with a CsvError. */
@@ -30,18 +30,22 @@ function selectSamples (sessions) {
 }
 
 /**
- * Returns the result of `buildRuns` with the `summary` and `samples` of what importing it would add. Writes nothing.
- * `options` are those of `buildRuns`, and `addsDeleted`, which adds the rows of deleted runs as new runs.
+ * What importing `table` would add, as `summary` and `samples`, with the `errors`, `defaultedKeys` and `skippedColumns`
+ * of `buildRuns`. `options` are those of `buildRuns`, and `addsDeleted`, which treats the rows of deleted runs as new.
  */
 export const previewImport = (table, options, taskOptions) => async (dispatch, getState, dependencies) => {
   const { platform, databaseManager } = dependencies
   const database = databaseManager.getDatabase()
   const reportProgress = createProgressReporter(platform, taskOptions)
-  const buildOptions = { ...options, nowMs: platform.clock.getTime(), drills: await getDrills(database) }
-  const result = await buildRuns(table, buildOptions, scaleProgress(reportProgress, 0, 0.8))
-  await identifyDrafts(result.sessions, scaleProgress(reportProgress, 0.8, 0.9))
-
-  const preview = { ...result, addsDeleted: options.addsDeleted }
-  const { summary, sessions } = await planImport(database, preview, scaleProgress(reportProgress, 0.9, 1))
-  return { ...preview, summary, samples: selectSamples(sessions) }
+  const drafts = await loadDrafts({ database, platform }, table, options, scaleProgress(reportProgress, 0, 0.9))
+  const { summary, sessions } = await planImport(database, drafts, options, scaleProgress(reportProgress, 0.9, 1))
+  return {
+    summary,
+    samples: selectSamples(sessions),
+    errors: drafts.errors,
+    defaultedKeys: drafts.defaultedKeys,
+    skippedColumns: drafts.skippedColumns,
+    hasValidRow: drafts.sessions.length + drafts.catalogRecords.length > 0,
+    isExport: drafts.sessions.every(session => session.exportedId)
+  }
 }

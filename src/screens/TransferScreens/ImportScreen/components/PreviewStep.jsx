@@ -42,10 +42,9 @@ function describeColumns (skippedColumns, t) {
 export function PreviewStep ({ flow }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { sessions, samples, skippedColumns, errors, summary } = flow.preview
+  const { samples, skippedColumns, errors, summary, hasValidRow, isExport } = flow.preview
   // Only an exported id lets the server recognize a run that this device has not pulled yet.
-  const mustWaitForLog = useIsLogIncomplete() && sessions.some(session => !session.exportedId)
-  const hasOnlyErrors = sessions.length === 0 && errors.length > 0
+  const mustWaitForLog = useIsLogIncomplete() && !isExport
 
   const actionProps = summary.isEmpty
     ? { icon: 'folder-open-outline', label: t('transfer.import.chooseAnother'), onPress: flow.chooseFile }
@@ -60,7 +59,7 @@ export function PreviewStep ({ flow }) {
   const header = (
     <View style={styles.header}>
       {mustWaitForLog && <Notice message={t('transfer.import.waitForLog')} />}
-      {summary.isEmpty && <Notice message={t(`transfer.preview.${hasOnlyErrors ? 'nothingValid' : 'nothingNew'}`)} />}
+      {summary.isEmpty && <Notice message={t(`transfer.preview.${hasValidRow ? 'nothingNew' : 'nothingValid'}`)} />}
       <View>
         {errors.length > 0 && (
           <IconText icon="alert-circle-outline" color="danger">
