@@ -1,7 +1,6 @@
 import { HIT_TYPES, scoreSchema } from '@beepmark/protocol'
 
 import { clampNumber } from '../tools/numbers.js'
-import { getShotCountDifference } from './shots.js'
 import { toCentiseconds } from '../tools/time.js'
 
 const COMMON_POINTS = { alpha: 5, steel: 5, miss: -10, noShoot: -10, procedural: -10 }
@@ -25,19 +24,6 @@ export function getHitFactor ({ score, totalMs }) {
 
 export function formatHitFactor (hitFactor) {
   return hitFactor.toFixed(4)
-}
-
-/**
- * Compares the displayed total with the par. Returns `{ isMade, marginMs }` with marginMs >= 0, or null without both.
- * It is also null for a Multi Shot run that is within the par but has fewer shots than expected.
- */
-export function getParResult (run) {
-  const { parMs, totalMs, status, shotMode } = run
-  if (parMs === null || totalMs === null || status !== 'complete') return null
-  const differenceMs = (toCentiseconds(totalMs) - toCentiseconds(parMs)) * 10
-  const isMade = differenceMs <= 0
-  if (isMade && shotMode === 'multi' && getShotCountDifference(run) < 0) return null
-  return { isMade, marginMs: Math.abs(differenceMs) }
 }
 
 /** The hit types that each account for one required hit. The other penalties are additional. */

@@ -38,12 +38,6 @@ export function getDrillIntervalType ({ reloadShots = [], transitionShots = [] }
   return transitionShots.includes(shotIndex + 1) ? 'transition' : 'split'
 }
 
-/** Counted shots minus expectedShotCount; 0 when the run has no expected count or no shot times. */
-export function getShotCountDifference (run) {
-  const shotCount = getCountedShots(run).length
-  return run.expectedShotCount === null || shotCount === 0 ? 0 : shotCount - run.expectedShotCount
-}
-
 /** True if a counted shot other than `id` is displayed at `timeMs`. */
 export function hasShotAtTime (run, { id, timeMs }) {
   return getCountedShots(run).some(shot => shot.id !== id && isSameDisplayedTime(shot.timeMs, timeMs))

@@ -55,7 +55,7 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
   const scoredCount = getScoredHitCount(score)
   const getUpdatedScore = (hitType, count) => setHitCount(score, hitType, count, targets)
   // Without an expected count, hitCount is only the number of shots heard.
-  const maxScoredCount = run.expectedShotCount ? targets.hitCount : LIMITS.shotsPerRun
+  const maxScoredCount = run.expectedShotCount ? Math.max(targets.hitCount, scoredCount) : LIMITS.shotsPerRun
   const isAtMaximum = hitType => REQUIRED_HIT_TYPES.includes(hitType) &&
     getScoredHitCount(getUpdatedScore(hitType, score[hitType] + 1)) > maxScoredCount
   const statusTexts = [
