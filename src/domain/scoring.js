@@ -1,7 +1,6 @@
 import { HIT_TYPES, scoreSchema } from '@beepmark/protocol'
 
 import { clampNumber } from '../tools/numbers.js'
-import { toCentiseconds } from '../tools/time.js'
 
 const COMMON_POINTS = { alpha: 5, steel: 5, miss: -10, noShoot: -10, procedural: -10 }
 const POINTS_BY_POWER_FACTOR = {
@@ -14,12 +13,6 @@ export function getPoints (score, addedProceduralCount = 0) {
   const points = POINTS_BY_POWER_FACTOR[score.powerFactor]
   const scoredPoints = HIT_TYPES.reduce((sum, hitType) => sum + score[hitType] * points[hitType], 0)
   return Math.max(0, scoredPoints + addedProceduralCount * points.procedural)
-}
-
-/** Points divided by the time to two decimals, or null if the run has no score or no time. */
-export function getHitFactor ({ score, totalMs }) {
-  const centiseconds = toCentiseconds(totalMs ?? 0)
-  return score && centiseconds > 0 ? getPoints(score) * 100 / centiseconds : null
 }
 
 export function formatHitFactor (hitFactor) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getRunResult } from '../../domain/runResult.js'
 import { formatHitFactor } from '../../domain/scoring.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText, ListRow, TimeText } from '../../ui/index.js'
@@ -15,11 +14,11 @@ function describeRun (run, { kind, shotCount, intervals, totalMs }, t) {
   return t(totalMs === null ? 'common.run.firstShotOnly' : 'common.run.totalOnly')
 }
 
-/** One run of a session's list; it opens Run Detail. */
-export const RunRow = memo(function RunRow ({ run, isHighlighted }) {
+/** One run of annotateRuns; it opens Run Detail. */
+export const RunRow = memo(function RunRow ({ run }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const result = run.result ?? getRunResult(run)
+  const { result } = run
   const timeMs = run.status === 'complete' ? result.totalMs ?? result.firstShotMs : null
   const hitFactor = result.score?.hitFactor ?? null
   const stringName = result.attempt.stringCount > 1 && t('run.string', { number: run.stringIndex + 1 })
@@ -28,11 +27,7 @@ export const RunRow = memo(function RunRow ({ run, isHighlighted }) {
     <ListRow
       title={t('common.run.title', { number: run.number })}
       subtitle={[stringName, describeRun(run, result, t)].filter(Boolean).join(' · ')}
-      right={
-        timeMs !== null && (
-          <TimeText timeMs={timeMs} color={isHighlighted ? 'highlight' : 'text'} isEstimated={run.isStartEstimated} />
-        )
-      }
+      right={timeMs !== null && <TimeText timeMs={timeMs} isEstimated={run.isStartEstimated} />}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       <ParResult run={run} />

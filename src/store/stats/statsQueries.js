@@ -7,7 +7,6 @@ import { getDefaultMode, getSessionStats, getStats } from './summaryStats.js'
 
 export const useSessionStatsQuery = defineQuery('sessionStats', getSessionStats)
 export const usePreviousAverageFirstShotQuery = defineQuery('previousAverageFirstShot', getPreviousAverageFirstShotMs)
-export const usePersonalBestsForRunQuery = defineQuery('personalBestsForRun', getPersonalBestsForRun)
 export const usePersonalBestsForSessionQuery = defineQuery('personalBestsForSession', getPersonalBestsForSession)
 export const useDefaultStatsModeQuery = defineQuery('defaultStatsMode', (database, argument, { platform }) =>
   getDefaultMode(database, platform.clock.getTime()))
