@@ -70,7 +70,7 @@ describe('sync faults against the real server', () => {
     assert.ok(stepCount >= 10, `The cycle had only ${stepCount} steps`)
   })
 
-  it('refills a server that was restored from a backup, even when the app is killed at any step of that', async () => {
+  it('uploads the log to a restored server, even when the app is killed at any step', async () => {
     const stepCount = await killAtEveryStep(async ({ apiClient, device }) => {
       const restoreBackup = await server.backUpRecords(apiClient.user.id)
       const { session, runs } = await device.addSession({ runCount: 2 })
@@ -116,7 +116,7 @@ describe('sync faults against the real server', () => {
     await assertConverged(device, await readServerLog(apiClient))
   })
 
-  it('refills a restored server with a log of several pages', async () => {
+  it('uploads a log of several pages to a restored server', async () => {
     const { apiClient, device } = await createAccount()
     const restoreBackup = await server.backUpRecords(apiClient.user.id)
     await device.addSession({ runCount: 600 })

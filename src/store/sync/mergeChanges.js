@@ -70,7 +70,7 @@ async function adoptChanges (transaction, entity, changes, itemsById) {
 
 /**
  * Applies the server's copies from one pull page or push response. Each change is `{ entity, entityId, record }`. A
- * push result adds its `status`, the `outboxId` of its item, and `isUnchanged`, which spares rewriting the row.
+ * push result adds its `status`, the `outboxId` of its item, and `isUnchanged`, which skips the row write.
  */
 export async function mergeChanges (transaction, changes) {
   trackUnreadableRecords(transaction, changes)

@@ -97,7 +97,7 @@ export function rebaseItem (entity, item, remote) {
   if (entity === 'run') record = reconcileRun(record, { edits, local, remote })
   if (hasDrillConflict(item, remote)) record = reconcileDrill(record, { local, remote })
 
-  // An edit that gave the server's value is pushed too if it is newer, so that it wins against older edits and deletes.
+  // A newer edit is pushed even if its value equals the server's, so that it wins against older edits and deletes.
   const changedFields = findChangedFields(entity, record, remote)
   if (changedFields.length === 0 && local.updatedAt <= remote.updatedAt) return null
   const newerFields = Object.keys(edits).filter(field => getEditTimestamp(field) > remote.updatedAt)

@@ -60,7 +60,7 @@ describe('pull', () => {
     expect(await reader.getRecord('firearm', id)).toMatchObject({ name: 'Renamed' })
   })
 
-  it('reports a full disk, stores no part of the page, and reads it again once there is room', async () => {
+  it('reports a full disk, stores no part of the page, and reads it again once writes succeed', async () => {
     await writer.addSession({ runCount: 3 })
     await writer.syncNow()
     reader.platform.sqlite.onStatement = sql => {

@@ -5,7 +5,7 @@ import { createPlaceholders } from '../db/index.js'
 // exhausted (state 'error' after MAX_ATTEMPT_COUNT attempts) or refused (state 'error' with fewer).
 export const QUEUE_TABLES = ['outbox', 'photoFiles']
 export const DUE_CONDITION = "state = 'pending' AND nextTryAt IS NULL"
-// Unlike IS NOT NULL, the comparison is an index range, so it skips the due rows.
+// Unlike IS NOT NULL, the comparison is an index range in old SQLite versions too.
 export const BACKOFF_CONDITION = "state = 'pending' AND nextTryAt > ''"
 
 const BACKOFF_DELAYS_MS = [5000, 30_000, 120_000, 600_000]

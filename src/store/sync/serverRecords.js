@@ -25,7 +25,7 @@ const getUnreadableIds = database => database.getProperty(UNREADABLE_IDS_PROPERT
 
 export const hasUnreadableRecords = database => getUnreadableIds(database).length > 0
 
-/** Remembers the unreadable records among `changes`, and forgets those that have become readable. */
+/** Stores the ids of the unreadable records among `changes`, and removes those that have become readable. */
 export function trackUnreadableRecords (transaction, changes) {
   const previousIds = getUnreadableIds(transaction)
   const ids = new Set(previousIds)

@@ -51,7 +51,7 @@ export function startSyncTriggers ({ store, platform, databaseManager, worker })
   const unsubscribeFunctions = [
     store.subscribe(handleStateChange),
     connectivity.subscribe(handleConnectivityChange),
-    // A phone rarely restarts an app, so returning to it counts as a launch. Leaving it is the last chance to push.
+    // Entering the foreground counts as a launch. Entering the background pushes before the OS suspends the app.
     appState.subscribe(isActive => requestCycle(isActive ? RETRY_SCOPES.exhausted : RETRY_SCOPES.elapsed)),
     databaseManager.subscribe(({ hasLocalEdit }) => hasLocalEdit && scheduleCycle(WRITE_DELAY_MS)),
     worker.subscribe(handleCycleEnd)

@@ -14,7 +14,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
   const removeOrphanFiles = createOrphanFileRemover({ database, platform })
   const connectionState = createConnectionState(platform.clock)
   const listeners = new Set()
-  // A failed reset is harmless, since a row in state 'uploading' is uploaded like any other.
+  // A failed reset is ignored, since a row in state 'uploading' is uploaded like any other.
   let lastCycle = resetInterruptedUploads(database).catch(() => {})
   let isCycleQueued = false
   let cycleController = null

@@ -64,7 +64,7 @@ function listOutcomes (serverLog, journal) {
   }))
 }
 
-/** Every record that nobody deleted exists, and so does every record's parent. An edit outlasts an indirect delete. */
+/** Every record that nobody deleted exists, and so does every record's parent. An indirect delete loses to edits. */
 export function assertNothingLost (serverLog, journal) {
   const ids = new Set(Object.values(serverLog).flat().map(record => record.id))
   for (const { name, writes, directWrites, record } of listOutcomes(serverLog, journal)) {

@@ -14,7 +14,7 @@ function createBufferedResponse (status, bytes) {
 }
 
 /**
- * A network on which nothing moves until the simulation says so. A request stays in flight after its sender has timed
+ * A network that delivers a message only in advanceExchange. A request stays in flight after its sender has timed
  * out or been killed, so it can reach the server long after that sender's later requests.
  */
 export function createSimulatedNetwork (server, clock) {
