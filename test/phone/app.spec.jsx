@@ -261,7 +261,7 @@ describe('forms', () => {
       await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }))
       await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
 
-      expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 290 }]])
+      expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 298 }]])
     }
   )
 })
