@@ -1,4 +1,4 @@
-import { formatDateTime, formatRecentDay } from './dates.js'
+import { formatDateTime, formatDayRange, formatRecentDay, getWeekDays } from './dates.js'
 
 const NOW = new Date(2027, 0, 7, 0, 10)
 
@@ -18,4 +18,17 @@ it('formats the time of day by the clock setting of the device', () => {
   const date = new Date(2027, 0, 7, 18, 5)
   expect(formatDateTime(date, { uses24HourClock: true })).toBe('Jan 7, 2027, 18:05')
   expect(formatDateTime(date, { uses24HourClock: false })).toBe('Jan 7, 2027, 6:05 PM')
+})
+
+it.each(['2026-12-28', '2027-01-03'])('returns Monday to Sunday across New Year for %s', day => {
+  expect(getWeekDays(day))
+    .toEqual(['2026-12-28', '2026-12-29', '2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02', '2027-01-03'])
+})
+
+it.each([
+  ['2024-02-29', '2024-02-29', 'Feb 29, 2024'],
+  ['2024-02-01', '2024-02-29', 'Feb 2024'],
+  ['2024-02-01', '2024-02-28', 'Feb 1, 2024 – Feb 28, 2024']
+])('formats the range from %s to %s', (firstDay, lastDay, expectedText) => {
+  expect(formatDayRange(firstDay, lastDay)).toBe(expectedText)
 })
