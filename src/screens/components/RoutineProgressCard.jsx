@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { endRoutine, resumeRoutine, useRoutineProgressQuery } from '../../store/routines/index.js'
+import { selectSessionSet } from '../../store/timer/index.js'
 import { useStyles } from '../../styles/index.js'
 import { Card, ConfirmDialog, Icon, IconButton, Text } from '../../ui/index.js'
 import { useAction } from '../hooks/useAction.js'
@@ -16,6 +17,7 @@ export function RoutineProgressCard () {
   const styles = useStyles(createStyles)
   const openRoutine = useRoutineStart()
   const { data: progress } = useRoutineProgressQuery()
+  const isSetPaused = useSelector(state => selectSessionSet(state, progress?.sessionId)?.hasEnded === false)
   const [isDialogOpen, setIsDialogOpen] = useState(false)
   const [handleEnd] = useAction(() => dispatch(endRoutine()))
   if (!progress) return null
@@ -23,7 +25,7 @@ export function RoutineProgressCard () {
 
   return (
     <Card style={styles.card}>
-      <Card style={styles.resumeButton} onPress={() => openRoutine(resumeRoutine())}>
+      <Card style={styles.resumeButton} onPress={() => openRoutine(resumeRoutine({ isSetPaused }))}>
         <Icon name="play-circle" color="highlight" size="large" />
         <View style={styles.text}>
           <Text variant="label" numberOfLines={2}>{t('routines.resume', { name })}</Text>

@@ -75,6 +75,12 @@ describe('running a routine', () => {
     expect((await dispatch(resumeRoutine())).drillType).toBe('Pair')
   })
 
+  it('resumes a step whose second set is paused', async () => {
+    const { dispatch, session, shootRun } = await startTestRoutine()
+    for (let runCount = 0; runCount < 3; runCount++) await shootRun(session)
+    expect(await dispatch(resumeRoutine({ isSetPaused: true }))).toEqual(session)
+  })
+
   it('recreates the session of a step that was discarded', async () => {
     const { database, dispatch, firearm } = await startTestRoutine()
     await dispatch(discardProvisionalSession())

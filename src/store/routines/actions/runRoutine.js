@@ -45,14 +45,17 @@ export const advanceRoutine = () => runTransaction((transaction, { platform }) =
   return progress && startNextStep(transaction, progress, platform.clock.getTime())
 })
 
-/** Resolves with the session in which the routine continues, or with null if no step is left. */
-export const resumeRoutine = () => runTransaction(async (transaction, { platform }) => {
+/**
+ * Resolves with the session in which the routine continues, or with null if no step is left. `isSetPaused` keeps the
+ * current step whatever its run count, which also includes the step's earlier sets.
+ */
+export const resumeRoutine = ({ isSetPaused } = {}) => runTransaction(async (transaction, { platform }) => {
   const progress = getRoutineProgress(transaction)
   if (!progress) return null
   const session = await transaction.getRecord('session', progress.sessionId)
   if (!session) return startStep(transaction, progress, platform.clock.getTime())
   const { runCount } = await getRunActivity(transaction, session.id)
-  const isStepFinished = runCount >= getStepRunCount(progress.step)
+  const isStepFinished = !isSetPaused && runCount >= getStepRunCount(progress.step)
   return isStepFinished ? startNextStep(transaction, progress, platform.clock.getTime()) : session
 })
 
