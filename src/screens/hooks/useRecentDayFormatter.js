@@ -1,17 +1,12 @@
-import { useEffect, useReducer } from 'react'
+import { parseISO } from 'date-fns/parseISO'
 import { useTranslation } from 'react-i18next'
 
-import { usePlatform } from '../../platformContext.js'
 import { formatRecentDay } from '../../tools/dates.js'
+import { useToday } from './useToday.js'
 
-/**
- * Returns a function that names a date's day, such as 'Today'. The caller renders again when the app returns, perhaps
- * days later.
- */
+/** Returns formatRecentDay bound to the current day. The caller renders again when that day changes. */
 export function useRecentDayFormatter () {
   const { t } = useTranslation()
-  const { appState, clock } = usePlatform()
-  const [, renderAgain] = useReducer(renderCount => renderCount + 1, 0)
-  useEffect(() => appState.subscribe(renderAgain), [appState])
-  return date => formatRecentDay(date, clock.getTime(), t)
+  const today = useToday()
+  return date => formatRecentDay(date, parseISO(today), t)
 }
