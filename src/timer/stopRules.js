@@ -4,10 +4,6 @@ import { PAR_TONE } from './tones.js'
 
 const SILENCE_TIMEOUT_MS = 10_000
 
-// The sound of a tap on Stop can arrive before its touch event. The run stays open this long after
-// its final shot so that the event can still cut that sound out.
-const FINAL_SHOT_HOLD_MS = 100
-
 // A repetition ends once `afterParMs` has passed since the par and `silenceMs` since the last shot or the beep.
 const REPETITION_TIMEOUTS = {
   // silenceMs must exceed a slow reload while incomplete, and the delay of a make-up shot once complete.
@@ -50,12 +46,11 @@ function getRepetitionDeadlineMs (options, shotCount, lastShotMs) {
 function getUnboundedDeadlineMs (options, shots) {
   const lastShotMs = shots.at(-1)?.timeMs ?? 0
   if (options.isParOnly) return options.parMs + PAR_TONE.durationMs
-  if (shots.length >= getShotLimit(options)) return lastShotMs + FINAL_SHOT_HOLD_MS
   if (options.isRepetition) return getRepetitionDeadlineMs(options, shots.length, lastShotMs)
   return shots.length > 0 ? lastShotMs + SILENCE_TIMEOUT_MS : Infinity
 }
 
-/** Returns the time from the beep at which a run with `shots` ends, unless another shot or Stop comes first. */
+/** Returns the time from the beep at which a run below its shot limit ends, unless a shot or Stop comes first. */
 export function getDeadlineMs (options, shots) {
   return Math.min(getUnboundedDeadlineMs(options, shots), LIMITS.maxRunMs)
 }
