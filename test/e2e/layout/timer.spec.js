@@ -20,7 +20,7 @@ test('the Timer keeps the layout rules when empty, with runs, running and after 
 
   await insertRun(2, { timesMs: [1200, 1450, 1700, 1930, 2180, 2410] })
   await insertRun(3, { timesMs: [1120, 1360, 1580, 1810, 2030, 2240], parMs: 2500 })
-  await expect(page.getByText('Personal best')).toBeVisible()
+  await expect(page.getByRole('status', { name: 'Personal best' })).toBeVisible()
   await checkLayout(page, 'timer-runs')
 
   await device.setScript({ clapTimesMs: Array.from({ length: 30 }, (_, index) => 500 + 3000 * index) })

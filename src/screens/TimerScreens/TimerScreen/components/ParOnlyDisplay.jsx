@@ -30,11 +30,7 @@ export function ParOnlyDisplay ({ session, runs, routineProgress, set }) {
         <Text color="secondary" align="center">{t('timer.par')}</Text>
         <HeroTime label={t('timer.par')} timeMs={getRepetitionParMs(session.setup, finishedCount)} />
       </Card>
-      {Boolean(description) && (
-        <Text color="secondary" align="center" numberOfLines={isShortScreen && routineProgress ? 1 : undefined}>
-          {description}
-        </Text>
-      )}
+      {Boolean(description) && <Text color="secondary" align="center">{description}</Text>}
     </Stack>
   )
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectIsRunActive } from '../../../../store/timer/index.js'
+import { useIsShortScreen } from '../../../../styles/index.js'
 import { Button, Text, useTapTarget } from '../../../../ui/index.js'
 import { IdleActions } from './IdleActions.jsx'
 import { SummaryActions } from './SummaryActions.jsx'
@@ -9,7 +10,7 @@ import { MainButton, createPressInProps } from './TimerButtons.jsx'
 
 function SetActions ({ routineProgress, isPaused, controls }) {
   const { t } = useTranslation()
-  const nextStep = routineProgress?.nextStep
+  const nextStep = useIsShortScreen() ? null : routineProgress?.nextStep
   // The keys unmount Pause while it is pressed, so that its release does not press Resume.
   return (
     <>
