@@ -1,4 +1,4 @@
-import { extent, mean, quantile, range, sum, tickStep } from 'd3-array'
+import { bisectLeft, bisectRight, mean, quantileSorted, range, sum, tickStep } from 'd3-array'
 
 // tickStep rounds a step by a factor of at most 1.59, so this count gives two to six ticks.
 const TICK_INTERVAL_COUNT = 3.2
@@ -18,12 +18,19 @@ export function createLinePath (points) {
   return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('')
 }
 
-/** The `[min, max]` of `values` without far outliers, one of which would flatten the rest of a chart. */
-export function getInlierExtent (values) {
-  if (values.length < MIN_OUTLIER_SAMPLE_SIZE) return extent(values)
-  const [lowerQuartile, upperQuartile] = [0.25, 0.75].map(probability => quantile(values, probability))
+/**
+ * Replaces each far outlier of `values` with the nearest ordinary value. Only the worse side has outliers: the high
+ * side if `isLowerBetter`, otherwise the low side.
+ */
+export function clampOutliers (values, isLowerBetter) {
+  if (values.length < MIN_OUTLIER_SAMPLE_SIZE) return values
+  const sortedValues = new Float64Array(values).sort()
+  const [lowerQuartile, upperQuartile] = [0.25, 0.75].map(probability => quantileSorted(sortedValues, probability))
   const margin = Math.max(3 * (upperQuartile - lowerQuartile), upperQuartile / 2)
-  return extent(values.filter(value => value >= lowerQuartile - margin && value <= upperQuartile + margin))
+  const [clamp, limit] = isLowerBetter
+    ? [Math.min, sortedValues[bisectRight(sortedValues, upperQuartile + margin) - 1]]
+    : [Math.max, sortedValues[bisectLeft(sortedValues, lowerQuartile - margin)]]
+  return values.map(value => clamp(value, limit))
 }
 
 /**

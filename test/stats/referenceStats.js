@@ -9,6 +9,7 @@ import {
 
 const BEST_METRICS = ['firstShot', 'total', 'hitFactor']
 
+const isWholeDrill = metric => ['total', 'hitFactor', 'par'].includes(metric)
 const getDrillKey = session => session.drillType.trim().toLowerCase()
 
 function getDay ({ date, utcOffsetMinutes }) {
@@ -22,7 +23,7 @@ function attachRuns (log, session) {
 }
 
 /** The shooter's own sessions that match, oldest first, each with its `day`, `savedRuns` and complete `runs`. */
-function selectSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } = {}) {
+export function selectSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } = {}) {
   return sort(log.sessions.map(session => attachRuns(log, session)), ({ day, date, id }) => day + date + id)
     .filter(session => !session.isGuest && (!firearmId || firearmId === (session.firearmId ?? 'none')))
     .filter(session => (!drillKey || drillKey === getDrillKey(session)) && (!mode || mode === session.mode))
@@ -30,11 +31,11 @@ function selectSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } =
 }
 
 /** `{ session, run, values, shotCount, distance, key }` for each run that has a value of `metric`. */
-function getSamples (session, metric) {
-  return session.runs.map(run => {
+export function getSamples (session, metric) {
+  return (metric === 'par' ? session.savedRuns.filter(isParOnly) : session.runs).map(run => {
     const { shotCount, distance } = getComparison(run, session.savedRuns)
-    const values = getMetricValues(run, session.savedRuns, metric)
-    return { session, run, values, shotCount, distance, key: `${shotCount},${distance}` }
+    const values = metric === 'par' ? [run.parMs] : getMetricValues(run, session.savedRuns, metric)
+    return { session, run, values, shotCount, distance, key: [getDrillKey(session), shotCount, distance].join() }
   }).filter(sample => sample.values.length > 0)
 }
 
@@ -42,6 +43,17 @@ function getSamples (session, metric) {
 function getUsualSamples (session, metric) {
   const sampleGroups = groups(getSamples(session, metric), sample => sample.key).map(([, samples]) => samples)
   return sort(sampleGroups, group => group.length, group => group[0].shotCount, group => group[0].distance).at(-1) ?? []
+}
+
+function getUsualComparison (session) {
+  const comparisons = session.savedRuns.map(run => getComparison(run, session.savedRuns))
+  return getUsualSamples(session, 'total')[0] ??
+    sort(comparisons, ({ shotCount }) => shotCount, ({ distance }) => distance).at(-1)
+}
+
+function getUsualKey (session) {
+  const { shotCount, distance } = getUsualComparison(session)
+  return [getDrillKey(session), shotCount, distance].join()
 }
 
 function isBestCandidate ({ session, run, shotCount }, metric) {
@@ -69,6 +81,8 @@ function summarizeSessions (sessions) {
     bestTotalMs: min(totals.filter(sample => isBestCandidate(sample, 'total')), sample => sample.values[0]) ?? null,
     averageTotalMs: mean(totals, sample => sample.values[0]) ?? null,
     maxHitFactor: max(getValues('hitFactor')) ?? null,
+    comparedShotCount: max(sessions, session => getUsualComparison(session)?.shotCount) ?? null,
+    maxParMs: max(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
     minParMs: min(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
     parRunCount: runs.filter(run => isParMade(run) !== null).length,
     parMadeCount: runs.filter(isParMade).length,
@@ -84,38 +98,53 @@ export const computeSessionStats = (log, session) => summarizeSessions([attachRu
 /** The samples of each of the chart's points. */
 function selectChartSamples (allSessions, metric) {
   const sessions = allSessions.filter(session => getSamples(session, metric).length > 0)
-  if (metric !== 'total' && metric !== 'hitFactor') return sessions.map(session => getSamples(session, metric))
+  if (!isWholeDrill(metric)) return sessions.map(session => getSamples(session, metric))
   const usualSamples = sessions.map(session => getUsualSamples(session, metric))
-  if (new Set(sessions.map(getDrillKey)).size !== 1) return usualSamples
-
   const charts = usualSamples.map(([{ key }]) => sessions
     .map(session => getSamples(session, metric).filter(sample => sample.key === key))
     .filter(samples => samples.length > 0))
-  return charts.findLast(chart => chart.length > 1) ?? charts.at(-1)
+  return charts.findLast(chart => chart.length > 1) ?? charts.at(-1) ?? []
+}
+
+/** The chart's point for the `samples` of one session. */
+export function createPoint (samples, metric) {
+  const [{ session: { id, day, mode } }] = samples
+  const value = (metric === 'par' ? min : mean)(samples.flatMap(sample => sample.values))
+  return { sessionId: id, day, mode, runCount: samples.length, value }
 }
 
 export function computeMetricStats (log, { filter, metric }) {
   const chart = selectChartSamples(selectSessions(log, filter), metric)
-  const points = chart.map(samples => {
-    const [{ session }] = samples
-    return { sessionId: session.id, day: session.day, value: mean(samples.flatMap(sample => sample.values)) }
-  })
-
-  const isOneDrill = new Set(chart.map(([{ session }]) => getDrillKey(session))).size === 1
-  const runValues = chart.flatMap(samples => isOneDrill ? samples : getSamples(samples[0].session, metric))
-    .map(sample => mean(sample.values))
+  const points = chart.map(samples => createPoint(samples, metric))
+  const runValues = chart.flat().map(sample => mean(sample.values))
   const hundredths = runValues.map(value => Math.round(metric === 'hitFactor' ? value * 100 : value / 10))
   const [lowerQuartile, median, upperQuartile] = [0.25, 0.5, 0.75]
     .map(probability => Math.round(quantile(hundredths, probability)))
     .map(value => metric === 'hitFactor' ? value / 100 : value * 10)
   const runCount = runValues.length
   const consistency = { runCount, median, lowerQuartile, upperQuartile, spread: upperQuartile - lowerQuartile }
-  return { points, consistency: runCount > 0 ? consistency : null }
+  const candidates = chart.flat().filter(sample => metric === 'par' || isBestCandidate(sample, metric))
+  return {
+    points,
+    strata: chart.map(([{ session, key }]) =>
+      [session.mode, session.firearmId, isWholeDrill(metric) ? key : getUsualKey(session)].join()),
+    best: (metric === 'hitFactor' ? max : min)(candidates, sample => sample.values[0]) ?? null,
+    average: mean(points.flatMap(point => Array(point.runCount).fill(point.value))),
+    consistency: runCount > 0 && metric !== 'par' ? consistency : null
+  }
+}
+
+const isPractice = session => session.runs.length > 0 || session.savedRuns.some(isParOnly)
+
+export function computePracticedDrills (log) {
+  const sessions = sort(selectSessions(log).filter(isPractice), session => session.date).reverse()
+  return groups(sessions, getDrillKey).map(([drillKey, [{ drillType, day }, ...others]]) =>
+    ({ drillKey, drillType, lastDay: day, sessionCount: others.length + 1 }))
 }
 
 export function computePracticeVolume (log, filter) {
   const sessions = selectSessions(log, filter)
-  const practiceSessions = sessions.filter(session => session.runs.length > 0 || session.savedRuns.some(isParOnly))
+  const practiceSessions = sessions.filter(isPractice)
   const liveRounds = groups(
     sessions.filter(session => session.mode === 'live'),
     session => session.firearmId
@@ -126,6 +155,7 @@ export function computePracticeVolume (log, filter) {
     }))
     .filter(entry => entry.roundCount > 0)
   return {
+    sessionCount: practiceSessions.length,
     dayCount: new Set(practiceSessions.map(session => session.day)).size,
     liveRounds: sort(liveRounds, entry => -entry.roundCount, entry => entry.firearmId ?? '')
   }

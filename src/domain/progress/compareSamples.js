@@ -1,15 +1,11 @@
 import { range, rollups, sum } from 'd3-array'
 
+import { mergeSamples } from './samples.js'
 import { MIN_DEGREES_OF_FREEDOM, getChangeStatus, isSignificant } from './significance.js'
 
-const MIN_RUN_COUNT = 5
-const MAX_PROJECTED_DAY_COUNT = 4
+export const MIN_RUN_COUNT = 5
 
-/** The `{ runCount, value }` of `samples` together; `value` is null without a run. */
-function mergeSamples (samples) {
-  const runCount = sum(samples, sample => sample.runCount)
-  return { runCount, value: runCount > 0 ? sum(samples, sample => sample.value * sample.runCount) / runCount : null }
-}
+const MAX_PROJECTED_DAY_COUNT = 4
 
 /** Runs of one day are correlated, so each day is one observation. Its residual is relative to the group's value. */
 function summarizeGroup (samples) {

@@ -14,12 +14,13 @@ const CHANGE_STYLES = {
 
 /**
  * Shows the result of compareSamples or testTrend as the text `${textKey}.${change.status}`, which receives `amount`,
- * `count` (missingRunCount) and `values`.
+ * `count` (missingRunCount) and `values`. `isNeutral` is for a difference that is neither good nor bad.
  */
-export function ChangeText ({ change, textKey = 'stats.change', values, hasIcon = true }) {
+export function ChangeText ({ change, textKey = 'stats.change', values, hasIcon = true, isNeutral }) {
   const { t } = useTranslation()
   const { icon, color = 'secondary', formatAmount } = CHANGE_STYLES[change.status] ?? {}
   const amount = formatAmount?.(Math.abs(change.difference))
   const text = t(`${textKey}.${change.status}`, { amount, count: change.missingRunCount, ...values })
+  if (isNeutral) return <Text color="secondary">{text}</Text>
   return icon && hasIcon ? <IconText icon={icon} color={color}>{text}</IconText> : <Text color={color}>{text}</Text>
 }

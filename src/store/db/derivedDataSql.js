@@ -8,43 +8,73 @@ export const BEST_CANDIDATE_SQL = {
   hitFactor: 'CASE WHEN isBestEligible THEN hitFactor END'
 }
 
-// One row for each shot count and distance among a session's complete runs.
-const COMPARISON_TOTALS_COLUMNS = {
+const INTERVAL_PREFIXES = ['sameTarget', 'transition', 'reload']
+
+const createCompleteSum = sql => `SUM((${sql}) * (status = 'complete'))`
+const createIntervalSums = prefixes => Object.fromEntries(
+  prefixes.flatMap(prefix => [`${prefix}Count`, `${prefix}SumMs`]).map(name => [name, createCompleteSum(name)]))
+
+const COMPARISON_KEY_COLUMNS = {
   sessionId: 'sessionId',
   comparedShotCount: 'comparedShotCount',
-  comparedDistance: 'comparedDistance',
+  comparedDistance: 'comparedDistance'
+}
+
+const SHARED_TOTALS_COLUMNS = {
+  runCount: "SUM(status = 'complete')",
+  firstShotCount: 'COUNT(validFirstShotMs)',
+  firstShotSumMs: 'SUM(validFirstShotMs)',
+  ...createIntervalSums(INTERVAL_PREFIXES),
+  ...Object.fromEntries(INTERVAL_PREFIXES.map(name => [`${name}RunCount`, createCompleteSum(`${name}Count > 0`)])),
+  parOnlyRunCount: "SUM(resultKind = 'parOnly')",
+  reportedRunCount: "SUM(resultKind = 'parOnly' AND isParMade IS NOT NULL)",
+  reportedMadeCount: "SUM(resultKind = 'parOnly' AND isParMade IS 1)"
+}
+
+// One row for each shot count and distance among a session's runs.
+const COMPARISON_TOTALS_COLUMNS = {
+  ...COMPARISON_KEY_COLUMNS,
+  bestFirstShotMs: `MIN(${BEST_CANDIDATE_SQL.firstShot})`,
+  bestTotalMs: `MIN(${BEST_CANDIDATE_SQL.total})`,
+  bestHitFactor: `MAX(${BEST_CANDIDATE_SQL.hitFactor})`,
   totalCount: 'COUNT(validTotalMs)',
   totalSumMs: 'SUM(validTotalMs)',
   hitFactorCount: 'COUNT(hitFactor)',
   hitFactorSum: 'SUM(hitFactor)',
-  bestFirstShotMs: `MIN(${BEST_CANDIDATE_SQL.firstShot})`,
-  bestTotalMs: `MIN(${BEST_CANDIDATE_SQL.total})`,
-  bestHitFactor: `MAX(${BEST_CANDIDATE_SQL.hitFactor})`
+  minParOnlyMs: "MIN(CASE resultKind WHEN 'parOnly' THEN parMs END)",
+  ...SHARED_TOTALS_COLUMNS
 }
 
-const SUMMED_COLUMN_NAMES = ['split', 'sameTarget', 'transition', 'reload']
-  .flatMap(prefix => [`${prefix}Count`, `${prefix}SumMs`])
+const createValueList = hundredthsSql =>
+  `GROUP_CONCAT(CASE status WHEN 'complete' THEN CAST(${hundredthsSql} + 0.5 AS INTEGER) END)`
+
+// The same rows, with each run's value in hundredths as comma-separated text, for quartiles. A run's intervals of one
+// type count as their mean; SQLite's division by zero is NULL.
+const COMPARISON_VALUES_COLUMNS = {
+  ...COMPARISON_KEY_COLUMNS,
+  firstShotValues: createValueList('validFirstShotMs / 10.0'),
+  totalValues: createValueList('validTotalMs / 10.0'),
+  hitFactorValues: createValueList('hitFactor * 100'),
+  ...Object.fromEntries(INTERVAL_PREFIXES.map(prefix =>
+    [`${prefix}Values`, createValueList(`${prefix}SumMs / (10.0 * ${prefix}Count)`)]))
+}
 
 // One row for each session that has a run.
 const SESSION_TOTALS_COLUMNS = {
   sessionId: 'sessionId',
   lastBeepAt: 'MAX(beepAt)',
   savedRunCount: 'COUNT(*)',
-  runCount: "SUM(status = 'complete')",
   roundCount: 'SUM(shotCount)',
-  firstShotCount: 'COUNT(validFirstShotMs)',
-  firstShotSumMs: 'SUM(validFirstShotMs)',
   minFirstShotMs: 'MIN(validFirstShotMs)',
   minMeasuredFirstShotMs: 'MIN(CASE WHEN NOT isStartEstimated THEN validFirstShotMs END)',
   minSplitMs: "MIN(CASE status WHEN 'complete' THEN bestSplitMs END)",
   maxHitFactor: 'MAX(hitFactor)',
-  ...Object.fromEntries(SUMMED_COLUMN_NAMES.map(name => [name, `SUM(${name} * (status = 'complete'))`])),
+  ...createIntervalSums(['split']),
   minParMs: "MIN(CASE WHEN status <> 'aborted' THEN parMs END)",
+  maxParMs: "MAX(CASE WHEN status <> 'aborted' THEN parMs END)",
   parRunCount: "SUM(status = 'complete' AND isParMade IS NOT NULL)",
   parMadeCount: "SUM(status = 'complete' AND isParMade IS 1)",
-  parOnlyRunCount: "SUM(resultKind = 'parOnly')",
-  reportedRunCount: "SUM(resultKind = 'parOnly' AND isParMade IS NOT NULL)",
-  reportedMadeCount: "SUM(resultKind = 'parOnly' AND isParMade IS 1)"
+  ...SHARED_TOTALS_COLUMNS
 }
 
 function createAggregateSql (columns, groupColumnNames) {
@@ -53,13 +83,20 @@ function createAggregateSql (columns, groupColumnNames) {
     GROUP BY ${groupColumnNames}`
 }
 
+function createComparisonRefresh (tableName, columns) {
+  return [
+    `DELETE FROM ${tableName} WHERE sessionId IN staleSessions`,
+    `INSERT INTO ${tableName} (${Object.keys(columns).join(', ')})
+      ${createAggregateSql(columns, Object.keys(COMPARISON_KEY_COLUMNS).join(', '))}`
+  ]
+}
+
 /** Sorts a session's rows of comparisonTotals so that the one that represents it in `countColumn` comes first. */
 export const createComparisonOrder = countColumn => `${countColumn} DESC, comparedShotCount DESC, comparedDistance DESC`
 
 export const REFRESH_TOTALS_STATEMENTS = [
-  'DELETE FROM comparisonTotals WHERE sessionId IN staleSessions',
-  `INSERT INTO comparisonTotals (${Object.keys(COMPARISON_TOTALS_COLUMNS).join(', ')})
-    ${createAggregateSql(COMPARISON_TOTALS_COLUMNS, 'sessionId, comparedShotCount, comparedDistance')}`,
+  ...createComparisonRefresh('comparisonTotals', COMPARISON_TOTALS_COLUMNS),
+  ...createComparisonRefresh('comparisonValues', COMPARISON_VALUES_COLUMNS),
   'DELETE FROM sessionTotals WHERE sessionId IN staleSessions',
   `INSERT INTO sessionTotals (
       ${Object.keys(SESSION_TOTALS_COLUMNS).join(', ')},

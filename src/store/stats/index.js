@@ -1,5 +1,6 @@
 export * from './comparableSessions.js'
-export { METRIC_NAMES, isTimeMetric, isWholeDrillMetric } from './metrics.js'
+export * from './drillProgress.js'
+export { METRIC_NAMES, isTimeMetric } from './metrics.js'
 export * from './metricStats.js'
 export * from './personalBests.js'
 export * from './practiceVolume.js'

@@ -1,54 +1,65 @@
-import { group, quantileSorted } from 'd3-array'
+import { max, min, quantileSorted } from 'd3-array'
 
+import { MIN_SESSION_COUNT, mergeSamples, selectLatestSeries } from '../../domain/progress/samples.js'
+import { testTrend } from '../../domain/progress/testTrend.js'
 import { createComparisonOrder } from '../db/derivedDataSql.js'
-import { COMPARISON_TOTALS, COMPLETE_RUNS, METRICS, SESSION_TOTALS, createStatsFilter } from './metrics.js'
-import { MIN_SESSION_COUNT } from './summaryStats.js'
+import { COMPARISON_TOTALS, COMPARISON_VALUES, METRICS, SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
-const getComparisonKey = row => `${row.shotCount} ${row.distance}`
+const DEFAULT_METRICS = ['firstShot', 'total', 'par']
+const COMPARISON_KEY_SQL = "comparedShotCount || ' ' || comparedDistance || '/' || drillKey"
 
 /**
- * Reduces the rows of comparisonTotals to one per session. Those of a single drill are limited to one `comparison`:
- * the latest shot count and distance that has a trend.
+ * Each session's value of `metric` as `[{ sessionId, day, mode, stratum, runCount, value }]`, oldest first. A metric of
+ * the whole drill is limited to one drill, shot count and distance; its points also have `comparisonKey` and `best`.
  */
-function selectComparablePoints (rows) {
-  const sessionRows = rows.filter((row, index) => row.sessionId !== rows[index - 1]?.sessionId)
-  if (rows.length === 0 || rows.some(row => row.drillKey !== rows[0].drillKey)) {
-    return { points: sessionRows, comparison: null }
-  }
-  const rowsByKey = group(rows, getComparisonKey)
-  const getPoints = row => rowsByKey.get(getComparisonKey(row))
-  const latestRow = sessionRows.findLast(row => getPoints(row).length >= MIN_SESSION_COUNT) ?? sessionRows.at(-1)
-  return { points: getPoints(latestRow), comparison: { shotCount: latestRow.shotCount, distance: latestRow.distance } }
+async function findPoints (database, filter, metric) {
+  const { value, runCount, best, isWholeDrill } = METRICS[metric]
+  const { condition, parameters } = createStatsFilter(filter)
+  const columns = `sessionId, day, mode, ${runCount} AS runCount, ${value} AS value,
+    mode || IFNULL(firearmId, '') || ${COMPARISON_KEY_SQL} AS stratum`
+  const clause = `WHERE ${condition} AND ${runCount} > 0 ORDER BY day, date, id`
+  if (!isWholeDrill) return database.query(`SELECT ${columns} FROM ${SESSION_TOTALS} ${clause}`, parameters)
+  const rows = await database.query(`
+    SELECT ${columns}, ${COMPARISON_KEY_SQL} AS comparisonKey, ${best} AS best
+    FROM ${COMPARISON_TOTALS} ${clause}, ${createComparisonOrder(runCount)}`, parameters)
+  return selectLatestSeries(rows, row => row.comparisonKey)
 }
 
-/** Each session's average of `metric` as `points` (`[{ sessionId, day, mode, drillKey, value }]`), oldest first. */
-async function getSessionAverages (database, { filter, metric }) {
-  const { sum, count, isWholeDrill } = METRICS[metric]
-  const { condition, parameters } = createStatsFilter(filter)
-  const columns = `sessionId, day, mode, drillKey, 1.0 * ${sum} / ${count} AS value`
-  const clause = `WHERE ${condition} AND ${count} > 0 ORDER BY day, date, id`
-  if (!isWholeDrill) {
-    const points = await database.query(`SELECT ${columns} FROM ${SESSION_TOTALS} ${clause}`, parameters)
-    return { points, comparison: null }
+/** The first of `metrics` that has a trend, or else the first, with its points. */
+async function findSeries (database, filter, metrics) {
+  let firstSeries = null
+  for (const metric of metrics) {
+    const series = { metric, points: await findPoints(database, filter, metric) }
+    if (series.points.length >= MIN_SESSION_COUNT) return series
+    firstSeries ??= series
   }
-  return selectComparablePoints(await database.query(`
-    SELECT ${columns}, comparedShotCount AS shotCount, comparedDistance AS distance
-    FROM ${COMPARISON_TOTALS} ${clause}, ${createComparisonOrder(count)}`, parameters))
+  return firstSeries
+}
+
+/** `{ drillType, shotCount, distance, best, average }` of the points of a whole-drill metric, otherwise null. */
+async function getComparison (database, { metric, points }) {
+  const { sessionId, comparisonKey } = points.at(-1) ?? {}
+  if (!comparisonKey) return null
+  const [names] = await database.query(`
+    SELECT drillType, comparedShotCount AS shotCount, comparedDistance AS distance
+    FROM ${COMPARISON_TOTALS} WHERE id = ? AND ${COMPARISON_KEY_SQL} = ?`, [sessionId, comparisonKey])
+  const best = (METRICS[metric].isTime ? min : max)(points, point => point.best) ?? null
+  return { ...names, best, average: mergeSamples(points).value }
 }
 
 /** The quartiles of the runs' values rounded to two decimals, or null without a value. */
-async function getConsistency (database, { filter, metric }, comparison) {
-  const { isTime, runValue } = METRICS[metric]
+async function getConsistency (database, filter, { metric, points }) {
+  const { isTime, valueList } = METRICS[metric]
+  if (!valueList || points.length === 0) return null
   const { condition, parameters } = createStatsFilter(filter)
-  const comparisonCondition = comparison ? 'AND comparedShotCount = ? AND comparedDistance = ?' : ''
-  // One text value crosses the native bridge much faster than one row per run.
-  const [{ valueList }] = await database.query(`
-    SELECT GROUP_CONCAT(CAST(${runValue} ${isTime ? '/ 10.0' : '* 100'} + 0.5 AS INTEGER)) AS valueList
-    FROM ${COMPLETE_RUNS} WHERE ${condition} ${comparisonCondition}`,
-  comparison ? [...parameters, comparison.shotCount, comparison.distance] : parameters)
-  if (valueList === null) return null
+  const [{ comparisonKey }] = points
+  // One text value crosses the native bridge much faster than one row per session.
+  const [{ text }] = await database.query(`
+    SELECT IFNULL(GROUP_CONCAT(${valueList}), '') AS text FROM ${COMPARISON_VALUES}
+    WHERE ${condition} ${comparisonKey ? `AND ${COMPARISON_KEY_SQL} = ?` : ''}`,
+  comparisonKey ? [...parameters, comparisonKey] : parameters)
 
-  const sortedHundredths = new Int32Array(JSON.parse(`[${valueList}]`)).sort()
+  const sortedHundredths = new Int32Array(JSON.parse(`[${text}]`)).sort()
   const runCount = sortedHundredths.length
   const [lowerQuartile, median, upperQuartile] = [0.25, 0.5, 0.75]
     .map(probability => Math.round(quantileSorted(sortedHundredths, probability)))
@@ -56,9 +67,16 @@ async function getConsistency (database, { filter, metric }, comparison) {
   return { runCount, median, lowerQuartile, upperQuartile, spread: upperQuartile - lowerQuartile }
 }
 
-/** The chart's `points` and the `consistency` of `argument.metric` in the sessions that match `argument.filter`. */
-export async function getMetricStats (database, argument) {
-  const { points, comparison } = await getSessionAverages(database, argument)
-  const consistency = await getConsistency(database, argument, comparison)
-  return { metric: argument.metric, points, comparison, consistency }
+/**
+ * The chart of Stats for the sessions that match `filter`: `{ metric, points, trend, comparison, consistency }`.
+ * Without `metric`, it is the first of DEFAULT_METRICS that has a trend.
+ */
+export async function getMetricStats (database, { filter, metric }) {
+  const series = await findSeries(database, filter, metric ? [metric] : DEFAULT_METRICS)
+  return {
+    ...series,
+    trend: series.points.length > 0 ? testTrend(series.points, METRICS[series.metric]) : null,
+    comparison: await getComparison(database, series),
+    consistency: await getConsistency(database, filter, series)
+  }
 }

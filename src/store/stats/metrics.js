@@ -4,8 +4,10 @@ import { createSessionFilter } from '../sessions/index.js'
 // whose session is deleted or has not been pulled yet.
 export const SESSION_TOTALS = 'sessions CROSS JOIN sessionTotals AS totals ON totals.sessionId = sessions.id'
 export const COMPARISON_TOTALS = 'sessions CROSS JOIN comparisonTotals AS totals ON totals.sessionId = sessions.id'
-export const COMPLETE_RUNS =
-  "sessions CROSS JOIN runs ON runs.sessionId = sessions.id AND runs.deleted = 0 AND runs.status = 'complete'"
+export const COMPARISON_VALUES = 'sessions CROSS JOIN comparisonValues ON sessionId = sessions.id'
+
+/** The condition for a row of totals that has a complete or a par-only run. */
+export const IS_PRACTICE = 'totals.runCount + totals.parOnlyRunCount > 0'
 
 /** As createSessionFilter, without guest sessions. Every figure that spans sessions uses it. */
 export function createStatsFilter (filter) {
@@ -13,51 +15,32 @@ export function createStatsFilter (filter) {
   return { condition: `${condition} AND NOT sessions.isGuest`, parameters }
 }
 
-// A run has several intervals of one type; its value is their mean. SQLite's division by zero is NULL.
-function defineIntervalMetric (prefix) {
-  return {
-    isTime: true,
-    runValue: `1.0 * runs.${prefix}SumMs / runs.${prefix}Count`,
-    sum: `${prefix}SumMs`,
-    count: `${prefix}Count`
-  }
+function defineAverage (prefix, runCount = `${prefix}Count`) {
+  return { isTime: true, value: `1.0 * ${prefix}SumMs / ${prefix}Count`, runCount, valueList: `${prefix}Values` }
 }
 
 /**
- * SQL by metric. `runValue` is an expression on `runs`, NULL for a run without the value. `best` is a column of
- * comparisonTotals; `sum` and `count` are too if `isWholeDrill`, and otherwise of sessionTotals. A time is in
- * milliseconds and better when lower; a hit factor is better when higher.
+ * SQL by metric. `value` (a session's) and `runCount` (the runs that have it) are expressions on comparisonTotals, and
+ * on sessionTotals too unless `isWholeDrill`. `best` is a column of comparisonTotals and `valueList` one of
+ * comparisonValues. A time is in milliseconds and better when lower; a hit factor is better when higher.
  */
 export const METRICS = {
-  firstShot: {
-    isTime: true,
-    runValue: 'validFirstShotMs',
-    sum: 'firstShotSumMs',
-    count: 'firstShotCount',
-    best: 'bestFirstShotMs'
-  },
-  split: defineIntervalMetric('sameTarget'),
-  transition: defineIntervalMetric('transition'),
-  reload: defineIntervalMetric('reload'),
-  total: {
-    isTime: true,
-    isWholeDrill: true,
-    runValue: 'validTotalMs',
-    sum: 'totalSumMs',
-    count: 'totalCount',
-    best: 'bestTotalMs'
-  },
+  firstShot: { ...defineAverage('firstShot'), best: 'bestFirstShotMs' },
+  split: defineAverage('sameTarget', 'sameTargetRunCount'),
+  transition: defineAverage('transition', 'transitionRunCount'),
+  reload: defineAverage('reload', 'reloadRunCount'),
+  total: { ...defineAverage('total'), isWholeDrill: true, best: 'bestTotalMs' },
   hitFactor: {
     isTime: false,
     isWholeDrill: true,
-    runValue: 'hitFactor',
-    sum: 'hitFactorSum',
-    count: 'hitFactorCount',
+    value: 'hitFactorSum / hitFactorCount',
+    runCount: 'hitFactorCount',
+    valueList: 'hitFactorValues',
     best: 'bestHitFactor'
-  }
+  },
+  par: { isTime: true, isWholeDrill: true, value: 'minParOnlyMs', runCount: 'parOnlyRunCount', best: 'minParOnlyMs' }
 }
 
 export const METRIC_NAMES = Object.keys(METRICS)
 
 export const isTimeMetric = metric => METRICS[metric].isTime
-export const isWholeDrillMetric = metric => METRICS[metric].isWholeDrill

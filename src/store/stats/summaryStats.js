@@ -1,9 +1,7 @@
+import { MIN_SESSION_COUNT } from '../../domain/progress/samples.js'
 import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from '../db/index.js'
 import { getLatestSession } from '../sessions/index.js'
-import { SESSION_TOTALS, createStatsFilter } from './metrics.js'
-
-/** The number of sessions that Stats needs to show its figures and a trend. */
-export const MIN_SESSION_COUNT = 2
+import { IS_PRACTICE, SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
 const SUMMARY_COLUMNS = `
   TOTAL(runCount > 0) AS sessionCount,
@@ -17,7 +15,9 @@ const SUMMARY_COLUMNS = `
   MIN(bestTotalMs) AS bestTotalMs,
   TOTAL(totalSumMs) / SUM(totalCount) AS averageTotalMs,
   MAX(maxHitFactor) AS maxHitFactor,
+  MAX(comparedShotCount) AS comparedShotCount,
   MIN(minParMs) AS minParMs,
+  MAX(maxParMs) AS maxParMs,
   TOTAL(parRunCount) AS parRunCount,
   TOTAL(parMadeCount) AS parMadeCount,
   TOTAL(parOnlyRunCount) AS parOnlyRunCount,
@@ -38,7 +38,9 @@ const EMPTY_SUMMARY = {
   bestTotalMs: null,
   averageTotalMs: null,
   maxHitFactor: null,
+  comparedShotCount: null,
   minParMs: null,
+  maxParMs: null,
   parRunCount: 0,
   parMadeCount: 0,
   parOnlyRunCount: 0,
@@ -80,7 +82,7 @@ export async function getDefaultMode (database, nowMs) {
   if (!session) return null
   const { condition, parameters } = createStatsFilter({ mode: session.mode })
   const rows = await database.query(
-    `SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND runCount > 0 LIMIT ${MIN_SESSION_COUNT}`,
+    `SELECT 1 FROM ${SESSION_TOTALS} WHERE ${condition} AND ${IS_PRACTICE} LIMIT ${MIN_SESSION_COUNT}`,
     parameters
   )
   return rows.length === MIN_SESSION_COUNT ? session.mode : null

@@ -1,6 +1,6 @@
 import { LIMITS } from '@beepmark/protocol'
 
-import { buildFirearm, checkLayout, chooseOption, expect, getPicker, pressButton, test } from '../support/index.js'
+import { buildFirearm, checkLayout, expect, getPicker, pressButton, test } from '../support/index.js'
 import { insertSessions, openShareCard } from '../support/statsPage.js'
 
 const createText = length => '🎯 <&> WIDE WORLD CHAMPIONSHIP WARM-UP WITH MOVEMENT'.slice(0, length - 1) + 'W'
@@ -25,8 +25,10 @@ test('Stats without data, then with the longest text, and its dialogs', async ({
   await checkLayout(page, 'stats-empty')
 
   await insertLongestSessions(device)
+  await pressButton(page, /^Filters/)
   await getPicker(page, 'Firearm').selectOption({ label: createText(LIMITS.firearmNameLength) })
   await getPicker(page, 'Drill').selectOption({ label: createText(LIMITS.drillNameLength) })
+  await pressButton(page, 'Done')
   await expect(page.getByTestId('trend-chart')).toBeVisible()
   await checkLayout(page, 'stats-long')
 
@@ -35,9 +37,13 @@ test('Stats without data, then with the longest text, and its dialogs', async ({
   await checkLayout(page, 'stats-session-choice')
   await pressButton(page, 'Cancel')
 
-  await pressButton(page, /^Date range/)
-  await chooseOption(page, 'Custom')
-  await checkLayout(page, 'stats-date-range')
+  await pressButton(page, /WIDE WORLD.*30 sessions/)
+  await checkLayout(page, 'drill-progress-long')
+  await pressButton(page, 'Back')
+
+  await pressButton(page, /^Filters/)
+  await getPicker(page, 'Date range').selectOption({ label: 'Custom dates' })
+  await checkLayout(page, 'stats-filters')
 })
 
 test('the share card without times, then with the longest text', async ({ page, device }) => {

@@ -1,76 +1,82 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
+import { MIN_SESSION_COUNT } from '../../../domain/progress/samples.js'
 import { usePlatform } from '../../../platformContext.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import {
-  MIN_SESSION_COUNT,
+  saveStatsSelection,
   useDefaultStatsModeQuery,
   useMetricStatsQuery,
   usePersonalBestsQuery,
   usePracticeVolumeQuery,
-  useStatsQuery
+  usePracticedDrillsQuery,
+  useStatsQuery,
+  useStatsSelectionQuery
 } from '../../../store/stats/index.js'
 import { useIsLogIncomplete } from '../../../store/sync/index.js'
-import { useIsShortScreen } from '../../../styles/index.js'
-import { EmptyState, Screen } from '../../../ui/index.js'
+import { EmptyState, Screen, Text, showToast } from '../../../ui/index.js'
 import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
+import { PersonalBestsSection } from '../components/PersonalBestsSection.jsx'
 import { ChartCard } from './components/ChartCard.jsx'
 import { ConsistencySection } from './components/ConsistencySection.jsx'
-import { PersonalBestsSection } from './components/PersonalBestsSection.jsx'
+import { DrillsSection } from './components/DrillsSection.jsx'
 import { PracticeSection } from './components/PracticeSection.jsx'
-import { ModeFilter, SessionFilters } from './components/StatsFilters.jsx'
+import { StatsFilters } from './components/StatsFilters.jsx'
 import { SummaryTiles } from './components/SummaryTiles.jsx'
 import { createDefaultDateRange, getDateBounds } from './dateRanges.js'
 
-function FilteredStats ({ defaultMode, firearms }) {
+function FilteredStats ({ defaultMode, savedSelection, firearms }) {
   const { t } = useTranslation()
-  // On a short screen, three pinned rows of filters would leave too little height for the chart.
-  const areFiltersPinned = !useIsShortScreen()
+  const dispatch = useDispatch()
   const isLogIncomplete = useIsLogIncomplete()
   const now = usePlatform().clock.getTime()
-  const [selection, setSelection] = useState({
-    mode: defaultMode,
-    firearmId: null,
-    drillKey: null,
-    dateRange: createDefaultDateRange(now)
-  })
-  const [metric, setMetric] = useState('firstShot')
+  const [selection, setSelection] = useState(savedSelection)
+  const [metric, setMetric] = useState(null)
 
-  const { dateRange, ...selectedFields } = selection
-  const filter = { ...selectedFields, ...getDateBounds(dateRange, now) }
+  const { dateRange = createDefaultDateRange(now), mode = defaultMode, firearmId = null, drillKey = null } = selection
+  const filter = { mode, firearmId, drillKey, ...getDateBounds(dateRange, now) }
   const queries = [
     useStatsQuery(filter),
     useMetricStatsQuery({ filter, metric }),
     usePracticeVolumeQuery(filter),
-    usePersonalBestsQuery(filter)
+    usePersonalBestsQuery(filter),
+    usePracticedDrillsQuery()
   ]
-
-  const filterProps = { selection, updateSelection: changes => setSelection({ ...selection, ...changes }) }
-  const sessionFilters = <SessionFilters {...filterProps} />
   const emptyMessage = t(Object.values(filter).some(Boolean) ? 'stats.empty.filteredMessage' : 'stats.empty.message')
 
+  function updateSelection (changes) {
+    const nextSelection = { ...selection, ...changes }
+    setSelection(nextSelection)
+    dispatch(saveStatsSelection(nextSelection)).catch(() => showToast(t('common.errors.actionFailed')))
+  }
+
+  const footer = <StatsFilters filter={filter} dateRange={dateRange} onChange={updateSelection} />
   return (
-    <Screen title={t('stats.title')} footer={<><ModeFilter {...filterProps} />{areFiltersPinned && sessionFilters}</>}>
+    <Screen title={t('stats.title')} footer={footer}>
       <QueryBoundary queries={queries}>
-        {(stats, metricStats, volume, personalBests) => {
-          const hasEnoughData = stats.sessionCount >= MIN_SESSION_COUNT
+        {(stats, metricStats, volume, bests, drills) => {
+          const hasEnoughData = volume.sessionCount >= MIN_SESSION_COUNT
           return (
             <>
               <IncompleteLogNotice />
-              {hasEnoughData && <SummaryTiles stats={stats} isMixed={filter.mode === null} />}
               {!hasEnoughData && !isLogIncomplete && (
                 <EmptyState icon="chart-line" title={t('stats.empty.title')} message={emptyMessage} />
               )}
               {hasEnoughData && (
-                <ChartCard metricStats={metricStats} selectedMetric={metric} onMetricChange={setMetric} />
+                <>
+                  <SummaryTiles stats={stats} metricStats={metricStats} isMixed={mode === null} />
+                  <ChartCard metricStats={metricStats} selectedMetric={metric} onMetricChange={setMetric} />
+                  {stats.bestFirstShotMs === null && <Text color="secondary">{t('stats.noFirstShots')}</Text>}
+                </>
               )}
-              {!areFiltersPinned && sessionFilters}
+              <DrillsSection drills={drills} filter={filter} />
               {hasEnoughData && <ConsistencySection {...metricStats} />}
               <PracticeSection stats={stats} volume={volume} firearms={firearms} />
               {hasEnoughData && (
-                <PersonalBestsSection entries={personalBests} firearms={firearms} isAllTime={!filter.firstDay} />
+                <PersonalBestsSection hasDrillNames entries={bests} firearms={firearms} isAllTime={!filter.firstDay} />
               )}
             </>
           )
@@ -82,10 +88,12 @@ function FilteredStats ({ defaultMode, firearms }) {
 
 export function StatsScreen () {
   const { t } = useTranslation()
-  const queries = [useDefaultStatsModeQuery(), useFirearmsQuery()]
+  const queries = [useDefaultStatsModeQuery(), useStatsSelectionQuery(), useFirearmsQuery()]
   return (
     <QueryBoundary queries={queries} screenTitle={t('stats.title')}>
-      {(defaultMode, firearms) => <FilteredStats defaultMode={defaultMode} firearms={firearms} />}
+      {(defaultMode, savedSelection, firearms) => (
+        <FilteredStats defaultMode={defaultMode} savedSelection={savedSelection} firearms={firearms} />
+      )}
     </QueryBoundary>
   )
 }

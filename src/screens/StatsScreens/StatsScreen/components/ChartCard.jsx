@@ -1,38 +1,21 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { METRIC_NAMES, MIN_SESSION_COUNT, isTimeMetric, isWholeDrillMetric } from '../../../../store/stats/index.js'
+import { MIN_SESSION_COUNT } from '../../../../domain/progress/samples.js'
+import { METRIC_NAMES } from '../../../../store/stats/index.js'
 import { useTheme } from '../../../../styles/index.js'
-import { Card, EmptyState, IconText, Select, Text } from '../../../../ui/index.js'
-import { TrendText } from '../../../components/TrendText.jsx'
-import { getTrend } from '../chartLayout.js'
-import { formatCount, formatMetricValue } from '../statsText.js'
-import { TrendChart } from './TrendChart.jsx'
+import { Card, EmptyState, Select, Text } from '../../../../ui/index.js'
+import { ChangeText } from '../../../components/ChangeText.jsx'
+import { ModeLegend } from '../../components/ChartMarkers.jsx'
+import { ParTrendText } from '../../components/ParTexts.jsx'
+import { TrendChart } from '../../components/TrendChart.jsx'
+import { describeVariant, formatCount, joinDetails } from '../../statsText.js'
 
-function TrendSummary ({ metric, points }) {
-  const { t } = useTranslation()
-  const [startValue, endValue] = useMemo(() => getTrend(points.map(point => point.value)), [points])
-  const amount = formatMetricValue(metric, Math.abs(endValue - startValue))
-  const change = Number(amount) === 0 ? 0 : endValue - startValue
-  const directions = isTimeMetric(metric) ? ['faster', 'steady', 'slower'] : ['lower', 'steady', 'higher']
-  const direction = directions[Math.sign(change) + 1]
-
-  return (
-    <TrendText change={change} isImprovement={direction === 'faster' || direction === 'higher'}>
-      {t(`stats.trend.${direction}`, { amount, sessionCount: formatCount(points.length) })}
-    </TrendText>
-  )
-}
+const CHART_HEIGHT = 220
 
 /** `metricStats` belongs to the previous metric until the query for `selectedMetric` has returned. */
-export function ChartCard ({ metricStats: { metric, points, comparison }, selectedMetric, onMetricChange }) {
+export function ChartCard ({ metricStats: { metric, points, trend, comparison }, selectedMetric, onMetricChange }) {
   const { t } = useTranslation()
   const options = METRIC_NAMES.map(name => ({ value: name, label: t(`stats.metrics.${name}.chartTitle`) }))
-  const { shotCount, distance } = comparison ?? {}
-  const comparisonTexts = [shotCount && t('common.shotCount', { count: shotCount }), distance].filter(Boolean)
-  const summary = isWholeDrillMetric(metric) && !comparison
-    ? <IconText icon="information-outline" color="secondary">{t('stats.trend.mixedDrills')}</IconText>
-    : <TrendSummary metric={metric} points={points} />
 
   return (
     <Card style={{ paddingBottom: useTheme().unit / 2 }}>
@@ -40,7 +23,7 @@ export function ChartCard ({ metricStats: { metric, points, comparison }, select
         isLabelHidden
         label={t('stats.chart.metric')}
         options={options}
-        value={selectedMetric}
+        value={selectedMetric ?? metric}
         onChange={onMetricChange}
       />
       {points.length < MIN_SESSION_COUNT ? (
@@ -51,9 +34,12 @@ export function ChartCard ({ metricStats: { metric, points, comparison }, select
         />
       ) : (
         <>
-          {summary}
-          {comparisonTexts.length > 0 && <Text color="secondary">{comparisonTexts.join(' · ')}</Text>}
-          <TrendChart metric={metric} points={points} />
+          {comparison && <Text>{joinDetails([comparison.drillType, describeVariant(comparison, t)])}</Text>}
+          {metric === 'par'
+            ? <ParTrendText points={points} />
+            : <ChangeText change={trend} textKey="stats.trend" values={{ sessionCount: formatCount(points.length) }} />}
+          <TrendChart hasTrendLine metric={metric} points={points} height={CHART_HEIGHT} />
+          <ModeLegend points={points} />
         </>
       )}
     </Card>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { SectionTitle, Text, Tile, TileGrid } from '../../../../ui/index.js'
-import { formatMetricValue } from '../statsText.js'
+import { formatMetricValue } from '../../statsText.js'
 
 export function ConsistencySection ({ metric, consistency }) {
   const { t } = useTranslation()

@@ -3,7 +3,8 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../../../styles/index.js'
 import { Card, ProgressBar, SectionTitle, Text, Tile, TileGrid } from '../../../../ui/index.js'
-import { formatCount, formatPercentage, getFirearmName } from '../statsText.js'
+import { ParMadeText } from '../../components/ParTexts.jsx'
+import { formatCount, formatPercentage, getFirearmName } from '../../statsText.js'
 
 function LiveRoundsCard ({ liveRounds, firearms }) {
   const { t } = useTranslation()
@@ -29,8 +30,9 @@ function LiveRoundsCard ({ liveRounds, firearms }) {
   )
 }
 
-export function PracticeSection ({ stats: { parRunCount, parMadeCount }, volume: { dayCount, liveRounds }, firearms }) {
+export function PracticeSection ({ stats, volume: { dayCount, liveRounds }, firearms }) {
   const { t } = useTranslation()
+  const { parRunCount, parMadeCount } = stats
   if (dayCount === 0) return null
 
   return (
@@ -51,6 +53,7 @@ export function PracticeSection ({ stats: { parRunCount, parMadeCount }, volume:
           })}
         </Text>
       )}
+      <ParMadeText {...stats} />
       {liveRounds.length > 0 && <LiveRoundsCard liveRounds={liveRounds} firearms={firearms} />}
     </>
   )

@@ -1,37 +1,43 @@
-import { MODES } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { useTheme } from '../../../../styles/index.js'
-import { ButtonRow, SegmentedControl } from '../../../../ui/index.js'
-import { DrillFilter, FirearmFilter } from '../../../components/FilterSelects.jsx'
-import { DateRangeFilter } from './DateRangeFilter.jsx'
+import { DateField, Select } from '../../../../ui/index.js'
+import { SessionFilterButton } from '../../../components/SessionFilterButton.jsx'
+import { DATE_RANGE_PRESETS } from '../dateRanges.js'
 
-export function ModeFilter ({ selection, updateSelection }) {
+/** `filter` is the resulting session filter; `onChange` receives its changed fields or a new `dateRange`. */
+export function StatsFilters ({ filter, dateRange, onChange }) {
   const { t } = useTranslation()
-  const options = [
-    ...MODES.map(mode => ({ value: mode, label: t(`common.mode.${mode}`) })),
-    { value: null, label: t('stats.filters.allModes') }
-  ]
-  return (
-    <SegmentedControl
-      isLabelHidden
-      label={t('stats.filters.mode')}
-      options={options}
-      value={selection.mode}
-      onChange={mode => updateSelection({ mode })}
-    />
-  )
-}
+  const { preset, firstDay, lastDay } = dateRange
+  const isRelative = preset !== 'all' && preset !== 'custom'
+  const presetOptions = DATE_RANGE_PRESETS.map(value => ({ value, label: t(`stats.dateRange.presets.${value}`) }))
+  const updateRange = changes => onChange({ dateRange: { ...dateRange, ...changes } })
 
-export function SessionFilters ({ selection, updateSelection }) {
+  // Moving one end past the other moves both, so the range is never inverted.
+  const setFirstDay = day => updateRange({ firstDay: day, lastDay: day > lastDay ? day : lastDay })
+  const setLastDay = day => updateRange({ lastDay: day, firstDay: day < firstDay ? day : firstDay })
+  const handleClear = () =>
+    onChange({ mode: null, firearmId: null, drillKey: null, dateRange: { ...dateRange, preset: 'all' } })
+
   return (
-    <View style={{ gap: useTheme().unit }}>
-      <ButtonRow>
-        <FirearmFilter value={selection.firearmId} onChange={firearmId => updateSelection({ firearmId })} />
-        <DrillFilter value={selection.drillKey} onChange={drillKey => updateSelection({ drillKey })} />
-      </ButtonRow>
-      <DateRangeFilter range={selection.dateRange} onChange={dateRange => updateSelection({ dateRange })} />
-    </View>
+    <SessionFilterButton
+      filter={filter}
+      dateText={isRelative ? t(`stats.dateRange.presets.${preset}`) : null}
+      onChange={onChange}
+      onClear={handleClear}
+    >
+      <Select
+        isLabelHidden
+        label={t('stats.dateRange.label')}
+        options={presetOptions}
+        value={preset}
+        onChange={value => updateRange({ preset: value })}
+      />
+      {preset === 'custom' && (
+        <>
+          <DateField mode="date" label={t('stats.dateRange.from')} value={firstDay} onChange={setFirstDay} />
+          <DateField mode="date" label={t('stats.dateRange.to')} value={lastDay} onChange={setLastDay} />
+        </>
+      )}
+    </SessionFilterButton>
   )
 }

@@ -1,24 +1,48 @@
 import { useTranslation } from 'react-i18next'
 
-import { IconText, Tile, TileGrid } from '../../../../ui/index.js'
-import { formatCount } from '../statsText.js'
+import { IconText, Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { formatCount, formatMetricValue } from '../../statsText.js'
 
-export function SummaryTiles ({ stats, isMixed }) {
+/** Shows only figures that have a value. Without first shots, the charted drill's best and average replace them. */
+export function SummaryTiles ({ stats, metricStats: { metric, comparison }, isMixed }) {
   const { t } = useTranslation()
+  const hasFirstShots = stats.bestFirstShotMs !== null
+  const hasSplits = stats.averageSplitMs !== null
+  const drillFigureNames = hasFirstShots || !comparison ? [] : ['best', 'average']
+
   return (
     <>
       {isMixed && <IconText icon="set-all" color="secondary">{t('stats.mixed')}</IconText>}
       <TileGrid>
-        <Tile
-          label={t('stats.bestFirstShot')}
-          timeMs={stats.bestFirstShotMs}
-          color="highlight"
-          isEstimated={stats.isBestFirstShotEstimated}
-        />
-        <Tile label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />
-        <Tile label={t('stats.averageSplit')} timeMs={stats.averageSplitMs} />
-        <Tile label={t('stats.runs')} value={formatCount(stats.runCount)} />
+        {hasFirstShots && (
+          <Tile
+            label={t('stats.bestFirstShot')}
+            timeMs={stats.bestFirstShotMs}
+            color="highlight"
+            isEstimated={stats.isBestFirstShotEstimated}
+          />
+        )}
+        {hasFirstShots && <Tile label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />}
+        {drillFigureNames.filter(name => comparison[name] !== null).map(name => (
+          <Tile
+            key={name}
+            label={t(`stats.metrics.${metric}.${name}`)}
+            value={formatMetricValue(metric, comparison[name])}
+            color={name === 'best' ? 'highlight' : 'text'}
+          >
+            <Text color="secondary" numberOfLines={1} style={DRILL_NAME_STYLE}>{comparison.drillType}</Text>
+          </Tile>
+        ))}
+        {hasSplits && <Tile label={t('stats.averageSplit')} timeMs={stats.averageSplitMs} />}
+        {stats.runCount > 0 && <Tile label={t('stats.runs')} value={formatCount(stats.runCount)} />}
+        {!hasSplits && stats.parOnlyRunCount > 0 && (
+          <Tile label={t('stats.parOnlyRuns')} value={formatCount(stats.parOnlyRunCount)} />
+        )}
       </TileGrid>
+      {hasSplits && <Text color="secondary">{t('stats.splitNote')}</Text>}
     </>
   )
 }
+
+// A zero intrinsic width keeps a long name from widening its tile.
+const DRILL_NAME_STYLE = { width: 0, minWidth: '100%' }

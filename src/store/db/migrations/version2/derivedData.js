@@ -40,13 +40,25 @@ export const DERIVED_DATA_STEPS = [
     minSplitMs INTEGER, maxHitFactor REAL, splitCount INTEGER, splitSumMs INTEGER,
     sameTargetCount INTEGER, sameTargetSumMs INTEGER, transitionCount INTEGER, transitionSumMs INTEGER,
     reloadCount INTEGER, reloadSumMs INTEGER, minParMs INTEGER, parRunCount INTEGER, parMadeCount INTEGER,
-    parOnlyRunCount INTEGER, reportedRunCount INTEGER, reportedMadeCount INTEGER,
+    parOnlyRunCount INTEGER, reportedRunCount INTEGER, reportedMadeCount INTEGER, maxParMs INTEGER,
+    sameTargetRunCount INTEGER, transitionRunCount INTEGER, reloadRunCount INTEGER,
     comparedShotCount INTEGER, comparedDistance TEXT, totalCount INTEGER, totalSumMs INTEGER, bestTotalMs INTEGER
   ) WITHOUT ROWID`,
   `CREATE TABLE comparisonTotals (
     sessionId TEXT NOT NULL, comparedShotCount INTEGER NOT NULL, comparedDistance TEXT NOT NULL,
     totalCount INTEGER, totalSumMs INTEGER, hitFactorCount INTEGER, hitFactorSum REAL,
     bestFirstShotMs INTEGER, bestTotalMs INTEGER, bestHitFactor REAL,
+    runCount INTEGER, firstShotCount INTEGER, firstShotSumMs INTEGER,
+    sameTargetCount INTEGER, sameTargetSumMs INTEGER, sameTargetRunCount INTEGER,
+    transitionCount INTEGER, transitionSumMs INTEGER, transitionRunCount INTEGER,
+    reloadCount INTEGER, reloadSumMs INTEGER, reloadRunCount INTEGER,
+    minParOnlyMs INTEGER, parOnlyRunCount INTEGER, reportedRunCount INTEGER, reportedMadeCount INTEGER,
+    PRIMARY KEY (sessionId, comparedShotCount, comparedDistance)
+  )`,
+  `CREATE TABLE comparisonValues (
+    sessionId TEXT NOT NULL, comparedShotCount INTEGER NOT NULL, comparedDistance TEXT NOT NULL,
+    firstShotValues TEXT, totalValues TEXT, hitFactorValues TEXT,
+    sameTargetValues TEXT, transitionValues TEXT, reloadValues TEXT,
     PRIMARY KEY (sessionId, comparedShotCount, comparedDistance)
   )`,
   ...REBUILD_STEPS,
@@ -57,10 +69,5 @@ export const DERIVED_DATA_STEPS = [
   'CREATE INDEX sessionsByDrill ON sessions (deleted, drillKey, day, date, id, isGuest, mode, firearmId)',
   `CREATE INDEX comparableSessions ON sessions (
     deleted, drillKey, firearmId, mode, day, date, id, isGuest, drillType
-  )`,
-  // Covers the figures that need single runs, so that they never read the wide rows that hold the shots.
-  `CREATE INDEX runMetricsBySession ON runs (
-    sessionId, deleted, status, comparedShotCount, comparedDistance, validFirstShotMs, validTotalMs, hitFactor,
-    sameTargetCount, sameTargetSumMs, transitionCount, transitionSumMs, reloadCount, reloadSumMs
   )`
 ]

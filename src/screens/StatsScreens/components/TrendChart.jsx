@@ -4,25 +4,24 @@ import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { isTimeMetric } from '../../../../store/stats/index.js'
-import { formatDate } from '../../../../tools/dates.js'
-import { Touchable } from '../../../../ui/index.js'
-import { CHART_HEIGHT, createChartLayout, findTappedPoints } from '../chartLayout.js'
+import { isTimeMetric } from '../../../store/stats/index.js'
+import { formatDate } from '../../../tools/dates.js'
+import { IconText, Touchable } from '../../../ui/index.js'
+import { createChartLayout, findTappedPoints } from '../chartLayout.js'
 import { formatMetricValue } from '../statsText.js'
 import { ChartDrawing } from './ChartDrawing.jsx'
-import { ChartLegend } from './ChartMarkers.jsx'
 import { SessionChoiceDialog } from './SessionChoiceDialog.jsx'
 
 /** The whole chart is one tap target. A tap opens the session of findTappedPoints, or a dialog if it finds several. */
-export function TrendChart ({ metric, points }) {
+export function TrendChart ({ metric, points, height, hasTrendLine }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const viewRef = useRef(null)
   const [width, setWidth] = useState(0)
   const [tappedPoints, setTappedPoints] = useState(null)
   const layout = useMemo(
-    () => createChartLayout({ points, unitSize: isTimeMetric(metric) ? 1000 : 1, width }),
-    [metric, points, width]
+    () => createChartLayout({ points, isTime: isTimeMetric(metric), hasTrendLine, width, height }),
+    [metric, points, hasTrendLine, width, height]
   )
   const [first, last] = [points[0], points.at(-1)].map(point =>
     t('stats.chart.point', { value: formatMetricValue(metric, point.value), date: formatDate(parseISO(point.day)) })
@@ -50,11 +49,13 @@ export function TrendChart ({ metric, points }) {
       <Touchable
         aria-label={t('stats.chart.label', { sessionCount: points.length, first, last })}
         onPress={handlePress}
-        style={CHART_STYLE}
+        style={{ height }}
       >
         {width > 0 && <ChartDrawing layout={layout} />}
       </Touchable>
-      <ChartLegend points={layout.points} />
+      {layout.points.some(point => point.isOffScale) && (
+        <IconText icon="triangle-small-up" color="danger">{t('stats.chart.offScale')}</IconText>
+      )}
       {tappedPoints && (
         <SessionChoiceDialog
           metric={metric}
@@ -66,5 +67,3 @@ export function TrendChart ({ metric, points }) {
     </View>
   )
 }
-
-const CHART_STYLE = { height: CHART_HEIGHT }

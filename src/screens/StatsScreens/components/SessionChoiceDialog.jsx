@@ -2,9 +2,9 @@ import { parseISO } from 'date-fns/parseISO'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useSessionQuery } from '../../../../store/sessions/index.js'
-import { formatDate } from '../../../../tools/dates.js'
-import { Button, Dialog, ListRow } from '../../../../ui/index.js'
+import { useSessionQuery } from '../../../store/sessions/index.js'
+import { formatDate } from '../../../tools/dates.js'
+import { Button, Dialog, ListRow } from '../../../ui/index.js'
 import { MetricValue } from './MetricValue.jsx'
 
 function PointRow ({ metric, point, onSelect }) {

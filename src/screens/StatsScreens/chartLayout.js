@@ -1,12 +1,10 @@
-import { extent, least, max, mean, sort } from 'd3-array'
+import { extent, groups, least, max, mean, sort } from 'd3-array'
 
-import { createAxis, createLinearScale, fitTrendLine, getInlierExtent } from '../../../tools/chartScales.js'
-import { clampNumber } from '../../../tools/numbers.js'
-
-export const CHART_HEIGHT = 180
+import { clampOutliers, createAxis, createLinearScale, fitTrendLine } from '../../tools/chartScales.js'
+import { clampNumber } from '../../tools/numbers.js'
 
 const PLOT_TOP = 14
-const PLOT_BOTTOM = CHART_HEIGHT - 42
+const DATE_AXIS_HEIGHT = 42
 const POINT_INSET = 10
 // The advance of a Roboto digit at 20 pt.
 const AXIS_CHARACTER_WIDTH = 11.3
@@ -16,15 +14,6 @@ const MIN_POINTS_PER_AVERAGE = 5
 const HIT_RADIUS = 24
 const MAX_CANDIDATE_COUNT = 5
 
-/**
- * The trend line's `[start, end]` values. An outlier counts as the nearest ordinary value, so that it
- * cannot reverse the trend.
- */
-export function getTrend (values) {
-  const [minValue, maxValue] = getInlierExtent(values)
-  return fitTrendLine(values.map(value => clampNumber(value, minValue, maxValue)))
-}
-
 function averageAdjacentPoints (points) {
   const groupCount = Math.min(MAX_AVERAGE_POINT_COUNT, Math.floor(points.length / MIN_POINTS_PER_AVERAGE))
   const getBoundary = index => Math.round(index * points.length / groupCount)
@@ -33,35 +22,37 @@ function averageAdjacentPoints (points) {
 }
 
 /**
- * Positions at least two `points` (`[{ value }]`) evenly across `width`. The axis shows `value / unitSize`.
- * A dense chart's line follows the averages of adjacent points instead of every point.
+ * Positions at least two `points` (`[{ value, mode }]`) evenly across `width`, with one line per mode. A line of more
+ * than MAX_CONNECTED_POINT_COUNT points follows the averages of adjacent points. `trendPoints` needs `hasTrendLine`.
  */
-export function createChartLayout ({ points, unitSize, width }) {
-  const values = points.map(point => point.value / unitSize)
-  const trendValues = getTrend(values).map(value => Math.max(0, value))
-  const { domain, ticks } = createAxis(extent([...getInlierExtent(values), ...trendValues]))
+export function createChartLayout ({ points, isTime, hasTrendLine, width, height }) {
+  const values = points.map(point => isTime ? point.value / 1000 : point.value)
+  const clampedValues = clampOutliers(values, isTime)
+  const trendValues = hasTrendLine ? fitTrendLine(clampedValues).map(value => Math.max(0, value)) : []
+  const { domain, ticks } = createAxis(extent([...clampedValues, ...trendValues]))
 
   const plotLeft = max(ticks, tick => tick.label.length) * AXIS_CHARACTER_WIDTH + 6
+  const plotBottom = height - DATE_AXIS_HEIGHT
   const getX = createLinearScale([0, points.length - 1], [plotLeft + POINT_INSET, width - POINT_INSET])
-  const getY = createLinearScale(domain, [PLOT_BOTTOM, PLOT_TOP])
+  const getY = createLinearScale(domain, [plotBottom, PLOT_TOP])
   const plottedPoints = points.map((point, index) => {
     const unclampedY = getY(values[index])
-    const y = clampNumber(unclampedY, PLOT_TOP, PLOT_BOTTOM)
+    const y = clampNumber(unclampedY, PLOT_TOP, plotBottom)
     return { ...point, x: getX(index), y, isOffScale: Math.abs(y - unclampedY) > 1 }
   })
-  const isDense = points.length > MAX_CONNECTED_POINT_COUNT
 
   return {
     width,
+    height,
     plotLeft,
-    isDense,
+    isDense: points.length > MAX_CONNECTED_POINT_COUNT,
     ticks: ticks.map(({ value, label }) => ({ y: getY(value), label })),
     points: plottedPoints,
-    linePoints: isDense ? averageAdjacentPoints(plottedPoints) : plottedPoints,
-    trendPoints: [0, points.length - 1].map((pointIndex, index) => ({
-      x: getX(pointIndex),
-      y: getY(trendValues[index])
-    }))
+    lines: groups(plottedPoints, point => point.mode).map(([mode, linePoints]) => ({
+      mode,
+      points: linePoints.length > MAX_CONNECTED_POINT_COUNT ? averageAdjacentPoints(linePoints) : linePoints
+    })),
+    trendPoints: trendValues.map((value, index) => ({ x: getX(index * (points.length - 1)), y: getY(value) }))
   }
 }
 

@@ -1,9 +1,10 @@
+import { MODES } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Path } from 'react-native-svg'
 
-import { useStyles, useTheme } from '../../../../styles/index.js'
-import { IconText } from '../../../../ui/index.js'
+import { useStyles, useTheme } from '../../../styles/index.js'
+import { Icon, Text } from '../../../ui/index.js'
 
 // Each outline is relative to the marker's center.
 const MARKERS = {
@@ -19,16 +20,17 @@ const MARKERS = {
     getOutline: r => `m0 ${-r}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`
   },
   offScale: {
-    icon: 'triangle-small-up',
     color: 'danger',
     scale: 1.5,
     getOutline: r => `m0 ${-r}l${r} ${1.5 * r}h${-2 * r}z`
   }
 }
 
+const hasBothModes = points => points.some(point => point.mode !== points[0].mode)
+
 /** Returns `[[markerName, points]]` for the markers in use. Dry fire has its own marker only beside live fire. */
 function groupByMarker (points) {
-  const isMixed = points.some(point => point.mode !== points[0].mode)
+  const isMixed = hasBothModes(points)
   const getModeMarker = point => isMixed ? point.mode : 'live'
   return Object.keys(MARKERS)
     .map(name => [name, points.filter(point => name === (point.isOffScale ? 'offScale' : getModeMarker(point)))])
@@ -37,6 +39,7 @@ function groupByMarker (points) {
 
 export function ChartMarkers ({ points, isDense }) {
   const { colors } = useTheme()
+  const sparseRadius = points.length > 12 ? 4 : 6
   const denseRadius = points.length > 200 ? 1.5 : 3
 
   return groupByMarker(points).map(([name, group]) => {
@@ -44,7 +47,7 @@ export function ChartMarkers ({ points, isDense }) {
     const createPath = ({ x, y }, radius) => `M${x.toFixed(1)} ${y.toFixed(1)}${getOutline(radius * scale)}`
     if (!isDense) {
       return group.map(point => (
-        <Path key={point.sessionId} testID="chart-point" d={createPath(point, 6)} fill={colors[color]} />
+        <Path key={point.sessionId} testID="chart-point" d={createPath(point, sparseRadius)} fill={colors[color]} />
       ))
     }
     // Each SVG element is a native view, so a dense chart draws all its markers of a kind as one path.
@@ -60,19 +63,19 @@ export function ChartMarkers ({ points, isDense }) {
   })
 }
 
-export function ChartLegend ({ points }) {
+/** Names the markers of `points` if they have both modes. */
+export function ModeLegend ({ points }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const names = groupByMarker(points).map(([name]) => name)
-  const explainedNames = names.filter(name => name !== 'live' || names.includes('dry'))
-  if (explainedNames.length === 0) return null
+  if (!hasBothModes(points)) return null
 
   return (
     <View style={styles.legend}>
-      {explainedNames.map(name => (
-        <IconText key={name} icon={MARKERS[name].icon} color={MARKERS[name].color}>
-          {t(`stats.chart.${name}`)}
-        </IconText>
+      {MODES.map(mode => (
+        <View key={mode} style={styles.entry}>
+          <Icon name={MARKERS[mode].icon} color={MARKERS[mode].color} />
+          <Text color={MARKERS[mode].color}>{t(`common.mode.${mode}`)}</Text>
+        </View>
       ))}
     </View>
   )
@@ -80,12 +83,7 @@ export function ChartLegend ({ points }) {
 
 function createStyles ({ unit }) {
   return {
-    legend: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'center',
-      columnGap: unit * 2,
-      paddingVertical: unit / 2
-    }
+    legend: { flexDirection: 'row', justifyContent: 'center', gap: unit / 2 },
+    entry: { flexDirection: 'row', alignItems: 'center' }
   }
 }

@@ -4,14 +4,14 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { formatDate } from '../../../../tools/dates.js'
-import { Button, Card, ListRow, SectionTitle, Text } from '../../../../ui/index.js'
+import { formatDate } from '../../../tools/dates.js'
+import { Button, Card, ListRow, SectionTitle, Text } from '../../../ui/index.js'
 import { getFirearmName } from '../statsText.js'
 import { MetricValue } from './MetricValue.jsx'
 
 const INITIAL_CARD_COUNT = 3
 
-function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, bests }, firearms }) {
+function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, bests }, firearms, hasDrillName }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const details = [getFirearmName(firearms, firearmId, t), t(`common.modeLong.${mode}`), distance]
@@ -24,7 +24,7 @@ function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, best
 
   return (
     <Card>
-      <Text variant="title" color="highlight">{drillType}</Text>
+      {hasDrillName && <Text variant="title" color="highlight">{drillType}</Text>}
       <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
       <View>
         {bests.map(({ metric, shotCount, value, sessionId, day }) => (
@@ -41,7 +41,7 @@ function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, best
   )
 }
 
-export function PersonalBestsSection ({ entries, firearms, isAllTime }) {
+export function PersonalBestsSection ({ entries, firearms, isAllTime, hasDrillNames }) {
   const { t } = useTranslation()
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT)
   if (entries.length === 0) return null
@@ -54,6 +54,7 @@ export function PersonalBestsSection ({ entries, firearms, isAllTime }) {
           key={`${entry.mode} ${entry.firearmId} ${entry.distance}/${entry.drillKey}`}
           entry={entry}
           firearms={firearms}
+          hasDrillName={hasDrillNames}
         />
       ))}
       {entries.length > visibleCount && (

@@ -1,5 +1,5 @@
-import { isTimeMetric } from '../../../store/stats/index.js'
-import { formatSeconds } from '../../../tools/time.js'
+import { isTimeMetric } from '../../store/stats/index.js'
+import { formatSeconds } from '../../tools/time.js'
 
 /** Formats a time in seconds, or a hit factor, to two decimals. */
 export function formatMetricValue (metric, value) {
@@ -12,10 +12,19 @@ export function formatCount (count) {
 }
 
 export function getFirearmName (firearms, firearmId, t) {
-  return firearms.find(firearm => firearm.id === firearmId)?.name ?? t('common.noFirearm')
+  return firearms.find(firearm => firearm.id === firearmId)?.label ?? t('common.noFirearm')
 }
 
 /** Rounds down, so that 100% means every one. */
 export function formatPercentage (count, totalCount) {
   return `${Math.floor(100 * count / totalCount)}%`
+}
+
+/** A shot count and distance: '6 shots · 7 yd'. It is empty if both are unknown. */
+export function describeVariant ({ shotCount, distance }, t) {
+  return joinDetails([shotCount && t('common.shotCount', { count: shotCount }), distance])
+}
+
+export function joinDetails (texts) {
+  return texts.filter(Boolean).join(' · ')
 }

@@ -1,0 +1,20 @@
+import { SCHEDULES, hasClaim, measureRate } from '../../../test/stats/simulatedShooter.js'
+import { PART_NAMES } from './findWeakness.js'
+
+test.each([
+  ['twice a month', false],
+  ['weekly', false],
+  ['weekly', true]
+])('an unchanged shooter (%s, isMixed %s) gets any claim in at most 1 log of 20', (schedule, isMixed) => {
+  expect(measureRate(200, { ...SCHEDULES[schedule], isMixed }, hasClaim)).toBeLessThanOrEqual(0.05)
+})
+
+test.each(PART_NAMES)('a planted weakness of 300 ms in %s is named in at least 8 logs of 10', weakPart => {
+  const options = { ...SCHEDULES.weekly, weakPart, weaknessMs: 300 }
+  expect(measureRate(30, options, page => page.weakness.part === weakPart)).toBeGreaterThanOrEqual(0.8)
+})
+
+test('a gain of 15% is reported as a faster total in at least 8 logs of 10', () => {
+  const isTotalFaster = page => page.changes.at(-1).status === 'faster'
+  expect(measureRate(30, { ...SCHEDULES.weekly, gain: 0.15 }, isTotalFaster)).toBeGreaterThanOrEqual(0.8)
+})
