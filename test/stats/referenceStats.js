@@ -39,11 +39,13 @@ export function getSamples (session, metric) {
   }).filter(sample => sample.values.length > 0)
 }
 
-/** The samples of the session's most frequent shot count and distance. */
-function getUsualSamples (session, metric) {
+/** The samples by shot count and distance, the most frequent last. */
+function groupSamples (session, metric) {
   const sampleGroups = groups(getSamples(session, metric), sample => sample.key).map(([, samples]) => samples)
-  return sort(sampleGroups, group => group.length, group => group[0].shotCount, group => group[0].distance).at(-1) ?? []
+  return sort(sampleGroups, group => group.length, group => group[0].shotCount, group => group[0].distance)
 }
+
+const getUsualSamples = (session, metric) => groupSamples(session, metric).at(-1) ?? []
 
 function getUsualComparison (session) {
   const comparisons = session.savedRuns.map(run => getComparison(run, session.savedRuns))
@@ -99,8 +101,7 @@ export const computeSessionStats = (log, session) => summarizeSessions([attachRu
 function selectChartSamples (allSessions, metric) {
   const sessions = allSessions.filter(session => getSamples(session, metric).length > 0)
   if (!isWholeDrill(metric)) return sessions.map(session => getSamples(session, metric))
-  const usualSamples = sessions.map(session => getUsualSamples(session, metric))
-  const charts = usualSamples.map(([{ key }]) => sessions
+  const charts = sessions.flatMap(session => groupSamples(session, metric)).map(([{ key }]) => sessions
     .map(session => getSamples(session, metric).filter(sample => sample.key === key))
     .filter(samples => samples.length > 0))
   return charts.findLast(chart => chart.length > 1) ?? charts.at(-1) ?? []

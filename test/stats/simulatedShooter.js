@@ -70,7 +70,7 @@ export function generateSessions (seed, options) {
 function createRow ({ runs, ...session }) {
   const attempts = runs.map(intervalsMs => {
     const attempt = { day: session.day, firstShot: 0, split: 0, transition: 0, reload: 0, total: sum(intervalsMs) }
-    SHOT_PARTS.forEach((part, index) => { attempt[part] += intervalsMs[index] })
+    for (const [index, part] of SHOT_PARTS.entries()) attempt[part] += intervalsMs[index]
     return attempt
   })
   const metricEntries = Object.entries(INTERVAL_COUNTS).flatMap(([metric, count]) =>

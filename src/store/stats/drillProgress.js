@@ -5,11 +5,12 @@ import {
   compareFirearms, compareModes, comparePeriods, getSamples, selectChartRows, selectMode
 } from '../../domain/progress/drillComparisons.js'
 import { MAX_WEAKNESS_RUN_COUNT, findWeakness } from '../../domain/progress/findWeakness.js'
-import { MIN_SESSION_COUNT, selectLatestSeries } from '../../domain/progress/samples.js'
+import { MIN_SESSION_COUNT } from '../../domain/progress/samples.js'
 import { testTrend } from '../../domain/progress/testTrend.js'
 import { createComparisonOrder } from '../db/derivedDataSql.js'
 import { createPlaceholders } from '../db/index.js'
-import { COMPARISON_TOTALS, IS_PRACTICE, METRICS, createStatsFilter } from './metrics.js'
+import { COMPARISON_TOTALS, IS_PRACTICE, METRICS, PRACTICE_RUN_COUNT, createStatsFilter } from './metrics.js'
+import { findLatestComparison } from './metricStats.js'
 
 const CHART_METRICS = ['total', 'firstShot', 'split', 'transition', 'reload', 'hitFactor']
 
@@ -26,7 +27,7 @@ async function findDrillRows (database, drillKey) {
     SELECT sessionId, day, mode, firearmId, comparedShotCount AS shotCount, comparedDistance AS distance,
       runCount, reportedRunCount, reportedMadeCount, ${METRIC_COLUMNS}
     FROM ${COMPARISON_TOTALS} WHERE ${condition} AND ${IS_PRACTICE}
-    ORDER BY day, date, id, ${createComparisonOrder('runCount + parOnlyRunCount')}`, parameters)
+    ORDER BY day, date, id, ${createComparisonOrder(PRACTICE_RUN_COUNT)}`, parameters)
   // The total of one shot is its first shot.
   return rows.map(row => row.shotCount === 1 ? { ...row, total: null, totalRunCount: 0 } : row)
 }
@@ -101,7 +102,7 @@ export async function getDrillProgress (database, { drillKey, today, sessionId, 
   if (drillRows.length === 0) return null
   const sessionRow = drillRows.find(row => row.sessionId === sessionId)
   const variant = getVariant(drillRows.find(row => getVariantKey(row) === variantKey) ?? sessionRow ??
-    selectLatestSeries(drillRows, getVariantKey)[0])
+    await findLatestComparison(database, { drillKey }, PRACTICE_RUN_COUNT))
   const rows = drillRows.filter(row => getVariantKey(row) === variant.key)
   const timedRows = rows.filter(row => row.runCount > 0)
   const leadRow = (mode ? selectMode(rows, mode) : rows.filter(row => row === sessionRow)).at(-1) ?? rows.at(-1)

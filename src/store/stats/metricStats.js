@@ -1,63 +1,76 @@
 import { max, min, quantileSorted } from 'd3-array'
 
-import { MIN_SESSION_COUNT, mergeSamples, selectLatestSeries } from '../../domain/progress/samples.js'
+import { MIN_SESSION_COUNT, mergeSamples } from '../../domain/progress/samples.js'
 import { testTrend } from '../../domain/progress/testTrend.js'
 import { createComparisonOrder } from '../db/derivedDataSql.js'
 import { COMPARISON_TOTALS, COMPARISON_VALUES, METRICS, SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
 const DEFAULT_METRICS = ['firstShot', 'total', 'par']
-const COMPARISON_KEY_SQL = "comparedShotCount || ' ' || comparedDistance || '/' || drillKey"
 
 /**
- * Each session's value of `metric` as `[{ sessionId, day, mode, stratum, runCount, value }]`, oldest first. A metric of
- * the whole drill is limited to one drill, shot count and distance; its points also have `comparisonKey` and `best`.
+ * The latest `{ drillKey, drillType, shotCount, distance }` within `filter` that has runs (`runCountSql` on
+ * comparisonTotals) in MIN_SESSION_COUNT sessions, or else in one, or null.
  */
-async function findPoints (database, filter, metric) {
-  const { value, runCount, best, isWholeDrill } = METRICS[metric]
+export async function findLatestComparison (database, filter, runCountSql) {
   const { condition, parameters } = createStatsFilter(filter)
-  const columns = `sessionId, day, mode, ${runCount} AS runCount, ${value} AS value,
-    mode || IFNULL(firearmId, '') || ${COMPARISON_KEY_SQL} AS stratum`
-  const clause = `WHERE ${condition} AND ${runCount} > 0 ORDER BY day, date, id`
-  if (!isWholeDrill) return database.query(`SELECT ${columns} FROM ${SESSION_TOTALS} ${clause}`, parameters)
-  const rows = await database.query(`
-    SELECT ${columns}, ${COMPARISON_KEY_SQL} AS comparisonKey, ${best} AS best
-    FROM ${COMPARISON_TOTALS} ${clause}, ${createComparisonOrder(runCount)}`, parameters)
-  return selectLatestSeries(rows, row => row.comparisonKey)
+  // Beside a single MAX(), SQLite takes the other columns from the row that holds the maximum.
+  const [comparison = null] = await database.query(`
+    SELECT drillKey, drillType, comparedShotCount AS shotCount, comparedDistance AS distance FROM (
+      SELECT drillKey, drillType, comparedShotCount, comparedDistance, ${runCountSql} AS lastRunCount,
+        COUNT(*) AS sessionCount, MAX(day || date || id) AS lastSessionKey
+      FROM ${COMPARISON_TOTALS} WHERE ${condition} AND ${runCountSql} > 0
+      GROUP BY drillKey, comparedShotCount, comparedDistance
+    ) ORDER BY sessionCount < ${MIN_SESSION_COUNT}, lastSessionKey DESC, ${createComparisonOrder('lastRunCount')}
+    LIMIT 1`, parameters)
+  return comparison
 }
 
-/** The first of `metrics` that has a trend, or else the first, with its points. */
-async function findSeries (database, filter, metrics) {
+function createSeriesFilter (filter, comparison) {
+  if (!comparison) return createStatsFilter(filter)
+  const { condition, parameters } = createStatsFilter({ ...filter, drillKey: comparison.drillKey })
+  return {
+    condition: `${condition} AND comparedShotCount = ? AND comparedDistance = ?`,
+    parameters: [...parameters, comparison.shotCount, comparison.distance]
+  }
+}
+
+/**
+ * Each session's value of `metric` as `points` (`[{ sessionId, day, mode, stratum, runCount, value }]`), oldest first.
+ * A metric of the whole drill is limited to one `comparison`, which also holds its `best` and `average`.
+ */
+async function findSeries (database, filter, metric) {
+  const { value, runCount, best, isTime, isWholeDrill } = METRICS[metric]
+  const comparison = isWholeDrill ? await findLatestComparison(database, filter, runCount) : null
+  const { condition, parameters } = createSeriesFilter(filter, comparison)
+  const points = await database.query(`
+    SELECT sessionId, day, mode, ${runCount} AS runCount, ${value} AS value, ${isWholeDrill ? `${best} AS best,` : ''}
+      mode || IFNULL(firearmId, '') || comparedShotCount || ' ' || comparedDistance || '/' || drillKey AS stratum
+    FROM ${isWholeDrill ? COMPARISON_TOTALS : SESSION_TOTALS}
+    WHERE ${condition} AND ${runCount} > 0 ORDER BY day, date, id`, parameters)
+  if (!comparison) return { metric, points, comparison }
+  const bestValue = (isTime ? min : max)(points, point => point.best) ?? null
+  return { metric, points, comparison: { ...comparison, best: bestValue, average: mergeSamples(points).value } }
+}
+
+/** The series of the first of `metrics` that has a trend, or else of the first. */
+async function findFirstTrend (database, filter, metrics) {
   let firstSeries = null
   for (const metric of metrics) {
-    const series = { metric, points: await findPoints(database, filter, metric) }
+    const series = await findSeries(database, filter, metric)
     if (series.points.length >= MIN_SESSION_COUNT) return series
     firstSeries ??= series
   }
   return firstSeries
 }
 
-/** `{ drillType, shotCount, distance, best, average }` of the points of a whole-drill metric, otherwise null. */
-async function getComparison (database, { metric, points }) {
-  const { sessionId, comparisonKey } = points.at(-1) ?? {}
-  if (!comparisonKey) return null
-  const [names] = await database.query(`
-    SELECT drillType, comparedShotCount AS shotCount, comparedDistance AS distance
-    FROM ${COMPARISON_TOTALS} WHERE id = ? AND ${COMPARISON_KEY_SQL} = ?`, [sessionId, comparisonKey])
-  const best = (METRICS[metric].isTime ? min : max)(points, point => point.best) ?? null
-  return { ...names, best, average: mergeSamples(points).value }
-}
-
 /** The quartiles of the runs' values rounded to two decimals, or null without a value. */
-async function getConsistency (database, filter, { metric, points }) {
+async function getConsistency (database, filter, { metric, points, comparison }) {
   const { isTime, valueList } = METRICS[metric]
   if (!valueList || points.length === 0) return null
-  const { condition, parameters } = createStatsFilter(filter)
-  const [{ comparisonKey }] = points
+  const { condition, parameters } = createSeriesFilter(filter, comparison)
   // One text value crosses the native bridge much faster than one row per session.
   const [{ text }] = await database.query(`
-    SELECT IFNULL(GROUP_CONCAT(${valueList}), '') AS text FROM ${COMPARISON_VALUES}
-    WHERE ${condition} ${comparisonKey ? `AND ${COMPARISON_KEY_SQL} = ?` : ''}`,
-  comparisonKey ? [...parameters, comparisonKey] : parameters)
+    SELECT IFNULL(GROUP_CONCAT(${valueList}), '') AS text FROM ${COMPARISON_VALUES} WHERE ${condition}`, parameters)
 
   const sortedHundredths = new Int32Array(JSON.parse(`[${text}]`)).sort()
   const runCount = sortedHundredths.length
@@ -72,11 +85,10 @@ async function getConsistency (database, filter, { metric, points }) {
  * Without `metric`, it is the first of DEFAULT_METRICS that has a trend.
  */
 export async function getMetricStats (database, { filter, metric }) {
-  const series = await findSeries(database, filter, metric ? [metric] : DEFAULT_METRICS)
+  const series = await findFirstTrend(database, filter, metric ? [metric] : DEFAULT_METRICS)
   return {
     ...series,
     trend: series.points.length > 0 ? testTrend(series.points, METRICS[series.metric]) : null,
-    comparison: await getComparison(database, series),
     consistency: await getConsistency(database, filter, series)
   }
 }

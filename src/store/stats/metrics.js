@@ -6,8 +6,9 @@ export const SESSION_TOTALS = 'sessions CROSS JOIN sessionTotals AS totals ON to
 export const COMPARISON_TOTALS = 'sessions CROSS JOIN comparisonTotals AS totals ON totals.sessionId = sessions.id'
 export const COMPARISON_VALUES = 'sessions CROSS JOIN comparisonValues ON sessionId = sessions.id'
 
-/** The condition for a row of totals that has a complete or a par-only run. */
-export const IS_PRACTICE = 'totals.runCount + totals.parOnlyRunCount > 0'
+/** The complete and par-only runs in a row of totals. */
+export const PRACTICE_RUN_COUNT = 'totals.runCount + totals.parOnlyRunCount'
+export const IS_PRACTICE = `${PRACTICE_RUN_COUNT} > 0`
 
 /** As createSessionFilter, without guest sessions. Every figure that spans sessions uses it. */
 export function createStatsFilter (filter) {

@@ -1,6 +1,6 @@
 import { IS_PRACTICE, SESSION_TOTALS, createStatsFilter } from './metrics.js'
 
-/** `{ sessionCount, dayCount, liveRounds }` in `filter`. `liveRounds` is `[{ firearmId, roundCount }]`, highest first. */
+/** `sessionCount`, `dayCount` and `liveRounds` (`[{ firearmId, roundCount }]`, highest first) within `filter`. */
 export async function getPracticeVolume (database, filter) {
   const { condition, parameters } = createStatsFilter(filter)
   const [[counts], liveRounds] = await Promise.all([

@@ -59,6 +59,7 @@ test('acceptance 12: a firearm in use can only be archived, out of the picker', 
   await expect(getFirearmOptions(page)).toHaveText(['No firearm'])
   await pressButton(page, 'Back')
   await pressButton(page, 'Stats')
+  await pressButton(page, /^Filters/)
   await expect(getFirearmOptions(page)).toContainText(['Test Pistol (archived)'])
 })
 

@@ -88,7 +88,7 @@ test('a log of totals gives Stats their tiles and trend, and no tile without a v
 
 test('the drill list opens the page of a drill without runs', async ({ page }) => {
   await pressButton(page, 'New Session')
-  await pressButton(page, 'DRILLBUTTON')
+  await pressButton(page, 'Browse drills')
   await pressButton(page, 'Progress in Bill Drill')
   await expect(getVisibleText(page, 'No runs yet')).toBeVisible()
   await checkLayout(page, 'drill-progress-empty')

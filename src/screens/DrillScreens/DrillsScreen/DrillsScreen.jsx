@@ -24,12 +24,22 @@ export function DrillsScreen ({ navigation, route }) {
         color="highlight"
         subtitle={describeDrill({ setup: drill, course: drill.course }, t)}
         action={(
-          <IconButton
-            icon="pencil-outline"
-            color="secondary"
-            label={t('drills.editNamed', { name: drill.name })}
-            onPress={handleEdit}
-          />
+          <View>
+            {returnRouteName === 'NewSession' && (
+              <IconButton
+                icon="chart-line"
+                color="secondary"
+                label={t('stats.drills.open', { name: drill.name })}
+                onPress={() => navigation.navigate('DrillProgress', { drillType: drill.name })}
+              />
+            )}
+            <IconButton
+              icon="pencil-outline"
+              color="secondary"
+              label={t('drills.editNamed', { name: drill.name })}
+              onPress={handleEdit}
+            />
+          </View>
         )}
         onPress={() => navigation.popTo(returnRouteName, { pickedDrill: { name: drill.name } }, { merge: true })}
       >
