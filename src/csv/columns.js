@@ -11,6 +11,8 @@ import {
 
 const runTimeType = createDurationType(0, LIMITS.maxRunMs)
 const countType = createIntegerType(0, LIMITS.shotsPerRun)
+// Accepts `#2`, `Shot 2`, `2.` and `2nd`.
+const shotOrdinalType = { parse: text => countType.parse(text.replace(/^(?:shot)? ?#?|(?:\.|st|nd|rd|th)$/gi, '')) }
 const sensitivityType = createIntegerType(LIMITS.minSensitivity, LIMITS.maxSensitivity)
 const utcOffsetType = createIntegerType(-LIMITS.maxUtcOffsetMinutes, LIMITS.maxUtcOffsetMinutes)
 const modeType = createKeywordType('invalidMode', {
@@ -60,14 +62,14 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('drillType', 'Drill', createTextType(LIMITS.drillNameLength),
     'drillname drilltype drills exercise stagename stage classifier courseoffire course scenario ubung'),
   defineUserColumn('firstShotMs', 'First shot', runTimeType, `1stshottime timeto1stshot timeto1st drawto1stshot
-    drawto1st drawtime draw 1st shot1 shot1time`),
+    drawto1st drawtime draw 1st shot1 shot1time reactiontime`),
   defineUserColumn('totalMs', 'Total', runTimeType, `totaltime finaltime runtime stringtime stagetime drilltime rawtime
     overalltime elapsedtime time overall elapsed lastshot lastshottime totalduration duration seconds secs sec
     gesamtzeit zeit tiempo tempo temps`),
   defineUserColumn('shotTimesMs', 'Shot times', shotTimesType, `shottime times shots shottimestamps cumulative
     cumulativetime timefromstart timefrombeep timesincestart timesincebeep fromstart frombeep offset timestamps
     timestamp`),
-  defineUserColumn('location', 'Location', createTextType(LIMITS.locationLength), 'venue place where club range'),
+  defineUserColumn('location', 'Location', createTextType(LIMITS.locationLength), 'venue where club range place'),
   defineUserColumn('notes', 'Notes', createTextType(LIMITS.notesLength, { isMultiline: true }),
     'note sessionnotes comments comment remarks'),
   defineUserColumn('caliber', 'Caliber', createTextType(LIMITS.caliberLength), 'calibre cal cartridge kaliber'),
@@ -77,7 +79,7 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('alpha', 'A hits', countType, 'alpha alphas a'),
   defineUserColumn('charlie', 'C hits', countType, 'charlie charlies c'),
   defineUserColumn('delta', 'D hits', countType, 'delta deltas d'),
-  defineUserColumn('steel', 'Steel hits', countType, 'steel'),
+  defineUserColumn('steel', 'Steel hits', countType, 'steel poppers plates'),
   defineUserColumn('miss', 'Misses', countType, 'miss mikes mike m'),
   defineUserColumn('noShoot', 'No-shoots', countType, 'noshoot ns'),
   defineUserColumn('procedural', 'Procedurals', countType, 'procedural procs proc pe'),
@@ -124,7 +126,7 @@ export const COLUMNS = [
   defineUserColumn('timeOfDay', 'Time of day', timeOfDayType, 'starttime clock time timestamp uhrzeit'),
   defineUserColumn('isDry', 'Dry fire', booleanType, 'dry drypractice'),
   defineUserColumn('isLive', 'Live fire', booleanType, 'live liveammo'),
-  defineUserColumn('shotNumber', 'Shot number', countType, 'shot shotindex shotidx schuss'),
+  defineUserColumn('shotNumber', 'Shot number', shotOrdinalType, 'shot shotindex shotidx schuss'),
   defineUserColumn('runNumber', 'Run number', { parse: text => [text] }, `run runid runindex string stringid
     stringindex rep repetition attempt series serie sessionid session id`),
   // The next two decide only whether a row's hits are a complete score, so no cell of theirs is an error.

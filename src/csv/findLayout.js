@@ -85,7 +85,8 @@ function matchSplitDifferences (table) {
       const shotPairs = pairs.filter(([earlier, later]) =>
         isSameTime(timesMs[later] - timesMs[earlier], splitsMs[later], 2)
       )
-      if (shotPairs.length > pairs.length / 2) return { shotPairs, isConclusive: true }
+      const hasFirstShotRow = splitsMs.some((splitMs, index) => !splitMs || isSameTime(splitMs, timesMs[index]))
+      if (hasFirstShotRow && shotPairs.length > pairs.length / 2) return { shotPairs, isConclusive: true }
     }
   }
   return null

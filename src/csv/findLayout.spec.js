@@ -27,6 +27,7 @@ describe('one row per shot', () => {
     'Date,#,Time,Split⏎@,1,1.5,-⏎@,2,1.8,0.3⏎@,1,1.4,-',
     'Date,Drill,Shot,Time (ms)⏎@,Pair,1,1 500⏎@,PAIR.,2,1 800⏎@,Pair,1,1 400',
     'Date,Shot,Time⏎2026-03-13 23:59:59,1,1.5⏎@ 00:00:00,2,1.8⏎@ 00:01:00,1,1.4',
+    'Date,Shot,Time⏎@,Shot 1,1.5⏎@,#2,1.8⏎@,1.,1.4',
     'Date,Run,Time⏎@,1,1.5⏎@,1,1.8⏎@,2,1.4',
     'Date,String,Shot,Time⏎@,1,1,1.5⏎,,2,1.8⏎,2,1,1.4',
     'Date,Shot,Time⏎@,2,1.8⏎@,1,1.5⏎@,1,1.4',
@@ -71,6 +72,7 @@ describe('one row per shot', () => {
     'Date,Rep,Time⏎@,1,1.5⏎@,2,1.8⏎@,3,2.1',
     'Date,Yards,Rep,Time⏎@,7,1,1.5⏎@,15,1,1.8⏎@,25,1,2.1',
     'Date,Hand,Run,Time⏎@,Both,1,1.5⏎@,Strong,1,1.8⏎@,Weak,1,2.1',
+    'Date,Time,Split⏎@,2.5,.2⏎@,2.7,.2⏎@,2.9,.2',
     'Date,Shots,Time⏎@,1,1.5⏎@,2,1.8⏎@,3,2.1',
     'Date,Time⏎@ 10:00,1.5⏎@ 10:00,1.8⏎@ 10:00,2.1',
     'Date,Session,Time⏎@,1,1.5⏎@,1,1.8⏎@,1,1.6'

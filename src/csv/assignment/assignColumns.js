@@ -19,6 +19,8 @@ const countValidCells = (column, key) => getSampleValues(column, key).filter(val
 function isContentPlausible (column, key) {
   const cellCount = getFilledTexts(column).length
   const isOwnHeader = column.ranks.get(key) === 0
+  // In match results, "Place" is a rank.
+  if (column.name === 'place') return !isDurationColumn(column)
   if (cellCount === 0 || COLUMNS_BY_KEY[key].type.isText) return true
   // Under a required column's own header, a row error explains more than a missing column would.
   if (TIME_COLUMN_KEYS.includes(key)) return isOwnHeader || isDurationColumn(column)

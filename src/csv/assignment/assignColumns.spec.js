@@ -69,6 +69,8 @@ test.each([
   ['Date,Drill,Total,C,D⏎@,Triple,2.50,2,1', ['C', 'D']],
   ['Date,Total,A,C,D⏎@,2.50,0,0,0', ['A', 'C', 'D']],
   ['Date,Time,Points,HF⏎@,2.50,0,0', ['Points', 'HF']],
+  ['Date,Time,A,B,C⏎@,5,8,2,2', ['A', 'B', 'C']],
+  ['Date,Time,A,C,Miss⏎@,6.5,10,1,-10', ['A', 'C', 'Miss']],
   ['Date,Time,Score⏎@,9.50,95', ['Score']],
   ['Date,Time,A,C,Penalties⏎@,6.50,10,2,1', ['A', 'C', 'Penalties']]
 ])('%s gives no score, and names %j', async (text, skippedHeaders) => {

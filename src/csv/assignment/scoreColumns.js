@@ -7,6 +7,11 @@ import { getSampleTimes, getSampleValues, hasDecimals, isTrueOfMostRows } from '
 // "Total", "Score" and "Stage points" have other meanings too, so only arithmetic makes them the run's points.
 const POINTS_NAME_PATTERN = /^(?:total|net|raw)?(?:points|pts)$/
 
+function isUnreadHitColumn (column) {
+  const hasHitHeader = /^(?:b|bravos?)$/.test(column.name) || HIT_TYPES.some(key => column.ranks.has(key))
+  return hasHitHeader && column.header !== 'm' && !hasDecimals(column) && column.texts.some(text => /[1-9]/.test(text))
+}
+
 /** For each sampled row with A hits, the points that they can give: Minor or Major, before or after penalties. */
 function getPossiblePoints ({ getColumns }) {
   const countLists = HIT_TYPES.flatMap(key => getColumns(key).map(column => [key, getSampleValues(column, key)]))
@@ -37,6 +42,8 @@ export function assignPoints (assignment) {
   if (hitColumns.length === 1 && /^[cdm]$/i.test(hitColumns[0].header)) assignKey(null, hitColumns[0])
 
   const [hitFactorColumn] = getColumns('hitFactor')
+  // Without a column such as B hits, or misses written as -10, the others would give a false score.
+  if (!hitFactorColumn && getColumns(null).some(isUnreadHitColumn)) assignKey(null, ...hitColumns)
   const candidates = findCandidates('points')
   const hitPoints = getPossiblePoints(assignment)
 

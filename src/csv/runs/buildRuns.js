@@ -105,7 +105,8 @@ export async function buildRuns (table, options, onProgress) {
     const position = locateRow(values)
     if (!values.sessionId && position.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
     addRowToSession(sessionsByKey, values, position, createRunDraft(row, position, runOptions))
-    // The draft retains `values`, and has the shot times in half the memory.
+    // The draft retains `values`, and has these three in a fraction of the memory.
+    values.date = undefined
     values.shotTimesMs &&= undefined
     values.splitsMs &&= undefined
   }

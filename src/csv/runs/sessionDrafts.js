@@ -59,7 +59,7 @@ function createContext (values, timeMs, utcOffsetMinutes, { defaults, drillsByKe
 export function createRowLocator (defaults, drills) {
   const drillsByKey = new Map([...drills].reverse().map(drill => [getDrillKey(drill.name), drill]))
   const contextsByKey = new Map()
-  let previousValues = {}
+  let previousValues = []
   let position
 
   function createPosition (values) {
@@ -76,8 +76,10 @@ export function createRowLocator (defaults, drills) {
   }
 
   return function locateRow (values) {
-    if (CONTEXT_KEYS.some(key => values[key] !== previousValues[key])) position = createPosition(values)
-    previousValues = values
+    if (CONTEXT_KEYS.some((key, index) => values[key] !== previousValues[index])) {
+      position = createPosition(values)
+      previousValues = CONTEXT_KEYS.map(key => values[key])
+    }
     return position
   }
 }

@@ -50,6 +50,7 @@ export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow
   let headerCells = []
   let number = 0
   let dataRowCount = 0
+  let emptyChunkCount = 0
 
   const isHeader = cells =>
     headerCells.length > 0 && headerCells.every((header, index) => header === (cells[index] ?? '').trim())
@@ -69,6 +70,9 @@ export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow
 
   async function handleChunk ({ data, meta }, parser) {
     parser.pause()
+    // Papa Parse parses an unfinished row again with each chunk, which takes quadratic time.
+    emptyChunkCount = data.length === 0 ? emptyChunkCount + 1 : 0
+    if (emptyChunkCount > 1) throw new CsvError('rowTooLong', { row: number + 1 })
     if (!data.every(handleRow)) return parser.abort()
     await onProgress?.(meta.cursor / text.length)
     parser.resume()

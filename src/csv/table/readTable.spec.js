@@ -34,6 +34,7 @@ test.each([
   ['an empty file', Buffer.alloc(0), 'noRows'],
   ['a header alone', Buffer.from(HEADER), 'noRows'],
   ['one byte over the limit', Buffer.alloc(CSV_LIMITS.byteCount + 1), 'fileTooLarge'],
+  ['a row of a million characters', Buffer.from(HEADER + '",'.repeat(500_000)), 'rowTooLong'],
   ['one row over the limit', Buffer.from(HEADER + ROW.repeat(CSV_LIMITS.rowCount + 1)), 'tooManyRows'],
   ['one column over the limit', Buffer.from(HEADER + '1,'.repeat(CSV_LIMITS.columnCount + 1)), 'tooManyColumns']
 ])('%s is refused', async (description, bytes, code) => {

@@ -1,22 +1,32 @@
 import { matchDate } from '../cells/dates.js'
 
-// Bounds the work per quotation mark. A longer line is never taken for a typed row.
-const MAX_LINE_LENGTH = 1000
+// Joining the output in blocks bounds the memory that millions of short strings would take.
+const BLOCK_PART_COUNT = 10_000
+// More than any valid cell has. It bounds the regular expression's stack.
+const MAX_ESCAPED_QUOTE_COUNT = 20_000
 
-function getLineCells (text, index, delimiter) {
-  const before = text.slice(Math.max(0, index - MAX_LINE_LENGTH), index)
-  const [after] = text.slice(index, index + MAX_LINE_LENGTH).split('\n', 1)
-  return (before.slice(before.lastIndexOf('\n') + 1) + after).split(delimiter)
+/** Returns a function that gives the cells of the line at an index of `text`, if it has `cellCount` without quoting. */
+function createLineReader (text, delimiter, cellCount) {
+  let lineEnd = -1
+  let cells = []
+  return function getLineCells (index) {
+    if (index > lineEnd) {
+      const newlineIndex = text.indexOf('\n', index)
+      lineEnd = newlineIndex < 0 ? text.length : newlineIndex
+      cells = text.slice(text.lastIndexOf('\n', index - 1) + 1, lineEnd).split(delimiter, cellCount + 1)
+    }
+    return cells.length === cellCount ? cells : null
+  }
 }
 
 /**
  * Quotes each cell that starts with a quotation mark without being a quoted cell: `"Fast" run`, `"unclosed`, or a ditto
  * mark. Papa Parse would join it with all cells up to the next closing mark. `cellCount` is that of the header.
  */
-export function escapeStrayQuotes (text, delimiter, cellCount) {
-  const boundary = `[${delimiter}\\n]`
-  const quotedCellPattern = new RegExp(`"[^"]*(?:""[^"]*)*" *(?=${boundary}|$)`, 'y')
+export function escapeStrayQuotes (text, delimiter, cellCount = 0) {
+  const quotedCellPattern = new RegExp(`"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}" *(?=[${delimiter}\\n]|$)`, 'y')
   const plainCellPattern = new RegExp(`[^${delimiter}\\n]*`, 'y')
+  const getLineCells = createLineReader(text, delimiter, cellCount)
 
   function matchAt (pattern, index) {
     pattern.lastIndex = index
@@ -26,14 +36,12 @@ export function escapeStrayQuotes (text, delimiter, cellCount) {
   /** Whether a well-formed `quotedCell` is two stray marks that happen to pair up. */
   function isAccidentalPair (quotedCell, plainCell, index) {
     const newlineIndex = quotedCell.indexOf('\n')
-    if (plainCell !== '"' && newlineIndex < 0) return false
-    const cells = getLineCells(text, index, delimiter)
-    if (cells.length !== cellCount) return false
-    if (newlineIndex < 0) return true
-    const nextCells = getLineCells(text, index + newlineIndex + 1, delimiter)
-    return nextCells.length === cellCount && (plainCell === '"' || nextCells.some(matchDate))
+    if (newlineIndex < 0) return plainCell === '"' && getLineCells(index) !== null
+    const nextCells = getLineCells(index) && getLineCells(index + newlineIndex + 1)
+    return nextCells !== null && (plainCell === '"' || nextCells.some(matchDate))
   }
 
+  const blocks = []
   const parts = []
   let copiedLength = 0
   for (let index = text.indexOf('"'); index >= 0; index = text.indexOf('"', index + 1)) {
@@ -43,10 +51,11 @@ export function escapeStrayQuotes (text, delimiter, cellCount) {
     if (quotedCell && !isAccidentalPair(quotedCell, plainCell, index)) {
       index += quotedCell.length
     } else {
-      parts.push(text.slice(copiedLength, index), plainCell === '"' ? '""""' : `"${plainCell.replaceAll('"', '""')}"`)
+      parts.push(text.slice(copiedLength, index), `"${plainCell.split('"').join('""')}"`)
+      if (parts.length >= BLOCK_PART_COUNT) blocks.push(parts.splice(0).join(''))
       index += plainCell.length
       copiedLength = index
     }
   }
-  return parts.join('') + text.slice(copiedLength)
+  return [...blocks, ...parts, text.slice(copiedLength)].join('')
 }
