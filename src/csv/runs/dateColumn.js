@@ -61,8 +61,10 @@ export async function completeDates (table, column, { dateOrder, year }, onProgr
   const incompleteDates = dates.filter(date => isIncompleteDate(date.match))
   for (const date of incompleteDates) date.day = selectDay(date)
   const yearlessDates = incompleteDates.filter(date => date.match.isYearMissing)
-  if (yearlessDates.length > 0 && !year)
-    throw new CsvError('missingYear', { row: yearlessDates[0].row, value: yearlessDates[0].text })
+  if (yearlessDates.length > 0 && !year) {
+    const [{ row, text, day }] = yearlessDates
+    throw new CsvError('missingYear', { row, value: text, monthIndex: day.monthIndex, day: day.day })
+  }
   assignYears(yearlessDates, year)
   return new Map(incompleteDates.map(date => [date.row, date.day]))
 }

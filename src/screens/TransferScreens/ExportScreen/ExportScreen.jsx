@@ -10,12 +10,9 @@ import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { TaskProgress } from '../components/TaskProgress.jsx'
 import { TransferCounts } from '../components/TransferCounts.jsx'
 import { useAction } from '../../hooks/useAction.js'
+import { useFilterDescription } from '../../hooks/useFilterDescription.js'
 import { useTransferTask } from '../../hooks/useTransferTask.js'
 import { FileParts } from './components/FileParts.jsx'
-
-function describeFilter (filter, { firearmName, drillType }, t) {
-  return [filter.firearmId && (firearmName ?? t('common.noFirearm')), drillType].filter(Boolean).join(' · ')
-}
 
 export function ExportScreen ({ route }) {
   const { t } = useTranslation()
@@ -26,6 +23,7 @@ export function ExportScreen ({ route }) {
   const [fileParts, setFileParts] = useState(null)
   const filter = scope === 'filtered' ? route.params.filter : undefined
   const summaryQuery = useExportSummaryQuery(filter)
+  const filterText = useFilterDescription(filter)
   const isLogIncomplete = useIsLogIncomplete()
 
   const [shareLog] = useAction(async () => {
@@ -72,7 +70,7 @@ export function ExportScreen ({ route }) {
           ) : (
             <>
               {summary.sessionCount > 0 && <TransferCounts summary={summary} />}
-              {Boolean(filter) && <IconText icon="filter-outline">{describeFilter(filter, summary, t)}</IconText>}
+              {Boolean(filter) && <IconText icon="filter-outline">{filterText}</IconText>}
               <IconText icon="format-list-checks">{t(`transfer.export.catalog.${scope}`)}</IconText>
               <IconText icon="image-off-outline">{t('transfer.export.omitted')}</IconText>
               <IconText icon="file-delimited-outline" color="secondary">

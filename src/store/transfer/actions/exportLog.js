@@ -47,8 +47,8 @@ const formatLog = (filter, taskOptions) => runTransaction(async (transaction, { 
 
 /**
  * Writes the sessions that match `filter` to temporary CSV files, and returns `[{ uri, mimeType, fileName }]` for the
- * share sheet. Without `filter` it adds drills, routines and unused firearms. There is one file
- * unless the log exceeds what a single import accepts.
+ * share sheet. Without `filter` it adds drills, routines and unused firearms. There is one file unless the log exceeds
+ * what a single import accepts.
  */
 export const exportLog = (filter, taskOptions) => async (dispatch, getState, { platform }) => {
   const texts = await dispatch(formatLog(filter, taskOptions))

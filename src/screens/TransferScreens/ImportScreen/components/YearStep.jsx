@@ -9,8 +9,11 @@ const MIN_YEAR = 1980
 
 export function YearStep ({ flow }) {
   const { t } = useTranslation()
-  const currentYear = new Date(usePlatform().clock.getTime()).getFullYear()
-  const [year, setYear] = useState(flow.options.year ?? currentYear)
+  const now = new Date(usePlatform().clock.getTime())
+  const currentYear = now.getFullYear()
+  const { monthIndex, day } = flow.yearQuestion
+  const latestPastYear = new Date(currentYear, monthIndex, day) > now ? currentYear - 1 : currentYear
+  const [year, setYear] = useState(flow.options.year ?? latestPastYear)
 
   const actions = (
     <>
