@@ -7,6 +7,7 @@ import guide from './guide.json'
 import history from './history.json'
 import home from './home.json'
 import photos from './photos.json'
+import result from './result.json'
 import routines from './routines.json'
 import run from './run.json'
 import session from './session.json'
@@ -28,6 +29,7 @@ export const en = {
   history,
   home,
   photos,
+  result,
   routines,
   run,
   session,

@@ -48,7 +48,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
   const listRef = useRef(null)
   const [isExpanded, setIsExpanded] = useState(false)
   const visibleRuns = isExpanded ? runs : runs.slice(0, COLLAPSED_RUN_COUNT)
-  const { id: sessionId, firearmId, location, mode, isGuest } = session
+  const { id: sessionId, drillType, firearmId, location, mode, isGuest } = session
   const openScreen = name => navigation.navigate(name, { sessionId })
 
   const [handleDelete] = useAction(async () => {
@@ -103,8 +103,17 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
       />
     </ButtonRow>
   )
-  const editButton = (
-    <IconButton icon="pencil-outline" label={t('session.editTitle')} onPress={() => openScreen('EditSession')} />
+  const headerButtons = (
+    <>
+      {!isGuest && (
+        <IconButton
+          icon="chart-line"
+          label={t('session.drillProgress')}
+          onPress={() => navigation.navigate('DrillProgress', { drillType, sessionId })}
+        />
+      )}
+      <IconButton icon="pencil-outline" label={t('session.editTitle')} onPress={() => openScreen('EditSession')} />
+    </>
   )
 
   return (
@@ -112,7 +121,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
       title={t('session.detailTitle')}
       isScrollable={false}
       scrollRef={listRef}
-      headerRight={editButton}
+      headerRight={headerButtons}
       footer={footer}
     >
       <FlashList

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { getSessionDay } from '../../../domain/sessionDay.js'
 import { usePlatform } from '../../../platformContext.js'
 import { useSessionRunsQuery } from '../../../store/runs/index.js'
 import { useSessionQuery } from '../../../store/sessions/index.js'
@@ -9,7 +9,7 @@ import { useSessionStatsQuery } from '../../../store/stats/index.js'
 import { Button, ButtonRow, ConfirmDialog, EmptyState, Screen, showToast } from '../../../ui/index.js'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
-import { createCardContent } from './cardContent.js'
+import { createRunCardContent, createSessionCardContent } from './cardContent.js'
 import { CARD_SIZE } from './cardStyle.js'
 import { CardPreview } from './components/CardPreview.jsx'
 
@@ -58,14 +58,15 @@ function CardActions ({ cardRef, fileName }) {
   )
 }
 
-export function ShareCardScreen ({ route: { params: { sessionId } } }) {
+/** The card of a session, or with `runId` of that run. */
+export function ShareCardScreen ({ route: { params: { sessionId, runId } } }) {
   const { t } = useTranslation()
   const cardRef = useRef(null)
   const queries = [useSessionQuery(sessionId), useSessionStatsQuery(sessionId), useSessionRunsQuery(sessionId)]
   const title = t('shareCard.title')
 
   function renderScreen (session, stats, runs) {
-    const content = createCardContent({ session, stats, runs }, t)
+    const content = (runId ? createRunCardContent : createSessionCardContent)({ session, stats, runs, runId }, t)
     if (!content) {
       return (
         <Screen title={title}>
@@ -77,7 +78,7 @@ export function ShareCardScreen ({ route: { params: { sessionId } } }) {
         </Screen>
       )
     }
-    const fileName = `beepmark-${format(session.date, 'yyyy-MM-dd')}.png`
+    const fileName = `beepmark-${getSessionDay(session)}.png`
     return (
       <Screen title={title} isScrollable={false} footer={<CardActions cardRef={cardRef} fileName={fileName} />}>
         <CardPreview content={content} cardRef={cardRef} />

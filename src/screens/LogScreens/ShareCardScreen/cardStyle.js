@@ -6,6 +6,7 @@ export const CARD_MARGIN = 80
 export const CONTENT_WIDTH = CARD_SIZE.widthPx - 2 * CARD_MARGIN
 export const CARD_COLORS = THEMES.dark.colors
 export const PANEL_RADIUS = 36
+export const PANEL_GAP = 16
 
 // The advance of a Roboto Condensed Bold digit, in em. A decimal point is about 0.4 digits narrower.
 const DIGIT_WIDTH = 0.51

@@ -11,6 +11,7 @@ import { Button, ButtonRow, ChipRow, IconButton, Screen } from '../../../ui/inde
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useRunDeletion } from '../../hooks/useRunDeletion.js'
+import { hasRunCard } from '../../LogScreens/ShareCardScreen/cardContent.js'
 import { EnvelopeChart } from './components/EnvelopeChart.jsx'
 import { RunNotices } from './components/RunNotices.jsx'
 import { ScoreSummary } from './components/ScoreSummary.jsx'
@@ -51,6 +52,7 @@ function RunDetail ({ run, envelope, navigation }) {
     setEditedShot({ timeMs: run.totalMs === null ? TYPICAL_DRAW_MS : run.totalMs + TYPICAL_SPLIT_MS })
   const handleEditTimes = () => navigation.navigate('ManualRun', { sessionId: run.sessionId, runId: run.id })
   const handleScore = () => navigation.navigate('ScoreRun', { runId: lastString.id })
+  const handleShare = () => navigation.navigate('ShareCard', { sessionId: run.sessionId, runId: run.id })
 
   const footer = (
     <ButtonRow>
@@ -67,12 +69,15 @@ function RunDetail ({ run, envelope, navigation }) {
       )}
     </ButtonRow>
   )
-  const deleteButton = (
-    <IconButton icon="trash-can-outline" color="danger" label={t('run.delete')} onPress={() => handleDelete(run)} />
+  const headerButtons = (
+    <>
+      {hasRunCard(run) && <IconButton icon="share-variant-outline" label={t('shareCard.run')} onPress={handleShare} />}
+      <IconButton icon="trash-can-outline" color="danger" label={t('run.delete')} onPress={() => handleDelete(run)} />
+    </>
   )
 
   return (
-    <Screen title={t('common.run.title', { number: run.number })} headerRight={deleteButton} footer={footer}>
+    <Screen title={t('common.run.title', { number: run.number })} headerRight={headerButtons} footer={footer}>
       {run.attemptRuns.length > 1 && (
         <ChipRow
           label={t('run.strings')}

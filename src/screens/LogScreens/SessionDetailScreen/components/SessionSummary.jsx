@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { formatFigure, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { useSessionSyncStatusQuery } from '../../../../store/history/index.js'
@@ -9,6 +10,30 @@ import { useStyles } from '../../../../styles/index.js'
 import { formatDateTime } from '../../../../tools/dates.js'
 import { Card, IconText, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { SessionSyncStatus } from '../../../components/SessionSyncStatus.jsx'
+
+const SCORED_TILE_NAMES = ['bestHitFactor', 'bestFirstShot', 'averageFirstShot']
+
+function ResultTiles ({ stats }) {
+  const { t } = useTranslation()
+  const { metric, figures } = getLeadingResult(stats)
+  // At most two rows precede the runs, and a hit factor fills one.
+  const tileFigures = figures.filter(({ name }) =>
+    metric === 'hitFactor' ? SCORED_TILE_NAMES.includes(name) : name !== 'bestSplit')
+  return metric !== null && (
+    <TileGrid>
+      {tileFigures.map((figure, index) => (
+        <Tile
+          key={figure.name}
+          label={t(`result.figures.${figure.name}`)}
+          timeMs={figure.timeMs}
+          value={figure.timeMs === undefined ? formatFigure(figure) : undefined}
+          isEstimated={figure.isEstimated}
+          color={index === 0 ? 'highlight' : 'text'}
+        />
+      ))}
+    </TileGrid>
+  )
+}
 
 export function SessionSummary ({ session, stats }) {
   const { t } = useTranslation()
@@ -37,17 +62,9 @@ export function SessionSummary ({ session, stats }) {
             {session.location}
           </IconText>
         )}
-        {session.isGuest && <IconText icon="account-outline" color="secondary">{t('stats.guestSession')}</IconText>}
+        {session.isGuest && <IconText icon="account-outline" color="secondary">{t('result.guestSession')}</IconText>}
       </Card>
-      <TileGrid>
-        <Tile
-          label={t('session.bestFirstShot')}
-          timeMs={stats.bestFirstShotMs}
-          isEstimated={stats.isBestFirstShotEstimated}
-          color="highlight"
-        />
-        <Tile label={t('session.averageFirstShot')} timeMs={stats.averageFirstShotMs} />
-      </TileGrid>
+      <ResultTiles stats={stats} />
     </>
   )
 }

@@ -1,33 +1,33 @@
-import { extent, minIndex } from 'd3-array'
+import { extent } from 'd3-array'
 import { Circle, G, Line, Path, Rect } from 'react-native-svg'
 
 import { createAxis, createLinePath, createLinearScale } from '../../../../tools/chartScales.js'
 import { CARD_COLORS, CONTENT_WIDTH, PANEL_RADIUS } from '../cardStyle.js'
 import { CardText } from './CardText.jsx'
 
-const HEIGHT = 370
 const PADDING = 30
 const AXIS_FONT_SIZE = 32
+const MIN_TICK_SPACING = 44
 const MAX_MARKER_COUNT = 30
 
-/** The runs' times in order, with a ring around the fastest. */
-export function CardChart ({ title, timesMs }) {
-  const values = timesMs.map(timeMs => timeMs / 1000)
+/** One value for each run in order, with a ring around the one at `markedIndex`. */
+export function CardChart ({ title, values, markedIndex, height }) {
   const { domain, ticks } = createAxis(extent(values))
   const plotLeft = PADDING + (ticks.at(-1).label.length + 0.5) * AXIS_FONT_SIZE * 0.57
   const plotRight = CONTENT_WIDTH - PADDING
   const getX = createLinearScale([0, values.length - 1], [plotLeft + PADDING, plotRight - PADDING])
-  const getY = createLinearScale(domain, [HEIGHT - 40, 112])
+  const getY = createLinearScale(domain, [height - 40, 112])
   const points = values.map((value, index) => ({ x: getX(index), y: getY(value) }))
-  const bestPoint = points[minIndex(values)]
+  const markedPoint = points[markedIndex]
+  const tickStride = Math.ceil(MIN_TICK_SPACING / (getY(ticks[0].value) - getY(ticks[1].value)))
 
   return (
     <>
-      <Rect width={CONTENT_WIDTH} height={HEIGHT} rx={PANEL_RADIUS} fill={CARD_COLORS.card} />
+      <Rect width={CONTENT_WIDTH} height={height} rx={PANEL_RADIUS} fill={CARD_COLORS.card} />
       <CardText x={PADDING} y={64}>
         {title}
       </CardText>
-      {ticks.map(({ value, label }) => (
+      {ticks.filter((tick, index) => index % tickStride === 0).map(({ value, label }) => (
         <G key={label}>
           <Line
             x1={plotLeft}
@@ -52,15 +52,12 @@ export function CardChart ({ title, timesMs }) {
       />
       {points.length <= MAX_MARKER_COUNT &&
         points.map(({ x, y }) => <Circle key={x} cx={x} cy={y} r={10} fill={CARD_COLORS.text} />)}
-      <Circle
-        cx={bestPoint.x}
-        cy={bestPoint.y}
-        r={25}
-        fill={CARD_COLORS.card}
-        stroke={CARD_COLORS.accent}
-        strokeWidth={5}
-      />
-      <Circle cx={bestPoint.x} cy={bestPoint.y} r={14} fill={CARD_COLORS.accent} />
+      {markedPoint && (
+        <G transform={`translate(${markedPoint.x} ${markedPoint.y})`}>
+          <Circle r={25} fill={CARD_COLORS.card} stroke={CARD_COLORS.accent} strokeWidth={5} />
+          <Circle r={14} fill={CARD_COLORS.accent} />
+        </G>
+      )}
     </>
   )
 }

@@ -2,12 +2,16 @@ import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 
 import { FONTS } from '../../../../styles/index.js'
-import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, getFigureWidth } from '../cardStyle.js'
+import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, PANEL_GAP, getFigureWidth } from '../cardStyle.js'
 import { CardChart } from './CardChart.jsx'
+import { CardSplits } from './CardSplits.jsx'
 import { CardText } from './CardText.jsx'
-import { CardTiles } from './CardTiles.jsx'
+import { CardTiles, TILE_HEIGHT } from './CardTiles.jsx'
 
 const RIGHT_EDGE = CARD_MARGIN + CONTENT_WIDTH
+const PANELS_TOP = 1024
+const PANELS_BOTTOM = 1700
+const TILES_PER_ROW = 3
 
 // The D, C and A zones of a cardboard target, in centimeters from its top center.
 const TARGET_ZONES = [
@@ -42,11 +46,14 @@ function BrandBand () {
 }
 
 /** Fills its parent. Svg truncates a numeric size to whole points, which would leave an unpainted edge in the PNG. */
-export function CardDrawing ({ content: { mode, date, headline, figures, chart } }) {
+export function CardDrawing ({ content: { mode, date, note, headline, figures, chart, splits } }) {
   const { t } = useTranslation()
   const headlineWidth = getFigureWidth(headline.value)
-  const headlineFontSize = Math.min(340, Math.floor((CONTENT_WIDTH - 70) / headlineWidth))
+  const headlineFontSize = Math.min(310, Math.floor((CONTENT_WIDTH - 70) / headlineWidth))
   const unitX = CARD_MARGIN + headlineWidth * headlineFontSize
+  const tileRows = [figures.slice(0, -TILES_PER_ROW), figures.slice(-TILES_PER_ROW)].filter(row => row.length > 0)
+  const getRowTop = rowIndex => PANELS_TOP + rowIndex * (TILE_HEIGHT + PANEL_GAP)
+  const panelHeight = PANELS_BOTTOM - getRowTop(tileRows.length)
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_SIZE.widthPx} ${CARD_SIZE.heightPx}`}>
@@ -76,16 +83,23 @@ export function CardDrawing ({ content: { mode, date, headline, figures, chart }
       </CardText>
       <CardText x={RIGHT_EDGE} y={178} fontSize={44} textAnchor="end">{date}</CardText>
 
-      <CardText x={CARD_MARGIN} y={724} color="text" fontFamily={FONTS.title} fontSize={52}>{headline.label}</CardText>
-      <CardText x={CARD_MARGIN - 10} y={1004} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>
+      <CardText x={CARD_MARGIN} y={712} color="text" fontFamily={FONTS.title} fontSize={52}>{headline.label}</CardText>
+      {Boolean(note) && <CardText x={RIGHT_EDGE} y={712} fontSize={44} textAnchor="end">{note}</CardText>}
+      <CardText x={CARD_MARGIN - 10} y={968} color="accent" fontFamily={FONTS.time} fontSize={headlineFontSize}>
         {headline.value}
       </CardText>
-      <CardText x={unitX} y={1004} color="accent" fontFamily={FONTS.time} fontSize={130}>
-        {t('shareCard.secondsUnit')}
-      </CardText>
+      {headline.isTime && (
+        <CardText x={unitX} y={968} color="accent" fontFamily={FONTS.time} fontSize={130}>
+          {t('shareCard.secondsUnit')}
+        </CardText>
+      )}
 
-      <G transform={`translate(${CARD_MARGIN} 1074)`}><CardTiles figures={figures} /></G>
-      <G transform={`translate(${CARD_MARGIN} 1310)`}><CardChart {...chart} /></G>
+      {tileRows.map((row, index) => (
+        <G key={index} transform={`translate(${CARD_MARGIN} ${getRowTop(index)})`}><CardTiles figures={row} /></G>
+      ))}
+      <G transform={`translate(${CARD_MARGIN} ${getRowTop(tileRows.length)})`}>
+        {splits ? <CardSplits splits={splits} height={panelHeight} /> : <CardChart {...chart} height={panelHeight} />}
+      </G>
       <BrandBand />
     </Svg>
   )
