@@ -23,14 +23,12 @@ export function formatDateTime (date, locale) {
   return `${formatDate(date)}, ${formatTimeOfDay(date, locale)}`
 }
 
-/**
- * Names a day of the past week ('Today', 'Tuesday') and gives the date of any other. `t` is the translation function.
- */
+/** Formats a day of the past week as 'Today' or 'Tuesday', and any other as 'Tue, Jan 5, 2027'. */
 export function formatRecentDay (date, now, t) {
   const dayCount = differenceInCalendarDays(now, date)
   if (dayCount === 0) return t('common.today')
   if (dayCount === 1) return t('common.yesterday')
-  return dayCount > 1 && dayCount < 7 ? format(date, 'EEEE') : formatDate(date)
+  return dayCount > 1 && dayCount < 7 ? format(date, 'EEEE') : `${format(date, 'EEE')}, ${formatDate(date)}`
 }
 
 /** Monday to Sunday of the week that contains `day`. Each day is 'yyyy-MM-dd'. */

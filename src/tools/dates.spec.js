@@ -7,8 +7,8 @@ describe('formatRecentDay', () => {
     [new Date(2027, 0, 7, 23), 'common.today'],
     [new Date(2027, 0, 6, 23, 55), 'common.yesterday'],
     [new Date(2027, 0, 1, 9), 'Friday'],
-    [new Date(2026, 11, 31, 9), 'Dec 31, 2026'],
-    [new Date(2027, 0, 9, 9), 'Jan 9, 2027']
+    [new Date(2026, 11, 31, 9), 'Thu, Dec 31, 2026'],
+    [new Date(2027, 0, 9, 9), 'Sat, Jan 9, 2027']
   ])('names %p by its local calendar day: %s', (date, expectedText) => {
     expect(formatRecentDay(date, NOW, key => key)).toBe(expectedText)
   })

@@ -1,1 +1,3 @@
+export * from './dayTotals.js'
 export * from './historyQueries.js'
+export * from './sessionChange.js'

@@ -68,7 +68,9 @@ test('Home, History and Firearms with the longest text', async ({ page, device }
   await checkScreen(page, 'home-long', 'Best first shot')
   await pressButton(page, 'History')
   await checkScreen(page, 'history-long', '3 runs')
+  await pressButton(page, /^Filters/)
   await getPicker(page, 'Firearm').selectOption({ label: 'No firearm' })
+  await pressButton(page, 'Done')
   await checkScreen(page, 'history-no-match', 'Nothing matches')
   await pressButton(page, 'Back')
 

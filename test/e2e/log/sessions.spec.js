@@ -115,10 +115,15 @@ test('History loads older pages while scrolling, and filters by firearm and dril
     await expect(rows.filter({ hasText: 'Stage 0' })).toBeInViewport({ timeout: 200 })
   }).toPass({ intervals: [0] })
 
-  await getPicker(page, 'Firearm').selectOption({ label: 'Test Pistol' })
-  await expect(rows).toHaveText([/Stage 1/, /Stage 0/])
-  await getPicker(page, 'Drill').selectOption({ label: 'Stage 0' })
-  await expect(rows).toHaveText([/Stage 0/])
+  for (const [pickerName, label, expectedRows] of [
+    ['Firearm', 'Test Pistol', [/Stage 1/, /Stage 0/]],
+    ['Drill', 'Stage 0', [/Stage 0/]]
+  ]) {
+    await pressButton(page, /^Filters/)
+    await getPicker(page, pickerName).selectOption({ label })
+    await pressButton(page, 'Done')
+    await expect(rows).toHaveText(expectedRows)
+  }
 })
 
 test("Home calls today's session yesterday's when the app returns on the next day", async ({ device, page }) => {

@@ -1,31 +1,30 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { useIsLogIncomplete } from '../../../store/sync/index.js'
-import { Button, ButtonRow, EmptyState, IconButton, Screen } from '../../../ui/index.js'
-import { DrillFilter, FirearmFilter } from '../../components/FilterSelects.jsx'
+import { useStyles } from '../../../styles/index.js'
+import { Button, EmptyState, IconButton, Screen } from '../../../ui/index.js'
 import { IncompleteLogNotice } from '../../components/IncompleteLogNotice.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
-import { SessionRow } from './components/SessionRow.jsx'
+import { SessionFilterButton } from '../../components/SessionFilterButton.jsx'
+import { DateFilterButton } from './components/DateFilterButton.jsx'
+import { SessionList } from './components/SessionList.jsx'
 import { useHistoryPages } from './useHistoryPages.js'
 
-const EMPTY_FILTER = { firearmId: null, drillKey: null }
-
-// By default FlashList keeps the first visible row in position, which would hide a newly pulled session above it.
-const SCROLL_ANCHORING = { disabled: true }
-
-const renderSession = ({ item }) => <SessionRow session={item} />
-const getSessionId = session => session.id
+const EMPTY_FILTER = { firearmId: null, drillKey: null, mode: null, firstDay: null, lastDay: null }
 
 export function HistoryScreen ({ navigation }) {
   const { t } = useTranslation()
+  const styles = useStyles(createStyles)
   const [filter, setFilter] = useState(EMPTY_FILTER)
   const query = useHistoryPages(filter)
   const sessions = query.data
-  const isFiltered = Boolean(filter.firearmId ?? filter.drillKey)
+  const isFiltered = Object.values(filter).some(Boolean)
   const isEmpty = sessions?.length === 0
   const isLogIncomplete = useIsLogIncomplete()
+  const updateFilter = changes => setFilter({ ...filter, ...changes })
+  const clearFilter = () => setFilter(EMPTY_FILTER)
 
   function renderContent () {
     if (isEmpty && isLogIncomplete) return null
@@ -34,20 +33,11 @@ export function HistoryScreen ({ navigation }) {
     if (isEmpty) {
       return (
         <EmptyState icon="filter-off-outline" title={t('history.noMatch.title')} message={t('history.noMatch.message')}>
-          <Button label={t('history.filter.clear')} onPress={() => setFilter(EMPTY_FILTER)} />
+          <Button label={t('history.filter.clear')} onPress={clearFilter} />
         </EmptyState>
       )
     }
-    return (
-      <FlashList
-        data={sessions}
-        renderItem={renderSession}
-        keyExtractor={getSessionId}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onEndReached={query.requestNextPage}
-        onEndReachedThreshold={2}
-      />
-    )
+    return <SessionList sessions={sessions} onEndReached={query.requestNextPage} />
   }
 
   const footer =
@@ -59,10 +49,12 @@ export function HistoryScreen ({ navigation }) {
         onPress={() => navigation.navigate('NewSession')}
       />
     ) : (
-      <ButtonRow>
-        <FirearmFilter value={filter.firearmId} onChange={firearmId => setFilter({ ...filter, firearmId })} />
-        <DrillFilter value={filter.drillKey} onChange={drillKey => setFilter({ ...filter, drillKey })} />
-      </ButtonRow>
+      <View style={styles.filterRow}>
+        <View style={styles.filterButton}>
+          <SessionFilterButton filter={filter} onChange={updateFilter} onClear={clearFilter} />
+        </View>
+        <DateFilterButton filter={filter} onChange={updateFilter} />
+      </View>
     )
   const exportButton = (
     <IconButton
@@ -78,4 +70,11 @@ export function HistoryScreen ({ navigation }) {
       <QueryBoundary queries={[query]}>{renderContent}</QueryBoundary>
     </Screen>
   )
+}
+
+function createStyles ({ unit }) {
+  return {
+    filterRow: { flexDirection: 'row', gap: unit },
+    filterButton: { flex: 1 }
+  }
 }

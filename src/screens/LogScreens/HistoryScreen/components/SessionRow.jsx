@@ -1,42 +1,44 @@
 import { useNavigation } from '@react-navigation/native'
-import { parseISO } from 'date-fns/parseISO'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getLeadingResult } from '../../../../domain/leadingResult.js'
 import { useStyles } from '../../../../styles/index.js'
-import { Card, Text, TimeText } from '../../../../ui/index.js'
+import { Card, Text } from '../../../../ui/index.js'
+import { SessionFigure } from '../../../components/SessionFigure.jsx'
 import { SessionSyncStatus } from '../../../components/SessionSyncStatus.jsx'
-import { useRecentDayFormatter } from '../../../hooks/useRecentDayFormatter.js'
 
 export const SessionRow = memo(function SessionRow ({ session }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const formatDay = useRecentDayFormatter()
   const styles = useStyles(createStyles)
-  const { stats } = session
+  const { stats, syncStatus, firearmName, dayTotals } = session
+  const { figures } = getLeadingResult(stats)
+  const [figure] = figures
+  const madeCount = figures.find(({ name }) => name === 'madeCount')
+  const runsText = madeCount ? t('result.made', madeCount) : t('common.runCount', { count: stats.savedRunCount })
+  // The day's header names a firearm that all of its sessions share.
+  const contextText = [session.isGuest && t('result.guest'), firearmName !== dayTotals?.firearmName && firearmName]
+    .filter(Boolean).join(' · ')
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
       <View style={styles.titleRow}>
-        <Text variant="title" numberOfLines={1} style={styles.fill}>{session.drillType}</Text>
-        <SessionSyncStatus {...session.syncStatus} />
+        <Text variant="label" numberOfLines={1} style={styles.fill}>{session.drillType}</Text>
+        <SessionSyncStatus {...syncStatus} />
       </View>
       <View style={styles.detailRow}>
         <View style={styles.fill}>
-          <Text variant="label">{formatDay(parseISO(session.day))}</Text>
-          <Text color="secondary" numberOfLines={1}>{session.firearmName ?? t('common.noFirearm')}</Text>
-          <Text color="secondary">
-            {t(`common.mode.${session.mode}`)} · {t('common.runCount', { count: stats.savedRunCount })}
-            {Boolean(session.isGuest) && ` · ${t('stats.guest')}`}
-          </Text>
+          {Boolean(contextText) && (
+            <Text color={session.isGuest ? 'highlight' : 'secondary'} numberOfLines={1}>{contextText}</Text>
+          )}
+          <Text color="secondary">{t(`common.mode.${session.mode}`)} · {runsText}</Text>
+          {stats.savedRunCount > 0 && (
+            <Text color="secondary">{t(figure ? `result.figures.${figure.name}` : 'result.noTimes')}</Text>
+          )}
         </View>
-        {stats.bestFirstShotMs !== null && (
-          <View style={styles.time}>
-            <Text color="secondary" style={styles.timeLabel}>{t('history.bestFirstShot')}</Text>
-            <TimeText timeMs={stats.bestFirstShotMs} isEstimated={stats.isBestFirstShotEstimated} />
-          </View>
-        )}
+        {figure && <View style={styles.figure}><SessionFigure figure={figure} /></View>}
       </View>
     </Card>
   )
@@ -44,11 +46,11 @@ export const SessionRow = memo(function SessionRow ({ session }) {
 
 function createStyles ({ unit }) {
   return {
-    card: { gap: 0, marginBottom: unit, paddingVertical: unit },
+    card: { justifyContent: 'center', gap: 0, marginBottom: unit, paddingVertical: unit },
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: unit },
-    detailRow: { flexDirection: 'row', alignItems: 'center', gap: unit },
+    detailRow: { flexDirection: 'row', alignItems: 'flex-end', gap: unit },
     fill: { flex: 1 },
-    time: { alignItems: 'flex-end' },
-    timeLabel: { marginTop: unit * 0.75, marginBottom: -unit * 0.75 }
+    // The negative margins remove the figure's leading, so that it is about as high as two lines of text.
+    figure: { marginVertical: -unit }
   }
 }

@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo } from 'react'
+
+import { DayHeader } from './DayHeader.jsx'
+import { SessionRow } from './SessionRow.jsx'
+
+// By default FlashList keeps the first visible row in position, which would hide a newly pulled session above it.
+const SCROLL_ANCHORING = { disabled: true }
+
+const getItemKey = item => item.key
+const getItemType = item => item.type
+const renderItem = ({ item: { type, session } }) =>
+  type === 'day' ? <DayHeader day={session.day} totals={session.dayTotals} /> : <SessionRow session={session} />
+
+function createItems (sessions) {
+  return sessions.flatMap((session, index) => {
+    const row = { type: 'session', key: session.id, session }
+    return session.day === sessions[index - 1]?.day ? [row] : [{ type: 'day', key: session.day, session }, row]
+  })
+}
+
+/** The rows of getHistoryPage, with a sticky header above each day. */
+export function SessionList ({ sessions, onEndReached }) {
+  const items = useMemo(() => createItems(sessions), [sessions])
+  const headerIndices = useMemo(() => items.flatMap((item, index) => item.type === 'day' ? index : []), [items])
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      stickyHeaderIndices={headerIndices}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+    />
+  )
+}

@@ -1,0 +1,86 @@
+// The day totals and leading results of docs/statistics.md over plain arrays. It imports nothing from the app.
+
+import { groups, mean, sort, sum } from 'd3-array'
+
+import { getComparison, getMetricValues, getRoundCount, isBestEligible, isParOnly } from './referenceRun.js'
+
+function getDay ({ date, utcOffsetMinutes }) {
+  if (utcOffsetMinutes === null) return new Date(date).toLocaleDateString('sv')
+  return new Date(Date.parse(date) + utcOffsetMinutes * 60_000).toLocaleDateString('sv', { timeZone: 'UTC' })
+}
+
+/** The sessions that match, guests included, newest first, each with its `day` and all its `runs`. */
+export function selectHistory (log, { firearmId, drillKey, mode, firstDay = '0', lastDay = '9' }) {
+  const sessions = log.sessions.map(session => ({
+    ...session,
+    day: getDay(session),
+    runs: sort(log.runs.filter(run => run.sessionId === session.id), run => run.beepAt + run.id)
+  }))
+  return sort(sessions, ({ day, date, id }) => day + date + id).reverse()
+    .filter(session => !firearmId || firearmId === (session.firearmId ?? 'none'))
+    .filter(session => !drillKey || drillKey === session.drillType.trim().toLowerCase())
+    .filter(session => (!mode || mode === session.mode) && session.day >= firstDay && session.day <= lastDay)
+}
+
+export function computeDayTotals (log, filter) {
+  const ownSessions = selectHistory(log, filter).filter(session => !session.isGuest && session.runs.length > 0)
+  return groups(ownSessions.reverse(), session => session.day).map(([day, sessions]) => {
+    const runs = sessions.flatMap(session => session.runs)
+    return {
+      day,
+      drillCount: new Set(sessions.map(session => session.drillType.trim().toLowerCase())).size,
+      runCount: runs.length,
+      liveRoundCount: sum(sessions, session => session.mode === 'live' ? sum(session.runs, getRoundCount) : 0),
+      isPracticeDay: runs.some(run => run.status === 'complete' || isParOnly(run)),
+      firearmName: log.firearms.find(({ id }) => sessions.every(session => session.firearmId === id))?.name ?? null
+    }
+  })
+}
+
+/** `{ shotCount, distance, runs, values }` for each comparison among the complete `runs` that have `metric`. */
+function groupRuns (runs, metric) {
+  const getValues = run => run.status === 'complete' ? getMetricValues(run, runs, metric) : []
+  return groups(runs.filter(run => getValues(run).length > 0), run => JSON.stringify(getComparison(run, runs)))
+    .map(([key, group]) => ({ ...JSON.parse(key), runs: group, values: group.flatMap(getValues) }))
+}
+
+const getUsualGroup = (runs, metric) =>
+  sort(groupRuns(runs, metric), group => group.runs.length, group => group.shotCount, group => group.distance).at(-1)
+
+/** The `[name, value]` that a session with these saved `runs` leads with, or null. */
+export function computeLeadingFigure (runs) {
+  const completeRuns = runs.filter(run => run.status === 'complete')
+  const getValues = (someRuns, metric) => someRuns.flatMap(run => getMetricValues(run, runs, metric))
+
+  const hitFactors = getValues(completeRuns, 'hitFactor')
+  if (hitFactors.length > 0) return ['bestHitFactor', Math.max(...hitFactors)]
+
+  if (runs.filter(isParOnly).length > completeRuns.length) {
+    const parsMs = runs.filter(run => run.status !== 'aborted').flatMap(run => run.parMs ?? [])
+    return [new Set(parsMs).size > 1 ? 'lowestPar' : 'par', Math.min(...parsMs)]
+  }
+
+  const usual = getUsualGroup(runs, 'total')
+  if (usual && usual.shotCount !== 1) {
+    const eligibleTotalsMs = getValues(usual.runs.filter(run => isBestEligible(run, runs)), 'total')
+    return eligibleTotalsMs.length > 0
+      ? ['bestTotal', Math.min(...eligibleTotalsMs)]
+      : ['averageTotal', mean(usual.values)]
+  }
+
+  const firstShotsMs = getValues(completeRuns, 'firstShot')
+  return firstShotsMs.length > 0 ? ['bestFirstShot', Math.min(...firstShotsMs)] : null
+}
+
+/** The two averages that Home compares for `session` (of selectHistory), or null. */
+export function computeChangeValues (log, session, metric) {
+  const usual = getUsualGroup(session.runs, metric)
+  if (!usual || session.isGuest) return null
+  const { mode, day } = session
+  const filter = { mode, firearmId: session.firearmId ?? 'none', drillKey: session.drillType.trim().toLowerCase() }
+  const baselineGroups = selectHistory(log, filter)
+    .filter(other => !other.isGuest && other.day < day)
+    .flatMap(other => groupRuns(other.runs, metric))
+    .filter(group => group.shotCount === usual.shotCount && group.distance === usual.distance)
+  return [mean(usual.values), mean(baselineGroups.slice(0, 20).flatMap(group => group.values)) ?? null]
+}
