@@ -1,31 +1,45 @@
 import { useNavigation } from '@react-navigation/native'
+import { range } from 'd3-array'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
+import { useIsShortScreen } from '../../../styles/index.js'
 import { Button, ButtonRow } from '../../../ui/index.js'
 import { QuickStartButton } from './QuickStartButton.jsx'
 
 // In a narrower window, an icon would wrap the label of New Session.
 const MIN_ICON_WINDOW_WIDTH = 390
 
+const LINKS = [
+  { routeName: 'History', labelKey: 'home.history', icon: 'history' },
+  { routeName: 'Stats', labelKey: 'home.stats', icon: 'chart-line' },
+  { routeName: 'Firearms', labelKey: 'home.firearms', icon: 'pistol' },
+  { routeName: 'Settings', labelKey: 'home.settings', icon: 'cog-outline' },
+  { routeName: 'Routines', labelKey: 'routines.title', icon: 'format-list-checks' },
+  { routeName: 'NewSession', labelKey: 'home.newSession', icon: 'plus', minIconWindowWidth: MIN_ICON_WINDOW_WIDTH }
+]
+
 export function HomeActions () {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const plusIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH && 'plus'
+  const { width, fontScale } = useWindowDimensions()
+  // Three columns leave a short screen enough height for the cards, but fit neither icons nor enlarged labels.
+  const columnCount = useIsShortScreen() && fontScale <= 1 ? 3 : 2
+
+  const buttons = LINKS.map(({ routeName, labelKey, icon, minIconWindowWidth = 0 }) => (
+    <Button
+      key={routeName}
+      icon={columnCount === 2 && width >= minIconWindowWidth && icon}
+      label={t(labelKey)}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  ))
+
   return (
     <>
-      <ButtonRow>
-        <Button icon="history" label={t('home.history')} onPress={() => navigation.navigate('History')} />
-        <Button icon="chart-line" label={t('home.stats')} onPress={() => navigation.navigate('Stats')} />
-      </ButtonRow>
-      <ButtonRow>
-        <Button icon="pistol" label={t('home.firearms')} onPress={() => navigation.navigate('Firearms')} />
-        <Button icon="cog-outline" label={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
-      </ButtonRow>
-      <ButtonRow>
-        <Button icon="format-list-checks" label={t('routines.title')} onPress={() => navigation.navigate('Routines')} />
-        <Button icon={plusIcon} label={t('home.newSession')} onPress={() => navigation.navigate('NewSession')} />
-      </ButtonRow>
+      {range(0, buttons.length, columnCount).map(index => (
+        <ButtonRow key={index}>{buttons.slice(index, index + columnCount)}</ButtonRow>
+      ))}
       <QuickStartButton />
     </>
   )

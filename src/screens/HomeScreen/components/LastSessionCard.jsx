@@ -3,72 +3,74 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
-import { usePreviousAverageFirstShotQuery, useSessionStatsQuery } from '../../../store/stats/index.js'
-import { useStyles } from '../../../styles/index.js'
-import { formatSeconds, toCentiseconds } from '../../../tools/time.js'
-import { Card, Text, TimeText } from '../../../ui/index.js'
+import { useSessionChangeQuery } from '../../../store/history/index.js'
+import { useSessionStatsQuery } from '../../../store/stats/index.js'
+import { useIsShortScreen, useStyles } from '../../../styles/index.js'
+import { Card, Icon, Text } from '../../../ui/index.js'
+import { ChangeText } from '../../components/ChangeText.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
-import { TrendText } from '../../components/TrendText.jsx'
+import { SessionFigure } from '../../components/SessionFigure.jsx'
 import { useRecentDayFormatter } from '../../hooks/useRecentDayFormatter.js'
 
 function describeSession (session, { runCount, savedRunCount }, t) {
-  // History counts every saved run and Stats only the timed ones, so a difference is spelled out.
+  // History counts every saved run and Stats only the timed ones, so the text names both if they differ.
   const runsText = runCount > 0 && runCount < savedRunCount
-    ? t('stats.lastSession.timedRuns', { runCount, savedRunCount })
+    ? t('home.timedRuns', { runCount, savedRunCount })
     : t('common.runCount', { count: savedRunCount })
   return [session.firearm?.name, t(`common.modeLong.${session.mode}`), runsText].filter(Boolean).join(' · ')
 }
 
-function AverageComparison ({ averageMs, previousAverageMs }) {
+function SessionChange ({ sessionId, metric }) {
+  const { currentData: change } = useSessionChangeQuery({ sessionId, metric })
+  // The missing runs of an undecided change must come from further days, so only the drill's page asks for them.
+  return change?.missingRunCount === 0 && <ChangeText change={change} textKey="home.change" />
+}
+
+function SessionResult ({ sessionId, stats }) {
   const { t } = useTranslation()
-  // The difference of the displayed averages, so that it matches what the shooter would subtract.
-  const changeMs = (toCentiseconds(averageMs) - toCentiseconds(previousAverageMs)) * 10
-  const direction = ['faster', 'same', 'slower'][Math.sign(changeMs) + 1]
+  const styles = useStyles(createStyles)
+  const { metric, figures } = getLeadingResult(stats)
+  if (metric === null) return stats.savedRunCount > 0 && <Text color="secondary">{t('result.noTimes')}</Text>
+
   return (
-    <TrendText change={changeMs} isImprovement={changeMs < 0}>
-      {t(`stats.lastSession.${direction}`, { seconds: formatSeconds(Math.abs(changeMs)) })}
-    </TrendText>
+    <>
+      <View style={styles.figures}>
+        {figures.slice(0, 2).map((figure, index) => (
+          <View key={figure.name} style={styles.figure}>
+            <Text color="secondary" style={styles.figureLabel}>{t(`result.figures.${figure.name}`)}</Text>
+            <SessionFigure figure={figure} color={index === 0 ? 'highlight' : 'text'} />
+          </View>
+        ))}
+      </View>
+      {metric !== 'par' && <SessionChange sessionId={sessionId} metric={metric} />}
+    </>
   )
 }
 
-export const LastSessionCard = memo(function LastSessionCard ({ session }) {
+/** `todayTotals` is today's row of getDayTotals if `session` was shot today. */
+export const LastSessionCard = memo(function LastSessionCard ({ session, todayTotals }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const formatDay = useRecentDayFormatter()
   const styles = useStyles(createStyles)
-  const queries = [useSessionStatsQuery(session.id), usePreviousAverageFirstShotQuery(session.id)]
+  const cardStyle = useIsShortScreen() ? styles.shortCard : undefined
+  const heading = todayTotals
+    ? t('home.today', { count: todayTotals.drillCount, runs: t('common.runCount', { count: todayTotals.runCount }) })
+    : `${t('home.lastSession')} · ${formatDay(getWallClockDate(session))}`
 
   return (
-    <QueryBoundary queries={queries}>
-      {(stats, previousAverageMs) => (
-        <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
-          <Text color="secondary">{t('stats.lastSession.title', { day: formatDay(getWallClockDate(session)) })}</Text>
-          <Text variant="title" numberOfLines={2}>
-            {session.drillType}
-          </Text>
+    <QueryBoundary queries={[useSessionStatsQuery(session.id)]}>
+      {stats => (
+        <Card style={cardStyle} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
+          <Text color="secondary">{heading}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="title" numberOfLines={1} style={styles.title}>{session.drillType}</Text>
+            <Icon name="chevron-right" color="secondary" label={todayTotals && t('home.lastSession')} />
+          </View>
           <Text color="secondary">{describeSession(session, stats, t)}</Text>
-          {stats.bestFirstShotMs !== null && (
-            <>
-              <View style={styles.figures}>
-                <View style={styles.figure}>
-                  <Text color="secondary">{t('stats.bestFirstShot')}</Text>
-                  <TimeText
-                    timeMs={stats.bestFirstShotMs}
-                    color="highlight"
-                    isEstimated={stats.isBestFirstShotEstimated}
-                  />
-                </View>
-                <View style={styles.figure}>
-                  <Text color="secondary">{t('stats.lastSession.average')}</Text>
-                  <TimeText timeMs={stats.averageFirstShotMs} />
-                </View>
-              </View>
-              {previousAverageMs !== null && (
-                <AverageComparison averageMs={stats.averageFirstShotMs} previousAverageMs={previousAverageMs} />
-              )}
-            </>
-          )}
+          <SessionResult sessionId={session.id} stats={stats} />
         </Card>
       )}
     </QueryBoundary>
@@ -77,8 +79,11 @@ export const LastSessionCard = memo(function LastSessionCard ({ session }) {
 
 function createStyles ({ unit }) {
   return {
-    card: { gap: unit / 4 },
-    figures: { flexDirection: 'row', flexWrap: 'wrap', marginTop: unit / 2, marginBottom: -unit / 2 },
-    figure: { minWidth: '50%', paddingRight: unit }
+    shortCard: { gap: 0, paddingVertical: unit },
+    titleRow: { flexDirection: 'row', alignItems: 'center' },
+    title: { flex: 1 },
+    figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: unit * 2 },
+    figure: { flexGrow: 1, marginBottom: -unit * 0.75 },
+    figureLabel: { marginBottom: -unit }
   }
 }
