@@ -118,7 +118,9 @@ test('a shared export restores the log in another time zone', async ({ page, dev
   })
 
   await pressButton(page, 'History')
+  await pressButton(page, /^Filters/)
   await getPicker(page, 'Firearm').selectOption({ label: 'Česká 75' })
+  await pressButton(page, 'Done')
   await pressButton(page, 'Export these sessions')
   await expect(page.getByText('Photos are not included.')).toBeVisible()
   await pressButton(page, 'Share CSV file')
