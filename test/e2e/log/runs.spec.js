@@ -33,7 +33,7 @@ test('an El Presidente shows its reload and transitions, and is scored to a hit 
   await expect(timer.shotCount).toHaveText('12')
   await timer.stopButton.click()
   await waitForRuns(device, 1)
-  await pressButton(page, /^Run 1/)
+  await pressButton(page, /Run 1/)
   await expect(getShotRows(page)).toHaveText([
     /Draw1\.20/, /Split.*0\.20/, /Transition.*0\.30/, /Split/, /Transition/, /Split/,
     /Reload.*1\.40/, /Split/, /Transition/, /Split/, /Transition/, /Split/

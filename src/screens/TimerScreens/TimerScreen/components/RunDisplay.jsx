@@ -42,6 +42,7 @@ export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set
   const run = runFields ? createActiveRun(runFields, shots) : lastRepetition
   const hasResult = runFields ? shots.length > 0 && (isResultShown || phase === 'finishing') : Boolean(run)
   const intervals = run?.result.intervals ?? []
+  const lastSplitMs = intervals.length > 1 ? intervals.at(-1).durationMs : 0
   const detail = runFields && (describeString(runFields, t) ?? describeSetup({ parMs: runFields.parMs }, t))
 
   return (
@@ -56,7 +57,7 @@ export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set
       {set && <RepetitionProgress session={session} runs={runs} set={set} />}
       <TileGrid>
         <Tile isCompact label={t('timer.shots')} value={intervals.length} />
-        <Tile isCompact label={t('timer.lastSplit')} timeMs={intervals.slice(1).at(-1)?.durationMs} />
+        <Tile isCompact label={t('timer.lastSplit')} timeMs={lastSplitMs} color={lastSplitMs ? 'text' : 'secondary'} />
       </TileGrid>
     </Stack>
   )

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { selectIsRunActive } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
@@ -35,7 +36,8 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const listRef = useRef(null)
-  const isRunActive = useDeferredSelector(selectIsRunActive)
+  // FlashList mutates its layouts while rendering, so `rows` must not change in a transition.
+  const isRunActive = useSelector(selectIsRunActive)
   const isParOnly = session.setup.isParOnly && session.setup.parMs !== null
   const ActiveDisplay = isParOnly ? ParOnlyDisplay : RunDisplay
   const Display = set?.hasEnded ? SetSummary : ActiveDisplay
