@@ -54,7 +54,11 @@ export const sqlite = {
     const database = await runOperation((onSuccess, onFailure) =>
       SQLite.openDatabase({ name, location: LOCATION }, onSuccess, onFailure)
     )
-    return createConnection(database, name)
+    const connection = createConnection(database, name)
+    // Android's connection outlives a JavaScript reload. Inside a transaction left open, BEGIN would nest and COMMIT
+    // would store nothing. ROLLBACK fails if there is none.
+    await Promise.allSettled([connection.query('ROLLBACK', [])])
+    return connection
   },
 
   async remove (name) {

@@ -1,5 +1,6 @@
 import { NativeModules } from 'react-native'
 
+import { sqliteDatabases } from '../../test/phone/nativeModules/index.js'
 import { sqlite } from './sqlite.js'
 
 describe('sqlite', () => {
@@ -22,6 +23,20 @@ describe('sqlite', () => {
 
     await expect(connection.query('SELECT 1', [])).rejects.toThrow('log.db is closed')
     await expect(connection.executeBatch([['CREATE TABLE items (id)', []]])).rejects.toThrow('log.db is closed')
+  })
+
+  it('rolls back a transaction that a JavaScript reload left open, so that later commits are stored', async () => {
+    const abandonedConnection = await sqlite.open('log.db')
+    const insertLabel = label => ['INSERT INTO items VALUES (?)', [label]]
+    await abandonedConnection.executeBatch([['CREATE TABLE items (label TEXT)', []], ['BEGIN', []], insertLabel('old')])
+
+    const connection = await sqlite.open('log.db')
+    await connection.executeBatch([['BEGIN', []], insertLabel('new'), ['COMMIT', []]])
+
+    // sql.js reopens the database on export, which discards uncommitted rows.
+    sqliteDatabases.get('log.db').export()
+    expect(await connection.query('SELECT label FROM items', [])).toEqual([{ label: 'new' }])
+    await connection.close()
   })
 
   it('commits nothing of a batch when the disk fills up, and names the cause', async () => {

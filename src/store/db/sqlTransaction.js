@@ -7,7 +7,8 @@
 export async function runSqlTransaction (connection, callback, { onBegin } = {}) {
   const bufferedStatements = []
   let hasBegun = false
-  let lastBatch = Promise.resolve()
+  let hasEnded = false
+  let lastOperation = Promise.resolve()
 
   function executeSql (sql, parameters = []) {
     if (!hasBegun) {
@@ -18,25 +19,36 @@ export async function runSqlTransaction (connection, callback, { onBegin } = {})
     bufferedStatements.push([sql, parameters])
   }
 
-  function flushStatements () {
-    const statements = bufferedStatements.splice(0)
-    if (statements.length > 0) lastBatch = lastBatch.then(() => connection.executeBatch(statements))
-    return lastBatch
+  // After a failure, every later operation rejects without running. SQLITE_FULL and SQLITE_IOERR can roll the
+  // transaction back, even from a SELECT, and a statement sent after that would autocommit.
+  function enqueueOperation (operation) {
+    lastOperation = lastOperation.then(() => {
+      if (hasEnded) throw new Error('The transaction has ended')
+      return operation()
+    })
+    return lastOperation
   }
 
-  async function selectRows (sql, parameters = []) {
-    await flushStatements()
-    return connection.query(sql, parameters)
+  function flushStatements () {
+    const statements = bufferedStatements.splice(0)
+    return statements.length > 0 ? enqueueOperation(() => connection.executeBatch(statements)) : lastOperation
+  }
+
+  function selectRows (sql, parameters = []) {
+    flushStatements()
+    return enqueueOperation(() => connection.query(sql, parameters))
   }
 
   try {
     const result = await callback({ query: selectRows, executeSql, flushStatements })
     if (hasBegun) executeSql('COMMIT')
     await flushStatements()
+    hasEnded = true
     return result
   } catch (error) {
-    await Promise.allSettled([lastBatch])
-    // ROLLBACK fails if SQLite has already rolled back, as it can after SQLITE_FULL.
+    hasEnded = true
+    await Promise.allSettled([lastOperation])
+    // ROLLBACK fails if SQLite has already rolled back.
     if (hasBegun) await Promise.allSettled([connection.executeBatch([['ROLLBACK', []]])])
     throw error
   }

@@ -29,9 +29,24 @@ function bindParameters (sql, parameters) {
   return parameters.map(value => String(value ?? ''))
 }
 
+// Android maps these to beginTransaction and endTransaction, which nest. Only the outermost pair reaches SQLite.
+const DEPTH_CHANGES = { BEGIN: 1, COMMIT: -1, ROLLBACK: -1 }
+const transactionDepths = new WeakMap()
+
+function updateTransactionDepth (database, sql) {
+  const previousDepth = transactionDepths.get(database) ?? 0
+  const depth = previousDepth + DEPTH_CHANGES[sql]
+  if (depth < 0) throw new Error('Cannot perform this operation because there is no current transaction.')
+  transactionDepths.set(database, depth)
+  return { isNested: Math.max(previousDepth, depth) > 1 }
+}
+
 function executeStatement (database, { sql, params }) {
   let statement
   try {
+    if (Platform.OS === 'android' && sql in DEPTH_CHANGES && updateTransactionDepth(database, sql).isNested) {
+      return { type: 'success', result: {} }
+    }
     statement = database.prepare(sql, bindParameters(sql, params))
     const rows = []
     while (statement.step()) rows.push(statement.getAsObject())
@@ -64,12 +79,6 @@ export const SQLite = {
   async backgroundExecuteSqlBatch ({ dbargs, executes }, onSuccess) {
     await Promise.resolve()
     idleTickCount = 0
-    // As patched: the statements after a failure are not executed.
-    let failure = null
-    onSuccess(executes.map(request => {
-      const outcome = failure ?? executeStatement(sqliteDatabases.get(dbargs.dbname), request)
-      if (outcome.type === 'error') failure = outcome
-      return outcome
-    }))
+    onSuccess(executes.map(request => executeStatement(sqliteDatabases.get(dbargs.dbname), request)))
   }
 }
