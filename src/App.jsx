@@ -5,7 +5,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Provider, useDispatch, useSelector } from 'react-redux'
 
 import { i18n } from './i18n/index.js'
-import { PlatformContext } from './platformContext.js'
+import { PlatformContext, usePlatform } from './platformContext.js'
 import { ScreenErrorBoundary } from './screens/components/ErrorScreen.jsx'
 import { LaunchGate } from './screens/components/LaunchGate.jsx'
 import { Navigator } from './screens/Navigator.jsx'
@@ -35,7 +35,9 @@ export function App ({ platform, store: providedStore }) {
 function ThemedApp () {
   const dispatch = useDispatch()
   const themeName = useSelector(selectThemeName)
+  const { appearance } = usePlatform()
   useEffect(() => dispatch(startSync()), [dispatch])
+  useEffect(() => appearance.setColorScheme(themeName), [appearance, themeName])
   return (
     <ThemeProvider themeName={themeName}>
       <ScreenErrorBoundary>

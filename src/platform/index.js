@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fetch } from 'expo/fetch'
-import { Linking } from 'react-native'
+import { Appearance, Linking } from 'react-native'
 import uuid from 'react-native-uuid'
 
 import { DatePicker } from './DatePicker.jsx'
@@ -37,6 +37,7 @@ export function createNativePlatform () {
     timers,
     locale: getLocale(),
     appState,
+    appearance: { setColorScheme: Appearance.setColorScheme },
     connectivity: createConnectivity(),
     microphone: createMicrophone(audioSession),
     systemSettings: { open: () => Linking.openSettings() },

@@ -29,6 +29,7 @@ export function createPreviewPlatform ({ apiUrl, simulation, audioScene, simulat
     timers,
     locale: getLocale(),
     appState: createAppState({ simulation }),
+    appearance: { setColorScheme: name => document.getElementById('app').style.setProperty('color-scheme', name) },
     ...createNetwork({ simulation }),
     microphone: createMicrophone({ simulation, simulatedMicrophone }),
     tonePlayer: createTonePlayer({ audioScene, simulatedMicrophone }),
