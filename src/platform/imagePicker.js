@@ -8,7 +8,12 @@ export const imagePicker = {
     if (limit < 1) return []
 
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary
-    const { assets = [], errorCode, errorMessage } = await launchPicker({ mediaType: 'photo', selectionLimit: limit })
+    const { assets = [], errorCode, errorMessage } = await launchPicker({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      // The iOS default is a sheet, which a swipe dismisses while a selection is in progress.
+      presentationStyle: 'fullScreen'
+    })
     if (errorCode === 'permission') throw createPermissionError(source)
     if (errorCode) throw new Error(`Picking from the ${source} failed: ${errorMessage ?? errorCode}`)
     // Android ignores the limit on devices without the system photo picker.

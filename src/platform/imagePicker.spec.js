@@ -28,6 +28,17 @@ describe('imagePicker', () => {
     expect(launchImageLibrary).not.toHaveBeenCalled()
   })
 
+  it.each([['camera', launchCamera], ['library', launchImageLibrary]])(
+    'presents the %s full screen, where a swipe cannot dismiss it',
+    async (source, launchPicker) => {
+      setResponse(launchPicker, { assets: [] })
+
+      await imagePicker.pickImages({ source, limit: 1 })
+
+      expect(launchPicker.mock.lastCall[0].presentationStyle).toBe('fullScreen')
+    }
+  )
+
   it('returns no images when cancelled', async () => {
     setResponse(launchCamera, { didCancel: true })
 

@@ -28,4 +28,11 @@ describe('imageResizer', () => {
     })
     expect(image).toEqual({ uri: 'file:///cache/b.jpg', width: 2048, height: 1536 })
   })
+
+  it('rejects when the native module cannot write the file', async () => {
+    NativeModules.ImageResizer.createResizedImage.mockRejectedValueOnce(new Error("Can't save the image."))
+
+    await expect(imageResizer.resizeImage('file:///tmp/a.jpg', { maxEdgePx: 2048, quality: 0.8 }))
+      .rejects.toThrow("Can't save the image.")
+  })
 })

@@ -1,7 +1,7 @@
 import { Linking, NativeModules } from 'react-native'
 
 import { contractCases } from '../../test/contracts/index.js'
-import { httpServer } from '../../test/phone/nativeModules/index.js'
+import { audioDevice, httpServer } from '../../test/phone/nativeModules/index.js'
 import { createNativePlatform } from './index.js'
 
 describe('createNativePlatform', () => {
@@ -21,6 +21,17 @@ describe('createNativePlatform', () => {
 
     expect(httpServer.handleRequest).toHaveBeenCalledWith(expect.objectContaining({ method: 'PUT', body }))
     expect(await response.json()).toEqual({ isStored: true })
+  })
+
+  it('rejects microphone.open while the input is unavailable, and opens once it is available', async () => {
+    const { microphone } = createNativePlatform()
+    audioDevice.isInputAvailable = false
+    await expect(microphone.open(() => {})).rejects.toThrow('input is unavailable')
+
+    audioDevice.isInputAvailable = true
+    await microphone.open(() => {})
+
+    expect(audioDevice.streams).toMatchObject([{ isReleased: true }, { isCapturing: true }])
   })
 
   it('reads the number and clock formats from the device', () => {

@@ -1,6 +1,6 @@
 // Checks what the native projects must declare. An omission compiles, and then fails only on a phone.
 import { spawnSync } from 'node:child_process'
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -32,6 +32,19 @@ describe('permissions', () => {
   it('declares RECORD_AUDIO but not CAMERA, which would make the camera app need a runtime grant', () => {
     expect(androidManifest).toContain('android.permission.RECORD_AUDIO')
     expect(androidManifest).not.toContain('android.permission.CAMERA')
+  })
+})
+
+describe('patches', () => {
+  const getHunkText = (lines, prefixes) =>
+    lines.filter(line => prefixes.includes(line[0])).map(line => line.slice(1).trimEnd()).join('\n')
+
+  // patch-package runs on every `npm install`, and applies a patch again if each hunk's original lines still match.
+  it.each(readdirSync('patches'))('%s cannot apply twice', fileName => {
+    const hunks = readFileSync(join('patches', fileName), 'utf8').match(/(?<=^@@.*\n)(?:[ +-].*\n)+/gm)
+    const isRepeatable = lines => getHunkText(lines, [' ', '+']).includes(getHunkText(lines, [' ', '-']))
+
+    expect(hunks.map(hunk => isRepeatable(hunk.split('\n')))).toContain(false)
   })
 })
 

@@ -8,6 +8,7 @@ const createInitialState = () => ({
   permission: { status: 'granted', canAskAgain: true },
   promptResponse: { status: 'granted', canAskAgain: true },
   audioMode: null,
+  isInputAvailable: true,
   streams: [],
   players: [],
   playbacks: []
@@ -46,6 +47,8 @@ class AudioStream extends SharedObject {
   async start () {
     await Promise.resolve()
     if (audioDevice.permission.status !== 'granted') throw new Error('Recording permission has not been granted')
+    // As patched, iOS rejects a 0 Hz input format. Android rejects when AudioRecord cannot start.
+    if (!audioDevice.isInputAvailable) throw new Error('The audio input is unavailable')
     this.isCapturing = true
     this.isStreaming = true
   }

@@ -37,6 +37,7 @@ export const RNFSManager = {
   addListener () {},
   removeListeners () {},
   exists: async path => fs.existsSync(path),
+  stat: async path => ({ size: fs.statSync(path).size }),
   readDir: async path => fs.readdirSync(path).map(name => ({ name, path: join(path, name) })),
   readFile: async path => fs.readFileSync(fileSystem.contentPaths.get(path) ?? path, 'base64'),
   writeFile: jest.fn(async (path, base64) => fs.writeFileSync(path, base64, 'base64')),
