@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { join, relative, resolve, sep } from 'node:path'
 
-import { PLATFORM_NAMES, PROJECT_DIRECTORY, resolvePackagePath, runPackageScript } from './project.js'
+import { LICENSES_PATH, PLATFORM_NAMES, PROJECT_DIRECTORY, resolvePackagePath, runPackageScript } from './project.js'
 
 const EXCLUDED_DIRECTORIES = ['bench', 'dev', 'scripts', 'server', 'test']
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }
@@ -50,6 +50,11 @@ function checkBundleSources (bundlePath) {
     path => EXCLUDED_DIRECTORIES.includes(path.split(sep)[0]) || /\.spec\.jsx?$/.test(path)
   )
   assert.ok(excludedPaths.length === 0, `${bundlePath} contains files that must not ship: ${excludedPaths.join(', ')}`)
+
+  const licensedNames = JSON.parse(readFileSync(LICENSES_PATH, 'utf8')).flatMap(license => license.names)
+  const packageNames = sources.flatMap(source => source.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? [])
+  const missingNames = [...new Set(packageNames)].filter(name => !licensedNames.includes(name))
+  assert.ok(missingNames.length === 0, `${LICENSES_PATH} lacks bundled packages: ${missingNames.join(', ')}`)
 }
 
 function compileBytecode (bundlePath) {

@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 export const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url))
+export const LICENSES_PATH = join(PROJECT_DIRECTORY, 'src/screens/SettingsScreens/AboutScreen/licenses.json')
 export const PLATFORM_NAMES = ['ios', 'android']
 
 export const resolvePackagePath = (...segments) => join(PROJECT_DIRECTORY, 'node_modules', ...segments)

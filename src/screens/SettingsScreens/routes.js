@@ -1,5 +1,7 @@
+import { AboutScreen } from './AboutScreen/AboutScreen.jsx'
 import { SettingsScreen } from './SettingsScreen/SettingsScreen.jsx'
 
 export const SETTINGS_SCREENS = {
-  Settings: SettingsScreen
+  Settings: SettingsScreen,
+  About: AboutScreen
 }

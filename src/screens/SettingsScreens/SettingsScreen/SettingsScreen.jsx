@@ -61,6 +61,7 @@ export function SettingsScreen ({ navigation, route }) {
           title={t('settings.showGuide')}
           onPress={() => navigation.navigate('Guide')}
         />
+        <ListRow icon="information-outline" title={t('settings.about')} onPress={() => navigation.navigate('About')} />
       </View>
       <View style={styles.account} onLayout={handleAccountLayout}><AccountSection /></View>
     </Screen>
