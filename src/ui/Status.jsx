@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
+import { ProgressBar as PaperProgressBar } from 'react-native-paper'
 
 import { useStyles, useTheme } from '../styles/index.js'
 import { Card } from './Card.jsx'
@@ -49,19 +50,12 @@ export function Notice ({ tone = 'info', message, children }) {
 
 /** `progress` is 0 to 1. */
 export function ProgressBar ({ label, progress }) {
-  const styles = useStyles(createStyles)
-  const percentage = Math.round(progress * 100)
+  const { track, fill } = useStyles(createStyles)
+  const percent = Math.round(progress * 100)
+  // In a browser, Paper's bar takes the whole height of its parent.
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+    <View>
+      <PaperProgressBar aria-label={label} aria-valuenow={percent} progress={progress} style={track} fillStyle={fill} />
     </View>
   )
 }
@@ -70,7 +64,7 @@ function createStyles ({ colors, unit }) {
   return {
     centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: unit, paddingVertical: unit * 2 },
     notice: { gap: unit },
-    track: { width: '100%', height: unit * 2, borderRadius: unit, overflow: 'hidden', backgroundColor: colors.divider },
-    fill: { height: '100%', backgroundColor: colors.highlight }
+    track: { height: unit * 2, borderRadius: unit, backgroundColor: colors.divider },
+    fill: { backgroundColor: colors.highlight }
   }
 }

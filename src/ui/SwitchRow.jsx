@@ -1,15 +1,16 @@
 import { View } from 'react-native'
+import { Switch } from 'react-native-paper'
 
-import { useStyles } from '../styles/index.js'
-import { Icon } from './Icon.jsx'
+import { useStyles, useTheme } from '../styles/index.js'
 import { ListRow } from './ListRow.jsx'
 
 /** An on/off setting whose whole row is the tap target. */
 export function SwitchRow ({ label, description, value, onChange }) {
-  const styles = useStyles(createStyles)
+  const { colors, isDark } = useTheme()
+  const colorProps = value ? { color: colors.highlight } : { thumbColor: colors.outline }
   const indicator = (
-    <View style={[styles.track, value && styles.enabledTrack]}>
-      <Icon name={value ? 'check-circle' : 'circle'} color={value ? 'onAccent' : 'outline'} size="large" />
+    <View aria-hidden style={useStyles(createStyles).indicator}>
+      <Switch value={value} theme={{ dark: isDark }} {...colorProps} />
     </View>
   )
   return (
@@ -25,15 +26,6 @@ export function SwitchRow ({ label, description, value, onChange }) {
   )
 }
 
-function createStyles ({ colors, unit }) {
-  return {
-    track: {
-      width: unit * 8.5,
-      padding: 2,
-      borderRadius: unit * 3,
-      alignItems: 'flex-start',
-      backgroundColor: colors.button
-    },
-    enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.accent }
-  }
+function createStyles ({ unit }) {
+  return { indicator: { marginHorizontal: unit * 1.5, pointerEvents: 'none', transform: [{ scale: 1.35 }] } }
 }
