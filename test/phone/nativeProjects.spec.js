@@ -10,6 +10,13 @@ const [infoPlist, xcodeProject, androidManifest] = [
   'ios/Beepmark/Info.plist', 'ios/Beepmark.xcodeproj/project.pbxproj', 'android/app/src/main/AndroidManifest.xml'
 ].map(path => readFileSync(path, 'utf8'))
 
+it('declares the version of package.json, which the About screen shows, in both projects', () => {
+  const { version } = JSON.parse(readFileSync('package.json', 'utf8'))
+
+  expect(readFileSync('android/app/build.gradle', 'utf8')).toContain(`versionName "${version}"`)
+  expect(xcodeProject.match(/(?<=MARKETING_VERSION = ).*(?=;)/g)).toEqual([version, version])
+})
+
 describe('fonts', () => {
   it.each(Object.values(FONTS))('%s resolves by file name on Android and by PostScript name on iOS', fontFamily => {
     // A TrueType name table is encoded in UTF-16BE.

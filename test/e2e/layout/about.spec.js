@@ -6,7 +6,7 @@ test('About shows the version and the license of a library', async ({ page }) =>
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible()
   await checkLayout(page, 'about')
 
-  await pressButton(page, '@bam.tech/react-native-image-resizer')
+  await pressButton(page, 'abort-controller')
   await expect(page.getByText(/^Permission is hereby granted/)).toBeVisible()
   await checkLayout(page, 'about-license')
 
