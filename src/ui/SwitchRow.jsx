@@ -7,10 +7,9 @@ import { ListRow } from './ListRow.jsx'
 /** An on/off setting whose whole row is the tap target. */
 export function SwitchRow ({ label, description, value, onChange }) {
   const { colors, isDark } = useTheme()
-  const colorProps = value ? { color: colors.highlight } : { thumbColor: colors.outline }
   const indicator = (
     <View aria-hidden style={useStyles(createStyles).indicator}>
-      <Switch value={value} theme={{ dark: isDark }} {...colorProps} />
+      <Switch value={value} theme={{ dark: isDark }} color={colors.highlight} />
     </View>
   )
   return (
