@@ -173,7 +173,11 @@ describe('screens', () => {
   it('loads and renders each one with native components', async () => {
     const parameters = await launchAppWithLog()
     const [{ mode, steps: [step] }] = BUILT_IN_ROUTINES
-    const extraParameters = { RoutineForm: { routineId: 'shortDry' }, RoutineStep: { mode, step } }
+    const extraParameters = {
+      RoutineForm: { routineId: 'shortDry' },
+      RoutineStep: { mode, step },
+      DrillProgress: { drillType: 'Bill Drill' }
+    }
 
     for (const [routeName, ScreenComponent] of Object.entries(SIGNED_IN_SCREENS)) {
       await openScreen(routeName, { ...parameters, ...extraParameters[routeName] })
