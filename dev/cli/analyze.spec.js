@@ -40,6 +40,24 @@ test('prints the beep and the shots counted from it', () => {
   })
 })
 
+test('with --calibration, ignores a sound that is far weaker than the calibrated shots', () => {
+  const sampleRate = 16_000
+  const [shotPath, holsterPath] = [-1, -20].map(peakDb => {
+    const sounds = [{ startMs: 200, samples: createImpulse({ sampleRate, peakDb }) }]
+    const wav = new WaveFile()
+    const path = join(directory, `impulse${peakDb}.wav`)
+    wav.fromScratch(1, sampleRate, '32f', mixSignal({ sampleRate, durationMs: 400, sounds }))
+    writeFileSync(path, wav.toBuffer())
+    return path
+  })
+  const calibrationArgs = [shotPath, shotPath, shotPath].flatMap(path => ['--calibration', path])
+  const { stdout } = runAnalyze('--mode', 'live', '--sensitivity', '5', ...calibrationArgs, shotPath, holsterPath)
+  expect(stdout.trim().split('\n').map(line => JSON.parse(line))).toMatchObject([
+    { shots: [{ timeMs: 200 }], ignoredSounds: [] },
+    { shots: [], ignoredSounds: [{ timeMs: 200 }], isCalibrationMismatch: true }
+  ])
+})
+
 test('measures the same levels at every bit depth', () => {
   const sampleRate = 16_000
   const samples = mixSignal({

@@ -49,7 +49,10 @@ export function createRunEngine (runOptions) {
     if (isCalibration) return CALIBRATION_RUN_MS
     const shots = runSounds.getShots()
     if (shots.length < shotLimit) return getDeadlineMs(options, shots)
-    return Math.min(shots.at(-1).timeMs + (options.profile ? CALIBRATED_HOLD_MS : UNCALIBRATED_HOLD_MS), LIMITS.maxRunMs)
+    return Math.min(
+      shots.at(-1).timeMs + (options.profile ? CALIBRATED_HOLD_MS : UNCALIBRATED_HOLD_MS),
+      LIMITS.maxRunMs
+    )
   }
 
   function addImpulse ({ onsetIndex, peakDb, features }) {

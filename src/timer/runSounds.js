@@ -21,7 +21,10 @@ function keepIfEqual (previous, next) {
 }
 
 /** Holds one run's sounds above the threshold, divided into at most `shotLimit` shots and the ignored sounds. */
-export function createRunSounds ({ mode, shotMode, expectedShotCount, profile = null, referenceShots = [] }, shotLimit) {
+export function createRunSounds (
+  { mode, shotMode, expectedShotCount, profile = null, referenceShots = [] },
+  shotLimit
+) {
   const selectShots = createShotClassifier({
     mode,
     // The counted sounds of an uncalibrated dry run can be handling, so they are no reference.

@@ -3,7 +3,7 @@ import { greatest, least, max, min, range } from 'd3-array'
 import { LIMITS } from '@beepmark/protocol'
 
 import { selectDistinctSounds } from './shotClassifier.js'
-import { compareSounds, getStrengthDb } from './soundFeatures.js'
+import { compareSounds, getSalience, getStrengthDb } from './soundFeatures.js'
 import { getThresholdDb } from './thresholds.js'
 
 export const CALIBRATION_RUN_COUNT = 3
@@ -16,11 +16,11 @@ const MAX_PROFILE_OTHER_COUNT = 24
 
 // A live sound this much weaker than the strongest of all runs has another source.
 const MAX_LIVE_SPREAD_DB = 12
-// A sound this soon before a stronger one is its take-up.
-const TAKE_UP_MS = 100
+// A sound is the take-up of a later one that is stronger by this much per millisecond between them.
+const TAKE_UP_DB_PER_MS = 0.04
 // Limits of `compareSounds().distance`: for a sound to recur, and for a run's closest sound to be the same click.
 const MAX_RECURRING_DISTANCE = 1
-const MAX_CLICK_DISTANCE = 3
+const MAX_CLICK_DISTANCE = 2
 // A sound whose distance to the shots exceeds their own by less than this may be an extra shot.
 const EXTRA_SHOT_MARGIN = 1
 
@@ -28,7 +28,7 @@ const EXTRA_SHOT_MARGIN = 1
 const MIN_MARGIN_DB = 2
 const MIN_SEPARATION_DB = 12
 // Headroom for shots from other positions.
-const PREFERRED_MARGIN_DB = 20
+const PREFERRED_MARGIN_DB = 21
 
 const getDistance = (sound, reference) => compareSounds(sound, reference).distance
 
@@ -36,7 +36,7 @@ const getDistance = (sound, reference) => compareSounds(sound, reference).distan
 export const isSameSource = (sound, reference) => getDistance(sound, reference) < MAX_CLICK_DISTANCE
 
 function findLiveShots (runs) {
-  const strongestSounds = runs.map(sounds => greatest(sounds, getStrengthDb))
+  const strongestSounds = runs.map(sounds => greatest(sounds, getSalience))
   const minStrengthDb = max(strongestSounds, getStrengthDb) - MAX_LIVE_SPREAD_DB
   return strongestSounds.filter(sound => getStrengthDb(sound) >= minStrengthDb)
 }
@@ -44,7 +44,7 @@ function findLiveShots (runs) {
 // The rack recurs too and is louder, but the shooter answers the beep with the click, so that recurs first.
 function findDryShots (runs) {
   const isTakeUp = (sound, index, sounds) => sounds.slice(index + 1).some(next =>
-    next.timeMs - sound.timeMs <= TAKE_UP_MS && getStrengthDb(next) > getStrengthDb(sound))
+    getSalience(next) - getSalience(sound) > TAKE_UP_DB_PER_MS * (next.timeMs - sound.timeMs))
   const mainRuns = runs.map(sounds => sounds.filter((...args) => !isTakeUp(...args)))
   const candidates = mainRuns.flatMap(sounds => {
     const otherSounds = mainRuns.filter(run => run !== sounds).flat()

@@ -4,6 +4,7 @@ import { getFrameLength } from './frameSplitter.js'
 const HISTORY_FRAME_COUNT = 256
 // The power of 16-bit quantization noise. It keeps ratios finite in digital silence.
 const MIN_POWER = 1e-10
+const NO_TONE = { power: 0, treblePower: 0 }
 
 /**
  * Keeps the last HISTORY_FRAME_COUNT frames of a stream in ring buffers. Each getter takes a range of frame indexes
@@ -14,7 +15,7 @@ export function createFrameHistory ({ sampleRate }) {
   const sampleRing = new Float32Array(HISTORY_FRAME_COUNT * frameLength)
   const createRing = () => new Float64Array(HISTORY_FRAME_COUNT)
   const peaks = createRing()
-  const tonePowers = createRing()
+  const tones = new Array(HISTORY_FRAME_COUNT).fill(NO_TONE)
   // Running totals up to each frame's start, so that the sum over any range is one subtraction.
   const peakTotals = createRing()
   const slopeTotals = createRing()
@@ -23,12 +24,12 @@ export function createFrameHistory ({ sampleRate }) {
   let frameCount = 0
 
   /** Appends a measured frame of `frameLength` samples. */
-  function addFrame ({ samples, peak, slopeEnergy, unclippedCount, tonePower = 0 }) {
+  function addFrame ({ samples, peak, slopeEnergy, unclippedCount, tone = NO_TONE }) {
     const slot = frameCount & slotMask
     const nextSlot = ++frameCount & slotMask
     sampleRing.set(samples, slot * frameLength)
     peaks[slot] = peak
-    tonePowers[slot] = tonePower
+    tones[slot] = tone
     peakTotals[nextSlot] = peakTotals[slot] + peak * peak
     slopeTotals[nextSlot] = slopeTotals[slot] + slopeEnergy
     unclippedTotals[nextSlot] = unclippedTotals[slot] + unclippedCount
@@ -49,7 +50,7 @@ export function createFrameHistory ({ sampleRate }) {
 
   function getUnclippedShare (startFrame, endFrame) {
     const unclippedCount = unclippedTotals[endFrame & slotMask] - unclippedTotals[startFrame & slotMask]
-    return unclippedCount / ((endFrame - Math.max(0, startFrame)) * frameLength) || 1
+    return Math.round(unclippedCount) / ((endFrame - Math.max(0, startFrame)) * frameLength) || 1
   }
 
   function getPeak (startFrame, endFrame) {
@@ -60,11 +61,13 @@ export function createFrameHistory ({ sampleRate }) {
     return peak
   }
 
-  /** Returns the slope power of a par tone that dominates the whole range, or 0. */
-  function getTonePower (startFrame, endFrame) {
-    let power = Infinity
-    for (let frame = startFrame; frame < endFrame; frame++) power = Math.min(power, tonePowers[frame & slotMask])
-    return power
+  /** Returns `{ power, treblePower }` of a par tone that dominates the whole range, or zeros. */
+  function getTone (startFrame, endFrame) {
+    let weakestTone = tones[startFrame & slotMask]
+    for (let frame = startFrame + 1; frame < endFrame; frame++) {
+      if (tones[frame & slotMask].power < weakestTone.power) weakestTone = tones[frame & slotMask]
+    }
+    return weakestTone
   }
 
   function getSamples (startFrame, endFrame) {
@@ -87,7 +90,7 @@ export function createFrameHistory ({ sampleRate }) {
     getSlopePower,
     getUnclippedShare,
     getPeak,
-    getTonePower,
+    getTone,
     getSamples
   }
 }

@@ -7,7 +7,7 @@ import { evaluateNetwork } from './network.js'
 import { createNoiseTracker } from './noiseTracker.js'
 import { ATTACK_MS, ONSET_SEARCH_AFTER_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
 import { createParToneFilter } from './parToneFilter.js'
-import { LOOKAHEAD_MS, isTone, measureRise } from './riseMeter.js'
+import { LOOKAHEAD_MS, isSustainedSound, measureRise } from './riseMeter.js'
 import { measureFeatures } from './soundFeatures.js'
 import { convertDbToAmplitude, convertMsToSamples, roundToTenth } from './units.js'
 
@@ -15,22 +15,23 @@ import { convertDbToAmplitude, convertMsToSamples, roundToTenth } from './units.
 export const MAX_DETECTION_LATENCY_MS = 60
 
 /** In log-odds. It is permissive, because the shot network decides again with the whole run as context. */
-export const MIN_IMPULSE_SCORE = -3
-// Neither wind nor speech starts this abruptly.
-const ABRUPT_RISE_DB = 20
+export const MIN_IMPULSE_SCORE = -4
 
-// The par tone's filter triples the CPU time, so it runs only from just before the tone to the end of its reverberation.
+// The par tone's filter triples the CPU time, so it runs only during the tone and its reverberation.
 const PAR_FILTER_LEAD_MS = 50
 const PAR_REVERBERATION_MS = 500
 // With no beep heard, a wireless speaker may play the tones this much later than estimated.
 const MAX_START_ERROR_MS = 1000
 
-const getImpulseScore = rise => evaluateNetwork(NETWORKS.impulse, rise.inputs)
+/** Returns the log-odds that a result of `measureRise` is an impulse. An abrupt rise is never rejected. */
+export function getImpulseScore ({ inputs, isAbrupt }, network = NETWORKS.impulse) {
+  return Math.max(evaluateNetwork(network, inputs), isAbrupt ? 0 : -Infinity)
+}
 
 /**
  * Finds the impulses in a stream whose peak exceeds `minPeakDb`. `processSamples` returns `[{ onsetIndex, peakDb,
- * features }]`, and nothing before `setStart`. `scoreRise` takes a result of `measureRise` and returns the log-odds that
- * it is an impulse. `onFramePeak(startIndex, peak)` receives each millisecond's peak amplitude.
+ * features }]`, and nothing before `setStart`. `scoreRise` replaces `getImpulseScore` while the networks are fitted.
+ * `onFramePeak(startIndex, peak)` receives each millisecond's peak amplitude.
  */
 export function createImpulseDetector ({ sampleRate, mode, minPeakDb, scoreRise = getImpulseScore, onFramePeak }) {
   const getSampleCount = durationMs => convertMsToSamples(durationMs, sampleRate)
@@ -53,9 +54,9 @@ export function createImpulseDetector ({ sampleRate, mode, minPeakDb, scoreRise 
     const { onsetFrame, onsetIndex, peakDb } = rise
     if (onsetIndex < minOnsetIndex || peakDb <= minPeakDb) return
     minOnsetIndex = onsetIndex + 1
-    if (rise.riseDb > ABRUPT_RISE_DB) noiseTracker.excludeSound(onsetIndex)
+    if (rise.isAbrupt) noiseTracker.excludeSound(onsetIndex)
     const impulseScore = roundToTenth(scoreRise(rise))
-    if (impulseScore < MIN_IMPULSE_SCORE || isTone(history, onsetFrame)) return
+    if (impulseScore < MIN_IMPULSE_SCORE || isSustainedSound(history, onsetFrame)) return
     impulses.push({ onsetIndex, peakDb, features: { impulseScore, ...measureFeatures(history, onsetFrame, mode) } })
   }
 

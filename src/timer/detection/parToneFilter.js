@@ -1,5 +1,6 @@
 import { PAR_TONE } from '../tones.js'
 import { createFrameMeter } from './frameMeter.js'
+import { measureTreblePower } from './waveform.js'
 
 // The comb needs a few periods to follow the tone's start and end. These notches cover the strongest harmonics
 // meanwhile.
@@ -59,8 +60,8 @@ function createCombFilter (frequencyHz, sampleRate) {
 
 /**
  * Returns a function that takes consecutive results of `measureFrame` and returns each without the par tone, whose
- * slope power it adds as `tonePower`. It returns a frame unchanged where no tone sounds, so the tone's exact position
- * need not be known.
+ * slope and treble power it adds as `tone`. It returns a frame unchanged where no tone sounds, so the tone's exact
+ * position need not be known.
  */
 export function createParToneFilter ({ sampleRate }) {
   const measureFrame = createFrameMeter()
@@ -87,7 +88,7 @@ export function createParToneFilter ({ sampleRate }) {
         ...filtered,
         peak,
         unclippedCount: frame.unclippedCount,
-        tonePower: frame.slopeEnergy / frame.unclippedCount
+        tone: { power: frame.slopeEnergy / frame.unclippedCount, treblePower: measureTreblePower(frame.samples) }
       }
     }
     return ++timeSinceToneMs <= TONE_HOLD_MS ? { ...frame, peak } : frame

@@ -1,4 +1,4 @@
-import { createImpulse, createTone } from '../../../test/signals/index.js'
+import { createImpulse, createTone, normalizePeak } from '../../../test/signals/index.js'
 import { timeSounds } from '../../../test/signals/timeSounds.js'
 import { PAR_TONE, START_TONE } from '../tones.js'
 
@@ -20,6 +20,13 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     [12, 3]
   ])('the tone at %i dBFS with fades of %d ms is not a shot', (peakDb, fadeMs) => {
     expect(getShotTimes([[PAR_MS + 0.3, createParTone(peakDb, fadeMs)]])).toEqual([])
+  })
+
+  test.each([0.5, 1, 2, 4])('the tone from a loudspeaker that is overdriven %d times is not a shot', drive => {
+    const getTimesAt = peakDb => getShotTimes([
+      [PAR_MS, normalizePeak(createParTone(0).map(sample => Math.tanh(drive * sample)), peakDb)]
+    ])
+    expect([-25, -15, -7].flatMap(getTimesAt)).toEqual([])
   })
 
   test('a click 12 dB below the tone counts wherever it lands', () => {

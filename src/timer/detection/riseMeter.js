@@ -1,3 +1,5 @@
+import { range, sort } from 'd3-array'
+
 import { clampNumber } from '../../tools/numbers.js'
 import { getPeakAmplitude } from '../levels.js'
 import {
@@ -11,8 +13,8 @@ import {
   locateOnset
 } from './onsetFinder.js'
 import { SOUND_MS } from './soundFeatures.js'
-import { convertAmplitudeToDb, convertPowerToDb } from './units.js'
-import { applyHighPass, measurePeriodicity } from './waveform.js'
+import { convertAmplitudeToDb, convertDbToPower, convertPowerToDb } from './units.js'
+import { applyHighPass, measurePeriodicity, measureTreblePower } from './waveform.js'
 
 /** The audio after `riseFrame` that `measureRise` reads. */
 export const LOOKAHEAD_MS = ONSET_SEARCH_AFTER_MS + SOUND_MS
@@ -23,10 +25,14 @@ const WINDOWS_MS = [[-100, -40], [-40, -15], [-15, -2], [0, 2], [ATTACK_MS, DIRE
 const RECENT_ATTACK_SPANS_MS = [50, 190]
 // Ratios are clamped, so that a room quieter than any in the training data is no new input.
 const MAX_RATIO_DB = 30
+// Wind does not start this abruptly.
+const ABRUPT_RISE_DB = 20
 // A rise of this size within SOUND_MS starts another sound.
 const NEXT_SOUND_RISE_DB = 10
 // Above this share of a sound's peak, the background has to be separated from it.
 const MAX_BACKGROUND_PEAK_SHARE = 0.3
+// Where a high-pass filter removes more than this of the peak, the background is wind and needs a steeper filter.
+const MAX_RUMBLE_DB = 9
 
 const MAX_TONE_DECAY_DB = 5
 const MIN_TONE_PERIODICITY = 0.7
@@ -34,6 +40,9 @@ const MIN_TONE_PERIODICITY = 0.7
 const STEADY_TONE_RESIDUAL_DB = -28
 const TONE_EDGE_RESIDUAL_DB = -10
 const TONE_EDGE_STEP_DB = 5
+// In the treble, an edge leaves this level plus a multiple of the loudspeaker's distortion.
+const TREBLE_RESIDUAL_DB = -18
+const TREBLE_DISTORTION_GAIN = 3
 
 /** Returns the frame at which the next sound starts, or the end of SOUND_MS. */
 function findEndFrame (history, onsetFrame) {
@@ -60,19 +69,16 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const samples = history.getSamples(onsetFrame - ATTACK_MS, endFrame)
   const onsetOffset = onsetIndex - (onsetFrame - ATTACK_MS) * history.frameLength
   const mixedPeak = getPeakAmplitude(samples, onsetOffset)
-  const highPassedPeak = getPeakAmplitude(
-    applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate),
-    onsetOffset
-  )
+  const highPassed = applyHighPass(applyHighPass(samples, history.sampleRate), history.sampleRate)
+  const rumbleDb = convertAmplitudeToDb(mixedPeak / getPeakAmplitude(highPassed, onsetOffset))
+  const filtered = rumbleDb > MAX_RUMBLE_DB ? applyHighPass(highPassed, history.sampleRate) : highPassed
   const directExcess = history.getPeak(onsetFrame, onsetFrame + DIRECT_MS) - backgroundPeak
-  return {
-    peakDb: convertAmplitudeToDb(Math.min(mixedPeak, Math.max(highPassedPeak, directExcess))),
-    rumbleDb: convertAmplitudeToDb(mixedPeak / highPassedPeak)
-  }
+  const peak = Math.min(mixedPeak, Math.max(getPeakAmplitude(filtered, onsetOffset), directExcess))
+  return { peakDb: convertAmplitudeToDb(peak), rumbleDb }
 }
 
 /**
- * Returns `{ onsetFrame, onsetIndex, peakDb, riseDb, inputs }` of the sound that starts near `riseFrame`. `inputs`
+ * Returns `{ onsetFrame, onsetIndex, peakDb, isAbrupt, inputs }` of the sound that starts near `riseFrame`. `inputs`
  * describes its envelope for the impulse network, and does not depend on its level unless it clips.
  */
 export function measureRise (history, riseFrame, noisePower) {
@@ -100,25 +106,33 @@ export function measureRise (history, riseFrame, noisePower) {
     getUnclippedShare(onsetFrame, onsetFrame + ATTACK_MS),
     getUnclippedShare(onsetFrame, onsetFrame + SOUND_MS)
   ]
-  return { ...onset, peakDb, riseDb: convertPowerToDb(slopeRise), inputs }
+  const isAbrupt = convertPowerToDb(Math.max(slopeRise, peakRise)) > ABRUPT_RISE_DB
+  return { ...onset, peakDb, isAbrupt, inputs }
 }
 
-function isParToneResidual ({ getSlopePower, getTonePower }, onsetFrame) {
-  const directEndFrame = onsetFrame + DIRECT_MS
-  const beforeDb = convertPowerToDb(getTonePower(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS))
-  const afterDb = convertPowerToDb(getTonePower(directEndFrame, directEndFrame + ATTACK_MS))
-  const residualDb = Math.abs(beforeDb - afterDb) > TONE_EDGE_STEP_DB ? TONE_EDGE_RESIDUAL_DB : STEADY_TONE_RESIDUAL_DB
-  return convertPowerToDb(getSlopePower(onsetFrame, onsetFrame + ATTACK_MS)) < Math.max(beforeDb, afterDb) + residualDb
+function isParToneResidual ({ getSlopePower, getTone, getUnclippedShare, getSamples }, onsetFrame) {
+  const attackEndFrame = onsetFrame + ATTACK_MS
+  const before = getTone(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)
+  const after = getTone(onsetFrame + DIRECT_MS, attackEndFrame + DIRECT_MS)
+  const tone = before.power > after.power ? before : after
+  const attackDb = convertPowerToDb(getSlopePower(onsetFrame, attackEndFrame) / tone.power)
+  if (attackDb < STEADY_TONE_RESIDUAL_DB) return true
+  const isEdge = Math.abs(convertPowerToDb(before.power / after.power)) > TONE_EDGE_STEP_DB
+  if (!isEdge || attackDb >= TONE_EDGE_RESIDUAL_DB) return false
+  if (getUnclippedShare(onsetFrame - DIRECT_MS, onsetFrame + DIRECT_MS) < 1) return true
+  // Unless the tone clips, a faint click stands out in the treble. So does an abrupt edge, but only in one frame.
+  const treblePowers = range(onsetFrame, attackEndFrame).map(frame => measureTreblePower(getSamples(frame, frame + 1)))
+  const treblePower = sort(treblePowers).at(-2) - TREBLE_DISTORTION_GAIN * tone.treblePower
+  return treblePower < tone.power * convertDbToPower(TREBLE_RESIDUAL_DB)
 }
 
-/** Returns whether the sound at `onsetFrame` is a residual of the par tone, or sustained and periodic like a vowel. */
-export function isTone (history, onsetFrame) {
+/** Returns whether the sound at `onsetFrame` is a tone, a vowel, or noise that precedes the stream's first sample. */
+export function isSustainedSound (history, onsetFrame) {
   if (isParToneResidual(history, onsetFrame)) return true
   const endFrame = onsetFrame + SOUND_MS
   const getDecayDb = getPower =>
     convertPowerToDb(getPower(onsetFrame, onsetFrame + DIRECT_MS) / getPower(endFrame - SOUND_MS / 2, endFrame))
-  return (
-    Math.max(getDecayDb(history.getSlopePower), getDecayDb(history.getPeakPower)) < MAX_TONE_DECAY_DB &&
-    measurePeriodicity(history.getSamples(onsetFrame + DIRECT_MS, endFrame), history.sampleRate) > MIN_TONE_PERIODICITY
-  )
+  if (Math.max(getDecayDb(history.getSlopePower), getDecayDb(history.getPeakPower)) >= MAX_TONE_DECAY_DB) return false
+  const samples = history.getSamples(onsetFrame + DIRECT_MS, endFrame)
+  return onsetFrame <= 0 || measurePeriodicity(samples, history.sampleRate) > MIN_TONE_PERIODICITY
 }

@@ -2,13 +2,20 @@ import { greatest } from 'd3-array'
 
 import { evaluateNetwork } from './network.js'
 import { getNeighborInputs, getProfileInputs, getStrongestInputs } from './shotInputs.js'
-import { getStrengthDb } from './soundFeatures.js'
+import { getSalience, getStrengthDb } from './soundFeatures.js'
 import { REFRACTORY_MS } from './thresholds.js'
 
 // Bounds the work per sound. Older sounds are scored again only when the run has a new strongest sound.
 const RESCORED_SOUND_COUNT = 40
 // In log-odds. Below it, a sound that is no shot is more likely a fluctuation of a tail or of noise than an impulse.
 const MIN_DISTINCT_IMPULSE_SCORE = -1
+// Within a shot's refractory window, a sound that is this much stronger is the shot's main part.
+const MIN_MAIN_PART_GAIN_DB = 3
+
+function isMuchStronger (sound, reference) {
+  const gainDb = Math.max(sound.peakDb - reference.peakDb, getStrengthDb(sound) - getStrengthDb(reference))
+  return gainDb > MIN_MAIN_PART_GAIN_DB
+}
 
 /** Keeps one sound per refractory window: the first, unless `shouldReplace(kept, next)`. */
 function applyRefractoryWindow (sounds, mode, shouldReplace) {
@@ -21,14 +28,12 @@ function applyRefractoryWindow (sounds, mode, shouldReplace) {
   return keptSounds
 }
 
-const isWeaker = (first, second) => getStrengthDb(first) < getStrengthDb(second)
-
 /** Returns the strongest impulse of each refractory window, without those that are a part of one of `shots`. */
 export function selectDistinctSounds (sounds, mode, shots = []) {
   const isDistinct = sound =>
     sound.features.impulseScore >= MIN_DISTINCT_IMPULSE_SCORE &&
     !shots.some(shot => Math.abs(sound.timeMs - shot.timeMs) < REFRACTORY_MS[mode])
-  return applyRefractoryWindow(sounds.filter(isDistinct), mode, isWeaker)
+  return applyRefractoryWindow(sounds.filter(isDistinct), mode, (kept, next) => getSalience(next) > getSalience(kept))
 }
 
 /**
@@ -50,17 +55,22 @@ export function createShotClassifier ({ mode, profile, network }) {
   }
 
   const getScore = sound => states.get(sound).score
+  // Without a profile, nothing can show that the run's strongest impulse is not a shot.
+  const isShot = sound =>
+    getScore(sound) > 0 || (profile === null && sound === strongestSound && sound.features.impulseScore >= 0)
 
   return function selectShots (sounds) {
     if (sounds.length === 0) return []
     const previousStrongestSound = strongestSound
-    strongestSound = greatest(sounds, getStrengthDb)
+    strongestSound = greatest(sounds, getSalience)
     const rescoredSounds = strongestSound === previousStrongestSound ? sounds.slice(-RESCORED_SOUND_COUNT) : sounds
-    getNeighborInputs(rescoredSounds, strongestSound).forEach((inputs, index) => updateScore(rescoredSounds[index], inputs))
+    getNeighborInputs(rescoredSounds, strongestSound).forEach((inputs, index) =>
+      updateScore(rescoredSounds[index], inputs)
+    )
     return applyRefractoryWindow(
-      sounds.filter(sound => getScore(sound) > 0),
+      sounds.filter(isShot),
       mode,
-      (shot, sound) => isWeaker(shot, sound) && getScore(sound) > getScore(shot)
+      (shot, sound) => isMuchStronger(sound, shot) && getScore(sound) > getScore(shot)
     )
   }
 }

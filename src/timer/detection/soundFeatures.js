@@ -1,4 +1,4 @@
-// A sound's features are levels and one magnitude spectrum of 20 ms, so no audio can be rebuilt from them.
+// A sound's features are levels and one magnitude spectrum, so no audio can be rebuilt from them.
 import { pairs } from 'd3-array'
 
 import { getBandsDb, getResonancesDb, measureSpectrum } from './spectrum.js'
@@ -7,9 +7,12 @@ import { convertPowerToDb, roundToTenth } from './units.js'
 /** The audio after an onset that describes a sound. */
 export const SOUND_MS = 40
 
-// Later audio is mostly the room, which all of a firearm's sounds share.
-const SPECTRUM_MS = 20
-const ENVELOPE_WINDOWS_MS = pairs([0, 4, 10, 20, SOUND_MS])
+/** In log-odds. Any higher score means the same: an impulse out of silence. */
+export const MAX_IMPULSE_SCORE = 10
+
+// A blast is one impact. A click is several within about 15 ms, whose spacing differs from take to take.
+const SPECTRUM_MS = { live: 20, dry: SOUND_MS }
+const ENVELOPE_EDGES_MS = { live: [0, 4, 10, 20, SOUND_MS], dry: [0, 16, 28, SOUND_MS] }
 const ENERGY_BLOCK_MS = 5
 // Bounds the overload correction of `energyDb` at 20 dB.
 const MIN_UNCLIPPED_SHARE = 0.1
@@ -36,16 +39,16 @@ function measureEnergy ({ getPeakPower, getUnclippedShare }, onsetFrame) {
  * growing when the microphone clips. A muzzle blast has no resonances, so only dry fire measures them.
  */
 export function measureFeatures (history, onsetFrame, mode) {
-  const { sampleRate, getSlopePower, getTonePower } = history
+  const { sampleRate, getSlopePower, getTone } = history
   const toDb = power => roundToTenth(convertPowerToDb(power))
   const slopePower = getSlopePower(onsetFrame, onsetFrame + SOUND_MS)
-  const powers = measureSpectrum(history.getSamples(onsetFrame - 1, onsetFrame - 1 + SPECTRUM_MS), sampleRate)
+  const powers = measureSpectrum(history.getSamples(onsetFrame - 1, onsetFrame - 1 + SPECTRUM_MS[mode]), sampleRate)
   return {
     energyDb: toDb(measureEnergy(history, onsetFrame)),
     slopeDb: toDb(slopePower * (sampleRate / REFERENCE_SAMPLE_RATE) ** 2),
     clippedPercent: roundToTenth(100 - 100 * history.getUnclippedShare(onsetFrame, onsetFrame + SOUND_MS)),
-    isInParTone: [onsetFrame - 2, onsetFrame + SPECTRUM_MS].some(frame => getTonePower(frame, frame + 1) > slopePower),
-    envelopeDb: ENVELOPE_WINDOWS_MS.map(([start, end]) =>
+    isInParTone: [onsetFrame - 1, onsetFrame + SOUND_MS].some(frame => getTone(frame - 1, frame).power > slopePower),
+    envelopeDb: pairs(ENVELOPE_EDGES_MS[mode], (start, end) =>
       toDb(getSlopePower(onsetFrame + start, onsetFrame + end) / slopePower)),
     bandsDb: getBandsDb(powers),
     resonancesDb: mode === 'dry' ? getResonancesDb(powers) : []
@@ -54,6 +57,11 @@ export function measureFeatures (history, onsetFrame, mode) {
 
 export function getStrengthDb ({ features }) {
   return (features.energyDb + features.slopeDb) / 2
+}
+
+/** Ranks an impulse above its precursor, whose SOUND_MS include it, and above an equally strong echo. */
+export function getSalience (sound) {
+  return getStrengthDb(sound) + Math.min(sound.features.impulseScore, MAX_IMPULSE_SCORE) / 2
 }
 
 /** Returns how two curves differ apart from their mean levels: on average, and in the slope from first to last. */
@@ -95,6 +103,7 @@ export function compareSounds (sound, reference) {
     peakDb: sound.peakDb - reference.peakDb,
     energyDb: features.energyDb - reference.features.energyDb,
     slopeDb: features.slopeDb - reference.features.slopeDb,
+    attackDb: features.slopeDb + features.envelopeDb[0] - reference.features.slopeDb - reference.features.envelopeDb[0],
     bandDeviationDb: bands.deviationDb,
     bandTiltDb: bands.tiltDb,
     envelopeDeviationDb: envelope.deviationDb,

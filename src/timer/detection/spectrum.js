@@ -2,7 +2,7 @@ import { pairs } from 'd3-array'
 import FFT from 'fft.js'
 
 import { clampNumber } from '../../tools/numbers.js'
-import { convertPowerToDb, roundToTenth } from './units.js'
+import { convertDbToPower, convertPowerToDb, roundToTenth } from './units.js'
 
 // Bins have fixed frequencies, so that spectra compare across sample rates.
 const BIN_HZ = 50
@@ -11,6 +11,8 @@ const MIN_RESONANCE_HZ = 400
 // A resonance is a bin's level above the mean of this many bins on each side.
 const RESONANCE_RADIUS = 6
 const MAX_RESONANCE_DB = 12
+// Frequencies this far below the strongest are mostly background noise.
+const DYNAMIC_RANGE_DB = 28
 
 const transformsBySize = new Map()
 
@@ -48,21 +50,25 @@ export function measureSpectrum (samples, sampleRate) {
 /** Returns the level of each band that `powers` covers. */
 export function getBandsDb (powers) {
   const edges = BAND_EDGES_HZ.map(edgeHz => edgeHz / BIN_HZ).filter(bin => bin <= powers.length)
-  return pairs(edges, (start, end) =>
-    roundToTenth(convertPowerToDb(powers.subarray(start, end).reduce((sum, power) => sum + power))))
+  const bandPowers = pairs(edges, (start, end) => powers.subarray(start, end).reduce((sum, power) => sum + power))
+  const floorPower = Math.max(...bandPowers) / convertDbToPower(DYNAMIC_RANGE_DB)
+  return bandPowers.map(power => roundToTenth(convertPowerToDb(power + floorPower)))
 }
 
 /** Returns the spectrum's fine structure in whole dB: the frequencies at which the struck part rings. */
 export function getResonancesDb (powers) {
-  const levelsDb = powers.map(convertPowerToDb)
+  const levelsDb = powers.subarray(MIN_RESONANCE_HZ / BIN_HZ - RESONANCE_RADIUS).map(convertPowerToDb)
   const width = 2 * RESONANCE_RADIUS + 1
-  const resonancesDb = []
+  const meansDb = []
   let sumDb = 0
-  for (let lastBin = 0; lastBin < levelsDb.length; lastBin++) {
-    sumDb += levelsDb[lastBin] - (lastBin >= width ? levelsDb[lastBin - width] : 0)
-    const bin = lastBin - RESONANCE_RADIUS
-    if (bin * BIN_HZ >= MIN_RESONANCE_HZ)
-      resonancesDb.push(Math.floor(clampNumber(levelsDb[bin] - sumDb / width, -MAX_RESONANCE_DB, MAX_RESONANCE_DB) + 0.5))
+  for (let bin = 0; bin < levelsDb.length; bin++) {
+    sumDb += levelsDb[bin] - (bin >= width ? levelsDb[bin - width] : 0)
+    if (bin >= width - 1) meansDb.push(sumDb / width)
   }
-  return resonancesDb
+  const floorDb = Math.max(...meansDb) - DYNAMIC_RANGE_DB
+  return meansDb.map((meanDb, index) => {
+    const weight = clampNumber(2 * (meanDb - floorDb) / DYNAMIC_RANGE_DB, 0, 1)
+    const resonanceDb = clampNumber(levelsDb[index + RESONANCE_RADIUS] - meanDb, -MAX_RESONANCE_DB, MAX_RESONANCE_DB)
+    return Math.floor(weight * resonanceDb + 0.5)
+  })
 }

@@ -47,3 +47,14 @@ export function measurePeriodicity (samples, sampleRate) {
   }
   return periodicity
 }
+
+/** Returns the power of the fourth difference, which rises by 24 dB per octave. */
+export function measureTreblePower (samples) {
+  let energy = 0
+  for (let index = 4; index < samples.length; index++) {
+    const difference =
+      samples[index] + samples[index - 4] - 4 * (samples[index - 1] + samples[index - 3]) + 6 * samples[index - 2]
+    energy += difference * difference
+  }
+  return energy / (samples.length - 4)
+}
