@@ -34,10 +34,10 @@ const PART_DAY_DEVIATION = 0.02
 /**
  * Sessions as `{ day, mode, firearmId, runs }`, oldest first; a run is its intervals. `isMixed` draws each session's
  * mode and firearm, which change nothing. `gain` shortens the last 60 days' times by that fraction. `weakPart` loses
- * an exponentially distributed time with the mean `weaknessMs` in each run.
+ * an exponentially distributed time with the mean `weaknessMs` in each run. Only `parts` take time.
  */
 export function generateSessions (seed, options) {
-  const { dayInterval, minRunCount, maxRunCount, isMixed, gain = 0, weakPart, weaknessMs } = options
+  const { dayInterval, minRunCount, maxRunCount, isMixed, gain = 0, weakPart, weaknessMs, parts = PART_NAMES } = options
   const getSigned = createRandomGenerator(seed)
   const getFraction = () => (1 - getSigned()) / 2
   const getExponential = () => -Math.log(getFraction())
@@ -49,6 +49,7 @@ export function generateSessions (seed, options) {
     const delaysMs = mapParts(part => (getFraction() < FUMBLE_PROBABILITY ? MEAN_FUMBLE_MS * getExponential() : 0) +
       (part === weakPart ? weaknessMs * getExponential() : 0))
     return SHOT_PARTS.map(part => {
+      if (!parts.includes(part)) return 0
       const factor = getFactor(PART_DEVIATION_MS / Math.sqrt(INTERVAL_COUNTS[part]) / TYPICAL_MS[part])
       return Math.round(TYPICAL_MS[part] * dayFactors[part] * factor + delaysMs[part] / INTERVAL_COUNTS[part])
     })

@@ -1,11 +1,9 @@
-import { range, rollups, sum } from 'd3-array'
+import { rollups, sum } from 'd3-array'
 
 import { mergeSamples } from './samples.js'
-import { MIN_DEGREES_OF_FREEDOM, getChangeStatus, isSignificant } from './significance.js'
+import { MIN_DEGREES_OF_FREEDOM, findMissingDayCount, getChangeStatus } from './significance.js'
 
 export const MIN_RUN_COUNT = 5
-
-const MAX_PROJECTED_DAY_COUNT = 4
 
 /** Runs of one day are correlated, so each day is one observation. Its residual is relative to the group's value. */
 function summarizeGroup (samples) {
@@ -31,38 +29,33 @@ function estimateNoise (groups) {
   }
 }
 
+const getRunsPerDay = group => Math.ceil(group.runCount / group.dayCount)
+
+/** `group` after `dayCount` further days of the same size and value. */
+function projectGroup (group, dayCount) {
+  return {
+    value: group.value,
+    runCount: group.runCount + dayCount * getRunsPerDay(group),
+    squaredRunCountSum: group.squaredRunCountSum + dayCount * getRunsPerDay(group) ** 2
+  }
+}
+
 /** Uses the larger variance of two models: all noise is between days, or all noise is between runs. */
-function areGroupsDifferent (groups, { degreesOfFreedom, dayVariance, runVariance }) {
+function getTStatistic (groups, { dayVariance, runVariance }) {
   const variance = Math.max(
     dayVariance * sum(groups, group => group.squaredRunCountSum / group.runCount ** 2),
     runVariance * sum(groups, group => 1 / group.runCount)
   )
   const [first, second] = groups.map(group => group.value)
-  return isSignificant(2 * (first - second) / (first + second) / Math.sqrt(variance), degreesOfFreedom)
-}
-
-const getRunsPerDay = group => Math.ceil(group.runCount / group.dayCount)
-
-/** The further runs of `current` that would make the observed difference significant, or 0 if too many are needed. */
-function projectMissingRunCount (current, baseline, noise) {
-  const runsPerDay = getRunsPerDay(current)
-  const missingDayCount = range(1, MAX_PROJECTED_DAY_COUNT + 1).find(dayCount => {
-    const projected = {
-      value: current.value,
-      runCount: current.runCount + dayCount * runsPerDay,
-      squaredRunCountSum: current.squaredRunCountSum + dayCount * runsPerDay ** 2
-    }
-    return areGroupsDifferent([projected, baseline], { ...noise, degreesOfFreedom: noise.degreesOfFreedom + dayCount })
-  })
-  return (missingDayCount ?? 0) * runsPerDay
+  return 2 * (first - second) / (first + second) / Math.sqrt(variance)
 }
 
 /**
  * Tests whether two groups of samples (`{ day, runCount, value }`, a session's average) differ by more than noise.
  * `otherGroups` are further groups of like samples, which only improve the estimate of the noise.
  *
- * Returns `{ status, value, baselineValue, difference, missingRunCount }`. `status` is that of getChangeStatus,
- * 'undecided' (it takes about `missingRunCount` more runs) or 'noBaseline' (fewer than MIN_RUN_COUNT baseline runs).
+ * Returns `{ status, value, baselineValue, difference, missingRunCount }`. `status` is that of getChangeStatus
+ * ('undecided' takes about `missingRunCount` more runs) or 'noBaseline' (fewer than MIN_RUN_COUNT baseline runs).
  */
 export function compareSamples (samples, baselineSamples, { isTime = true, otherGroups = [] } = {}) {
   const groups = [samples, baselineSamples, ...otherGroups].map(summarizeGroup)
@@ -76,11 +69,13 @@ export function compareSamples (samples, baselineSamples, { isTime = true, other
 
   if (baseline.runCount < MIN_RUN_COUNT) return createResult('noBaseline', MIN_RUN_COUNT - baseline.runCount)
   if (current.runCount < MIN_RUN_COUNT) return createResult('undecided', MIN_RUN_COUNT - current.runCount)
-  const missingDayCount = MIN_DEGREES_OF_FREEDOM - noise.degreesOfFreedom
-  if (missingDayCount > 0) return createResult('undecided', missingDayCount * getRunsPerDay(current))
-  if (difference === 0 || areGroupsDifferent([current, baseline], noise)) {
-    return createResult(getChangeStatus(difference, isTime))
+
+  const { degreesOfFreedom } = noise
+  if (degreesOfFreedom < MIN_DEGREES_OF_FREEDOM) {
+    return createResult('undecided', (MIN_DEGREES_OF_FREEDOM - degreesOfFreedom) * getRunsPerDay(current))
   }
-  const missingRunCount = projectMissingRunCount(current, baseline, noise)
-  return createResult(missingRunCount > 0 ? 'undecided' : 'unchanged', missingRunCount)
+  const missingDayCount =
+    findMissingDayCount(dayCount => getTStatistic([projectGroup(current, dayCount), baseline], noise), degreesOfFreedom)
+  const status = getChangeStatus(difference, missingDayCount, isTime)
+  return createResult(status, status === 'undecided' ? missingDayCount * getRunsPerDay(current) : 0)
 }

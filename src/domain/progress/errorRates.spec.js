@@ -9,8 +9,12 @@ test.each([
   expect(measureRate(200, { ...SCHEDULES[schedule], isMixed }, hasClaim)).toBeLessThanOrEqual(0.05)
 })
 
-test.each(PART_NAMES)('a planted weakness of 300 ms in %s is named in at least 8 logs of 10', weakPart => {
-  const options = { ...SCHEDULES.weekly, weakPart, weaknessMs: 300 }
+test('a drill of two equal parts gets any claim in at most 1 log of 20', () => {
+  expect(measureRate(200, { ...SCHEDULES.weekly, parts: ['firstShot', 'split'] }, hasClaim)).toBeLessThanOrEqual(0.05)
+})
+
+test.each(PART_NAMES)('a planted weakness of 400 ms in %s is named in at least 8 logs of 10', weakPart => {
+  const options = { ...SCHEDULES.weekly, weakPart, weaknessMs: 400 }
   expect(measureRate(30, options, page => page.weakness.part === weakPart)).toBeGreaterThanOrEqual(0.8)
 })
 

@@ -1,11 +1,11 @@
 import { greatest, mean, sort, sum } from 'd3-array'
 
-import { CRITICAL_Z } from './significance.js'
-
 export const PART_NAMES = ['firstShot', 'split', 'transition', 'reload']
 export const MAX_WEAKNESS_RUN_COUNT = 80
 
 const MIN_RUN_COUNT = 20
+// The lead must hold against every other part. Among equal parts, each value names one with a probability near 0.01.
+const CRITICAL_Z_BY_PART_COUNT = { 2: 2.5, 3: 2.05, 4: 1.8 }
 
 /**
  * Each run's times minus the mean of the earlier runs of its day, or of all earlier runs for a day's first run. These
@@ -19,10 +19,10 @@ function createContrasts (runs, names) {
   })
 }
 
-/** Tests whether `part` adds more than `otherPart` to slow runs, and takes more from fast ones. */
-function isLossLarger (contrasts, part, otherPart) {
+/** The z statistic for `part` adding more than `otherPart` to slow runs, and taking more from fast ones. */
+function getLeadZ (contrasts, part, otherPart) {
   const scores = contrasts.map(contrast => (contrast[part] - contrast[otherPart]) * Math.sign(contrast.total))
-  return sum(scores) > CRITICAL_Z * Math.hypot(...scores)
+  return sum(scores) / Math.hypot(...scores)
 }
 
 /**
@@ -39,7 +39,8 @@ export function findWeakness (runs) {
   const parts = PART_NAMES.filter(name => runs.some(run => run[name] > 0))
   const part = greatest(parts, getLossMs)
   const contrasts = createContrasts(runs, [...parts, 'total'])
-  return parts.every(otherPart => otherPart === part || isLossLarger(contrasts, part, otherPart))
+  const criticalZ = CRITICAL_Z_BY_PART_COUNT[parts.length]
+  return parts.every(otherPart => otherPart === part || getLeadZ(contrasts, part, otherPart) > criticalZ)
     ? { status: 'found', part, lossMs: getLossMs(part) }
     : { status: 'balanced', lossMs: getLossMs('total') }
 }

@@ -1,5 +1,8 @@
-// Two-sided p = 0.003 per test, so that the ten tests of Home, Stats and a drill's page together stay under 0.05.
-export const CRITICAL_Z = 2.97
+import { range } from 'd3-array'
+
+// Two-sided p = 0.006 per test, so that all tests of a drill's page together stay under 0.05.
+const CRITICAL_Z = 2.75
+const MAX_PROJECTED_DAY_COUNT = 4
 
 /** The degrees of freedom below which day-to-day noise is not estimated. */
 export const MIN_DEGREES_OF_FREEDOM = 2
@@ -10,9 +13,19 @@ export function isSignificant (tStatistic, degreesOfFreedom) {
   return scale * Math.sqrt(degreesOfFreedom * Math.log1p(tStatistic ** 2 / degreesOfFreedom)) >= CRITICAL_Z
 }
 
-/** The status of a significant `difference` of times in milliseconds, or of hit factors. */
-export function getChangeStatus (difference, isTime) {
-  if (Math.round(Math.abs(difference) * (isTime ? 0.1 : 100)) === 0) return 'unchanged'
+/**
+ * The fewest further days, from 0 to MAX_PROJECTED_DAY_COUNT, with which `getTStatistic(dayCount)` is significant, or
+ * null if no such count exists.
+ */
+export function findMissingDayCount (getTStatistic, degreesOfFreedom) {
+  return range(MAX_PROJECTED_DAY_COUNT + 1)
+    .find(dayCount => isSignificant(getTStatistic(dayCount), degreesOfFreedom + dayCount)) ?? null
+}
+
+/** Classifies a `difference` of milliseconds or hit factors by the result of findMissingDayCount. */
+export function getChangeStatus (difference, missingDayCount, isTime) {
+  if (missingDayCount === null || Math.round(Math.abs(difference) * (isTime ? 0.1 : 100)) === 0) return 'unchanged'
+  if (missingDayCount > 0) return 'undecided'
   if (isTime) return difference < 0 ? 'faster' : 'slower'
   return difference < 0 ? 'lower' : 'higher'
 }

@@ -2,7 +2,7 @@ import { groups, mean, sum } from 'd3-array'
 
 import { clampOutliers } from '../../tools/chartScales.js'
 import { countRuns } from './samples.js'
-import { MIN_DEGREES_OF_FREEDOM, getChangeStatus, isSignificant } from './significance.js'
+import { MIN_DEGREES_OF_FREEDOM, findMissingDayCount, getChangeStatus } from './significance.js'
 
 /** Each point's index and relative value as `x` and `y`, both centered on the mean of the points at `indexes`. */
 function centerPoints (points, indexes, isTime) {
@@ -27,9 +27,10 @@ export function testTrend (points, { isTime = true } = {}) {
   const days = groups(centeredPoints, point => point.day)
     .map(([, dayPoints]) => ({ x: mean(dayPoints, point => point.x), y: mean(dayPoints, point => point.y) }))
 
+  const runsPerSession = Math.ceil(countRuns(points) / points.length)
   const degreesOfFreedom = Math.min(Math.max(days.length, 1) - 2, centeredPoints.length - strata.length - 1)
   if (degreesOfFreedom < MIN_DEGREES_OF_FREEDOM) {
-    const missingRunCount = (MIN_DEGREES_OF_FREEDOM - degreesOfFreedom) * Math.ceil(countRuns(points) / points.length)
+    const missingRunCount = (MIN_DEGREES_OF_FREEDOM - degreesOfFreedom) * runsPerSession
     return { status: 'undecided', difference: null, missingRunCount }
   }
 
@@ -37,6 +38,8 @@ export function testTrend (points, { isTime = true } = {}) {
   const slope = sum(days, ({ x, y }) => x * y) / squaredIndexSum
   const slopeVariance = sum(days, ({ x, y }) => (y - slope * x) ** 2) / degreesOfFreedom / squaredIndexSum
   const difference = slope * (points.length - 1) * mean(centeredPoints, point => point.meanValue)
-  const hasTrend = isSignificant(slope / Math.sqrt(slopeVariance), degreesOfFreedom)
-  return { status: hasTrend ? getChangeStatus(difference, isTime) : 'unchanged', difference, missingRunCount: 0 }
+  const missingDayCount =
+    findMissingDayCount(dayCount => slope * Math.sqrt((1 + dayCount / days.length) / slopeVariance), degreesOfFreedom)
+  const status = getChangeStatus(difference, missingDayCount, isTime)
+  return { status, difference, missingRunCount: status === 'undecided' ? missingDayCount * runsPerSession : 0 }
 }

@@ -33,10 +33,11 @@ function FilteredStats ({ defaultMode, savedSelection, firearms }) {
   const dispatch = useDispatch()
   const isLogIncomplete = useIsLogIncomplete()
   const now = usePlatform().clock.getTime()
+  const [initialMode] = useState(defaultMode)
   const [selection, setSelection] = useState(savedSelection)
   const [metric, setMetric] = useState(null)
 
-  const { dateRange = createDefaultDateRange(now), mode = defaultMode, firearmId = null, drillKey = null } = selection
+  const { dateRange = createDefaultDateRange(now), mode = initialMode, firearmId = null, drillKey = null } = selection
   const filter = { mode, firearmId, drillKey, ...getDateBounds(dateRange, now) }
   const queries = [
     useStatsQuery(filter),

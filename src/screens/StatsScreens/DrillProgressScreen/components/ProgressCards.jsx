@@ -10,7 +10,8 @@ import { ModeLegend } from '../../components/ChartMarkers.jsx'
 import { MetricValue } from '../../components/MetricValue.jsx'
 import { ParMadeText, ParTrendText } from '../../components/ParTexts.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
-import { describeVariant, formatCount, formatPercentage, joinDetails } from '../../statsText.js'
+import { TrendSummary } from '../../components/TrendSummary.jsx'
+import { describeVariant, formatPercentage, joinDetails } from '../../statsText.js'
 
 const CHART_HEIGHT = 180
 
@@ -35,17 +36,21 @@ function SeriesCard ({ metric, points, legend, children }) {
   )
 }
 
-export function TrendCard ({ metric, points, trend, modeGap }) {
+function ModeGapText ({ gap, chartMetric }) {
   const { t } = useTranslation()
-  const prefix = modeGap && modeGap.metric !== metric ? `${t(`stats.metrics.${modeGap.metric}.name`)}: ` : ''
+  if (!gap) return <Text color="secondary">{t('stats.drill.modeGap.missing')}</Text>
+  const prefix = gap.metric === chartMetric ? '' : `${t(`stats.metrics.${gap.metric}.name`)}: `
+  const averages = joinDetails(Object.entries({ live: gap.baselineValue, dry: gap.value })
+    .map(([mode, value]) => value !== null && `${t(`common.mode.${mode}`)} ${formatMetricValue(gap.metric, value)}`))
+  return <ChangeText isNeutral change={gap} textKey="stats.drill.modeGap" values={{ prefix, averages }} />
+}
+
+export function TrendCard ({ metric, points, trend, modeGap }) {
+  const isTrendShown = !modeGap && points.length >= MIN_SESSION_COUNT
   return (
     <SeriesCard metric={metric} points={points} legend={<ModeLegend points={points} />}>
-      {!modeGap && points.length >= MIN_SESSION_COUNT && (
-        <ChangeText change={trend} textKey="stats.trend" values={{ sessionCount: formatCount(points.length) }} />
-      )}
-      {modeGap
-        ? <ChangeText isNeutral change={modeGap} textKey="stats.drill.modeGap" values={{ prefix }} />
-        : <Text color="secondary">{t('stats.drill.modeGap.missing')}</Text>}
+      {isTrendShown && <TrendSummary metric={metric} points={points} trend={trend} />}
+      <ModeGapText gap={modeGap} chartMetric={metric} />
     </SeriesCard>
   )
 }

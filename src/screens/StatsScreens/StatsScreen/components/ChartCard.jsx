@@ -2,19 +2,17 @@ import { useTranslation } from 'react-i18next'
 
 import { MIN_SESSION_COUNT } from '../../../../domain/progress/samples.js'
 import { METRIC_NAMES } from '../../../../store/stats/index.js'
-import { useTheme } from '../../../../styles/index.js'
+import { useIsShortScreen, useTheme } from '../../../../styles/index.js'
 import { Card, EmptyState, Select, Text } from '../../../../ui/index.js'
-import { ChangeText } from '../../../components/ChangeText.jsx'
 import { ModeLegend } from '../../components/ChartMarkers.jsx'
-import { ParTrendText } from '../../components/ParTexts.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
-import { describeVariant, formatCount, joinDetails } from '../../statsText.js'
-
-const CHART_HEIGHT = 220
+import { TrendSummary } from '../../components/TrendSummary.jsx'
+import { describeVariant, joinDetails } from '../../statsText.js'
 
 /** `metricStats` belongs to the previous metric until the query for `selectedMetric` has returned. */
 export function ChartCard ({ metricStats: { metric, points, trend, comparison }, selectedMetric, onMetricChange }) {
   const { t } = useTranslation()
+  const chartHeight = useIsShortScreen() ? 180 : 220
   const options = METRIC_NAMES.map(name => ({ value: name, label: t(`stats.metrics.${name}.chartTitle`) }))
 
   return (
@@ -35,10 +33,8 @@ export function ChartCard ({ metricStats: { metric, points, trend, comparison },
       ) : (
         <>
           {comparison && <Text>{joinDetails([comparison.drillType, describeVariant(comparison, t)])}</Text>}
-          {metric === 'par'
-            ? <ParTrendText points={points} />
-            : <ChangeText change={trend} textKey="stats.trend" values={{ sessionCount: formatCount(points.length) }} />}
-          <TrendChart hasTrendLine metric={metric} points={points} height={CHART_HEIGHT} />
+          <TrendSummary metric={metric} points={points} trend={trend} />
+          <TrendChart hasTrendLine metric={metric} points={points} height={chartHeight} />
           <ModeLegend points={points} />
         </>
       )}

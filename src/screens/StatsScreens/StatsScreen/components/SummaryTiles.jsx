@@ -16,15 +16,17 @@ export function SummaryTiles ({ stats, metricStats: { metric, comparison }, isMi
       <TileGrid>
         {hasFirstShots && (
           <Tile
+            isCompact
             label={t('stats.bestFirstShot')}
             timeMs={stats.bestFirstShotMs}
             color="highlight"
             isEstimated={stats.isBestFirstShotEstimated}
           />
         )}
-        {hasFirstShots && <Tile label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />}
+        {hasFirstShots && <Tile isCompact label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />}
         {drillFigureNames.filter(name => comparison[name] !== null).map(name => (
           <Tile
+            isCompact
             key={name}
             label={t(`stats.metrics.${metric}.${name}`)}
             value={formatMetricValue(metric, comparison[name])}
@@ -33,10 +35,10 @@ export function SummaryTiles ({ stats, metricStats: { metric, comparison }, isMi
             <Text color="secondary" numberOfLines={1} style={DRILL_NAME_STYLE}>{comparison.drillType}</Text>
           </Tile>
         ))}
-        {hasSplits && <Tile label={t('stats.averageSplit')} timeMs={stats.averageSplitMs} />}
-        {stats.runCount > 0 && <Tile label={t('stats.runs')} value={formatCount(stats.runCount)} />}
+        {hasSplits && <Tile isCompact label={t('stats.averageSplit')} timeMs={stats.averageSplitMs} />}
+        {stats.runCount > 0 && <Tile isCompact label={t('stats.runs')} value={formatCount(stats.runCount)} />}
         {!hasSplits && stats.parOnlyRunCount > 0 && (
-          <Tile label={t('stats.parOnlyRuns')} value={formatCount(stats.parOnlyRunCount)} />
+          <Tile isCompact label={t('stats.parOnlyRuns')} value={formatCount(stats.parOnlyRunCount)} />
         )}
       </TileGrid>
       {hasSplits && <Text color="secondary">{t('stats.splitNote')}</Text>}
