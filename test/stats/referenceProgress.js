@@ -13,7 +13,7 @@ const selectWithMetric = (sessions, metric) => sessions.filter(session => getSam
 const countRuns = sessions => sum(sessions, session => session.runs.length)
 
 const exceedsNoise = (squaredT, freedom) =>
-  (1 - 2 / (8 * freedom + 3)) ** 2 * freedom * Math.log(1 + squaredT / freedom) >= 2.75 ** 2
+  (1 - 2 / (8 * freedom + 3)) ** 2 * freedom * Math.log(1 + squaredT / freedom) >= 2.88 ** 2
 
 function getDirection (metric, hundredths) {
   const names = metric === 'hitFactor' ? ['lower', 'unchanged', 'higher'] : ['faster', 'unchanged', 'slower']
@@ -130,11 +130,11 @@ function computeWeakness (allSessions, shotCount) {
   const getLoss = name => getExcess(attempts, bestQuarter, name)
   const [part, ...otherParts] = sort(PARTS.filter(name => sum(attempts, run => run[name]) > 0), name => -getLoss(name))
   const isFound = otherParts.every(otherPart => {
-    const scores = attempts.slice(1).map((run, index) => {
-      const earlier = attempts.slice(0, index + 1)
-      const sameDay = earlier.filter(other => other.day === run.day)
-      const getContrast = name => getExcess([run], sameDay.length > 0 ? sameDay : earlier, name)
-      return Math.sign(getContrast('total')) * (getContrast(part) - getContrast(otherPart))
+    const scores = attempts.map(run => {
+      const sameDay = attempts.filter(other => other.day === run.day)
+      const getResidual = name =>
+        run[name] - quantile(sameDay.length > 2 ? sameDay : attempts, 0.5, other => other[name])
+      return Math.sign(getResidual('total')) * (getResidual(part) - getResidual(otherPart))
     })
     return sum(scores) / Math.sqrt(sum(scores, score => score ** 2)) > [2.5, 2.05, 1.8][otherParts.length - 1]
   })

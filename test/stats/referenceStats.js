@@ -80,6 +80,7 @@ function summarizeSessions (sessions) {
     averageFirstShotMs: mean(getValues('firstShot')) ?? null,
     averageSplitMs: mean(runs.flatMap(getSplits)) ?? null,
     bestSplitMs: min(runs.flatMap(getSplits)) ?? null,
+    totalCount: totals.length,
     bestTotalMs: min(totals.filter(sample => isBestCandidate(sample, 'total')), sample => sample.values[0]) ?? null,
     averageTotalMs: mean(totals, sample => sample.values[0]) ?? null,
     maxHitFactor: max(getValues('hitFactor')) ?? null,

@@ -2,6 +2,7 @@
 
 import { mean, range, sum } from 'd3-array'
 
+import { compareSamples } from '../../src/domain/progress/compareSamples.js'
 import {
   compareFirearms, compareModes, comparePeriods, getSamples, selectMode
 } from '../../src/domain/progress/drillComparisons.js'
@@ -79,23 +80,27 @@ function createRow ({ runs, ...session }) {
   return { ...session, attempts, runCount: runs.length, ...Object.fromEntries(metricEntries) }
 }
 
+/** Every test that Home, Stats and the drill's page show by default. */
 function analyzeSessions (sessions) {
   const rows = sessions.map(createRow)
   const modeRows = selectMode(rows, rows.at(-1).mode)
-  const attempts = modeRows.filter(row => row.firearmId === rows.at(-1).firearmId).flatMap(row => row.attempts)
+  const firearmRows = modeRows.filter(row => row.firearmId === rows.at(-1).firearmId)
+  const totals = getSamples(firearmRows, 'total')
   return {
+    homeChange: compareSamples(totals.slice(-1), totals.slice(-21, -1)),
+    statsTrend: testTrend(getSamples(modeRows, 'firstShot')),
     changes: comparePeriods(modeRows, TODAY).changes,
     trend: testTrend(getSamples(rows, 'total')),
     modeGap: compareModes(rows, ['total']),
     firearmGaps: compareFirearms(rows, 'total', [rows.at(-1).mode, 'live', 'dry']),
-    weakness: findWeakness(attempts.slice(-MAX_WEAKNESS_RUN_COUNT))
+    weakness: findWeakness(firearmRows.flatMap(row => row.attempts).slice(-MAX_WEAKNESS_RUN_COUNT))
   }
 }
 
 export const hasClaim = page =>
   Object.values(page).flat().some(result => ['faster', 'slower', 'found'].includes(result?.status))
 
-/** The share of `logCount` logs of generateSessions whose drill page satisfies `predicate`. */
+/** The share of `logCount` logs of generateSessions whose results of analyzeSessions satisfy `predicate`. */
 export function measureRate (logCount, options, predicate) {
   return mean(range(logCount), seed => predicate(analyzeSessions(generateSessions(seed, options))))
 }

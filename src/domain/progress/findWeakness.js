@@ -1,27 +1,30 @@
-import { greatest, mean, sort, sum } from 'd3-array'
+import { greatest, groups, mean, median, sort, sum } from 'd3-array'
 
 export const PART_NAMES = ['firstShot', 'split', 'transition', 'reload']
 export const MAX_WEAKNESS_RUN_COUNT = 80
 
 const MIN_RUN_COUNT = 20
+const MIN_DAY_RUN_COUNT = 3
 // The lead must hold against every other part. Among equal parts, each value names one with a probability near 0.01.
 const CRITICAL_Z_BY_PART_COUNT = { 2: 2.5, 3: 2.05, 4: 1.8 }
 
 /**
- * Each run's times minus the mean of the earlier runs of its day, or of all earlier runs for a day's first run. These
- * contrasts are uncorrelated within a day, and a day's form enters only one of them.
+ * Each run's times minus the medians of its day, which removes that day's form. A day of fewer than MIN_DAY_RUN_COUNT
+ * runs uses the medians of all runs. A mean would spread one fumble over the other runs' residuals.
  */
-function createContrasts (runs, names) {
-  return runs.slice(1).map((run, index) => {
-    const dayStartIndex = runs.findIndex(other => other.day === run.day)
-    const earlierRuns = runs.slice(dayStartIndex > index ? 0 : dayStartIndex, index + 1)
-    return Object.fromEntries(names.map(name => [name, run[name] - mean(earlierRuns, other => other[name])]))
+function getResiduals (runs, names) {
+  const mapNames = getValue => Object.fromEntries(names.map(name => [name, getValue(name)]))
+  const getMedians = groupRuns => mapNames(name => median(groupRuns, run => run[name]))
+  const overallMedians = getMedians(runs)
+  return groups(runs, run => run.day).flatMap(([, dayRuns]) => {
+    const medians = dayRuns.length < MIN_DAY_RUN_COUNT ? overallMedians : getMedians(dayRuns)
+    return dayRuns.map(run => mapNames(name => run[name] - medians[name]))
   })
 }
 
 /** The z statistic for `part` adding more than `otherPart` to slow runs, and taking more from fast ones. */
-function getLeadZ (contrasts, part, otherPart) {
-  const scores = contrasts.map(contrast => (contrast[part] - contrast[otherPart]) * Math.sign(contrast.total))
+function getLeadZ (residuals, part, otherPart) {
+  const scores = residuals.map(residual => (residual[part] - residual[otherPart]) * Math.sign(residual.total))
   return sum(scores) / Math.hypot(...scores)
 }
 
@@ -38,9 +41,9 @@ export function findWeakness (runs) {
   const getLossMs = name => mean(runs, run => run[name]) - mean(bestRuns, run => run[name])
   const parts = PART_NAMES.filter(name => runs.some(run => run[name] > 0))
   const part = greatest(parts, getLossMs)
-  const contrasts = createContrasts(runs, [...parts, 'total'])
+  const residuals = getResiduals(runs, [...parts, 'total'])
   const criticalZ = CRITICAL_Z_BY_PART_COUNT[parts.length]
-  return parts.every(otherPart => otherPart === part || getLeadZ(contrasts, part, otherPart) > criticalZ)
+  return parts.every(otherPart => otherPart === part || getLeadZ(residuals, part, otherPart) > criticalZ)
     ? { status: 'found', part, lossMs: getLossMs(part) }
     : { status: 'balanced', lossMs: getLossMs('total') }
 }

@@ -1,7 +1,7 @@
 import { range } from 'd3-array'
 
-// Two-sided p = 0.006 per test, so that all tests of a drill's page together stay under 0.05.
-const CRITICAL_Z = 2.75
+// Two-sided p = 0.004 per test, so that all tests of Home, Stats and a drill's page together stay under 0.05.
+const CRITICAL_Z = 2.88
 const MAX_PROJECTED_DAY_COUNT = 4
 
 /** The degrees of freedom below which day-to-day noise is not estimated. */

@@ -57,12 +57,23 @@ export async function getPersonalBestsForRun (database, runId) {
   return (await getPersonalBestsForSession(database, run?.sessionId))[runId] ?? []
 }
 
+async function limitToLatestDrill (database, filter) {
+  const { condition, parameters } = createStatsFilter(filter)
+  const [row] = await database.query(`
+    SELECT drillKey FROM ${COMPARISON_TOTALS}
+    WHERE ${condition} AND COALESCE(bestFirstShotMs, bestTotalMs) IS NOT NULL
+    ORDER BY day DESC, date DESC LIMIT 1`, parameters)
+  return { ...filter, ...row }
+}
+
 /**
  * The bests within `filter` as `[{ drillKey, drillType, firearmId, mode, distance, bests }]`, the most recently
  * improved first. `bests` is `[{ metric, shotCount, value, sessionId, day }]`; a first shot's shotCount is null.
+ * `isLatestDrillOnly` keeps only the drill of the latest session that has a candidate.
  */
-export async function getPersonalBests (database, filter) {
-  const { condition, parameters } = createStatsFilter(filter)
+export async function getPersonalBests (database, { isLatestDrillOnly, ...filter } = {}) {
+  const { condition, parameters } =
+    createStatsFilter(isLatestDrillOnly ? await limitToLatestDrill(database, filter) : filter)
   const rowSets = await Promise.all(PERSONAL_BEST_METRICS.map(metric => {
     const { best } = METRICS[metric]
     // Beside a single MIN(), SQLite takes the other columns from the row that holds the minimum.

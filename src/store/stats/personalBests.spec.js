@@ -126,3 +126,13 @@ test.each([
   const { runs } = await saveSessions(database, [{ ageInDays: 1, runs: otherRuns }, session])
   expect(await getPersonalBestsForRun(database, runs.at(-1).id)).toEqual([])
 })
+
+test('isLatestDrillOnly skips a later drill without a candidate', async () => {
+  const { database } = await createTestStore()
+  await saveSessions(database, [
+    { ageInDays: 2, runs: [[1000]] },
+    { ageInDays: 1, drillType: 'Draw', runs: [[1100]] },
+    { drillType: 'Pair', runs: [{ parMs: 1500 }] }
+  ])
+  expect(await getPersonalBests(database, { isLatestDrillOnly: true })).toMatchObject([{ drillKey: 'draw' }])
+})

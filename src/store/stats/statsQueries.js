@@ -1,5 +1,4 @@
 import { defineQuery, runTransaction } from '../db/index.js'
-import { getPreviousAverageFirstShotMs } from './comparableSessions.js'
 import { getDrillProgress } from './drillProgress.js'
 import { getMetricStats } from './metricStats.js'
 import { getPersonalBests, getPersonalBestsForRun, getPersonalBestsForSession } from './personalBests.js'
@@ -9,7 +8,6 @@ import { getDefaultMode, getSessionStats, getStats } from './summaryStats.js'
 const SELECTION_PROPERTY = 'statsSelection'
 
 export const useSessionStatsQuery = defineQuery('sessionStats', getSessionStats)
-export const usePreviousAverageFirstShotQuery = defineQuery('previousAverageFirstShot', getPreviousAverageFirstShotMs)
 export const usePersonalBestsForSessionQuery = defineQuery('personalBestsForSession', getPersonalBestsForSession)
 export const useDefaultStatsModeQuery = defineQuery('defaultStatsMode', (database, argument, { platform }) =>
   getDefaultMode(database, platform.clock.getTime()))

@@ -36,6 +36,7 @@ function FilteredStats ({ defaultMode, savedSelection, firearms }) {
   const [initialMode] = useState(defaultMode)
   const [selection, setSelection] = useState(savedSelection)
   const [metric, setMetric] = useState(null)
+  const [isLatestDrillOnly, setIsLatestDrillOnly] = useState(true)
 
   const { dateRange = createDefaultDateRange(now), mode = initialMode, firearmId = null, drillKey = null } = selection
   const filter = { mode, firearmId, drillKey, ...getDateBounds(dateRange, now) }
@@ -43,7 +44,7 @@ function FilteredStats ({ defaultMode, savedSelection, firearms }) {
     useStatsQuery(filter),
     useMetricStatsQuery({ filter, metric }),
     usePracticeVolumeQuery(filter),
-    usePersonalBestsQuery(filter),
+    usePersonalBestsQuery({ ...filter, isLatestDrillOnly }),
     usePracticedDrillsQuery()
   ]
   const emptyMessage = t(Object.values(filter).some(Boolean) ? 'stats.empty.filteredMessage' : 'stats.empty.message')
@@ -60,6 +61,7 @@ function FilteredStats ({ defaultMode, savedSelection, firearms }) {
       <QueryBoundary queries={queries}>
         {(stats, metricStats, volume, bests, drills) => {
           const hasEnoughData = volume.sessionCount >= MIN_SESSION_COUNT
+          const hasMoreBests = isLatestDrillOnly && !drillKey && drills.length > 1
           return (
             <>
               <IncompleteLogNotice />
@@ -77,7 +79,13 @@ function FilteredStats ({ defaultMode, savedSelection, firearms }) {
               {hasEnoughData && <ConsistencySection {...metricStats} />}
               <PracticeSection stats={stats} volume={volume} firearms={firearms} />
               {hasEnoughData && (
-                <PersonalBestsSection hasDrillNames entries={bests} firearms={firearms} isAllTime={!filter.firstDay} />
+                <PersonalBestsSection
+                  hasDrillNames
+                  entries={bests}
+                  firearms={firearms}
+                  isAllTime={!filter.firstDay}
+                  onLoadMore={hasMoreBests ? () => setIsLatestDrillOnly(false) : null}
+                />
               )}
             </>
           )

@@ -41,10 +41,16 @@ function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, best
   )
 }
 
-export function PersonalBestsSection ({ entries, firearms, isAllTime, hasDrillNames }) {
+/** With `onLoadMore`, `entries` is incomplete and Show more calls it. */
+export function PersonalBestsSection ({ entries, firearms, isAllTime, hasDrillNames, onLoadMore }) {
   const { t } = useTranslation()
   const [visibleCount, setVisibleCount] = useState(INITIAL_CARD_COUNT)
   if (entries.length === 0) return null
+
+  function handleShowMore () {
+    setVisibleCount(visibleCount * 2)
+    onLoadMore?.()
+  }
 
   return (
     <>
@@ -57,12 +63,8 @@ export function PersonalBestsSection ({ entries, firearms, isAllTime, hasDrillNa
           hasDrillName={hasDrillNames}
         />
       ))}
-      {entries.length > visibleCount && (
-        <Button
-          icon="chevron-down"
-          label={t('stats.personalBests.showMore')}
-          onPress={() => setVisibleCount(visibleCount * 2)}
-        />
+      {(entries.length > visibleCount || onLoadMore) && (
+        <Button icon="chevron-down" label={t('stats.personalBests.showMore')} onPress={handleShowMore} />
       )}
     </>
   )

@@ -11,7 +11,7 @@ import { MetricValue } from '../../components/MetricValue.jsx'
 import { ParMadeText, ParTrendText } from '../../components/ParTexts.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
 import { TrendSummary } from '../../components/TrendSummary.jsx'
-import { describeVariant, formatPercentage, joinDetails } from '../../statsText.js'
+import { describeVariant, formatMetricValue, formatPercentage, joinDetails } from '../../statsText.js'
 
 const CHART_HEIGHT = 180
 
