@@ -47,7 +47,7 @@ export function createRunEngine (runOptions) {
 
   function getAutomaticEndMs () {
     if (isCalibration) return CALIBRATION_RUN_MS
-    const shots = runSounds.getShots()
+    const { shots } = runSounds.getResult()
     if (shots.length < shotLimit) return getDeadlineMs(options, shots)
     return Math.min(
       shots.at(-1).timeMs + (options.profile ? CALIBRATED_HOLD_MS : UNCALIBRATED_HOLD_MS),
@@ -113,15 +113,14 @@ export function createRunEngine (runOptions) {
    * `isFinishing` means that the run has been stopped or has its final shot.
    */
   function getProgress () {
-    const shots = runSounds.getShots()
-    const ignoredSounds = runSounds.getIgnoredSounds()
+    const { shots } = runSounds.getResult()
     const isFinishing = stopIndex < Infinity || shots.length >= shotLimit
-    return { zeroIndex, isStartEstimated: timeZero.isEstimated(), shots, ignoredSounds, isFinishing }
+    return { zeroIndex, isStartEstimated: timeZero.isEstimated(), ...runSounds.getResult(), isFinishing }
   }
 
   /** Returns the ended run, or null if it was stopped before the beep. `latencyMs` is null unless it was measured. */
   function getResult () {
-    const shots = runSounds.getShots()
+    const { shots } = runSounds.getResult()
     if (!timeZero.hasStarted(shots.length > 0)) return null
     const endMs = getEndMs()
     return {

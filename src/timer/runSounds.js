@@ -6,6 +6,7 @@ import { isSameSource, updateProfile } from './detection/calibration.js'
 import { NETWORKS } from './detection/fittedNetworks.js'
 import { createShotClassifier, selectDistinctSounds } from './detection/shotClassifier.js'
 import { getStrengthDb } from './detection/soundFeatures.js'
+import { getShotLimit } from './stopRules.js'
 
 // Only the strongest of the newest shots are the reference, since an earlier run may have counted a false one.
 const RECENT_SHOT_COUNT = 6
@@ -31,38 +32,35 @@ export function createRunSounds (
     profile: profile ?? (mode === 'live' ? createReferenceProfile(referenceShots) : null),
     network: NETWORKS[mode]
   })
-  let sounds = []
-  let shots = []
-  let ignoredSounds = []
+  const expectedCount = (shotMode === 'single' ? 1 : expectedShotCount) ?? Infinity
+  let result = { shots: [], ignoredSounds: [] }
 
-  function setSounds (nextSounds) {
-    sounds = nextSounds
-    shots = keepIfEqual(shots, selectShots(sounds).slice(0, shotLimit))
-    const otherSounds = selectDistinctSounds(sounds, mode, shots)
-    ignoredSounds = keepIfEqual(ignoredSounds, otherSounds.slice(0, LIMITS.ignoredSoundsPerRun))
-  }
-
-  function isDryRunAmbiguous () {
-    const expectedCount = (shotMode === 'single' ? 1 : expectedShotCount) ?? Infinity
-    return shots.length + ignoredSounds.length > expectedCount || shots.some(shot => !isSameSource(shot, shots[0]))
-  }
-
-  function getResult () {
+  function setSounds (sounds) {
+    const shots = selectShots(sounds).slice(0, shotLimit)
+    const ignoredSounds = selectDistinctSounds(sounds, mode, shots).slice(0, LIMITS.ignoredSoundsPerRun)
     const isEverySoundIgnored = shots.length === 0 && ignoredSounds.length > 0
-    return {
+    const isAmbiguous = () =>
+      shots.length + ignoredSounds.length > expectedCount || shots.some(shot => !isSameSource(shot, shots[0]))
+    result = {
       sounds,
-      shots,
-      ignoredSounds,
-      needsShotConfirmation: profile === null && (isEverySoundIgnored || (mode === 'dry' && isDryRunAmbiguous())),
+      shots: keepIfEqual(result.shots, shots),
+      ignoredSounds: keepIfEqual(result.ignoredSounds, ignoredSounds),
+      needsShotConfirmation: profile === null && (isEverySoundIgnored || (mode === 'dry' && isAmbiguous())),
       isCalibrationMismatch: profile !== null && isEverySoundIgnored
     }
   }
 
+  setSounds([])
   return {
-    addSound: sound => setSounds([...sounds, sound]),
-    removeSoundsAfter: timeMs => setSounds(sounds.filter(sound => sound.timeMs <= timeMs)),
-    getShots: () => shots,
-    getIgnoredSounds: () => ignoredSounds,
-    getResult
+    addSound: sound => setSounds([...result.sounds, sound]),
+    removeSoundsAfter: timeMs => setSounds(result.sounds.filter(sound => sound.timeMs <= timeMs)),
+    getResult: () => result
   }
+}
+
+/** Classifies the `sounds` of an ended run again, as an engine with `options` would have. */
+export function classifySounds (sounds, options) {
+  const runSounds = createRunSounds(options, getShotLimit(options))
+  sounds.forEach(runSounds.addSound)
+  return runSounds.getResult()
 }

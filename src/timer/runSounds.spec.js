@@ -1,5 +1,6 @@
 import { CLICK_RESONANCES_HZ, createClick, createImpulse, createReverberantShot } from '../../test/signals/index.js'
 import { calibrateWithSounds, timeSounds } from '../../test/signals/timeSounds.js'
+import { classifySounds } from './runSounds.js'
 
 describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
   const createBlast = (startMs, peakDb = -1) => [startMs, createImpulse({ sampleRate, peakDb, seed: startMs })]
@@ -99,6 +100,12 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
     test('uncalibrated Single Shot lists the sounds after the one that stopped it, and needs confirmation', () => {
       expect(timeDryRun(drawSounds, { shotMode: 'single' }))
         .toMatchObject({ shotTimesMs: [500], ignoredTimesMs: [1300], needsShotConfirmation: true })
+    })
+
+    test("a later profile finds the click among a run's stored sounds", () => {
+      const sounds = JSON.parse(JSON.stringify(timeDryRun(drawSounds, { shotMode: 'single' }).sounds))
+      expect(classifySounds(sounds, { mode: 'dry', shotMode: 'single', profile }))
+        .toMatchObject({ shots: [{ timeMs: 1300 }], needsShotConfirmation: false })
     })
 
     test.each([

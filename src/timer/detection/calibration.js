@@ -21,6 +21,8 @@ const TAKE_UP_DB_PER_MS = 0.04
 // Limits of `compareSounds().distance`: for a sound to recur, and for a run's closest sound to be the same click.
 const MAX_RECURRING_DISTANCE = 1
 const MAX_CLICK_DISTANCE = 2
+// Below this distance from a shot, a sound is certainly one too.
+const MAX_REAL_SHOT_DISTANCE = { live: 1.5, dry: -0.5 }
 // A sound whose distance to the shots exceeds their own by less than this may be an extra shot.
 const EXTRA_SHOT_MARGIN = 1
 
@@ -59,6 +61,7 @@ function findDryShots (runs) {
 function findOtherSounds (runs, shots) {
   const getShotDistance = sound => min(shots, shot => shot === sound ? undefined : getDistance(sound, shot))
   const minDistance = max(shots, getShotDistance) + EXTRA_SHOT_MARGIN
+  // The live refractory window is the shorter one, so it keeps more parts of a rack as examples.
   return runs
     .flatMap(sounds => selectDistinctSounds(sounds.filter(sound => !shots.includes(sound)), 'live'))
     .filter(sound => getShotDistance(sound) > minDistance)
@@ -75,11 +78,7 @@ function findSensitivity (shots, neighborSounds) {
   return least(sensitivities, sensitivity => Math.abs(getThresholdDb(sensitivity) - targetDb)) ?? null
 }
 
-/**
- * Returns `profile`, which may be null, with the sounds that the shooter counted or removed. The result keeps the
- * newest examples of each kind, and is null while it has no shot.
- */
-export function updateProfile (profile, { countedSounds = [], removedSounds = [] }) {
+function addExamples (profile, countedSounds, removedSounds) {
   const getKey = ({ peakDb, features }) => [peakDb, features.energyDb, ...features.bandsDb].join()
   const newKeys = new Set([...countedSounds, ...removedSounds].map(getKey))
   const appendSounds = (examples = [], sounds) => [
@@ -89,6 +88,19 @@ export function updateProfile (profile, { countedSounds = [], removedSounds = []
   const shots = appendSounds(profile?.shots, countedSounds).slice(-MAX_PROFILE_SHOT_COUNT)
   const otherSounds = appendSounds(profile?.otherSounds, removedSounds).slice(-MAX_PROFILE_OTHER_COUNT)
   return shots.length > 0 ? { shots, otherSounds } : null
+}
+
+/**
+ * Returns `profile`, which may be null, with the sounds that the shooter counted or removed. The result keeps the
+ * newest examples of each kind, and is null while it has no shot.
+ */
+export function updateProfile (profile, { countedSounds = [], removedSounds = [] }) {
+  const nextProfile = addExamples(profile, countedSounds, removedSounds)
+  if (!nextProfile) return null
+  // Shooters also remove real shots, such as a make-up shot.
+  const isRealShot = sound => nextProfile.shots.some(shot =>
+    getDistance(sound, shot) < MAX_REAL_SHOT_DISTANCE[shot.features.resonancesDb.length > 0 ? 'dry' : 'live'])
+  return { ...nextProfile, otherSounds: nextProfile.otherSounds.filter(sound => !isRealShot(sound)) }
 }
 
 /**
@@ -106,5 +118,5 @@ export function buildCalibration ({ mode, runs: results }) {
   if (sensitivity === null) return createFailure('tooQuiet')
   // The profile keeps the last examples, and the strongest are the most useful.
   const removedSounds = otherSounds.sort((a, b) => getStrengthDb(a) - getStrengthDb(b))
-  return { sensitivity, profile: updateProfile(null, { countedSounds: shots, removedSounds }), reason: null }
+  return { sensitivity, profile: addExamples(null, shots, removedSounds), reason: null }
 }

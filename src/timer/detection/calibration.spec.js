@@ -95,12 +95,17 @@ describe('updateProfile', () => {
     expect(getDrawTimes(updateProfile(extendedProfile, { removedSounds: [holster] }))).toEqual([900])
   })
 
+  test('does not learn a removed real shot as another sound', () => {
+    const { profile } = calibrateWithSounds(SHOT_TIMES_MS.map(timeMs => createDryRun(timeMs)), DRY_OPTIONS)
+    expect(updateProfile(profile, { removedSounds: [hammer] })).toEqual(profile)
+  })
+
   test('keeps a profile under 40 kB', () => {
     const [sound] = timeSounds([createPart('hammer', 200, { sampleRate: 48_000 })], {
       sampleRate: 48_000,
       mode: 'dry'
     }).shots
-    const sounds = range(200).map(peakDb => ({ ...sound, peakDb }))
+    const sounds = range(200).map(index => ({ ...sound, features: { ...sound.features, energyDb: -10 * index } }))
     const profile = updateProfile(null, { countedSounds: sounds.slice(0, 100), removedSounds: sounds.slice(100) })
     expect(JSON.stringify(profile).length).toBeLessThan(40_000)
   })

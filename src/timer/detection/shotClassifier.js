@@ -50,7 +50,10 @@ export function createShotClassifier ({ mode, profile, network }) {
     if (state.strongestSound !== strongestSound) {
       state.strongestSound = strongestSound
       state.inputs = state.profileInputs.concat(getStrongestInputs(sound, strongestSound))
+    } else if (neighborInputs.every((input, index) => input === state.neighborInputs[index])) {
+      return
     }
+    state.neighborInputs = neighborInputs
     state.score = evaluateNetwork(network, state.inputs.concat(neighborInputs))
   }
 
