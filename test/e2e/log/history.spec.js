@@ -33,7 +33,7 @@ const SESSIONS = [
 ].map(([time, drillType, runs, fields]) =>
   ({ date: `${time}:00.000Z`, firearmId: FIREARM.id, drillType, runs, ...fields }))
 
-const getDayHeader = (page, name) => page.getByRole('heading', { name }).first()
+const getDayHeader = (page, name) => page.getByRole('heading', { name })
 const getCard = page => page.getByTestId('share-card')
 
 // The page's clock differs from the server's, so the device stays offline after its first sync.

@@ -121,7 +121,7 @@ test.describe('in Berlin', () => {
     const session = { date: '2026-03-03T03:30:00.000Z', utcOffsetMinutes: -480, runs: [[1200]] }
     await device.insertRecords(buildSessions([session]))
     await pressButton(page, 'History')
-    await expect(page.getByRole('heading', { name: 'Mon, Mar 2, 2026' }).first()).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'Mon, Mar 2, 2026' })).toBeVisible()
     await pressButton(page, /^Bill Drill/)
     await expect(getVisibleText(page, 'Mar 2, 2026, 7:30 PM')).toBeVisible()
   })

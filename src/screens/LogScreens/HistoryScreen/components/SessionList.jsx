@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
+import { View } from 'react-native'
 
 import { DayHeader } from './DayHeader.jsx'
 import { SessionRow } from './SessionRow.jsx'
@@ -9,8 +10,13 @@ const SCROLL_ANCHORING = { disabled: true }
 
 const getItemKey = item => item.key
 const getItemType = item => item.type
-const renderItem = ({ item: { type, session } }) =>
-  type === 'day' ? <DayHeader day={session.day} totals={session.dayTotals} /> : <SessionRow session={session} />
+
+function renderItem ({ item: { type, session }, target }) {
+  if (type === 'session') return <SessionRow session={session} />
+  const header = <DayHeader day={session.day} totals={session.dayTotals} />
+  // The sticky header is a copy of a list item, which screen readers would read twice.
+  return target === 'StickyHeader' ? <View aria-hidden testID="sticky-header">{header}</View> : header
+}
 
 function createItems (sessions) {
   return sessions.flatMap((session, index) => {
