@@ -18,12 +18,16 @@ function getLeadingMetric (stats) {
 
 function createFigures (stats) {
   const isEstimated = stats.isBestFirstShotEstimated
+  // Totals cover one shot count. If other runs exist, one of them can show a lower time, so the label names the count.
+  const shotCount = stats.totalCount < stats.runCount ? stats.comparedShotCount : null
+  const bestTotal = { name: 'bestTotal', timeMs: stats.bestTotalMs, shotCount }
   // bestTotalMs is null if no run is best-eligible, as when every start is estimated. The average then replaces it.
-  const isTotalEstimated = isEstimated && stats.bestTotalMs === null
-  const averageTotal = { name: 'averageTotal', timeMs: stats.averageTotalMs, isEstimated: isTotalEstimated }
+  const hasBestTotal = stats.bestTotalMs !== null
+  const averageTotal =
+    { name: 'averageTotal', timeMs: stats.averageTotalMs, shotCount, isEstimated: isEstimated && !hasBestTotal }
   return {
     bestHitFactor: { name: 'bestHitFactor', hitFactor: stats.maxHitFactor },
-    bestTotal: stats.bestTotalMs === null ? averageTotal : { name: 'bestTotal', timeMs: stats.bestTotalMs },
+    bestTotal: hasBestTotal ? bestTotal : averageTotal,
     averageTotal,
     bestFirstShot: { name: 'bestFirstShot', timeMs: stats.bestFirstShotMs, isEstimated },
     averageFirstShot: { name: 'averageFirstShot', timeMs: stats.averageFirstShotMs },
@@ -48,6 +52,10 @@ export function getLeadingResult (stats) {
   const names = FIGURE_NAMES[metric].filter(name => name !== 'bestTotal' || stats.comparedShotCount !== 1)
   const figures = new Set(names.map(name => figuresByName[name]))
   return { metric, figures: [...figures].filter(figure => figure.timeMs !== null) }
+}
+
+export function getFigureLabel ({ name, shotCount }, t) {
+  return t(`result.${shotCount ? 'figuresOfShotCount' : 'figures'}.${name}`, { shotCount })
 }
 
 /** Formats the value of a figure. `isCompact` rounds a hit factor to two decimals, the width of a time. */

@@ -47,18 +47,18 @@ test('Home, Session Detail, the card, History and Stats report the same figures'
   }
 
   await expect(page.getByRole('button', { name: /Last session/ }))
-    .toHaveText(/2 of 4 runs timed.*Best total1\.80Best first shot1\.08/)
+    .toHaveText(/2 of 4 runs timed.*Best, 3 shots1\.80Best first shot1\.08/)
   await openLastSession(page)
   await expectFirstShotTiles()
   await pressButton(page, 'Share')
   await expect(page.getByTestId('share-card')).toHaveAccessibleName(
-    /Best total 1\.80, Runs 2, Best first shot 1\.08, .*Avg first shot 1\.22, Best split 0\.18/
+    /Best, 3 shots 1\.80, Runs 2, Best first shot 1\.08, .*Avg first shot 1\.22, Best split 0\.18/
   )
   await pressButton(page, 'Back')
   await expectFirstShotTiles()
   await pressButton(page, 'Back')
   await pressButton(page, 'History')
-  await expect(page.getByRole('button', { name: /4 runs.*Best total 1\.80/ })).toHaveCount(2)
+  await expect(page.getByRole('button', { name: /4 runs.*Best, 3 shots 1\.80/ })).toHaveCount(2)
   await pressButton(page, 'Back')
   await pressButton(page, 'Stats')
   await expectFirstShotTiles()

@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getLeadingResult } from '../../../domain/leadingResult.js'
+import { getFigureLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { useSessionChangeQuery } from '../../../store/history/index.js'
 import { useSessionStatsQuery } from '../../../store/stats/index.js'
@@ -39,7 +39,7 @@ function SessionResult ({ sessionId, stats }) {
       <View style={styles.figures}>
         {figures.slice(0, 2).map((figure, index) => (
           <View key={figure.name} style={styles.figure}>
-            <Text color="secondary" style={styles.figureLabel}>{t(`result.figures.${figure.name}`)}</Text>
+            <Text color="secondary" style={styles.figureLabel}>{getFigureLabel(figure, t)}</Text>
             <SessionFigure figure={figure} color={index === 0 ? 'highlight' : 'text'} />
           </View>
         ))}

@@ -2,14 +2,14 @@
 
 import { minIndex } from 'd3-array'
 
-import { formatFigure, getLeadingResult } from '../../../domain/leadingResult.js'
+import { formatFigure, getFigureLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { formatDate } from '../../../tools/dates.js'
 
 /** `sourceFigures` are as in getLeadingResult, and the first is the headline. Falsy `notes` are omitted. */
 function createCommonContent (session, sourceFigures, notes, t) {
   const [headline, ...figures] = sourceFigures.map(figure => ({
-    label: t(`result.figures.${figure.name}`),
+    label: getFigureLabel(figure, t),
     value: formatFigure(figure),
     isTime: figure.timeMs !== undefined
   }))

@@ -83,10 +83,12 @@ describe("a session's card", () => {
     expect(await loadContent(createSessionCardContent, { runs })).toBeNull()
   })
 
-  it("charts only totals of the headline's shot count, and marks the headline's run", async () => {
+  it('names and charts only the most frequent shot count, and marks its best eligible run', async () => {
     const runs = [[900], { timesMs: [900, 1100], isStartEstimated: true }, [1000, 1300], [1000, 1200]]
-    expect((await loadContent(createSessionCardContent, { runs })).chart)
-      .toMatchObject({ values: [1.1, 1.3, 1.2], markedIndex: 2 })
+    expect(await loadContent(createSessionCardContent, { runs })).toMatchObject({
+      headline: { label: 'Best, 2 shots', value: '1.20' },
+      chart: { values: [1.1, 1.3, 1.2], markedIndex: 2 }
+    })
   })
 
   it('marks a guest', async () => {

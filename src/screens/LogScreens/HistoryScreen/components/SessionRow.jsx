@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getLeadingResult } from '../../../../domain/leadingResult.js'
+import { getFigureLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { useStyles } from '../../../../styles/index.js'
 import { Card, Text } from '../../../../ui/index.js'
 import { SessionFigure } from '../../../components/SessionFigure.jsx'
@@ -35,7 +35,7 @@ export const SessionRow = memo(function SessionRow ({ session }) {
           )}
           <Text color="secondary">{t(`common.mode.${session.mode}`)} · {runsText}</Text>
           {stats.savedRunCount > 0 && (
-            <Text color="secondary">{t(figure ? `result.figures.${figure.name}` : 'result.noTimes')}</Text>
+            <Text color="secondary">{figure ? getFigureLabel(figure, t) : t('result.noTimes')}</Text>
           )}
         </View>
         {figure && <View style={styles.figure}><SessionFigure figure={figure} /></View>}
@@ -51,6 +51,6 @@ function createStyles ({ unit }) {
     detailRow: { flexDirection: 'row', alignItems: 'flex-end', gap: unit },
     fill: { flex: 1 },
     // The negative margins remove the figure's leading, so that it is about as high as two lines of text.
-    figure: { marginVertical: -unit }
+    figure: { marginTop: -unit / 2, marginBottom: -unit }
   }
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { formatFigure, getLeadingResult } from '../../../../domain/leadingResult.js'
+import { formatFigure, getFigureLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { useSessionSyncStatusQuery } from '../../../../store/history/index.js'
@@ -24,7 +24,7 @@ function ResultTiles ({ stats }) {
       {tileFigures.map((figure, index) => (
         <Tile
           key={figure.name}
-          label={t(`result.figures.${figure.name}`)}
+          label={getFigureLabel(figure, t)}
           timeMs={figure.timeMs}
           value={figure.timeMs === undefined ? formatFigure(figure) : undefined}
           isEstimated={figure.isEstimated}
