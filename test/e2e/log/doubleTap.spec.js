@@ -23,7 +23,7 @@ async function doubleTapButton (page, name, waitBetweenTaps) {
   await page.clock.resume()
 }
 
-test('the second tap of a double tap reaches neither the dialog that the first one opens nor the screen behind it', async ({ device, page }) => {
+test('a double tap reaches neither the dialog that it opens nor the screen behind it', async ({ device, page }) => {
   await device.insertRecords({ sessions: [buildSession()] })
   await openLastSession(page)
   await chooseFiles(page, 'Library', await createTargetPhoto(page, { width: 60, height: 80 }))
