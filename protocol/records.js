@@ -176,7 +176,7 @@ export const runSchema = z.object({
     .default(() => ({})),
   // Impulses above the threshold that the detector did not count.
   ignoredSounds: z.array(ignoredSoundSchema).max(LIMITS.ignoredSoundsPerRun).default(() => []),
-  // True until the shooter has said which of the run's sounds were the shots.
+  // True until the shooter has confirmed which of the run's sounds are shots.
   needsShotConfirmation: z.boolean().default(false),
   updatedAt: timestampSchema
 })

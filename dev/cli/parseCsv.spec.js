@@ -12,7 +12,7 @@ function runCommand (text, timeZone = 'UTC', options = []) {
   return spawnSync(process.execPath, ['dev/cli/parseCsv.js', 'log.csv', ...options], { encoding: 'utf8', env })
 }
 
-test('prints the runs and bad rows, with a date on its local day west of UTC', () => {
+test('prints the runs and row errors, with a date on its local day west of UTC', () => {
   const { status, stdout } = runCommand(
     'Date;Gun;Draw\n2026-03-08;P320;1,25 s\n2026-03-08;P320;slow',
     'America/Los_Angeles'
@@ -35,7 +35,7 @@ test('prints the runs and bad rows, with a date on its local day west of UTC', (
   })
 })
 
-test('exits with the cause where the app would ask', () => {
+test('exits with the error code if the import requires user input', () => {
   expect(runCommand('Date,Total\n03/04/2026,2')).toMatchObject({
     status: 1,
     stdout: '',

@@ -4,7 +4,7 @@ export const FIREARMS = [
   { name: 'Glock 17', caliber: '9mm', division: 'Production', archived: true, powerFactor: 'minor', timeFactor: 1.02 }
 ]
 
-/** How much slower than on a close target a drill's first shot and later intervals are. */
+/** By drill, the factors on the first-shot time and on later intervals, relative to a close target. */
 export const DRILL_TIME_FACTORS = {
   'El Presidente': { firstShot: 1.12, interval: 1.3 },
   'Strong Hand': { firstShot: 1.08, interval: 1.7 },

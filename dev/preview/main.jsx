@@ -14,7 +14,7 @@ import { createSimulation } from './simulation.js'
 
 const TAB_CONFLICT_TIMEOUT_MS = 1000
 
-/** SQLite's storage admits one tab at a time, so a second tab waits for the first to close. */
+/** Only one tab can open SQLite's storage, so a second tab waits for the first to close. */
 async function waitForExclusiveTab () {
   const message = document.getElementById('tab-conflict')
   const timerId = setTimeout(() => message.toggleAttribute('hidden', false), TAB_CONFLICT_TIMEOUT_MS)

@@ -10,7 +10,7 @@ const optionalEmailSchema = z.object({ email: emailSchema.optional() })
 
 /** Routes that sign in as any user, for the dev panel and tests. */
 export async function registerDevRoutes (server, { mailer }) {
-  // The Host check keeps out a web page whose domain resolves to loopback.
+  // The Host check prevents DNS rebinding.
   server.addHook('onRequest', async (request, reply) => {
     if (!LOOPBACK_ADDRESSES.includes(request.ip) || !LOOPBACK_ORIGIN_PATTERN.test(`http://${request.host}`)) {
       return reply.code(404).send({ code: 'not_found', message: 'Dev routes answer on loopback only.' })

@@ -37,12 +37,12 @@ describe('one row per shot', () => {
     expect(await parseShotTimes(text)).toEqual([[1500, 1800], [1400]])
   })
 
-  test('is found from a counter under any header, given enough rising times', async () => {
+  test('is detected from a counter under any header, given enough increasing times', async () => {
     const lines = '⏎@,1,1⏎@,2,2⏎@,3,3⏎@,4,4'
     expect(await parseShotTimes(`Date,Round,Time${lines}${lines}`)).toEqual(Array(2).fill([1000, 2000, 3000, 4000]))
   })
 
-  test('with the latest shot first, a longer run after a shorter one stays whole', async () => {
+  test('in descending shot order, a longer run after a shorter one is not split', async () => {
     expect(await parseShotTimes('Date,Shot,Time⏎@,2,1.8⏎@,1,1.5⏎@,3,2.2⏎@,2,1.9⏎@,1,1.4'))
       .toEqual([[1500, 1800], [1400, 1900, 2200]])
   })
@@ -52,7 +52,7 @@ describe('one row per shot', () => {
     ['@,3,', 'missingTime'],
     ['@,4,2.4', 'missingShotRow'],
     ['2026-13-14,3,2.1', 'invalidDate']
-  ])('the bad row %s leaves out its whole run, whose total would be false', async (line, code) => {
+  ])('the invalid row %s excludes every row of its run', async (line, code) => {
     expect(await parseRuns(`Date,Shot,Time⏎@,1,1.5⏎@,2,1.8⏎${line}⏎@,1,1.4⏎@,2,1.7`)).toMatchObject({
       runs: [{ totalMs: 1700 }],
       errors: [{ row: 2, code: 'sameRun' }, { row: 3, code: 'sameRun' }, { row: 4, code }]
@@ -85,7 +85,7 @@ describe('one row per shot', () => {
     'Date,#,Time⏎@,1,1.5⏎@,2,1.8⏎@,1,1.4⏎@,2,1.7',
     'Date,Shot time⏎@,1.5⏎@,1.8⏎@,1.4⏎@,1.7',
     'Date,Session,Time⏎@,1,1.5⏎@,1,1.8⏎@,1,2.1'
-  ])('%s is a question for the user', async text => {
+  ])('%s requires the user to confirm the layout', async text => {
     await expect(parseRuns(text)).rejects.toMatchObject({ code: 'ambiguousLayout' })
   })
 })
@@ -116,7 +116,7 @@ describe('columns of splits or shots', () => {
   test.each([
     ['Date,Draw,Split⏎@,1.20,0.25', null],
     ['Date,Draw,Split,Total⏎@,1.20,0.25,2.45', 2450]
-  ])('the lone Split of %s is an average, and is not imported', async (text, totalMs) => {
+  ])('a single Split column in %s is an average, and is not imported', async (text, totalMs) => {
     expect(await parseRuns(text)).toMatchObject({ runs: [{ totalMs, shotTimesMs: [] }], skippedHeaders: ['Split'] })
   })
 
@@ -125,7 +125,7 @@ describe('columns of splits or shots', () => {
     ['Date,Shot 1,Shot 2,Shot 3⏎@,1.20,0.25,0.30', 'shotsOrSplits'],
     ['Date,Draw,Split 1,Split 2,Total⏎@,1.20,0.25,0.30,3.1', 'splitsDisagree'],
     ['Date,Draw,Split 1,Reload,Split 2⏎@,1.20,0.25,1.4,0.30', 'extraInterval']
-  ])('%s is the question %s', async (text, code) => {
+  ])('%s returns the question code %s', async (text, code) => {
     await expect(parseRuns(text)).rejects.toMatchObject({ code })
   })
 
@@ -134,7 +134,7 @@ describe('columns of splits or shots', () => {
     ['@,1.2,,0.30,', 'missingShot'],
     ['@,1.2,0.25,,1.75', 'splitsMismatch'],
     ['@,1.2,100,100,', 'runTooLong']
-  ])('the row %s is left out as %s', async (line, code) => {
+  ])('skips the row %s with error %s', async (line, code) => {
     expect(await parseRuns(`Date,Draw,Split 1,Split 2,Total⏎@,1,.2,.2,1.4⏎@,1,.2,.3,1.5⏎${line}`))
       .toMatchObject({ errors: [{ row: 4, code }] })
   })
@@ -162,11 +162,11 @@ describe('values written once per block', () => {
     expect((await parseRuns(`Date,Gun,Total⏎${lines}`)).runs.at(-1).firearmName).toBeNull()
   })
 
-  test('rows below an invalid date are left out, and not given to the day before', async () => {
+  test('rows below an invalid date are skipped, and do not inherit the previous date', async () => {
     expect(await parseRuns('Date,Total⏎@,2⏎2026-02-30,2⏎,2')).toMatchObject({ errors: [{ row: 3 }, { row: 4 }] })
   })
 
-  test('an unlabeled last row below dated rows is no run', async () => {
+  test('an unlabeled last row below dated rows is not imported', async () => {
     expect(await parseRuns('Date,Total⏎@,2⏎@,3⏎@,4⏎,3')).toMatchObject({ errors: [{ row: 5, code: 'missingDate' }] })
   })
 })
@@ -174,7 +174,7 @@ describe('values written once per block', () => {
 describe('dates without a year', () => {
   const createText = dates => `Date,Total⏎${dates.map(date => `${date},2`).join('⏎')}`
 
-  test('are a question for the user', async () => {
+  test('require the user to enter the year', async () => {
     await expect(parseRuns(createText(['@', '4-Mar'])))
       .rejects.toMatchObject({ code: 'missingYear', details: { row: 3, value: '4-Mar' } })
   })
@@ -184,12 +184,12 @@ describe('dates without a year', () => {
     [['4-Nov', '20-Dec', '3-Jan', '9-Feb'], [2025, 2025, 2026, 2026]],
     [['9-Feb', '3-Jan', '20-Dec'], [2025, 2025, 2024]],
     [['20-Dec', '3-Jan'], [2025, 2026]]
-  ])('%j continue from the answer 2025 as %j', async (dates, years) => {
+  ])('%j with year 2025 are parsed as %j', async (dates, years) => {
     const { runs } = await parseRuns(createText(dates), { year: 2025 })
     expect(runs.map(run => new Date(run.beepAt).getFullYear())).toEqual(years)
   })
 
-  test('February 29 is a bad row outside a leap year', async () => {
+  test('February 29 is a row error outside a leap year', async () => {
     expect(await parseRuns(createText(['29-Feb']), { year: 2025 })).toMatchObject({
       errors: [{ code: 'missingLeapDay' }]
     })

@@ -7,7 +7,8 @@ import { getStringCount } from './runFields.js'
 
 export const DEFAULT_BREAK_MS = 15_000
 
-// The terms of the duration estimate. A live run includes loading and checking hits; a live step, pasting targets.
+// The terms of the duration estimate. LIVE_RUN_MS includes loading and checking hits, and LIVE_STEP_MS includes pasting
+// targets.
 const MEAN_START_DELAY_MS = 2250
 const TYPICAL_DRAW_MS = 1500
 const TYPICAL_INTERVAL_MS = 500
@@ -25,7 +26,7 @@ const createLiveStep = (drillType, repetitionCount) => createBuiltInStep(drillTy
 const createDryStep = (drillType, repetitionCount, parMs, restMs = 4000) =>
   createBuiltInStep(drillType, { repetitionCount, parMs, restMs, isParOnly: drillType !== 'Draw' })
 
-/** Pars suit a club shooter. A drill with a reload has a longer rest, to pick up the magazine. */
+/** parMs values are for club-level shooters. A reload drill has a longer restMs for retrieving the magazine. */
 export const BUILT_IN_ROUTINES = [
   {
     builtInKey: 'shortDry',
@@ -94,7 +95,7 @@ export function estimateRoutineMinutes ({ mode, steps, breakMs }) {
   return Math.max(1, Math.round(durationMs / 60_000))
 }
 
-/** Gives each step the current shots and course of the drill that it names. Its par and repetitions are its own. */
+/** Updates each step's shots and course from the drill that it names. parMs and repetitionCount are unchanged. */
 export function applyDrillsToRoutine (routine, drills) {
   const steps = routine.steps.map(step => {
     const drill = findDrillByName(drills, step.drillType)

@@ -8,7 +8,7 @@ const isStringFinished = run => run.status === 'complete' || (run.status === 'no
 
 /**
  * The indexes of the strings that the latest attempt in `sessionRuns` (oldest first) lacks; all of them if it lacks
- * none, and `[]` in a drill of one string. A string that was aborted or unheard counts as missing.
+ * none, and `[]` in a drill of one string. A string with status 'aborted' or 'noShots' counts as missing.
  */
 export function getMissingStringIndexes (session, sessionRuns) {
   const indexes = getStringCount(session) > 1 ? [...session.course.stringShotCounts.keys()] : []

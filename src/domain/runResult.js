@@ -101,8 +101,8 @@ function scoreAttempt ({ score, reportedPoints = null, course }, { isLastString,
 }
 
 /**
- * What a timed, typed or imported run means; docs/statistics.md defines each field. `sessionRuns`, oldest first, is
- * read only for a string of a multi-string course. The result does not depend on the session or its drill.
+ * The derived result of a timed, typed or imported run; docs/statistics.md defines each field. `sessionRuns`, oldest
+ * first, is read only for a string of a multi-string course. The result does not depend on the session or its drill.
  */
 export function getRunResult (run, sessionRuns = []) {
   const string = measureString(run)

@@ -31,7 +31,7 @@ describe('microphone', () => {
     expect(audioDevice.streams[0]).toMatchObject({ isCapturing: false, isReleased: true })
   })
 
-  it('keeps a new stream capturing when the previous screen closes its own late', async () => {
+  it('keeps a new stream capturing when the previous stream is closed after it opens', async () => {
     const onBuffer = jest.fn()
     const [previousStream] = await Promise.all([microphone.open(() => {}), microphone.open(onBuffer)])
 

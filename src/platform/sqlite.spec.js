@@ -39,7 +39,7 @@ describe('sqlite', () => {
     await connection.close()
   })
 
-  it('commits nothing of a batch when the disk fills up, and names the cause', async () => {
+  it('commits nothing of a batch on a full disk, and reports the cause', async () => {
     const connection = await sqlite.open('log.db')
     await connection.executeBatch([['CREATE TABLE items (label TEXT)', []]])
     await connection.query('PRAGMA max_page_count = 2', [])

@@ -10,8 +10,8 @@ import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './routes.js'
 
 const Stack = createNativeStackNavigator()
 
-// The native header's buttons are smaller than 64 pt, so each Screen draws its own.
-// iOS 26 goes back on a swipe anywhere by default, which takes a slider's drag and lets a stray touch end a run.
+// The native header's buttons are smaller than 64 pt, so each Screen renders its own. iOS 26 enables the full-screen
+// back gesture by default, which intercepts slider drags and lets an accidental swipe end a run.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
 
 const PENDING_SIGN_IN_STATE = { routes: [{ name: 'SignIn' }, { name: 'SignInCode' }] }

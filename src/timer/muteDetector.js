@@ -1,7 +1,7 @@
 const MIN_ZERO_MS = 500
-// A shorter signal between two stretches of zeros is a noise gate opening, not the interval between two calls.
+// A signal shorter than this between two spans of zeros indicates a noise gate, not two consecutive calls.
 const MAX_GATE_OPEN_MS = 1500
-// A longer continuous signal is a noise floor, which a gated microphone does not have.
+// A continuous signal of this duration indicates a noise floor, and resets isGated.
 const MIN_NOISE_FLOOR_MS = 30_000
 
 /**

@@ -8,7 +8,7 @@ const createOptions = (setup, settings) => planRun({
   repetitionIndex: 0
 }).options
 
-test('the start delay takes every whole value of its range, both ends included', () => {
+test('startDelayMs takes every integer value of its inclusive range', () => {
   const delaysMs = Array.from(
     { length: 200 },
     () => createOptions({}, { delayMinMs: 1500, delayMaxMs: 1502 }).startDelayMs
@@ -20,11 +20,11 @@ test('the assumed latency is 100 ms until one has been measured', () => {
   expect([null, 0, 240].map(beepLatencyMs => createOptions({}, { beepLatencyMs }).latencyMs)).toEqual([100, 0, 240])
 })
 
-test('par-only has no effect without a par, so shots are still timed', () => {
+test('isParOnly has no effect without parMs, so shots are still timed', () => {
   expect(createOptions({ isParOnly: true }).isParOnly).toBe(false)
 })
 
-test('a par step stops at the limits of a valid run', () => {
+test('parStepMs is applied within LIMITS.minParMs and LIMITS.maxParMs', () => {
   expect([0, 1, 50].map(index => getRepetitionParMs({ parMs: 1000, parStepMs: -100 }, index))).toEqual([
     1000,
     900,

@@ -24,8 +24,8 @@ function selectComparableRuns (runs) {
 }
 
 /**
- * Summarizes a series of repetitions, oldest first. `parRunCount` includes the short and the unheard ones, and a
- * par-only one once its result is reported. `firstShot` and `total` are null without a value.
+ * Summarizes a series of repetitions, oldest first. `parRunCount` includes the kinds 'short' and 'noShots', and
+ * 'parOnly' once reportedParResult is set. `firstShot` and `total` are null without a value.
  */
 export function summarizeSeries (seriesRuns) {
   const runs = annotateRuns(seriesRuns).filter(run => run.result.kind !== 'aborted')

@@ -5,7 +5,7 @@ const summarizeRepetitions = fieldSets => summarizeSeries(
   fieldSets.map(fields => buildRun({ timesMs: [], expectedShotCount: 2, parMs: 3500, isParOnly: false, ...fields }))
 )
 
-it('counts late, short and unheard repetitions against the par, but not an aborted one', () => {
+it('includes late, short and noShots repetitions in parRunCount, but not an aborted one', () => {
   const timeLists = [[1200, 3300], [1200, 4100], [1200, 3200], [1200], []]
   expect(summarizeRepetitions([...timeLists.map(timesMs => ({ timesMs })), { status: 'aborted' }])).toMatchObject({
     finishedCount: 5,
@@ -17,7 +17,7 @@ it('counts late, short and unheard repetitions against the par, but not an abort
   })
 })
 
-it('counts par-only repetitions against the par once they are reported', () => {
+it('includes par-only repetitions in parRunCount once reportedParResult is set', () => {
   const summarizeReports = results =>
     summarizeRepetitions(results.map(reportedParResult => ({ isParOnly: true, reportedParResult })))
   expect(summarizeReports([null, null])).toMatchObject({ parOnlyCount: 2, parRunCount: 0, firstShot: null })

@@ -15,10 +15,10 @@ const REPETITION_TIMEOUTS = {
   dry: { incomplete: { afterParMs: 2000, silenceMs: 5000 }, complete: { afterParMs: 500, silenceMs: 1000 } }
 }
 
-/** Returns the shot count at which a run ends by itself. */
+/** Returns the shot count at which a run ends automatically. */
 export function getShotLimit ({ mode, shotMode, expectedShotCount, isAutoStopEnabled, isRepetition }) {
   if (shotMode === 'single') return 1
-  // Dry fire has no make-up shots: in a repetition, a sound after the expected count is the slide.
+  // Dry fire has no make-up shots: in a repetition, a sound after expectedShotCount shots is the slide rack.
   const shouldStopAtExpectedCount = isAutoStopEnabled || (isRepetition && mode === 'dry')
   return (shouldStopAtExpectedCount && expectedShotCount) || LIMITS.shotsPerRun
 }

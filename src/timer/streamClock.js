@@ -1,6 +1,6 @@
 // Buffer count; about two seconds.
 const WINDOW_LENGTH = 20
-// One lost buffer is a step of about 100 ms. Delivery jitter does not stay this high for a whole window.
+// One lost buffer raises offsetMs by about 100 ms. Jitter does not exceed MIN_GAP_MS for WINDOW_LENGTH buffers.
 const MIN_GAP_MS = 70
 
 const getMinOffsetMs = deliveries => Math.min(...deliveries.map(delivery => delivery.offsetMs))

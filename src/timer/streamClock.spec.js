@@ -27,17 +27,17 @@ test('the least delayed buffer defines the mapping between time and index', () =
   expect(streamClock.getTime(72_000)).toBe(STREAM_START_MS + 1500)
 })
 
-test.each([1, 2, 3])('an hour of jitter and clock drift is no gap (seed %i)', seed => {
+test.each([1, 2, 3])('reports no gap for 1 h of jitter and drift (seed %i)', seed => {
   const getJitterMs = createJitter(seed)
   expect(deliverBuffers(36_000, index => getJitterMs() + index * 0.05).getGapIndex()).toBeNull()
 })
 
-test('a JavaScript thread that stalls for seconds is no gap, because its buffers only queue', () => {
+test('reports no gap when buffers queue during a stall of the JavaScript thread', () => {
   const streamClock = deliverBuffers(200, index => index >= 50 && index < 120 ? (120 - index) * 100 - 10 : 0)
   expect(streamClock.getGapIndex()).toBeNull()
 })
 
-test('a lasting step is a gap at the first buffer after it, and the mapping follows', () => {
+test('reports a persistent offset step as a gap at its first buffer, and updates the mapping', () => {
   const getJitterMs = createJitter(1, 30)
   const getDelayMs = index => getJitterMs() + (index >= 50 ? 100 : 0)
   expect(deliverBuffers(55, getDelayMs).isLastBufferOnTime()).toBe(false)

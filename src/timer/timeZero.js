@@ -10,7 +10,7 @@ export const DEFAULT_LATENCY_MS = 100
 
 const BEEP_TIMEOUT_MS = 900
 const BEEP_MASK_MS = START_TONE.durationMs + 100
-// The error of requestIndex. A tone that starts earlier than this before the request is another timer's.
+// The maximum error of requestIndex. A tone whose onset precedes requestIndex by more is from another timer.
 const REQUEST_TOLERANCE_MS = 40
 const SEARCH_PREROLL_MS = 100
 const SEARCH_BLOCK_MS = 20

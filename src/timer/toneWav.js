@@ -6,7 +6,7 @@ const SAMPLE_RATE = 16_000
 const SAMPLE_BYTE_COUNT = 2
 const HEADER_BYTE_COUNT = 44
 const PEAK_VALUE = 0.95 * 0x7FFF
-// An abrupt edge is a click, which the shot detector could count.
+// Without a fade, a tone edge is a broadband transient that could be detected as a shot.
 const FADE_MS = 3
 // Some players drop the end of a file.
 const TRAILING_SILENCE_MS = 100

@@ -1,4 +1,4 @@
-/** An Error whose `code` lets a caller tell it from other failures. */
+/** An Error with a machine-readable `code`. */
 export function createCodedError (code, message) {
   return Object.assign(new Error(message), { code })
 }

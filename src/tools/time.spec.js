@@ -25,7 +25,7 @@ describe('formatSeconds', () => {
     expect(formatSeconds(timeMs)).toBe(expectedText)
   })
 
-  it('is undone by parseSeconds for every hundredth of a second', () => {
+  it('is inverted by parseSeconds for every hundredth of a second', () => {
     fc.assert(fc.property(fc.nat(12_000), centiseconds => {
       expect(parseSeconds(formatSeconds(centiseconds * 10))).toBe(centiseconds * 10)
     }), { seed: 1 })

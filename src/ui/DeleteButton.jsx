@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from './Button.jsx'
 import { ConfirmDialog } from './Dialog.jsx'
 
-/** A delete button that asks first. Props other than `label` go to its ConfirmDialog. */
+/** A delete button that requires confirmation. Props other than `label` go to its ConfirmDialog. */
 export function DeleteButton ({ label, ...dialogProps }) {
   const { t } = useTranslation()
   const [isDialogOpen, setIsDialogOpen] = useState(false)

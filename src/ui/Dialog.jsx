@@ -10,7 +10,7 @@ import { DoubleTapGuard } from './DoubleTapGuard.jsx'
 import { RevealFieldContext, useFieldScrolling } from './fieldScrolling.js'
 import { Text } from './Text.jsx'
 
-/** A bottom sheet, open for as long as it is mounted. `children` scroll; `actions` stay within reach of the thumb. */
+/** A bottom sheet that is open while it is mounted. `children` scroll; `actions` are pinned to the bottom. */
 export function Dialog ({ title, message, actions, onDismiss, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -39,7 +39,7 @@ export function Dialog ({ title, message, actions, onDismiss, children }) {
   )
 }
 
-/** Asks before an action. Confirming calls `onDismiss`, then `onConfirm`. */
+/** A confirmation dialog. Confirming calls `onDismiss`, then `onConfirm`. */
 export function ConfirmDialog ({ confirmLabel, cancelLabel, isDestructive, onConfirm, onDismiss, ...dialogProps }) {
   const { t } = useTranslation()
 

@@ -1,9 +1,9 @@
-// A tap often replaces the control under the finger: it opens a screen, or opens or closes a dialog.
-// The second tap of a double tap must not reach the replacement.
+// A tap often replaces the control at the touch position: it opens a screen, or opens or closes a dialog. The second
+// tap of a double tap must not activate the replacement.
 import { createContext, useContext, useId, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-// Android's limit between the two taps.
+// The value of Android's ViewConfiguration.getDoubleTapTimeout().
 const DOUBLE_TAP_TIMEOUT_MS = 300
 // Also covers a late tap on a control that was replaced without a tap, such as Stop when a run ends.
 const TARGET_CHANGE_TIMEOUT_MS = 500

@@ -4,7 +4,7 @@ import { useStyles } from '../styles/index.js'
 import { Icon } from './Icon.jsx'
 import { Text } from './Text.jsx'
 
-/** A line of status text with its icon, so that color never carries the meaning alone. */
+/** A line of status text with its icon, so that color is never the only indicator. */
 export function IconText ({ icon, color, variant, children, ...viewProps }) {
   const styles = useStyles(createStyles)
   return (

@@ -17,8 +17,8 @@ export function Select ({ label, isLabelHidden, options, value, action, onChange
   const selectedIndex = Math.max(0, options.findIndex(option => option.value === value))
   const text = options[selectedIndex].label
 
-  // iOS draws an inline wheel, which goes in a dialog. Elsewhere the picker opens its own list, and lies unseen over
-  // the box.
+  // iOS renders an inline wheel, shown in a dialog. Elsewhere the picker is a transparent overlay that opens its own
+  // list.
   const hasWheel = Platform.OS === 'ios'
   const picker = (
     <Picker

@@ -14,7 +14,7 @@ const NOTICE_TONES = {
   error: { icon: 'alert-circle-outline', color: 'danger' }
 }
 
-/** Fills the free space of a screen that has nothing to show, and says what to do next. */
+/** The message and suggested action of a screen without content. It fills the remaining height. */
 export function EmptyState ({ icon, title, message, children }) {
   const styles = useStyles(createStyles)
   return (

@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native'
 
 import { useStyles, useTheme } from '../styles/index.js'
 
-// The type scale starts large, so the system font scale is capped at what a 360 pt screen can hold.
+// The base font sizes are large, so the system font scale is capped at the values that fit a 360 pt screen.
 export const MAX_FONT_SCALES = { body: 1.5, label: 1.5, title: 1.3, display: 1.15, time: 1, hero: 1 }
 
 /** `variant` names an entry of theme.type and `color` an entry of theme.colors. `style` cannot change the font size. */

@@ -3,7 +3,7 @@ import { TouchableRipple } from 'react-native-paper'
 import { useStyles, useTheme } from '../styles/index.js'
 import { useTapReporter } from './DoubleTapGuard.jsx'
 
-/** The base of every control: at least 64 × 64 pt whatever `style` says, with visible press feedback. */
+/** The base of every control: at least 64 × 64 pt regardless of `style`, with visible press feedback. */
 export function Touchable ({ style, children, onPress, ...pressableProps }) {
   const { colors } = useTheme()
   const styles = useStyles(createStyles)

@@ -1,4 +1,4 @@
-/** Lets every pending promise chain run to its end. */
+/** Resolves after all pending microtasks have run. */
 export const flushPromises = () => new Promise(resolve => setImmediate(resolve))
 
 /** A clock and timers that move only when the test calls `advanceTime`. */

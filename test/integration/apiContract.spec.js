@@ -56,7 +56,7 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       await pushItems(...Object.values(items))
     })
 
-    it('signs in with the emailed code, which works once', async () => {
+    it('signs in with the emailed code, which is single-use', async () => {
       const localPart = randomUUID()
       const { challengeId } = await postJson('/auth/code', { email: ` ${localPart}@Example.com ` }, codeResponseSchema)
       const code = await server.readSignInCode(`${localPart}@example.com`)
@@ -81,7 +81,7 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       await assert.rejects(pullPage(), { code: 'sign_in_expired' })
     })
 
-    it('answers account_deleted to both tokens of a deleted account', async () => {
+    it('returns account_deleted for both tokens of a deleted account', async () => {
       await client.sendRequest({ method: 'DELETE', path: '/account' })
       await assert.rejects(pullPage(), { code: 'account_deleted', status: 401 })
       await assert.rejects(refreshTokens(client.getCredentials()), { code: 'account_deleted', status: 401 })
@@ -121,7 +121,7 @@ for (const [serverName, startServer] of [['mock server', createMockServer], ['re
       assert.ok(record.updatedAt <= (await pullPage()).serverTime)
     })
 
-    it('rejects an invalid item alone, and asks for an unknown parent', async () => {
+    it('rejects only the invalid item, and returns retry for an unknown parent', async () => {
       const results = await pushItems(
         buildEdit(items.firearm, getTimestamp(1), { name: '' }),
         buildUpsert('drill'),

@@ -64,7 +64,7 @@ test('the log is uploaded to a new user id even if the epoch was not rotated', a
   assert.deepEqual(await listServerRecordIds(email), [session.id])
 })
 
-test('a record deleted after the backup is deleted again by the device that knows it', async () => {
+test('a record deleted after the backup is deleted again by the device with its tombstone', async () => {
   const email = createEmail()
   const device = await createTestDevice(server, { email })
   const { session, runs: [run] } = await device.addSession()

@@ -53,7 +53,7 @@ describe('a server outage in the middle of a push', () => {
 
     await endOutage()
     await waitUntil(async () => {
-      // The fake clock stands still during a cycle, whose real requests would otherwise time out.
+      // The fake clock does not advance during a cycle, whose real requests would otherwise time out.
       if (!device.getSyncState().isSyncing) await clock.advanceTime(1000)
       return (await device.getSyncSummary()).pendingCount === 0 && device.getSyncState().failure === null
     })
@@ -63,14 +63,14 @@ describe('a server outage in the middle of a push', () => {
     assert.deepEqual((await apiClient.sendRequest('GET', `/photos/${photo.id}/content`)).body, bytes)
   }
 
-  it('is reported, loses nothing and ends without a tap when the server is killed', () =>
+  it('is reported and recovers without data loss when the server is killed', () =>
     assertRecovery({
       startOutage: () => replica.stop('SIGKILL'),
       endOutage: startReplica,
       expectedErrorCode: 'network_failure'
     }))
 
-  it('is reported, loses nothing and ends without a tap when its database connections drop', () =>
+  it('is reported and recovers without data loss when the database connections drop', () =>
     assertRecovery({
       startOutage: databaseProxy.stop,
       endOutage: databaseProxy.start,

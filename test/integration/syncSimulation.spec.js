@@ -16,13 +16,13 @@ describe('three devices under random edits and faults', () => {
   after(() => server.close())
 
   for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORY_COUNT; seed++) {
-    it(`converge and lose nothing in history ${seed}`, async context => {
+    it(`converge without data loss for seed ${seed}`, async context => {
       const { writeCount, requestCount } = await runHistory(server, seed)
       context.diagnostic(`${writeCount} writes, ${requestCount} requests`)
     })
   }
 
-  it('play the same history for the same seed, so that a failure can be reproduced', async () => {
+  it('produce a deterministic history for each seed', async () => {
     assert.deepEqual(await runHistory(server, FIRST_SEED), await runHistory(server, FIRST_SEED))
   })
 })

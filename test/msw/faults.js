@@ -26,7 +26,7 @@ export async function dropResponse ({ forwardRequest }) {
 
 export const refuseRequest = code => () => createErrorResponse(code)
 
-/** The answer of a captive portal or a proxy. */
+/** The HTML response of a captive portal or a proxy. */
 export const respondWithHtml = status => () => HttpResponse.html('<h1>Range Wi-Fi</h1>', { status })
 
 /** Runs `callback` after the server has handled the request and before the client has the response. */

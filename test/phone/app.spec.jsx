@@ -248,7 +248,7 @@ describe('forms', () => {
   })
 
   it.each(['FirearmForm', 'SessionDetail'])(
-    'scrolls a focused field of %s out from behind the keyboard',
+    'scrolls a focused field of %s above the keyboard',
     async routeName => {
       await openScreen(routeName, await launchAppWithLog())
       const scrollView = Object.assign(screen.UNSAFE_getAllByType(ScrollView)[0].instance, {

@@ -30,7 +30,7 @@ describe('fonts', () => {
 
 describe('permissions', () => {
   it.each(['Microphone', 'Camera', 'PhotoLibrary', 'PhotoLibraryAdd'])(
-    'has a usage text for %s, without which iOS ends the app',
+    'has a usage text for %s, without which iOS terminates the app',
     resourceName => {
       expect(infoPlist).toMatch(new RegExp(`<key>NS${resourceName}UsageDescription</key>\\s*<string>Beepmark `))
     }

@@ -1,4 +1,4 @@
-// Jest set-up: makes the test environment lack what a phone lacks.
+// Jest set-up: deletes the built-ins and host globals that are undefined on a phone.
 import { MISSING_GLOBALS, MISSING_METHODS, MISSING_STATIC_MEMBERS } from './hermesMissingBuiltIns.js'
 
 const PROTOTYPES = { Array: Array.prototype, TypedArray: Object.getPrototypeOf(Uint8Array.prototype) }

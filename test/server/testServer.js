@@ -10,8 +10,8 @@ import { startServerProcess, TEST_TOKEN_SECRET } from './serverProcess.js'
 import { createTestDatabase } from './testDatabase.js'
 
 /**
- * Starts the dev server in this process, on a free port, with a throwaway database and photo directory
- * that `close` removes. `options` go to startDevServer.
+ * Starts the dev server in this process, on a free port, with a temporary database and photo directory that `close`
+ * removes. `options` go to startDevServer.
  */
 export async function startTestServer (options) {
   const { url: databaseUrl, drop: dropDatabase } = await createTestDatabase()

@@ -1,4 +1,4 @@
-// Generates logs of El Presidente with skewed times, fumbles and day-to-day form, and counts what the app claims.
+// Generates El Presidente logs with skewed times, outliers and between-day variation, and counts significant results.
 
 import { mean, range, sum } from 'd3-array'
 
@@ -25,7 +25,7 @@ const STRING_PARTS = ['split', 'transition', 'split', 'transition', 'split']
 const SHOT_PARTS = ['firstShot', ...STRING_PARTS, 'reload', ...STRING_PARTS]
 const INTERVAL_COUNTS = { firstShot: 1, split: 6, transition: 4, reload: 1, total: 1 }
 const TYPICAL_MS = { firstShot: 1400, split: 250, transition: 400, reload: 1800 }
-// Every part adds the same deviation and fumbles to a run, so that none is a weakness.
+// Every part has the same deviation and outlier probability, so that none is a weakness.
 const PART_DEVIATION_MS = 120
 const FUMBLE_PROBABILITY = 0.03
 const MEAN_FUMBLE_MS = 500

@@ -1,8 +1,8 @@
 const waitForever = () => new Promise(() => {})
 
 /**
- * One run of the app on `devicePlatform`. Once it is killed, none of its storage or network calls starts or returns.
- * A step is a write or a request.
+ * One app process on `devicePlatform`. Once it is killed, none of its storage or network calls starts or returns. A
+ * step is a write or a request.
  */
 export function createAppProcess (devicePlatform) {
   let isKilled = false

@@ -15,7 +15,7 @@ export function Pager ({ pageIndex, onPageChange, style, children }) {
     if (pointerDownX.current === null || event.buttons === 0) return
     const offset = event.clientX - pointerDownX.current
     if (dragOffset === null && Math.abs(offset) < DRAG_START_PX) return
-    // Capturing only after movement leaves taps to the page's own controls.
+    // The pointer is captured only after it has moved, so that the page's controls still receive taps.
     event.currentTarget.setPointerCapture(event.pointerId)
     setDragOffset(offset)
   }

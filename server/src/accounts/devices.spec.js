@@ -110,7 +110,7 @@ describe('account deletion', () => {
     return { client, items }
   }
 
-  test('leaves no record, address or file of the user, and all of another user\'s', async () => {
+  test("deletes the user's records, email address and files, and none of another user's", async () => {
     const { client, items } = await createPopulatedAccount()
     const other = await createPopulatedAccount()
     await sendRequest('POST', `${server.url}/auth/code`, { json: { email: client.user.email } })

@@ -7,7 +7,7 @@ import { countRequest, getMailbox, revertRequestCount } from './throttles.js'
 
 const { lifetimeMinutes, maxAttemptCount } = SIGN_IN_CODE
 
-/** Mails a new code and returns its challenge id. It never reads `users`, so known and unknown addresses are alike. */
+/** Mails a new code and returns its challenge id. It never reads `users`, which prevents account enumeration. */
 export async function createChallenge (services, email, network) {
   const { database, mailer, signer } = services
   const mailbox = getMailbox(email)

@@ -18,7 +18,7 @@ const submitCode = json => sendRequest('POST', `${server.url}/auth/session`, { j
 const submitIncorrectCode = challenge =>
   submitCode({ ...challenge, code: challenge.code === '00000000' ? '11111111' : '00000000' })
 
-test('the first sign-in creates the account, and letter case and spaces lead to the same one', async () => {
+test('the first sign-in creates the account, and the email is normalized for case and spaces', async () => {
   const { user } = signInResponseSchema.parse(
     (await submitCode(await requestChallenge('range.officer@example.com'))).body
   )
@@ -29,7 +29,7 @@ test('the first sign-in creates the account, and letter case and spaces lead to 
   assert.deepEqual((await submitCode({ challengeId, code: ` ${code.slice(0, 4)} ${code.slice(4)} ` })).body.user, user)
 })
 
-test('a known and an unknown address get the same answer, so accounts cannot be enumerated', async () => {
+test('a known and an unknown address get the same response, so accounts cannot be enumerated', async () => {
   await server.signIn('known@example.com')
   const [known, unknown] = await Promise.all(['known@example.com', 'unknown@example.com'].map(async email => {
     const { status, headers, body } = await sendRequest('POST', `${server.url}/auth/code`, { json: { email } })
@@ -39,14 +39,14 @@ test('a known and an unknown address get the same answer, so accounts cannot be 
   assert.deepEqual(known, unknown)
 })
 
-test('a code works once, even when submitted concurrently', async () => {
+test('a code is single-use, even when submitted concurrently', async () => {
   const challenge = await requestChallenge()
   const responses = await Promise.all([1, 2, 3].map(() => submitCode(challenge)))
   assert.deepEqual(responses.map(response => response.status).sort(), [200, 400, 400])
   assertError(await submitCode(challenge), 'code_expired')
 })
 
-test('the fifth attempt still counts', async () => {
+test('a correct code is accepted on the fifth attempt', async () => {
   const challenge = await requestChallenge()
   for (let attempt = 1; attempt <= 4; attempt++) assertError(await submitIncorrectCode(challenge), 'code_incorrect')
   assert.equal((await submitCode(challenge)).status, 200)
@@ -65,7 +65,7 @@ test('concurrent guesses share five attempts, after which the correct code fails
   assertError(await submitCode(challenge), 'code_expired')
 })
 
-test('a code lasts ten minutes', async () => {
+test('a code expires after ten minutes', async () => {
   async function submitAfter (delay) {
     const challenge = await requestChallenge()
     await server.database.query('UPDATE sign_in_challenges SET expires_at = expires_at - $2::interval WHERE id = $1', [

@@ -28,7 +28,7 @@ async function listStatuses (server, getForwardedFor) {
 
 const THROTTLED_STATUSES = [200, 200, 200, 200, 429]
 
-test('one network cannot lock a mailbox out, however many requests it sends', async () => {
+test('requests from one network cannot exhaust codesPerMailbox', async () => {
   const statuses = []
   while (statuses.length < 4) statuses.push((await requestCode(proxiedServer, '192.0.2.1', 'owner@example.com')).status)
   assert.deepEqual(statuses, [200, 200, 429, 429])

@@ -46,7 +46,7 @@ test('a push whose first or last write fails is never acknowledged and stores no
   }
 })
 
-test('while PostgreSQL restarts, routes answer 503 and never 401, and the server then recovers by itself', async t => {
+test('routes return 503 and never 401 while PostgreSQL restarts, and recover afterwards', async t => {
   const proxy = await startDatabaseProxy(server.databaseUrl)
   const replica = await server.startDevReplica({ databaseUrl: proxy.url })
   t.after(() => replica.close().finally(proxy.stop))

@@ -108,7 +108,7 @@ describe('a session deleted on one device while another adds a run', () => {
       .filter(change => change.op === 'upsert' && ['session', 'run', 'photo'].includes(change.entity))
       .map(change => change.entityId)
 
-  test('survives with only the new run when the run arrives first', async () => {
+  test('is kept with only the new run when the run arrives first', async () => {
     const newRun = buildUpsert('run', { sessionId: session.entityId })
     await assertPush(client, [newRun])
     const results = await assertPush(client, buildDeletes([run, photo, session], 5), ['applied', 'applied', 'stale'])
@@ -116,7 +116,7 @@ describe('a session deleted on one device while another adds a run', () => {
     assert.deepEqual(await listRemainingIds(), [session.entityId, newRun.entityId])
   })
 
-  test('survives with only the new run when the delete arrives first', async () => {
+  test('is kept with only the new run when the delete arrives first', async () => {
     const newRun = buildUpsert('run', { sessionId: session.entityId })
     await assertPush(client, buildDeletes([run, photo, session], 5))
     const [result] = await assertPush(client, [newRun], ['retry'])
@@ -126,7 +126,7 @@ describe('a session deleted on one device while another adds a run', () => {
     assert.deepEqual(await listRemainingIds(), [session.entityId, newRun.entityId])
   })
 
-  test('also survives for a photo, since the server never cascades', async () => {
+  test('is also kept for a new photo, since deletes never cascade', async () => {
     await assertPush(client, buildDeletes([run, session], 5), ['applied', 'stale'])
     assert.deepEqual(await listRemainingIds(), [session.entityId, photo.entityId])
   })

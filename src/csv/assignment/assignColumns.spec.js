@@ -83,7 +83,7 @@ test.each([
   ['Date,Time,A,C,Points⏎@,2,5,1,28⏎@,2,6,0,30⏎@,2,6,0,25', 'pointsMismatch'],
   ['Date,Drill,Total,A,C,m⏎@,Bill Drill,2.5,5,1,7', 'tooManyMisses'],
   ['Date,Total⏎@,0.000578704', 'timeTooShort']
-])('the last row of %s is left out as %s', async (text, code) => {
+])('skips the last row of %s with error %s', async (text, code) => {
   expect(await parseRuns(text)).toMatchObject({ errors: [{ row: text.split('⏎').length, code }] })
 })
 
@@ -94,7 +94,7 @@ test.each([
   ['Date,Total,HF⏎@,56,8.6154', 'timeOrPoints'],
   ['Date,Date,Time⏎@,2026-03-15,2', 'duplicateColumn'],
   ['Date,Time,A,C,M,m⏎@,2,5,1,0,7', 'duplicateColumn']
-])('%s is the question %s', async (text, code) => {
+])('%s returns the question code %s', async (text, code) => {
   await expect(parseRuns(text)).rejects.toMatchObject({ code })
 })
 

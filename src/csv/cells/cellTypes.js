@@ -24,7 +24,7 @@ export function getCellText (cell, type, isExportedRow = false) {
   const text = cell.trim()
   if (PLACEHOLDER_PATTERN.test(text)) return ''
   if (type.isVerbatim) return text
-  // A no-break or double space in a typed name would start a second firearm or drill.
+  // A no-break or double space in a name would create a duplicate firearm or drill.
   return type.isText ? collapseSpaces(text) : text.replace(/^'|[″”]$/g, '').normalize('NFKC')
 }
 

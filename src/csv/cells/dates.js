@@ -10,7 +10,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst']
 const MIN_YEAR = 1970
 const MAX_YEAR = 8999
 const MAX_OFFSET_HOURS = 14
-// A date without a year is validated in a leap year, which has every day.
+// A date without a year is validated in a leap year, so that February 29 is valid.
 const LEAP_YEAR = '2000'
 const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000

@@ -50,7 +50,7 @@ test.each([
   expect(parseDate(text)).toEqual([expectedDate])
 })
 
-test('a date has two readings only if day and month can be swapped to give another day', () => {
+test('a date is ambiguous only if swapping day and month gives another valid day', () => {
   expect(parseDate('03/04/2026')).toEqual([new Date(2026, 3, 3, 12), new Date(2026, 2, 4, 12)])
   expect(parseDate('04/04/99')).toEqual([new Date(1999, 3, 4, 12)])
 })
@@ -67,7 +67,7 @@ test.each([
   '25 Max 2026',
   '25 Marching 2026',
   'yesterday'
-])('%s is not a date, so no day is guessed', text => {
+])('rejects the invalid date %s', text => {
   expect(matchDate(text)).toBeNull()
 })
 

@@ -22,7 +22,7 @@ test.each([
   expect(escapeText(text)).toBe(`'${text}`)
 })
 
-test.each(['Bill Drill', '1911', '9mm', '.45 ACP', "'quoted", 'Mark 4'])('%j is written as it is', text => {
+test.each(['Bill Drill', '1911', '9mm', '.45 ACP', "'quoted", 'Mark 4'])('%j is not escaped', text => {
   expect(escapeText(text)).toBe(text)
 })
 

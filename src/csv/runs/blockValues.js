@@ -2,14 +2,14 @@ import { isFilledCell } from '../table/headerRow.js'
 import { isDittoCell } from '../table/samples.js'
 
 const BLOCK_KEYS = ['mode', 'firearmName', 'drillType', 'powerFactor', 'distance', 'runNumber']
-// In a row with its own date, an empty cell of these means "No" or "unknown".
+// In a row with its own date, an empty cell in these columns means "No" or "unknown" and is not inherited.
 const DATELESS_BLOCK_KEYS = ['isDry', 'isLive', 'timeOfDay']
 
 const getDayText = dateCell => dateCell.replace(/\d\d?:\d\d.*/, '').trim()
 
 /**
- * Returns a function that fills in, in place, the cells that a row leaves to the rows above: a ditto mark in any
- * column, and an empty date or label within one day. It returns whether the row took its date from above.
+ * Returns a function that mutates a row's inherited cells to the previous row's values: a ditto mark in any column, and
+ * an empty date or label within one day. That function returns whether the date was inherited.
  */
 export function createBlockFiller (columns, { blockColumnIndexes }) {
   const findIndex = key => columns.find(column => column.key === key)?.index

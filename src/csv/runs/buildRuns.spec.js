@@ -3,7 +3,7 @@ import { CSV_LIMITS } from '../limits.js'
 
 const getSessionDates = ({ sessions }) => sessions.map(session => new Date(session.timeMs))
 
-describe('a file as people save it', () => {
+describe('CSV format variants', () => {
   const CLEAN_TEXT =
     'Date,Mode,Firearm,Drill,First shot,Total\n' +
     '2026-03-05,Live,Česká 75,Bill Drill,1.25,2.5\n2026-03-25,Dry,,Draw,0.9,\n'
@@ -31,7 +31,7 @@ describe('a file as people save it', () => {
     ['a dash for no firearm', CLEAN_TEXT.replace('Dry,,', 'Dry,-,')],
     ['day-first dates', CLEAN_TEXT.replace(/2026-03-(\d\d)/g, '$1/03/2026')],
     ['month-first dates', CLEAN_TEXT.replace(/2026-03-(\d\d)/g, '3/$1/26')]
-  ])('gives the clean result with %s', async (description, text) => {
+  ])('returns the same runs with %s', async (description, text) => {
     expect(await parseText(text)).toMatchObject({
       errors: [],
       defaultedKeys: [],
@@ -54,7 +54,7 @@ describe('a file as people save it', () => {
     })
   })
 
-  test('can lack a header, once the user has assigned its columns', async () => {
+  test('accepts a file without a header once its columns are assigned', async () => {
     const text = '25.03.2026;1,5\n26.03.2026;1,6'
     await expect(parseText(text)).rejects.toMatchObject({ code: 'missingTimeColumn' })
     expect(await parseText(text, { columnKeys: ['date', 'totalMs'] }))
@@ -67,12 +67,12 @@ describe('day and month', () => {
     ['no other date decides', ''],
     ['other dates disagree', '25/03/2026,1\n03/26/2026,1'],
     ['only a date in another spelling decides', '25.03.2026,1']
-  ])('are asked for if %s', async (description, otherRows) => {
+  ])('require dateOrder if %s', async (description, otherRows) => {
     await expect(parseText(`Date,Total\n03/04/2026,1\n${otherRows}`))
       .rejects.toMatchObject({ code: 'ambiguousDate', details: { row: 2, value: '03/04/2026' } })
   })
 
-  test('follow the answer, or the header', async () => {
+  test('follow dateOrder or the format in the header', async () => {
     expect(getSessionDates(await parseText('Date,Total\n03/04/2026,1', { dateOrder: 'monthFirst' }))).toEqual([
       new Date(2026, 2, 4, 12)
     ])
@@ -98,12 +98,12 @@ test.each([
   ['2026-03-25,Live,,1,25,,,', 'tooManyCells'],
   ['2026-03-25,Live,,1.5,,,cold, wet', 'tooManyCells'],
   [`2026-03-25,Live,,1,,,${'x'.repeat(4000)}`, 'sessionTextTooLong']
-])('bad row %# is reported with its number and reason, and the other row is kept', async (line, code) => {
+])('invalid row %# is reported with its number and code, and the other row is kept', async (line, code) => {
   expect(await parseText(`Date,Mode,Firearm,First shot,Total,Shot times,Notes\n2026-03-25,Live,,1,2,,ok\n${line}`))
     .toMatchObject({ errors: [{ row: 3, code }], sessions: [{ notes: 'ok', runs: [{ totalMs: 2000 }] }] })
 })
 
-test('no time is invented, and shot times give the first shot and the total', async () => {
+test('missing times stay null, and shotTimesMs gives firstShotMs and totalMs', async () => {
   const { sessions } = await parseText(
     'Date,First shot,Total,Shot times\n2026-03-25,1,,\n2026-03-25,,2,\n2026-03-25,1.25,,1.253 1.5'
   )
@@ -114,7 +114,7 @@ test('no time is invented, and shot times give the first shot and the total', as
   ])
 })
 
-test('an empty cell between shot columns is a bad row, and not a faster first shot or a longer split', async () => {
+test('an empty cell between shot columns is a row error and does not shift later shots', async () => {
   expect(
     await parseText('Date,Shot 1,Shot 2,Shot 3\n2026-03-25,,1.4,1.6\n2026-03-25,1.2,,1.6\n2026-03-25,1.2,1.4,')
   ).toMatchObject({
@@ -123,7 +123,7 @@ test('an empty cell between shot columns is a bad row, and not a faster first sh
   })
 })
 
-test('the rows of a second table with other columns are left out, and not read by the first header', async () => {
+test('the rows below a second, different header are skipped', async () => {
   expect(await parseText('Date,Total\n2026-03-25,2.5\n\nDate,Draw\n2026-03-26,1.1')).toMatchObject({
     errors: [4, 5].map(row => ({ row, code: 'otherTable', details: { row: 4 } })),
     sessions: [{ runs: [{ totalMs: 2500 }] }]
@@ -143,7 +143,7 @@ test.each([
   })
 })
 
-test('rows group by day, firearm, drill and mode wherever they stand, and their notes are joined', async () => {
+test('non-adjacent rows are grouped by day, firearm, drill and mode, and their notes are joined', async () => {
   const { sessions } = await parseText(`Date,Mode,Gun,Drill,Total,Notes
     2026-03-25 15:00,Live,P320,Pair,1,windy
     2026-03-25,Dry,P320,Pair,2,

@@ -1,5 +1,5 @@
-// The fields of the records that drafts become. A sheet's row takes the shot count, reloads, transitions, distance and
-// course of the drill that it names, as a session started in the app does. An exported row has its own.
+// Converts drafts to record fields. A sheet's row takes the shot count, reloads, transitions, distance and course of
+// the drill that it names, as a session started in the app does. An exported row has its own values.
 
 import { LIMITS } from '@beepmark/protocol'
 import { range } from 'd3-array'

@@ -25,7 +25,7 @@ function getCompleteHits (values, drillShotCount, timedShotCount) {
   const hits = createScore(values)
   const otherHitCount = hits.charlie + hits.delta + hits.steel + hits.miss
   const firedShotCount = values.shotCount || timedShotCount
-  // Make-up shots add no hits, and a run that was cut short has no more hits than shots.
+  // Make-up shots add no hits, and a short run has at most firedShotCount hits.
   const shotCount = Math.min(drillShotCount || firedShotCount, firedShotCount || drillShotCount)
   if (drillShotCount && hits.miss > Math.max(drillShotCount, firedShotCount))
     throw new CsvError('tooManyMisses', { missCount: hits.miss, shotCount: drillShotCount })

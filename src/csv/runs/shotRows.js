@@ -27,7 +27,7 @@ function startsRun (run, values, isLatestShotFirst) {
   return !values.runNumber && getClockMs(values) - getClockMs(previousValues) > (timeMs ?? splitMs) + 1000
 }
 
-/** Hits or points of single shots are added up. Any other value is that of the first row that has one. */
+/** Hits and points are summed over the rows. Any other field takes its first defined value. */
 function mergeValues (valueList) {
   const mergedValues = { ...valueList[0] }
   for (const key of Object.keys(mergedValues))
@@ -43,7 +43,7 @@ function mergeValues (valueList) {
   return mergedValues
 }
 
-/** The first reason why `rows`, in shot order, are not all the shots of one run. */
+/** The first error that prevents `rows`, in shot order, from being the complete shots of one run. */
 function findError (rows) {
   const firstNumber = Math.min(1, rows[0].values.shotNumber)
   for (const [index, { number, values, error }] of rows.entries()) {

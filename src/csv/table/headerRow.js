@@ -47,8 +47,8 @@ function evaluateDelimiter (text, delimiter) {
 
 /**
  * Finds `{ delimiter, headerIndex, cellCount, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set
- * if a space follows each delimiter of the header. Papa Parse's own guess compares cell counts, which title rows and
- * decimal commas mislead, so the delimiter that gives the most known headers is chosen.
+ * if a space follows each delimiter of the header. The delimiter that gives the most known headers is selected, because
+ * Papa Parse's detection compares cell counts and fails on title rows and decimal commas.
  */
 export function findHeaderRow (text) {
   return greatest(

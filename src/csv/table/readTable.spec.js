@@ -15,7 +15,7 @@ test('row numbers count titles and empty rows, and a multi-line cell once', asyn
   expect(rows.map(row => row.number)).toEqual([4, 6])
 })
 
-test('quoted cells survive chunk boundaries, and progress rises to 1', async () => {
+test('quoted cells are parsed across chunk boundaries, and progress increases to 1', async () => {
   const notes = Array.from({ length: 20_000 }, (_, index) => `line "${index}",\nend`)
   const text = `Date,Total,Notes\n${notes.map(note => `2026-03-25,1.5,"${note.replaceAll('"', '""')}" \n`).join('')}`
   const fractions = []
@@ -41,7 +41,7 @@ test.each([
   await expect(readTable(bytes)).rejects.toMatchObject({ code })
 })
 
-test('empty rows do not count against the row limit, because spreadsheets save them unseen', async () => {
+test('empty rows, which spreadsheets append, do not count against the row limit', async () => {
   const rows = await readText(HEADER + ROW.repeat(CSV_LIMITS.rowCount) + ',\n'.repeat(1000))
   expect(rows.length).toBe(CSV_LIMITS.rowCount)
 })

@@ -1,4 +1,4 @@
-// What the sampled cells of a column hold. Each array has one element per sampled row.
+// Parses and classifies the sampled cells of a column. Each array has one element per sampled row.
 
 import { getCellText, shotTimesType } from '../cells/cellTypes.js'
 import { matchDate, matchTimeOfDay } from '../cells/dates.js'

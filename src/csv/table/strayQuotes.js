@@ -2,7 +2,7 @@ import { matchDate } from '../cells/dates.js'
 
 // Joining the output in blocks bounds the memory that millions of short strings would take.
 const BLOCK_PART_COUNT = 10_000
-// More than any valid cell has. It bounds the regular expression's stack.
+// Exceeds the quote count of any valid cell, and bounds the regular expression's stack depth.
 const MAX_ESCAPED_QUOTE_COUNT = 20_000
 
 /** Returns a function that gives the cells of the line at an index of `text`, if it has `cellCount` without quoting. */
@@ -33,7 +33,7 @@ export function escapeStrayQuotes (text, delimiter, cellCount = 0) {
     return pattern.exec(text)?.[0]
   }
 
-  /** Whether a well-formed `quotedCell` is two stray marks that happen to pair up. */
+  /** Whether the quotation marks of a well-formed `quotedCell` are two unrelated literal characters. */
   function isAccidentalPair (quotedCell, plainCell, index) {
     const newlineIndex = quotedCell.indexOf('\n')
     if (newlineIndex < 0) return plainCell === '"' && getLineCells(index) !== null

@@ -80,8 +80,8 @@ export function comparePeriods (rows, today) {
 }
 
 /**
- * Limits two non-empty groups to the days around the last session of the one that ended first, so that later progress
- * in the other is not taken for a difference between them.
+ * Limits two non-empty groups to the days around the earlier of their last sessions, so that the other group's later
+ * progress does not confound the comparison.
  */
 function selectOverlap (rowGroups) {
   const endDay = least(rowGroups.map(rows => rows.at(-1).day))

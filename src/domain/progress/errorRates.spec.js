@@ -3,7 +3,7 @@ import { mean } from 'd3-array'
 import { SCHEDULES, hasClaim, measureRate } from '../../../test/stats/simulatedShooter.js'
 import { PART_NAMES } from './findWeakness.js'
 
-test('an unchanged shooter without a weakness gets any claim in at most 1 log of 20', () => {
+test('the false-positive rate without a gain or a weakness is at most 5%', () => {
   const shooters = [
     SCHEDULES['twice a month'],
     { ...SCHEDULES['twice a month'], parts: ['firstShot', 'split'] },
@@ -12,12 +12,12 @@ test('an unchanged shooter without a weakness gets any claim in at most 1 log of
   expect(mean(shooters, options => measureRate(200, options, hasClaim))).toBeLessThanOrEqual(0.05)
 })
 
-test.each(PART_NAMES)('a planted weakness of 400 ms in %s is named in at least 8 logs of 10', weakPart => {
+test.each(PART_NAMES)('a simulated weakness of 400 ms in %s has a detection rate of at least 80%', weakPart => {
   const options = { ...SCHEDULES.weekly, weakPart, weaknessMs: 400 }
   expect(measureRate(30, options, page => page.weakness.part === weakPart)).toBeGreaterThanOrEqual(0.8)
 })
 
-test('a gain of 15% is reported as a faster total in at least 8 logs of 10', () => {
+test('a simulated gain of 15% in the total has a detection rate of at least 80%', () => {
   const isTotalFaster = page => page.changes.at(-1).status === 'faster'
   expect(measureRate(30, { ...SCHEDULES.weekly, gain: 0.15 }, isTotalFaster)).toBeGreaterThanOrEqual(0.8)
 })

@@ -5,12 +5,12 @@ export const MAX_WEAKNESS_RUN_COUNT = 80
 
 const MIN_RUN_COUNT = 20
 const MIN_DAY_RUN_COUNT = 3
-// The lead must hold against every other part. Among equal parts, each value names one with a probability near 0.01.
+// The z statistic must exceed this against every other part. Each value gives a false-positive rate near 0.01.
 const CRITICAL_Z_BY_PART_COUNT = { 2: 2.5, 3: 2.05, 4: 1.8 }
 
 /**
- * Each run's times minus the medians of its day, which removes that day's form. A day of fewer than MIN_DAY_RUN_COUNT
- * runs uses the medians of all runs. A mean would spread one fumble over the other runs' residuals.
+ * Each run's times minus the medians of its day, which removes between-day variation. A day of fewer than
+ * MIN_DAY_RUN_COUNT runs uses the medians of all runs. With a mean, one outlier would shift every residual.
  */
 function getResiduals (runs, names) {
   const mapNames = getValue => Object.fromEntries(names.map(name => [name, getValue(name)]))
@@ -22,7 +22,7 @@ function getResiduals (runs, names) {
   })
 }
 
-/** The z statistic for `part` adding more than `otherPart` to slow runs, and taking more from fast ones. */
+/** The z statistic for `part` contributing more than `otherPart` to the difference between slow and fast runs. */
 function getLeadZ (residuals, part, otherPart) {
   const scores = residuals.map(residual => (residual[part] - residual[otherPart]) * Math.sign(residual.total))
   return sum(scores) / Math.hypot(...scores)

@@ -5,7 +5,7 @@ export const MIN_SESSION_COUNT = 2
 
 export const countRuns = samples => sum(samples, sample => sample.runCount)
 
-/** The `{ runCount, value }` of `samples` together; `value` is null without a run. */
+/** The pooled `{ runCount, value }` of `samples`; `value` is null if runCount is 0. */
 export function mergeSamples (samples) {
   const runCount = countRuns(samples)
   return { runCount, value: runCount > 0 ? sum(samples, sample => sample.value * sample.runCount) / runCount : null }

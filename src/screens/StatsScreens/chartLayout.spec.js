@@ -30,7 +30,7 @@ test('any times give at least two distinct, non-overlapping axis labels and coor
   }), { seed: 3, numRuns: 500 })
 })
 
-test('the line of 2,000 sessions follows a few averages', () => {
+test('the line of 2,000 sessions is downsampled to averages of adjacent points', () => {
   const { points, lines } = createLayout(Array.from({ length: 2000 }, (_, index) => 1500 + index % 7 * 30))
   expect([points.length, lines[0].points.length]).toEqual([2000, 16])
 })

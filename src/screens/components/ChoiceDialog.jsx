@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button, ButtonRow, Dialog } from '../../ui/index.js'
 
 /**
- * A question in which declining also acts: either answer calls `onDismiss`, then `onAnswer(isConfirmed)`. The resource
+ * A dialog in which both buttons perform an action: each calls `onDismiss`, then `onAnswer(isConfirmed)`. The resource
  * at `textKey` has the keys title, message, decline and confirm, which are interpolated with `textValues`.
  */
 export function ChoiceDialog ({ textKey, textValues, onAnswer, onDismiss }) {

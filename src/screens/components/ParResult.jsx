@@ -4,7 +4,7 @@ import { getRunResult } from '../../domain/runResult.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText } from '../../ui/index.js'
 
-/** Says that `run` is short, or by how much it made or missed its par. Otherwise it renders nothing. */
+/** Shows that `run` is short, or the margin by which it made or missed parMs. Otherwise it renders nothing. */
 export function ParResult ({ run, variant }) {
   const { t } = useTranslation()
   const { kind, drillShotCount, requiredShotCount, par } = getRunResult(run)

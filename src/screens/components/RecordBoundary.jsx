@@ -5,7 +5,7 @@ import { Button, EmptyState, Screen } from '../../ui/index.js'
 import { QueryBoundary } from './QueryBoundary.jsx'
 
 /**
- * A QueryBoundary for a whole screen whose first query reads one record. It says so if that record has been deleted.
+ * A QueryBoundary for a whole screen whose first query reads one record. It shows a message if that record is deleted.
  */
 export function RecordBoundary ({ queries, screenTitle, children }) {
   const { t } = useTranslation()

@@ -5,7 +5,7 @@ import { selectSyncState, useIsLogIncomplete } from '../../store/sync/index.js'
 import { Card, IconText, Notice, ProgressBar, Text } from '../../ui/index.js'
 import { describeInterruption } from './syncMessages.js'
 
-/** A banner for a first or long sync, and for an interrupted one, whose partial log would look like data loss. */
+/** A progress banner for a first, long or interrupted sync, during which the local log is incomplete. */
 export function SyncTransferBar () {
   const { t } = useTranslation()
   const { progress, ...syncState } = useSelector(selectSyncState)

@@ -5,7 +5,7 @@ import { retryFailedSaves, selectFailedSaveCount } from '../../store/timer/index
 import { Button, Notice, showToast } from '../../ui/index.js'
 import { useAction } from '../hooks/useAction.js'
 
-/** Reports timed runs whose save failed and offers another try; it renders nothing while there are none. */
+/** Shows the count of timed runs whose save failed, with a retry button; it renders nothing if the count is 0. */
 export function UnsavedRunsNotice () {
   const { t } = useTranslation()
   const dispatch = useDispatch()

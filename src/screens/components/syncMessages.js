@@ -8,12 +8,12 @@ export const SYNC_STATUS_APPEARANCES = {
   error: { icon: 'cloud-alert-outline', color: 'danger' }
 }
 
-/** Explains a failed request or sync item in the user's words. */
+/** Returns the user-facing message for a failed request or sync item. */
 export function describeSyncError (errorCode, t) {
   return t([`account.errors.${errorCode}`, `sync.reasons.${errorCode}`, 'sync.reasons.unknown'])
 }
 
-/** Explains why sync is not running, or returns null. */
+/** Returns the user-facing reason that sync is not running, or null. */
 export function describeInterruption ({ isOnline, failure }, t) {
   return isOnline ? failure && describeSyncError(failure.errorCode, t) : t('sync.offlineHint')
 }

@@ -24,14 +24,14 @@ export function createApiClient ({ platform, credentials: initialCredentials, sa
       })
     } catch (error) {
       if (error.code === 'account_deleted') throw error
-      // The status is dropped because it says nothing about the request that needed the refresh.
+      // error.status is omitted because it belongs to the refresh request, not to the caller's request.
       throw createRequestError([400, 401].includes(error.status) ? 'sign_in_expired' : error.code, error.message)
     }
   }
 
   async function refreshCredentials () {
     const nextCredentials = { ...credentials, ...await requestTokens() }
-    // Using a refresh token invalidates its predecessor, so it reaches the keystore first.
+    // Using a refresh token invalidates its predecessor, so it is saved to the keystore before its first use.
     await saveCredentials?.(nextCredentials)
     credentials = nextCredentials
   }
@@ -63,7 +63,7 @@ export function createApiClient ({ platform, credentials: initialCredentials, sa
       try {
         return await sendWithRefresh({ ...request, signals })
       } catch (error) {
-        // A cancelled request never ends the sign-in, since that could take the Timer off the screen during a run.
+        // A cancelled request never ends the sign-in, since that could unmount the Timer during a run.
         assertNotCancelled(signals)
         if (REVOCATION_CODES.includes(error.code)) await onRevocation?.(error.code)
         throw error

@@ -138,7 +138,7 @@ describe('migrations', () => {
     expect(await connection.query('SELECT * FROM properties', [])).toEqual([])
   })
 
-  it('refuses a database from a newer release instead of damaging it', async () => {
+  it('rejects a database with a newer schema version', async () => {
     const { connection } = await openMigratedConnection()
     await migrateDatabase(connection, NEXT_MIGRATIONS)
     await expect(migrateDatabase(connection)).rejects.toMatchObject({ code: 'database_too_new' })

@@ -19,7 +19,7 @@ export async function migrateDatabase (connection, migrations = MIGRATIONS) {
         if (typeof step === 'string') transaction.executeSql(step)
         else await step(transaction)
       }
-      // The next pull starts over, to fetch the fields that the previous schema could not hold.
+      // Resets the sync cursor, so that the next pull fetches the fields that the previous schema could not store.
       transaction.executeSql('DELETE FROM properties WHERE name = ?', [SYNC_CURSOR_PROPERTY])
       transaction.executeSql(`PRAGMA user_version = ${version}`)
     })

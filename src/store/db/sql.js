@@ -10,7 +10,7 @@ export function splitIntoChunks (items, chunkLength) {
   return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkLength, (index + 1) * chunkLength))
 }
 
-// Below this, the statement's text would vary with the values more than it saves.
+// Below this row count, binding constant columns once saves less than preparing a distinct statement costs.
 const MIN_BULK_ROW_COUNT = 100
 
 const encodeValue = value => typeof value === 'boolean' ? Number(value) : value

@@ -1,5 +1,5 @@
-// updatedAt decides conflicts. An edit or a delete takes the server's estimated time. An indirect write, which the
-// shooter did not make to that record, takes the least possible value instead, so that it wins against neither.
+// Conflicts are resolved by updatedAt. An edit or a delete uses the estimated server time. An indirect write, which the
+// user did not make to that record, uses the minimum possible value, so that both take precedence over it.
 
 export const SERVER_OFFSET_PROPERTY = 'serverOffsetMs'
 

@@ -68,7 +68,7 @@ describe('Quick Start', () => {
     expect((await getLastPracticedSession(database, platform.clock.getTime())).id).toBe(quickSession.id)
   })
 
-  it('leaves out a firearm that has been archived', async () => {
+  it('omits an archived firearm', async () => {
     const { dispatch, saveRecord } = await createTestStore()
     const firearm = await saveRecord('firearm', buildFirearm({ archived: true }))
     await dispatch(startSession(buildSession({ firearmId: firearm.id })))

@@ -11,7 +11,7 @@ export const LAST_QUICK_START_PROPERTY = 'lastQuickStart'
 
 const IS_NOT_IMPORTED_SQL = "NOT EXISTS (SELECT 1 FROM runs WHERE sessionId = sessions.id AND source = 'import')"
 
-/** The flash suits the hearing protection of a mode, not a drill, so it carries over from one drill to the next. */
+/** isFlashEnabled depends on the mode's hearing protection, not on the drill, so the next drill inherits it. */
 export async function inheritFlashOption (database, { setup, mode }, nowMs) {
   const session = await getLatestSession(database, nowMs, 'mode = ?', [mode])
   return { ...setup, isFlashEnabled: session?.setup.isFlashEnabled ?? false }
@@ -59,7 +59,7 @@ export async function getSessionTemplate (database, { session, drillType, mode =
   return { firearm, firearmId: firearm?.id ?? null, drillType, mode, ...rememberedFields }
 }
 
-/** The present name of the drill of `session`. It is DEFAULT_DRILL_TYPE once that drill is deleted. */
+/** The current name of the drill of `session`, or DEFAULT_DRILL_TYPE if that drill is deleted. */
 async function getCurrentDrillType (database, { drillType, drillSnapshot }) {
   if (!drillSnapshot?.id) return drillType
   const drill = (await database.getRecord('drill', drillSnapshot.id)) ?? (await findDrill(database, drillType))

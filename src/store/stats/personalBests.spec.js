@@ -121,7 +121,7 @@ test.each([
   ['a guest session', [[1500, 2000]], { isGuest: true, runs: [[1400, 1900], [900, 1100]] }],
   ['a date before that of a faster run', [[1000, 1200]], { ageInDays: 400, runs: [[1500, 1900], [1100, 1400]] }],
   ['a date before that of an equal run', [[1000, 1200]], { ageInDays: 400, runs: [[1500, 1900], [1000, 1200]] }]
-])('a run with %s is no personal best', async (description, otherRuns, session) => {
+])('a run with %s is not a personal best', async (description, otherRuns, session) => {
   const { database } = await createTestStore()
   const { runs } = await saveSessions(database, [{ ageInDays: 1, runs: otherRuns }, session])
   expect(await getPersonalBestsForRun(database, runs.at(-1).id)).toEqual([])

@@ -88,7 +88,7 @@ test('Stats charts totals, then pars, when fewer than two sessions have a first 
   expect(await getDefaultMetric()).toBe('total')
 })
 
-test('a move to a shorter distance is no trend', async () => {
+test('a change to a shorter distance does not produce a trend', async () => {
   await saveSessions(database, [2000, 2040, 2040, 2000, 1200, 1230, 1230, 1200].map((timeMs, index) =>
     ({ ageInDays: 8 - index, runs: [{ timesMs: [timeMs], distance: index < 4 ? 25 : 7 }] })))
   expect((await getMetricStats(database, {})).trend.status).toBe('unchanged')

@@ -29,7 +29,7 @@ describe.each(ARRIVAL_ORDERS)('conflicts when %s', (title, deliverChanges) => {
     expect((await pair.readConvergedLog()).session).toMatchObject([{ notes: 'Newer' }])
   })
 
-  it('keeps a deleted session, with its notes, for the runs that the deleting device never saw', async () => {
+  it('keeps a deleted session and its notes for runs that the deleting device had not pulled', async () => {
     const { session } = await pair.shareSession({ notes: 'Grip' })
     const newRun = await second.saveRecord('run', buildRun({ sessionId: session.id }))
     await server.clock.advanceTime(1000)
@@ -96,7 +96,7 @@ describe('tombstones', () => {
 })
 
 describe('a server that was restored from a backup', () => {
-  it('regains the edits and deletes made since, also from a device that only pulled them', async () => {
+  it('receives the later edits and deletes, also from a device that only pulled them', async () => {
     const { session } = await pair.shareSession()
     const { session: deletedSession } = await pair.shareSession()
     const restoreBackup = server.getAccount(DEFAULT_EMAIL).createBackup()

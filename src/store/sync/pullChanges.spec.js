@@ -93,7 +93,7 @@ describe('pull', () => {
     expect(await getReaderStatus()).toBe('synced')
   })
 
-  it('moves past an entity that this release does not know', async () => {
+  it('skips an unknown entity and advances the cursor', async () => {
     server
       .getAccount(DEFAULT_EMAIL)
       .storeRecord('stage', { id: randomUUID(), updatedAt: '2027-01-01T00:00:00.000Z', deleted: false })

@@ -75,7 +75,7 @@ describe('push', () => {
     expect(await device.readTable('outbox')).toEqual([])
   })
 
-  it('holds the deletes of a session and its firearm while a run\'s delete backs off', async () => {
+  it("defers the deletes of a session and its firearm while a run's delete backs off", async () => {
     const firearm = await device.saveRecord('firearm', buildFirearm())
     const { session, runs } = await device.addSession({ firearmId: firearm.id })
     await device.syncNow()
@@ -88,7 +88,7 @@ describe('push', () => {
     expect([session, firearm].map(record => getServerRecord(record.id).deleted)).toEqual([true, true])
   })
 
-  it('queues a parent that the server does not know', async () => {
+  it('queues a parent that is missing on the server', async () => {
     const { session, runs } = await device.addSession({ notes: 'Grip' })
     await device
       .getDatabase()

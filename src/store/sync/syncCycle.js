@@ -10,7 +10,7 @@ import { pushChanges } from './pushChanges.js'
 import { DUE_CONDITION, QUEUE_TABLES, recordFailedAttempt, releaseUnsentRows } from './retries.js'
 import { createTransferLimit } from './transferLimit.js'
 
-/** What one cycle has measured of the connection, for the next. */
+/** The connection measurements that persist between cycles. */
 export function createConnectionState (clock) {
   return {
     pullLimit: createTransferLimit(clock, LIMITS.pullRecordCount),

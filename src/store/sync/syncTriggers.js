@@ -21,7 +21,7 @@ export function startSyncTriggers ({ store, platform, databaseManager, worker })
     worker.requestCycle(retryScope)
   }
 
-  /** Makes sure that a cycle starts within `delayMs`. A later deadline never postpones an earlier one. */
+  /** Schedules a cycle within `delayMs`. A later deadline never replaces an earlier one. */
   function scheduleCycle (delayMs) {
     const dueMs = clock.getMonotonicTime() + delayMs
     if (timer && timer.dueMs <= dueMs) return

@@ -44,7 +44,7 @@ describe('sync triggers', () => {
     expect(getRequestTimes(PULL_ROUTE)).toEqual([0, 0, 600_000])
   })
 
-  it('spends no attempts offline, also across a launch, and syncs on reconnect', async () => {
+  it('counts no attempts offline, also across a launch, and syncs on reconnect', async () => {
     device.platform.connectivity.setOnline(false)
     const firearm = await device.saveRecord('firearm', buildFirearm())
     await device.restartApp()
@@ -58,7 +58,7 @@ describe('sync triggers', () => {
     expect(server.getAccount(DEFAULT_EMAIL).getRecord(firearm.id)).toMatchObject(firearm)
   })
 
-  it('spends no attempt on a request that was in flight when the phone went offline', async () => {
+  it('counts no attempt for a request that was in flight when the phone went offline', async () => {
     server.addFault(PUSH_ROUTE, delayResponse(60_000))
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)

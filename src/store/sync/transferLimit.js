@@ -1,4 +1,4 @@
-// A request twice as large as one that took this long still ends well within the 15 s timeout.
+// After a response within FAST_RESPONSE_MS, a request of twice the size still completes within the 15 s timeout.
 const FAST_RESPONSE_MS = 4000
 
 /** The size of the next push batch or pull page. A timeout halves it; a fast response doubles it up to `maxSize`. */

@@ -2,7 +2,7 @@ import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid'
 
 import { CATALOG_SCHEMAS } from '../../csv/index.js'
 
-// Changing this, or the parts of a derived id, makes files that users have already imported look new.
+// Changing ID_NAMESPACE or the parts of a derived id breaks deduplication against earlier imports.
 const ID_NAMESPACE = parseUuid('3f0c6f0e-5b1d-4c57-9a43-7d2e8b61c4a9')
 
 /** An id that is equal on every device, so that importing one file on two offline devices converges. */

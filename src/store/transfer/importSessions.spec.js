@@ -40,7 +40,7 @@ test('a row with only a total adds nothing to the first-shot or split statistics
   })
 })
 
-test('rows that name a known drill get its reload, and one with too few shots is no best total', async () => {
+test('rows of a known drill get its reloadShots, and a short run is not a best total', async () => {
   await importText(device, 'Date,Drill,Shot times\n2026-03-25,four aces,1 1.2 2.6 2.8\n2026-03-26,four aces,1 1.2')
   expect(await getMetricStats(device.database, { metric: 'reload' })).toMatchObject({ points: [{ value: 1400 }] })
   expect(await getStats(device.database)).toMatchObject({ bestTotalMs: 2800, parRunCount: 0 })
@@ -68,7 +68,7 @@ test.each(['P320', 'p320'])(
   }
 )
 
-test('a year that is mistyped into the future is a bad row, since it would stay the last session', async () => {
+test('a date in a future year is a row error, since it would remain the latest session', async () => {
   expect(await importText(device, `${TEXT}2062-03-25,P320,1,2,`)).toMatchObject({
     runCount: 3,
     errors: [{ row: 5, code: 'futureDate' }]
@@ -82,7 +82,7 @@ describe('nothing is written', () => {
     expect((await previewText(device, TEXT)).summary).toMatchObject({ runCount: 3 })
   })
 
-  test('if storage fails part of the way', async () => {
+  test('if storage fails during the import', async () => {
     device.platform.sqlite.onStatement = sql => {
       if (sql.includes('INTO runs')) throw new Error('database or disk is full')
     }
@@ -97,7 +97,7 @@ describe('nothing is written', () => {
       .rejects.toMatchObject({ code: 'cancelled' })
   })
 
-  test('or even read if the file is too large', async () => {
+  test('or read if the file exceeds the size limit', async () => {
     const document = { byteCount: CSV_LIMITS.byteCount + 1, readBytes: jest.fn() }
     await expect(device.dispatch(readImportFile(document))).rejects.toMatchObject({ code: 'fileTooLarge' })
     expect(document.readBytes).not.toHaveBeenCalled()

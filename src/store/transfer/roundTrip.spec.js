@@ -50,7 +50,7 @@ function findConstantPaths (schema, records, path) {
     findConstantPaths(fieldSchema, records.filter(Boolean).map(record => record[name]), `${path}.${name}`))
 }
 
-test('each protocol field either varies in the round trip below, or is explicitly left out', () => {
+test('each protocol field either varies in the round trip below, or is explicitly omitted', () => {
   const logs = fc.sample(logArbitrary, PROPERTY_OPTIONS)
   const paths = ENTITIES.flatMap(entity =>
     findConstantPaths(RECORD_SCHEMAS[entity], logs.flatMap(log => log[entity] ?? []), entity))
@@ -85,7 +85,7 @@ test('any export restores its log in an empty account, and adds nothing to an ac
   }), PROPERTY_OPTIONS)
 }, 60_000)
 
-test('an export of version 1, as release 1.0 wrote it, imports whole', async () => {
+test('an export of version 1, as release 1.0 wrote it, imports without loss', async () => {
   const device = await createTestStore()
   const text = readFileSync('test/transfer/exportVersion1.csv', 'utf8')
   expect(await importText(device, text)).toMatchObject({ errors: [], runCount: 4, sessionCount: 2 })

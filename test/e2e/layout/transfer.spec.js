@@ -50,7 +50,7 @@ test('the steps of an import', async ({ page }) => {
   await expect(page.getByText('Earlier imports')).toBeHidden()
 })
 
-test('the questions about columns and the year, and several runs above the fold', async ({ page }) => {
+test('the column and year steps, and a preview with several runs in the viewport', async ({ page }) => {
   await openImport(page)
   await chooseCsvFile(page, 'Date,Drill,Time,Total\n4-Mar,Bill Drill,2.50,28\n,,2.40,26\n,,2.30,30')
   await expect(page.getByText('“Total” and “Time” hold different times.')).toBeVisible()

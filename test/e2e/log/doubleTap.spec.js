@@ -9,8 +9,8 @@ import {
 } from '../support/index.js'
 
 /**
- * Taps twice near the button's right edge. The page's clock is paused, so that the taps are a double tap on a busy
- * computer too.
+ * Taps twice near the button's right edge. The page's clock is paused, so that CPU load cannot separate the taps by
+ * more than DOUBLE_TAP_TIMEOUT_MS.
  */
 async function doubleTapButton (page, name, waitBetweenTaps) {
   const button = page.getByRole('button', { name, exact: true }).last()

@@ -10,7 +10,7 @@ import {
   test
 } from '../support/index.js'
 
-test('a screen that throws says so, and the rest of the app keeps working', async ({ device, page }) => {
+test('a render error shows the error screen, and the other screens remain usable', async ({ device, page }) => {
   const session = buildSession()
   await device.configure({ isAirplaneMode: true })
   await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })

@@ -40,7 +40,7 @@ test('acceptance 3: an added firearm appears in the list and in the New Session 
   await expect(getFirearmOptions(page)).toHaveText(['No firearm', 'Test Pistol'])
 })
 
-test('acceptance 12: a firearm in use can only be archived, out of the picker', async ({ device, page }) => {
+test('acceptance 12: a firearm in use can only be archived, and is then hidden', async ({ device, page }) => {
   const firearm = buildFirearm()
   await device.insertRecords({ firearms: [firearm], sessions: [buildSession({ firearmId: firearm.id })] })
   await pressButton(page, 'Firearms')

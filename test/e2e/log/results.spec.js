@@ -21,7 +21,7 @@ async function openSession (device, { setup, runs, ...fields }) {
   await openLastSession(device.page)
 }
 
-test('a make-up shot is marked, a stray sound removed and an ignored sound counted', async ({ device, page }) => {
+test('a make-up shot is marked, a false shot removed and an ignored sound counted', async ({ device, page }) => {
   const timesMs = [...TIMES_MS.slice(1), 1850, 7900]
   await openSession(device, { setup: EL_PRESIDENTE, runs: [{ timesMs, ignoredSounds: [{ timeMs: 1500 }] }] })
   await pressButton(page, /^Run 1/)
@@ -60,7 +60,7 @@ test('Run Detail counts an aborted run, and rejects a duplicate time or tap', as
   await expect(page.getByRole('button', { name: /^Run 1/ })).toContainText('2 shots2.90')
 })
 
-test('Score hits keeps a lowered A count, and says why a short run is out of the trend', async ({ device, page }) => {
+test('Score hits keeps a lowered A count, and shows why the trend excludes a short run', async ({ device, page }) => {
   await openSession(device, { setup: EL_PRESIDENTE, runs: [{ timesMs: TIMES_MS }, { timesMs: TIMES_MS.slice(0, 3) }] })
   await pressButton(page, /^Run 1/)
   await pressButton(page, 'Score hits')

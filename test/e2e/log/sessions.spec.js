@@ -71,7 +71,7 @@ test('a session can be edited, and deleted with its runs', async ({ device, page
   expect(await device.findRecords('run')).toEqual([])
 })
 
-test('a photo is resized, survives a restart and can be deleted; a text file is refused', async ({ device, page }) => {
+test('a photo is resized, persists after a restart and is deletable; a text file is refused', async ({ device, page }) => {
   await openSessionWithRuns(device)
   const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') }
   await chooseFiles(page, 'Library', [textFile, await createTargetPhoto(page, { width: 1800, height: 2400 })])
@@ -126,7 +126,7 @@ test('History loads older pages while scrolling, and filters by firearm and dril
   }
 })
 
-test("Home calls today's session yesterday's when the app returns on the next day", async ({ device, page }) => {
+test('Home relabels Today as Yesterday when the app resumes on the next day', async ({ device, page }) => {
   const date = '2027-01-07T18:00:00.000Z'
   await page.clock.setFixedTime(date)
   await device.insertRecords({ sessions: [buildSession({ date })] })

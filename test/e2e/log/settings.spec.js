@@ -6,7 +6,7 @@ async function tapSlider (page, name, fraction) {
   await slider.click({ position: { x: width * fraction, y: height / 2 } })
 }
 
-test('settings take effect at once and survive a restart', async ({ device, page }) => {
+test('settings apply immediately and persist across a restart', async ({ device, page }) => {
   await pressButton(page, 'Settings')
   await tapSlider(page, 'Live fire sensitivity', 0.01)
   await tapSlider(page, 'Shortest delay', 0.99)

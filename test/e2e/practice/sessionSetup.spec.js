@@ -29,7 +29,7 @@ async function fillDate (page, text) {
   await pressButton(page, 'Done')
 }
 
-test('an untouched Quick Start session is dropped', async ({ device, page }) => {
+test('an unused Quick Start session is deleted', async ({ device, page }) => {
   await pressButton(page, /^Quick Start/)
   await pressButton(page, 'Back')
   await expect.poll(() => device.findRecords('session')).toEqual([])

@@ -17,7 +17,7 @@ test('the stand-ins pass the platform contract', async ({ openDevice }) => {
   }
 })
 
-test('records and files survive a restart, and a full disk rejects both', async ({ device, page }) => {
+test('records and files persist across a restart, and a full disk rejects both', async ({ device, page }) => {
   const writeFile = byte =>
     page.evaluate(byte => window.beepmarkDev.platform.files.writeBytes('test/a.bin', Uint8Array.of(byte)), byte)
   await device.insertRecords({ firearms: [buildFirearm({ name: 'Stored' })] })
@@ -57,7 +57,7 @@ test('a restart in the middle of a transaction leaves none of its writes', async
   })).toEqual([{ rowCount: 200, updatedCount: 0 }])
 })
 
-test('a second tab says why it waits, and starts once the first is closed', async ({ device, page }) => {
+test('a second tab shows a notice, and starts once the first is closed', async ({ device, page }) => {
   const secondTab = await device.context.newPage()
   await secondTab.goto(page.url())
   await expect(secondTab.getByText('Beepmark is open in another tab')).toBeVisible()

@@ -18,7 +18,7 @@ function describeSession (ageInDays, drawMs, { distance = 7, ...fields }) {
   return { ageInDays, drillType: 'Four Aces', runs, ...fields }
 }
 
-test('two taps from Home answer all four questions about a drill', async ({ page, device }) => {
+test('Drill Progress opens in two taps from Home and shows four comparisons', async ({ page, device }) => {
   const firearms = ['Shadow 2', 'Glock 17'].map(name => buildFirearm({ name }))
   const [shadow, glock] = firearms.map(({ id }) => ({ firearmId: id }))
   await insertSessions(device, [-20, 20, -10, 10].flatMap((offsetMs, index) => [

@@ -6,7 +6,7 @@ export function insertSessions (device, descriptions, firearms = []) {
   return device.insertRecords({ firearms, ...buildSessions(descriptions) })
 }
 
-/** Taps `offset` points away from the center of a chart point, as an imprecise finger does. */
+/** Taps `offset` points from the center of a chart point, to simulate touch inaccuracy. */
 export async function tapChartPoint (page, pointIndex, offset = { x: 0, y: 0 }) {
   const point = page.getByTestId('chart-point').nth(pointIndex)
   await point.hover()

@@ -1,7 +1,7 @@
 import { serveProductionPreview } from '../../../dev/preview/servePreview.js'
 import { startTestServer } from '../../server/index.js'
 
-/** Starts the API on a throwaway database, and a production build of the preview that uses it. */
+/** Starts the API on a temporary database, and a production build of the preview that uses it. */
 export async function startTestServers () {
   const api = await startTestServer()
   try {

@@ -31,7 +31,7 @@ test('sign-out warns of unsynced changes, and Sync now keeps them for the next s
   await expect(getLastSessionCard(page)).toContainText('Bill Drill')
 })
 
-test('signing out anyway erases the unsynced changes', async ({ device, page }) => {
+test('a confirmed sign-out erases the unsynced changes', async ({ device, page }) => {
   await device.configure({ isAirplaneMode: true })
   await device.insertRecords({ sessions: [buildSession()] })
   await openAccountSection(page)

@@ -60,6 +60,6 @@ export async function removePhotoFiles (device) {
   await device.page.evaluate(paths => Promise.all(paths.map(window.beepmarkDev.platform.files.remove)), paths)
 }
 
-/** Empties the drill name of each pushed session on its way, so that the server rejects the item. */
+/** Empties drillType of each session in a push request, so that the server rejects the item. */
 export const corruptPushedSessions = device => interceptRequests(device, '/sync/push', route =>
   route.continue({ postData: route.request().postData().replace(/"drillType":"[^"]*"/g, '"drillType":""') }))

@@ -92,7 +92,7 @@ test('a full disk during the first sync is explained on Home until the log has l
   await expect(page.getByText('hasn’t finished loading')).toBeHidden()
 })
 
-test('after an interrupted first sync and an offline restart, each list says that the log is loading', async ({
+test('after an interrupted first sync and an offline restart, each list shows a loading notice', async ({
   device, page
 }) => {
   await createApiClient(device.apiUrl, device.credentials).pushItems([buildUpsert('drill'), buildUpsert('session')])

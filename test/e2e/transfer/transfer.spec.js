@@ -31,7 +31,7 @@ async function expectImportedStats (page) {
   await expect(getTile(page, 'Runs')).toContainText('5')
 }
 
-test('a messy file shows in Stats on two devices, and is not added twice', async ({ page, device, openDevice }) => {
+test('an irregular file shows in Stats on two devices, and is not added twice', async ({ page, device, openDevice }) => {
   async function answerQuestions (page) {
     await openImport(page)
     await chooseCsvFile(page, MESSY_TEXT)
@@ -88,7 +88,7 @@ test('an import is undone from its result, and repeated with another mode', asyn
   expect(await device.findRecords('run')).toMatchObject([{ firstShotMs: 1500, totalMs: 1800 }])
 })
 
-test('a refused file and a failed save say what to do, and the import can be repeated', async ({ page, device }) => {
+test('a refused file and a failed save show errors, and the import can be retried', async ({ page, device }) => {
   const text = 'Date,Drill,Total\n2026-03-25,El Présidente,9.5'
   await openImport(page)
   await chooseCsvFile(page, Buffer.from(text, 'latin1'))

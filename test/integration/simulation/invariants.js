@@ -64,7 +64,9 @@ function listOutcomes (serverLog, journal) {
   }))
 }
 
-/** Every record that nobody deleted exists, and so does every record's parent. An indirect delete loses to edits. */
+/**
+ * Asserts that every undeleted record and every record's parent exists. Edits take precedence over an indirect delete.
+ */
 export function assertNothingLost (serverLog, journal) {
   const ids = new Set(Object.values(serverLog).flat().map(record => record.id))
   for (const { name, writes, directWrites, record } of listOutcomes(serverLog, journal)) {
@@ -115,7 +117,9 @@ function hasRemainingChild (journal, deleteWrite) {
   })
 }
 
-/** With correct clocks, nothing deleted returns unless someone edited it later, or a child requires it. */
+/**
+ * Asserts that, with correct clocks, a deleted record is restored only by a later edit or for a child that requires it.
+ */
 export function assertDeletesKept (serverLog, journal) {
   for (const { name, directWrites, record } of listOutcomes(serverLog, journal)) {
     const lastWrite = directWrites.at(-1)

@@ -82,7 +82,7 @@ async function createHistory (server, seed) {
   return { server, random, clock, network, email, devices, user: createSimulatedUser(random), restoreBackup: null }
 }
 
-/** Ends all faults and lets the automatic triggers run; nobody taps "Sync now". */
+/** Clears all faults and syncs through the automatic triggers only, without syncNow. */
 async function runUntilIdle ({ clock, network, devices }) {
   await network.drainExchanges()
   for (const device of devices) {

@@ -17,9 +17,7 @@ async function prepareDatabase (databaseUrl, dumpSql) {
   `).finally(() => database.close())
 }
 
-/**
- * The real server on a throwaway database whose clock the caller sets, so that a seed always gives the same history.
- */
+/** The real server on a temporary database whose clock the caller sets, so that a seed's history is deterministic. */
 export async function startSimulationServer ({ dumpSql = '' } = {}) {
   const testDatabase = await createTestDatabase()
   await prepareDatabase(testDatabase.url, dumpSql)

@@ -24,7 +24,7 @@ export function GuideScreen ({ navigation }) {
     microphone.getPermission().then(permission => setIsPermissionGranted(permission === 'granted'))
   }, [microphone])
 
-  // A refusal also ends the guide; the Timer explains what to do about it.
+  // A denied permission also ends the guide; the Timer then shows MicrophoneNotice.
   const [handleFinish] = useAction(async () => {
     if (!isPermissionGranted) await microphone.requestPermission()
     dispatch(updateSettings({ guideSeen: true }))

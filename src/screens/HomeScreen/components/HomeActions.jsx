@@ -7,7 +7,7 @@ import { useIsShortScreen } from '../../../styles/index.js'
 import { Button, ButtonRow } from '../../../ui/index.js'
 import { QuickStartButton } from './QuickStartButton.jsx'
 
-// In a narrower window, an icon would wrap the label of New Session.
+// Below this width, the New Session label wraps if the button has an icon.
 const MIN_ICON_WINDOW_WIDTH = 390
 
 const LINKS = [
@@ -23,7 +23,7 @@ export function HomeActions () {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { width, fontScale } = useWindowDimensions()
-  // Three columns leave a short screen enough height for the cards, but fit neither icons nor enlarged labels.
+  // On a short screen, three columns free height for the cards. They fit neither icons nor labels at fontScale > 1.
   const columnCount = useIsShortScreen() && fontScale <= 1 ? 3 : 2
 
   const buttons = LINKS.map(({ routeName, labelKey, icon, minIconWindowWidth = 0 }) => (

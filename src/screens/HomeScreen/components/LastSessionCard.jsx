@@ -24,7 +24,7 @@ function describeSession (session, { runCount, savedRunCount }, t) {
 
 function SessionChange ({ sessionId, metric }) {
   const { currentData: change } = useSessionChangeQuery({ sessionId, metric })
-  // The missing runs of an undecided change must come from further days, so only the drill's page asks for them.
+  // A change with missingRunCount > 0 needs runs on further days, so only Drill Progress shows it.
   return change?.missingRunCount === 0 && <ChangeText change={change} textKey="home.change" />
 }
 

@@ -18,7 +18,7 @@ import { NotesSection } from './components/NotesSection.jsx'
 import { PhotoSection } from './components/PhotoSection.jsx'
 import { SessionSummary } from './components/SessionSummary.jsx'
 
-// A longer list starts collapsed, so that photos and notes stay within reach.
+// A longer run list starts collapsed, which limits the scroll distance to the photos and notes.
 const COLLAPSED_RUN_COUNT = 10
 
 const getRunId = run => run.id

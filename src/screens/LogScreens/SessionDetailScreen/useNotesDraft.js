@@ -8,8 +8,8 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard.jsx'
 const SAVE_DELAY_MS = 500
 
 /**
- * Notes that save themselves: after a pause in typing, when the app goes to the background, and before the screen
- * closes. If that last save fails, `discardDialog` asks. `status` is undefined, 'saving', 'saved' or 'failed'.
+ * Autosaves the notes: SAVE_DELAY_MS after the last edit, when the app enters the background, and before the screen
+ * closes. If that last save fails, `discardDialog` opens. `status` is undefined, 'saving', 'saved' or 'failed'.
  */
 export function useNotesDraft (session) {
   const dispatch = useDispatch()

@@ -12,7 +12,7 @@ import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useRecordForm } from '../../hooks/useRecordForm.js'
 import { ENTRY_TYPES, createManualRunSchema, getManualRunValues } from './manualRunForm.js'
 
-/** Types in a run from another timer. With the parameter `runId` it edits a run that has times but no shots. */
+/** The form for manually entered times. With the parameter `runId` it edits a run that has times but no shots. */
 export function ManualRunScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const { sessionId, runId } = route.params

@@ -39,7 +39,7 @@ function findIssues (values, t) {
     .map(({ path }) => ({ path, message: t(isShotList ? 'run.manual.notIncreasing' : 'run.manual.totalBeforeFirst') }))
 }
 
-/** Turns the typed texts into the `times` of saveManualRun. */
+/** Parses the form's text values into the `times` of saveManualRun. */
 export function createManualRunSchema (t) {
   return z
     .object({ entryType: z.enum(ENTRY_TYPES), firstShot: z.string(), total: z.string(), shots: z.array(z.string()) })

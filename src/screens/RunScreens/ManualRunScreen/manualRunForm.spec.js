@@ -23,6 +23,6 @@ it.each([
     { entryType: 'shots', shots: ['1.20', '0.25'] },
     'shots.1: Enter the time from the beep, later than the shot before.'
   ]
-])('puts the error of %j beside its field', (values, expectedError) => {
+])('reports the error of %j on its field', (values, expectedError) => {
   expect(parseForm(values)).toEqual([expectedError])
 })

@@ -4,7 +4,7 @@ const BAR_SPACING = 3
 const DIGIT_WIDTH = 12
 const LABEL_GAP = 4
 
-// The plot ends after the last impulse has decayed, and leaves room for that shot's label.
+// The duration includes the last impulse's decay and the width of its label.
 const getDurationMs = lastTimeMs => lastTimeMs * 1.06 + 300
 
 function createShotMarkers (xs) {
@@ -35,7 +35,7 @@ export function layOutEnvelope ({ envelope: { binMs, levels }, shots, candidates
       0,
       ...levels.slice(startIndex, Math.max(startIndex + 1, Math.floor((index + 1) * binsPerBar)))
     )
-    // Levels are logarithmic; squaring lowers the noise floor so that impulses stand out.
+    // Levels are logarithmic; squaring increases the contrast between impulses and the noise floor.
     return { x: (index + 0.5) * BAR_SPACING, size: (level / MAX_ENVELOPE_LEVEL) ** 2 }
   })
 

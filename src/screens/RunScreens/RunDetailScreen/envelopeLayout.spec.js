@@ -13,7 +13,7 @@ function layOutShots (timesMs) {
   })
 }
 
-it('puts each marker on the bar of its shot, and leaves out the silence after the last one', () => {
+it('aligns each marker with the bar of its shot, and omits the trailing silence', () => {
   const { bars, shotMarkers } = layOutShots([1200, 1500, 2400])
   const peakBars = bars.filter(bar => bar.size === 1)
   expect(peakBars).toHaveLength(3)
@@ -21,6 +21,6 @@ it('puts each marker on the bar of its shot, and leaves out the silence after th
   expect(shotMarkers[2].x).toBeGreaterThan(WIDTH * 0.8)
 })
 
-it('leaves out a label that would overlap the previous one', () => {
+it('omits a label that would overlap the previous one', () => {
   expect(layOutShots([1200, 1350, 9000]).shotMarkers.map(marker => marker.isLabelled)).toEqual([true, false, true])
 })

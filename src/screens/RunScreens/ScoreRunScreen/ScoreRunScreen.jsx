@@ -54,7 +54,7 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
 
   const scoredCount = getScoredHitCount(score)
   const getUpdatedScore = (hitType, count) => setHitCount(score, hitType, count, targets)
-  // Without an expected count, hitCount is only the number of shots heard.
+  // Without expectedShotCount, hitCount is only the detected shot count.
   const maxScoredCount = run.expectedShotCount ? Math.max(targets.hitCount, scoredCount) : LIMITS.shotsPerRun
   const isAtMaximum = hitType => REQUIRED_HIT_TYPES.includes(hitType) &&
     getScoredHitCount(getUpdatedScore(hitType, score[hitType] + 1)) > maxScoredCount

@@ -41,7 +41,7 @@ export function TrendChart ({ metric, points, height, hasTrendLine }) {
     })
   }
 
-  // A screen that another one covers can report a width of 0.
+  // A screen below the top of the navigation stack can report a width of 0.
   const handleLayout = ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)
 
   return (

@@ -14,7 +14,8 @@ const expireSignIn = credentials => async (dispatch, getState, { platform, apiCl
 }
 
 /**
- * After a failure the credentials stay, so the next launch erases again. Staying signed in would retry without pause.
+ * After a failure the credentials remain, so the next launch repeats the erasure. Staying signed in would cause a retry
+ * loop.
  */
 const eraseDeletedAccount = () => async (dispatch, getState, { apiClientManager }) => {
   try {

@@ -9,7 +9,7 @@ import { activateAccount } from './accountLifecycle.js'
 const MAX_CHALLENGE_COUNT = 3
 const CODE_ERROR_CODES = ['code_incorrect', 'code_expired']
 
-/** Has the server email a code to `email`, and adds its challenge to `pendingSignIn`. */
+/** Requests a sign-in code for `email`, and adds its challenge id to `pendingSignIn`. */
 export const requestSignInCode = email => async (dispatch, getState, { platform }) => {
   const { challengeId } = await sendRequest(platform, {
     method: 'POST',

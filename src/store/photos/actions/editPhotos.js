@@ -28,9 +28,8 @@ async function attachImage ({ database, platform }, session, image) {
 }
 
 /**
- * Lets the user take or choose photos (`source` is 'camera' or 'library') and attaches them to `session`.
- * Each is saved on its own, so a failure costs only that one. Rejects with the first failure: code 'photo_limit' at the
- * limit.
+ * Opens the picker for `source` ('camera' or 'library') and attaches the photos to `session`. Each is saved separately,
+ * so a failure affects only that photo. Rejects with the first failure: code 'photo_limit' at the limit.
  */
 export const addPhotos = (session, source) => async (dispatch, getState, { platform, databaseManager }) => {
   const database = databaseManager.getDatabase()

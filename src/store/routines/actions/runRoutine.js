@@ -18,7 +18,7 @@ function clearProgress (transaction) {
 async function startStep (transaction, { routine, stepIndex, firearmId }, nowMs) {
   const { mode, steps: { [stepIndex]: step } } = routine
   if (!step) return clearProgress(transaction)
-  // A loaded firearm is never started by an automatic repetition.
+  // For safety, live fire has no automatic repetitions.
   const stepSetup = mode === 'live' ? { ...step.setup, repetitionCount: 1 } : step.setup
   const setup = await inheritFlashOption(transaction, { setup: stepSetup, mode }, nowMs)
   const firearm = await transaction.getRecord('firearm', firearmId)

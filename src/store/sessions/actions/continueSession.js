@@ -7,13 +7,13 @@ import { insertProvisionalSession, markSessionUsed } from './startSession.js'
 /** The id of the session of the current step of the routine in progress. */
 export const ROUTINE_SESSION_PROPERTY = 'routineSessionId'
 
-// Longer than any break within a practice, and shorter than a night.
+// Exceeds any break within a practice, and is below an overnight gap.
 const MAX_IDLE_MS = 4 * 3_600_000
 
 async function resolveCurrentSession (transaction, session, nowMs) {
   if (isSessionToday(session, nowMs)) return session
   const { lastBeepAt } = await getRunActivity(transaction, session.id)
-  // createdAt, unlike date, leaves a session that was just backdated as it is. It is in server time.
+  // Using createdAt instead of date keeps a newly backdated session from counting as idle. It is in server time.
   const createdAtMs = Date.parse(session.createdAt) - (transaction.getProperty(SERVER_OFFSET_PROPERTY) ?? 0)
   const lastActivityMs = lastBeepAt ? Date.parse(lastBeepAt) : createdAtMs
   if (Math.abs(nowMs - lastActivityMs) < MAX_IDLE_MS) return session

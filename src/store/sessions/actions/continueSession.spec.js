@@ -16,7 +16,7 @@ async function createEveningStore () {
 }
 
 describe('continueSession', () => {
-  it('continues a session that was left open overnight in a copy dated today', async () => {
+  it('copies a session that was idle overnight to the current day', async () => {
     const { shootRun, shootSession, skipHours } = await createEveningStore()
     const session = await shootSession({ notes: 'Grip', setup: { parMs: 2100 } })
     skipHours(8)

@@ -11,8 +11,7 @@ export function createPhotoDownloader ({ platform: { files }, client, database }
     if (storedUri || !(await database.getRecord('photo', photoId))?.remoteKey) return storedUri
 
     const bytes = await fetchPhotoBytes(client, photoId)
-    // Inside the transaction the write cannot overlap a purge or a sign-out, either of which would leave the file
-    // behind.
+    // Inside the transaction the write cannot overlap a purge or a sign-out, either of which would orphan the file.
     await database.runTransaction(async transaction => {
       const photo = await transaction.getRecord('photo', photoId)
       if (!photo) return

@@ -117,7 +117,7 @@ describe('photo download', () => {
     expect(viewer.platform.files.contents.size).toBe(0)
   })
 
-  it('leaves no file behind when the user signs out during the download', async () => {
+  it('leaves no orphan file when the user signs out during the download', async () => {
     await syncDevices(owner, viewer)
     server.addFault(downloadRoute, runBeforeResponse(() => viewer.dispatch(signOut())))
     await expect(viewer.dispatch(downloadPhoto(photo.id))).rejects.toMatchObject({ code: 'cancelled' })

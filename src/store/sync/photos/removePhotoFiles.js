@@ -3,9 +3,7 @@ import { getPhotoDirectory, getPhotoPath } from '../../db/index.js'
 // A new photo's file is written before its record, so only a file that has lacked a record this long is an orphan.
 const ORPHAN_GRACE_PERIOD_MS = 60_000
 
-/**
- * Removes the files of purged photos. Each photoFiles row is deleted after its file, so a crash leaves no file behind.
- */
+/** Removes the files of purged photos. Each photoFiles row is deleted after its file, so a crash orphans no file. */
 export async function removePurgedPhotoFiles ({ database, platform }) {
   const rows = await database.query(
     'SELECT photoId FROM photoFiles WHERE NOT EXISTS (SELECT 1 FROM photos WHERE id = photoId)'

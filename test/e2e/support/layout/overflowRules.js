@@ -28,7 +28,7 @@ export function findOverflowViolations ({ elements, texts, describeElement, getA
     )
   }
 
-  // A horizontal ScrollView scrolls on that axis only; a box that scrolls on both has overflowed by accident.
+  // A horizontal ScrollView scrolls on that axis only; scrolling on both axes indicates unintended overflow.
   function isScroller (style, axis) {
     return /auto|scroll/.test(style[axis.overflow]) && (axis === VERTICAL || style.overflowY === 'hidden')
   }

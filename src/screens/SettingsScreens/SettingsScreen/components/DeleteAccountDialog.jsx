@@ -10,7 +10,7 @@ export function DeleteAccountDialog ({ onDismiss }) {
   const dispatch = useDispatch()
   const { runAction, isPending, errorMessage } = useAccountAction(() => dispatch(deleteAccount()))
 
-  // A request in flight cannot be cancelled, so the dialog stays until it has an outcome to show.
+  // A request in flight cannot be cancelled, so the dialog stays open until it settles.
   const actions = (
     <>
       <Button

@@ -30,7 +30,7 @@ function describeReasons ({ summary, ...syncState }, t) {
   return [...reasons].filter(Boolean)
 }
 
-/** The sync status in words, with the reason for everything that is not synced. */
+/** The sync status text, with the failure reason of each unsynced item. */
 export function SyncDetails ({ areCountsHidden }) {
   const { t } = useTranslation()
   const platform = usePlatform()

@@ -9,7 +9,7 @@ import { getColumnName } from '../columnNames.js'
 import { StepScreen } from './StepScreen.jsx'
 
 const SAMPLE_COUNT = 3
-// The picker starts with the keys that a question can be about.
+// The column keys that an import `question` can refer to, which the picker lists first.
 const LEADING_KEYS = [null, 'date', 'firstShotMs', 'totalMs', 'shotTimesMs', 'splitsMs', 'points']
 const OPTION_KEYS = [
   ...new Set([...LEADING_KEYS, ...COLUMNS.filter(column => column.isAssignable).map(({ key }) => key)])

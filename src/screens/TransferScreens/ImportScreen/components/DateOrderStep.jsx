@@ -10,7 +10,7 @@ export function DateOrderStep ({ flow }) {
   const { value, row, timesMs, isYearMissing } = flow.dateOrderQuestion
   const formatDay = isYearMissing ? formatMonthDay : formatDate
 
-  // Neither answer is the primary action, because the file gives no reason to prefer one.
+  // Neither button is primary, because both date orders are equally likely.
   const actions = DATE_ORDERS.map(dateOrder => (
     <Button
       key={dateOrder}
