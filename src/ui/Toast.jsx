@@ -34,7 +34,7 @@ const TOAST_CONFIG = {
   notice: ({ isVisible, text1, props }) => isVisible ? <ToastContent message={text1} {...props} /> : null
 }
 
-/** Toasts appear over the header's title, so that they cover neither Back, the Timer's time nor the primary action. */
+/** Toasts appear over the header's title, clear of its outer buttons, the Timer's time and the primary action. */
 export function ToastHost () {
   const topOffset = useSafeAreaInsets().top
   return <Toast config={TOAST_CONFIG} topOffset={topOffset} visibilityTime={VISIBILITY_MS} />
@@ -47,8 +47,7 @@ function createStyles ({ colors, radius, tapTarget, unit }) {
       flexDirection: 'row',
       alignItems: 'center',
       minHeight: tapTarget,
-      marginLeft: tapTarget,
-      marginRight: unit,
+      marginHorizontal: tapTarget,
       marginTop: unit / 2,
       padding: unit / 2,
       borderWidth: 2,
