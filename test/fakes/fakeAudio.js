@@ -1,4 +1,4 @@
-import { createImpulse, createNoise, getSampleCount } from '../signals/index.js'
+import { CLICK_RESONANCES_HZ, createClick, createImpulse, createNoise, getSampleCount } from '../signals/index.js'
 import { findStartToneOnset } from './startToneOnset.js'
 
 // The rate of the app's own WAV files, so that the microphone can mix them in without resampling.
@@ -13,6 +13,7 @@ const NOISE_FLOOR = createNoise({ sampleRate: SAMPLE_RATE, durationMs: BUFFER_MS
  */
 export function createFakeAudio ({ clock, timers }) {
   const sounds = new Set()
+  let takeCount = 0
 
   function addSound (delayMs, samples) {
     const sound = { startMs: clock.getMonotonicTime() + delayMs, samples }
@@ -33,7 +34,15 @@ export function createFakeAudio ({ clock, timers }) {
     openStreamCount: 0,
     loadedPlayerCount: 0,
     isAwake: false,
-    addImpulse: (delayMs, peakDb = -6) => addSound(delayMs, createImpulse({ sampleRate: SAMPLE_RATE, peakDb }))
+    addImpulse: (delayMs, peakDb = -6) => addSound(delayMs, createImpulse({ sampleRate: SAMPLE_RATE, peakDb })),
+    /** Plays one of `scripts`, each `[{ timeMs, peakDb, part }]`, after each beep. Without `part` it is an impulse. */
+    queueScripts (scripts) {
+      const queuedScripts = [...scripts]
+      audio.onBeep = delayMs => queuedScripts.shift()?.forEach(({ timeMs, peakDb, part }) => {
+        const options = { sampleRate: SAMPLE_RATE, peakDb, resonancesHz: CLICK_RESONANCES_HZ[part], seed: ++takeCount }
+        addSound(delayMs + timeMs, part ? createClick(options) : createImpulse(options))
+      })
+    }
   }
 
   function renderBuffer (startMs) {

@@ -1,6 +1,12 @@
 import { clampNumber } from '../../../src/tools/numbers.js'
 import { findStartToneOnset } from '../../../test/fakes/startToneOnset.js'
-import { createImpulse, createNoise, getSampleCount } from '../../../test/signals/index.js'
+import {
+  CLICK_RESONANCES_HZ,
+  createClick,
+  createImpulse,
+  createNoise,
+  getSampleCount
+} from '../../../test/signals/index.js'
 import { SAMPLE_RATE } from './format.js'
 
 export const DEFAULT_SCRIPT = { clapTimesMs: [1200, 1500, 1800], peakDb: -3 }
@@ -9,17 +15,19 @@ const SPEAKER_TO_MICROPHONE_GAIN = 0.5
 
 /**
  * The signal at the simulated microphone: sounds on a timeline whose sample index follows `clock`.
- * A script is `{ clapTimesMs, peakDb, recording, recordingStartMs }`, with `recording` as samples at SAMPLE_RATE.
+ * A script is `{ clapTimesMs, peakDb, clicks, recording, recordingStartMs }`. `clicks` is `[{ timeMs, part, peakDb }]`,
+ * with a key of CLICK_RESONANCES_HZ as `part`, and `recording` holds samples at SAMPLE_RATE.
  */
 export function createAudioScene ({ simulation, clock }) {
   let sounds = []
   let defaultScript = DEFAULT_SCRIPT
+  let clickCount = 0
   const queuedScripts = []
 
   const getCurrentIndex = () => getSampleCount(clock.getMonotonicTime(), SAMPLE_RATE)
 
   function scheduleScript (
-    { clapTimesMs = [], peakDb = DEFAULT_SCRIPT.peakDb, recording, recordingStartMs = 0 },
+    { clapTimesMs = [], peakDb = DEFAULT_SCRIPT.peakDb, clicks = [], recording, recordingStartMs = 0 },
     originIndex
   ) {
     function scheduleSound (timeMs, samples) {
@@ -28,6 +36,10 @@ export function createAudioScene ({ simulation, clock }) {
     clapTimesMs.forEach((timeMs, index) =>
       scheduleSound(timeMs, createImpulse({ sampleRate: SAMPLE_RATE, peakDb, seed: index + 1 }))
     )
+    for (const { timeMs, part, peakDb } of clicks) {
+      const resonancesHz = CLICK_RESONANCES_HZ[part]
+      scheduleSound(timeMs, createClick({ sampleRate: SAMPLE_RATE, peakDb, resonancesHz, seed: ++clickCount }))
+    }
     if (recording) scheduleSound(recordingStartMs, recording)
   }
 

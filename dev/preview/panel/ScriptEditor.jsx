@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { createAimedClicks, createDrawClicks } from '../../../test/fakes/dryFireScripts.js'
 import { DEFAULT_SCRIPT } from '../audio/audioScene.js'
 import { ActionButton, ChoiceField, RangeField } from './fields.jsx'
 
@@ -12,6 +13,8 @@ const INITIAL_FORM = {
 
 async function createScript ({ type, clapTimesText, peakDb, wavFile, wavStartMs }) {
   if (type === 'silence') return {}
+  if (type === 'click') return { clicks: createAimedClicks() }
+  if (type === 'draw') return { clicks: createDrawClicks() }
   if (type === 'wav') return wavFile ? { wavBytes: await wavFile.arrayBuffer(), wavStartMs } : {}
   const clapTimesMs = clapTimesText.split(/[\s,]+/).filter(Boolean).map(text => Number(text) * 1000)
   if (!clapTimesMs.every(timeMs => timeMs >= 0)) throw new Error('Enter seconds after the beep, such as 1.2 1.5 1.8')
@@ -33,7 +36,7 @@ export function ScriptEditor ({ controls }) {
     <>
       <ChoiceField
         label="After beep"
-        options={{ claps: 'Claps', wav: 'WAV', silence: 'Silence' }}
+        options={{ claps: 'Claps', click: 'Click', draw: 'Draw', wav: 'WAV', silence: 'Silence' }}
         value={form.type}
         onChange={type => updateForm({ type })}
       />
