@@ -9,6 +9,21 @@ export function getCountedShots (run) {
   return run.shots.filter(shot => !shot.removed)
 }
 
+/** The number of shots that the run's set-up calls for, or null. */
+export const getExpectedShotCount = run => run.shotMode === 'single' ? 1 : run.expectedShotCount
+
+/** True if the shooter is still to say which sounds were the shots. An aborted run is not asked about. */
+export const isUnconfirmed = run => Boolean(run.needsShotConfirmation) && run.status !== 'aborted'
+
+/** Returns the part of one of the engine's sounds that a run record holds. */
+export const omitFeatures = ({ timeMs, peakDb }) => ({ timeMs, peakDb })
+
+/** The run's shots, counted or removed, and its ignored sounds: one per time, in time order. */
+export function getRunSounds (run) {
+  const soundsByTime = new Map([...run.ignoredSounds, ...run.shots].map(sound => [sound.timeMs, sound]))
+  return [...soundsByTime.values()].sort((a, b) => a.timeMs - b.timeMs)
+}
+
 /**
  * Returns `run` with `shots` in time order and every field that derives from them: each shot's index and
  * splitMs, and the run's firstShotMs, totalMs and status. A removed shot has splitMs 0 and shares the next index.
@@ -29,6 +44,17 @@ export function applyShots (run, shots) {
     totalMs: timesMs.at(-1) ?? null,
     status: run.status === 'aborted' ? 'aborted' : completedStatus
   }
+}
+
+/** Returns `run`, confirmed, with exactly `shotSounds` as its counted shots. */
+export function applyConfirmedShots (run, shotSounds, createId) {
+  const isAmong = (sounds, { timeMs }) => sounds.some(sound => sound.timeMs === timeMs)
+  const shots = [
+    ...run.shots.map(shot => ({ ...shot, removed: !isAmong(shotSounds, shot) })),
+    ...shotSounds.filter(sound => !isAmong(run.shots, sound)).map(sound => ({ id: createId(), ...omitFeatures(sound) }))
+  ]
+  const ignoredSounds = run.ignoredSounds.filter(sound => !isAmong(shotSounds, sound))
+  return { ...applyShots(run, shots), ignoredSounds, needsShotConfirmation: false }
 }
 
 /** Names the interval of a drill that ends at `shotIndex`: 'draw', 'reload', 'transition' or 'split'. */

@@ -9,18 +9,23 @@ export function getRepetitionParMs ({ parMs, parStepMs }, repetitionIndex) {
   return parMs === null ? null : clampNumber(parMs + repetitionIndex * parStepMs, LIMITS.minParMs, LIMITS.maxParMs)
 }
 
+/** Returns the options of startActiveRun that the device settings give. */
+export function getBeepOptions ({ beepLatencyMs, beepVolume }) {
+  return { latencyMs: beepLatencyMs ?? DEFAULT_LATENCY_MS, beepVolume }
+}
+
 /**
  * Returns the `fields` of the next run of `session`, with a new random start delay, and the engine's `options`.
  * `string` is the result of `getNextString`.
  */
 export function planRun ({ session, string, settings, sensitivity, repetitionIndex, isRepetition }) {
-  const { delayMinMs, delayMaxMs, beepLatencyMs, beepVolume } = settings
+  const { delayMinMs, delayMaxMs } = settings
   const fields = {
     ...createRunFields(session, string),
     sensitivity,
     parMs: getRepetitionParMs(session.setup, repetitionIndex),
     startDelayMs: delayMinMs + Math.floor(Math.random() * (delayMaxMs - delayMinMs + 1))
   }
-  const latencyMs = beepLatencyMs ?? DEFAULT_LATENCY_MS
-  return { fields, options: { ...session.setup, ...fields, mode: session.mode, isRepetition, latencyMs, beepVolume } }
+  const options = { ...session.setup, ...fields, ...getBeepOptions(settings), mode: session.mode, isRepetition }
+  return { fields, options }
 }

@@ -1,5 +1,6 @@
 import { PUSH_PHASES, RECORD_SCHEMAS } from '@beepmark/protocol'
 
+import { getCalibrationStatus } from '../../src/store/calibrations/index.js'
 import { getPhotoPath, isLogIncomplete } from '../../src/store/db/index.js'
 import { migrateDatabase } from '../../src/store/db/migrateDatabase.js'
 import { MIGRATIONS } from '../../src/store/db/migrations/index.js'
@@ -63,8 +64,8 @@ describe('a phone that upgrades from the first release', () => {
     const photos = await getSessionPhotos(database, LIVE_SESSION.id)
     expect(await Promise.all(photos.map(photo => platform.files.readBytes(getPhotoPath(database.userId, photo.id)))))
       .toEqual(Object.values(RELEASED_DEVICE.files).map(content => Buffer.from(content, 'base64')))
-    expect(await database.query('SELECT * FROM calibrations'))
-      .toMatchObject([{ firearmId: LIVE_SESSION.firearmId, mode: 'live', sensitivity: 3 }])
+    expect(await getCalibrationStatus(database, LIVE_SESSION.id))
+      .toMatchObject({ sensitivity: 3, hasProfile: false, shouldOffer: true })
     expect(await getRunEnvelope(database, EXPECTED.log.run.find(run => run.score).id))
       .toMatchObject({ binMs: 10, levels: [0, 200, 40], candidates: [{ timeMs: 900 }] })
   })

@@ -1,1 +1,3 @@
 export * from './calibrationQueries.js'
+export * from './learning.js'
+export * from './runSounds.js'

@@ -2,8 +2,8 @@ import { TABLE_NAMES, createCompleteItem, decodeRecord, incrementTimestamp } fro
 
 // Device-only rows that are purged with their record. A photoFiles row stays until its file has been removed.
 const DEVICE_DATA_DELETE_SQL = {
-  run: 'DELETE FROM runEnvelopes WHERE runId',
-  firearm: 'DELETE FROM calibrations WHERE firearmId'
+  run: ['DELETE FROM runEnvelopes WHERE runId', 'DELETE FROM runSounds WHERE runId'],
+  firearm: ['DELETE FROM calibrations WHERE firearmId']
 }
 
 // By parent entity, children first: the query for the parents that local records require, and the fields that a
@@ -26,7 +26,7 @@ async function purgeUnrequiredRecords (transaction, entity, ids) {
   const requiredIds = new Set(rule && (await transaction.queryByIds(rule.requiredIdsSql, ids)).map(row => row.id))
   const purgedIds = ids.filter(id => !requiredIds.has(id))
   transaction.purgeRecords(entity, purgedIds)
-  if (entity in DEVICE_DATA_DELETE_SQL) transaction.executeByIds(DEVICE_DATA_DELETE_SQL[entity], purgedIds)
+  for (const sql of DEVICE_DATA_DELETE_SQL[entity] ?? []) transaction.executeByIds(sql, purgedIds)
   return requiredIds
 }
 

@@ -6,11 +6,14 @@ import { selectUser } from '../account/accountSlice.js'
 import { retryFailedSaves } from './actions/saveTimedRun.js'
 import { selectTimer, timerSlice } from './timerSlice.js'
 
-const omitEnvelopes = createTransform(
-  pendingSaves => pendingSaves.map(({ fields, session }) => ({ fields, session })),
-  null,
-  { whitelist: ['pendingSaves'] }
-)
+// The journal is serialized on each shot, so it has no envelope, and sound features only for an unconfirmed run.
+const createEntry = ({ fields, detection, session }) =>
+  ({ fields, session, ...fields.needsShotConfirmation && { detection } })
+
+const TRANSFORMS = [
+  createTransform(pendingSaves => pendingSaves.map(createEntry), null, { whitelist: ['pendingSaves'] }),
+  createTransform(checkpoint => checkpoint && createEntry(checkpoint), null, { whitelist: ['checkpoint'] })
+]
 
 function mergeJournal (journal, previousState, state) {
   if (!journal?.userId || (state.userId && state.userId !== journal.userId)) return state
@@ -31,7 +34,7 @@ export function createJournaledTimerReducer (storage) {
     storage,
     timeout: 0,
     whitelist: ['userId', 'pendingSaves', 'checkpoint', 'set'],
-    transforms: [omitEnvelopes],
+    transforms: TRANSFORMS,
     stateReconciler: mergeJournal
   }, timerSlice.reducer)
 }

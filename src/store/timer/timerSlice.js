@@ -3,8 +3,6 @@ import { createSlice } from '@reduxjs/toolkit'
 import { setSignedIn, setSignedOut } from '../account/accountSlice.js'
 import { SENSITIVITY_SETTING_NAMES, updateSettings } from '../settings/settingsSlice.js'
 
-const MAX_REFERENCE_SHOT_COUNT = 24
-
 const IDLE_STATE = {
   // 'idle', 'standby' (before the beep), 'running', 'finishing' (draining the stream), or a countdown: 'leadIn',
   // 'resting' (between repetitions) or 'break' (between the steps of a routine)
@@ -16,7 +14,7 @@ const IDLE_STATE = {
   // Both are times on the platform's monotonic clock.
   zeroTimeMs: null,
   countdownEndTimeMs: null,
-  // `{ fields, session }`: the run in progress as it is saved at the next launch if the process dies.
+  // `{ fields, detection, session }`: the run in progress as it is saved at the next launch if the process dies.
   checkpoint: null
 }
 
@@ -24,11 +22,9 @@ const initialState = {
   ...IDLE_STATE,
   // `{ sessionId, runIds, hasEnded, isRoutineEnd }` of the last set. In phase 'idle' it is paused, unless `hasEnded`.
   set: null,
-  // `{ sessionId, shots }`: the latest counted shots, for the engine's `referenceShots`.
-  reference: null,
   // The owner of `pendingSaves`, `checkpoint` and `set`.
   userId: null,
-  // `{ fields, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
+  // `{ fields, detection, envelope, session, isSaving, hasFailed }` for each ended run until it is in the database.
   pendingSaves: [],
   // Values set with the slider, by mode and firearm id. They carry over to the next drill.
   sensitivityOverrides: { live: {}, dry: {} }
@@ -58,10 +54,6 @@ export const timerSlice = createSlice({
     },
     dismissSetSummary (state) {
       if (state.set?.hasEnded) state.set = null
-    },
-    addReferenceShots (state, { payload: { sessionId, shots } }) {
-      const earlierShots = state.reference?.sessionId === sessionId ? state.reference.shots : []
-      state.reference = { sessionId, shots: [...earlierShots, ...shots].slice(-MAX_REFERENCE_SHOT_COUNT) }
     },
     addPendingSave (state, { payload }) {
       state.checkpoint = null
@@ -97,7 +89,6 @@ export const timerSlice = createSlice({
     /** True from Start until the run, set or routine has ended or is paused. */
     selectIsRunActive: timer => timer.phase !== 'idle',
     selectSessionSet: (timer, sessionId) => timer.set?.sessionId === sessionId ? timer.set : null,
-    selectReferenceShots: (timer, sessionId) => timer.reference?.sessionId === sessionId ? timer.reference.shots : [],
     selectPendingSaves: timer => timer.pendingSaves,
     selectFailedSaveCount: timer => timer.pendingSaves.filter(save => save.hasFailed).length,
     selectSensitivityOverride: (timer, { firearmId, mode }) => timer.sensitivityOverrides[mode][firearmId] ?? null
@@ -106,6 +97,6 @@ export const timerSlice = createSlice({
 
 export const { dismissSetSummary, overrideSensitivity } = timerSlice.actions
 export const {
-  selectTimer, selectTimerPhase, selectIsRunActive, selectSessionSet, selectReferenceShots, selectPendingSaves,
-  selectFailedSaveCount, selectSensitivityOverride
+  selectTimer, selectTimerPhase, selectIsRunActive, selectSessionSet, selectPendingSaves, selectFailedSaveCount,
+  selectSensitivityOverride
 } = timerSlice.selectors

@@ -1,4 +1,4 @@
-import { createTestStore } from '../../../test/fakes/index.js'
+import { buildSession, createTestStore } from '../../../test/fakes/index.js'
 import { updateSettings } from '../settings/index.js'
 import { saveCalibration } from '../calibrations/index.js'
 import { overrideSensitivity, selectSensitivityOverride } from './index.js'
@@ -11,7 +11,7 @@ test("the slider's value holds per firearm and mode, until a calibration or a ne
 
   dispatch(updateSettings({ beepLatencyMs: 80 }))
   expect(getOverrides()).toEqual([1, 2, 3])
-  await dispatch(saveCalibration({ ...keys[1], sensitivity: 7 }))
+  await dispatch(saveCalibration(buildSession({ ...keys[1], isGuest: false }), { sensitivity: 7 }))
   expect(getOverrides()).toEqual([1, null, 3])
   dispatch(updateSettings({ drySensitivity: 9 }))
   expect(getOverrides()).toEqual([1, null, null])

@@ -1,4 +1,3 @@
 export { CALIBRATION_RUN_COUNT, CALIBRATION_RUN_MS, buildCalibration, updateProfile } from './calibration.js'
 export { MAX_DETECTION_LATENCY_MS } from './impulseDetector.js'
-export { CALIBRATION_SHOT_COUNT, createCalibration } from './levelCalibration.js'
 export { REFRACTORY_MS, getThresholdDb } from './thresholds.js'

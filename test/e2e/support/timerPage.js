@@ -35,7 +35,7 @@ export async function openTimer (device, sessionFields) {
 
 export async function openCalibration (timer) {
   await timer.getButton('Timer setup').click()
-  await timer.getButton('Calibrate sensitivity').click()
+  await timer.getButton(/^Calibration/).click()
 }
 
 /** Pauses the installed clock. The target time must still be in the future when a busy page receives it. */

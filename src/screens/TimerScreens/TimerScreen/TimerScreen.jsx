@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useRoutineProgressQuery } from '../../../store/routines/index.js'
 import { useSessionRunsQuery } from '../../../store/runs/index.js'
 import { useSessionQuery } from '../../../store/sessions/index.js'
-import { useCalibratedSensitivityQuery } from '../../../store/calibrations/index.js'
+import { useCalibrationStatusQuery } from '../../../store/calibrations/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { SessionTimer } from './components/SessionTimer.jsx'
 
@@ -14,7 +14,7 @@ export function TimerScreen ({ route: { params: { sessionId, shouldStart } } }) 
     useSessionQuery(sessionId),
     useSessionRunsQuery(sessionId),
     useRoutineProgressQuery(),
-    useCalibratedSensitivityQuery(sessionId)
+    useCalibrationStatusQuery(sessionId)
   ]
   return (
     <RecordBoundary queries={queries} screenTitle={t('timer.title')}>

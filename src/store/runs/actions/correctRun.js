@@ -1,21 +1,35 @@
 import { getRunResult } from '../../../domain/runResult.js'
-import { applyShots, getCountedShots, hasShotAtTime } from '../../../domain/shots.js'
+import {
+  applyConfirmedShots,
+  applyShots,
+  getCountedShots,
+  getExpectedShotCount,
+  getRunSounds,
+  hasShotAtTime
+} from '../../../domain/shots.js'
 import { createCodedError } from '../../../tools/errors.js'
 import { isSameDisplayedTime } from '../../../tools/time.js'
+import { learnFromCorrection } from '../../calibrations/index.js'
 import { createPlaceholders, runTransaction } from '../../db/index.js'
 
-/** Saves the fields that `getChanges(run, createId)` returns, or nothing for null. Resolves with the run. */
-const updateRun = (runId, getChanges) => runTransaction(async (transaction, { platform }) => {
-  const run = await transaction.getRecord('run', runId)
-  const changes = getChanges(run, platform.createId)
-  return changes ? transaction.saveRecord('run', { ...changes, id: runId }) : run
+/**
+ * Saves the fields that `getChanges(run, createId)` returns, or nothing for null. Resolves with the run.
+ * `shouldLearn` means that the change says which sounds are shots.
+ */
+const updateRun = (runId, getChanges, { shouldLearn } = {}) => runTransaction(async (transaction, { platform }) => {
+  const previousRun = await transaction.getRecord('run', runId)
+  const changes = getChanges(previousRun, platform.createId)
+  if (!changes) return previousRun
+  const run = await transaction.saveRecord('run', { ...changes, id: runId })
+  if (shouldLearn) await learnFromCorrection(transaction, previousRun, run, platform.createId)
+  return run
 })
 
-/** A correction that leaves no extra shot also answers which sounds were the shots. */
+/** A correction that leaves exactly the expected number of shots also answers which sounds were the shots. */
 function replaceShots (run, shots) {
   const correctedRun = applyShots(run, shots)
-  const needsShotConfirmation = run.needsShotConfirmation && getRunResult(correctedRun).extraShotCount > 0
-  return { ...correctedRun, needsShotConfirmation }
+  const isCountExpected = getCountedShots(correctedRun).length === getExpectedShotCount(run)
+  return { ...correctedRun, needsShotConfirmation: run.needsShotConfirmation && !isCountExpected }
 }
 
 /** Adds `shot`, or merges it over the shot with its id. Throws 'duplicate_shot_time' if its time is taken. */
@@ -31,9 +45,10 @@ function upsertShot (run, shot) {
 export const addShot = (runId, { timeMs, peakDb }) => updateRun(runId, (run, createId) => ({
   ...upsertShot(run, { id: createId(), timeMs, peakDb }),
   ignoredSounds: run.ignoredSounds.filter(sound => !isSameDisplayedTime(sound.timeMs, timeMs))
-}))
+}), { shouldLearn: true })
 
-export const setShotRemoved = (runId, id, removed) => updateRun(runId, run => upsertShot(run, { id, removed }))
+export const setShotRemoved = (runId, id, removed) =>
+  updateRun(runId, run => upsertShot(run, { id, removed }), { shouldLearn: true })
 
 /** Writes nothing if the shot is already displayed at `timeMs`. */
 export const setShotTime = (runId, id, timeMs) => updateRun(runId, run =>
@@ -48,14 +63,9 @@ export const keepFirstShots = (runId, count) => updateRun(runId, run => {
 
 /** Counts exactly those of the run's shots and ignored sounds whose time is in `shotTimesMs`. */
 export const confirmShots = (runId, shotTimesMs) => updateRun(runId, (run, createId) => {
-  const isShot = sound => shotTimesMs.includes(sound.timeMs)
-  const shots = [
-    ...run.shots.map(shot => ({ ...shot, removed: !isShot(shot) })),
-    ...run.ignoredSounds.filter(isShot).map(sound => ({ id: createId(), ...sound }))
-  ]
-  const ignoredSounds = run.ignoredSounds.filter(sound => !isShot(sound))
-  return { ...applyShots(run, shots), ignoredSounds, needsShotConfirmation: false }
-})
+  const shotSounds = getRunSounds(run).filter(sound => shotTimesMs.includes(sound.timeMs))
+  return applyConfirmedShots(run, shotSounds, createId)
+}, { shouldLearn: true })
 
 export const countAbortedRun = runId => updateRun(runId, run => applyShots({ ...run, status: 'complete' }, run.shots))
 

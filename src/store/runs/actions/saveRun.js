@@ -1,18 +1,21 @@
 import { fromByteArray } from 'base64-js'
 
 import { applyShots } from '../../../domain/shots.js'
+import { storeDetection } from '../../calibrations/index.js'
 import { runTransaction } from '../../db/index.js'
 import { restoreSessionIfDeleted } from '../../sessions/index.js'
 
 /**
  * Saves a new run from `fields.shots` (`[{ timeMs, peakDb }]`), deriving its splits, times and status.
- * `envelope` is stored on this device only. `session` is the caller's copy of the parent.
+ * `detection` and `envelope` are stored on this device only. `session` is the caller's copy of the parent.
  */
-export const saveRun = (fields, { envelope, session } = {}) => runTransaction(async (transaction, { platform }) => {
+export const saveRun = (fields, context = {}) => runTransaction(async (transaction, { platform }) => {
+  const { detection, envelope, session } = context
   if (session) await restoreSessionIfDeleted(transaction, session)
 
   const shots = fields.shots.map(shot => ({ id: platform.createId(), ...shot }))
   const run = await transaction.saveRecord('run', applyShots(fields, shots))
+  if (detection) storeDetection(transaction, run, detection)
   if (envelope) {
     transaction.replaceRows('runEnvelopes', [
       {

@@ -1,8 +1,8 @@
 import { databaseApi } from '../../db/index.js'
-// Defines the endpoint 'calibratedSensitivity'.
+// Defines the endpoint 'calibrationStatus'.
 import '../../calibrations/index.js'
 
-const ENDPOINT_NAMES = ['session', 'sessionRuns', 'calibratedSensitivity']
+const ENDPOINT_NAMES = ['session', 'sessionRuns', 'calibrationStatus']
 
 // A result without a subscriber is discarded, so these subscriptions last until the screen has its own.
 const SUBSCRIPTION_DURATION_MS = 5000

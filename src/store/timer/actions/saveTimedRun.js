@@ -12,12 +12,13 @@ const appendToRunList = run => updateQueryResult('sessionRuns', run.sessionId, r
   if (runs.every(({ id }) => id !== run.id)) runs.push(annotateRuns([...original(runs), run]).at(-1))
 })
 
-const attemptSave = ({ fields, envelope, session, isRecovered }) => async (dispatch, getState, { databaseManager }) => {
+const attemptSave = pendingSave => async (dispatch, getState, { databaseManager }) => {
+  const { fields, detection, envelope, session, isRecovered } = pendingSave
   dispatch(updatePendingSave({ runId: fields.id, isSaving: true }))
   try {
     // The process can die between the commit and the journal's update.
     const isSaved = isRecovered && await databaseManager.getDatabase().getRecord('run', fields.id)
-    if (!isSaved) dispatch(appendToRunList(await dispatch(saveRun(fields, { envelope, session }))))
+    if (!isSaved) dispatch(appendToRunList(await dispatch(saveRun(fields, { detection, envelope, session }))))
     dispatch(removePendingSave(fields.id))
     return true
   } catch {

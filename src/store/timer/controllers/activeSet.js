@@ -1,28 +1,43 @@
 import { getNextString } from '../../../domain/runFields.js'
-import { applyShots } from '../../../domain/shots.js'
-import { planRun } from '../../../timer/index.js'
+import { applyShots, omitFeatures } from '../../../domain/shots.js'
+import { checkCalibrationFit, planRun } from '../../../timer/index.js'
 import { selectSettings, updateSettings } from '../../settings/index.js'
 import { saveTimedRun } from '../actions/saveTimedRun.js'
 import { getSetProgress } from '../setProgress.js'
-import { selectReferenceShots, selectSessionSet, timerSlice } from '../timerSlice.js'
+import { selectSessionSet, timerSlice } from '../timerSlice.js'
 import { startActiveRun } from './activeRun.js'
 import { startCountdown } from './countdown.js'
 
-const { addReferenceShots, enterStandby, updateRunProgress } = timerSlice.actions
+const { enterStandby, updateRunProgress } = timerSlice.actions
 
-const omitFeatures = ({ timeMs, peakDb }) => ({ timeMs, peakDb })
+// Above this many sounds, only a run's shots and ignored sounds are stored.
+const MAX_STORED_SOUND_COUNT = 200
 
-/** Adds the engine's progress or result, which is null before the beep, to the planned `fields` of a run. */
-function addMeasuredFields (fields, measurement, { beepAt, isAborted }) {
-  const { shots = [], ignoredSounds = [], isStartEstimated = false, needsShotConfirmation = false } = measurement ?? {}
+/** Returns what storeDetection keeps of the engine's progress or result. */
+function createDetection ({ sounds, shots, ignoredSounds, isCalibrationMismatch }, options) {
+  const { mode, shotMode, expectedShotCount, isAutoStopEnabled, isRepetition } = options
+  const isListed = sound => shots.includes(sound) || ignoredSounds.includes(sound)
   return {
-    ...fields,
-    beepAt,
-    shots: shots.map(omitFeatures),
-    ignoredSounds: ignoredSounds.map(omitFeatures),
-    isStartEstimated: isStartEstimated && !fields.isParOnly,
-    needsShotConfirmation,
-    ...(isAborted && { status: 'aborted' })
+    sounds: sounds.length > MAX_STORED_SOUND_COUNT ? sounds.filter(isListed) : sounds,
+    options: { mode, shotMode, expectedShotCount, isAutoStopEnabled, isRepetition },
+    isCalibrationMismatch
+  }
+}
+
+/** Returns `{ fields, detection }` from a `plan` and the engine's progress or result, which is null before the beep. */
+function measureRun ({ fields, options }, measurement, { beepAt, isAborted }) {
+  const { shots = [], ignoredSounds = [], isStartEstimated = false } = measurement ?? {}
+  return {
+    fields: {
+      ...fields,
+      beepAt,
+      shots: shots.map(omitFeatures),
+      ignoredSounds: ignoredSounds.map(omitFeatures),
+      isStartEstimated: isStartEstimated && !fields.isParOnly,
+      needsShotConfirmation: Boolean(measurement?.needsShotConfirmation || measurement?.isCalibrationMismatch),
+      ...(isAborted && { status: 'aborted' })
+    },
+    detection: measurement && !fields.isParOnly ? createDetection(measurement, options) : undefined
   }
 }
 
@@ -32,12 +47,13 @@ function addMeasuredFields (fields, measurement, { beepAt, isAborted }) {
  * `onEnd({ reason, failure, parDelayMs })` is called once. `reason` is 'finished', 'stopped' or 'paused'; `failure` is
  * null, 'interrupted', 'restInterrupted' or 'toneFailed'; `parDelayMs` is the time until the last run's par tone.
  */
-export const startActiveSet = ({ session, runs, sensitivity, leadInMs, toneCache, onEnd }) =>
+export const startActiveSet = ({ session, knownSounds, runs, sensitivity, leadInMs, toneCache, onEnd }) =>
   (dispatch, getState, { platform }) => {
     const sessionRuns = [...runs]
     const getRunIds = () => selectSessionSet(getState(), session.id)?.runIds
     const getProgress = () => getSetProgress(session, sessionRuns, getRunIds() ?? [])
     const isRepetition = Boolean(getRunIds())
+    let { referenceShots } = knownSounds
     let activeRun = null
     let cancelCountdown = null
     let requestedEndReason = null
@@ -47,15 +63,15 @@ export const startActiveSet = ({ session, runs, sensitivity, leadInMs, toneCache
       onEnd({ reason, failure, parDelayMs })
     }
 
-    function handleProgress (fields, progress) {
+    function handleProgress (plan, progress) {
       const { zeroTimeMs, isFinishing, isResultShown, isComplete, beepAt } = progress
-      const measuredFields = addMeasuredFields(fields, progress, { beepAt, isAborted: !isComplete })
-      const { shots } = measuredFields
-      const checkpoint = shots.length > 0 ? { fields: measuredFields, session } : null
+      const { fields, detection } = measureRun(plan, progress, { beepAt, isAborted: !isComplete })
+      const { shots } = fields
+      const checkpoint = shots.length > 0 || fields.needsShotConfirmation ? { fields, detection, session } : null
       dispatch(updateRunProgress({ zeroTimeMs, shots, isFinishing, isResultShown, checkpoint }))
     }
 
-    function saveEndedRun (plannedFields, { result, isComplete, zeroTimeMs, beepAt, failure }) {
+    function saveEndedRun (plan, { result, isComplete, zeroTimeMs, beepAt, failure }) {
       const isInterrupted = failure === 'interrupted'
       const isCutRepetition = isRepetition && !isComplete
       const isAborted = isInterrupted || (isCutRepetition && requestedEndReason === 'paused')
@@ -63,22 +79,23 @@ export const startActiveSet = ({ session, runs, sensitivity, leadInMs, toneCache
         ? isRepetition && zeroTimeMs === null
         : !result || (isCutRepetition && result.shots.length === 0)
       if (isDiscarded) return
-      const fields = addMeasuredFields(plannedFields, result, { beepAt, isAborted })
+      const measurement = result && checkCalibrationFit(result, plan.options)
+      const { fields, detection } = measureRun(plan, measurement, { beepAt, isAborted })
       sessionRuns.push(applyShots(fields, fields.shots))
-      dispatch(saveTimedRun({ fields, envelope: fields.isParOnly ? undefined : result?.envelope, session }))
+      dispatch(saveTimedRun({ fields, detection, envelope: fields.isParOnly ? undefined : result?.envelope, session }))
       if (isAborted) return
-      dispatch(addReferenceShots({ sessionId: session.id, shots: result.shots }))
+      if (!fields.needsShotConfirmation) referenceShots = [...referenceShots, ...result.shots]
       if (result.latencyMs !== null) dispatch(updateSettings({ beepLatencyMs: result.latencyMs }))
     }
 
-    function handleRunEnd (fields, outcome) {
+    function handleRunEnd (plan, outcome) {
       const { failure, zeroTimeMs } = outcome
       activeRun = null
-      saveEndedRun(fields, outcome)
+      saveEndedRun(plan, outcome)
       if (failure) return finishSet('paused', { failure })
 
       // A run can end on its last shot, before the par tone.
-      const parDelayMs = Math.max(0, zeroTimeMs + (fields.parMs ?? 0) - platform.clock.getMonotonicTime())
+      const parDelayMs = Math.max(0, zeroTimeMs + (plan.fields.parMs ?? 0) - platform.clock.getMonotonicTime())
       const isFinished = !isRepetition || getProgress().isFinished
       if (requestedEndReason) finishSet(isFinished ? 'stopped' : requestedEndReason)
       else if (isFinished) finishSet('finished', { parDelayMs })
@@ -86,7 +103,7 @@ export const startActiveSet = ({ session, runs, sensitivity, leadInMs, toneCache
     }
 
     function startRun () {
-      const plan = planRun({
+      const { fields, options } = planRun({
         session,
         string: getNextString(session, sessionRuns, platform.createId),
         settings: selectSettings(getState()),
@@ -94,14 +111,17 @@ export const startActiveSet = ({ session, runs, sensitivity, leadInMs, toneCache
         repetitionIndex: getProgress().finishedCount,
         isRepetition
       })
-      const fields = { id: platform.createId(), ...plan.fields }
+      const plan = {
+        fields: { id: platform.createId(), ...fields },
+        options: { ...options, profile: knownSounds.profile, referenceShots }
+      }
       activeRun = startActiveRun(platform, {
-        options: { ...plan.options, referenceShots: selectReferenceShots(getState(), session.id) },
+        options: plan.options,
         loadTones: toneCache.loadTones,
-        onProgress: progress => handleProgress(fields, progress),
-        onEnd: outcome => handleRunEnd(fields, outcome)
+        onProgress: progress => handleProgress(plan, progress),
+        onEnd: outcome => handleRunEnd(plan, outcome)
       })
-      dispatch(enterStandby(fields))
+      dispatch(enterStandby(plan.fields))
     }
 
     /** `reason` is 'stopped' or 'paused'. A run in progress is first cut at `touchTimeMs`, drained and saved. */

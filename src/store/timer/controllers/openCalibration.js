@@ -1,62 +1,100 @@
-import { createCalibration } from '../../../timer/index.js'
+import { CALIBRATION_RUN_COUNT, buildCalibration, getBeepOptions } from '../../../timer/index.js'
+import { saveCalibration } from '../../calibrations/index.js'
+import { selectSettings } from '../../settings/index.js'
+import { startActiveRun } from './activeRun.js'
 import { openMicrophoneStream } from './microphoneStream.js'
+import { createToneCache } from './toneCache.js'
 
-// The tap that starts a calibration is an impulse too, and louder than a trigger click.
-const START_PAUSE_MS = 500
-// Racking the slide is far louder than the click, so in dry fire it must not be analyzed.
-const RACK_PAUSE_MS = 3000
+// With CALIBRATION_RUN_MS after each beep, these delays give a total of 25 s. The first includes the walk back.
+const FIRST_START_DELAY_MS = 5000
+const START_DELAY_MS = 2500
 
 /**
- * Opens the microphone and returns the Calibration screen's controller. `onProgress` receives each change of
- * `{ phase, shotCount, sensitivity, reason }`, where `phase` is 'paused', 'listening' or 'ended', and null after an
- * interruption. In live fire it listens until `stopListening`, because the first impulses may be a neighbor's.
+ * Opens the microphone and returns the Calibration screen's controller.
+ *
+ * `onProgress` receives `{ phase, runStates, sensitivity, reason }`, or null after `cancelCalibration`. `phase` is
+ * 'standby', 'listening' or 'heard' during a run, and then 'saved' or 'failed'. `runStates` has 'heard' or 'unheard'
+ * for each ended run. `reason` is one of buildCalibration, a `failure` of startActiveRun, or 'saveFailed'.
  */
 export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dispatch, getState, { platform }) => {
-  let attempt = null
+  const toneCache = createToneCache(platform.tonePlayer)
+  let session = null
+  let results = []
+  let activeRun = null
 
-  function reportProgress (changes) {
-    if (Object.entries(changes).every(([name, value]) => attempt.progress[name] === value)) return
-    attempt.progress = { ...attempt.progress, ...changes }
-    onProgress(attempt.progress)
-  }
-
-  function pauseListening (durationMs) {
-    attempt.resumeTimeMs = platform.clock.getMonotonicTime() + durationMs
-    reportProgress({ phase: 'paused' })
-  }
-
-  function stopListening () {
-    if (attempt) reportProgress({ phase: 'ended' })
-    attempt = null
-  }
-
-  function processBuffer ({ samples, sampleRate }) {
-    if (!attempt || platform.clock.getMonotonicTime() < attempt.resumeTimeMs) return
-    attempt.calibration ??= createCalibration({ sampleRate, mode: attempt.mode })
-    attempt.calibration.processSamples(samples)
-
-    const { shotCount, sensitivity, reason } = attempt.calibration.getResult()
-    const hasNewClick = attempt.mode === 'dry' && shotCount > attempt.progress.shotCount
-    reportProgress({ phase: 'listening', shotCount, sensitivity, reason })
-    if (hasNewClick && reason === 'tooFewShots') pauseListening(RACK_PAUSE_MS)
-    else if (hasNewClick) stopListening()
-  }
-
-  function startListening (mode) {
-    attempt = { mode, progress: { shotCount: 0, sensitivity: null, reason: 'tooFewShots' } }
-    pauseListening(START_PAUSE_MS)
-  }
-
-  function handleInterruption () {
-    if (attempt) onProgress(null)
-    attempt = null
-  }
-
-  const { close } = openMicrophoneStream(platform, {
+  const stream = openMicrophoneStream(platform, {
     onStatusChange,
     onLevel,
-    onBuffer: processBuffer,
-    onInterruption: handleInterruption
+    onBuffer: buffer => activeRun?.processBuffer(buffer),
+    onInterruption () {
+      if (activeRun) reportProgress('failed', { reason: 'interrupted' })
+      discardRun()
+    }
   })
-  return { startListening, stopListening, close }
+
+  function reportProgress (phase, fields) {
+    onProgress({ phase, runStates: results.map(({ shots }) => shots.length > 0 ? 'heard' : 'unheard'), ...fields })
+  }
+
+  function discardRun () {
+    const discardedRun = activeRun
+    activeRun = null
+    discardedRun?.interruptRun()
+    toneCache.releaseTones()
+  }
+
+  /** Stores the calibration from the ended runs. A failure leaves the previous one unchanged. */
+  async function saveResults () {
+    const { sensitivity, profile, reason } = buildCalibration({ mode: session.mode, runs: results })
+    if (reason) return reportProgress('failed', { reason })
+    try {
+      await dispatch(saveCalibration(session, { sensitivity, profile }))
+      reportProgress('saved', { sensitivity })
+    } catch {
+      reportProgress('failed', { reason: 'saveFailed' })
+    }
+  }
+
+  function handleRunEnd ({ result, failure }) {
+    if (!activeRun) return
+    activeRun = null
+    if (failure) {
+      toneCache.releaseTones()
+      return reportProgress('failed', { reason: failure })
+    }
+    results.push(result)
+    if (results.length < CALIBRATION_RUN_COUNT) return startRun(START_DELAY_MS)
+    toneCache.playEndTones('set', selectSettings(getState()).beepVolume)
+    saveResults()
+  }
+
+  function startRun (startDelayMs) {
+    const beepOptions = getBeepOptions(selectSettings(getState()))
+    activeRun = startActiveRun(platform, {
+      options: { ...beepOptions, mode: session.mode, isCalibration: true, parMs: null, startDelayMs },
+      loadTones: toneCache.loadTones,
+      onProgress: ({ shots }) => reportProgress(shots.length > 0 ? 'heard' : 'listening'),
+      onEnd: handleRunEnd
+    })
+    reportProgress('standby')
+  }
+
+  return {
+    startCalibration (calibratedSession) {
+      if (activeRun) return
+      session = calibratedSession
+      results = []
+      startRun(FIRST_START_DELAY_MS)
+    },
+    cancelCalibration () {
+      discardRun()
+      onProgress(null)
+    },
+    saveResults,
+    close () {
+      if (activeRun) onProgress(null)
+      discardRun()
+      stream.close()
+    }
+  }
 }

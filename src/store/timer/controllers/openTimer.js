@@ -1,3 +1,4 @@
+import { getCalibration, getReferenceShots } from '../../calibrations/index.js'
 import { continueSession } from '../../sessions/index.js'
 import { selectSettings } from '../../settings/index.js'
 import { preloadTimer } from '../actions/preloadTimer.js'
@@ -13,6 +14,13 @@ const { beginSet, clearSet, endSet, enterIdle } = timerSlice.actions
 // Time from the start of the last par tone to the end tones.
 const END_TONE_DELAY_MS = 500
 
+/** Returns the engine's `profile` and `referenceShots` for `session`. */
+async function loadKnownSounds (database, session) {
+  const { profile } = await getCalibration(database, session)
+  const needsReference = !profile && session.mode === 'live'
+  return { profile, referenceShots: needsReference ? await getReferenceShots(database, session.id) : [] }
+}
+
 /**
  * Opens the microphone and returns the Timer's controller.
  *
@@ -20,7 +28,7 @@ const END_TONE_DELAY_MS = 500
  * `startActiveSet`, or 'stepFailed'. `onStatusChange` and `onLevel` are those of `openMicrophoneStream`.
  */
 export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure }) =>
-  (dispatch, getState, { platform }) => {
+  (dispatch, getState, { databaseManager, platform }) => {
     const { timers } = platform
     const toneCache = createToneCache(platform.tonePlayer)
     let activeSet = null
@@ -57,11 +65,7 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
       stream.close()
     }
 
-    function playEndTones (endToneName) {
-      toneCache.loadTones({ endToneName })
-        .then(player => player.play(selectSettings(getState()).beepVolume))
-        .catch(toneCache.releaseTones)
-    }
+    const playEndTones = name => toneCache.playEndTones(name, selectSettings(getState()).beepVolume)
 
     function handleSetEnd (session, { reason, failure, parDelayMs }) {
       activeSet = null
@@ -84,15 +88,15 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
       return set?.hasEnded || getSetProgress(session, runs, runIds).isFinished ? [] : runIds
     }
 
-    function runSet ({ session, runs, sensitivity, leadInMs = selectSettings(getState()).leadInMs }) {
+    function runSet ({ session, knownSounds, runs, sensitivity, leadInMs = selectSettings(getState()).leadInMs }) {
       const isSet = session.setup.repetitionCount > 1 || routineRunner.isHandsFree(session)
       dispatch(isSet ? beginSet({ sessionId: session.id, runIds: getResumedRunIds(session, runs) }) : clearSet())
       lastSensitivity = sensitivity
       const onEnd = outcome => handleSetEnd(session, outcome)
-      activeSet = dispatch(startActiveSet({ session, runs, sensitivity, leadInMs, toneCache, onEnd }))
+      activeSet = dispatch(startActiveSet({ session, knownSounds, runs, sensitivity, leadInMs, toneCache, onEnd }))
     }
 
-    /** Shows the session that `resolveSession` gives, and passes it to `onReady` unless the start was cancelled. */
+    /** Shows the session that `resolveSession` gives, and calls `onReady(session, knownSounds)` unless cancelled. */
     async function prepareSession (previousSessionId, resolveSession, onReady) {
       if (activeSet || pendingStart || isClosed) return
       cancelScheduledWork()
@@ -103,7 +107,8 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
           await dispatch(preloadTimer(session.id))
           if (!isClosed) onSessionChange(session.id)
         }
-        if (!pendingStart.isCancelled) onReady(session)
+        const knownSounds = await loadKnownSounds(databaseManager.getDatabase(), session)
+        if (!pendingStart.isCancelled) onReady(session, knownSounds)
       } finally {
         pendingStart = null
       }
@@ -112,14 +117,16 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
     /** Starts a run or a set, or resumes a paused set. `runs` are those of `session`, oldest first. */
     function startTimer ({ session, runs, sensitivity }) {
       const allRuns = appendPendingRuns(runs, selectPendingSaves(getState()), session.id)
-      return prepareSession(session.id, () => dispatch(continueSession(session)), currentSession =>
-        runSet({ session: currentSession, runs: currentSession.id === session.id ? allRuns : [], sensitivity }))
+      return prepareSession(session.id, () => dispatch(continueSession(session)), (currentSession, knownSounds) => {
+        const currentRuns = currentSession.id === session.id ? allRuns : []
+        runSet({ session: currentSession, knownSounds, runs: currentRuns, sensitivity })
+      })
     }
 
     /** Opens the routine's next step, and starts it if the routine is dry. */
     function startNextStep (setOptions) {
-      return prepareSession(null, routineRunner.createNextSession, session => {
-        if (routineRunner.isHandsFree(session)) runSet({ ...setOptions, session, runs: [] })
+      return prepareSession(null, routineRunner.createNextSession, (session, knownSounds) => {
+        if (routineRunner.isHandsFree(session)) runSet({ ...setOptions, session, knownSounds, runs: [] })
       }).catch(() => onFailure('stepFailed'))
     }
 

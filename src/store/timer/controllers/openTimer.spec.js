@@ -253,7 +253,7 @@ describe.each([
 
   test(`the next launch after a crash saves the run as ${status}`, async () => {
     const timer = await fireString()
-    const [run] = await restartApp(timer, JSON.stringify(selectTimer(timer.store.getState()).checkpoint))
+    const [run] = await restartApp(timer, JSON.stringify(selectTimer(timer.store.getState()).checkpoint.fields))
     expect([run.status, ...formatShotTimes(run)]).toEqual([status, '0.80', '1.10'])
   })
 })

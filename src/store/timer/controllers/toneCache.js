@@ -28,5 +28,9 @@ export function createToneCache (tonePlayer) {
     return entry.promise
   }
 
-  return { loadTones, stopTones, releaseTones }
+  function playEndTones (endToneName, volume) {
+    loadTones({ endToneName }).then(player => player.play(volume)).catch(releaseTones)
+  }
+
+  return { loadTones, playEndTones, stopTones, releaseTones }
 }

@@ -3,12 +3,13 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getRunResult } from '../../../../domain/runResult.js'
-import { applyShots } from '../../../../domain/shots.js'
+import { applyShots, isUnconfirmed } from '../../../../domain/shots.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { selectTimer } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { HeroTime, RunningHeroTime, Tile, TileGrid } from '../../../../ui/index.js'
 import { describeSetup } from '../../../components/describeSetup.js'
+import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
 import { describeString } from '../timerText.js'
 import { RepetitionProgress } from './RepetitionProgress.jsx'
 import { RunFeedback } from './RunFeedback.jsx'
@@ -31,10 +32,14 @@ export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set
 
   if (!set && !runFields && lastRun) {
     const position = describeString(lastRun, t) ?? t('common.run.title', { number: lastRun.number })
+    const isSaved = runs.length === savedRunCount
     return (
-      <RunResult run={lastRun} isSaved={runs.length === savedRunCount}>
-        <ContextLine session={session} routineProgress={routineProgress} position={position} />
-      </RunResult>
+      <Stack>
+        <RunResult run={lastRun} isSaved={isSaved}>
+          <ContextLine session={session} routineProgress={routineProgress} position={position} />
+        </RunResult>
+        {isSaved && isUnconfirmed(lastRun) && <ShotQuestion key={lastRun.id} run={lastRun} />}
+      </Stack>
     )
   }
 

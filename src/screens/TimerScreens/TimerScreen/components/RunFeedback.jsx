@@ -4,14 +4,15 @@ import { View } from 'react-native'
 import { useStyles } from '../../../../styles/index.js'
 import { IconText } from '../../../../ui/index.js'
 import { ParResult } from '../../../components/ParResult.jsx'
+import { UnconfirmedMark } from '../../../components/UnconfirmedMark.jsx'
 import { PersonalBest } from './PersonalBest.jsx'
 
-function getNote ({ result, ignoredSounds, isStartEstimated }, t) {
+function getNote ({ result, ignoredSounds, isStartEstimated, needsShotConfirmation }, t) {
   if (result.kind === 'aborted') return t('timer.aborted')
   if (result.kind === 'parOnly') return t('timer.untimed')
   if (result.kind === 'noShots') return t(ignoredSounds.length > 0 ? 'timer.onlyIgnoredSounds' : 'timer.noShots')
   if (isStartEstimated) return t('timer.estimatedStart')
-  const hasExtraShots = result.drillShotCount > result.requiredShotCount
+  const hasExtraShots = result.drillShotCount > result.requiredShotCount && !needsShotConfirmation
   return hasExtraShots ? t('timer.unexpectedShotCount', { count: result.requiredShotCount }) : null
 }
 
@@ -20,10 +21,12 @@ export function RunFeedback ({ run, isEnded }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const note = isEnded ? getNote(run, t) : null
+  const isCompact = run.result.par !== null || run.result.kind === 'short'
   return (
     <View style={styles.root}>
       <ParResult run={run} variant="label" />
-      {isEnded && <PersonalBest sessionId={run.sessionId} runId={run.id} isCompact={run.result.par !== null} />}
+      {isEnded && <PersonalBest sessionId={run.sessionId} runId={run.id} isCompact={isCompact} />}
+      {run.status === 'complete' && <UnconfirmedMark run={run} variant="label" isCompact={isCompact} />}
       {note !== null && <IconText icon="information-outline" color="secondary">{note}</IconText>}
     </View>
   )

@@ -3,23 +3,30 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { formatHitFactor } from '../../../../domain/scoring.js'
-import { useStyles } from '../../../../styles/index.js'
+import { isUnconfirmed } from '../../../../domain/shots.js'
+import { useIsShortScreen, useStyles } from '../../../../styles/index.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { Card, HeroTime, Icon, Text, Tile, TileGrid, Touchable } from '../../../../ui/index.js'
 import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
 import { RunFeedback } from './RunFeedback.jsx'
 import { Stack } from './Stack.jsx'
 
-/** The time of the last shot of `run`, in the color of its par result. */
-export function RunTime ({ run: { isStartEstimated, result: { par, totalMs, firstShotMs } } }) {
+// At 360×640, the card has room for this many lines below the context line, and a line for this many splits or labels.
+const MAX_CARD_LINE_COUNT = 3
+const SPLITS_PER_LINE = 6
+
+/** The time of the last shot of `run`, in the color of its par result unless it is unconfirmed. */
+export function RunTime ({ run }) {
   const { t } = useTranslation()
+  const { isStartEstimated, result: { par, totalMs, firstShotMs } } = run
   const timeMs = totalMs ?? firstShotMs
   const parColor = par?.isMade ? 'success' : 'danger'
+  const confirmedColor = par ? parColor : 'text'
   return (
     <HeroTime
       label={t('timer.time')}
       timeMs={timeMs ?? 0}
-      color={par ? parColor : 'text'}
+      color={isUnconfirmed(run) ? 'secondary' : confirmedColor}
       isEstimated={isStartEstimated && timeMs !== null}
     />
   )
@@ -33,7 +40,10 @@ function describeScore (score, t) {
   ])
 }
 
-/** The figures of an ended run, below `children`. Once `isSaved`, it opens Run Detail. */
+/**
+ * The figures of an ended run, below `children`. Once `isSaved`, it opens Run Detail. On a short screen, a long string
+ * takes the height of `children`, and the question about an unconfirmed run that of the tiles.
+ */
 export function RunResult ({ run, isSaved, children }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -48,6 +58,19 @@ export function RunResult ({ run, isSaved, children }) {
   const scoreText = describeScore(score, t)
   const isShotCountKnown = shotCount > 0 || run.status !== 'complete'
   const typedTimeKey = totalMs === null ? 'run.firstShot' : 'run.total'
+  const isShortScreen = useIsShortScreen()
+  const cardLineCount = 1 + Number(scoreText !== '') + Math.ceil((splitsMs.length + 1) / SPLITS_PER_LINE)
+  const hasTiles = firstShotMs !== null && totalMs > firstShotMs && !(isShortScreen && isUnconfirmed(run))
+  const lines = [
+    <Text key="shots" color="secondary">
+      <Text variant="label">{t(isShotCountKnown ? 'common.shotCount' : typedTimeKey, { count: shotCount })}</Text>
+      {detailText !== '' && ` · ${detailText}`}
+    </Text>,
+    scoreText !== '' && <Text key="score" variant="label" color="highlight">{scoreText}</Text>,
+    splitsMs.length > 1 && (
+      <Text key="splits" color="secondary">{t('timer.splits', { splits: splitsMs.map(formatSeconds).join(' ') })}</Text>
+    )
+  ].filter(Boolean)
 
   return (
     <Touchable
@@ -56,29 +79,21 @@ export function RunResult ({ run, isSaved, children }) {
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       <Stack>
-        {children}
+        {!(isShortScreen && cardLineCount > MAX_CARD_LINE_COUNT) && children}
         <RunTime run={run} />
         <RunFeedback isEnded run={run} />
-        {firstShotMs !== null && totalMs > firstShotMs && (
+        {hasTiles && (
           <TileGrid>
             <Tile isCompact label={t('run.firstShot')} timeMs={firstShotMs} isEstimated={run.isStartEstimated} />
             {splitsMs.length > 0 && <Tile isCompact label={t('timer.lastSplit')} timeMs={splitsMs.at(-1)} />}
           </TileGrid>
         )}
         <Card style={styles.card}>
-          <View style={styles.lines}>
-            <Text color="secondary">
-              <Text variant="label">
-                {t(isShotCountKnown ? 'common.shotCount' : typedTimeKey, { count: shotCount })}
-              </Text>
-              {detailText !== '' && ` · ${detailText}`}
-            </Text>
-            {scoreText !== '' && <Text variant="label" color="highlight">{scoreText}</Text>}
-            {splitsMs.length > 1 && (
-              <Text color="secondary">{t('timer.splits', { splits: splitsMs.map(formatSeconds).join(' ') })}</Text>
-            )}
+          {lines.slice(0, -1)}
+          <View style={styles.lastLine}>
+            <View style={styles.lastLineText}>{lines.at(-1)}</View>
+            <Icon name="chevron-right" />
           </View>
-          <Icon name="chevron-right" />
         </Card>
       </Stack>
     </Touchable>
@@ -88,14 +103,9 @@ export function RunResult ({ run, isSaved, children }) {
 function createStyles ({ radius, unit }) {
   return {
     root: { borderRadius: radius },
-    card: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 0,
-      minHeight: unit * 6,
-      paddingVertical: unit / 2,
-      paddingRight: 0
-    },
-    lines: { flex: 1 }
+    card: { justifyContent: 'center', gap: 0, minHeight: unit * 6, paddingVertical: unit / 2, paddingRight: 0 },
+    // The icon is taller than a line of text, and must not add to the card's height.
+    lastLine: { flexDirection: 'row', alignItems: 'center', marginVertical: -unit / 4 },
+    lastLineText: { flex: 1 }
   }
 }

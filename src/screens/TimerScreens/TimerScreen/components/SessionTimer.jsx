@@ -43,7 +43,7 @@ export function SessionTimer ({ session, runs: savedRuns, routineProgress, shoul
         headerRight={<SetupButton sessionId={session.id} />}
         footer={<TimerActions {...timerProps} controls={controls} />}
       >
-        <TimerContent {...timerProps} level={level} microphoneFault={microphoneFault} />
+        <TimerContent {...timerProps} level={level} microphoneFault={microphoneFault} onPause={controls.pauseTimer} />
       </Screen>
       {session.setup.isFlashEnabled && <BeepFlash />}
     </>

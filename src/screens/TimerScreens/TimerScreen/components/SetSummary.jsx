@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { isUnconfirmed } from '../../../../domain/shots.js'
+import { useLastUnconfirmedRunIdQuery } from '../../../../store/calibrations/index.js'
+import { useRunQuery } from '../../../../store/runs/index.js'
 import { selectTimerPhase } from '../../../../store/timer/index.js'
 import { summarizeSeries } from '../../../../timer/index.js'
 import { Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { describeStep } from '../../../components/describeSetup.js'
+import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
 import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
 import { ParOnlySummary } from './ParOnlySummary.jsx'
 import { PersonalBest } from './PersonalBest.jsx'
@@ -19,10 +23,12 @@ function TimedSummary ({ sessionId, runs, summary }) {
   const { t } = useTranslation()
   const { finishedCount, parRunCount, parMadeCount, shortCount, unheardCount } = summary
   const metrics = METRICS.filter(metric => summary[metric])
+  const unconfirmedCount = runs.filter(isUnconfirmed).length
+  const color = unconfirmedCount > 0 ? 'secondary' : 'highlight'
   return (
     <>
       {parRunCount > 0 && (
-        <Text variant="title" color="highlight" align="center">
+        <Text variant="title" color={color} align="center">
           {t('timer.summary.parMade', { count: parMadeCount, total: parRunCount })}
         </Text>
       )}
@@ -31,12 +37,14 @@ function TimedSummary ({ sessionId, runs, summary }) {
           t('timer.summary.repetitionCount', { count: finishedCount }),
           shortCount > 0 && t('timer.summary.short', { count: shortCount }),
           unheardCount > 0 && t('timer.summary.unheard', { count: unheardCount }),
-          describeIgnoredSounds(sum(runs, run => run.ignoredSounds.length), t)
+          unconfirmedCount > 0
+            ? t('timer.summary.unconfirmed', { count: unconfirmedCount })
+            : describeIgnoredSounds(sum(runs, run => run.ignoredSounds.length), t)
         ])}
       </Text>
       {metrics.map(metric => (
         <TileGrid key={metric}>
-          <Tile isCompact label={t(`timer.summary.best.${metric}`)} color="highlight" {...summary[metric].best} />
+          <Tile isCompact label={t(`timer.summary.best.${metric}`)} color={color} {...summary[metric].best} />
           <Tile isCompact label={t(`timer.summary.average.${metric}`)} {...summary[metric].average} />
         </TileGrid>
       ))}
@@ -47,19 +55,27 @@ function TimedSummary ({ sessionId, runs, summary }) {
   )
 }
 
+/** A routine does not wait for an answer, so each of its summaries also asks about the earlier steps. */
+function RoutineShotQuestion ({ sessionId, onOpen }) {
+  const { currentData: runId = null } = useLastUnconfirmedRunIdQuery(sessionId)
+  const { currentData: run } = useRunQuery(runId)
+  return run ? <ShotQuestion key={run.id} run={run} onOpen={onOpen} /> : null
+}
+
 function getTitle (set, count, total, t) {
   if (set.isRoutineEnd) return t('timer.summary.routineDone')
   return count < total ? t('timer.summary.stopped', { count, total }) : t('timer.summary.setDone')
 }
 
 /** Summarizes an ended set. During a routine's break, its title is the countdown and the next drill. */
-export function SetSummary ({ session, runs: sessionRuns, routineProgress, set }) {
+export function SetSummary ({ session, runs: sessionRuns, routineProgress, set, onPause }) {
   const { t } = useTranslation()
   const nextStep = useSelector(selectTimerPhase) === 'break' ? routineProgress?.nextStep : null
   const runs = sessionRuns.filter(run => set.runIds.includes(run.id))
   const summary = summarizeSeries(runs)
   const parOnlyRuns = runs.filter(run => run.result.kind === 'parOnly')
   const title = getTitle(set, summary.finishedCount, session.setup.repetitionCount, t)
+  const unconfirmedRun = runs.findLast(isUnconfirmed)
 
   return (
     <Stack>
@@ -71,6 +87,9 @@ export function SetSummary ({ session, runs: sessionRuns, routineProgress, set }
         </Text>
         {nextStep && <Text variant="title" align="center">{describeStep(nextStep, t)}</Text>}
       </View>
+      {routineProgress || set.isRoutineEnd
+        ? <RoutineShotQuestion sessionId={session.id} onOpen={onPause} />
+        : unconfirmedRun && <ShotQuestion key={unconfirmedRun.id} run={unconfirmedRun} />}
       {parOnlyRuns.length > 0 && !nextStep && (
         <TileGrid>
           <Tile isCompact label={t('timer.par')} color="highlight" timeMs={parOnlyRuns.at(-1).parMs} />

@@ -68,9 +68,9 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
           <Display {...timerProps} />
           {Display === RunDisplay && (
             <>
+              <SensitivitySlider session={session} level={level} />
               {limitsText !== '' && <Text color="highlight" align="center">{limitsText}</Text>}
               {!isRunActive && <TimerPrompt {...timerProps} />}
-              <SensitivitySlider session={session} level={level} />
             </>
           )}
         </View>

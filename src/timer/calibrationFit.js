@@ -1,0 +1,26 @@
+import { LIMITS } from '@beepmark/protocol'
+
+import { classifySounds } from './runSounds.js'
+
+/**
+ * Returns whether `options.profile` left a run short although, without a profile, its `sounds` are unambiguously the
+ * expected number of shots.
+ */
+export function hasRejectedShots ({ sounds, shots }, options) {
+  const { profile, shotMode, expectedShotCount } = options
+  if (!profile || shotMode === 'single' || shots.length >= (expectedShotCount ?? 0)) return false
+  const uncalibrated = classifySounds(sounds, { ...options, profile: null, referenceShots: [] })
+  return uncalibrated.shots.length === expectedShotCount && !uncalibrated.needsShotConfirmation
+}
+
+/**
+ * Returns the engine's `result` with two more causes of `isCalibrationMismatch`: hasRejectedShots, and sounds only just
+ * below the threshold, which then become the `ignoredSounds`.
+ */
+export function checkCalibrationFit (result, options) {
+  if (hasRejectedShots(result, options)) return { ...result, isCalibrationMismatch: true }
+  const { shots, ignoredSounds, envelope: { candidates } } = result
+  const hasOnlyCandidates = shots.length + ignoredSounds.length === 0 && candidates.length > 0
+  if (!hasOnlyCandidates || !options.profile || options.sensitivity === LIMITS.maxSensitivity) return result
+  return { ...result, ignoredSounds: candidates.slice(0, LIMITS.ignoredSoundsPerRun), isCalibrationMismatch: true }
+}
