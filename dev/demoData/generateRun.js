@@ -44,13 +44,13 @@ export function generateRun (random, { session, string, beepTimeMs, timeFactor, 
     updatedAt: beepAt
   }
   if (fields.isParOnly) {
-    const reportedParResult = random.getFraction() < PAR_MADE_PROBABILITY ? 'made' : 'missed'
+    const reportedParResult = random.getBoolean(PAR_MADE_PROBABILITY) ? 'made' : 'missed'
     return runSchema.parse(applyShots({ ...fields, reportedParResult }, []))
   }
 
   const intervalTypes = Array.from({ length: fields.expectedShotCount }, (_, index) =>
     getDrillIntervalType(fields, index))
-  const hasMakeUpShot = makeUpProbability > 0 && random.getFraction() < makeUpProbability
+  const hasMakeUpShot = makeUpProbability > 0 && random.getBoolean(makeUpProbability)
   if (hasMakeUpShot) intervalTypes.push('makeUp')
   const shots = generateShots(random, { session, intervalTypes, timeFactor })
   const shotLabels = hasMakeUpShot ? { [shots.at(-1).id]: 'makeUp' } : {}

@@ -76,7 +76,7 @@ export function generateTrainingLog (options) {
       id: random.createId(),
       drillType,
       isGuest,
-      notes: random.getFraction() < 0.3 && !isGuest ? random.pickItem(NOTES) : '',
+      notes: random.getBoolean(0.3) && !isGuest ? random.pickItem(NOTES) : '',
       createdAt: fields.date,
       updatedAt: fields.date
     })

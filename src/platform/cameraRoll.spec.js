@@ -1,5 +1,6 @@
 import { NativeModules, Platform } from 'react-native'
 
+import { createCodedError } from '../tools/errors.js'
 import { cameraRoll } from './cameraRoll.js'
 
 const { saveToCameraRoll } = NativeModules.RNCCameraRoll
@@ -25,7 +26,7 @@ describe('cameraRoll', () => {
     ['E_PHOTO_LIBRARY_AUTH_RESTRICTED', 'permission_denied'],
     ['E_UNABLE_TO_SAVE', 'E_UNABLE_TO_SAVE']
   ])('rejects the native error %s with code %s', async (nativeCode, expectedCode) => {
-    saveToCameraRoll.mockRejectedValueOnce(Object.assign(new Error('Save failed'), { code: nativeCode }))
+    saveToCameraRoll.mockRejectedValueOnce(createCodedError(nativeCode, 'Save failed'))
 
     await expect(cameraRoll.saveImage(IMAGE_URI)).rejects.toMatchObject({ code: expectedCode })
   })

@@ -58,7 +58,7 @@ describe('microphone', () => {
     expect([await microphone.getPermission(), await microphone.requestPermission()]).toEqual(['denied', 'denied'])
   })
 
-  it('reports an expired one-time grant as undetermined until the prompt is refused, so the app asks once', async () => {
+  it('reports an expired one-time grant as undetermined until the prompt is denied', async () => {
     audioDevice.permission = audioDevice.promptResponse = { status: 'denied', canAskAgain: true }
 
     expect(await microphone.getPermission()).toBe('undetermined')

@@ -1,11 +1,12 @@
 import { NativeModules } from 'react-native'
 
 import { keychainItems, storageItems } from '../../test/phone/nativeModules/index.js'
+import { createCodedError } from '../tools/errors.js'
 import { secureTokenStore } from './secureTokenStore.js'
 
 const failNextRead = code =>
   NativeModules.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(
-    Object.assign(new Error('Read failed'), { code })
+    createCodedError(code, 'Read failed')
   )
 
 describe('secureTokenStore', () => {

@@ -3,24 +3,11 @@
 import { groups, mean, sort, sum } from 'd3-array'
 
 import { getComparison, getMetricValues, getRoundCount, isBestEligible, isParOnly } from './referenceRun.js'
-
-function getDay ({ date, utcOffsetMinutes }) {
-  if (utcOffsetMinutes === null) return new Date(date).toLocaleDateString('sv')
-  return new Date(Date.parse(date) + utcOffsetMinutes * 60_000).toLocaleDateString('sv', { timeZone: 'UTC' })
-}
+import { filterSessions, getDrillKey } from './referenceStats.js'
 
 /** The sessions that match, guests included, newest first, each with its `day` and all its `runs`. */
-export function selectHistory (log, { firearmId, drillKey, mode, firstDay = '0', lastDay = '9' }) {
-  const sessions = log.sessions.map(session => ({
-    ...session,
-    day: getDay(session),
-    runs: sort(log.runs.filter(run => run.sessionId === session.id), run => run.beepAt + run.id)
-  }))
-  return sort(sessions, ({ day, date, id }) => day + date + id).reverse()
-    .filter(session => !firearmId || firearmId === (session.firearmId ?? 'none'))
-    .filter(session => !drillKey || drillKey === session.drillType.trim().toLowerCase())
-    .filter(session => (!mode || mode === session.mode) && session.day >= firstDay && session.day <= lastDay)
-}
+export const selectHistory = (log, filter) =>
+  filterSessions(log, filter).map(session => ({ ...session, runs: session.savedRuns })).reverse()
 
 export function computeDayTotals (log, filter) {
   const ownSessions = selectHistory(log, filter).filter(session => !session.isGuest && session.runs.length > 0)
@@ -28,7 +15,7 @@ export function computeDayTotals (log, filter) {
     const runs = sessions.flatMap(session => session.runs)
     return {
       day,
-      drillCount: new Set(sessions.map(session => session.drillType.trim().toLowerCase())).size,
+      drillCount: new Set(sessions.map(getDrillKey)).size,
       runCount: runs.length,
       liveRoundCount: sum(sessions, session => session.mode === 'live' ? sum(session.runs, getRoundCount) : 0),
       isPracticeDay: runs.some(run => run.status === 'complete' || isParOnly(run)),

@@ -10,7 +10,7 @@ import {
 const BEST_METRICS = ['firstShot', 'total', 'hitFactor']
 
 const isWholeDrill = metric => ['total', 'hitFactor', 'par'].includes(metric)
-const getDrillKey = session => session.drillType.trim().toLowerCase()
+export const getDrillKey = session => session.drillType.trim().toLowerCase()
 
 function getDay ({ date, utcOffsetMinutes }) {
   const offsetMinutes = utcOffsetMinutes ?? -new Date(date).getTimezoneOffset()
@@ -22,13 +22,16 @@ function attachRuns (log, session) {
   return { ...session, day: getDay(session), savedRuns, runs: savedRuns.filter(run => run.status === 'complete') }
 }
 
-/** The shooter's own sessions that match, oldest first, each with its `day`, `savedRuns` and complete `runs`. */
-export function selectSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } = {}) {
+/** The sessions that match, guests included, oldest first, each with its `day`, `savedRuns` and complete `runs`. */
+export function filterSessions (log, { firearmId, drillKey, mode, firstDay, lastDay } = {}) {
   return sort(log.sessions.map(session => attachRuns(log, session)), ({ day, date, id }) => day + date + id)
-    .filter(session => !session.isGuest && (!firearmId || firearmId === (session.firearmId ?? 'none')))
+    .filter(session => !firearmId || firearmId === (session.firearmId ?? 'none'))
     .filter(session => (!drillKey || drillKey === getDrillKey(session)) && (!mode || mode === session.mode))
     .filter(session => (!firstDay || session.day >= firstDay) && (!lastDay || session.day <= lastDay))
 }
+
+/** As filterSessions, without guest sessions. */
+export const selectSessions = (log, filter) => filterSessions(log, filter).filter(session => !session.isGuest)
 
 /** `{ session, run, values, shotCount, distance, key }` for each run that has a value of `metric`. */
 export function getSamples (session, metric) {

@@ -13,6 +13,7 @@ import {
   pressButton,
   test
 } from '../support/index.js'
+import { locateTimer } from '../support/timerPage.js'
 
 const createText = length => 'Wide Championship Warm-up With Movement, Bay '.repeat(100).slice(0, length - 1) + 'W'
 
@@ -143,7 +144,8 @@ test('Run Detail with a level envelope and a removed shot', async ({ page, devic
   await pressButton(page, /^Quick Start/)
   await pressButton(page, 'Start')
   await expect(page.getByRole('group', { name: 'Shots' })).toContainText('6')
-  await page.waitForTimeout(100)
+  // Stop cuts the last 50 ms, so the test first waits for the result, which follows 1.5 s without a shot.
+  await expect(locateTimer(page).time).toBeVisible()
   await pressButton(page, 'Stop')
   await pressButton(page, /^Run 1/)
   await checkScreen(page, 'run', 'Shot 6')

@@ -7,6 +7,7 @@ import {
   pressButton,
   test
 } from '../support/index.js'
+import { pauseClock } from '../support/timerPage.js'
 
 /**
  * Taps twice near the button's right edge. The page's clock is paused, so that CPU load cannot separate the taps by
@@ -16,7 +17,7 @@ async function doubleTapButton (page, name, waitBetweenTaps) {
   const button = page.getByRole('button', { name, exact: true }).last()
   await button.click({ trial: true })
   const { x, y, width, height } = await button.boundingBox()
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000))
+  await pauseClock(page)
   await page.mouse.click(x + width - 10, y + height / 2)
   await waitBetweenTaps()
   await page.mouse.click(x + width - 10, y + height / 2)

@@ -4,6 +4,7 @@ import {
   chooseOption,
   expect,
   fillField,
+  getShotRows,
   getTile,
   getVisibleText,
   openLastSession,
@@ -13,8 +14,6 @@ import {
 
 const EL_PRESIDENTE = { expectedShotCount: 12, reloadShots: [7], transitionShots: [3, 5, 9, 11], parMs: 10_000 }
 const TIMES_MS = [1500, 1700, 2000, 2200, 2500, 2700, 4200, 4400, 4700, 4900, 5200, 5400]
-
-const getShotRows = page => page.getByRole('button', { name: /^Shot \d/ })
 
 async function openSession (device, { setup, runs, ...fields }) {
   await device.insertRecords(buildSessions([{ setup, runs: runs.map(run => ({ ...setup, ...run })), ...fields }]))

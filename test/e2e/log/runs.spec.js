@@ -4,6 +4,7 @@ import {
   chooseOption,
   expect,
   fillField,
+  getShotRows,
   getTile,
   getVisibleText,
   openLastSession,
@@ -11,8 +12,6 @@ import {
   test
 } from '../support/index.js'
 import { NO_DELAY_SETTINGS, locateTimer, waitForRuns } from '../support/timerPage.js'
-
-const getShotRows = page => page.getByRole('button', { name: /^Shot \d/ })
 
 async function submitShotTime (page, text) {
   await fillField(page, 'Time in seconds', text)

@@ -71,7 +71,7 @@ test('a session can be edited, and deleted with its runs', async ({ device, page
   expect(await device.findRecords('run')).toEqual([])
 })
 
-test('a photo is resized, persists after a restart and is deletable; a text file is refused', async ({ device, page }) => {
+test('a photo is resized, kept after a restart and deleted; a text file is refused', async ({ device, page }) => {
   await openSessionWithRuns(device)
   const textFile = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') }
   await chooseFiles(page, 'Library', [textFile, await createTargetPhoto(page, { width: 1800, height: 2400 })])

@@ -2,7 +2,7 @@ import { expect, test } from '../support/index.js'
 
 test.use({ deviceOptions: { isSignedIn: false, viewport: { width: 1100, height: 900 } } })
 
-test('the dev panel signs in a test user, loads demo data and sets airplane mode, beside a phone-sized app', async ({ device, page }) => {
+test('the dev panel signs in a test user, loads demo data and sets airplane mode', async ({ device, page }) => {
   const panel = page.getByRole('complementary', { name: 'Dev panel' })
   const fetchPreview = () => page.evaluate(async () => (await window.beepmarkDev.platform.fetch(location.href)).status)
   expect(await page.locator('#app').boundingBox()).toMatchObject({ width: 390, height: 844 })

@@ -3,11 +3,12 @@ import { checkLayout, expect, test } from '../support/index.js'
 
 test.use({ deviceOptions: { isSignedIn: false } })
 
-test('a captured view is rasterized at the requested size in the app font, and can be shared and saved', async ({ page }) => {
+test('a captured view is rasterized at the requested size in the app font, shared and saved', async ({ page }) => {
   const { textWidth, inkWidth } = await page.evaluate(async () => {
     const view = Object.assign(document.createElement('div'), { style: 'flex: none; width: 270px; height: 480px' })
     view.innerHTML =
-      '<svg width="270" height="480"><text y="40" font-family="RobotoCondensed-Bold" font-size="40">HHHHHHHH</text></svg>'
+      '<svg width="270" height="480">' +
+      '<text y="40" font-family="RobotoCondensed-Bold" font-size="40">HHHHHHHH</text></svg>'
     document.body.append(view)
     const textWidth = view.querySelector('text').getComputedTextLength()
     window.cardUri = await window.beepmarkDev.platform.viewCapture.capturePng(

@@ -20,6 +20,10 @@ test('the real microphone delivers the capture device in 100 ms buffers until it
 
   await page.evaluate(() => window.stream.close())
   const buffers = await getBuffers()
-  await page.waitForTimeout(300)
+  // A stream that was still open would receive buffers while a second stream receives three.
+  await page.evaluate(() => new Promise(resolve => {
+    let bufferCount = 0
+    window.beepmarkDev.platform.microphone.open(() => ++bufferCount === 3 && resolve())
+  }))
   expect(await getBuffers()).toEqual(buffers)
 })

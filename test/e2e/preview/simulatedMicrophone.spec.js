@@ -48,7 +48,7 @@ test('claps keep their times after the beep although the main thread is blocked'
   await expect.poll(() => getOnsetTimesMs(page)).toEqual([0, 400, 537])
 })
 
-test('a queued WAV script follows the next start beep, even a muted one, and not a par tone', async ({ device, page }) => {
+test('a queued WAV script follows the next start beep, even if muted, and not a par tone', async ({ device, page }) => {
   const wavBytes = encodeWav(new Float32Array(441).fill(0.5), 44100)
   await device.configure({ isBeepMuted: true })
   await device.queueScripts([{ clapTimesMs: [100], wavBytes, wavStartMs: 350 }])
@@ -62,6 +62,7 @@ test('a queued WAV script follows the next start beep, even a muted one, and not
 test('a call gives zeros as on Android, or ends the buffers as on iOS', async ({ device, page }) => {
   const isLastBufferSilent = () => page.evaluate(() => window.buffers.at(-1)?.every(sample => sample === 0))
   const getBufferCount = () => page.evaluate(() => window.buffers.length)
+  await page.clock.install()
   await startRecording(page)
   await device.configure({ call: 'android' })
   await expect.poll(isLastBufferSilent).toBe(true)
@@ -70,6 +71,6 @@ test('a call gives zeros as on Android, or ends the buffers as on iOS', async ({
 
   await device.configure({ call: 'ios' })
   const bufferCount = await getBufferCount()
-  await page.waitForTimeout(400)
+  await page.clock.runFor(400)
   expect(await getBufferCount()).toBe(bufferCount)
 })

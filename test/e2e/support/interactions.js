@@ -14,6 +14,10 @@ export function getTile (page, name) {
   return page.getByRole('group', { name, exact: true })
 }
 
+export function getShotRows (page) {
+  return page.getByRole('button', { name: /^Shot \d/ })
+}
+
 /** Opens Session Detail of the latest session from Home. */
 export function openLastSession (page) {
   return pressButton(page, /Last session/)

@@ -31,7 +31,7 @@ async function expectImportedStats (page) {
   await expect(getTile(page, 'Runs')).toContainText('5')
 }
 
-test('an irregular file shows in Stats on two devices, and is not added twice', async ({ page, device, openDevice }) => {
+test('an irregular file shows in Stats on two devices without duplicates', async ({ page, device, openDevice }) => {
   async function answerQuestions (page) {
     await openImport(page)
     await chooseCsvFile(page, MESSY_TEXT)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { createRandomSource } from '../../../dev/demoData/randomSource.js'
 import { selectIsRunActive, timerSlice } from '../../../src/store/timer/index.js'
 import { createFakeClock, flushPromises } from '../../fakes/index.js'
 import { createTestDevice } from '../../sync/index.js'
@@ -13,7 +14,6 @@ import {
   readServerLog
 } from './invariants.js'
 import { createSimulatedNetwork } from './network.js'
-import { createChoiceSource } from './random.js'
 import { createSimulatedUser } from './simulatedUser.js'
 
 const DEVICE_COUNT = 3
@@ -65,7 +65,7 @@ const STEPS = {
 }
 
 async function createHistory (server, seed) {
-  const random = createChoiceSource(seed)
+  const random = createRandomSource(seed)
   const { clock, timers } = createFakeClock()
   const network = createSimulatedNetwork(server, clock)
   const email = `${randomUUID()}@example.com`

@@ -1,3 +1,5 @@
+import { createCodedError } from '../../../src/tools/errors.js'
+
 export const keychainItems = new Map()
 export const storageItems = new Map()
 
@@ -10,7 +12,7 @@ export const RNKeychainManager = {
   getGenericPasswordForOptions: jest.fn(async ({ service }) => keychainItems.get(service) ?? false),
   async setGenericPasswordForOptions ({ service, accessible, storage }, username, password) {
     if (!username || !password)
-      throw Object.assign(new Error('You passed empty or null username/password'), { code: 'E_EMPTY_PARAMETERS' })
+      throw createCodedError('E_EMPTY_PARAMETERS', 'You passed empty or null username/password')
     keychainItems.set(service, { service, accessible, storage, username, password })
     return { service, storage }
   },

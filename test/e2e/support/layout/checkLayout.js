@@ -12,19 +12,25 @@ const VARIANTS = [
   { theme: 'light', viewport: VIEWPORTS.large },
   { theme: 'dark', viewport: VIEWPORTS.large }
 ]
-const RETRY_DELAYS_MS = [100, 400]
+const RETRY_FRAME_COUNTS = [6, 24]
 
 async function applyVariant (page, { theme, viewport }) {
   await page.setViewportSize(viewport)
   await page.evaluate(theme => void window.beepmarkDev.updateSettings({ theme }), theme)
 }
 
-/** A violation counts only if it persists, since a busy machine can pause a transition for several frames. */
+function waitForFrames (page, frameCount) {
+  return page.evaluate(async count => {
+    for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame)
+  }, frameCount)
+}
+
+/** A violation counts only if it persists, since CPU load can pause a transition for several frames. */
 async function findPersistentViolations (page) {
   let violations = await inspectPage(page)
-  for (const delayMs of RETRY_DELAYS_MS) {
+  for (const frameCount of RETRY_FRAME_COUNTS) {
     if (violations.length === 0) break
-    await page.waitForTimeout(delayMs)
+    await waitForFrames(page, frameCount)
     violations = await inspectPage(page)
   }
   return violations

@@ -8,13 +8,17 @@ const createDocument = body => `<!doctype html>
   <style>
     body { margin: 0; background: #000; color: #fff; font: 20px sans-serif }
     body.light { background: #fff; color: #000 }
-    button, input { box-sizing: border-box; min-width: 64px; height: 64px; background: none; color: inherit; font: inherit }
+    button, input { box-sizing: border-box; min-width: 64px; height: 64px }
+    button, input { background: none; color: inherit; font: inherit }
     .scroller { height: 300px; overflow: hidden auto }
     .ellipsis { width: 50px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   </style>
   <p>Title</p>${body}
   <script>
-    window.beepmarkDev = { getSettings: () => ({ theme: 'dark' }), updateSettings: ({ theme }) => { document.body.className = theme } }
+    window.beepmarkDev = {
+      getSettings: () => ({ theme: 'dark' }),
+      updateSettings: ({ theme }) => { document.body.className = theme }
+    }
   </script>`
 
 const VIOLATING_CASES = [
@@ -54,7 +58,9 @@ const VIOLATING_CASES = [
   [
     'text-size',
     'a row that mounts on scrolling',
-    '<div class="scroller" onscroll="this.firstChild.innerHTML = this.scrollTop > 900 ? \'<small>Last</small>\' : \'First\'"><div style="height: 2000px">First</div></div>'
+    '<div class="scroller" ' +
+    'onscroll="this.firstChild.innerHTML = this.scrollTop > 900 ? \'<small>Last</small>\' : \'First\'">' +
+    '<div style="height: 2000px">First</div></div>'
   ],
   ['time-size', 'a marked time of 48 pt', '<p data-testid="time" style="font-size: 48px">+1.23</p>'],
   ['time-size', 'an unmarked time of 20 pt', '<p>1.23</p>'],
@@ -63,7 +69,8 @@ const VIOLATING_CASES = [
   [
     'contrast',
     'text over a positioned sibling',
-    '<div style="position: relative"><div style="position: absolute; inset: 0; background: #ffd60a"></div><p style="position: relative">On</p></div>'
+    '<div style="position: relative"><div style="position: absolute; inset: 0; background: #ffd60a"></div>' +
+    '<p style="position: relative">On</p></div>'
   ],
   [
     'contrast',
@@ -139,7 +146,7 @@ test.describe('layout checker', () => {
     expect(await inspectPage(page)).toEqual(['empty-screen: no text is visible'])
   })
 
-  test('names the variants that fail, reports console errors, and restores the theme and viewport', async ({ context, page }) => {
+  test('reports failing variants and console errors, and restores theme and viewport', async ({ context, page }) => {
     recordConsoleErrors(context)
     await page.setViewportSize({ width: 400, height: 700 })
     await page.setContent(

@@ -36,7 +36,8 @@ export function findControlViolations ({ controls, primaryActions, describeEleme
     const { top, bottom } = action.getBoundingClientRect()
     if (top < Math.floor(innerHeight * 2 / 3) || Math.floor(bottom) > innerHeight) {
       violations.push(
-        `primary-action: ${describeElement(action)} spans y ${Math.round(top)}–${Math.round(bottom)}, outside the bottom third`
+        `primary-action: ${describeElement(action)} spans y ${Math.round(top)}–${Math.round(bottom)}, ` +
+        'outside the bottom third'
       )
     }
   }

@@ -17,7 +17,8 @@ export function readScreen (appStrings) {
     'combobox'
   ]
   const FIELD_SELECTOR = 'input:not([type=checkbox], [type=radio], [type=range]), select, textarea'
-  const CONTROL_SELECTOR = `button, a[href], input, select, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role=${role}]`)}`
+  const CONTROL_SELECTOR =
+    `button, a[href], input, select, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role=${role}]`)}`
   const ICON_PATTERN = /\p{Private_Use}/gu
   // Select lays an almost transparent picker over its visible text.
   const MIN_VISIBLE_OPACITY = 0.02
