@@ -23,7 +23,7 @@ export function App ({ platform, store: providedStore }) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <DoubleTapProvider><ThemedApp /></DoubleTapProvider>
+              <DoubleTapProvider><AppContent /></DoubleTapProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>
@@ -32,7 +32,7 @@ export function App ({ platform, store: providedStore }) {
   )
 }
 
-function ThemedApp () {
+function AppContent () {
   const dispatch = useDispatch()
   const themeName = useSelector(selectThemeName)
   const { appearance } = usePlatform()

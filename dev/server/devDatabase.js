@@ -49,7 +49,7 @@ async function executeStatement (databaseUrl, statement) {
 function describeFailure (databaseUrl, error) {
   const redactedUrl = databaseUrl.replace(/(:\/\/[^:/]*:).*@/, '$1***@').replace(/(password=)[^&]*/, '$1***')
   const isRoleRefused = error instanceof pg.DatabaseError || /password/i.test(error.message)
-  const advice = isRoleRefused
+  const hintLines = isRoleRefused
     ? [
         'Create a role that may create databases, and put it in DATABASE_URL:',
         '  sudo -u postgres createuser --createdb --pwprompt beepmark',
@@ -59,5 +59,5 @@ function describeFailure (databaseUrl, error) {
         'Start PostgreSQL (`sudo service postgresql start` or `brew services start postgresql`),',
         'or set DATABASE_URL to a running server: postgres://USER:PASSWORD@HOST:5432/beepmark_dev'
       ]
-  return [`Cannot use PostgreSQL at ${redactedUrl}: ${error.message || error.code}`, ...advice].join('\n')
+  return [`Cannot use PostgreSQL at ${redactedUrl}: ${error.message || error.code}`, ...hintLines].join('\n')
 }

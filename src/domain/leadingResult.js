@@ -1,8 +1,8 @@
 import { formatSeconds } from '../tools/time.js'
 import { formatHitFactor } from './scoring.js'
 
-// By leading metric, the figures of a session in order of importance.
-const FIGURE_NAMES = {
+// By leading metric, the statistics of a session in order of importance.
+const STATISTIC_NAMES = {
   hitFactor: ['bestHitFactor', 'bestTotal', 'bestFirstShot', 'averageFirstShot', 'bestSplit'],
   total: ['bestTotal', 'bestFirstShot', 'averageTotal', 'averageFirstShot', 'bestSplit'],
   firstShot: ['bestFirstShot', 'averageFirstShot', 'bestSplit'],
@@ -16,7 +16,7 @@ function getLeadingMetric (stats) {
   return stats.bestFirstShotMs === null ? null : 'firstShot'
 }
 
-function createFigures (stats) {
+function createStatistics (stats) {
   const isEstimated = stats.isBestFirstShotEstimated
   // Totals cover one shot count. If other runs exist, one of them can show a lower time, so the label names the count.
   const shotCount = stats.totalCount < stats.runCount ? stats.comparedShotCount : null
@@ -40,26 +40,26 @@ function createFigures (stats) {
 }
 
 /**
- * The result of a session with the figures `stats` of getSessionStats. `metric` is 'hitFactor', 'par', 'total',
- * 'firstShot', or null without a result. `figures` holds those that exist, the leading one first; each is
+ * The result of a session with the statistics `stats` of getSessionStats. `metric` is 'hitFactor', 'par', 'total',
+ * 'firstShot', or null without a result. `statistics` holds those that exist, the leading one first; each is
  * `{ name, isEstimated }` with `timeMs`, `hitFactor`, or `count` and an optional `totalCount`.
  */
 export function getLeadingResult (stats) {
   const metric = getLeadingMetric(stats)
-  if (metric === null) return { metric, figures: [] }
-  const figuresByName = createFigures(stats)
+  if (metric === null) return { metric, statistics: [] }
+  const statisticsByName = createStatistics(stats)
   // The total of a one-shot drill repeats its first shot.
-  const names = FIGURE_NAMES[metric].filter(name => name !== 'bestTotal' || stats.comparedShotCount !== 1)
-  const figures = new Set(names.map(name => figuresByName[name]))
-  return { metric, figures: [...figures].filter(figure => figure.timeMs !== null) }
+  const names = STATISTIC_NAMES[metric].filter(name => name !== 'bestTotal' || stats.comparedShotCount !== 1)
+  const statistics = new Set(names.map(name => statisticsByName[name]))
+  return { metric, statistics: [...statistics].filter(statistic => statistic.timeMs !== null) }
 }
 
-export function getFigureLabel ({ name, shotCount }, t) {
-  return t(`result.${shotCount ? 'figuresOfShotCount' : 'figures'}.${name}`, { shotCount })
+export function getStatisticLabel ({ name, shotCount }, t) {
+  return t(`result.${shotCount ? 'statisticsOfShotCount' : 'statistics'}.${name}`, { shotCount })
 }
 
-/** Formats the value of a figure. `isCompact` rounds a hit factor to two decimals, the width of a time. */
-export function formatFigure ({ timeMs, hitFactor, count, totalCount, isEstimated }, { isCompact } = {}) {
+/** Formats the value of a statistic. `isCompact` rounds a hit factor to two decimals, the width of a time. */
+export function formatStatistic ({ timeMs, hitFactor, count, totalCount, isEstimated }, { isCompact } = {}) {
   if (count !== undefined) return totalCount ? `${count}/${totalCount}` : String(count)
   const prefix = isEstimated ? '≈' : ''
   if (timeMs !== undefined) return prefix + formatSeconds(timeMs)

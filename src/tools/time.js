@@ -21,7 +21,7 @@ export function formatSeconds (timeMs) {
 
 /** Parses seconds as typed ('1.25', '1,25', '.9', '2 s') into whole milliseconds, or returns null. */
 export function parseSeconds (text) {
-  const [, whole, fraction] = SECONDS_PATTERN.exec(text.trim()) ?? []
-  if (!whole && !fraction) return null
-  return Math.round(Number(`${whole || 0}.${fraction || 0}e3`))
+  const [, integerPart, fraction] = SECONDS_PATTERN.exec(text.trim()) ?? []
+  if (!integerPart && !fraction) return null
+  return Math.round(Number(`${integerPart || 0}.${fraction || 0}e3`))
 }

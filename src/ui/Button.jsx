@@ -40,7 +40,7 @@ export function Button ({
         styles.button,
         styles[appearance],
         isLarge && styles.large,
-        isLarge && !isShortScreen && styles.tall,
+        isLarge && !isShortScreen && styles.largePadding,
         style
       ]}
       {...touchableProps}
@@ -103,7 +103,7 @@ function createStyles ({ colors, radius, unit }) {
     danger: { backgroundColor: colors.button },
     disabled: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.divider },
     large: { paddingHorizontal: unit * 2, paddingVertical: unit },
-    tall: { paddingVertical: unit * 2.5 },
+    largePadding: { paddingVertical: unit * 2.5 },
     labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: unit },
     label: { flexShrink: 1 },
     row: { flexDirection: 'row', gap: unit },

@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 
 import { useTheme } from '../styles/index.js'
 
-const SIZE_SCALES = { normal: 1, large: 1.25, huge: 3 }
+const SIZE_SCALES = { normal: 1, large: 1.25, extraLarge: 3 }
 
 /** A Material Design icon. It is decorative unless it has a `label`. */
 export function Icon ({ name, color = 'text', size = 'normal', label }) {

@@ -19,7 +19,7 @@ export function EmptyState ({ icon, title, message, children }) {
   const styles = useStyles(createStyles)
   return (
     <View style={styles.centered}>
-      <Icon name={icon} color="highlight" size="huge" />
+      <Icon name={icon} color="highlight" size="extraLarge" />
       <Text variant="title" align="center">{title}</Text>
       {Boolean(message) && <Text color="secondary" align="center">{message}</Text>}
       {children}

@@ -7,19 +7,19 @@ import { createTestStore } from './testStore.js'
 export async function createPracticeStore (existingPlatform) {
   const testStore = await createTestStore(existingPlatform)
   const { dispatch, platform: { clock }, saveRecord } = testStore
-  const skipHours = hourCount => clock.setTime(clock.getTime() + hourCount * 3_600_000)
+  const advanceHours = hourCount => clock.setTime(clock.getTime() + hourCount * 3_600_000)
 
   /** Presses Start on the Timer of `session`, and resolves with the session that received the run. */
   async function shootRun (session) {
     const currentSession = await dispatch(continueSession(session))
     const beepAt = new Date(clock.getTime()).toISOString()
     await saveRecord('run', buildRun({ ...createRunFields(currentSession), beepAt }))
-    skipHours(1 / 60)
+    advanceHours(1 / 60)
     return currentSession
   }
 
   const shootSession = async fields =>
     shootRun(await dispatch(startSession({ drillType: 'Bill Drill', mode: 'live', ...fields })))
 
-  return { ...testStore, skipHours, shootRun, shootSession }
+  return { ...testStore, advanceHours, shootRun, shootSession }
 }

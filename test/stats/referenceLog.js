@@ -31,13 +31,13 @@ function groupRuns (runs, metric) {
     .map(([key, group]) => ({ ...JSON.parse(key), runs: group, values: group.flatMap(getValues) }))
 }
 
-const getUsualGroup = (runs, metric) =>
+const getLargestGroup = (runs, metric) =>
   sort(groupRuns(runs, metric), group => group.runs.length, group => group.shotCount, group => group.distance).at(-1)
 
 /** The `[name, value]` that a session with these saved `runs` leads with, or null. */
-export function computeLeadingFigure (runs) {
+export function computeLeadingValue (runs) {
   const completeRuns = runs.filter(run => run.status === 'complete')
-  const getValues = (someRuns, metric) => someRuns.flatMap(run => getMetricValues(run, runs, metric))
+  const getValues = (selectedRuns, metric) => selectedRuns.flatMap(run => getMetricValues(run, runs, metric))
 
   const hitFactors = getValues(completeRuns, 'hitFactor')
   if (hitFactors.length > 0) return ['bestHitFactor', Math.max(...hitFactors)]
@@ -47,12 +47,12 @@ export function computeLeadingFigure (runs) {
     return [new Set(parsMs).size > 1 ? 'lowestPar' : 'par', Math.min(...parsMs)]
   }
 
-  const usual = getUsualGroup(runs, 'total')
-  if (usual && usual.shotCount !== 1) {
-    const eligibleTotalsMs = getValues(usual.runs.filter(run => isBestEligible(run, runs)), 'total')
+  const largestGroup = getLargestGroup(runs, 'total')
+  if (largestGroup && largestGroup.shotCount !== 1) {
+    const eligibleTotalsMs = getValues(largestGroup.runs.filter(run => isBestEligible(run, runs)), 'total')
     return eligibleTotalsMs.length > 0
       ? ['bestTotal', Math.min(...eligibleTotalsMs)]
-      : ['averageTotal', mean(usual.values)]
+      : ['averageTotal', mean(largestGroup.values)]
   }
 
   const firstShotsMs = getValues(completeRuns, 'firstShot')
@@ -61,13 +61,13 @@ export function computeLeadingFigure (runs) {
 
 /** The two averages that Home compares for `session` (of selectHistory), or null. */
 export function computeChangeValues (log, session, metric) {
-  const usual = getUsualGroup(session.runs, metric)
-  if (!usual || session.isGuest) return null
+  const largestGroup = getLargestGroup(session.runs, metric)
+  if (!largestGroup || session.isGuest) return null
   const { mode, day } = session
   const filter = { mode, firearmId: session.firearmId ?? 'none', drillKey: session.drillType.trim().toLowerCase() }
   const baselineGroups = selectHistory(log, filter)
     .filter(other => !other.isGuest && other.day < day)
     .flatMap(other => groupRuns(other.runs, metric))
-    .filter(group => group.shotCount === usual.shotCount && group.distance === usual.distance)
-  return [mean(usual.values), mean(baselineGroups.slice(0, 20).flatMap(group => group.values)) ?? null]
+    .filter(group => group.shotCount === largestGroup.shotCount && group.distance === largestGroup.distance)
+  return [mean(largestGroup.values), mean(baselineGroups.slice(0, 20).flatMap(group => group.values)) ?? null]
 }

@@ -12,8 +12,8 @@ const groupBy = (items, getKey) => groups(items, getKey).map(([, group]) => grou
 const selectWithMetric = (sessions, metric) => sessions.filter(session => getSamples(session, metric).length > 0)
 const countRuns = sessions => sum(sessions, session => session.runs.length)
 
-const exceedsNoise = (squaredT, freedom) =>
-  (1 - 2 / (8 * freedom + 3)) ** 2 * freedom * Math.log(1 + squaredT / freedom) >= 2.88 ** 2
+const exceedsNoise = (squaredT, degreesOfFreedom) =>
+  (1 - 2 / (8 * degreesOfFreedom + 3)) ** 2 * degreesOfFreedom * Math.log(1 + squaredT / degreesOfFreedom) >= 2.88 ** 2
 
 function getDirection (metric, hundredths) {
   const names = metric === 'hitFactor' ? ['lower', 'unchanged', 'higher'] : ['faster', 'unchanged', 'slower']
@@ -30,7 +30,7 @@ function compareSessions (sessionGroups, metric) {
   const [value = null, baselineValue = null] = dayGroups.map(group => mean(group.flat()))
   const residuals = dayGroups.flatMap(group =>
     group.map(day => ({ runCount: day.length, square: ((mean(day) / mean(group.flat()) - 1) || 0) ** 2 })))
-  const freedom = residuals.length - dayGroups.filter(group => group.length > 0).length
+  const degreesOfFreedom = residuals.length - dayGroups.filter(group => group.length > 0).length
   const runsPerDay = Math.ceil(days.flat().length / days.length)
 
   function isDifferent (extraDayCount) {
@@ -42,15 +42,15 @@ function compareSessions (sessionGroups, metric) {
       sum(residuals, ({ square }) => square) * sum(sizeGroups, sizes => sum(sizes, size => (size / sum(sizes)) ** 2)),
       sum(residuals, ({ square, runCount }) => square * runCount) * sum(sizeGroups, sizes => 1 / sum(sizes))
     ].every(scaledVariance => exceedsNoise(
-      ((value - baselineValue) / mean([value, baselineValue])) ** 2 * freedom / scaledVariance,
-      freedom + extraDayCount
+      ((value - baselineValue) / mean([value, baselineValue])) ** 2 * degreesOfFreedom / scaledVariance,
+      degreesOfFreedom + extraDayCount
     ))
   }
 
   function getStatus () {
     if (baselineDays.flat().length < 5) return ['noBaseline', 5 - baselineDays.flat().length]
     if (days.flat().length < 5) return ['undecided', 5 - days.flat().length]
-    if (freedom < 2) return ['undecided', (2 - freedom) * runsPerDay]
+    if (degreesOfFreedom < 2) return ['undecided', (2 - degreesOfFreedom) * runsPerDay]
     const scale = metric === 'hitFactor' ? 100 : 0.1
     const hundredths = Math.round(value * scale) - Math.round(baselineValue * scale)
     const extraDayCount = hundredths === 0 ? -1 : range(5).findIndex(isDifferent)
@@ -78,14 +78,18 @@ export function computeTrend (points, metric) {
       ({ day: point.day, level, x: points.indexOf(point) - center, y: (getValue(point) / level - 1) || 0 }))
   })
   const days = groupBy(observations, ({ day }) => day).map(day => [mean(day, ({ x }) => x), mean(day, ({ y }) => y)])
-  const freedom = Math.min(days.length - 2, observations.length - strata.length - 1)
-  if (freedom < 2) return { status: 'undecided' }
+  const degreesOfFreedom = Math.min(days.length - 2, observations.length - strata.length - 1)
+  if (degreesOfFreedom < 2) return { status: 'undecided' }
   const [xx, xy, yy] = [[0, 0], [0, 1], [1, 1]].map(([first, second]) => sum(days, day => day[first] * day[second]))
   const difference = xy / xx * (points.length - 1) * mean(observations, ({ level }) => level)
-  const squaredT = freedom * xy ** 2 / Math.max(0, xx * yy - xy ** 2)
+  const squaredT = degreesOfFreedom * xy ** 2 / Math.max(0, xx * yy - xy ** 2)
   const hundredths = Math.round(difference * (metric === 'hitFactor' ? 100 : 0.1))
-  if (hundredths === 0 || !exceedsNoise(squaredT * (1 + 4 / days.length), freedom + 4)) return { status: 'unchanged' }
-  return { difference, status: exceedsNoise(squaredT, freedom) ? getDirection(metric, hundredths) : 'undecided' }
+  if (hundredths === 0 || !exceedsNoise(squaredT * (1 + 4 / days.length), degreesOfFreedom + 4))
+    return { status: 'unchanged' }
+  return {
+    difference,
+    status: exceedsNoise(squaredT, degreesOfFreedom) ? getDirection(metric, hundredths) : 'undecided'
+  }
 }
 
 function limitToSharedFirearm (sessionGroups) {
@@ -141,7 +145,7 @@ function computeWeakness (allSessions, shotCount) {
   return isFound ? { status: 'found', part, lossMs: getLoss(part) } : { status: 'balanced', lossMs: getLoss('total') }
 }
 
-/** The figures of a drill's page for one `variant`, `mode` and chart `metric`. */
+/** The statistics of a drill's page for one `variant`, `mode` and chart `metric`. */
 export function computeDrillProgress (log, { drillKey, today, variant, mode, metric }) {
   const sessions = selectSessions(log, { drillKey }).map(session => {
     const runs = session.savedRuns.filter(run => {

@@ -1,4 +1,4 @@
-// The figures of docs/statistics.md over plain arrays. A log is `{ sessions, runs }` without its deleted records.
+// The statistics of docs/statistics.md over plain arrays. A log is `{ sessions, runs }` without its deleted records.
 // It imports nothing from the app.
 
 import { groups, least, max, mean, min, quantile, sort, sum } from 'd3-array'
@@ -48,16 +48,16 @@ function groupSamples (session, metric) {
   return sort(sampleGroups, group => group.length, group => group[0].shotCount, group => group[0].distance)
 }
 
-const getUsualSamples = (session, metric) => groupSamples(session, metric).at(-1) ?? []
+const getModalSamples = (session, metric) => groupSamples(session, metric).at(-1) ?? []
 
-function getUsualComparison (session) {
+function getModalComparison (session) {
   const comparisons = session.savedRuns.map(run => getComparison(run, session.savedRuns))
-  return getUsualSamples(session, 'total')[0] ??
+  return getModalSamples(session, 'total')[0] ??
     sort(comparisons, ({ shotCount }) => shotCount, ({ distance }) => distance).at(-1)
 }
 
-function getUsualKey (session) {
-  const { shotCount, distance } = getUsualComparison(session)
+function getModalKey (session) {
+  const { shotCount, distance } = getModalComparison(session)
   return [getDrillKey(session), shotCount, distance].join()
 }
 
@@ -69,7 +69,7 @@ function summarizeSessions (sessions) {
   const getValues = metric => sessions.flatMap(session => getSamples(session, metric)).flatMap(sample => sample.values)
   const savedRuns = sessions.flatMap(session => session.savedRuns)
   const runs = sessions.flatMap(session => session.runs)
-  const totals = sessions.flatMap(session => getUsualSamples(session, 'total'))
+  const totals = sessions.flatMap(session => getModalSamples(session, 'total'))
   const firstShots = sessions.flatMap(session => getSamples(session, 'firstShot'))
   const bestFirstShotMs = min(getValues('firstShot')) ?? null
   const parOnlyRuns = savedRuns.filter(isParOnly)
@@ -87,7 +87,7 @@ function summarizeSessions (sessions) {
     bestTotalMs: min(totals.filter(sample => isBestCandidate(sample, 'total')), sample => sample.values[0]) ?? null,
     averageTotalMs: mean(totals, sample => sample.values[0]) ?? null,
     maxHitFactor: max(getValues('hitFactor')) ?? null,
-    comparedShotCount: max(sessions, session => getUsualComparison(session)?.shotCount) ?? null,
+    comparedShotCount: max(sessions, session => getModalComparison(session)?.shotCount) ?? null,
     maxParMs: max(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
     minParMs: min(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
     parRunCount: runs.filter(run => isParMade(run) !== null).length,
@@ -132,7 +132,7 @@ export function computeMetricStats (log, { filter, metric }) {
   return {
     points,
     strata: chart.map(([{ session, key }]) =>
-      [session.mode, session.firearmId, isWholeDrill(metric) ? key : getUsualKey(session)].join()),
+      [session.mode, session.firearmId, isWholeDrill(metric) ? key : getModalKey(session)].join()),
     best: (metric === 'hitFactor' ? max : min)(candidates, sample => sample.values[0]) ?? null,
     average: mean(points.flatMap(point => Array(point.runCount).fill(point.value))),
     consistency: runCount > 0 && metric !== 'par' ? consistency : null
@@ -143,8 +143,8 @@ const isPractice = session => session.runs.length > 0 || session.savedRuns.some(
 
 export function computePracticedDrills (log) {
   const sessions = sort(selectSessions(log).filter(isPractice), session => session.date).reverse()
-  return groups(sessions, getDrillKey).map(([drillKey, [{ drillType, day }, ...others]]) =>
-    ({ drillKey, drillType, lastDay: day, sessionCount: others.length + 1 }))
+  return groups(sessions, getDrillKey).map(([drillKey, [{ drillType, day }, ...otherCandidates]]) =>
+    ({ drillKey, drillType, lastDay: day, sessionCount: otherCandidates.length + 1 }))
 }
 
 export function computePracticeVolume (log, filter) {
@@ -193,8 +193,10 @@ export function computePersonalBestsForSession (log, { id }) {
   for (const metric of BEST_METRICS) {
     for (const [, group] of groupBestCandidates(selectSessions(log), metric)) {
       const best = least(group.filter(candidate => candidate.session.id === id), candidate => candidate.rank)
-      const others = group.filter((candidate, index) => candidate.session.id !== id || index < group.indexOf(best))
-      if (best && others.length > 0 && others.every(other => other.rank > best.rank)) {
+      const otherCandidates = group.filter(
+        (candidate, index) => candidate.session.id !== id || index < group.indexOf(best)
+      )
+      if (best && otherCandidates.length > 0 && otherCandidates.every(other => other.rank > best.rank)) {
         metricsByRunId[best.run.id] = [...metricsByRunId[best.run.id] ?? [], metric]
       }
     }

@@ -27,8 +27,8 @@ const INTERVAL_COUNTS = { firstShot: 1, split: 6, transition: 4, reload: 1, tota
 const TYPICAL_MS = { firstShot: 1400, split: 250, transition: 400, reload: 1800 }
 // Every part has the same deviation and outlier probability, so that none is a weakness.
 const PART_DEVIATION_MS = 120
-const FUMBLE_PROBABILITY = 0.03
-const MEAN_FUMBLE_MS = 500
+const OUTLIER_PROBABILITY = 0.03
+const MEAN_OUTLIER_MS = 500
 const DAY_DEVIATION = 0.03
 const PART_DAY_DEVIATION = 0.02
 
@@ -47,7 +47,7 @@ export function generateSessions (seed, options) {
   const mapParts = getValue => Object.fromEntries(PART_NAMES.map(part => [part, getValue(part)]))
 
   function generateRun (dayFactors) {
-    const delaysMs = mapParts(part => (getFraction() < FUMBLE_PROBABILITY ? MEAN_FUMBLE_MS * getExponential() : 0) +
+    const delaysMs = mapParts(part => (getFraction() < OUTLIER_PROBABILITY ? MEAN_OUTLIER_MS * getExponential() : 0) +
       (part === weakPart ? weaknessMs * getExponential() : 0))
     return SHOT_PARTS.map(part => {
       if (!parts.includes(part)) return 0

@@ -1,4 +1,4 @@
-const waitForever = () => new Promise(() => {})
+const createPendingPromise = () => new Promise(() => {})
 
 /**
  * One app process on `devicePlatform`. Once it is killed, none of its storage or network calls starts or returns. A
@@ -9,15 +9,15 @@ export function createAppProcess (devicePlatform) {
   let remainingStepCount = Infinity
   let reportKill = null
 
-  function killNow () {
+  function killProcess () {
     isKilled = true
     reportKill?.()
   }
 
   const guardCall = (method, isStep) => async (...parameters) => {
-    if (isStep && remainingStepCount-- <= 0) killNow()
-    if (isKilled) return waitForever()
-    return method(...parameters).finally(() => isKilled && waitForever())
+    if (isStep && remainingStepCount-- <= 0) killProcess()
+    if (isKilled) return createPendingPromise()
+    return method(...parameters).finally(() => isKilled && createPendingPromise())
   }
 
   function guardMethods (target, { reads, steps }) {
@@ -44,7 +44,7 @@ export function createAppProcess (devicePlatform) {
       secureTokenStore: guardMethods(devicePlatform.secureTokenStore, { reads: ['load'], steps: ['save', 'clear'] })
     },
     isKilled: () => isKilled,
-    killNow,
+    killProcess,
     /** Kills the app when it starts the step after the next `stepCount`, and resolves then. */
     killAfterSteps: stepCount => new Promise(resolve => {
       remainingStepCount = stepCount

@@ -39,7 +39,7 @@ export async function createTestDevice (
     store: null,
 
     async restartApp () {
-      device.appProcess?.killNow()
+      device.appProcess?.killProcess()
       stopSync?.()
       device.appProcess = createAppProcess(platform)
       device.store = createStore(device.appProcess.platform)

@@ -6,7 +6,7 @@ import fc from 'fast-check'
 
 import { applyShots } from '../../src/domain/shots.js'
 
-const DIFFICULT_TEXTS = [
+const EDGE_CASE_TEXTS = [
   '=1+1',
   "'quoted",
   "'=1",
@@ -29,7 +29,7 @@ const createId = number => `00000000-0000-4000-8000-${String(number).padStart(12
 const createIntegerArbitrary = (min, max) => fc.integer({ min, max })
 
 const text = fc.oneof(
-  fc.constantFrom(...DIFFICULT_TEXTS),
+  fc.constantFrom(...EDGE_CASE_TEXTS),
   fc.string({ unit: fc.constantFrom(...'\'"=+-@,;|\t\n 1.é'), maxLength: 8 }),
   fc.string({ unit: 'grapheme-composite', maxLength: 8 }))
 const name = text.filter(value => value.trim() !== '')

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array'
 
-/** The number of sessions that Stats needs to show its figures and a trend. */
+/** The number of sessions that Stats needs to show its statistics and a trend. */
 export const MIN_SESSION_COUNT = 2
 
 export const countRuns = samples => sum(samples, sample => sample.runCount)

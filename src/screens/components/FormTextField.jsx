@@ -5,16 +5,16 @@ import { ChipRow, TextField } from '../../ui/index.js'
 
 const MAX_SUGGESTION_COUNT = 16
 
-const toSearchKey = text => text.trim().toLowerCase()
+const getSearchKey = text => text.trim().toLowerCase()
 
 /** A text field of a `useRecordForm` form. The `suggestions` that match come first. */
 export function FormTextField ({ control, name, label, suggestions = [], ...textFieldProps }) {
   const { t } = useTranslation()
   const { field, fieldState, formState } = useController({ control, name })
-  const searchKey = toSearchKey(field.value)
-  const selectedSuggestion = suggestions.find(text => toSearchKey(text) === searchKey)
+  const searchKey = getSearchKey(field.value)
+  const selectedSuggestion = suggestions.find(text => getSearchKey(text) === searchKey)
   // A selection keeps the order, so that a tapped chip does not move.
-  const matches = selectedSuggestion ? [] : suggestions.filter(text => toSearchKey(text).includes(searchKey))
+  const matches = selectedSuggestion ? [] : suggestions.filter(text => getSearchKey(text).includes(searchKey))
   const orderedSuggestions = [...new Set([...matches, ...suggestions])]
 
   return (

@@ -9,7 +9,7 @@ export const HISTORY_PAGE_SIZE = 25
 const FIRST_PAGE_CURSOR = { day: '9999-99', date: '', id: '' }
 
 /**
- * The sessions that match `filter` and precede the cursor, newest first, with their figures and sync state.
+ * The sessions that match `filter` and precede the cursor, newest first, with their statistics and sync state.
  * `dayTotals` covers the session's whole day, also where that day continues on another page; it can be null.
  */
 export async function getHistoryPage (database, filter, { day, date, id } = FIRST_PAGE_CURSOR) {

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { buildFirearm, createTestStore } from '../../../test/fakes/index.js'
 import { batchArbitrary, filterArbitrary } from '../../../test/stats/changeArbitraries.js'
 import {
-  computeChangeValues, computeDayTotals, computeLeadingFigure, selectHistory
+  computeChangeValues, computeDayTotals, computeLeadingValue, selectHistory
 } from '../../../test/stats/referenceLog.js'
 import { getLeadingResult } from '../../domain/leadingResult.js'
 import { getDayTotals, getHistoryPage, getSessionChange, getSessionDays, getSessionMonths } from './index.js'
@@ -27,9 +27,9 @@ async function writeLog (database, changes) {
   return { firearms: [FIREARM], sessions, runs }
 }
 
-function getLeadingFigure (stats) {
-  const [figure] = getLeadingResult(stats).figures
-  return figure ? [figure.name, figure.timeMs ?? figure.hitFactor] : null
+function getLeadingValue (stats) {
+  const [statistic] = getLeadingResult(stats).statistics
+  return statistic ? [statistic.name, statistic.timeMs ?? statistic.hitFactor] : null
 }
 
 async function expectChangeValues (database, log) {
@@ -48,10 +48,10 @@ test('day totals, dates, leading results and changes equal the reference under e
   const leadingNames = new Set()
   const batchesArbitrary = fc.array(batchArbitrary, { minLength: 2, maxLength: 4 })
 
-  await fc.assert(fc.asyncProperty(batchesArbitrary, filterArbitrary, async (batches, someFilter) => {
+  await fc.assert(fc.asyncProperty(batchesArbitrary, filterArbitrary, async (batches, randomFilter) => {
     const log = await writeLog(database, batches.flatMap(batch => batch.changes))
     await expectChangeValues(database, log)
-    for (const filter of [{}, someFilter]) {
+    for (const filter of [{}, randomFilter]) {
       const sessions = selectHistory(log, filter)
       const dayTotals = computeDayTotals(log, filter)
       const getDayPrefixes = length => [...new Set(sessions.map(session => session.day.slice(0, length)))].reverse()
@@ -60,9 +60,9 @@ test('day totals, dates, leading results and changes equal the reference under e
       expect(await getDayTotals(database, filter)).toEqual(dayTotals)
       expect(await getSessionDays(database, filter)).toEqual(getDayPrefixes(10))
       expect(await getSessionMonths(database, filter)).toEqual(getDayPrefixes(7))
-      expect(rows.map(row => [row.id, row.dayTotals, getLeadingFigure(row.stats)])).toEqual(sessions.map(session =>
-        [session.id, dayTotals.find(({ day }) => day === session.day) ?? null, computeLeadingFigure(session.runs)]))
-      for (const row of rows) leadingNames.add(getLeadingFigure(row.stats)?.[0] ?? null)
+      expect(rows.map(row => [row.id, row.dayTotals, getLeadingValue(row.stats)])).toEqual(sessions.map(session =>
+        [session.id, dayTotals.find(({ day }) => day === session.day) ?? null, computeLeadingValue(session.runs)]))
+      for (const row of rows) leadingNames.add(getLeadingValue(row.stats)?.[0] ?? null)
     }
   }), { seed: 5, numRuns: 50, endOnFailure: true })
 

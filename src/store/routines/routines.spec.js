@@ -89,9 +89,9 @@ describe('running a routine', () => {
   })
 
   it("follows a step into the next day's session", async () => {
-    const { database, session, shootRun, skipHours } = await startTestRoutine()
+    const { database, session, shootRun, advanceHours } = await startTestRoutine()
     await shootRun(session)
-    skipHours(24)
+    advanceHours(24)
     const { id: sessionId } = await shootRun(session)
     expect(sessionId).not.toBe(session.id)
     expect(getRoutineProgress(database)).toMatchObject({ sessionId, stepIndex: 0 })

@@ -105,10 +105,10 @@ describe('the session that Quick Start repeats', () => {
   })
 
   it("is not an earlier day's session without runs", async () => {
-    const { dispatch, shootSession, skipHours } = await createPracticeStore()
+    const { dispatch, shootSession, advanceHours } = await createPracticeStore()
     await shootSession()
     await dispatch(startSession({ drillType: 'Draw', mode: 'dry' }))
-    skipHours(24)
+    advanceHours(24)
     expect((await dispatch(startQuickSession())).drillType).toBe('Bill Drill')
   })
 

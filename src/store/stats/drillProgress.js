@@ -93,9 +93,9 @@ async function getTimedProgress (database, rows, options) {
 }
 
 /**
- * The figures of a drill's page on the day `today`, or null without practice. They cover one variant (a shot count and
- * distance): `variantKey`, else that of `sessionId`, else the latest. `mode` and `metric` apply if it has such runs.
- * `isParOnly` describes that session, or the latest in `mode`. `timed` and `par` are null without such runs.
+ * The statistics of a drill's page on the day `today`, or null without practice. They cover one variant (a shot count
+ * and distance): `variantKey`, else that of `sessionId`, else the latest. `mode` and `metric` apply if it has such
+ * runs. `isParOnly` describes that session, or the latest in `mode`. `timed` and `par` are null without such runs.
  */
 export async function getDrillProgress (database, { drillKey, today, sessionId, variantKey, mode, metric }) {
   const drillRows = await findDrillRows(database, drillKey)

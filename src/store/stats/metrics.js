@@ -10,7 +10,7 @@ export const COMPARISON_VALUES = 'sessions CROSS JOIN comparisonValues ON sessio
 export const PRACTICE_RUN_COUNT = 'totals.runCount + totals.parOnlyRunCount'
 export const IS_PRACTICE = `${PRACTICE_RUN_COUNT} > 0`
 
-/** As createSessionFilter, without guest sessions. Every figure that spans sessions uses it. */
+/** As createSessionFilter, without guest sessions. Every statistic that spans sessions uses it. */
 export function createStatsFilter (filter) {
   const { condition, parameters } = createSessionFilter(filter)
   return { condition: `${condition} AND NOT sessions.isGuest`, parameters }

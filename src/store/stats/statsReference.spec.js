@@ -48,7 +48,7 @@ function clearTables (database) {
     database.tableNames.forEach(name => executeSql(`DELETE FROM ${name}`)))
 }
 
-async function expectDrillFigures (database, log, argument) {
+async function expectDrillStats (database, log, argument) {
   for (const variant of (await getDrillProgress(database, argument)).variants) {
     const progress = await getDrillProgress(database, { ...argument, variantKey: variant.key })
     const { mode, metric } = progress.timed ?? {}
@@ -57,7 +57,7 @@ async function expectDrillFigures (database, log, argument) {
   }
 }
 
-async function expectFilteredFigures (database, log, filter) {
+async function expectFilteredStats (database, log, filter) {
   expect(await getStats(database, filter)).toEqual(computeStats(log, filter))
   expect(await getPracticeVolume(database, filter)).toEqual(computePracticeVolume(log, filter))
 
@@ -84,17 +84,17 @@ async function expectFilteredFigures (database, log, filter) {
   expect(Object.fromEntries(bests)).toEqual(computePersonalBests(log, filter))
 }
 
-async function expectRecordFigures (database, log) {
+async function expectRecordStats (database, log) {
   const drills = computePracticedDrills(log)
   expect(await getPracticedDrills(database)).toEqual(drills)
-  for (const { drillKey } of drills) await expectDrillFigures(database, log, { drillKey, today: '2026-04-10' })
+  for (const { drillKey } of drills) await expectDrillStats(database, log, { drillKey, today: '2026-04-10' })
   for (const session of log.sessions) {
     expect(await getSessionStats(database, session.id)).toEqual(computeSessionStats(log, session))
     expect(await getPersonalBestsForSession(database, session.id)).toEqual(computePersonalBestsForSession(log, session))
   }
 }
 
-test('every figure equals the reference under every filter, after any local and pulled changes', async () => {
+test('every statistic equals the reference under every filter, after any local and pulled changes', async () => {
   const { database } = await createTestStore()
   const steps = fc.array(fc.tuple(batchArbitrary, filterArbitrary), { minLength: 2, maxLength: 5 })
 
@@ -112,9 +112,9 @@ test('every figure equals the reference under every filter, after any local and 
       }
 
       const log = { sessions: [...recordsByEntity.session.values()], runs: [...recordsByEntity.run.values()] }
-      await expectFilteredFigures(database, log, {})
-      await expectFilteredFigures(database, log, filter)
-      await expectRecordFigures(database, log)
+      await expectFilteredStats(database, log, {})
+      await expectFilteredStats(database, log, filter)
+      await expectRecordStats(database, log)
     }
   }), { seed: 3, numRuns: 25, endOnFailure: true })
 })
@@ -140,6 +140,6 @@ test('every comparison of a drill equals the reference on logs of five months', 
       utcOffsetMinutes: 0,
       runs: runs.map(intervalsMs => ({ ...DRILL_FIELDS, reportedPoints: 52, timesMs: [...cumsum(intervalsMs)] }))
     })))
-    await expectDrillFigures(database, log, { drillKey: 'bill drill', today: TODAY, metric })
+    await expectDrillStats(database, log, { drillKey: 'bill drill', today: TODAY, metric })
   }), { seed: 3, numRuns: 12, endOnFailure: true })
 })

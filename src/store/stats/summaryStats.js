@@ -52,14 +52,14 @@ const EMPTY_SUMMARY = {
 
 const decodeSummary = row => ({ ...row, isBestFirstShotEstimated: Boolean(row.isBestFirstShotEstimated) })
 
-/** The figures of the sessions that match `filter`, with the fields of EMPTY_SUMMARY. */
+/** The statistics of the sessions that match `filter`, with the fields of EMPTY_SUMMARY. */
 export async function getStats (database, filter) {
   const { condition, parameters } = createStatsFilter(filter)
   const [row] = await database.query(`SELECT ${SUMMARY_COLUMNS} FROM ${SESSION_TOTALS} WHERE ${condition}`, parameters)
   return decodeSummary(row)
 }
 
-/** The figures of `getStats` for each of `sessionIds`. */
+/** The statistics of `getStats` for each of `sessionIds`. */
 export async function getStatsBySessionId (database, sessionIds) {
   const statsBySessionId = Object.fromEntries(sessionIds.map(sessionId => [sessionId, EMPTY_SUMMARY]))
   for (const chunk of splitIntoChunks(sessionIds, MAX_VARIABLE_COUNT)) {

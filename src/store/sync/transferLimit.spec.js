@@ -22,7 +22,7 @@ test('250 runs are sent within 2 min over a 100 kbit/s link', async () => {
 test('a first sync over a 256 kbit/s link halves its page size after a timeout, and completes', async () => {
   await writer.addSession({ runCount: 600 })
   await writer.syncNow()
-  writer.appProcess.killNow()
+  writer.appProcess.killProcess()
   server.addFault(PULL_ROUTE, limitBandwidth(256))
   const requestCount = server.getRequests(PULL_ROUTE).length
 

@@ -40,22 +40,22 @@ test('notes typed just before Back are saved, and stay on screen while the disk 
   await expect.poll(() => device.findRecords('session')).toMatchObject([{ notes: 'Grip harder, see the dot' }])
 })
 
-test('the figures of a session follow a deleted, restored and typed run', async ({ device, page }) => {
-  async function expectFigures (best, average) {
+test('the statistics of a session follow a deleted, restored and typed run', async ({ device, page }) => {
+  async function expectStatistics (best, average) {
     await expect(getTile(page, 'Best first shot')).toContainText(best)
     await expect(getTile(page, 'Avg first shot')).toContainText(average)
   }
   await openSessionWithRuns(device)
   await pressButton(page, /^Run 2/)
   await pressButton(page, 'Delete run')
-  await expectFigures('1.50', '1.50')
+  await expectStatistics('1.50', '1.50')
   await pressButton(page, 'Undo')
-  await expectFigures('1.10', '1.30')
+  await expectStatistics('1.10', '1.30')
 
   await pressButton(page, 'Type in a run')
   await fillField(page, 'First shot', ',7')
   await pressButton(page, 'Save')
-  await expectFigures('0.70', '1.10')
+  await expectStatistics('0.70', '1.10')
 })
 
 test('a session can be edited, and deleted with its runs', async ({ device, page }) => {

@@ -38,7 +38,7 @@ test('acceptance 10: averages of 1.5 s and 1.3 s give a best and a falling line'
   expect(secondBox.y).toBeGreaterThan(firstBox.y + 50)
 })
 
-test('Home, Session Detail, the card, History and Stats report the same figures', async ({ page, device }) => {
+test('Home, Session Detail, the card, History and Stats report the same statistics', async ({ page, device }) => {
   const runs = [[1084, 1300], [1346, 1530, 1800], [], { timesMs: [500, 550], status: 'aborted' }]
   await insertSessions(device, [{ ageInDays: 1, runs }, { runs }])
   async function expectFirstShotTiles () {

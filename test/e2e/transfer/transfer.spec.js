@@ -12,7 +12,7 @@ import {
 } from '../support/index.js'
 import { chooseCsvFile, downloadSharedFile, openImport } from './transferPage.js'
 
-const MESSY_TEXT = [
+const IRREGULAR_CSV_TEXT = [
   '\uFEFFRange log 2026;;;',
   '',
   'DATE; Gun ;Draw (s);Whole string',
@@ -34,7 +34,7 @@ async function expectImportedStats (page) {
 test('an irregular file shows in Stats on two devices without duplicates', async ({ page, device, openDevice }) => {
   async function answerQuestions (page) {
     await openImport(page)
-    await chooseCsvFile(page, MESSY_TEXT)
+    await chooseCsvFile(page, IRREGULAR_CSV_TEXT)
     await pressButton(page, /Apr 3, 2026/)
     await pressButton(page, /Not imported: Whole string/)
     await getPicker(page, 'Whole string').selectOption({ label: 'Total' })

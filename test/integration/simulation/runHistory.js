@@ -153,7 +153,7 @@ export async function runHistory (server, seed) {
     return { writeCount, requestCount: network.getRequestCount(), log: { ...serverLog, photo: photoIds } }
   } finally {
     for (const { appProcess, platform } of devices) {
-      appProcess.killNow()
+      appProcess.killProcess()
       platform.sqlite.databases.forEach(database => database.close())
     }
   }

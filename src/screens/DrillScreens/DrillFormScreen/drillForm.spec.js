@@ -1,11 +1,11 @@
 import { BUILT_IN_DRILLS } from '../../../domain/drills.js'
 import { createDrillFormSchema, getDrillFormValues } from './drillForm.js'
 
-const t = key => key
+const translateKey = key => key
 
 function parseForm (changes, { drill, drills = [] } = {}) {
-  const values = { ...getDrillFormValues(drill, t), name: 'Stage', ...changes }
-  return createDrillFormSchema({ drill, drills }, t).safeParse(values)
+  const values = { ...getDrillFormValues(drill, translateKey), name: 'Stage', ...changes }
+  return createDrillFormSchema({ drill, drills }, translateKey).safeParse(values)
 }
 
 it('sums the strings and accepts a decimal comma', () => {

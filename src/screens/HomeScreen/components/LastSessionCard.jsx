@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getFigureLabel, getLeadingResult } from '../../../domain/leadingResult.js'
+import { getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { useSessionChangeQuery } from '../../../store/history/index.js'
 import { useSessionStatsQuery } from '../../../store/stats/index.js'
@@ -11,7 +11,7 @@ import { useIsShortScreen, useStyles } from '../../../styles/index.js'
 import { Card, Icon, Text } from '../../../ui/index.js'
 import { ChangeText } from '../../components/ChangeText.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
-import { SessionFigure } from '../../components/SessionFigure.jsx'
+import { SessionStatistic } from '../../components/SessionStatistic.jsx'
 import { useRecentDayFormatter } from '../../hooks/useRecentDayFormatter.js'
 
 function describeSession (session, { runCount, savedRunCount }, t) {
@@ -31,16 +31,16 @@ function SessionChange ({ sessionId, metric }) {
 function SessionResult ({ sessionId, stats }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { metric, figures } = getLeadingResult(stats)
+  const { metric, statistics } = getLeadingResult(stats)
   if (metric === null) return stats.savedRunCount > 0 && <Text color="secondary">{t('result.noTimes')}</Text>
 
   return (
     <>
-      <View style={styles.figures}>
-        {figures.slice(0, 2).map((figure, index) => (
-          <View key={figure.name} style={styles.figure}>
-            <Text color="secondary" style={styles.figureLabel}>{getFigureLabel(figure, t)}</Text>
-            <SessionFigure figure={figure} color={index === 0 ? 'highlight' : 'text'} />
+      <View style={styles.statistics}>
+        {statistics.slice(0, 2).map((statistic, index) => (
+          <View key={statistic.name} style={styles.statistic}>
+            <Text color="secondary" style={styles.statisticLabel}>{getStatisticLabel(statistic, t)}</Text>
+            <SessionStatistic statistic={statistic} color={index === 0 ? 'highlight' : 'text'} />
           </View>
         ))}
       </View>
@@ -82,8 +82,8 @@ function createStyles ({ unit }) {
     shortCard: { gap: 0, paddingVertical: unit },
     titleRow: { flexDirection: 'row', alignItems: 'center' },
     title: { flex: 1 },
-    figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: unit * 2 },
-    figure: { flexGrow: 1, marginBottom: -unit * 0.75 },
-    figureLabel: { marginBottom: -unit }
+    statistics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: unit * 2 },
+    statistic: { flexGrow: 1, marginBottom: -unit * 0.75 },
+    statisticLabel: { marginBottom: -unit }
   }
 }

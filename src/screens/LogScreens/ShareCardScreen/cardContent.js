@@ -2,16 +2,16 @@
 
 import { minIndex } from 'd3-array'
 
-import { formatFigure, getFigureLabel, getLeadingResult } from '../../../domain/leadingResult.js'
+import { formatStatistic, getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { formatDate } from '../../../tools/dates.js'
 
-/** `sourceFigures` are as in getLeadingResult, and the first is the headline. Falsy `notes` are omitted. */
-function createCommonContent (session, sourceFigures, notes, t) {
-  const [headline, ...figures] = sourceFigures.map(figure => ({
-    label: getFigureLabel(figure, t),
-    value: formatFigure(figure),
-    isTime: figure.timeMs !== undefined
+/** `sourceStatistics` are as in getLeadingResult, and the first is the headline. Falsy `notes` are omitted. */
+function createCommonContent (session, sourceStatistics, notes, t) {
+  const [headline, ...statistics] = sourceStatistics.map(statistic => ({
+    label: getStatisticLabel(statistic, t),
+    value: formatStatistic(statistic),
+    isTime: statistic.timeMs !== undefined
   }))
   return {
     drillType: session.drillType,
@@ -20,7 +20,7 @@ function createCommonContent (session, sourceFigures, notes, t) {
     date: [session.isGuest && t('result.guest'), formatDate(getWallClockDate(session))].filter(Boolean).join(' · '),
     note: notes.filter(Boolean).join(' · '),
     headline,
-    figures
+    statistics
   }
 }
 
@@ -37,22 +37,22 @@ function getChartValue (run, metric) {
 
 /** The card of a session, or null if it has no result. */
 export function createSessionCardContent ({ session, stats, runs }, t) {
-  const { metric, figures } = getLeadingResult(stats)
+  const { metric, statistics } = getLeadingResult(stats)
   const values = runs
     .filter(run => metric !== 'total' || run.result.comparison.shotCount === stats.comparedShotCount)
     .flatMap(run => getChartValue(run, metric) ?? [])
   if (!session || values.length === 0) return null
 
   const runCount = { name: 'runCount', count: stats.runCount + (metric === 'par' ? stats.parOnlyRunCount : 0) }
-  const [headline, ...otherFigures] = figures.filter(figure => figure.name !== 'repetitionCount')
+  const [headline, ...otherStatistics] = statistics.filter(statistic => statistic.name !== 'repetitionCount')
   const headlineIndex = minIndex(values, value => Math.abs(value - (headline.timeMs ?? headline.hitFactor)))
   return {
-    ...createCommonContent(session, [headline, runCount, ...otherFigures], [], t),
+    ...createCommonContent(session, [headline, runCount, ...otherStatistics], [], t),
     chart: createChart(metric, values, headline.name === 'averageTotal' ? null : headlineIndex, t)
   }
 }
 
-function getRunFigures ({ result, isStartEstimated: isEstimated }) {
+function getRunStatistics ({ result, isStartEstimated: isEstimated }) {
   const { kind, score, totalMs, firstShotMs, shotCount, drillShotCount, requiredShotCount } = result
   const isScored = Boolean(score) && score.hitFactor !== null
   const shots = kind === 'short' ? { count: drillShotCount, totalCount: requiredShotCount } : { count: shotCount }
@@ -78,7 +78,7 @@ export function createRunCardContent ({ session, runs, runId }, t) {
   if (!session || !run || !hasRunCard(run)) return null
 
   const { kind, intervals, attempt } = run.result
-  const content = createCommonContent(session, getRunFigures(run), [
+  const content = createCommonContent(session, getRunStatistics(run), [
     attempt.stringCount > 1
       ? t('shareCard.string', { number: run.stringIndex + 1, stringCount: attempt.stringCount })
       : t('common.run.title', { number: run.number }),
@@ -87,7 +87,7 @@ export function createRunCardContent ({ session, runs, runId }, t) {
   if (intervals.length < 2) return { ...content, chart: createRunChart(run, runs, t) }
   const splits = intervals.map(({ type, durationMs }) => ({
     label: t(`run.interval.${type === 'unlabeled' ? 'split' : type}`),
-    value: formatFigure({ timeMs: durationMs, isEstimated: type === 'draw' && run.isStartEstimated }),
+    value: formatStatistic({ timeMs: durationMs, isEstimated: type === 'draw' && run.isStartEstimated }),
     isEmphasized: ['draw', 'transition', 'reload'].includes(type)
   }))
   return { ...content, splits }
@@ -96,7 +96,7 @@ export function createRunCardContent ({ session, runs, runId }, t) {
 export const hasRunCard = ({ result }) => (result.totalMs ?? result.firstShotMs) !== null
 
 /** The card's text for screen readers. */
-export function describeCard ({ drillType, firearmName, mode, date, note, headline, figures, splits = [] }) {
-  const figureTexts = [headline, ...figures, ...splits].map(({ label, value }) => `${label} ${value}`)
-  return [drillType, firearmName, mode, date, note, ...figureTexts].filter(Boolean).join(', ')
+export function describeCard ({ drillType, firearmName, mode, date, note, headline, statistics, splits = [] }) {
+  const valueTexts = [headline, ...statistics, ...splits].map(({ label, value }) => `${label} ${value}`)
+  return [drillType, firearmName, mode, date, note, ...valueTexts].filter(Boolean).join(', ')
 }

@@ -6,7 +6,7 @@ import { getSessionStats } from '../../../store/stats/index.js'
 import { createRunCardContent, createSessionCardContent } from './cardContent.js'
 
 const createScore = hits => ({ powerFactor: 'minor', ...hits })
-const formatFigures = figures => figures.map(({ label, value }) => `${label} ${value}`).join(', ')
+const formatValues = statistics => statistics.map(({ label, value }) => `${label} ${value}`).join(', ')
 
 async function loadContent (createContent, description) {
   const { database } = await createTestStore()
@@ -73,9 +73,9 @@ describe("a session's card", () => {
       'Lowest par 1.40, Runs 3, Best first shot 1.30, Avg first shot 1.30',
       [1.5, 1.4]
     ]
-  ])('leads with the result of %s', async (description, runs, expectedFigures, expectedValues) => {
-    const { headline, figures, chart } = await loadContent(createSessionCardContent, { runs })
-    expect(formatFigures([headline, ...figures])).toBe(expectedFigures)
+  ])('leads with the result of %s', async (description, runs, expectedStatistics, expectedValues) => {
+    const { headline, statistics, chart } = await loadContent(createSessionCardContent, { runs })
+    expect(formatValues([headline, ...statistics])).toBe(expectedStatistics)
     expect(chart.values).toEqual(expectedValues)
   })
 
@@ -107,9 +107,9 @@ describe("a run's card", () => {
       'Run 1 · Short run: Total ≈1.20, First shot ≈1.00, Shots 2/6, Draw ≈1.00, Split 0.20'
     ],
     [describeTypedRun({ totalMs: 9500 }), 'Run 1: Total 9.50']
-  ])('shows the figures and splits of %j', async (run, expectedText) => {
-    const { note, headline, figures, splits = [] } = await loadContent(createRunCardContent, { runs: [run] })
-    expect(`${note}: ${formatFigures([headline, ...figures, ...splits])}`).toBe(expectedText)
+  ])('shows the statistics and splits of %j', async (run, expectedText) => {
+    const { note, headline, statistics, splits = [] } = await loadContent(createRunCardContent, { runs: [run] })
+    expect(`${note}: ${formatValues([headline, ...statistics, ...splits])}`).toBe(expectedText)
   })
 
   it("marks a run without splits in the session's chart", async () => {

@@ -11,5 +11,5 @@ export const PANEL_GAP = 16
 // The advance of a Roboto Condensed Bold digit, in em. A decimal point is about 0.4 digits narrower.
 const DIGIT_WIDTH = 0.51
 
-/** The width of a figure such as '1.25', in em. */
-export const getFigureWidth = text => (text.length - (text.includes('.') ? 0.4 : 0)) * DIGIT_WIDTH
+/** The width of a number such as '1.25', in em. */
+export const getNumberWidth = text => (text.length - (text.includes('.') ? 0.4 : 0)) * DIGIT_WIDTH

@@ -17,9 +17,9 @@ async function createEveningStore () {
 
 describe('continueSession', () => {
   it('copies a session that was idle overnight to the current day', async () => {
-    const { shootRun, shootSession, skipHours } = await createEveningStore()
+    const { shootRun, shootSession, advanceHours } = await createEveningStore()
     const session = await shootSession({ notes: 'Grip', setup: { parMs: 2100 } })
-    skipHours(8)
+    advanceHours(8)
     const nextSession = await shootRun(session)
 
     expect(nextSession.id).not.toBe(session.id)
@@ -29,16 +29,16 @@ describe('continueSession', () => {
   })
 
   it('keeps one session while a practice passes midnight', async () => {
-    const { shootRun, shootSession, skipHours } = await createEveningStore()
+    const { shootRun, shootSession, advanceHours } = await createEveningStore()
     const session = await shootSession()
-    skipHours(1)
+    advanceHours(1)
     expect(await shootRun(session)).toEqual(session)
   })
 
   it('redates a session that was left open overnight without runs', async () => {
-    const { dispatch, shootRun, skipHours } = await createEveningStore()
+    const { dispatch, shootRun, advanceHours } = await createEveningStore()
     const session = await dispatch(startQuickSession())
-    skipHours(8)
+    advanceHours(8)
     const redatedSession = await shootRun(session)
     expect([redatedSession.id, getSessionDay(redatedSession)]).toEqual([session.id, '2027-01-08'])
   })
@@ -50,9 +50,9 @@ describe('continueSession', () => {
   })
 
   it('resolves with the given session if the write fails', async () => {
-    const { database, dispatch, shootSession, skipHours } = await createPracticeStore()
+    const { database, dispatch, shootSession, advanceHours } = await createPracticeStore()
     const session = await shootSession()
-    skipHours(24)
+    advanceHours(24)
     await database.close()
     expect(await dispatch(continueSession(session))).toBe(session)
   })

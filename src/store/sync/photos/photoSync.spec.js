@@ -59,7 +59,7 @@ describe('photo upload', () => {
   it('resets `uploading` at launch after the app was killed during the transfer', async () => {
     server.addFault(UPLOAD, () => new Promise(() => {}), 1)
     await server.clock.advanceTime(3000)
-    owner.appProcess.killNow()
+    owner.appProcess.killProcess()
     owner.platform.connectivity.setOnline(false)
     await owner.restartApp()
     expect(await owner.readTable('photoFiles')).toMatchObject([{ uploadState: 'local', attempts: 0 }])
@@ -74,8 +74,8 @@ describe('photo upload', () => {
     ['invalid_photo', path => owner.platform.files.writeBytes(path, new Uint8Array(10))]
   ])(
     'reports %s, uploads the other photos, and clears the error when the photo is deleted',
-    async (errorCode, damageFile) => {
-      await damageFile(owner.getPhotoPath(photo.id))
+    async (errorCode, corruptFile) => {
+      await corruptFile(owner.getPhotoPath(photo.id))
       const otherPhoto = await owner.addPhoto(session.id)
       await owner.syncNow()
       expect(await getSessionStatus()).toMatchObject({ syncState: 'error', errorCode })

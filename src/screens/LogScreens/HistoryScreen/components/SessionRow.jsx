@@ -3,10 +3,10 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getFigureLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
+import { getStatisticLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { useStyles } from '../../../../styles/index.js'
 import { Card, Text } from '../../../../ui/index.js'
-import { SessionFigure } from '../../../components/SessionFigure.jsx'
+import { SessionStatistic } from '../../../components/SessionStatistic.jsx'
 import { SessionSyncStatus } from '../../../components/SessionSyncStatus.jsx'
 
 export const SessionRow = memo(function SessionRow ({ session }) {
@@ -14,9 +14,9 @@ export const SessionRow = memo(function SessionRow ({ session }) {
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
   const { stats, syncStatus, firearmName, dayTotals } = session
-  const { figures } = getLeadingResult(stats)
-  const [figure] = figures
-  const madeCount = figures.find(({ name }) => name === 'madeCount')
+  const { statistics } = getLeadingResult(stats)
+  const [statistic] = statistics
+  const madeCount = statistics.find(({ name }) => name === 'madeCount')
   const runsText = madeCount ? t('result.made', madeCount) : t('common.runCount', { count: stats.savedRunCount })
   // The day's header names a firearm that all of its sessions share.
   const contextText = [session.isGuest && t('result.guest'), firearmName !== dayTotals?.firearmName && firearmName]
@@ -35,10 +35,10 @@ export const SessionRow = memo(function SessionRow ({ session }) {
           )}
           <Text color="secondary">{t(`common.mode.${session.mode}`)} · {runsText}</Text>
           {stats.savedRunCount > 0 && (
-            <Text color="secondary">{figure ? getFigureLabel(figure, t) : t('result.noTimes')}</Text>
+            <Text color="secondary">{statistic ? getStatisticLabel(statistic, t) : t('result.noTimes')}</Text>
           )}
         </View>
-        {figure && <View style={styles.figure}><SessionFigure figure={figure} /></View>}
+        {statistic && <View style={styles.statistic}><SessionStatistic statistic={statistic} /></View>}
       </View>
     </Card>
   )
@@ -50,7 +50,7 @@ function createStyles ({ unit }) {
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: unit },
     detailRow: { flexDirection: 'row', alignItems: 'flex-end', gap: unit },
     fill: { flex: 1 },
-    // The negative margins remove the figure's leading, so that it is about as high as two lines of text.
-    figure: { marginTop: -unit / 2, marginBottom: -unit }
+    // The negative margins remove the statistic's leading, so that it is about as high as two lines of text.
+    statistic: { marginTop: -unit / 2, marginBottom: -unit }
   }
 }

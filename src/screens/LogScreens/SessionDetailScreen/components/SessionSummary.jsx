@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { formatFigure, getFigureLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
+import { formatStatistic, getStatisticLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { useSessionSyncStatusQuery } from '../../../../store/history/index.js'
@@ -15,19 +15,19 @@ const SCORED_TILE_NAMES = ['bestHitFactor', 'bestFirstShot', 'averageFirstShot']
 
 function ResultTiles ({ stats }) {
   const { t } = useTranslation()
-  const { metric, figures } = getLeadingResult(stats)
+  const { metric, statistics } = getLeadingResult(stats)
   // At most two rows precede the runs, and a hit factor fills one.
-  const tileFigures = figures.filter(({ name }) =>
+  const tileStatistics = statistics.filter(({ name }) =>
     metric === 'hitFactor' ? SCORED_TILE_NAMES.includes(name) : name !== 'bestSplit')
   return metric !== null && (
     <TileGrid>
-      {tileFigures.map((figure, index) => (
+      {tileStatistics.map((statistic, index) => (
         <Tile
-          key={figure.name}
-          label={getFigureLabel(figure, t)}
-          timeMs={figure.timeMs}
-          value={figure.timeMs === undefined ? formatFigure(figure) : undefined}
-          isEstimated={figure.isEstimated}
+          key={statistic.name}
+          label={getStatisticLabel(statistic, t)}
+          timeMs={statistic.timeMs}
+          value={statistic.timeMs === undefined ? formatStatistic(statistic) : undefined}
+          isEstimated={statistic.isEstimated}
           color={index === 0 ? 'highlight' : 'text'}
         />
       ))}

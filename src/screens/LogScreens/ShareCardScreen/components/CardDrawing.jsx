@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 
 import { FONTS } from '../../../../styles/index.js'
-import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, PANEL_GAP, getFigureWidth } from '../cardStyle.js'
+import { CARD_COLORS, CARD_MARGIN, CARD_SIZE, CONTENT_WIDTH, PANEL_GAP, getNumberWidth } from '../cardStyle.js'
 import { CardChart } from './CardChart.jsx'
 import { CardSplits } from './CardSplits.jsx'
 import { CardText } from './CardText.jsx'
@@ -46,12 +46,12 @@ function BrandBand () {
 }
 
 /** Fills its parent. Svg truncates a numeric size to whole points, which would leave an unpainted edge in the PNG. */
-export function CardDrawing ({ content: { mode, date, note, headline, figures, chart, splits } }) {
+export function CardDrawing ({ content: { mode, date, note, headline, statistics, chart, splits } }) {
   const { t } = useTranslation()
-  const headlineWidth = getFigureWidth(headline.value)
+  const headlineWidth = getNumberWidth(headline.value)
   const headlineFontSize = Math.min(310, Math.floor((CONTENT_WIDTH - 70) / headlineWidth))
   const unitX = CARD_MARGIN + headlineWidth * headlineFontSize
-  const tileRows = [figures.slice(0, -TILES_PER_ROW), figures.slice(-TILES_PER_ROW)].filter(row => row.length > 0)
+  const tileRows = [statistics.slice(0, -TILES_PER_ROW), statistics.slice(-TILES_PER_ROW)].filter(row => row.length > 0)
   const getRowTop = rowIndex => PANELS_TOP + rowIndex * (TILE_HEIGHT + PANEL_GAP)
   const panelHeight = PANELS_BOTTOM - getRowTop(tileRows.length)
 
@@ -95,7 +95,7 @@ export function CardDrawing ({ content: { mode, date, note, headline, figures, c
       )}
 
       {tileRows.map((row, index) => (
-        <G key={index} transform={`translate(${CARD_MARGIN} ${getRowTop(index)})`}><CardTiles figures={row} /></G>
+        <G key={index} transform={`translate(${CARD_MARGIN} ${getRowTop(index)})`}><CardTiles statistics={row} /></G>
       ))}
       <G transform={`translate(${CARD_MARGIN} ${getRowTop(tileRows.length)})`}>
         {splits ? <CardSplits splits={splits} height={panelHeight} /> : <CardChart {...chart} height={panelHeight} />}

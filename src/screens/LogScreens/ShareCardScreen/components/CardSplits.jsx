@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { G, Rect } from 'react-native-svg'
 
 import { FONTS } from '../../../../styles/index.js'
-import { CARD_COLORS, CONTENT_WIDTH, PANEL_RADIUS, getFigureWidth } from '../cardStyle.js'
+import { CARD_COLORS, CONTENT_WIDTH, PANEL_RADIUS, getNumberWidth } from '../cardStyle.js'
 import { CardText } from './CardText.jsx'
 
 const PADDING = 24
@@ -18,11 +18,11 @@ const DIGIT_HEIGHT = 0.71
 
 /** The grid that gives the values of `splits` the largest font size within `height`. */
 function createGridLayout (splits, height, labelHeight) {
-  const figureWidth = max(splits, split => getFigureWidth(split.value))
+  const numberWidth = max(splits, split => getNumberWidth(split.value))
   const layouts = COLUMN_COUNTS.map(columnCount => {
     const cellWidth = (CONTENT_WIDTH - 2 * PADDING) / columnCount
     const cellHeight = height / Math.ceil(splits.length / columnCount)
-    const fontSize = Math.min(MAX_FONT_SIZE, 0.8 * cellWidth / figureWidth, 0.85 * (cellHeight - labelHeight))
+    const fontSize = Math.min(MAX_FONT_SIZE, 0.8 * cellWidth / numberWidth, 0.85 * (cellHeight - labelHeight))
     return { columnCount, cellWidth, cellHeight, fontSize }
   })
   return greatest(layouts, layout => layout.fontSize)

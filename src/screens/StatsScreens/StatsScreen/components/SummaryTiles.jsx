@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { IconText, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { formatCount, formatMetricValue } from '../../statsText.js'
 
-/** Shows only figures that have a value. Without first shots, the charted drill's best and average replace them. */
+/** Shows only statistics that have a value. Without first shots, the charted drill's best and average replace them. */
 export function SummaryTiles ({ stats, metricStats: { metric, comparison }, isMixed }) {
   const { t } = useTranslation()
   const hasFirstShots = stats.bestFirstShotMs !== null
   const hasSplits = stats.averageSplitMs !== null
-  const drillFigureNames = hasFirstShots || !comparison ? [] : ['best', 'average']
+  const drillStatisticNames = hasFirstShots || !comparison ? [] : ['best', 'average']
 
   return (
     <>
@@ -24,7 +24,7 @@ export function SummaryTiles ({ stats, metricStats: { metric, comparison }, isMi
           />
         )}
         {hasFirstShots && <Tile isCompact label={t('stats.averageFirstShot')} timeMs={stats.averageFirstShotMs} />}
-        {drillFigureNames.filter(name => comparison[name] !== null).map(name => (
+        {drillStatisticNames.filter(name => comparison[name] !== null).map(name => (
           <Tile
             isCompact
             key={name}
