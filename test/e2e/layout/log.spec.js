@@ -147,7 +147,7 @@ test('Run Detail with a level envelope and a removed shot', async ({ page, devic
   // Stop cuts the last 50 ms, so the test first waits for the result, which follows 1.5 s without a shot.
   await expect(locateTimer(page).time).toBeVisible()
   await pressButton(page, 'Stop')
-  await pressButton(page, /^Run 1/)
+  await pressButton(page, /· Run 1/)
   await checkScreen(page, 'run', 'Shot 6')
   await pressButton(page, 'Remove shot 2')
   await checkScreen(page, 'run-removed-shot', 'Removed shot')
