@@ -18,7 +18,7 @@ import { createSigner } from './signer.js'
 import { registerSyncRoutes } from './sync/routes.js'
 
 /** Per account. recordCount includes tombstones; ten years of training are about 42,000 records. */
-export const DEFAULT_QUOTA = { recordCount: 500_000, photoCount: 20_000, photoByteCount: 10 * 1024 ** 3 }
+const DEFAULT_QUOTA = { recordCount: 500_000, photoCount: 20_000, photoByteCount: 10 * 1024 ** 3 }
 
 const HTTP_OPTIONS = {
   bodyLimit: 4096,

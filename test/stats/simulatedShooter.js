@@ -11,7 +11,7 @@ import { testTrend } from '../../src/domain/progress/testTrend.js'
 import { createRandomGenerator } from '../signals/random.js'
 
 export const TODAY = '2027-01-07'
-export const FIREARM_IDS = ['a', 'b'].map(digit => `00000000-0000-4000-8000-00000000000${digit}`)
+const FIREARM_IDS = ['a', 'b'].map(digit => `00000000-0000-4000-8000-00000000000${digit}`)
 export const DRILL_FIELDS = { expectedShotCount: 12, reloadShots: [7], transitionShots: [3, 5, 9, 11] }
 
 /** The days between sessions and the runs in each, over 150 days. */

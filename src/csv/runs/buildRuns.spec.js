@@ -64,9 +64,9 @@ describe('CSV format variants', () => {
 
 describe('day and month', () => {
   test.each([
-    ['no other date decides', ''],
-    ['other dates disagree', '25/03/2026,1\n03/26/2026,1'],
-    ['only a date in another spelling decides', '25.03.2026,1']
+    ['every date is ambiguous', ''],
+    ['other dates imply both orders', '25/03/2026,1\n03/26/2026,1'],
+    ['only another format is unambiguous', '25.03.2026,1']
   ])('require dateOrder if %s', async (description, otherRows) => {
     await expect(parseText(`Date,Total\n03/04/2026,1\n${otherRows}`))
       .rejects.toMatchObject({ code: 'ambiguousDate', details: { row: 2, value: '03/04/2026' } })

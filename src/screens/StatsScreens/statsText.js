@@ -1,4 +1,5 @@
 import { isTimeMetric } from '../../store/stats/index.js'
+import { joinDetails } from '../../tools/text.js'
 import { formatSeconds } from '../../tools/time.js'
 
 /** Formats a time in seconds, or a hit factor, to two decimals. */
@@ -23,8 +24,4 @@ export function formatPercentage (count, totalCount) {
 /** A shot count and distance: '6 shots · 7 yd'. It is empty if both are unknown. */
 export function describeVariant ({ shotCount, distance }, t) {
   return joinDetails([shotCount && t('common.shotCount', { count: shotCount }), distance])
-}
-
-export function joinDetails (texts) {
-  return texts.filter(Boolean).join(' · ')
 }

@@ -1,13 +1,14 @@
+import { joinDetails } from '../../tools/text.js'
 import { formatSeconds } from '../../tools/time.js'
 
 /** Summarizes a drill or a session's set-up: '6 shots · 7 yd · Par 3.00 s'. It is empty for a plain set-up. */
 export function describeSetup ({ expectedShotCount, distance, distanceUnit, parMs, repetitionCount }, t) {
-  return [
+  return joinDetails([
     expectedShotCount && t('common.shotCount', { count: expectedShotCount }),
     distance && t(`drills.distanceValue.${distanceUnit}`, { distance }),
     parMs && t('drills.parValue', { seconds: formatSeconds(parMs) }),
     repetitionCount > 1 && t('drills.repetitionValue', { count: repetitionCount })
-  ].filter(Boolean).join(' · ')
+  ])
 }
 
 export function getDrillDescription (drill, t) {
@@ -23,19 +24,19 @@ export function describeStep ({ setup: { repetitionCount: count, parMs } }, t) {
 export function describeLimits ({ shotMode, expectedShotCount, minFirstShotMs, isAutoStopEnabled, isParOnly }, t) {
   if (isParOnly) return t('setup.parOnly')
   const hasAutoStop = shotMode === 'multi' && isAutoStopEnabled && expectedShotCount
-  return [
+  return joinDetails([
     shotMode === 'single' && expectedShotCount !== 1 && t('common.shotMode.single'),
     minFirstShotMs && t('setup.minFirstShotValue', { seconds: formatSeconds(minFirstShotMs) }),
     hasAutoStop && t('setup.autoStopValue', { count: expectedShotCount })
-  ].filter(Boolean).join(' · ')
+  ])
 }
 
 /** describeSetup, followed by the course and the limits. */
 export function describeDrill ({ setup, course }, t) {
-  return [
+  return joinDetails([
     course?.stringShotCounts.length > 1 && t('drills.stringValue', { count: course.stringShotCounts.length }),
     describeSetup(setup, t),
     course?.scoringMethod === 'virginia' && t('drills.scoringMethod.virginia'),
     describeLimits(setup, t)
-  ].filter(Boolean).join(' · ')
+  ])
 }

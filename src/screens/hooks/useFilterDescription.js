@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useFirearmsQuery } from '../../store/firearms/index.js'
 import { NO_FIREARM, useDrillNamesQuery } from '../../store/sessions/index.js'
 import { formatDayRange } from '../../tools/dates.js'
+import { joinDetails } from '../../tools/text.js'
 
 /** The values of a session filter as one line, '' if it has none. `dateText` replaces the text of its day range. */
 export function useFilterDescription ({ mode, firearmId, drillKey, firstDay, lastDay } = {}, dateText) {
@@ -15,10 +16,10 @@ export function useFilterDescription ({ mode, firearmId, drillKey, firstDay, las
     : firearms && (firearms.find(firearm => firearm.id === firearmId)?.label ?? removedText)
   const drillType = drills && (drills.find(drill => drill.drillKey === drillKey)?.drillType ?? removedText)
 
-  return [
+  return joinDetails([
     dateText ?? (firstDay && formatDayRange(firstDay, lastDay)),
     mode && t(`common.mode.${mode}`),
     firearmId && firearmName,
     drillKey && drillType
-  ].filter(Boolean).join(' · ')
+  ])
 }

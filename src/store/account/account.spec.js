@@ -120,7 +120,7 @@ describe('token refresh', () => {
   })
 
   it.each([
-    ['gets no answer', dropResponse],
+    ['gets no response', dropResponse],
     ['is throttled', refuseRequest('too_many_requests')],
     ['gets a proxy\'s 401', respondWithHtml(401)]
   ])('counts a refresh that %s as a failed attempt, and stays signed in', async (title, fault) => {

@@ -32,7 +32,7 @@ export async function getLastPracticedSession (database, nowMs) {
 }
 
 /** The locations of the latest sessions, most recent first. */
-export async function getRecentLocations (database) {
+async function getRecentLocations (database) {
   const rows = await database.query('SELECT location FROM sessions WHERE deleted = 0 ORDER BY date DESC LIMIT 100')
   return [...new Set(rows.map(row => row.location).filter(Boolean))]
 }

@@ -42,9 +42,9 @@ describe.each([3, null])('after a run of 1.00, 1.50 and 2.00 s, with expectedSho
 })
 
 test.each([
-  ['the first run of a drill has nothing to beat', [], [900, 1100], []],
+  ['the first run of a drill has no previous best', [], [900, 1100], []],
   ['a single shot is a first shot and not also a total', [[1000]], [900], ['firstShot']],
-  ['a short run that opens a session is no best total', [[1000, 1500, 2000]], [1100, 1300], []],
+  ['a short run that opens a session is not a best total', [[1000, 1500, 2000]], [1100, 1300], []],
   [
     'an earlier short run does not block a best total',
     [

@@ -12,7 +12,7 @@ test.each([
   ['only par repetitions', [{ parMs: 1500 }, { parMs: 1500 }], 1],
   ['only a typed-in total', [describeTypedRun({ totalMs: 2500 })], 1],
   ['no runs', [], 0],
-  ['only a run that heard nothing', [[]], 0],
+  ['only a noShots run', [[]], 0],
   ['only an interrupted run', [{ timesMs: [1200], parMs: 1500, status: 'aborted' }], 0]
 ])('a session with %s gives the expected number of practice days', async (description, runs, dayCount) => {
   expect(await loadVolume([{ runs }])).toMatchObject({ dayCount })

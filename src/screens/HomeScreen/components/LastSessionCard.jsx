@@ -8,6 +8,7 @@ import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { useSessionChangeQuery } from '../../../store/history/index.js'
 import { useSessionStatsQuery } from '../../../store/stats/index.js'
 import { useIsShortScreen, useStyles } from '../../../styles/index.js'
+import { joinDetails } from '../../../tools/text.js'
 import { Card, Icon, Text } from '../../../ui/index.js'
 import { ChangeText } from '../../components/ChangeText.jsx'
 import { QueryBoundary } from '../../components/QueryBoundary.jsx'
@@ -19,7 +20,7 @@ function describeSession (session, { runCount, savedRunCount }, t) {
   const runsText = runCount > 0 && runCount < savedRunCount
     ? t('home.timedRuns', { runCount, savedRunCount })
     : t('common.runCount', { count: savedRunCount })
-  return [session.firearm?.name, t(`common.modeLong.${session.mode}`), runsText].filter(Boolean).join(' · ')
+  return joinDetails([session.firearm?.name, t(`common.modeLong.${session.mode}`), runsText])
 }
 
 function SessionChange ({ sessionId, metric }) {

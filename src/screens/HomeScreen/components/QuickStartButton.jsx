@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux'
 
 import { startQuickSession, useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
 import { preloadTimer } from '../../../store/timer/index.js'
+import { joinDetails } from '../../../tools/text.js'
 import { Button } from '../../../ui/index.js'
 import { useAction } from '../../hooks/useAction.js'
 
@@ -21,7 +22,7 @@ export function QuickStartButton () {
 
   // A blank caption keeps the button's height while the template loads.
   const caption = template
-    ? [template.drillType, template.firearm?.name, t(`common.mode.${template.mode}`)].filter(Boolean).join(' · ')
+    ? joinDetails([template.drillType, template.firearm?.name, t(`common.mode.${template.mode}`)])
     : ' '
   return <Button isLarge variant="primary" label={t('home.quickStart')} caption={caption} onPress={handleQuickStart} />
 }

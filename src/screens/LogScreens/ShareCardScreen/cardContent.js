@@ -5,6 +5,7 @@ import { minIndex } from 'd3-array'
 import { formatStatistic, getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { formatDate } from '../../../tools/dates.js'
+import { joinDetails } from '../../../tools/text.js'
 
 /** `sourceStatistics` are as in getLeadingResult, and the first is the headline. Falsy `notes` are omitted. */
 function createCommonContent (session, sourceStatistics, notes, t) {
@@ -17,8 +18,8 @@ function createCommonContent (session, sourceStatistics, notes, t) {
     drillType: session.drillType,
     firearmName: session.firearm?.name ?? null,
     mode: t(`common.modeLong.${session.mode}`),
-    date: [session.isGuest && t('result.guest'), formatDate(getWallClockDate(session))].filter(Boolean).join(' · '),
-    note: notes.filter(Boolean).join(' · '),
+    date: joinDetails([session.isGuest && t('result.guest'), formatDate(getWallClockDate(session))]),
+    note: joinDetails(notes),
     headline,
     statistics
   }

@@ -15,6 +15,7 @@ import {
 } from '../../../domain/scoring.js'
 import { setRunScore, useDefaultPowerFactorQuery, useRunQuery } from '../../../store/runs/index.js'
 import { useStyles } from '../../../styles/index.js'
+import { joinDetails } from '../../../tools/text.js'
 import { Button, DeleteButton, Notice, Screen, SegmentedControl, Stepper, Text } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
@@ -76,7 +77,7 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
           <Text color="secondary">{t('run.score.points', { count: result.score.points })}</Text>
         </View>
         <Text variant="time" color="highlight">{formatHitFactor(result.score.hitFactor ?? 0)}</Text>
-        <Text variant="label" style={styles.status}>{statusTexts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="label" style={styles.status}>{joinDetails(statusTexts)}</Text>
       </View>
       <Button variant="primary" label={t('common.save')} onPress={() => saveScore(score)} />
     </>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { formatDate } from '../../../tools/dates.js'
+import { joinDetails } from '../../../tools/text.js'
 import { Button, Card, ListRow, SectionTitle, Text } from '../../../ui/index.js'
 import { getFirearmName } from '../statsText.js'
 import { MetricValue } from './MetricValue.jsx'
@@ -25,7 +26,7 @@ function PersonalBestCard ({ entry: { drillType, firearmId, mode, distance, best
   return (
     <Card>
       {hasDrillName && <Text variant="title" color="highlight">{drillType}</Text>}
-      <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
+      <Text color="secondary">{joinDetails(details)}</Text>
       <View>
         {bests.map(({ metric, shotCount, value, sessionId, day }) => (
           <ListRow

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useStyles } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Text } from '../../../../ui/index.js'
 import { useRecentDayFormatter } from '../../../hooks/useRecentDayFormatter.js'
 
 function describeCounts ({ runCount, liveRoundCount }, t) {
   const roundsText = liveRoundCount > 0 && t('history.roundCount', { count: liveRoundCount })
-  return [t('common.runCount', { count: runCount }), roundsText].filter(Boolean).join(' · ')
+  return joinDetails([t('common.runCount', { count: runCount }), roundsText])
 }
 
 /** `totals` is a row of getDayTotals, or null on a day without the shooter's own runs. */

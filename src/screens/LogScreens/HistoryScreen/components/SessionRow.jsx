@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { getStatisticLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { useStyles } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Card, Text } from '../../../../ui/index.js'
 import { SessionStatistic } from '../../../components/SessionStatistic.jsx'
 import { SessionSyncStatus } from '../../../components/SessionSyncStatus.jsx'
@@ -19,8 +20,10 @@ export const SessionRow = memo(function SessionRow ({ session }) {
   const madeCount = statistics.find(({ name }) => name === 'madeCount')
   const runsText = madeCount ? t('result.made', madeCount) : t('common.runCount', { count: stats.savedRunCount })
   // The day's header names a firearm that all of its sessions share.
-  const contextText = [session.isGuest && t('result.guest'), firearmName !== dayTotals?.firearmName && firearmName]
-    .filter(Boolean).join(' · ')
+  const contextText = joinDetails([
+    session.isGuest && t('result.guest'),
+    firearmName !== dayTotals?.firearmName && firearmName
+  ])
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>

@@ -1,6 +1,7 @@
 import { LIMITS } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
 
+import { joinDetails } from '../../../../tools/text.js'
 import { Button, SectionTitle, TextField } from '../../../../ui/index.js'
 import { useNotesDraft } from '../useNotesDraft.js'
 
@@ -24,7 +25,7 @@ export function NotesSection ({ session }) {
         maxLength={LIMITS.notesLength}
         value={text}
         onChangeText={setText}
-        hint={[statusText, counter].filter(Boolean).join(' · ')}
+        hint={joinDetails([statusText, counter])}
         error={status === 'failed' && statusText}
       />
       {status === 'failed' && <Button icon="refresh" label={t('common.retry')} onPress={saveNotes} />}

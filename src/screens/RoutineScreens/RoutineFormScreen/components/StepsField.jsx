@@ -9,6 +9,7 @@ import { useDispatch } from 'react-redux'
 import { usePlatform } from '../../../../platformContext.js'
 import { loadRememberedFields } from '../../../../store/sessions/index.js'
 import { useStyles } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Button, Field, IconButton, ListRow } from '../../../../ui/index.js'
 import { describeLimits, describeStep } from '../../../components/describeSetup.js'
 import { useAction } from '../../../hooks/useAction.js'
@@ -56,7 +57,7 @@ export function StepsField ({ control, mode }) {
     <ListRow
       key={step.id}
       title={`${index + 1}. ${step.drillType}`}
-      subtitle={[describeStep(step, t), describeLimits(step.setup, t)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([describeStep(step, t), describeLimits(step.setup, t)])}
       onPress={() => navigation.navigate('RoutineStep', { step, mode })}
       action={(
         <View style={styles.moveButtons}>

@@ -2,6 +2,7 @@ import { HIT_TYPES } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
 
 import { formatHitFactor } from '../../../../domain/scoring.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { describePercentage, describeScoring } from '../../resultText.js'
 
@@ -25,7 +26,7 @@ export function ScoreSummary ({ run }) {
   return (
     <TileGrid>
       <Tile label={t('run.hitFactor')} value={formatHitFactor(result.score.hitFactor)}>
-        {[details.filter(Boolean).join(' · '), ...describeScoring(run, result, t)].map(line => (
+        {[joinDetails(details), ...describeScoring(run, result, t)].map(line => (
           <Text key={line} color="secondary">{line}</Text>
         ))}
       </Tile>

@@ -2,9 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatDayRange } from '../../../../tools/dates.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { SectionTitle, Select, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { ChangeText } from '../../../components/ChangeText.jsx'
-import { formatMetricValue, getFirearmName, joinDetails } from '../../statsText.js'
+import { formatMetricValue, getFirearmName } from '../../statsText.js'
 
 function FirearmComparison ({ gaps, firearms }) {
   const { t } = useTranslation()

@@ -5,9 +5,10 @@ import { View } from 'react-native'
 import { MIN_RUN_COUNT } from '../../../../domain/progress/compareSamples.js'
 import { useStyles } from '../../../../styles/index.js'
 import { formatMonthDay } from '../../../../tools/dates.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Text, TimeText } from '../../../../ui/index.js'
 import { ChangeText } from '../../../components/ChangeText.jsx'
-import { describeVariant, getFirearmName, joinDetails } from '../../statsText.js'
+import { describeVariant, getFirearmName } from '../../statsText.js'
 
 /** Shows the result of comparePeriods. */
 export function PeriodSection ({ firstDay, lastDay, firearmIds, changes, mode, variant, firearms }) {

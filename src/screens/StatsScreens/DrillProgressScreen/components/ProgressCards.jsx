@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { MIN_SESSION_COUNT } from '../../../../domain/progress/samples.js'
 import { useStyles } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Card, Text } from '../../../../ui/index.js'
 import { ChangeText } from '../../../components/ChangeText.jsx'
 import { ModeLegend } from '../../components/ChartMarkers.jsx'
@@ -11,7 +12,7 @@ import { MetricValue } from '../../components/MetricValue.jsx'
 import { ParMadeText, ParTrendText } from '../../components/ParTexts.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
 import { TrendSummary } from '../../components/TrendSummary.jsx'
-import { describeVariant, formatMetricValue, formatPercentage, joinDetails } from '../../statsText.js'
+import { describeVariant, formatMetricValue, formatPercentage } from '../../statsText.js'
 
 const CHART_HEIGHT = 180
 

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { MIN_SESSION_COUNT } from '../../../../domain/progress/samples.js'
 import { METRIC_NAMES } from '../../../../store/stats/index.js'
 import { useIsShortScreen, useTheme } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Card, EmptyState, Select, Text } from '../../../../ui/index.js'
 import { ModeLegend } from '../../components/ChartMarkers.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
 import { TrendSummary } from '../../components/TrendSummary.jsx'
-import { describeVariant, joinDetails } from '../../statsText.js'
+import { describeVariant } from '../../statsText.js'
 
 /** `metricStats` belongs to the previous metric until the query for `selectedMetric` has returned. */
 export function ChartCard ({ metricStats: { metric, points, trend, comparison }, selectedMetric, onMetricChange }) {

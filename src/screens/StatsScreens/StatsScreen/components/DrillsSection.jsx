@@ -5,9 +5,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { joinDetails } from '../../../../tools/text.js'
 import { Button, ListRow, SectionTitle } from '../../../../ui/index.js'
 import { useRecentDayFormatter } from '../../../hooks/useRecentDayFormatter.js'
-import { joinDetails } from '../../statsText.js'
 
 const INITIAL_ROW_COUNT = 5
 
