@@ -23,7 +23,7 @@ const ALLOWED_IMPORTS = {
   'src/tools': ['protocol'],
   'src/styles': [],
   'src/i18n': [],
-  'src/platform': [],
+  'src/platform': ['src/tools'],
   protocol: [],
   server: ['protocol']
 }

@@ -1,2 +1,4 @@
+import { createCodedError } from '../tools/errors.js'
+
 export const createPermissionError = resourceName =>
-  Object.assign(new Error(`Access to the ${resourceName} is denied`), { code: 'permission_denied' })
+  createCodedError('permission_denied', `Access to the ${resourceName} is denied`)
