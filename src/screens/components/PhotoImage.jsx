@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { Image } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { downloadPhoto, selectLastSyncedAt } from '../../store/sync/index.js'
+import { downloadPhoto, selectLastPulledAt } from '../../store/sync/index.js'
 import { LoadingState } from '../../ui/index.js'
 
 /**
@@ -10,13 +10,13 @@ import { LoadingState } from '../../ui/index.js'
  */
 export function PhotoImage ({ photo, label, resizeMode, fallback }) {
   const dispatch = useDispatch()
-  const lastSyncedAt = useSelector(selectLastSyncedAt)
+  const lastPulledAt = useSelector(selectLastPulledAt)
   const [uri, setUri] = useState(undefined)
 
   // A completed cycle shows that the server is reachable, so a failed download is repeated then.
   useEffect(() => {
     dispatch(downloadPhoto(photo.id)).then(setUri, () => setUri(null))
-  }, [dispatch, photo.id, photo.remoteKey, lastSyncedAt])
+  }, [dispatch, photo.id, photo.remoteKey, lastPulledAt])
 
   if (uri === undefined) return <LoadingState />
   if (uri === null) return fallback

@@ -83,6 +83,12 @@ export function releaseQueueRows (database, retryScope, nowMs) {
   })
 }
 
+/** True if an outbox item is backing off, exhausted or refused. */
+export async function hasFailedItems (database) {
+  const rows = await database.query(`SELECT 1 FROM outbox WHERE state = 'error' OR ${BACKOFF_CONDITION} LIMIT 1`)
+  return rows.length > 0
+}
+
 /** The time at which the earliest back-off ends, or Infinity. */
 export async function getNextTryTimeMs (database) {
   const results = await Promise.all(QUEUE_TABLES.map(tableName =>

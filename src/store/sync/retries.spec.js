@@ -39,6 +39,22 @@ describe('failed attempts', () => {
       .toMatchObject({ [session.id]: { syncState: 'error', errorCode: 'network_failure' } })
   })
 
+  it.each([
+    ['dropped', dropRequest],
+    ['refused', refuseRequest('invalid_request')]
+  ])('keeps lastSyncedAt while pulls succeed and pushes are %s', async (title, fault) => {
+    await device.syncNow()
+    const { lastSyncedAt } = device.getSyncState()
+    server.addFault(PUSH_ROUTE, fault)
+    await device.saveRecord('firearm', buildFirearm())
+    await server.clock.advanceTime(300_000)
+    expect(device.getSyncState().lastSyncedAt).toBe(lastSyncedAt)
+
+    server.clearFaults()
+    await device.syncNow()
+    expect(device.getSyncState().lastSyncedAt).not.toBe(lastSyncedAt)
+  })
+
   it('times a request out after exactly 15 s', async () => {
     server.addFault(PUSH_ROUTE, delayResponse(20_000))
     await device.saveRecord('firearm', buildFirearm())

@@ -8,6 +8,8 @@ const IDLE_STATE = {
   progress: null,
   // `{ errorCode, errorMessage }` if the last cycle failed.
   failure: null,
+  lastPulledAt: null,
+  // The end of the last cycle that left no failed outbox item.
   lastSyncedAt: null
 }
 
@@ -21,9 +23,9 @@ export const syncSlice = createSlice({
   selectors: {
     selectSyncState: sync => sync,
     selectIsOnline: sync => sync.isOnline,
-    selectLastSyncedAt: sync => sync.lastSyncedAt
+    selectLastPulledAt: sync => sync.lastPulledAt
   }
 })
 
 export const { updateSyncState } = syncSlice.actions
-export const { selectSyncState, selectIsOnline, selectLastSyncedAt } = syncSlice.selectors
+export const { selectSyncState, selectIsOnline, selectLastPulledAt } = syncSlice.selectors

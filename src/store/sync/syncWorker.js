@@ -3,7 +3,7 @@ import { selectIsRunActive } from '../timer/index.js'
 import { createPhotoDownloader } from './photos/photoDownloader.js'
 import { createOrphanFileRemover } from './photos/removePhotoFiles.js'
 import { resetInterruptedUploads } from './photos/uploadPhotos.js'
-import { RETRY_SCOPES, getBackoffDelayMs, getNextTryTimeMs, releaseQueueRows } from './retries.js'
+import { RETRY_SCOPES, getBackoffDelayMs, getNextTryTimeMs, hasFailedItems, releaseQueueRows } from './retries.js'
 import { createConnectionState, runSyncCycle } from './syncCycle.js'
 import { selectIsOnline, updateSyncState } from './syncSlice.js'
 
@@ -37,7 +37,10 @@ export function createSyncWorker ({ store, platform, client, database }) {
       await runSyncCycle({ platform, client, database, signals, reportProgress }, connectionState)
       await removeOrphanFiles()
       failureCount = 0
-      publishState({ failure: null, lastSyncedAt: new Date(platform.clock.getTime()).toISOString() })
+      const lastPulledAt = new Date(platform.clock.getTime()).toISOString()
+      // A cycle skips the items that are not due, so it can succeed while their pushes fail.
+      const isSynced = !await hasFailedItems(database)
+      publishState({ failure: null, lastPulledAt, ...isSynced && { lastSyncedAt: lastPulledAt } })
     } catch (error) {
       if (signals.some(signal => signal.aborted)) return Infinity
       failureCount++
