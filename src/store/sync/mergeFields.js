@@ -7,7 +7,7 @@ import { findChangedFields, getLaterTimestamp, incrementTimestamp, isEqualValue 
 // Each merge function takes the versions of one value: `{ knownValues, local, remote, isLocalNewer }`.
 // db/outbox.js describes knownValues, which is empty if the confirmed value is unknown.
 
-const RUN_TIME_FIELDS = ['shots', 'firstShotMs', 'totalMs', 'status']
+const RUN_TIME_FIELDS = ['shots', 'ignoredSounds', 'firstShotMs', 'totalMs', 'status']
 const DRILL_STRUCTURE_KEYS = ['expectedShotCount', 'reloadShots', 'transitionShots']
 const DRILL_SETUP_KEYS = [...DRILL_STRUCTURE_KEYS, 'shotMode', 'parMs', 'distance', 'distanceUnit']
 
@@ -44,10 +44,24 @@ const FIELD_MERGERS = { setup: mergeByKey, shotLabels: mergeByKey, shots: mergeS
 
 const pickFields = (record, fields) => Object.fromEntries(fields.map(field => [field, record[field]]))
 
+/** Updates the fields that refer to the merged shots of `run`. */
+function reconcileShots (run, local) {
+  const shotsByTime = new Map(getCountedShots(run).map(shot => [toCentiseconds(shot.timeMs), shot]))
+  const findShot = sound => shotsByTime.get(toCentiseconds(sound?.timeMs))
+  const [shotsById, localShotsById] = [run.shots, local.shots].map(indexShots)
+  // mergeShots has replaced a shot that both devices added with the other device's copy.
+  const getMergedId = id => id in shotsById ? id : findShot(localShotsById[id])?.id ?? id
+  return {
+    ...applyShots(run, run.shots),
+    shotLabels: Object.fromEntries(Object.entries(run.shotLabels).map(([id, label]) => [getMergedId(id), label])),
+    ignoredSounds: run.ignoredSounds.filter(sound => !findShot(sound))
+  }
+}
+
 /** Recomputes the derived fields of `run`. Times that are valid only apart go to the newer side together. */
 function reconcileRun (run, { edits, local, remote }) {
   if (!RUN_TIME_FIELDS.some(field => field in edits)) return run
-  const derivedRun = run.shots.length > 0 ? applyShots(run, run.shots) : run
+  const derivedRun = run.shots.length > 0 ? reconcileShots(run, local) : run
   const { shots, firstShotMs, totalMs } = derivedRun
   if (shots.length <= LIMITS.shotsPerRun && (firstShotMs ?? 0) <= (totalMs ?? Infinity)) return derivedRun
   return { ...run, ...pickFields(local.updatedAt > remote.updatedAt ? local : remote, RUN_TIME_FIELDS) }

@@ -2,12 +2,12 @@ import { buildFirearm, buildRun, buildSession } from '../../../test/fakes/index.
 import { PUSH_ROUTE, dropResponse } from '../../../test/msw/index.js'
 import { ARRIVAL_ORDERS, createDevicePair } from '../../../test/sync/devicePair.js'
 import { syncDevices } from '../../../test/sync/index.js'
-import { getCountedShots } from '../../domain/shots.js'
+import { applyShots, getCountedShots } from '../../domain/shots.js'
 import { runTransaction } from '../db/index.js'
 import {
-  addShot, deleteRun, restoreRun, saveManualRun, setRunScore, setShotRemoved, updateManualTimes
+  addShot, deleteRun, restoreRun, saveManualRun, setRunScore, setShotLabel, setShotRemoved, updateManualTimes
 } from '../runs/index.js'
-import { deleteSession, updateSession } from '../sessions/index.js'
+import { deleteSession, discardProvisionalSession, startQuickSession, updateSession } from '../sessions/index.js'
 
 const SCORE = { powerFactor: 'minor', alpha: 3 }
 
@@ -116,11 +116,42 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
   })
 })
 
+test('an empty Quick Start session that another device has edited is not discarded', async () => {
+  const { id } = await first.dispatch(startQuickSession())
+  await syncDevices(first, second)
+  await dispatchLater(second, updateSession(id, { location: 'Bay 2' }))
+  await syncDevices(second, first)
+  await dispatchLater(first, discardProvisionalSession())
+  expect((await pair.readConvergedLog()).session).toMatchObject([{ location: 'Bay 2' }])
+})
+
 describe('times that both devices changed', () => {
-  it('counts a missed shot once if both added it', async () => {
+  it('counts a missed shot once, with its label, if both added it', async () => {
     const { runs: [{ id }] } = await pair.shareSession()
-    for (const device of [first, second]) await dispatchLater(device, addShot(id, { timeMs: 2000 }))
-    expect((await pair.readConvergedLog()).run.map(getShotTimes)).toEqual([[1200, 1450, 1700, 2000]])
+    await dispatchLater(first, addShot(id, { timeMs: 2000 }))
+    await first.syncNow()
+    const { shots } = await dispatchLater(second, addShot(id, { timeMs: 2000 }))
+    await dispatchLater(second, setShotLabel(id, shots[3].id, 'makeUp'))
+
+    const [run] = (await pair.readConvergedLog()).run
+    expect(getShotTimes(run)).toEqual([1200, 1450, 1700, 2000])
+    expect(run.shotLabels).toEqual({ [run.shots[3].id]: 'makeUp' })
+  })
+
+  it.each([
+    [3, [3000, 4000], []],
+    [99, [4000], [3000]]
+  ])('with %i shots, two counted sounds give the shots %j and the ignored sounds %j', async (length, ...expected) => {
+    const { runs: [{ id }] } = await pair.shareSession()
+    const { shots } = buildRun({ timesMs: Array.from({ length }, (_, index) => 500 + 20 * index) })
+    const ignoredSounds = [{ timeMs: 3000 }, { timeMs: 4000 }]
+    await dispatchLater(first, saveRecord('run', applyShots({ id, ignoredSounds }, shots)))
+    await syncDevices(first, second)
+    await dispatchLater(first, addShot(id, ignoredSounds[0]))
+    await dispatchLater(second, addShot(id, ignoredSounds[1]))
+
+    const [run] = (await pair.readConvergedLog()).run
+    expect([getShotTimes(run).slice(length), run.ignoredSounds.map(sound => sound.timeMs)]).toEqual(expected)
   })
 
   it('takes both typed times from the newer edit if the merged first shot would follow the total', async () => {

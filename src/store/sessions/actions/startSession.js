@@ -27,7 +27,7 @@ export async function insertProvisionalSession (transaction, template, nowMs) {
   const session = await transaction.saveRecord('session', {
     firearmId, drillType, mode, setup, course, drillSnapshot, isGuest, location, ...createDateFields(nowMs)
   })
-  transaction.setProperty(PROVISIONAL_SESSION_PROPERTY, session.id)
+  transaction.setProperty(PROVISIONAL_SESSION_PROPERTY, session)
   return session
 }
 
