@@ -11,8 +11,11 @@ import {
 
 const runTimeType = createDurationType(0, LIMITS.maxRunMs)
 const countType = createIntegerType(0, LIMITS.shotsPerRun)
-// Accepts `#2`, `Shot 2`, `2.` and `2nd`.
-const shotOrdinalType = { parse: text => countType.parse(text.replace(/^(?:shot)? ?#?|(?:\.|st|nd|rd|th)$/gi, '')) }
+// Accepts `Draw`, `#2`, `Shot 2`, `2.`, `2nd` and `2/6`.
+const ORDINAL_AFFIX_PATTERN = /^(?:shot)? ?#?|(?:\.|st|nd|rd|th| ?(?:\/|of) ?\d+)$/gi
+const shotOrdinalType = {
+  parse: text => /^draw$/i.test(text) ? 1 : countType.parse(text.replace(ORDINAL_AFFIX_PATTERN, ''))
+}
 const sensitivityType = createIntegerType(LIMITS.minSensitivity, LIMITS.maxSensitivity)
 const utcOffsetType = createIntegerType(-LIMITS.maxUtcOffsetMinutes, LIMITS.maxUtcOffsetMinutes)
 const modeType = createKeywordType('invalidMode', {
@@ -64,8 +67,8 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('firstShotMs', 'First shot', runTimeType, `1stshottime timeto1stshot timeto1st drawto1stshot
     drawto1st drawtime draw 1st shot1 shot1time reactiontime`),
   defineUserColumn('totalMs', 'Total', runTimeType, `totaltime finaltime runtime stringtime stagetime drilltime rawtime
-    overalltime elapsedtime time overall elapsed lastshot lastshottime totalduration duration seconds secs sec
-    gesamtzeit zeit tiempo tempo temps`),
+    overalltime elapsedtime actualtime time overall elapsed lastshot lastshottime totalduration duration seconds secs
+    sec gesamtzeit zeit tiempo tempo temps`),
   defineUserColumn('shotTimesMs', 'Shot times', shotTimesType, `shottime times shots shottimestamps cumulative
     cumulativetime timefromstart timefrombeep timesincestart timesincebeep fromstart frombeep offset timestamps
     timestamp`),
@@ -80,9 +83,10 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('charlie', 'C hits', countType, 'charlie charlies c'),
   defineUserColumn('delta', 'D hits', countType, 'delta deltas d'),
   defineUserColumn('steel', 'Steel hits', countType, 'steel poppers plates'),
-  defineUserColumn('miss', 'Misses', countType, 'miss mikes mike m'),
+  defineUserColumn('miss', 'Misses', countType, 'miss missed mikes mike m ms'),
   defineUserColumn('noShoot', 'No-shoots', countType, 'noshoot ns'),
-  defineUserColumn('procedural', 'Procedurals', countType, 'procedural procs proc pe'),
+  defineUserColumn('procedural', 'Procedurals', countType,
+    'procedural proceduralerrors procerrors procerr procs proc pe ftsa fte'),
   defineUserColumn('points', 'Points', createIntegerType(0, 20 * LIMITS.shotsPerRun),
     'totalpoints netpoints totalpts pts rawpoints stagepoints totalscore score total'),
   defineUserColumn('hitFactor', 'Hit factor', hitFactorType, 'hf factor'),
@@ -124,9 +128,10 @@ export const COLUMNS = [
   defineUserColumn('splitsMs', 'Splits', shotTimesType, `splittimes split splittime intervals interval deltatime
     timedelta delta timesincelastshot sincelastshot sincelast reload reloadtime transition transitiontime trans`),
   defineUserColumn('timeOfDay', 'Time of day', timeOfDayType, 'starttime clock time timestamp uhrzeit'),
-  defineUserColumn('isDry', 'Dry fire', booleanType, 'dry drypractice'),
+  defineUserColumn('isDry', 'Dry fire', booleanType, 'dry drypractice dryrun df'),
   defineUserColumn('isLive', 'Live fire', booleanType, 'live liveammo'),
-  defineUserColumn('shotNumber', 'Shot number', shotOrdinalType, 'shot shotindex shotidx schuss'),
+  defineUserColumn('shotNumber', 'Shot number', shotOrdinalType,
+    'shot shotindex shotidx shotseq shotsequence shotorder schuss'),
   defineUserColumn('runNumber', 'Run number', { parse: text => [text] }, `run runid runindex string stringid
     stringindex rep repetition attempt series serie sessionid session id`),
   // The next two decide only whether a row's hits are a complete score, so no cell of theirs is an error.

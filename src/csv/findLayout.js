@@ -2,7 +2,9 @@
 
 import { groups, mean, pairs as getPairs, range } from 'd3-array'
 
-import { getSampleTimes, getSampleValues, isDittoCell, isDurationColumn, isSameTime } from './table/samples.js'
+import {
+  getSampleTimes, getSampleValues, hasDecimals, isDittoCell, isDurationColumn, isSameTime
+} from './table/samples.js'
 
 export const ROW_KINDS = ['run', 'shot']
 
@@ -18,6 +20,7 @@ const findTimeColumns = table =>
     column => !column.ranks.has('shotCount') && isDurationColumn(column)
   )
 const findSplitColumns = table => findColumns(table, 'splitsMs').filter(isDurationColumn)
+const getShotNumbers = column => getSampleValues(column, 'shotNumber')
 
 /** The index of each sample row with that of the next one, or of the next one with the same text in `runColumn`. */
 function getAdjacentPairs (table, runColumn) {
@@ -37,6 +40,8 @@ function getRisingFraction (column, pairs) {
 }
 
 export const isRisingColumn = (column, pairs) => getRisingFraction(column, pairs) > 0.5
+const hasRisingTimes = (table, pairs) =>
+  findTimeColumns(table).some(column => getRisingFraction(column, pairs) >= MIN_CONCLUSIVE_FRACTION)
 
 /** The pairs of rows between which `numbers` counts up, or down if the latest shot comes first. */
 function getCountedPairs (table, numbers) {
@@ -49,36 +54,63 @@ function getCountedPairs (table, numbers) {
   return numbers[0] > 1 && descendingPairs.length >= ascendingPairs.length ? descendingPairs : ascendingPairs
 }
 
-/** A header names a shot number. */
+/** Returns a function that tells whether two sample rows agree in their date, drill and other labels. */
+function createLabelComparer (table, { ignoresTimeOfDay }) {
+  const timeColumns = findTimeColumns(table)
+  const labelColumns = table.columns.filter(column =>
+    LABEL_KEYS.some(key => column.ranks.has(key)) ? !timeColumns.includes(column) : isUnknownTextColumn(column))
+  const getLabel = text => ignoresTimeOfDay ? text.replace(/\d\d?:\d\d.*/, '') : text
+  return ([earlier, later]) => labelColumns.every(
+    ({ texts }) => !texts[later] || isDittoCell(texts[later]) || getLabel(texts[later]) === getLabel(texts[earlier])
+  )
+}
+
+/** A header, or cells such as "Shot 2", name a shot number. */
 function matchShotNumbers (table) {
-  const numbers = findColumns(table, 'shotNumber')
-    .map(column => getSampleValues(column, 'shotNumber'))
-    .find(values => values.some(number => number <= 1))
+  const column = table.columns
+    .filter(({ ranks, texts }) => ranks.has('shotNumber') || texts.some(text => /^shot ?#?\d+$/i.test(text)))
+    .find(candidate => getShotNumbers(candidate).some(number => number <= 1))
   const [timeColumns, splitColumns] = [findTimeColumns(table), findSplitColumns(table)]
-  if (!numbers || timeColumns.length + splitColumns.length === 0) return null
+  if (!column || timeColumns.length + splitColumns.length === 0) return null
 
+  const numbers = getShotNumbers(column)
   const shotPairs = getCountedPairs(table, numbers)
-  const isConclusive = splitColumns.length > 0 ||
-    !numbers.some(number => number > 1) ||
-    timeColumns.some(column => getRisingFraction(column, shotPairs) >= MIN_CONCLUSIVE_FRACTION)
-  return { shotPairs, isConclusive }
+  const isConclusive =
+    splitColumns.length > 0 || !numbers.some(number => number > 1) || hasRisingTimes(table, shotPairs)
+  return { shotPairs, isConclusive, shotNumberIndex: column.index }
 }
 
-/** A column with an unknown header, such as "#", counts from 1 more than once, and the times rise with it. */
+/** A column with an unknown header, such as "#", counts from 0 or 1 within one drill, and the times rise with it. */
 function matchUnnamedCounter (table) {
-  const shotPairs = table.columns
-    .filter(({ ranks, texts }) => ranks.size === 0 && texts[0] === '1' && texts.lastIndexOf('1') > 1)
-    .map(column => getSampleValues(column, 'shotNumber'))
-    .filter(numbers => numbers.every((number, index) => number === 1 || number === numbers[index - 1] + 1))
-    .map(numbers => getCountedPairs(table, numbers))
-    .find(pairs => findTimeColumns(table).some(column => getRisingFraction(column, pairs) >= MIN_CONCLUSIVE_FRACTION))
-  return shotPairs && { shotPairs, isConclusive: shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT }
+  const drillColumns = findColumns(table, 'drillType', 'distance')
+  const isSameDrill = ([earlier, later]) =>
+    drillColumns.every(({ texts }) => !texts[later] || isDittoCell(texts[later]) || texts[later] === texts[earlier])
+
+  for (const column of table.columns.filter(({ ranks, texts }) => ranks.size === 0 && /^[01]$/.test(texts[0]))) {
+    const numbers = getShotNumbers(column)
+    const shotPairs = getCountedPairs(table, numbers)
+    const isCounter = numbers.every((number, index) => number === numbers[0] || number === numbers[index - 1] + 1)
+    if (!isCounter || !shotPairs.every(isSameDrill) || !hasRisingTimes(table, shotPairs)) continue
+    // A counter that never restarts may be the rank of runs that are sorted by time.
+    const isRestarted = numbers.lastIndexOf(numbers[0]) > 1
+    const isOneRun =
+      shotPairs.length > 1 && getAdjacentPairs(table).every(createLabelComparer(table, { ignoresTimeOfDay: false }))
+    const isConclusive = isRestarted && shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT
+    if (isRestarted || isOneRun) return { shotPairs, isConclusive, shotNumberIndex: column.index }
+  }
+  return null
 }
 
-/** A row's split is its time minus the time of the row above. */
+/** A row's split is its time minus the time of the row above. A column with signs compares runs instead. */
 function matchSplitDifferences (table) {
+  const unnamedColumns = table.columns.filter(column => column.ranks.size === 0 && hasDecimals(column))
+  const columns = [...findSplitColumns(table), ...unnamedColumns]
+    .filter(({ texts }) => !texts.some(text => /^[+−(-][\d.,]/.test(text)))
+  const hasSameLabels = createLabelComparer(table, { ignoresTimeOfDay: true })
+
   for (const timesMs of findTimeColumns(table).map(getSampleTimes)) {
-    for (const splitsMs of findSplitColumns(table).map(getSampleTimes)) {
+    for (const column of columns) {
+      const splitsMs = getSampleTimes(column)
       const pairs = getAdjacentPairs(table).filter(
         ([, later]) => splitsMs[later] > 0 && splitsMs[later] < timesMs[later]
       )
@@ -86,23 +118,22 @@ function matchSplitDifferences (table) {
         isSameTime(timesMs[later] - timesMs[earlier], splitsMs[later], 2)
       )
       const hasFirstShotRow = splitsMs.some((splitMs, index) => !splitMs || isSameTime(splitMs, timesMs[index]))
-      if (hasFirstShotRow && shotPairs.length > pairs.length / 2) return { shotPairs, isConclusive: true }
+      const isConfirmed = unnamedColumns.includes(column)
+        ? shotPairs.filter(hasSameLabels).length >= Math.max(2, MIN_CONCLUSIVE_FRACTION * pairs.length)
+        : shotPairs.length > pairs.length / 2
+      if (hasFirstShotRow && isConfirmed) return { shotPairs, isConclusive: true }
     }
   }
   return null
 }
 
-/** Rows repeat a run number, or a header says "Shot time", and the times rise until a label changes. */
+/** Rows repeat a run number or a timestamp, or a header says "Shot time", and the times rise until a label changes. */
 function matchRepeatedLabels (table) {
   const runColumns = findColumns(table, 'runNumber').filter(column => column.texts.some(Boolean))
   const timeColumns = findTimeColumns(table)
-  const labelColumns = table.columns.filter(column =>
-    LABEL_KEYS.some(key => column.ranks.has(key)) ? !timeColumns.includes(column) : isUnknownTextColumn(column))
   // With a run number, each shot may have its own time of day.
-  const getLabel = text => runColumns.length > 0 ? text.replace(/\d\d?:\d\d.*/, '') : text
-  const shotPairs = getAdjacentPairs(table).filter(([earlier, later]) => labelColumns.every(
-    ({ texts }) => !texts[later] || isDittoCell(texts[later]) || getLabel(texts[later]) === getLabel(texts[earlier])
-  ))
+  const hasSameLabels = createLabelComparer(table, { ignoresTimeOfDay: runColumns.length > 0 })
+  const shotPairs = getAdjacentPairs(table).filter(hasSameLabels)
   const risingColumn = timeColumns.find(column => isRisingColumn(column, shotPairs))
   if (!risingColumn) return null
 
@@ -112,7 +143,9 @@ function matchRepeatedLabels (table) {
   const hasRunHeader = runColumns.some(column => !column.name.startsWith('session'))
   const isConclusive = isAlwaysRising &&
     (hasRunHeader || (hasShotHeader && (runColumns.length > 0 || shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT)))
-  const isPossible = hasShotHeader || (runColumns.length > 0 && isAlwaysRising && shotPairs.length > 1)
+  const hasRunKey = runColumns.length > 0 ||
+    findColumns(table, 'date', 'timeOfDay').some(({ texts }) => texts.some(text => /\d:\d\d:(?!00)\d\d/.test(text)))
+  const isPossible = hasShotHeader || (hasRunKey && isAlwaysRising && shotPairs.length > 1)
   return isConclusive || isPossible ? { shotPairs, isConclusive } : null
 }
 
@@ -123,8 +156,8 @@ function isWrittenOncePerBlock ({ texts }) {
 }
 
 /**
- * Returns `{ rowKind, isAmbiguous, shotPairs, blockColumnIndexes }`. `shotPairs` holds the sample row indexes of
- * consecutive shots of one run. In a column of `blockColumnIndexes`, an empty cell repeats the value above it.
+ * Returns `{ rowKind, isAmbiguous, shotPairs, shotNumberIndex, blockColumnIndexes }`. `shotPairs` holds the sample row
+ * indexes of consecutive shots of one run. In a column of `blockColumnIndexes`, an empty cell repeats the value above.
  */
 export function findLayout (table) {
   const match =
@@ -133,6 +166,7 @@ export function findLayout (table) {
     rowKind: match?.isConclusive ? 'shot' : 'run',
     isAmbiguous: match?.isConclusive === false,
     shotPairs: match?.shotPairs ?? [],
+    shotNumberIndex: match?.shotNumberIndex ?? null,
     blockColumnIndexes: table.columns.filter(isWrittenOncePerBlock).map(column => column.index)
   }
 }

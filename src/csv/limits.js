@@ -6,6 +6,7 @@ const MAX_MEGABYTE_COUNT = 20
 export const CSV_LIMITS = {
   byteCount: MAX_MEGABYTE_COUNT * 1024 * 1024,
   rowCount: 100_000,
+  shotCount: 4_000_000,
   sessionCount: 20_000,
   columnCount: 200
 }

@@ -12,8 +12,15 @@ const ARITHMETIC_KEYS = [...TIME_COLUMN_KEYS, 'points', 'shotNumber', 'runNumber
 const HEADER_KEYS = COLUMNS.map(column => column.key).filter(key => !ARITHMETIC_KEYS.includes(key))
 
 // Cells that identify their column under any header.
-const CONTENT_PATTERNS = { date: /\d{4}\D\d\d?\D\d|\D\d\d?\D+\d{4}|[a-z]{3}.*\d{4}/i, mode: /^(?:live|dry)/i }
+const CONTENT_PATTERNS = {
+  date: /\d{4}\D\d\d?\D\d|\D\d\d?\D+\d{4}|[a-z]{3}.*\d{4}/i,
+  mode: /^(?:live|dry)/i,
+  powerFactor: /^(?:minor|major)$/i
+}
+const DRY_FIRE_PATTERN = /(?:^|[([])dry(?:\W?(?:fire|firing|practice))?(?:$|[)\]])/i
+const SHOOTER_NAME_PATTERN = /^(?:shooter|competitor|student|athlete)(?:name)?$|^(?:1st|last)name$/
 
+const isWeatherColumn = column => /weather|condition|ground|surface/.test(column.name)
 const countValidCells = (column, key) => getSampleValues(column, key).filter(value => value !== undefined).length
 
 function isContentPlausible (column, key) {
@@ -75,12 +82,23 @@ function assignByContent ({ getColumns, assignKey }) {
     if (getColumns(key).length > 0) continue
     const columns = getColumns(null).filter(column => {
       const texts = getFilledTexts(column)
-      return (
-        texts.length > 0 && texts.every(text => pattern.test(text)) && countValidCells(column, key) === texts.length
-      )
+      return texts.length > 0 && !isWeatherColumn(column) &&
+        texts.every(text => pattern.test(text)) && countValidCells(column, key) === texts.length
     })
     if (columns.length === 1) assignKey(key, columns[0])
   }
+}
+
+/** Asks about a column without which dry fire, or another shooter's run, would count toward a live personal best. */
+function askAboutUnreadColumns ({ getColumns, askUser }, table) {
+  const hasMode = ['mode', 'isDry', 'isLive'].some(key => getColumns(key).length > 0)
+  const modeColumn = table.columns.find(column => DRY_FIRE_PATTERN.test(column.header) && column.texts.some(Boolean)) ??
+    getColumns(null).find(column => !isWeatherColumn(column) && column.texts.some(text => DRY_FIRE_PATTERN.test(text)))
+  if (modeColumn && !hasMode) askUser('unreadMode', modeColumn)
+
+  const shooterColumn = getColumns(null)
+    .find(column => SHOOTER_NAME_PATTERN.test(column.name) && new Set(getFilledTexts(column)).size > 1)
+  if (shooterColumn) askUser('severalShooters', shooterColumn)
 }
 
 /**
@@ -99,8 +117,9 @@ export function assignColumns (table, layout) {
       assignment.assignKey(key, assignment.getColumns(null).find(column => column.ranks.get(key) === 0))
   } else {
     const scoredTimeColumn = assignPoints(assignment)
-    if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout.shotPairs, scoredTimeColumn)
+    if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout, scoredTimeColumn)
     else assignRunRowTimes(assignment, scoredTimeColumn)
+    askAboutUnreadColumns(assignment, table)
   }
   return assignment.result
 }

@@ -1,7 +1,12 @@
 // Assigns the time columns of a table with one row per run.
 
+import { LIMITS } from '@beepmark/protocol'
+
 import { convertSplitsToShotTimes } from '../runs/runTimes.js'
 import { getSampleTimeLists, getSampleTimes, hasDecimals, isSameTime, isTrueOfMostRows } from '../table/samples.js'
+
+// Whole numbers from here on are as likely minutes, rounds or times of day, since a timer shows hundredths.
+const MIN_DOUBTFUL_WHOLE_TIME_MS = 10_000
 
 const isNamedInterval = column => /^(?:reload|trans)/.test(column.name)
 const isRisingList = timesMs => timesMs.every((timeMs, index) => index === 0 || timeMs > timesMs[index - 1])
@@ -63,8 +68,11 @@ function assignShotSeries (assignment, columns) {
 function assignSplitSeries (assignment) {
   const candidates = assignment.findCandidates('splitsMs')
   const series = selectSeries(candidates.filter(column => !isNamedInterval(column)))
-  const intervals = [...series, ...candidates.filter(isNamedInterval)]
-  const columnSets = intervals.length > series.length ? [series, intervals.sort((a, b) => a.index - b.index)] : [series]
+  const isBetweenSplits = column => column.ranks.size === 0 && hasDecimals(column) &&
+    series.some(({ index }) => index < column.index) && series.some(({ index }) => index > column.index)
+  const otherIntervals = [...candidates.filter(isNamedInterval), ...assignment.getColumns(null).filter(isBetweenSplits)]
+  const intervals = [...series, ...otherIntervals]
+  const columnSets = otherIntervals.length > 0 ? [series, intervals.sort((a, b) => a.index - b.index)] : [series]
 
   for (const columns of columnSets.filter(set => set.length > 0)) {
     const { sumColumn, lastColumn } = findMatchingTotals(assignment, columns)
@@ -84,7 +92,7 @@ function assignSplitSeries (assignment) {
     return undefined
   }
   assignment.assignKey('splitsMs', ...intervals)
-  if (intervals.length > series.length) assignment.askUser('extraInterval', intervals.find(isNamedInterval))
+  if (otherIntervals.length > 0) assignment.askUser('extraInterval', otherIntervals[0])
   if (isTrueOfMostRows([timeLists], timesMs => isRisingList(timesMs.slice(1)) && timesMs[1] >= timesMs[0]))
     assignment.askUser('shotsOrSplits', series.at(-1))
   return undefined
@@ -96,8 +104,15 @@ export function askIfTimesDiffer ({ askUser }, [column, ...otherColumns]) {
   if (otherColumn) askUser('competingColumns', column, otherColumn)
 }
 
+function hasOnlyWholeNumbers (column) {
+  const timesMs = getSampleTimes(column).filter(timeMs => timeMs <= LIMITS.maxRunMs)
+  return !column.unit && timesMs.length > 1 && !column.texts.some(text => /[.,s]/i.test(text)) &&
+    isTrueOfMostRows([timesMs], timeMs => timeMs >= MIN_DOUBTFUL_WHOLE_TIME_MS)
+}
+
 export function assignRunRowTimes (assignment, scoredTimeColumn) {
   const { findCandidates, assignKey } = assignment
+  assignKey('runNumber', findCandidates('runNumber').find(column => column.name === 'string'))
   const series = selectSeries(findCandidates('shotTimesMs'))
   // "Shot 1" alone is the first shot.
   const shotColumns = series.length === 1 && series[0].number === 1 ? [] : series
@@ -113,6 +128,9 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
   // A "Duration" of whole numbers without a unit is a session's length in minutes.
   const totalColumns = findCandidates('totalMs')
     .filter(column => column.name !== 'duration' || column.unit || hasDecimals(column))
-  assignKey('totalMs', confirmedColumn ?? totalColumns.find(hasDecimals) ?? totalColumns[0])
-  if (!confirmedColumn) askIfTimesDiffer(assignment, totalColumns)
+  const totalColumn = confirmedColumn ?? totalColumns.find(hasDecimals) ?? totalColumns[0]
+  assignKey('totalMs', totalColumn)
+  if (confirmedColumn || !totalColumn) return
+  askIfTimesDiffer(assignment, totalColumns)
+  if (hasOnlyWholeNumbers(totalColumn)) assignment.askUser('wholeNumbers', totalColumn)
 }

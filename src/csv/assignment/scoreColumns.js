@@ -6,11 +6,12 @@ import { getSampleTimes, getSampleValues, hasDecimals, isTrueOfMostRows } from '
 
 // "Total", "Score" and "Stage points" have other meanings too, so only arithmetic makes them the run's points.
 const POINTS_NAME_PATTERN = /^(?:total|net|raw)?(?:points|pts)$/
+const PENALTY_NAME_PATTERN = /^(?!nopen).*(?:miss|mike|penalt|pens$|proc|noshoot)|^(?:p|pt|ap|hnt)$/
 
-function isUnreadHitColumn (column) {
-  const hasHitHeader = /^(?:b|bravos?)$/.test(column.name) || HIT_TYPES.some(key => column.ranks.has(key))
-  return hasHitHeader && column.header !== 'm' && !hasDecimals(column) && column.texts.some(text => /[1-9]/.test(text))
-}
+const hasCounts = column =>
+  column.header !== 'm' && !hasDecimals(column) && column.texts.some(text => /[1-9]/.test(text))
+const isPenaltyColumn = column => PENALTY_NAME_PATTERN.test(column.name)
+const isHitColumn = ({ name, ranks }) => /^(?:b|bravos?)$/.test(name) || HIT_TYPES.some(key => ranks.has(key))
 
 /** For each sampled row with A hits, the points that they can give: Minor or Major, before or after penalties. */
 function getPossiblePoints ({ getColumns }) {
@@ -43,8 +44,10 @@ export function assignPoints (assignment) {
 
   const [hitFactorColumn] = getColumns('hitFactor')
   // Without a column such as B hits, or misses written as -10, the others would give a false score.
-  if (!hitFactorColumn && getColumns(null).some(isUnreadHitColumn)) assignKey(null, ...hitColumns)
-  const candidates = findCandidates('points')
+  const unreadColumns = hitFactorColumn ? [] : getColumns(null).filter(hasCounts)
+  const hasUnreadPenalties = unreadColumns.some(isPenaltyColumn)
+  if (hasUnreadPenalties || unreadColumns.some(isHitColumn)) assignKey(null, ...hitColumns)
+  const candidates = hasUnreadPenalties ? [] : findCandidates('points')
   const hitPoints = getPossiblePoints(assignment)
 
   function findTimeForPoints (pointsColumn) {

@@ -4,9 +4,8 @@ import { getPairTimes, isRisingColumn } from '../findLayout.js'
 import { isDittoCell, isSameTime, isTrueOfMostRows } from '../table/samples.js'
 import { askIfTimesDiffer } from './runRowTimes.js'
 
-/** `shotPairs` holds the sample row indexes of consecutive shots of one run. */
-export function assignShotRowTimes (assignment, shotPairs, scoredTimeColumn) {
-  const { findCandidates, assignKey, askUser } = assignment
+export function assignShotRowTimes (assignment, { shotPairs, shotNumberIndex }, scoredTimeColumn) {
+  const { getColumns, findCandidates, assignKey, askUser } = assignment
 
   const isConstantInRuns = ({ texts }) => !isTrueOfMostRows([shotPairs], ([earlier, later]) =>
     texts[earlier] && texts[later] && !isDittoCell(texts[later]) && texts[earlier] !== texts[later])
@@ -15,13 +14,15 @@ export function assignShotRowTimes (assignment, shotPairs, scoredTimeColumn) {
     (earlierMs, laterMs, splitMs) => isSameTime(laterMs - earlierMs, splitMs, 2)
   )
 
-  assignKey('shotNumber', findCandidates('shotNumber')[0])
+  const counterColumn = getColumns(null).find(column => column.index === shotNumberIndex)
+  assignKey('shotNumber', counterColumn ?? findCandidates('shotNumber')[0])
   assignKey('runNumber', ...findCandidates('runNumber').filter(isConstantInRuns))
   assignKey('firstShotMs', findCandidates('firstShotMs').find(isConstantInRuns))
 
   const timeColumns = [...findCandidates('shotTimesMs'), ...findCandidates('totalMs')]
   const candidates = [...timeColumns, ...findCandidates('splitsMs')]
-  const findSplitColumn = timeColumn => candidates.find(column => isDifferenceOf(column, timeColumn))
+  const splitCandidates = [...candidates, ...getColumns(null).filter(column => column.ranks.size === 0)]
+  const findSplitColumn = timeColumn => splitCandidates.find(column => isDifferenceOf(column, timeColumn))
   const risingColumns = timeColumns.filter(column => isRisingColumn(column, shotPairs))
   const confirmedColumn = candidates.find(column => isRisingColumn(column, shotPairs) && findSplitColumn(column))
   const [splitColumn] = findCandidates('splitsMs')

@@ -1,6 +1,7 @@
 // Step 3 of an import: the runs that the rows describe, grouped into session drafts.
 
 import { HIT_TYPES } from '@beepmark/protocol'
+import { max, sum } from 'd3-array'
 import { millisecondsInDay } from 'date-fns/constants'
 
 import { DEFAULT_DRILL_TYPE } from '../../domain/drillNames.js'
@@ -22,10 +23,30 @@ const MAX_DATE_LEAD_MS = 366 * millisecondsInDay
 
 export const IMPORT_DEFAULTS = { mode: 'live', drillType: DEFAULT_DRILL_TYPE, powerFactor: 'minor', distanceUnit: 'yd' }
 
-/** Returns null for the row of an exported session that has no runs. */
-function createRunDraft ({ number, rowNumbers, otherNumbers, values }, position, { defaults, startsAtSecondShot }) {
-  const { timeMs, minuteOfDay, context } = position
+/** As `getRunTimes`. If the run has more shots than the sheet has columns for, the last listed one is not its total. */
+function getDraftTimes (values, drill, { startsAtSecondShot, maxShotNumber }) {
   const times = getRunTimes(values, startsAtSecondShot)
+  if (times.shotTimesMs.length !== maxShotNumber || !(values.totalMs > times.totalMs)) return times
+  const { shotCount, alpha, charlie, delta, steel, totalMs } = values
+  const firedShotCount = shotCount || max([drill?.expectedShotCount, sum([alpha, charlie, delta, steel])])
+  return firedShotCount > maxShotNumber ? { ...times, totalMs, shotTimesMs: [] } : times
+}
+
+/** The shot count of a row that holds less than `drill`: a run that was cut short, or one string. Otherwise null. */
+function getPartShotCount ({ shotCount, runNumber }, drill) {
+  const stringShotCounts = drill?.course?.stringShotCounts ?? []
+  const partShotCount = shotCount || stringShotCounts[(runNumber?.[0] - 1) % stringShotCounts.length]
+  return partShotCount < drill?.expectedShotCount ? partShotCount : null
+}
+
+/** Returns null for the row of an exported session that has no runs. */
+function createRunDraft ({ number, rowNumbers, otherNumbers, values }, position, runOptions) {
+  const { timeMs, minuteOfDay, context } = position
+  const { defaults } = runOptions
+  const times = getDraftTimes(values, context.drill, runOptions)
+  // Only runs with equal shot counts are compared, so a part of the drill is no best of the whole.
+  const partShotCount = times.shotTimesMs.length === 0 && getPartShotCount(values, context.drill)
+  if (partShotCount) values.expectedShotCount ??= partShotCount
   const hasTime = times.firstShotMs !== null || times.totalMs !== null
   const { status = 'complete' } = values
   if (!hasTime && values.sessionId && !values.status && !values.runId) return null
@@ -33,7 +54,7 @@ function createRunDraft ({ number, rowNumbers, otherNumbers, values }, position,
 
   const { score, reportedPoints } = values.runId
     ? getExportedScore(values, defaults.powerFactor)
-    : getSheetScore(values, times, context.drill, defaults.powerFactor)
+    : getSheetScore(values, times, partShotCount ? values : context.drill, defaults.powerFactor)
   return {
     exportedId: values.runId ?? null,
     rowNumber: number,
@@ -66,15 +87,17 @@ function findDefaultedKeys (runs) {
   return Object.keys(predicates).filter(key => runs.some(predicates[key]))
 }
 
-/** The columns of which nothing reaches the log: unassigned ones, and hits or points that gave no run a score. */
+/** The columns of which nothing reaches the log: unassigned ones, and hits, points or shots that no run took. */
 function findSkippedColumns (table, columnKeys, runs) {
   const hasHits = runs.some(run => run.score)
   const hasPoints = hasHits || runs.some(run => run.reportedPoints !== null)
   const unusedKeys = ['shotCount', 'hasPenalty', ...hasHits ? [] : [...HIT_TYPES, 'powerFactor']]
     .concat(hasPoints ? [] : ['points', 'hitFactor'])
+  const hasShots = runs.some(run => run.shotTimesMs.length > 0)
   return table.columns.filter(column => {
     const key = columnKeys[column.index]
-    if (key && !unusedKeys.includes(key)) return false
+    const describesShots = key === 'runNumber' || (key === 'shotTimesMs' && column.number > 1)
+    if (key && !unusedKeys.includes(key) && (hasShots || !describesShots)) return false
     return getFilledTexts(column).length > 0 || (!key && column.header !== '')
   })
 }
@@ -90,21 +113,25 @@ export async function buildRuns (table, options, onProgress) {
   if (missingColumnCode) throw new CsvError(missingColumnCode)
 
   const columns = getAssignedColumns(table, columnKeys)
-  const shotColumn = columns.find(({ key }) => key === 'shotTimesMs')
+  const shotColumns = columns.filter(({ key }) => key === 'shotTimesMs')
+  const [shotColumn] = shotColumns
   const startsAtSecondShot =
     shotColumn?.number === 2 || (shotColumn?.ranks.has('splitsMs') && columnKeys.includes('firstShotMs'))
-  const runOptions = { defaults, startsAtSecondShot }
+  const runOptions = { defaults, startsAtSecondShot, maxShotNumber: shotColumns.at(-1)?.number }
   const locateRow = createRowLocator(defaults, drills)
   const sessionsByKey = new Map()
   const catalogRecords = []
   const errors = []
+  let shotCount = 0
 
   function addRun (row) {
     const { values } = row
     if (!values.date) throw new CsvError('missingDate')
     const position = locateRow(values)
     if (!values.sessionId && position.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
-    addRowToSession(sessionsByKey, values, position, createRunDraft(row, position, runOptions))
+    const run = createRunDraft(row, position, runOptions)
+    addRowToSession(sessionsByKey, values, position, run)
+    shotCount += sum([run?.shotTimesMs, values.removedShotTimesMs, values.ignoredSoundTimesMs], list => list?.length)
     // The draft retains `values`, and has these three in a fraction of the memory.
     values.date = undefined
     values.shotTimesMs &&= undefined
@@ -127,6 +154,7 @@ export async function buildRuns (table, options, onProgress) {
     }
     if (sessionsByKey.size > CSV_LIMITS.sessionCount)
       throw new CsvError('tooManySessions', { max: CSV_LIMITS.sessionCount })
+    if (shotCount > CSV_LIMITS.shotCount) throw new CsvError('tooManyFileShots', { max: CSV_LIMITS.shotCount })
   }
 
   if (layout.rowKind === 'shot') {

@@ -36,7 +36,7 @@ function assignYears (dates, firstYear) {
   let year = firstYear
   dates.forEach((date, index) => {
     if (index > 0 && isRollover(steps[index - 1])) year -= Math.sign(steps[index - 1])
-    date.day = isExists(year, date.day.monthIndex, date.day.day) ? { ...date.day, year } : null
+    date.day = isExists(year, date.day.monthIndex, date.day.day) ? { ...date.day, year, isYearAnswered: true } : null
   })
 }
 

@@ -1,6 +1,6 @@
 import { TIME_COLUMN_KEYS } from '../columns.js'
 import { isHeaderRow } from '../table/headers.js'
-import { readRows } from '../table/readTable.js'
+import { isSummaryLabel, readRows } from '../table/readTable.js'
 import { isDurationColumn } from '../table/samples.js'
 import { createBlockFiller } from './blockValues.js'
 import { completeDates, isIncompleteDate } from './dateColumn.js'
@@ -9,6 +9,7 @@ import { createRowParser } from './rowValues.js'
 // After this many rows that each have a date, a last row without one is a sum or an average, and no run.
 const MIN_DATED_ROW_COUNT = 3
 const CONTENT_PATTERN = /[^\s\-–—=_*`]/
+const ABORTED_PATTERN = /^\s*(?:dnf|dq|aborted|cancell?ed|incomplete|invalid|void)\s*$/i
 
 const hasRunValue = values => TIME_COLUMN_KEYS.some(key => values[key] !== undefined) || values.notes !== undefined
 
@@ -19,6 +20,13 @@ function findNumberColumns (table, columns) {
   return table.columns.filter(column => !readIndexes.includes(column.index) && isDurationColumn(column))
 }
 
+/** The columns that name or number a row. A cell such as `Average` in one of them marks a dated row as a summary. */
+function findNameColumns (table, columns) {
+  const isCounter = ({ header, ranks }) =>
+    /^(?:#|n[or]\.?)$/i.test(header) || ranks.has('runNumber') || ranks.has('shotNumber')
+  return [...columns.filter(({ key }) => key === 'drillType'), ...table.columns.filter(isCounter)]
+}
+
 /**
  * Calls `onRow({ number, values, error, otherNumbers })` for each row that holds anything, with the values of its block
  * filled in and `values.date.day` set. `otherNumbers` holds its numeric cells, separated by tabs.
@@ -27,6 +35,8 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
   const [dateColumn, sessionIdColumn, catalogColumn] = ['date', 'sessionId', 'catalogRecord']
     .map(key => columns.find(column => column.key === key))
   const numberColumns = findNumberColumns(table, columns)
+  const nameColumns = findNameColumns(table, columns)
+  const remarkColumns = table.columns.filter(({ index }) => (options.columnKeys[index] ?? 'notes') === 'notes')
   const parseCells = createRowParser(table, columns)
   const fillCells = createBlockFiller(columns, options.layout)
   let otherHeaderRow = null
@@ -43,9 +53,12 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
     if (otherHeaderRow) return { number, values: {}, error: { code: 'otherTable', details: { row: otherHeaderRow } } }
     const isExported = Boolean(cells[sessionIdColumn?.index] || cells[catalogColumn?.index])
     if (!isExported && !cells.some(cell => CONTENT_PATTERN.test(cell))) return { values: null }
+    if (!isExported && nameColumns.some(({ index }) => isSummaryLabel(cells[index]))) return { values: null }
 
     const continuesBlock = !isExported && fillCells(cells)
     const { values, error } = parseCells(cells)
+    if (!isExported && values && remarkColumns.some(({ index }) => ABORTED_PATTERN.test(cells[index])))
+      values.status ??= 'aborted'
     const isHeading = !isExported && !error && values !== null && !hasRunValue(values)
     const otherNumbers = isExported
       ? ''

@@ -12,7 +12,9 @@ import { CsvError } from '../csvError.js'
 const SINGLE_VALUE_KEYS = [
   'firearmId', 'caliber', 'division', 'isFirearmArchived', 'setup', 'sessionCourse', 'isGuest', 'utcOffsetMinutes'
 ]
-const CONTEXT_KEYS = ['date', 'timeOfDay', 'firearmName', 'drillType', 'mode', 'isDry', 'isLive', 'sessionId']
+const CONTEXT_KEYS = [
+  'date', 'timeOfDay', 'firearmName', 'drillType', 'mode', 'isDry', 'isLive', 'sessionId', 'isGuest'
+]
 
 // The distinct values of a session's rows are joined.
 const LOCATION_FIELD = { key: 'location', separator: ', ', maxLength: LIMITS.locationLength }
@@ -48,7 +50,8 @@ function createContext (values, timeMs, utcOffsetMinutes, { defaults, drillsByKe
   }
   const groupKey = getGroupKey({ ...labels, date: timeMs, utcOffsetMinutes })
   const drill = drillsByKey.get(getDrillKey(labels.drillType)) ?? null
-  return { stated, labels, drill, utcOffsetMinutes, groupKey, sessionKey: groupKey + (values.sessionId ?? '') }
+  const sessionKey = groupKey + (values.sessionId ?? (values.isGuest ? 'guest' : ''))
+  return { stated, labels, drill, utcOffsetMinutes, groupKey, sessionKey }
 }
 
 /**
@@ -63,12 +66,13 @@ export function createRowLocator (defaults, drills) {
   let position
 
   function createPosition (values) {
-    const { date, timeOfDay = date.timeOfDay, firearmName, drillType, sessionId } = values
+    const { date, timeOfDay = date.timeOfDay, firearmName, drillType, sessionId, isGuest } = values
     const timeMs = convertToTimeMs(date.day, timeOfDay)
     // A time in UTC does not say where it was shot.
     const offsetMinutes = timeOfDay?.offsetMs ? timeOfDay.offsetMs / millisecondsInMinute : getUtcOffsetMinutes(timeMs)
     const localDayIndex = Math.floor((timeMs + offsetMinutes * millisecondsInMinute) / millisecondsInDay)
-    const key = JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, getStatedMode(values), sessionId])
+    const key =
+      JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, getStatedMode(values), sessionId, isGuest])
     if (!contextsByKey.has(key))
       contextsByKey.set(key, createContext(values, timeMs, offsetMinutes, { defaults, drillsByKey }))
     const minuteOfDay = timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) : null

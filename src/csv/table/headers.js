@@ -6,7 +6,9 @@ import { group } from 'd3-array'
 import { COLUMNS, getMissingColumnCode } from '../columns.js'
 
 const MAX_HEADER_LENGTH = 100
-const BRACKETS_PATTERN = /[([][^)\]]*[)\]]/g
+// A remark in brackets is ignored, unless it makes the column another quantity, as in `Time (goal)` or `Points (down)`.
+const QUALIFIERS = 'goal|target|par|limit|max|maximum|possible|available|down|dropped|lost|avg|average|mean'
+const REMARK_PATTERN = new RegExp(String.raw`[([](?!(?:${QUALIFIERS})\b|1/10)[^)\]]*[)\]]`, 'gi')
 const ORDINALS = new Map(
   Object.entries({ first: '1st', second: '2nd', third: '3rd', fourth: '4th', fifth: '5th', sixth: '6th' })
 )
@@ -15,7 +17,7 @@ const UNIT_PATTERNS = {
   s: /^(?:s|secs?|sek|seconds)$/,
   yd: /^(?:yds?|yards?)$/,
   m: /^(?:m|meters?|metres?)$/,
-  unsupported: /^(?:mins?|minutes?|h|hrs?|hours?|cs|us|micros|nanos|%|percent|pct)$/
+  unsupported: /^(?:mins?|minutes?|h|hrs?|hours?|cs|hundredths|us|micros|nanos|%|percent|pct|ft|feet)$/
 }
 const FILLER_WORD_PATTERN = /^(?:the|of|is|was|name|used|no|nr|num|number|count|hits?|zone|utc|iso|local|list)$/
 const SERIES_PATTERNS = {
@@ -74,7 +76,7 @@ export function describeHeader (header) {
   const text = header.length > MAX_HEADER_LENGTH ? '' : header
   // A format such as (m/d/y) or (h:m) names no unit.
   const words = splitWords(text.replace(/\b[dmyhs]+(?:[/:.-][dmyhs]+)+\b/gi, ''))
-  const matches = [...getNames(words), ...getNames(splitWords(text.replace(BRACKETS_PATTERN, '')))].map(matchName)
+  const matches = [...getNames(words), ...getNames(splitWords(text.replace(REMARK_PATTERN, '')))].map(matchName)
   const unit = words.map(getUnit).findLast(Boolean)
   const match = { ...matches.find(({ ranks }) => ranks.size > 0) ?? matches[0], unit }
   return { ...match, ranks: new Map([...match.ranks].filter(([key]) => isUnitAllowed(key, match))) }

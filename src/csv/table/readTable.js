@@ -13,8 +13,8 @@ const CHUNK_LENGTH = 64 * 1024
 const SAMPLE_ROW_COUNT = 300
 const UNIT_CELL_PATTERN = /^\W{0,4}(?:(s|secs?|seconds|ms|milliseconds|yds?|yards|m|[dmy]+\W[dm]+\W[dy]+)\W{0,4})?$/i
 const SUMMARY_LABEL_PATTERN = new RegExp(
-  String.raw`^\s*(?:(?:grand|day|daily|session|overall) |sub)?(?:totals?|sum|averages?|avg|mean|median|best|min|max)` +
-  String.raw`(?:\.? (?:time|total|draw|split)s?)?\W*$`,
+  String.raw`^\s*(?:(?:grand|day|daily|session|overall) |sub)?(?:totals?|sum|averages?|avg|mean|median|best|worst|` +
+  String.raw`fastest|slowest|min|max|sd|st(?:andar)?d?\.? ?dev(?:iation)?)(?:\.? (?:time|total|draw|split|run)s?)?\W*$`,
   'i'
 )
 
@@ -31,9 +31,11 @@ function formatHeader (headerCell = '', unitCell = '') {
   return collapseSpaces(unit ? `${headerCell} (${unit})` : headerCell)
 }
 
+export const isSummaryLabel = cell => SUMMARY_LABEL_PATTERN.test(cell)
+
 /** Whether the row is a spreadsheet's own total or average, which starts with such a label and has no date. */
 function isSummaryRow (cells) {
-  return SUMMARY_LABEL_PATTERN.test(cells.find(isFilledCell)) && !cells.some(matchDate)
+  return isSummaryLabel(cells.find(isFilledCell)) && !cells.some(matchDate)
 }
 
 function hasMoreLines (text, maxLineCount) {
