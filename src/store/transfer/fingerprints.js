@@ -16,6 +16,7 @@ const FIELD_WIDTHS = {
 const FIELDS = Object.entries(FIELD_WIDTHS)
 const OCCURRENCE_WIDTH = 5
 const VERSION_INDEX = 14
+const YEAR_CODE_COUNT = 16 ** FIELD_WIDTHS.year
 
 /** A number from 1 to `prime`. */
 function hashText (text, prime) {
@@ -31,7 +32,7 @@ export const encodeTime = timeMs => timeMs === null ? 0 : toCentiseconds(timeMs)
 export function createContextFingerprint ({ stated, labels }, minuteOfDay = null) {
   const { day: { year, monthIndex, day }, firearmName, drillType, mode } = stated
   return {
-    year: year % 256,
+    year: year % YEAR_CODE_COUNT,
     month: monthIndex + 1,
     day,
     minute: minuteOfDay === null ? 0 : minuteOfDay + 1,
@@ -58,6 +59,14 @@ export function formatIdPrefix (contextFingerprint, { firstShotMs, totalMs }) {
 export const formatRunId = (prefix, occurrence) => prefix + occurrence.toString(16).padStart(OCCURRENCE_WIDTH, '0')
 export const getIdPrefix = id => id.slice(0, -OCCURRENCE_WIDTH)
 export const hasFingerprint = id => id[VERSION_INDEX] === '8'
+export const getDayDigits = id => id.slice(0, FIELD_WIDTHS.year + FIELD_WIDTHS.month + FIELD_WIDTHS.day)
+export const getYearCode = id => Number.parseInt(id.slice(0, FIELD_WIDTHS.year), 16)
+
+/** The start of an id, `prefix`, as it would be `yearCount` years later. */
+export function shiftYear (prefix, yearCount) {
+  const yearCode = (getYearCode(prefix) + yearCount + YEAR_CODE_COUNT) % YEAR_CODE_COUNT
+  return yearCode.toString(16).padStart(FIELD_WIDTHS.year, '0') + prefix.slice(FIELD_WIDTHS.year)
+}
 
 export function parseFingerprint (id) {
   const digits = id.replace(/(.{8})-(.{4})-.(.{3})-.(.{3})-/, '$1$2$3$4')

@@ -10,7 +10,7 @@ import { getWallClockDate } from '../../domain/sessionDay.js'
 import { createContextFingerprint, encodeTime, hasFingerprint, parseFingerprint } from './fingerprints.js'
 
 const LABEL_FIELDS = ['day', 'firearm', 'drill', 'mode']
-const MIN_FOUND_FRACTION = 0.9
+export const MIN_FOUND_FRACTION = 0.9
 // Where the file states other labels than before, a single equal run is taken for a coincidence.
 const MIN_RELABELED_RUN_COUNT = 2
 // Bounds the search for an augmenting path.

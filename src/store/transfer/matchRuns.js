@@ -5,6 +5,7 @@ import { group } from 'd3-array'
 import { processItems } from '../../csv/index.js'
 import { createHashedIdGenerator, encodeTime, getIdPrefix, hasFingerprint, isHashedId } from './fingerprints.js'
 import { getCurrentId } from './importIds.js'
+import { matchOtherYears } from './matchOtherYears.js'
 import { matchRevisedRows } from './matchRevisedRows.js'
 
 const CLOCK_TOLERANCE_MS = 60_000
@@ -67,5 +68,6 @@ export async function matchRuns (database, log, rows, onProgress) {
   }
   const exactRows = new Set(knownRunsByRow.keys())
   if (canPairMore()) await matchRevisedRows(rows, knownRuns, knownRunsByRow, onProgress)
+  if (canPairMore()) await matchOtherYears(rows, knownRuns, knownRunsByRow, onProgress)
   return { knownRunsByRow, exactRows }
 }

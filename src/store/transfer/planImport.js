@@ -100,11 +100,12 @@ export async function planImport (database, { sessions: drafts, catalogRecords }
   }
 
   const catalog = await planCatalog(database, catalogRecords, log)
-  catalog.firearm = catalog.firearm.concat(resolveFirearms(sessions.filter(session => !session.storedSession), {
+  catalog.firearm = resolveFirearms(sessions.filter(session => !session.storedSession), {
     storedFirearms: await database.findRecords('firearm', '1 ORDER BY archived, id'),
+    newFirearms: catalog.firearm,
     aliases: findFirearmAliases(matches),
     states: log.idStates.firearm
-  }))
+  })
 
   const [firstDate, lastDate] = extent(sessions, session => session.timeMs)
   const deletedRunCount = sum(matches.knownRunsByRow.values(), run => run.isDeleted)

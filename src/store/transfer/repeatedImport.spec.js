@@ -89,6 +89,8 @@ test.each([
     { columnKeys: ['date', 'totalMs', 'points'] }
   ],
   ['date order', 'Date,Total\n03/04/2026,2\n05/04/2026,3', { dateOrder: 'monthFirst' }, { dateOrder: 'dayFirst' }],
+  ['year', 'Date,Total\n4-Mar,2', { year: 2026 }, { year: 2025 }],
+  ['first of two years', 'Date,Total\n20-Dec,2\n20-Dec,2\n3-Jan,3', { year: 2025 }, { year: 2023 }],
   [
     'layout',
     'Date,Shot,Time\n2026-03-25,1,1\n,2,2\n,3,3',
@@ -98,6 +100,28 @@ test.each([
 ])('correcting the %s adds nothing', async (name, text, firstOptions, secondOptions) => {
   await importText(device, text, firstOptions)
   expect(await countNewRuns(text, secondOptions)).toBe(0)
+})
+
+test('a grown sheet without years adds only its new rows, whichever year is answered', async () => {
+  let text = 'Date,Total\n4-Mar,2.1\n5-Mar,2.2'
+  await importText(device, text, { year: 2026 })
+  for (const year of [2025, 2024, 2023]) {
+    text += `\n6-Mar,2.${year % 10}`
+    expect(await countNewRuns(text, { year })).toBe(1)
+  }
+})
+
+test("another year's sheet keeps a row that only coincides with an imported one", async () => {
+  await importText(device, 'Date,Total\n4-Mar,2.1\n5-Mar,2.2\n6-Mar,2.3', { year: 2025 })
+  expect(await countNewRuns('Date,Total\n4-Mar,2.1\n7-Mar,2\n8-Mar,1.9', { year: 2026 })).toBe(3)
+})
+
+test("a row that was added to an export uses the export's unused firearm", async () => {
+  const { id } = await device.saveRecord('firearm', buildFirearm({ name: 'P320' }))
+  const text = await exportText(device)
+  await clearLog(device)
+  await importText(device, `${text}2026-03-25,Live,P320,Pair,1,2`)
+  expect(await findRecords('firearm')).toMatchObject([{ id }])
 })
 
 test('one equal time with another firearm, or at another time of day, is another run', async () => {
@@ -129,9 +153,9 @@ test('a sheet that release 1.0 misread is not added twice', async () => {
 })
 
 describe('on a second device', () => {
-  let first, second
+  let server, first, second
   beforeEach(async () => {
-    const server = createMockServer()
+    server = createMockServer()
     first = await createTestDevice(server)
     second = await createTestDevice(server)
   })
@@ -151,6 +175,18 @@ describe('on a second device', () => {
     expect(await importText(second, TEXT)).toMatchObject({ runCount: 2, deletedRunCount: 1 })
     await syncDevices(second, first)
     expect(await first.readLog()).toMatchObject({ firearm: { length: 1 }, session: { length: 1 }, run: { length: 2 } })
+  })
+
+  test('Undo of a sheet that the account already held keeps the runs that were scored', async () => {
+    await importText(first, TEXT)
+    await first.saveRecord('run', { id: (await first.readLog()).run[0].id, score: SCORE })
+    await first.syncNow()
+    await server.clock.advanceTime(1000)
+    const { importId } = await importText(second, TEXT)
+    await second.syncNow()
+    await second.dispatch(undoImport(importId))
+    await syncDevices(second, first)
+    expect((await first.readLog()).run).toMatchObject([{ score: SCORE }])
   })
 
   test('an old export imported before the first pull changes nothing, and neither does its Undo', async () => {

@@ -6,10 +6,10 @@ import { deriveId, getParentId } from './importIds.js'
 const UNKNOWN_VALUE = 'Unknown'
 
 /**
- * Sets `firearmId` of each session draft, and returns the firearms to create. The name decides. An exported id only
- * separates firearms that share a name, and `aliases` maps the key of a former name to its firearm's id.
+ * Sets `firearmId` of each session draft, and returns `newFirearms` and the others to create. The name decides. An
+ * exported id only separates firearms that share a name. `aliases` maps the key of a former name to its firearm's id.
  */
-export function resolveFirearms (sessions, { storedFirearms, aliases, states }) {
+export function resolveFirearms (sessions, { storedFirearms, newFirearms, aliases, states }) {
   const firearmsById = new Map()
   const firearmsByKey = new Map()
   const storedIds = new Set(storedFirearms.map(firearm => firearm.id))
@@ -44,7 +44,7 @@ export function resolveFirearms (sessions, { storedFirearms, aliases, states }) 
       })
   }
 
-  storedFirearms.forEach(registerFirearm)
+  storedFirearms.concat(newFirearms).forEach(registerFirearm)
   // Firearms with exported ids come first, so that rows added to an export by hand join them.
   sessions.filter(session => session.firearmId).forEach(resolveFirearm)
   for (const session of sessions) {

@@ -30,7 +30,8 @@ export const importSessions = (file, options, taskOptions) => runTransaction(asy
       for (const [hasExportedIds, group] of groups(batch, item => Boolean(item.exportedId))) {
         const records = await transaction.importRecords(entity, group.map(createRecord))
         const recordIds = JSON.stringify(records.map(record => record.id))
-        transaction.replaceRows('importBatches', [{ importId, entity, hasExportedIds, recordIds }])
+        const createdAt = records[0]?.createdAt ?? null
+        transaction.replaceRows('importBatches', [{ importId, entity, hasExportedIds, recordIds, createdAt }])
       }
       await transaction.flushWrites()
     }, onProgress)

@@ -2,11 +2,22 @@ import { ENTITY_DEFINITIONS } from '@beepmark/protocol'
 
 import { isUneditedImport, runTransaction } from '../../db/index.js'
 
+/** The ids in the session `batches` that the account already held, as a pull showed after the import. */
+async function findPreexistingSessionIds (transaction, batches) {
+  const sessionIds = new Set()
+  for (const { ids, createdAt } of batches) {
+    for (const session of await transaction.queryByIds('SELECT id, createdAt FROM sessions WHERE id', ids))
+      if (session.createdAt !== createdAt) sessionIds.add(session.id)
+  }
+  return sessionIds
+}
+
 /** Deletes the runs of one batch, and returns `{ deletedRuns, keptCount }`. */
-async function deleteRuns (transaction, { ids, hasExportedIds }) {
+async function deleteRuns (transaction, { ids, hasExportedIds }, preexistingSessionIds) {
   const runs = await transaction.queryByIds('SELECT id, sessionId, updatedAt FROM runs WHERE NOT deleted AND id', ids)
-  // A later version of an exported run may be the account's original, which a pull brought after the import.
-  const deletedRuns = hasExportedIds ? runs.filter(isUneditedImport) : runs
+  // A later version of such a run may be the account's original, which a pull brought after the import.
+  const mayBeOriginal = run => hasExportedIds || preexistingSessionIds.has(run.sessionId)
+  const deletedRuns = runs.filter(run => isUneditedImport(run) || !mayBeOriginal(run))
   await transaction.deleteRecordsIndirectly('run', deletedRuns.map(run => run.id))
   transaction.replaceRows('undoneRuns', deletedRuns.filter(run => !isUneditedImport(run)).map(({ id }) => ({ id })))
   return { deletedRuns, keptCount: runs.length - deletedRuns.length }
@@ -44,10 +55,11 @@ export const undoImport = importId => runTransaction(async transaction => {
     ...parentIds.filter(id => !otherImportIds.has(id))
   ])
 
+  const preexistingSessionIds = await findPreexistingSessionIds(transaction, getOwnBatches('session'))
   const sessionIds = []
   let keptRunCount = 0
   for (const batch of getOwnBatches('run')) {
-    const { deletedRuns, keptCount } = await deleteRuns(transaction, batch)
+    const { deletedRuns, keptCount } = await deleteRuns(transaction, batch, preexistingSessionIds)
     sessionIds.push(...deletedRuns.map(run => run.sessionId))
     keptRunCount += keptCount
   }
