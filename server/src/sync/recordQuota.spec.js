@@ -34,6 +34,16 @@ test('repeated, edited and invalid items do not count', async () => {
   await assertPush(client, buildDrills(2), ['applied', 'rejected'])
 })
 
+test('unknown keys are dropped at every depth, so that the record quota also bounds bytes', async () => {
+  const client = await server.createClient()
+  const addPadding = (key, value) => value?.constructor === Object && key !== 'shotLabels'
+    ? { ...value, padding: 'x'.repeat(1000) }
+    : value
+  const items = [...Object.values(buildLinkedUpserts()), buildUpsert('drill', { course: {} })]
+  await assertPush(client, JSON.parse(JSON.stringify(items), addPadding))
+  assert.ok(!(await dumpDatabase(server)).includes('padding'))
+})
+
 test('a full account can edit, delete and restore its records, but add no tombstone', async () => {
   const { client, items } = await createFullAccount()
   await assertPush(client, items.map(item => buildEdit(item, getTimestamp(1))))
