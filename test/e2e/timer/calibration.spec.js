@@ -123,6 +123,8 @@ test('a set asks once in its summary, and a later sound that does not fit is off
 
   await timer.getButton(/^Again$/).click()
   await advanceUntilVisible(page.getByText('Calibration may no longer fit'))
+  await expect(page.getByText('3 repetitions · 3 unconfirmed')).toBeVisible()
+  await checkLayout(page, 'timer-summary-mismatch')
   await timer.getButton('Close').click()
   await expect(timer.getButton('Calibrate again')).toBeInViewport({ ratio: 1 })
   await checkLayout(page, 'timer-mismatch')

@@ -21,9 +21,12 @@ const METRICS = ['firstShot', 'total']
 
 function TimedSummary ({ sessionId, runs, summary }) {
   const { t } = useTranslation()
-  const { finishedCount, parRunCount, parMadeCount, shortCount, unheardCount } = summary
+  const { finishedCount, parRunCount, parMadeCount, shortCount } = summary
   const metrics = METRICS.filter(metric => summary[metric])
-  const unconfirmedCount = runs.filter(isUnconfirmed).length
+  const unconfirmedRuns = runs.filter(isUnconfirmed)
+  const unconfirmedCount = unconfirmedRuns.length
+  // An unconfirmed run without shots has sounds, so it is not reported as unheard.
+  const unheardCount = summary.unheardCount - unconfirmedRuns.filter(run => run.result.kind === 'noShots').length
   const color = unconfirmedCount > 0 ? 'secondary' : 'highlight'
   return (
     <>
