@@ -134,7 +134,7 @@ export const COLUMNS = [
     'shot shotindex shotidx shotseq shotsequence shotorder schuss'),
   defineUserColumn('runNumber', 'Run number', { parse: text => [text] }, `run runid runindex string stringid
     stringindex rep repetition attempt series serie sessionid session id`),
-  // The next two decide only whether a row's hits are a complete score, so no cell of theirs is an error.
+  // The next two columns only determine whether a row's hits are a complete score, so their parsers never throw.
   defineUserColumn('shotCount', 'Shot count', { parse: text => /^\d+$/.test(text) ? Number(text) : undefined },
     'shots shotsfired totalshots'),
   defineUserColumn('hasPenalty', 'Penalties', { parse: text => !/^(?:0+(?:[.,]0+)?|no)$/i.test(text) },

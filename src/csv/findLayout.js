@@ -1,4 +1,4 @@
-// Step 1 of an import: what a row of the table stands for.
+// Step 1 of an import: detects `rowKind`, which is whether a row is a run or a shot.
 
 import { groups, mean, pairs as getPairs, range } from 'd3-array'
 
@@ -8,7 +8,7 @@ import {
 
 export const ROW_KINDS = ['run', 'shot']
 
-// Times in random order rise this many times in a row with a probability of at most 1 in 32.
+// Times in random order increase over this many consecutive pairs with a probability of at most 1/32.
 const MIN_CONCLUSIVE_PAIR_COUNT = 5
 const MIN_CONCLUSIVE_FRACTION = 0.9
 const LABEL_KEYS = ['date', 'runNumber', 'drillType', 'firearmName', 'mode', 'distance']
@@ -54,7 +54,7 @@ function getCountedPairs (table, numbers) {
   return numbers[0] > 1 && descendingPairs.length >= ascendingPairs.length ? descendingPairs : ascendingPairs
 }
 
-/** Returns a function that tells whether two sample rows agree in their date, drill and other labels. */
+/** Returns a predicate for two sample rows having the same date, drill and other labels. */
 function createLabelComparer (table, { ignoresTimeOfDay }) {
   const timeColumns = findTimeColumns(table)
   const labelColumns = table.columns.filter(column =>
@@ -65,7 +65,7 @@ function createLabelComparer (table, { ignoresTimeOfDay }) {
   )
 }
 
-/** A header, or cells such as "Shot 2", name a shot number. */
+/** Matches a shot number column by its header, or by cells such as "Shot 2". */
 function matchShotNumbers (table) {
   const column = table.columns
     .filter(({ ranks, texts }) => ranks.has('shotNumber') || texts.some(text => /^shot ?#?\d+$/i.test(text)))
@@ -80,7 +80,9 @@ function matchShotNumbers (table) {
   return { shotPairs, isConclusive, shotNumberIndex: column.index }
 }
 
-/** A column with an unknown header, such as "#", counts from 0 or 1 within one drill, and the times rise with it. */
+/**
+ * Matches a column with an unknown header, such as "#", that counts from 0 or 1 within a drill as the times increase.
+ */
 function matchUnnamedCounter (table) {
   const drillColumns = findColumns(table, 'drillType', 'distance')
   const isSameDrill = ([earlier, later]) =>
@@ -101,7 +103,9 @@ function matchUnnamedCounter (table) {
   return null
 }
 
-/** A row's split is its time minus the time of the row above. A column with signs compares runs instead. */
+/**
+ * Matches a table in which a row's split equals its time minus the previous row's. Signed values compare runs instead.
+ */
 function matchSplitDifferences (table) {
   const unnamedColumns = table.columns.filter(column => column.ranks.size === 0 && hasDecimals(column))
   const columns = [...findSplitColumns(table), ...unnamedColumns]
@@ -127,7 +131,7 @@ function matchSplitDifferences (table) {
   return null
 }
 
-/** Rows repeat a run number or a timestamp, or a header says "Shot time", and the times rise until a label changes. */
+/** Matches a repeated run number or timestamp, or a "Shot time" header, if the times increase until a label changes. */
 function matchRepeatedLabels (table) {
   const runColumns = findColumns(table, 'runNumber').filter(column => column.texts.some(Boolean))
   const timeColumns = findTimeColumns(table)

@@ -1,4 +1,4 @@
-// Sheets whose obvious reading gives a false run, score or personal best.
+// Sheets in which a column assignment by header alone would give a wrong run, score or personal best.
 
 import { parseRuns, parseText } from '../../test/transfer/parseText.js'
 import { CSV_LIMITS } from './index.js'
@@ -81,7 +81,7 @@ test.each([
   expect(await parseRuns(text)).toMatchObject({ errors: [], runs })
 })
 
-test('shot ids that continue across runs are no shot numbers', async () => {
+test('shot ids that continue across runs are not shot numbers', async () => {
   expect(await parseRuns('Date,Run,Shot ID,Time⏎@,1,1,1.5⏎@,1,2,1.8⏎@,2,3,1.4⏎@,2,4,1.7'))
     .toMatchObject({ errors: [], runs: [{ totalMs: 1800 }, { totalMs: 1700 }] })
 })

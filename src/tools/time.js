@@ -1,7 +1,7 @@
 const SECONDS_PATTERN = /^(\d*)(?:[.,](\d*))?\s*(?:s|secs?|seconds?)?$/i
 
 /** Rounds to the hundredths that a shot timer reports. Comparisons of displayed times use this value. */
-export function toCentiseconds (timeMs) {
+export function getCentiseconds (timeMs) {
   return Math.round(timeMs / 10)
 }
 
@@ -11,12 +11,12 @@ export function roundToCentiseconds (timeMs) {
 }
 
 export function isSameDisplayedTime (timeMs, otherTimeMs) {
-  return toCentiseconds(timeMs) === toCentiseconds(otherTimeMs)
+  return getCentiseconds(timeMs) === getCentiseconds(otherTimeMs)
 }
 
 /** Formats a time as seconds with two decimals: 1245 gives '1.25'. */
 export function formatSeconds (timeMs) {
-  return (toCentiseconds(timeMs) / 100).toFixed(2)
+  return (getCentiseconds(timeMs) / 100).toFixed(2)
 }
 
 /** Parses seconds as typed ('1.25', '1,25', '.9', '2 s') into whole milliseconds, or returns null. */

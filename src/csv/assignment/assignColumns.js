@@ -1,4 +1,5 @@
-// Step 2 of an import: what each column holds. A header proposes a meaning, and the sampled cells have to confirm it.
+// Step 2 of an import: assigns a key to each column. The header gives candidate keys, and the sampled cells validate
+// them.
 
 import { HIT_TYPES } from '@beepmark/protocol'
 
@@ -11,7 +12,7 @@ import { assignShotRowTimes } from './shotRowTimes.js'
 const ARITHMETIC_KEYS = [...TIME_COLUMN_KEYS, 'points', 'shotNumber', 'runNumber']
 const HEADER_KEYS = COLUMNS.map(column => column.key).filter(key => !ARITHMETIC_KEYS.includes(key))
 
-// Cells that identify their column under any header.
+// By column key, the cell pattern that identifies the column regardless of its header.
 const CONTENT_PATTERNS = {
   date: /\d{4}\D\d\d?\D\d|\D\d\d?\D+\d{4}|[a-z]{3}.*\d{4}/i,
   mode: /^(?:live|dry)/i,
@@ -29,7 +30,7 @@ function isContentPlausible (column, key) {
   // In match results, "Place" is a rank.
   if (column.name === 'place') return !isDurationColumn(column)
   if (cellCount === 0 || COLUMNS_BY_KEY[key].type.isText) return true
-  // Under a required column's own header, a row error explains more than a missing column would.
+  // A required column is accepted by its own header alone, since row errors are more specific than a missing column.
   if (TIME_COLUMN_KEYS.includes(key)) return isOwnHeader || isDurationColumn(column)
   if (key === 'date' && isOwnHeader) return true
   if (column.ranks.has('totalMs') || column.ranks.has('shotTimesMs')) {
@@ -37,7 +38,7 @@ function isContentPlausible (column, key) {
     if (key === 'date' && isDurationColumn(column) && column.name !== 'timestamp') return false
   }
   const validCount = countValidCells(column, key)
-  // A run is valid without a distance, so a column with cells such as "7-15" is left out instead of their rows.
+  // distance is optional, so an invalid cell such as "7-15" unassigns the column instead of rejecting its row.
   if (key === 'distance') return validCount === cellCount
   return isOwnHeader ? validCount > 0 : validCount >= cellCount / 2
 }
@@ -62,18 +63,18 @@ function createAssignment ({ columns }) {
     assignKey (key, ...assignedColumns) {
       for (const column of assignedColumns.filter(Boolean)) result.columnKeys[column.index] = key
     },
-    askUser (code, column, otherColumn) {
+    setQuestion (code, column, otherColumn) {
       result.question ??= { code, details: { column: column?.header, otherColumn: otherColumn?.header } }
     }
   }
 }
 
-function assignByHeader ({ findCandidates, assignKey, askUser }) {
+function assignByHeader ({ findCandidates, assignKey, setQuestion }) {
   for (const key of HEADER_KEYS) {
     const [column, otherColumn] = findCandidates(key)
     assignKey(key, column)
     const affectsResult = key === 'date' || HIT_TYPES.includes(key)
-    if (affectsResult && otherColumn && otherColumn.name === column.name) askUser('duplicateColumn', column)
+    if (affectsResult && otherColumn && otherColumn.name === column.name) setQuestion('duplicateColumn', column)
   }
 }
 
@@ -89,16 +90,16 @@ function assignByContent ({ getColumns, assignKey }) {
   }
 }
 
-/** Asks about a column without which dry fire, or another shooter's run, would count toward a live personal best. */
-function askAboutUnreadColumns ({ getColumns, askUser }, table) {
+/** Sets a question for an unassigned mode or shooter column, without which a dry or guest run could be a live best. */
+function checkUnassignedColumns ({ getColumns, setQuestion }, table) {
   const hasMode = ['mode', 'isDry', 'isLive'].some(key => getColumns(key).length > 0)
   const modeColumn = table.columns.find(column => DRY_FIRE_PATTERN.test(column.header) && column.texts.some(Boolean)) ??
     getColumns(null).find(column => !isWeatherColumn(column) && column.texts.some(text => DRY_FIRE_PATTERN.test(text)))
-  if (modeColumn && !hasMode) askUser('unreadMode', modeColumn)
+  if (modeColumn && !hasMode) setQuestion('unreadMode', modeColumn)
 
   const shooterColumn = getColumns(null)
     .find(column => SHOOTER_NAME_PATTERN.test(column.name) && new Set(getFilledTexts(column)).size > 1)
-  if (shooterColumn) askUser('severalShooters', shooterColumn)
+  if (shooterColumn) setQuestion('severalShooters', shooterColumn)
 }
 
 /**
@@ -107,19 +108,19 @@ function askAboutUnreadColumns ({ getColumns, askUser }, table) {
  */
 export function assignColumns (table, layout) {
   const assignment = createAssignment(table)
-  if (layout.isAmbiguous) assignment.askUser('ambiguousLayout')
+  if (layout.isAmbiguous) assignment.setQuestion('ambiguousLayout')
   assignByHeader(assignment)
   assignByContent(assignment)
 
   if (assignment.getColumns('sessionId').length > 0) {
-    // In an export, Hit factor spans all strings of a course, so its arithmetic is no evidence.
+    // In an export, Hit factor spans all strings of a course, so points ÷ time cannot identify a row's columns.
     for (const key of ARITHMETIC_KEYS)
       assignment.assignKey(key, assignment.getColumns(null).find(column => column.ranks.get(key) === 0))
   } else {
     const scoredTimeColumn = assignPoints(assignment)
     if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout, scoredTimeColumn)
     else assignRunRowTimes(assignment, scoredTimeColumn)
-    askAboutUnreadColumns(assignment, table)
+    checkUnassignedColumns(assignment, table)
   }
   return assignment.result
 }

@@ -5,8 +5,8 @@ import { LIMITS } from '@beepmark/protocol'
 import { convertSplitsToShotTimes } from '../runs/runTimes.js'
 import { getSampleTimeLists, getSampleTimes, hasDecimals, isSameTime, isTrueOfMostRows } from '../table/samples.js'
 
-// Whole numbers from here on are as likely minutes, rounds or times of day, since a timer shows hundredths.
-const MIN_DOUBTFUL_WHOLE_TIME_MS = 10_000
+// A whole number from this value up is ambiguous (minutes, rounds or a time of day), since a timer shows hundredths.
+const MIN_AMBIGUOUS_WHOLE_TIME_MS = 10_000
 
 const isNamedInterval = column => /^(?:reload|trans)/.test(column.name)
 const isRisingList = timesMs => timesMs.every((timeMs, index) => index === 0 || timeMs > timesMs[index - 1])
@@ -58,9 +58,9 @@ function assignShotSeries (assignment, columns) {
   const timeLists = rows.map(row => row && (startsAtSecondShot ? [row.firstShotMs ?? 0, ...row.timesMs] : row.timesMs))
   const hasOwnHeader = columns[0].ranks.get('shotTimesMs') === 0
   if (!hasOwnHeader && isTrueOfMostRows([timeLists], timesMs => !isRisingList(timesMs)))
-    assignment.askUser('shotsOrSplits', columns.at(-1))
+    assignment.setQuestion('shotsOrSplits', columns.at(-1))
   if (hasTotal && !timeLists.some(timesMs => timesMs?.length > 1))
-    assignment.askUser('competingColumns', columns[0], assignment.findCandidates('totalMs')[0])
+    assignment.setQuestion('competingColumns', columns[0], assignment.findCandidates('totalMs')[0])
   return undefined
 }
 
@@ -88,26 +88,26 @@ function assignSplitSeries (assignment) {
   if (series[0].number === null ? !timeLists.some(Boolean) : !rows.some(Boolean)) return undefined
 
   if (hasTotal) {
-    assignment.askUser('splitsDisagree', series[0], assignment.findCandidates('totalMs')[0])
+    assignment.setQuestion('splitsDisagree', series[0], assignment.findCandidates('totalMs')[0])
     return undefined
   }
   assignment.assignKey('splitsMs', ...intervals)
-  if (otherIntervals.length > 0) assignment.askUser('extraInterval', otherIntervals[0])
+  if (otherIntervals.length > 0) assignment.setQuestion('extraInterval', otherIntervals[0])
   if (isTrueOfMostRows([timeLists], timesMs => isRisingList(timesMs.slice(1)) && timesMs[1] >= timesMs[0]))
-    assignment.askUser('shotsOrSplits', series.at(-1))
+    assignment.setQuestion('shotsOrSplits', series.at(-1))
   return undefined
 }
 
 /** Asks the user if two of `columns` hold different times. */
-export function askIfTimesDiffer ({ askUser }, [column, ...otherColumns]) {
+export function checkTimeConflict ({ setQuestion }, [column, ...otherColumns]) {
   const otherColumn = otherColumns.find(other => !isTrueOfMostRows([column, other].map(getSampleTimes), isSameTime))
-  if (otherColumn) askUser('competingColumns', column, otherColumn)
+  if (otherColumn) setQuestion('competingColumns', column, otherColumn)
 }
 
 function hasOnlyWholeNumbers (column) {
   const timesMs = getSampleTimes(column).filter(timeMs => timeMs <= LIMITS.maxRunMs)
   return !column.unit && timesMs.length > 1 && !column.texts.some(text => /[.,s]/i.test(text)) &&
-    isTrueOfMostRows([timesMs], timeMs => timeMs >= MIN_DOUBTFUL_WHOLE_TIME_MS)
+    isTrueOfMostRows([timesMs], timeMs => timeMs >= MIN_AMBIGUOUS_WHOLE_TIME_MS)
 }
 
 export function assignRunRowTimes (assignment, scoredTimeColumn) {
@@ -119,7 +119,7 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
 
   const firstShotColumns = findCandidates('firstShotMs').filter(column => !shotColumns.includes(column))
   assignKey('firstShotMs', firstShotColumns[0])
-  askIfTimesDiffer(assignment, firstShotColumns.filter(column => column.name === firstShotColumns[0].name))
+  checkTimeConflict(assignment, firstShotColumns.filter(column => column.name === firstShotColumns[0].name))
 
   const seriesTotalColumn = shotColumns.length > 0
     ? assignShotSeries(assignment, shotColumns)
@@ -131,6 +131,6 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
   const totalColumn = confirmedColumn ?? totalColumns.find(hasDecimals) ?? totalColumns[0]
   assignKey('totalMs', totalColumn)
   if (confirmedColumn || !totalColumn) return
-  askIfTimesDiffer(assignment, totalColumns)
-  if (hasOnlyWholeNumbers(totalColumn)) assignment.askUser('wholeNumbers', totalColumn)
+  checkTimeConflict(assignment, totalColumns)
+  if (hasOnlyWholeNumbers(totalColumn)) assignment.setQuestion('wholeNumbers', totalColumn)
 }

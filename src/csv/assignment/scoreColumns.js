@@ -4,7 +4,7 @@ import { getPoints } from '../../domain/scoring.js'
 import { createScore, getRawPoints, isHitFactorOf } from '../runs/runScore.js'
 import { getSampleTimes, getSampleValues, hasDecimals, isTrueOfMostRows } from '../table/samples.js'
 
-// "Total", "Score" and "Stage points" have other meanings too, so only arithmetic makes them the run's points.
+// "Total", "Score" and "Stage points" are ambiguous, so they are assigned only if their values equal the points.
 const POINTS_NAME_PATTERN = /^(?:total|net|raw)?(?:points|pts)$/
 const PENALTY_NAME_PATTERN = /^(?!nopen).*(?:miss|mike|penalt|pens$|proc|noshoot)|^(?:p|pt|ap|hnt)$/
 
@@ -13,7 +13,7 @@ const hasCounts = column =>
 const isPenaltyColumn = column => PENALTY_NAME_PATTERN.test(column.name)
 const isHitColumn = ({ name, ranks }) => /^(?:b|bravos?)$/.test(name) || HIT_TYPES.some(key => ranks.has(key))
 
-/** For each sampled row with A hits, the points that they can give: Minor or Major, before or after penalties. */
+/** For each sampled row with A hits, its possible points: Minor or Major, before or after penalties. */
 function getPossiblePoints ({ getColumns }) {
   const countLists = HIT_TYPES.flatMap(key => getColumns(key).map(column => [key, getSampleValues(column, key)]))
   return new Map(countLists).get('alpha')?.map((alpha, index) => {
@@ -37,13 +37,13 @@ function findScoredTime (timeColumns, pointLists, hitFactorColumn) {
 
 /** Assigns the Points column. Returns the time column that the file's hit factors were computed from, if any. */
 export function assignPoints (assignment) {
-  const { getColumns, findCandidates, assignKey, askUser } = assignment
+  const { getColumns, findCandidates, assignKey, setQuestion } = assignment
   const hitColumns = HIT_TYPES.flatMap(getColumns)
   // Without other hit columns, "m" may be meters and "D" a distance.
   if (hitColumns.length === 1 && /^[cdm]$/i.test(hitColumns[0].header)) assignKey(null, hitColumns[0])
 
   const [hitFactorColumn] = getColumns('hitFactor')
-  // Without a column such as B hits, or misses written as -10, the others would give a false score.
+  // If a hit column is unreadable (B hits, or misses written as -10), the remaining ones would give a wrong score.
   const unreadColumns = hitFactorColumn ? [] : getColumns(null).filter(hasCounts)
   const hasUnreadPenalties = unreadColumns.some(isPenaltyColumn)
   if (hasUnreadPenalties || unreadColumns.some(isHitColumn)) assignKey(null, ...hitColumns)
@@ -67,6 +67,6 @@ export function assignPoints (assignment) {
   const scoredTimeColumn = (pointsColumn && findTimeForPoints(pointsColumn)) ??
     findScoredTime(timeColumns, hitPoints, hitFactorColumn)
   const integerTotalColumn = timeColumns.find(column => column.name === 'total' && !hasDecimals(column))
-  if (hitFactorColumn && integerTotalColumn && !scoredTimeColumn) askUser('timeOrPoints', integerTotalColumn)
+  if (hitFactorColumn && integerTotalColumn && !scoredTimeColumn) setQuestion('timeOrPoints', integerTotalColumn)
   return scoredTimeColumn
 }

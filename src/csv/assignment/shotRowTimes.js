@@ -2,10 +2,10 @@
 
 import { getPairTimes, isRisingColumn } from '../findLayout.js'
 import { isDittoCell, isSameTime, isTrueOfMostRows } from '../table/samples.js'
-import { askIfTimesDiffer } from './runRowTimes.js'
+import { checkTimeConflict } from './runRowTimes.js'
 
 export function assignShotRowTimes (assignment, { shotPairs, shotNumberIndex }, scoredTimeColumn) {
-  const { getColumns, findCandidates, assignKey, askUser } = assignment
+  const { getColumns, findCandidates, assignKey, setQuestion } = assignment
 
   const isConstantInRuns = ({ texts }) => !isTrueOfMostRows([shotPairs], ([earlier, later]) =>
     texts[earlier] && texts[later] && !isDittoCell(texts[later]) && texts[earlier] !== texts[later])
@@ -32,12 +32,12 @@ export function assignShotRowTimes (assignment, { shotPairs, shotNumberIndex }, 
     assignKey('shotTimesMs', confirmedColumn)
   } else if (risingColumns.length > 0) {
     assignKey('shotTimesMs', risingColumns[0])
-    askIfTimesDiffer(assignment, risingColumns)
+    checkTimeConflict(assignment, risingColumns)
   } else if (splitColumn && (shotPairs.length > 0 || timeColumns.length === 0)) {
     assignKey('splitsMs', splitColumn)
   } else {
     assignKey('shotTimesMs', timeColumns[0])
-    if (shotPairs.length > 0) askUser('shotsOrSplits', timeColumns[0])
+    if (shotPairs.length > 0) setQuestion('shotsOrSplits', timeColumns[0])
   }
 
   const totalColumns = findCandidates('totalMs').filter(isConstantInRuns)

@@ -32,7 +32,7 @@ function getDraftTimes (values, drill, { startsAtSecondShot, maxShotNumber }) {
   return firedShotCount > maxShotNumber ? { ...times, totalMs, shotTimesMs: [] } : times
 }
 
-/** The shot count of a row that holds less than `drill`: a run that was cut short, or one string. Otherwise null. */
+/** The shot count of a row with fewer shots than `drill` (a short run or a single string), otherwise null. */
 function getPartShotCount ({ shotCount, runNumber }, drill) {
   const stringShotCounts = drill?.course?.stringShotCounts ?? []
   const partShotCount = shotCount || stringShotCounts[(runNumber?.[0] - 1) % stringShotCounts.length]
@@ -44,7 +44,7 @@ function createRunDraft ({ number, rowNumbers, otherNumbers, values }, position,
   const { timeMs, minuteOfDay, context } = position
   const { defaults } = runOptions
   const times = getDraftTimes(values, context.drill, runOptions)
-  // Only runs with equal shot counts are compared, so a part of the drill is no best of the whole.
+  // Only runs with equal shot counts are compared, so a partial run cannot be a best of the full drill.
   const partShotCount = times.shotTimesMs.length === 0 && getPartShotCount(values, context.drill)
   if (partShotCount) values.expectedShotCount ??= partShotCount
   const hasTime = times.firstShotMs !== null || times.totalMs !== null
@@ -87,7 +87,7 @@ function findDefaultedKeys (runs) {
   return Object.keys(predicates).filter(key => runs.some(predicates[key]))
 }
 
-/** The columns of which nothing reaches the log: unassigned ones, and hits, points or shots that no run took. */
+/** The columns that are not imported: unassigned ones, and hit, point or shot columns that no run used. */
 function findSkippedColumns (table, columnKeys, runs) {
   const hasHits = runs.some(run => run.score)
   const hasPoints = hasHits || runs.some(run => run.reportedPoints !== null)
@@ -132,25 +132,25 @@ export async function buildRuns (table, options, onProgress) {
     const run = createRunDraft(row, position, runOptions)
     addRowToSession(sessionsByKey, values, position, run)
     shotCount += sum([run?.shotTimesMs, values.removedShotTimesMs, values.ignoredSoundTimesMs], list => list?.length)
-    // The draft retains `values`, and has these three in a fraction of the memory.
+    // The draft retains `values`, so these three fields, which it also stores in a smaller form, are released.
     values.date = undefined
     values.shotTimesMs &&= undefined
     values.splitsMs &&= undefined
   }
 
-  function reportError ({ number, rowNumbers = [number] }, { row = number, code, details }) {
+  function addRowError ({ number, rowNumbers = [number] }, { row = number, code, details }) {
     for (const rowNumber of rowNumbers)
       errors.push(rowNumber === row ? { row, code, details } : { row: rowNumber, code: 'sameRun', details: { row } })
   }
 
   function addRow (row) {
     try {
-      if (row.error) reportError(row, row.error)
+      if (row.error) addRowError(row, row.error)
       else if (row.values.catalogRecord) catalogRecords.push(row.values.catalogRecord)
       else addRun(row)
     } catch (error) {
       if (!(error instanceof CsvError)) throw error
-      reportError(row, error)
+      addRowError(row, error)
     }
     if (sessionsByKey.size > CSV_LIMITS.sessionCount)
       throw new CsvError('tooManySessions', { max: CSV_LIMITS.sessionCount })

@@ -7,9 +7,9 @@ import { CsvError } from '../csvError.js'
 import { getHeaderDateOrder } from '../table/headers.js'
 import { readRows } from '../table/readTable.js'
 
-// A step of at least this many months against the direction of the sheet crosses New Year.
+// A step of at least this many months against the sheet's sort direction is a year rollover.
 const MIN_ROLLOVER_MONTH_COUNT = 6
-// The same, in a sheet with too few dates to have a direction.
+// The rollover threshold for a sheet with too few dates to determine its sort direction.
 const MIN_UNDIRECTED_ROLLOVER_MONTH_COUNT = 10
 
 /** Whether a result of `matchDate` depends on the other dates of its column, or on an answer of the user. */

@@ -6,7 +6,7 @@ import { createBlockFiller } from './blockValues.js'
 import { completeDates, isIncompleteDate } from './dateColumn.js'
 import { createRowParser } from './rowValues.js'
 
-// After this many rows that each have a date, a last row without one is a sum or an average, and no run.
+// After this many dated rows, a last row without a date is a summary row (a sum or an average), not a run.
 const MIN_DATED_ROW_COUNT = 3
 const CONTENT_PATTERN = /[^\s\-–—=_*`]/
 const ABORTED_PATTERN = /^\s*(?:dnf|dq|aborted|cancell?ed|incomplete|invalid|void)\s*$/i
@@ -44,7 +44,7 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
   let blockDay = null
   let datedRowCount = 0
   let hasBlocks = false
-  // Each row is held back until the next one shows whether it is a block's heading or the last row.
+  // Each row is buffered until the next one determines whether it is a block heading or the last row.
   let previousRow = null
 
   function parseRow (number, cells) {

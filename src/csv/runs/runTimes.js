@@ -22,7 +22,7 @@ export function convertSplitsToShotTimes ({ splitsMs, firstShotMs, totalMs }) {
   const intervalsMs = firstShotMs === undefined ? splitsMs : [firstShotMs, ...splitsMs.slice(Number(includesFirstShot))]
   let timeMs = 0
   const shotTimesMs = intervalsMs.map(intervalMs => timeMs += intervalMs)
-  // Each split was rounded by itself, so the stated total is more exact than their sum.
+  // Each split is rounded separately, so totalMs is more precise than their sum.
   if (isTotal(timeMs) && totalMs > (shotTimesMs.at(-2) ?? Infinity)) shotTimesMs[shotTimesMs.length - 1] = totalMs
   return shotTimesMs
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@beepmark/protocol'
 
 import { applyShots, getCountedShots } from '../../domain/shots.js'
-import { toCentiseconds } from '../../tools/time.js'
+import { getCentiseconds } from '../../tools/time.js'
 import { findChangedFields, getLaterTimestamp, incrementTimestamp, isEqualValue } from '../db/index.js'
 
 // Each merge function takes the versions of one value: `{ knownValues, local, remote, isLocalNewer }`.
@@ -36,8 +36,8 @@ function mergeShots (versions) {
   // Two devices that add the same missed shot give it different ids.
   const remoteTimes = getCountedShots({ shots })
     .filter(shot => shot.id in remote)
-    .map(shot => toCentiseconds(shot.timeMs))
-  return shots.filter(shot => shot.id in remote || !remoteTimes.includes(toCentiseconds(shot.timeMs)))
+    .map(shot => getCentiseconds(shot.timeMs))
+  return shots.filter(shot => shot.id in remote || !remoteTimes.includes(getCentiseconds(shot.timeMs)))
 }
 
 const FIELD_MERGERS = { setup: mergeByKey, shotLabels: mergeByKey, shots: mergeShots }
@@ -46,8 +46,8 @@ const pickFields = (record, fields) => Object.fromEntries(fields.map(field => [f
 
 /** Updates the fields that refer to the merged shots of `run`. */
 function reconcileShots (run, local) {
-  const shotsByTime = new Map(getCountedShots(run).map(shot => [toCentiseconds(shot.timeMs), shot]))
-  const findShot = sound => shotsByTime.get(toCentiseconds(sound?.timeMs))
+  const shotsByTime = new Map(getCountedShots(run).map(shot => [getCentiseconds(shot.timeMs), shot]))
+  const findShot = sound => shotsByTime.get(getCentiseconds(sound?.timeMs))
   const [shotsById, localShotsById] = [run.shots, local.shots].map(indexShots)
   // mergeShots has replaced a shot that both devices added with the other device's copy.
   const getMergedId = id => id in shotsById ? id : findShot(localShotsById[id])?.id ?? id
@@ -58,7 +58,9 @@ function reconcileShots (run, local) {
   }
 }
 
-/** Recomputes the derived fields of `run`. Times that are valid only apart go to the newer side together. */
+/**
+ * Recomputes the derived fields of `run`. If the merged firstShotMs exceeds totalMs, both come from the newer version.
+ */
 function reconcileRun (run, { edits, local, remote }) {
   if (!RUN_TIME_FIELDS.some(field => field in edits)) return run
   const derivedRun = run.shots.length > 0 ? reconcileShots(run, local) : run

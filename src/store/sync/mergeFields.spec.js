@@ -18,7 +18,7 @@ beforeEach(async () => {
   ;({ server, first, second } = pair)
 })
 
-async function dispatchLater (device, action) {
+async function advanceAndDispatch (device, action) {
   await server.clock.advanceTime(1000)
   return device.dispatch(action)
 }
@@ -48,19 +48,19 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
 
   it('keeps each field and setup key that one device changed, and the newer of a field that both changed', async () => {
     const { session: { id } } = await pair.shareSession()
-    await dispatchLater(first, updateSession(id, { notes: 'Grip', location: 'Bay 1', setup: { parMs: 2500 } }))
-    await dispatchLater(second, updateSession(id, { location: 'Bay 2', setup: { shotMode: 'single' } }))
+    await advanceAndDispatch(first, updateSession(id, { notes: 'Grip', location: 'Bay 1', setup: { parMs: 2500 } }))
+    await advanceAndDispatch(second, updateSession(id, { location: 'Bay 2', setup: { shotMode: 'single' } }))
     expect((await readMergedLog()).session)
       .toMatchObject([{ notes: 'Grip', location: 'Bay 2', setup: { parMs: 2500, shotMode: 'single' } }])
   })
 
   it('merges shots and their labels by shot id, and recomputes the splits and times', async () => {
     const { runs: [{ id, shots }] } = await pair.shareSession()
-    await dispatchLater(first, setRunScore(id, SCORE))
-    await dispatchLater(first, addShot(id, { timeMs: 2000 }))
-    await dispatchLater(first, saveRecord('run', { id, shotLabels: { [shots[1].id]: 'reload' } }))
-    await dispatchLater(second, setShotRemoved(id, shots[0].id, true))
-    await dispatchLater(second, saveRecord('run', { id, shotLabels: { [shots[2].id]: 'makeUp' } }))
+    await advanceAndDispatch(first, setRunScore(id, SCORE))
+    await advanceAndDispatch(first, addShot(id, { timeMs: 2000 }))
+    await advanceAndDispatch(first, saveRecord('run', { id, shotLabels: { [shots[1].id]: 'reload' } }))
+    await advanceAndDispatch(second, setShotRemoved(id, shots[0].id, true))
+    await advanceAndDispatch(second, saveRecord('run', { id, shotLabels: { [shots[2].id]: 'makeUp' } }))
 
     const [run] = (await readMergedLog()).run
     expect(run).toMatchObject({ score: SCORE, firstShotMs: 1450, totalMs: 2000 })
@@ -68,13 +68,13 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
     expect(getCountedShots(run).map(shot => shot.splitMs)).toEqual([0, 250, 300])
   })
 
-  it('lets a later relabel override no score, correction or delete', async () => {
+  it('a later relabel does not override a score, correction or delete', async () => {
     const { session, runs } = await pair.shareSession({ runCount: 3 })
-    await dispatchLater(first, setRunScore(runs[0].id, SCORE))
-    await dispatchLater(first, saveRecord('run', { id: runs[0].id, expectedShotCount: 3 }))
-    await dispatchLater(first, setShotRemoved(runs[1].id, runs[1].shots[0].id, true))
-    await dispatchLater(first, deleteRun(runs[2].id))
-    await dispatchLater(second, applyDrill(session, 'Four Aces'))
+    await advanceAndDispatch(first, setRunScore(runs[0].id, SCORE))
+    await advanceAndDispatch(first, saveRecord('run', { id: runs[0].id, expectedShotCount: 3 }))
+    await advanceAndDispatch(first, setShotRemoved(runs[1].id, runs[1].shots[0].id, true))
+    await advanceAndDispatch(first, deleteRun(runs[2].id))
+    await advanceAndDispatch(second, applyDrill(session, 'Four Aces'))
 
     await readMergedLog()
     expect(await Promise.all(runs.map(run => second.getRecord('run', run.id)))).toMatchObject([
@@ -84,24 +84,24 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
     ])
   })
 
-  it('gives a session and its runs the whole of the newer of two drills', async () => {
+  it('applies every field of the newer of two drills to a session and its runs', async () => {
     const { session } = await pair.shareSession()
-    await dispatchLater(first, applyDrill(session, 'Four Aces'))
-    await dispatchLater(second, applyDrill(session, 'Blake Drill'))
+    await advanceAndDispatch(first, applyDrill(session, 'Four Aces'))
+    await advanceAndDispatch(second, applyDrill(session, 'Blake Drill'))
     const structure = { expectedShotCount: 6, reloadShots: [], transitionShots: [3, 5] }
     expect(await readMergedLog())
       .toMatchObject({ session: [{ drillType: 'Blake Drill', setup: structure }], run: [structure] })
   })
 
-  it('lets an import before the first pull override no edit and revive nothing', async () => {
+  it('an import before the first pull overrides no edit and restores no deleted record', async () => {
     const sheet = buildSheet()
     await first.dispatch(importSheet(sheet))
     await first.syncNow()
-    await dispatchLater(first, setRunScore(sheet.run[0].id, SCORE))
-    await dispatchLater(first, updateSession(sheet.session[0].id, { notes: 'Grip' }))
-    await dispatchLater(first, deleteSession(sheet.session[1].id))
-    await dispatchLater(second, importSheet(sheet))
-    await dispatchLater(second, updateSession(sheet.session[0].id, { location: 'Bay 2' }))
+    await advanceAndDispatch(first, setRunScore(sheet.run[0].id, SCORE))
+    await advanceAndDispatch(first, updateSession(sheet.session[0].id, { notes: 'Grip' }))
+    await advanceAndDispatch(first, deleteSession(sheet.session[1].id))
+    await advanceAndDispatch(second, importSheet(sheet))
+    await advanceAndDispatch(second, updateSession(sheet.session[0].id, { location: 'Bay 2' }))
     expect(await readMergedLog())
       .toMatchObject({ session: [{ notes: 'Grip', location: 'Bay 2' }], run: [{ score: SCORE }] })
   })
@@ -110,8 +110,8 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
     const sheet = buildSheet()
     await first.dispatch(importSheet(sheet))
     await syncDevices(first, second)
-    await dispatchLater(second, setRunScore(sheet.run[0].id, SCORE))
-    await dispatchLater(first, undoImport(sheet))
+    await advanceAndDispatch(second, setRunScore(sheet.run[0].id, SCORE))
+    await advanceAndDispatch(first, undoImport(sheet))
     expect((await readMergedLog()).run).toMatchObject([{ score: SCORE }])
   })
 })
@@ -119,19 +119,19 @@ describe.each(ARRIVAL_ORDERS)('concurrent writes when %s', (title, deliverChange
 test('an empty Quick Start session that another device has edited is not discarded', async () => {
   const { id } = await first.dispatch(startQuickSession())
   await syncDevices(first, second)
-  await dispatchLater(second, updateSession(id, { location: 'Bay 2' }))
+  await advanceAndDispatch(second, updateSession(id, { location: 'Bay 2' }))
   await syncDevices(second, first)
-  await dispatchLater(first, discardProvisionalSession())
+  await advanceAndDispatch(first, discardProvisionalSession())
   expect((await pair.readConvergedLog()).session).toMatchObject([{ location: 'Bay 2' }])
 })
 
 describe('times that both devices changed', () => {
   it('counts a missed shot once, with its label, if both added it', async () => {
     const { runs: [{ id }] } = await pair.shareSession()
-    await dispatchLater(first, addShot(id, { timeMs: 2000 }))
+    await advanceAndDispatch(first, addShot(id, { timeMs: 2000 }))
     await first.syncNow()
-    const { shots } = await dispatchLater(second, addShot(id, { timeMs: 2000 }))
-    await dispatchLater(second, setShotLabel(id, shots[3].id, 'makeUp'))
+    const { shots } = await advanceAndDispatch(second, addShot(id, { timeMs: 2000 }))
+    await advanceAndDispatch(second, setShotLabel(id, shots[3].id, 'makeUp'))
 
     const [run] = (await pair.readConvergedLog()).run
     expect(getShotTimes(run)).toEqual([1200, 1450, 1700, 2000])
@@ -145,10 +145,10 @@ describe('times that both devices changed', () => {
     const { runs: [{ id }] } = await pair.shareSession()
     const { shots } = buildRun({ timesMs: Array.from({ length }, (_, index) => 500 + 20 * index) })
     const ignoredSounds = [{ timeMs: 3000 }, { timeMs: 4000 }]
-    await dispatchLater(first, saveRecord('run', applyShots({ id, ignoredSounds }, shots)))
+    await advanceAndDispatch(first, saveRecord('run', applyShots({ id, ignoredSounds }, shots)))
     await syncDevices(first, second)
-    await dispatchLater(first, addShot(id, ignoredSounds[0]))
-    await dispatchLater(second, addShot(id, ignoredSounds[1]))
+    await advanceAndDispatch(first, addShot(id, ignoredSounds[0]))
+    await advanceAndDispatch(second, addShot(id, ignoredSounds[1]))
 
     const [run] = (await pair.readConvergedLog()).run
     expect([getShotTimes(run).slice(length), run.ignoredSounds.map(sound => sound.timeMs)]).toEqual(expected)
@@ -158,8 +158,8 @@ describe('times that both devices changed', () => {
     const { session } = await first.addSession({ runCount: 0 })
     const run = await first.dispatch(saveManualRun({ session, times: { firstShotMs: 1000, totalMs: 3000 } }))
     await syncDevices(first, second)
-    await dispatchLater(first, updateManualTimes(run, { firstShotMs: 2500 }))
-    await dispatchLater(second, updateManualTimes(run, { totalMs: 2000 }))
+    await advanceAndDispatch(first, updateManualTimes(run, { firstShotMs: 2500 }))
+    await advanceAndDispatch(second, updateManualTimes(run, { totalMs: 2000 }))
     expect((await pair.readConvergedLog()).run).toMatchObject([{ firstShotMs: 1000, totalMs: 2000 }])
   })
 })
@@ -177,31 +177,31 @@ describe('an outbox item', () => {
     expect([item.payload, item.baseUpdatedAt]).toEqual([{ notes: 'Grip', location: 'Bay 2' }, session.updatedAt])
   })
 
-  it('does not take its own unacknowledged value for a newer edit by another device', async () => {
+  it('distinguishes its own unacknowledged value from a newer edit by another device', async () => {
     const { session: { id } } = await pair.shareSession()
     server.addFault(PUSH_ROUTE, dropResponse, 1)
-    await dispatchLater(first, updateSession(id, { notes: 'Grip' }))
+    await advanceAndDispatch(first, updateSession(id, { notes: 'Grip' }))
     await first.syncNow()
-    await dispatchLater(first, updateSession(id, { notes: 'Grip harder' }))
-    await dispatchLater(second, updateSession(id, { location: 'Bay 2' }))
+    await advanceAndDispatch(first, updateSession(id, { notes: 'Grip harder' }))
+    await advanceAndDispatch(second, updateSession(id, { location: 'Bay 2' }))
     await second.syncNow()
     expect((await pair.readConvergedLog()).session).toMatchObject([{ notes: 'Grip harder', location: 'Bay 2' }])
   })
 
   it('keeps its edits through a delete and an Undo', async () => {
     const { runs: [{ id, shots }] } = await pair.shareSession()
-    await dispatchLater(first, setRunScore(id, SCORE))
-    await dispatchLater(second, setShotRemoved(id, shots[0].id, true))
+    await advanceAndDispatch(first, setRunScore(id, SCORE))
+    await advanceAndDispatch(second, setShotRemoved(id, shots[0].id, true))
     await second.syncNow()
-    await dispatchLater(first, restoreRun(await first.dispatch(deleteRun(id))))
+    await advanceAndDispatch(first, restoreRun(await first.dispatch(deleteRun(id))))
     expect((await pair.readConvergedLog()).run).toMatchObject([{ score: SCORE, firstShotMs: 1450 }])
   })
 
   it('deletes a relabeled run although the clock of its device has stepped back', async () => {
     const { session, runs } = await pair.shareSession()
     first.clockSkewMs = -3600_000
-    await dispatchLater(first, deleteRun(runs[0].id))
-    await dispatchLater(second, applyDrill(session, 'Four Aces'))
+    await advanceAndDispatch(first, deleteRun(runs[0].id))
+    await advanceAndDispatch(second, applyDrill(session, 'Four Aces'))
     await second.syncNow()
     expect((await pair.readConvergedLog()).run).toEqual([])
   })

@@ -114,7 +114,7 @@ describe('failed attempts', () => {
     }
   })
 
-  it('ends a back-off that the device clock has stepped back from', async () => {
+  it('resets a back-off after the device clock has stepped back', async () => {
     server.addFault(PUSH_ROUTE, dropRequest, 1)
     await device.saveRecord('firearm', buildFirearm())
     await server.clock.advanceTime(3000)

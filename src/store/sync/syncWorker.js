@@ -79,7 +79,7 @@ export function createSyncWorker ({ store, platform, client, database }) {
       isCycleQueued = true
       return lastCycle
     },
-    /** Ends the current cycle at no cost in attempts. */
+    /** Cancels the current cycle without incrementing any attemptCount. */
     cancelCycle: () => cycleController?.abort(),
     /** Calls `listener({ retryDelayMs, durationMs })` after each cycle. */
     subscribe (listener) {

@@ -1,15 +1,15 @@
-// The id of a sheet's run encodes its row as the file stated it. An id never changes, reaches every device and outlasts
-// deletion, so a later import recognizes the row whatever has happened to the run.
+// The id of an imported run encodes the values of its row. An id is immutable, synced and kept in tombstones, so a
+// later import matches the row even after the run is edited or deleted.
 
 import { MODES } from '@beepmark/protocol'
 
 import { getFirearmKey } from '../../csv/index.js'
 import { getDrillKey } from '../../domain/drillNames.js'
-import { toCentiseconds } from '../../tools/time.js'
+import { getCentiseconds } from '../../tools/time.js'
 import { deriveId } from './importIds.js'
 
-// Hexadecimal digits per field. The last five digits of the id number equal rows. Changing this layout or hashText
-// makes files that users have already imported look new.
+// Hexadecimal digits per field. The id's last five digits are the occurrence index among equal rows. Changing this
+// layout or hashText breaks deduplication against earlier imports.
 const FIELD_WIDTHS = {
   year: 2, month: 1, day: 2, minute: 3, firearm: 3, drill: 3, mode: 1, defaults: 2, firstShot: 4, total: 4
 }
@@ -26,7 +26,7 @@ function hashText (text, prime) {
 }
 
 /** Hundredths, so that a time keeps its code when a spreadsheet rounds it. */
-export const encodeTime = timeMs => timeMs === null ? 0 : toCentiseconds(timeMs)
+export const encodeTime = timeMs => timeMs === null ? 0 : getCentiseconds(timeMs)
 
 /** A row's fingerprint without its shot times. A value that the file does not state is 0. */
 export function createContextFingerprint ({ stated, labels }, minuteOfDay = null) {

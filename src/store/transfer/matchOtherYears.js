@@ -1,4 +1,4 @@
-// Recognizes a sheet with dates such as `4-Mar` that was imported with another answer for the year.
+// Matches a sheet with dates such as `4-Mar` that was imported with a different `year` option.
 
 import { group, sum } from 'd3-array'
 
@@ -14,7 +14,7 @@ function pairRows (rows, runs, yearCount) {
   return rows.map(row => [row, runsByPrefix.get(shiftYear(row.idPrefix, yearCount))?.pop()]).filter(([, run]) => run)
 }
 
-/** Adds to `knownRunsByRow` the rows without a stated year that hold nearly all runs of their days in another year. */
+/** Adds to `knownRunsByRow` the rows without a stated year that match nearly all runs of their days in another year. */
 export async function matchOtherYears (allRows, knownRuns, knownRunsByRow, onProgress) {
   const rows = allRows.filter(row => row.idPrefix && row.context.stated.day.isYearAnswered)
   if (rows.length === 0) return

@@ -1,6 +1,6 @@
-// Recognizes a sheet that was imported with other labels, defaults or columns. One equal time proves nothing, because
-// two sheets of one day share some by chance. The earlier runs with one set of labels are therefore paired together,
-// and only if the file holds nearly all of them.
+// Matches a sheet that was imported with other labels, defaults or columns. Two sheets of one day can share single
+// times by chance, so the earlier runs with equal labels are paired as a group, and only if the file contains
+// MIN_FOUND_FRACTION of them.
 
 import { group, sum } from 'd3-array'
 
@@ -11,7 +11,7 @@ import { createContextFingerprint, encodeTime, hasFingerprint, parseFingerprint 
 
 const LABEL_FIELDS = ['day', 'firearm', 'drill', 'mode']
 export const MIN_FOUND_FRACTION = 0.9
-// Where the file states other labels than before, a single equal run is taken for a coincidence.
+// If the file's labels differ from the imported ones, fewer matching runs than this are treated as a coincidence.
 const MIN_RELABELED_RUN_COUNT = 2
 // Bounds the search for an augmenting path.
 const MAX_VISITED_ROW_COUNT = 100
@@ -103,7 +103,7 @@ function pairRuns (runs, rows, { knownRunsByRow, proposedRunsByRow, fixedFields 
   return pairedCount + unpairedRuns.filter(run => pairRun(run, new Set()) || isShotOfRow(run)).length
 }
 
-/** Whether the proposed pairs, which contradict stated labels or dates, are too many and too complete for chance. */
+/** Whether the proposed pairs, which contradict stated labels or dates, reach the minimum count and fraction. */
 function isRelabelingProven (relabeledRows, foundCount, dateRows, isPaired) {
   const labelKeys = new Set(relabeledRows.map(row => getLabelKey(row.fingerprint)))
   const labelRows = dateRows.filter(row => labelKeys.has(getLabelKey(row.fingerprint)))

@@ -56,10 +56,10 @@ export async function matchRuns (database, log, rows, onProgress) {
   const knownRuns = await loadKnownRuns(database, log)
   const unpairedRuns = new Set(knownRuns)
   const knownRunsByRow = new Map()
-  const canPairMore = () => unpairedRuns.size > 0 && knownRunsByRow.size < rows.length
+  const hasPairableRows = () => unpairedRuns.size > 0 && knownRunsByRow.size < rows.length
 
   for (const createMatcher of [createIdMatcher, createFingerprintMatcher, createContentMatcher]) {
-    if (!canPairMore()) break
+    if (!hasPairableRows()) break
     const findKnownRun = createMatcher([...unpairedRuns], log)
     await processItems(rows.filter(row => !knownRunsByRow.has(row)), row => {
       const run = findKnownRun(row)
@@ -67,7 +67,7 @@ export async function matchRuns (database, log, rows, onProgress) {
     }, onProgress)
   }
   const exactRows = new Set(knownRunsByRow.keys())
-  if (canPairMore()) await matchRevisedRows(rows, knownRuns, knownRunsByRow, onProgress)
-  if (canPairMore()) await matchOtherYears(rows, knownRuns, knownRunsByRow, onProgress)
+  if (hasPairableRows()) await matchRevisedRows(rows, knownRuns, knownRunsByRow, onProgress)
+  if (hasPairableRows()) await matchOtherYears(rows, knownRuns, knownRunsByRow, onProgress)
   return { knownRunsByRow, exactRows }
 }

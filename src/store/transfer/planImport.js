@@ -16,7 +16,7 @@ async function loadLog (database, options) {
   }
 }
 
-/** Returns a function that gives a new run the first id that its exported id or its fingerprint leaves free. */
+/** Returns a function that gives a new run the first unused id derived from its exported id or fingerprint. */
 function createRunIdGenerator (states) {
   const occurrencesByPrefix = new Map()
   return function createRunId ({ exportedId, idPrefix }) {

@@ -40,7 +40,7 @@ describe('a second import', () => {
     expect(await device.database.query('SELECT * FROM outbox')).toEqual(outbox)
   })
 
-  test('of a grown file adds its new rows to the edited session and the renamed firearm', async () => {
+  test('of an extended file adds its new rows to the edited session and the renamed firearm', async () => {
     const [[session], [firearm], [run]] = await Promise.all(
       ['session', 'firearm', 'run'].map(name => findRecords(name))
     )
@@ -55,7 +55,7 @@ describe('a second import', () => {
     expect(await findRecords('run', 'totalMs = 2000 LIMIT 1')).toMatchObject([{ expectedShotCount: 2 }])
   })
 
-  test('starts another session for rows with new notes, which keeps them and changes nothing', async () => {
+  test('creates another session for rows with new notes, and changes no stored record', async () => {
     const text = `${TEXT}2026-03-25,P320,1.2,3,wind`
     expect([await countNewRuns(text), await countNewRuns(text)]).toEqual([1, 0])
     expect(await findRecords('session', '1 ORDER BY notes')).toMatchObject([{ notes: 'wind' }, { notes: 'windy' }])
@@ -64,13 +64,16 @@ describe('a second import', () => {
   test.each([
     ['default mode', 'P320', DRY_OPTIONS],
     ['firearm', 'G17', {}]
-  ])('of a sheet with another %s keeps rows that only coincide with imported ones', async (name, gun, options) => {
-    const text = `Date,Gun,Draw,Time\n2026-03-25,${gun},1.2,3\n,,1.1,2.9`
-    expect([await countNewRuns(text, options), await countNewRuns(text, options)]).toEqual([2, 0])
-    expect(await countNewRuns(`${text}\n,,,0.5\n,,1,2`, options)).toBe(2)
-  })
+  ])(
+    'of a sheet with another %s keeps rows that only coincide with imported ones',
+    async (name, firearmName, options) => {
+      const text = `Date,Gun,Draw,Time\n2026-03-25,${firearmName},1.2,3\n,,1.1,2.9`
+      expect([await countNewRuns(text, options), await countNewRuns(text, options)]).toEqual([2, 0])
+      expect(await countNewRuns(`${text}\n,,,0.5\n,,1,2`, options)).toBe(2)
+    }
+  )
 
-  test('revives no deleted session, also for a new row of its day, unless the user asks', async () => {
+  test('restores no deleted session, even for a new row of its day, without addsDeleted', async () => {
     const [session] = await findRecords('session')
     await device.dispatch(deleteSession(session.id))
     expect(await importText(device, `${TEXT}2026-03-25,P320,1,2,`)).toMatchObject({ runCount: 1, deletedRunCount: 3 })
@@ -102,7 +105,7 @@ test.each([
   expect(await countNewRuns(text, secondOptions)).toBe(0)
 })
 
-test('a grown sheet without years adds only its new rows, whichever year is answered', async () => {
+test('an extended sheet without years adds only its new rows, for any year option', async () => {
   let text = 'Date,Total\n4-Mar,2.1\n5-Mar,2.2'
   await importText(device, text, { year: 2026 })
   for (const year of [2025, 2024, 2023]) {
@@ -214,7 +217,7 @@ describe('Undo', () => {
   test('removes the runs, edited or not, and lets the file import again with other columns', async () => {
     const { importId } = await importText(device, TEXT)
     await device.saveRecord('run', { id: (await findRecords('run'))[0].id, score: SCORE })
-    expect(await device.dispatch(undoImport(importId))).toEqual({ removedRunCount: 3, keptRunCount: 0 })
+    expect(await device.dispatch(undoImport(importId))).toEqual({ removedRunCount: 3, retainedRunCount: 0 })
     for (const entity of ['firearm', 'session', 'run']) expect(await findRecords(entity)).toEqual([])
     expect(await countNewRuns(TEXT, { columnKeys: ['date', null, null, 'firstShotMs', null] })).toBe(3)
   })

@@ -6,8 +6,8 @@ import { deriveId, getParentId } from './importIds.js'
 const UNKNOWN_VALUE = 'Unknown'
 
 /**
- * Sets `firearmId` of each session draft, and returns `newFirearms` and the others to create. The name decides. An
- * exported id only separates firearms that share a name. `aliases` maps the key of a former name to its firearm's id.
+ * Sets `firearmId` of each session draft, and returns `newFirearms` and the others to create. Firearms are matched by
+ * name. An exported id only distinguishes equal names. `aliases` maps the key of a former name to its firearm's id.
  */
 export function resolveFirearms (sessions, { storedFirearms, newFirearms, aliases, states }) {
   const firearmsById = new Map()

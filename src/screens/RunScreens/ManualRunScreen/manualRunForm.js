@@ -2,7 +2,7 @@ import { LIMITS } from '@beepmark/protocol'
 import { z } from 'zod'
 
 import { MIN_TYPED_TIME_MS } from '../../../domain/shots.js'
-import { formatSeconds, parseSeconds, toCentiseconds } from '../../../tools/time.js'
+import { formatSeconds, parseSeconds, getCentiseconds } from '../../../tools/time.js'
 
 export const ENTRY_TYPES = ['summary', 'shots']
 const SUMMARY_FIELD_NAMES = ['firstShot', 'total']
@@ -35,7 +35,7 @@ function findIssues (values, t) {
   const minDifference = isShotList ? 1 : 0
   return entries
     .filter(({ timeMs }, index) =>
-      index > 0 && toCentiseconds(timeMs) - toCentiseconds(entries[index - 1].timeMs) < minDifference)
+      index > 0 && getCentiseconds(timeMs) - getCentiseconds(entries[index - 1].timeMs) < minDifference)
     .map(({ path }) => ({ path, message: t(isShotList ? 'run.manual.notIncreasing' : 'run.manual.totalBeforeFirst') }))
 }
 

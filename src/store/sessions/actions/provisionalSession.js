@@ -4,7 +4,7 @@ import { runTransaction } from '../../db/index.js'
 /** The provisional session as it was created. */
 export const PROVISIONAL_SESSION_PROPERTY = 'provisionalSession'
 
-// An edit on another device clears no mark. The app itself changes an empty session's other fields.
+// A remote edit does not clear the provisional mark, so these fields are compared. The app itself changes the others.
 const SHOOTER_FIELDS = ['firearmId', 'drillType', 'location', 'notes', 'isGuest']
 
 export function clearProvisionalMark (transaction, sessionId) {

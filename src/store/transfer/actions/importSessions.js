@@ -8,7 +8,7 @@ import { loadDrafts } from '../importDrafts.js'
 import { planImport } from '../planImport.js'
 import { createProgressReporter } from '../progress.js'
 
-// The commit reports no progress, and takes the rest of the bar.
+// The commit reports no progress, and accounts for the fraction from COMMIT_START_FRACTION to 1.
 const COMMIT_START_FRACTION = 0.9
 
 /**

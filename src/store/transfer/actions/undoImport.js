@@ -12,7 +12,7 @@ async function findPreexistingSessionIds (transaction, batches) {
   return sessionIds
 }
 
-/** Deletes the runs of one batch, and returns `{ deletedRuns, keptCount }`. */
+/** Deletes the runs of one batch, and returns `{ deletedRuns, retainedCount }`. */
 async function deleteRuns (transaction, { ids, hasExportedIds }, preexistingSessionIds) {
   const runs = await transaction.queryByIds('SELECT id, sessionId, updatedAt FROM runs WHERE NOT deleted AND id', ids)
   // A later version of such a run may be the account's original, which a pull brought after the import.
@@ -20,7 +20,7 @@ async function deleteRuns (transaction, { ids, hasExportedIds }, preexistingSess
   const deletedRuns = runs.filter(run => isUneditedImport(run) || !mayBeOriginal(run))
   await transaction.deleteRecordsIndirectly('run', deletedRuns.map(run => run.id))
   transaction.replaceRows('undoneRuns', deletedRuns.filter(run => !isUneditedImport(run)).map(({ id }) => ({ id })))
-  return { deletedRuns, keptCount: runs.length - deletedRuns.length }
+  return { deletedRuns, retainedCount: runs.length - deletedRuns.length }
 }
 
 /** Deletes those of `ids` that are unedited and have no children. Returns the ids of their parents. */
@@ -41,7 +41,7 @@ async function deleteUnusedRecords (transaction, entity, ids) {
 
 /**
  * Removes the runs that an import added, and its other records that are then unused and unedited. Returns
- * `{ removedRunCount, keptRunCount }`.
+ * `{ removedRunCount, retainedRunCount }`.
  */
 export const undoImport = importId => runTransaction(async transaction => {
   const rows = await transaction.query("SELECT * FROM importBatches WHERE importId = ? OR entity <> 'run'", [importId])
@@ -57,11 +57,11 @@ export const undoImport = importId => runTransaction(async transaction => {
 
   const preexistingSessionIds = await findPreexistingSessionIds(transaction, getOwnBatches('session'))
   const sessionIds = []
-  let keptRunCount = 0
+  let retainedRunCount = 0
   for (const batch of getOwnBatches('run')) {
-    const { deletedRuns, keptCount } = await deleteRuns(transaction, batch, preexistingSessionIds)
+    const { deletedRuns, retainedCount } = await deleteRuns(transaction, batch, preexistingSessionIds)
     sessionIds.push(...deletedRuns.map(run => run.sessionId))
-    keptRunCount += keptCount
+    retainedRunCount += retainedCount
   }
   await deleteUnused('firearm', await deleteUnused('session', sessionIds))
   await deleteUnused('drill')
@@ -69,5 +69,5 @@ export const undoImport = importId => runTransaction(async transaction => {
 
   transaction.executeSql('DELETE FROM importBatches WHERE importId = ?', [importId])
   transaction.executeSql('DELETE FROM imports WHERE id = ?', [importId])
-  return { removedRunCount: sessionIds.length, keptRunCount }
+  return { removedRunCount: sessionIds.length, retainedRunCount }
 })

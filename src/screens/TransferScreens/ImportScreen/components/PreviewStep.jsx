@@ -12,7 +12,7 @@ import { SampleRun } from './SampleRun.jsx'
 import { StepScreen } from './StepScreen.jsx'
 
 // The header's height changes with the options, and anchoring the rows below it would scroll the list.
-const CONTENT_POSITION_OPTIONS = { disabled: true }
+const SCROLL_ANCHORING = { disabled: true }
 
 function RowError ({ error: { row, code, details } }) {
   const { t } = useTranslation()
@@ -85,7 +85,7 @@ export function PreviewStep ({ flow }) {
         data={errors}
         renderItem={renderRowError}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
       />
     </StepScreen>
   )

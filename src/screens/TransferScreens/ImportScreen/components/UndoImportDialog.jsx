@@ -11,9 +11,9 @@ export function UndoImportDialog ({ importId, fileName, onUndo, onDismiss }) {
   const dispatch = useDispatch()
 
   const [handleConfirm, isPending] = useAction(async () => {
-    const { removedRunCount, keptRunCount } = await dispatch(undoImport(importId)).finally(onDismiss)
+    const { removedRunCount, retainedRunCount } = await dispatch(undoImport(importId)).finally(onDismiss)
     const removed = t('transfer.undo.done', { count: removedRunCount })
-    showToast(keptRunCount > 0 ? t('transfer.undo.kept', { removed, count: keptRunCount }) : removed)
+    showToast(retainedRunCount > 0 ? t('transfer.undo.kept', { removed, count: retainedRunCount }) : removed)
     onUndo?.()
   })
 
