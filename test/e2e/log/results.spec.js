@@ -32,6 +32,7 @@ test('a make-up shot is marked, a false shot removed and an ignored sound counte
   await pressButton(page, /^Shot 3/)
   await checkLayout(page, 'shot-label-dialog')
   await chooseOption(page, 'Make-up')
+  await expect(getTile(page, 'Make-up')).toBeVisible()
   await pressButton(page, 'Keep the first 12')
 
   for (const [name, text] of [['Total', '5.40'], ['Transitions', '1.05'], ['Reload', '1.50'], ['Make-up', '0.15']]) {
