@@ -2,17 +2,17 @@ import { isSameDisplayedTime } from '../tools/time.js'
 
 export const MIN_TYPED_TIME_MS = 10
 
-// A shot this close to an impulse is that impulse, even if its time was typed or adjusted.
+// A shot and an impulse within this tolerance are the same sound, even if the shot's timeMs was typed or adjusted.
 const SAME_IMPULSE_TOLERANCE_MS = 40
 
 export function getCountedShots (run) {
   return run.shots.filter(shot => !shot.removed)
 }
 
-/** The number of shots that the run's set-up calls for, or null. */
+/** The shot count that the run's set-up requires, or null. */
 export const getExpectedShotCount = run => run.shotMode === 'single' ? 1 : run.expectedShotCount
 
-/** True if the shooter is still to say which sounds were the shots. An aborted run is not asked about. */
+/** True if the run has needsShotConfirmation and is not aborted. */
 export const isUnconfirmed = run => Boolean(run.needsShotConfirmation) && run.status !== 'aborted'
 
 /** Returns the part of one of the engine's sounds that a run record holds. */
@@ -48,12 +48,14 @@ export function applyShots (run, shots) {
 
 /** Returns `run`, confirmed, with exactly `shotSounds` as its counted shots. */
 export function applyConfirmedShots (run, shotSounds, createId) {
-  const isAmong = (sounds, { timeMs }) => sounds.some(sound => sound.timeMs === timeMs)
+  const includesTime = (sounds, { timeMs }) => sounds.some(sound => sound.timeMs === timeMs)
   const shots = [
-    ...run.shots.map(shot => ({ ...shot, removed: !isAmong(shotSounds, shot) })),
-    ...shotSounds.filter(sound => !isAmong(run.shots, sound)).map(sound => ({ id: createId(), ...omitFeatures(sound) }))
+    ...run.shots.map(shot => ({ ...shot, removed: !includesTime(shotSounds, shot) })),
+    ...shotSounds
+      .filter(sound => !includesTime(run.shots, sound))
+      .map(sound => ({ id: createId(), ...omitFeatures(sound) }))
   ]
-  const ignoredSounds = run.ignoredSounds.filter(sound => !isAmong(shotSounds, sound))
+  const ignoredSounds = run.ignoredSounds.filter(sound => !includesTime(shotSounds, sound))
   return { ...applyShots(run, shots), ignoredSounds, needsShotConfirmation: false }
 }
 

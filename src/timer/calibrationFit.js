@@ -3,8 +3,8 @@ import { LIMITS } from '@beepmark/protocol'
 import { classifySounds } from './runSounds.js'
 
 /**
- * Returns whether `options.profile` left a run short although, without a profile, its `sounds` are unambiguously the
- * expected number of shots.
+ * Returns whether `options.profile` gives fewer shots than expected, while classifying `sounds` without a profile
+ * unambiguously gives the expected count.
  */
 export function hasRejectedShots ({ sounds, shots }, options) {
   const { profile, shotMode, expectedShotCount } = options

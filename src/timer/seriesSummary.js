@@ -36,7 +36,7 @@ export function summarizeSeries (seriesRuns) {
   return {
     finishedCount: countRuns(run => run.result.attempt.isLastString),
     shortCount: countKind('short'),
-    unheardCount: countKind('noShots'),
+    noShotsCount: countKind('noShots'),
     parOnlyCount: countKind('parOnly'),
     parRunCount: countRuns(({ parMs, result }) => result.par || (parMs && result.kind === 'noShots')),
     parMadeCount: countRuns(run => run.result.par?.isMade),

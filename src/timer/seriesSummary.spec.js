@@ -12,7 +12,7 @@ it('includes late, short and noShots repetitions in parRunCount, but not an abor
     parMadeCount: 2,
     parRunCount: 5,
     shortCount: 1,
-    unheardCount: 1,
+    noShotsCount: 1,
     total: { best: { timeMs: 3200 } }
   })
 })

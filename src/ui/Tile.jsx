@@ -7,7 +7,7 @@ import { Text } from './Text.jsx'
 import { TimeText } from './TimeText.jsx'
 
 /**
- * A labelled figure: the time `timeMs`, or any other `value` at the same size. It is a group named by its label.
+ * A labeled value: the time `timeMs`, or any other `value` at the same size. It is a group named by its label.
  * `isCompact` removes its spare height on a short screen.
  */
 export function Tile ({ label, timeMs, value, color, isEstimated, isCompact, children }) {

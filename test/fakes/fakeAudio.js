@@ -8,12 +8,13 @@ const BUFFER_MS = 100
 const NOISE_FLOOR = createNoise({ sampleRate: SAMPLE_RATE, durationMs: BUFFER_MS })
 
 /**
- * The platform's `microphone`, `tonePlayer` and `keepAwake` on a fake clock. The microphone hears the tones and each
- * `audio.addImpulse`. Tests set the other fields of `audio` to inject faults, and read them to check resources.
+ * The platform's `microphone`, `tonePlayer` and `keepAwake` on a fake clock. The microphone stream contains the tones
+ * and each `audio.addImpulse`. Tests set the other fields of `audio` to inject faults, and read them to check
+ * resources.
  */
 export function createFakeAudio ({ clock, timers }) {
   const sounds = new Set()
-  let takeCount = 0
+  let clickCount = 0
 
   function addSound (delayMs, samples) {
     const sound = { startMs: clock.getMonotonicTime() + delayMs, samples }
@@ -39,7 +40,7 @@ export function createFakeAudio ({ clock, timers }) {
     queueScripts (scripts) {
       const queuedScripts = [...scripts]
       audio.onBeep = delayMs => queuedScripts.shift()?.forEach(({ timeMs, peakDb, part }) => {
-        const options = { sampleRate: SAMPLE_RATE, peakDb, resonancesHz: CLICK_RESONANCES_HZ[part], seed: ++takeCount }
+        const options = { sampleRate: SAMPLE_RATE, peakDb, resonancesHz: CLICK_RESONANCES_HZ[part], seed: ++clickCount }
         addSound(delayMs + timeMs, part ? createClick(options) : createImpulse(options))
       })
     }

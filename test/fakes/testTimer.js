@@ -17,7 +17,7 @@ export async function createAudioTestStore (audioFields) {
   return { ...testStore, audio: Object.assign(audio, audioFields), advanceTime: basePlatform.clock.advanceTime }
 }
 
-/** The Timer's controller, open on a new session. A shooter fires at each of `shotTimesMs` after every beep. */
+/** The Timer's controller, open on a new session. An impulse is added at each of `shotTimesMs` after every beep. */
 export async function createTestTimer ({ mode = 'live', setup = {}, course, shotTimesMs = [], ...audioFields } = {}) {
   const testStore = await createAudioTestStore(audioFields)
   const { advanceTime, audio, database, dispatch, store } = testStore

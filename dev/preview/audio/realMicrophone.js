@@ -21,7 +21,7 @@ export const realMicrophone = {
       stopTracks(await navigator.mediaDevices.getUserMedia(CONSTRAINTS))
       return 'granted'
     } catch (error) {
-      // A phone always has a microphone, so a computer without one is reported as a refusal.
+      // A phone always has a microphone, so a missing input device is reported as a denied permission.
       console.warn(`getUserMedia failed (${error.name}). The dev panel offers a simulated microphone.`)
       return 'denied'
     }

@@ -21,7 +21,7 @@ export function createSimulatedMicrophone ({ simulation, audioScene, timers }) {
     },
 
     async open (onBuffer) {
-      // The random phase keeps buffer boundaries independent of the moment of opening.
+      // The random phase makes buffer boundaries independent of the time at which the stream opens.
       let nextIndex = audioScene.getCurrentIndex() - Math.floor(Math.random() * BUFFER_LENGTH)
       let timerId
 

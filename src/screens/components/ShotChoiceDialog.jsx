@@ -37,7 +37,7 @@ function SoundOption ({ sound: { timeMs, peakDb }, role, isSelected, onPress }) 
   )
 }
 
-/** A question about one shot has no initial answer, because the counted sound is often the holster. */
+/** With one expected shot, nothing is preselected, because the counted sound is often holster noise. */
 function getInitialTimes (run) {
   const expectedCount = getExpectedShotCount(run)
   if (expectedCount === 1) return []

@@ -12,8 +12,8 @@ import { PromptCard } from './PromptCard.jsx'
 import { ShotChoiceDialog } from './ShotChoiceDialog.jsx'
 
 /**
- * Asks which sounds of the unconfirmed `run` were shots and, if the calibration rejected them, offers a new one.
- * `onOpen` is called when the shooter opens the sounds.
+ * The confirmation prompt of the unconfirmed `run`. With isCalibrationMismatch, it also offers a new calibration.
+ * `onOpen` is called when its dialog opens.
  */
 export function ShotQuestion ({ run, onOpen }) {
   const { t } = useTranslation()

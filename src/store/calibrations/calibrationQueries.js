@@ -21,10 +21,10 @@ export async function getCalibration (database, session) {
 }
 
 /** Stores those of `sensitivity` and `profile` that are defined. A guest's apply to the session's day only. */
-export async function writeCalibration (transaction, session, { sensitivity, profile, isForOneDay }) {
+export async function writeCalibration (transaction, session, { sensitivity, profile, isDayScoped }) {
   const sessionDay = getSessionDay(session)
   const isGuest = Number(session.isGuest)
-  const day = isGuest || isForOneDay ? sessionDay : ''
+  const day = isGuest || isDayScoped ? sessionDay : ''
   const rows = await findCalibrationRows(transaction, session)
   transaction.executeSql("DELETE FROM calibrations WHERE day <> '' AND day < ?", [sessionDay])
   transaction.replaceRows('calibrations', [{
@@ -44,7 +44,7 @@ export async function writeCalibration (transaction, session, { sensitivity, pro
  */
 export async function writeLearnedProfile (transaction, session, profile) {
   const isCalibrated = (await findCalibrationRows(transaction, session)).some(row => row.day === '' && row.profile)
-  await writeCalibration(transaction, session, { profile, isForOneDay: session.mode === 'live' && !isCalibrated })
+  await writeCalibration(transaction, session, { profile, isDayScoped: session.mode === 'live' && !isCalibrated })
 }
 
 export function deleteCalibrationRows (transaction, session) {

@@ -7,9 +7,9 @@ import { classifySounds, getThresholdDb, hasRejectedShots, updateProfile } from 
 import { runTransaction } from '../db/index.js'
 import { overrideSensitivity } from '../timer/timerSlice.js'
 import { deleteCalibrationRows, getCalibration, writeCalibration, writeLearnedProfile } from './calibrationQueries.js'
-import { findReclassifiableRuns, getDetection, markReclassified, selectSoundsOf } from './runSounds.js'
+import { findReclassifiableRuns, getDetection, markReclassified, selectSoundsByTime } from './runSounds.js'
 
-/** Returns `run` with the shots that `profile` finds in `detection`, or null if they are still in doubt. */
+/** Returns `run` with the shots that `profile` classifies in `sounds`, or null if that result is implausible. */
 function reclassifyRun (run, { sounds, options }, profile, createId) {
   const { shots } = classifySounds(sounds, { ...options, profile })
   if (shots.length === 0 || hasRejectedShots({ sounds, shots }, { ...options, profile })) return null
@@ -29,13 +29,13 @@ async function reclassifyRuns (transaction, session, { profile, createId, includ
   return unresolvedRunIds
 }
 
-/** Returns the arguments of updateProfile that the correction from `previousRun` to `run` justifies, or null. */
+/** Returns the arguments of updateProfile for the correction from `previousRun` to `run`, or null. */
 function selectExamples ({ previousRun, run, sounds, hasProfile }) {
-  const previousSounds = selectSoundsOf(sounds, getCountedShots(previousRun))
-  const shotSounds = selectSoundsOf(sounds, getCountedShots(run))
-  const selectOtherSounds = shots => selectSoundsOf(sounds, shots).filter(sound => !shotSounds.includes(sound))
+  const previousSounds = selectSoundsByTime(sounds, getCountedShots(previousRun))
+  const shotSounds = selectSoundsByTime(sounds, getCountedShots(run))
+  const selectOtherSounds = shots => selectSoundsByTime(sounds, shots).filter(sound => !shotSounds.includes(sound))
   if (previousRun.needsShotConfirmation && !run.needsShotConfirmation) {
-    // The answer "no shot" also dismisses the question, so it is no evidence about the sounds.
+    // Confirming zero shots is also how the prompt is dismissed, so it gives no examples.
     if (shotSounds.length === 0) return null
     return { countedSounds: shotSounds, removedSounds: selectOtherSounds([...run.shots, ...run.ignoredSounds]) }
   }
@@ -44,9 +44,9 @@ function selectExamples ({ previousRun, run, sounds, hasProfile }) {
   const removedSounds = selectOtherSounds(previousSounds)
   if (countedSounds.length + removedSounds.length === 0) return null
   if (hasProfile) return { countedSounds, removedSounds }
-  // The first profile takes all of the run's shots, so none of them may be in doubt.
-  const isInDoubt = run.needsShotConfirmation || getRunResult(run).extraShotCount > 0
-  return isInDoubt ? null : { countedSounds: shotSounds, removedSounds: selectOtherSounds(run.shots) }
+  // The first profile stores all of the run's shots, so the run must be confirmed and have no extra shot.
+  const isAmbiguous = run.needsShotConfirmation || getRunResult(run).extraShotCount > 0
+  return isAmbiguous ? null : { countedSounds: shotSounds, removedSounds: selectOtherSounds(run.shots) }
 }
 
 /** Raises `calibratedSensitivity`, if `run` was timed with it, until every shot of `run` is above the threshold. */
@@ -70,7 +70,7 @@ export async function learnFromCorrection (transaction, previousRun, run, create
   const profile = updateProfile(previousProfile, examples)
   await writeLearnedProfile(transaction, session, profile)
   if (!profile || run.needsShotConfirmation) return
-  // Correcting a wrong answer removes a sound, before or after the right one is counted.
+  // Correcting a wrong confirmation removes a sound, before or after the correct one is counted.
   const includesReclassified = !previousProfile || examples.countedSounds.length === 0
   await reclassifyRuns(transaction, session, { profile, createId, includesReclassified })
 }

@@ -46,14 +46,14 @@ async function createTimer (options) {
   }
 }
 
-async function createTaughtTimer () {
+async function createTimerWithProfile () {
   const timer = await createTimer(DRAW_OPTIONS)
   await timer.confirmShot(await timer.timeScripts([createDrawClicks(1200)]), 1200)
   return timer
 }
 
 describe('an uncalibrated dry run with handling sounds', () => {
-  it('is no personal best until it is confirmed, and the answer times the next run', async () => {
+  it('is not a personal best until it is confirmed, and the next run uses the new profile', async () => {
     const timer = await createTimer(DRAW_OPTIONS)
     const run = await timer.timeScripts([createDrawClicks(1200)])
     expect(run).toMatchObject({ needsShotConfirmation: true, result: { isBestEligible: false } })
@@ -63,7 +63,7 @@ describe('an uncalibrated dry run with handling sounds', () => {
     expect([getShotTimes(nextRun), nextRun.result.isBestEligible]).toEqual([[1100], true])
   })
 
-  it('does not interrupt a set, and one answer resolves the runs of the practice that have the click', async () => {
+  it('does not interrupt a set, and one confirmation resolves the other runs that contain the click', async () => {
     const timer = await createTimer({ mode: 'dry', setup: { expectedShotCount: 1, repetitionCount: 3, restMs: 1000 } })
     const handlingSounds = createDrawClicks().filter(click => click.part !== 'hammer')
     await timer.timeScripts([createDrawClicks(1000), handlingSounds, createDrawClicks(1300)])
@@ -75,7 +75,7 @@ describe('an uncalibrated dry run with handling sounds', () => {
     expect(await getLastUnconfirmedRunId(timer.database, nextSession.id)).toBe(runs[1].id)
   })
 
-  it('teaches only once single corrections have left the expected count', async () => {
+  it('creates a profile only once corrections have left expectedShotCount shots', async () => {
     const timer = await createTimer(DRAW_OPTIONS)
     const run = await timer.timeScripts([createDrawClicks(1200)])
     await timer.dispatch(addShot(run.id, findSound(run, 1200)))
@@ -86,16 +86,20 @@ describe('an uncalibrated dry run with handling sounds', () => {
     expect(getShotTimes(await timer.timeScripts([createDrawClicks(1100)]))).toEqual([1100])
   })
 
-  it.each(['before', 'after'])('revises the other runs when a wrong answer is removed %s the click', async order => {
-    const timer = await createTimer(DRAW_OPTIONS)
-    await timer.timeScripts([createDrawClicks(1100)])
-    const run = await timer.confirmShot(await timer.timeScripts([createDrawClicks(1200)]), 600)
-    const corrections = [setShotRemoved(run.id, run.shots[0].id, true), addShot(run.id, findSound(run, 1200))]
-    for (const correction of order === 'before' ? corrections : corrections.reverse()) await timer.dispatch(correction)
-    expect((await getSessionRuns(timer.database, timer.session.id)).map(getShotTimes)).toEqual([[1100], [1200]])
-  })
+  it.each(['before', 'after'])(
+    'reclassifies the other runs when a wrongly confirmed sound is removed %s the click',
+    async order => {
+      const timer = await createTimer(DRAW_OPTIONS)
+      await timer.timeScripts([createDrawClicks(1100)])
+      const run = await timer.confirmShot(await timer.timeScripts([createDrawClicks(1200)]), 600)
+      const corrections = [setShotRemoved(run.id, run.shots[0].id, true), addShot(run.id, findSound(run, 1200))]
+      for (const correction of order === 'before' ? corrections : corrections.reverse())
+        await timer.dispatch(correction)
+      expect((await getSessionRuns(timer.database, timer.session.id)).map(getShotTimes)).toEqual([[1100], [1200]])
+    }
+  )
 
-  it('teaches nothing when the answer is that there was no shot', async () => {
+  it('creates no profile when zero shots are confirmed', async () => {
     const timer = await createTimer(DRAW_OPTIONS)
     const run = await timer.timeScripts([createDrawClicks()])
     expect(await timer.dispatch(confirmShots(run.id, [])))
@@ -103,7 +107,7 @@ describe('an uncalibrated dry run with handling sounds', () => {
     expect(await timer.getCalibration()).toEqual(UNCALIBRATED)
   })
 
-  it('is unconfirmed and teaches after a crash before its end', async () => {
+  it('is unconfirmed after a crash before its end, and can still create a profile', async () => {
     const timer = await createTimer({ mode: 'dry', setup: { expectedShotCount: 1 } })
     timer.audio.queueScripts([createDrawClicks(1200)])
     await timer.pressStart({ sensitivity: 10 })
@@ -120,9 +124,9 @@ describe('an uncalibrated dry run with handling sounds', () => {
   })
 })
 
-describe('a calibration that no longer fits', () => {
+describe('a calibration mismatch', () => {
   it('is reported when it rejects every sound, and learns the sound that the shooter counts', async () => {
-    const timer = await createTaughtTimer()
+    const timer = await createTimerWithProfile()
     const session = await timer.addSession({ setup: { expectedShotCount: 1, repetitionCount: 2, restMs: 1000 } })
     const run = await timer.timeScripts([[], [OTHER_FIREARM_CLICK]], session)
     expect(run).toMatchObject({ status: 'noShots', needsShotConfirmation: true })
@@ -133,7 +137,7 @@ describe('a calibration that no longer fits', () => {
   })
 
   it('is reported when the shots are just below its threshold, and counting them raises the sensitivity', async () => {
-    const timer = await createTaughtTimer()
+    const timer = await createTimerWithProfile()
     const session = await timer.addSession({ setup: { expectedShotCount: 1, repetitionCount: 2, restMs: 1000 } })
     await timer.dispatch(saveCalibration(session, { ...await timer.getCalibration(), sensitivity: 6 }))
     const run = await timer.timeScripts([[], [{ timeMs: 900, part: 'hammer', peakDb: -28 }]], session, 6)
@@ -145,7 +149,7 @@ describe('a calibration that no longer fits', () => {
 })
 
 test('a new calibration resolves the unconfirmed runs', async () => {
-  const timer = await createTaughtTimer()
+  const timer = await createTimerWithProfile()
   const { profile } = await timer.getCalibration()
   await timer.dispatch(deleteCalibration(timer.session))
   expect(await timer.timeScripts([createDrawClicks(1100)])).toMatchObject({ needsShotConfirmation: true })
@@ -155,7 +159,7 @@ test('a new calibration resolves the unconfirmed runs', async () => {
   expect([getShotTimes(run), run.needsShotConfirmation]).toEqual([[1100], false])
 })
 
-test("a guest's answer and calibration apply to that day's guest sessions only", async () => {
+test("a guest's confirmation and calibration apply to that day's guest sessions only", async () => {
   const timer = await createTimer(DRAW_OPTIONS)
   await timer.dispatch(saveCalibration(timer.session, { sensitivity: 8 }))
   const ownRun = await timer.timeScripts([createDrawClicks()])

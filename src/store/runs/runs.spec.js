@@ -41,7 +41,7 @@ describe('correcting a run', () => {
     expect((await dispatch(setShotRemoved(run.id, run.shots[1].id, false))).shots).toEqual(run.shots)
   })
 
-  it('makes a run without its only shot noShots', async () => {
+  it('sets the status to noShots when the only shot is removed', async () => {
     const { dispatch, run } = await createStoreWithRun({ timesMs: [1200] })
     expect(await dispatch(setShotRemoved(run.id, run.shots[0].id, true))).toMatchObject({
       status: 'noShots',
@@ -84,7 +84,7 @@ describe('correcting a run', () => {
       .toMatchObject({ firstShotMs: 1300, totalMs: 1300, ignoredSounds: [], needsShotConfirmation: false })
   })
 
-  it('refuses a second shot at a time that is already shown', async () => {
+  it('rejects a second shot with the same displayed time', async () => {
     const { dispatch, run } = await createStoreWithRun({ timesMs: [1203] })
     await expect(dispatch(addShot(run.id, { timeMs: 1200 }))).rejects.toMatchObject({ code: 'duplicate_shot_time' })
   })

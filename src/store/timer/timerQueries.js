@@ -7,7 +7,7 @@ import { defineQuery } from '../db/index.js'
 const PAR_HISTORY_MONTH_COUNT = 3
 
 /** `{ date, utcOffsetMinutes, parMs }` of the first comparable par-only run in the months before a session, or null. */
-export async function getEarlierPar (database, sessionId) {
+async function getEarlierPar (database, sessionId) {
   const { drillType, mode, date, setup, isGuest } = await database.getRecord('session', sessionId)
   if (isGuest) return null
   const endDate = startOfMonth(date)

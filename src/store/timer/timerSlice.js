@@ -14,7 +14,7 @@ const IDLE_STATE = {
   // Both are times on the platform's monotonic clock.
   zeroTimeMs: null,
   countdownEndTimeMs: null,
-  // `{ fields, detection, session }`: the run in progress as it is saved at the next launch if the process dies.
+  // `{ fields, detection, session }`: the run in progress, which the next launch saves if the process is killed.
   checkpoint: null
 }
 

@@ -3,7 +3,7 @@ import { updateSettings } from '../settings/index.js'
 import { saveCalibration } from '../calibrations/index.js'
 import { overrideSensitivity, selectSensitivityOverride } from './index.js'
 
-test("the slider's value holds per firearm and mode, until a calibration or a new default replaces it", async () => {
+test('a sensitivity override applies per firearm and mode, until a calibration or new default resets it', async () => {
   const { dispatch, store } = await createTestStore()
   const keys = [{ firearmId: null, mode: 'live' }, { firearmId: 'a', mode: 'live' }, { firearmId: 'a', mode: 'dry' }]
   const getOverrides = () => keys.map(key => selectSensitivityOverride(store.getState(), key))

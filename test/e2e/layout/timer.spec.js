@@ -3,7 +3,7 @@ import { NO_DELAY_SETTINGS, openTimer } from '../support/timerPage.js'
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS } })
 
-test('the Timer keeps the layout rules when empty, with runs, running and after each failure', async ({
+test('the Timer meets the layout rules when empty, with runs, running and after each failure', async ({
   device, page
 }) => {
   const firearm = buildFirearm({ name: 'Shadow 2' })
@@ -36,7 +36,7 @@ test('the Timer keeps the layout rules when empty, with runs, running and after 
   await checkLayout(page, 'timer-failures')
 })
 
-test('repetitions and their summary keep the layout rules', async ({ device, page }) => {
+test('repetitions and their summary meet the layout rules', async ({ device, page }) => {
   await device.queueScripts([{ clapTimesMs: [500, 750] }, { clapTimesMs: [450, 650] }])
   await page.clock.install()
   const setup = { repetitionCount: 100, restMs: 60_000, parMs: 700, expectedShotCount: 2, isAutoStopEnabled: true }
@@ -114,7 +114,7 @@ test('at 360×640 a scored 12-shot classifier needs no scroll', async ({ device,
   await expect(timer.sensitivity).toBeInViewport({ ratio: 1 })
 })
 
-test('Timer setup keeps the layout rules', async ({ device, page }) => {
+test('Timer setup meets the layout rules', async ({ device, page }) => {
   const setup = {
     parMs: 12_500,
     parStepMs: -50,
@@ -135,7 +135,7 @@ test('Timer setup keeps the layout rules', async ({ device, page }) => {
   await timer.getButton('Turn off').click()
 })
 
-test('par-only practice keeps the layout rules', async ({ device, page }) => {
+test('par-only practice meets the layout rules', async ({ device, page }) => {
   const timer = await openTimer(device, { mode: 'dry', setup: { parMs: 500, isParOnly: true } })
   await timer.startButton.click()
   await expect(timer.getButton('Run 1')).toBeVisible()

@@ -68,7 +68,7 @@ test.describe(() => {
   })
 })
 
-test('acceptance 8: with the microphone denied the Timer says so and disables Start, until it is allowed', async ({
+test('acceptance 8: the Timer shows a notice and disables Start until the microphone is allowed', async ({
   device, page
 }) => {
   await device.configure({ permission: 'denied' })

@@ -22,7 +22,7 @@ async function chooseShot (page, seconds) {
 
 test.use({ deviceOptions: { settings: NO_DELAY_SETTINGS, viewport: SMALL_VIEWPORT } })
 
-test('a calibration from the offer times a draw past its holster noise, also after a restart', async ({
+test('a calibration from the prompt ignores holster noise, also after a restart', async ({
   device, page
 }) => {
   await device.queueScripts(createScripts(createAimedClicks, [700, 900, 800]))
@@ -58,7 +58,7 @@ test('a calibration from the offer times a draw past its holster noise, also aft
   await expect(offer).toBeVisible()
 })
 
-test('a calibration that hears one click, or is interrupted, says what to change', async ({ device, page }) => {
+test('a calibration with only one click, or an interrupted one, shows the reason', async ({ device, page }) => {
   await device.setScript({})
   await device.queueScripts(createScripts(createAimedClicks, [700]))
   await page.clock.install()
@@ -77,7 +77,7 @@ test('a calibration that hears one click, or is interrupted, says what to change
   await checkLayout(page, 'calibration-interrupted')
 })
 
-test('an uncalibrated draw asks which was the shot, and holds back the best until the answer', async ({
+test('an uncalibrated draw is a personal best only after its shot is confirmed', async ({
   device, page
 }) => {
   await device.queueScripts(createScripts(createDrawClicks, [1300, 1200, 1100]))
@@ -106,7 +106,7 @@ test('an uncalibrated draw asks which was the shot, and holds back the best unti
   await expect(page.getByText('Unconfirmed')).toBeHidden()
 })
 
-test('a set asks once in its summary, and a later sound that does not fit is offered', async ({ device, page }) => {
+test('a set prompts once in its summary, and again after a calibration mismatch', async ({ device, page }) => {
   await device.queueScripts(createScripts(createDrawClicks, [1000, 1300, 1150]))
   await device.setScript({ clicks: [{ timeMs: 900, part: 'slide', peakDb: -14 }] })
   await page.clock.install()
@@ -133,7 +133,7 @@ test('a set asks once in its summary, and a later sound that does not fit is off
   await expect(timer.time).toHaveText('0.90')
 })
 
-test("a routine does not wait for the answer, and a later break's question pauses it", async ({ device, page }) => {
+test('a routine continues unconfirmed, and opening a later prompt pauses it', async ({ device, page }) => {
   const parOnlySetup = { parMs: 900, isParOnly: true }
   const steps = [['Draw', DRAW_SESSION.setup], ['Pair', parOnlySetup], ['Four Aces', parOnlySetup]]
     .map(([drillType, setup]) => ({ id: randomUUID(), drillType, setup }))

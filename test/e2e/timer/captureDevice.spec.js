@@ -12,7 +12,8 @@ import { NO_DELAY_SETTINGS, expectShotTimes, openTimer, waitForRuns } from '../s
 // Chromium delivers a file at this rate unaltered.
 const SAMPLE_RATE = 44_100
 const CLAP_TIME_MS = 450
-// The device does not hear the page, so the file loops its own beep: one falls in the 900 ms after any request.
+// The capture device does not record the page's output, so the file loops a beep: one occurs within 900 ms of any
+// request.
 const LOOP_DURATION_MS = 750
 const wavPath = join(tmpdir(), `beepmark-capture-${process.env.E2E_RUN_ID}.wav`)
 

@@ -19,7 +19,7 @@ test('a clap is saved when Back is pressed mid-run, and is still there after a r
   expectShotTimes((await waitForRuns(device, 1))[0], [500])
 })
 
-test('the elapsed time never runs backwards when the beep is late, and a long press on Stop starts nothing', async ({
+test('the elapsed time is monotonic when the beep is late, and a long press on Stop starts no run', async ({
   device
 }) => {
   await device.configure({ latencyMs: 400 })
@@ -78,7 +78,7 @@ test('a complete string shows its time while listening, and is saved after a cra
   expectShotTimes(run, [500, 800])
 })
 
-test('a failed save keeps the run for another try, also after leaving the Timer', async ({ device, page }) => {
+test('a failed save keeps the run for a retry, also after leaving the Timer', async ({ device, page }) => {
   const timer = await openTimer(device, { setup: { shotMode: 'single' } })
   const notice = page.getByRole('alert').filter({ hasText: '1 run is not saved yet' })
   await device.configure({ isDiskFull: true })
@@ -110,7 +110,7 @@ test('a faster draw is announced as a personal best, but not when its start is e
   await expect(timer.getButton('Run 3').getByText('Personal best')).toBeHidden()
 })
 
-test('a double tap acts once on Delete last run, Start and Stop, and Undo outlasts Start', async ({ device, page }) => {
+test('a double tap acts once on Delete last run, Start and Stop, and Start keeps Undo', async ({ device, page }) => {
   const { id: sessionId } = buildSession()
   await device.updateSettings({ delayMinMs: 6000 })
   await page.clock.install()
@@ -122,7 +122,7 @@ test('a double tap acts once on Delete last run, Start and Stop, and Undo outlas
   await expect(timer.getButton('Run 2')).toBeVisible()
   await pauseClock(page)
 
-  // The second tap lands once the first has changed what is under the finger.
+  // The second tap is sent after the first has replaced the control at that position.
   async function tapTwice (button, result) {
     const { x, y } = await button.boundingBox()
     await page.mouse.click(x + 30, y + 30)

@@ -14,7 +14,7 @@ export function TimerSetupScreen ({ navigation, route: { params: { sessionId } }
   const { t } = useTranslation()
   const dispatch = useDispatch()
 
-  // The Timer follows at once, so that Back returns to the same session as Done.
+  // Also updates the Timer route's sessionId, so that Back and Done return to the same session.
   function showSession (id) {
     const timerRoute = navigation.getState().routes.findLast(({ name }) => name === 'Timer')
     navigation.dispatch({ ...CommonActions.setParams({ sessionId: id }), source: timerRoute.key })

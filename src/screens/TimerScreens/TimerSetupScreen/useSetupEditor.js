@@ -6,8 +6,8 @@ import { updateSession } from '../../../store/sessions/index.js'
 import { showToast } from '../../../ui/index.js'
 
 /**
- * Returns `[setup, changeSetup]`. A change shows at once, so that quick taps on a stepper add up, and is saved in the
- * background. If that fails, the set-up returns to what is stored.
+ * Returns `[setup, changeSetup]`. `setup` is updated optimistically, so that consecutive stepper taps accumulate. If
+ * the save fails, it reverts to the stored value.
  */
 export function useSetupEditor (session) {
   const { t } = useTranslation()

@@ -12,9 +12,9 @@ import Animated, {
 import { useStyles, useTheme } from '../../../styles/index.js'
 import { convertDbToLevel, getThresholdDb } from '../../../timer/index.js'
 
-// The meter jumps to a peak and falls slowly, so that a single shot stays readable.
+// The meter has instant attack and this release time, so that a single shot stays visible.
 const FALL_MS = 400
-// In a silent room the start of the bar still shows that it is a meter.
+// The minimum bar length, which keeps the meter visible at level 0.
 const MIN_VISIBLE_LEVEL = 0.04
 
 /**

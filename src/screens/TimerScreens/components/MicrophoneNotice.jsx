@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { usePlatform } from '../../../platformContext.js'
 import { Button, Notice } from '../../../ui/index.js'
 
-/** Says why the microphone cannot be used; it renders nothing while `fault` is null. */
+/** Shows the message for the microphone's `fault`; it renders nothing while `fault` is null. */
 export function MicrophoneNotice ({ fault }) {
   const { t } = useTranslation()
   const { systemSettings } = usePlatform()

@@ -9,8 +9,11 @@ const SUBSCRIPTION_DURATION_MS = 5000
 
 /** Reads what the Timer shows for a session, so that it renders once, without a loading state. */
 export const preloadTimer = sessionId => async (dispatch, getState, { platform }) => {
-  const subscribe = (name, argument) => dispatch(databaseApi.endpoints[name].initiate(argument))
-  const subscriptions = [subscribe('routineProgress'), ...ENDPOINT_NAMES.map(name => subscribe(name, sessionId))]
+  const subscribeToQuery = (name, argument) => dispatch(databaseApi.endpoints[name].initiate(argument))
+  const subscriptions = [
+    subscribeToQuery('routineProgress'),
+    ...ENDPOINT_NAMES.map(name => subscribeToQuery(name, sessionId))
+  ]
   platform.timers.setTimeout(
     () => subscriptions.forEach(subscription => subscription.unsubscribe()),
     SUBSCRIPTION_DURATION_MS

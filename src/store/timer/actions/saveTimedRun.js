@@ -16,7 +16,7 @@ const attemptSave = pendingSave => async (dispatch, getState, { databaseManager 
   const { fields, detection, envelope, session, isRecovered } = pendingSave
   dispatch(updatePendingSave({ runId: fields.id, isSaving: true }))
   try {
-    // The process can die between the commit and the journal's update.
+    // The process can be killed between the commit and the journal update.
     const isSaved = isRecovered && await databaseManager.getDatabase().getRecord('run', fields.id)
     if (!isSaved) dispatch(appendToRunList(await dispatch(saveRun(fields, { detection, envelope, session }))))
     dispatch(removePendingSave(fields.id))
@@ -27,7 +27,7 @@ const attemptSave = pendingSave => async (dispatch, getState, { databaseManager 
   }
 }
 
-/** Tries each failed save again, and resolves to whether all succeeded. */
+/** Retries each failed save, and resolves to whether all succeeded. */
 export const retryFailedSaves = () => async (dispatch, getState) => {
   const failedSaves = selectPendingSaves(getState()).filter(save => save.hasFailed && !save.isSaving)
   return (await Promise.all(failedSaves.map(save => dispatch(attemptSave(save))))).every(Boolean)

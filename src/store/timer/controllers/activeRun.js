@@ -1,6 +1,6 @@
 import { TONE_PREROLL_MS, createRunEngine, isStringOver } from '../../../timer/index.js'
 
-// A tap is audible up to this long before the timestamp of its touch event.
+// The maximum time by which a tap's sound precedes the timestamp of its touch event.
 const STOP_CUT_MS = 50
 // The time without a shot after which the display shows the result, and after which leaving the app counts as Stop.
 const RESULT_SILENCE_MS = 1500
@@ -95,7 +95,7 @@ export function startActiveRun ({ clock, timers }, { options, loadTones, onProgr
     }
     engine.processSamples(buffer.samples)
     if (hasLostAudio()) interruptRun('noAudio')
-    // After a late buffer the run waits: lost audio would have made its times too short.
+    // The run ends only after an on-time buffer, because an undetected gap would shorten its shot times.
     else if (engine.hasEnded() && streamClock.isLastBufferOnTime()) endRun()
     else if (engine.getProgress().zeroIndex !== null) reportProgress()
   }

@@ -3,7 +3,7 @@ import { TONE_PREROLL_MS, summarizeSeries } from '../../../timer/index.js'
 import { formatSeconds } from '../../../tools/time.js'
 import { updateSettings } from '../../settings/index.js'
 
-test('one Start runs twenty dry-fire draws, and racking the slide in the rest is ignored', async () => {
+test('one Start runs 20 dry-fire repetitions, and ignores impulses during restMs', async () => {
   const setup = { repetitionCount: 20, restMs: 2000, parMs: 1500, parStepMs: -20 }
   const timer = await createTestTimer({ mode: 'dry', setup, shotTimesMs: [1200, 2800, 3100] })
   timer.pressStart({ sensitivity: 10 })
@@ -17,14 +17,14 @@ test('one Start runs twenty dry-fire draws, and racking the slide in the rest is
   expect(timer.audio.loadedPlayerCount).toBe(1)
 })
 
-test.each([null, 1500])('a repetition with parMs=%s ends by itself when nothing is heard', async parMs => {
+test.each([null, 1500])('a repetition with parMs=%s times out without a shot', async parMs => {
   const timer = await createTestTimer({ mode: 'dry', setup: { repetitionCount: 2, restMs: 1000, parMs } })
   timer.pressStart()
   expect(await timer.waitForRuns()).toMatchObject([{ status: 'noShots' }, { status: 'noShots' }])
   expect(timer.platform.clock.getMonotonicTime()).toBeLessThan(20_000)
 })
 
-test('par-only repetitions are logged without times, whatever the microphone hears', async () => {
+test('par-only repetitions are saved without times, regardless of the audio input', async () => {
   const setup = { repetitionCount: 2, restMs: 1000, parMs: 2000, isParOnly: true }
   const timer = await createTestTimer({ mode: 'dry', setup, shotTimesMs: [900], isSpeakerAudible: false })
   timer.pressStart({ sensitivity: 10 })
@@ -33,7 +33,7 @@ test('par-only repetitions are logged without times, whatever the microphone hea
   )
 })
 
-test('the rest starts at the par tone when the shot comes earlier', async () => {
+test('restMs starts at the par tone if the shot precedes it', async () => {
   const timer = await createTestTimer({
     setup: { shotMode: 'single', repetitionCount: 2, restMs: 1000, parMs: 4000 },
     shotTimesMs: [800]
@@ -59,7 +59,7 @@ test.each([
 })
 
 test.each(['stalled', 'zeros'])(
-  'a call (%s input) aborts its repetition, keeps the earlier ones and plays no more tones',
+  'a call (%s input) aborts its repetition, keeps the earlier ones and cancels the tones',
   async inputState => {
     const timer = await createTestTimer({
       setup: { shotMode: 'single', repetitionCount: 5, parMs: 5000 },
@@ -75,7 +75,7 @@ test.each(['stalled', 'zeros'])(
   }
 )
 
-test('a dry repetition waits for a click after the par, so 2 of 5 pars are made', async () => {
+test('a dry repetition records a click after parMs, so 2 of 5 pars are made', async () => {
   const setup = { repetitionCount: 5, parMs: 3500, expectedShotCount: 2, reloadShots: [2] }
   const timer = await createTestTimer({ mode: 'dry', setup })
   const secondClickTimesMs = [3300, 4100, 3200, 4300, 4050]
@@ -118,7 +118,7 @@ describe('Pause', () => {
   })
 })
 
-test('the end tones follow a set, and are no shot in a set that starts during them', async () => {
+test('the end tones follow a set, and are not detected as shots in an overlapping set', async () => {
   const timer = await createTestTimer({ mode: 'dry', setup: { repetitionCount: 2, restMs: 1000 } })
   timer.dispatch(updateSettings({ delayMaxMs: 0 }))
   timer.pressStart({ sensitivity: 10 })

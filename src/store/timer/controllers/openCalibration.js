@@ -5,16 +5,16 @@ import { startActiveRun } from './activeRun.js'
 import { openMicrophoneStream } from './microphoneStream.js'
 import { createToneCache } from './toneCache.js'
 
-// With CALIBRATION_RUN_MS after each beep, these delays give a total of 25 s. The first includes the walk back.
+// With CALIBRATION_RUN_MS after each beep, these delays total 25 s. FIRST_START_DELAY_MS includes the time to reach the
+// firing position.
 const FIRST_START_DELAY_MS = 5000
 const START_DELAY_MS = 2500
 
 /**
- * Opens the microphone and returns the Calibration screen's controller.
- *
- * `onProgress` receives `{ phase, runStates, sensitivity, reason }`, or null after `cancelCalibration`. `phase` is
- * 'standby', 'listening' or 'heard' during a run, and then 'saved' or 'failed'. `runStates` has 'heard' or 'unheard'
- * for each ended run. `reason` is one of buildCalibration, a `failure` of startActiveRun, or 'saveFailed'.
+ * Opens the microphone and returns the Calibration screen's controller. `onProgress` receives
+ * `{ phase, runStates, sensitivity, reason }`, or null after `cancelCalibration`. `phase` is 'standby', 'listening' or
+ * 'detected' during a run, and then 'saved' or 'failed'. `runStates` has 'detected' or 'undetected' for each ended run.
+ * `reason` is one of buildCalibration, a `failure` of startActiveRun, or 'saveFailed'.
  */
 export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dispatch, getState, { platform }) => {
   const toneCache = createToneCache(platform.tonePlayer)
@@ -33,7 +33,11 @@ export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dis
   })
 
   function reportProgress (phase, fields) {
-    onProgress({ phase, runStates: results.map(({ shots }) => shots.length > 0 ? 'heard' : 'unheard'), ...fields })
+    onProgress({
+      phase,
+      runStates: results.map(({ shots }) => (shots.length > 0 ? 'detected' : 'undetected')),
+      ...fields
+    })
   }
 
   function discardRun () {
@@ -73,7 +77,7 @@ export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dis
     activeRun = startActiveRun(platform, {
       options: { ...beepOptions, mode: session.mode, isCalibration: true, parMs: null, startDelayMs },
       loadTones: toneCache.loadTones,
-      onProgress: ({ shots }) => reportProgress(shots.length > 0 ? 'heard' : 'listening'),
+      onProgress: ({ shots }) => reportProgress(shots.length > 0 ? 'detected' : 'listening'),
       onEnd: handleRunEnd
     })
     reportProgress('standby')

@@ -26,19 +26,19 @@ test('one start plays three beeps and stores a profile within 30 s, without runs
     await startCalibration('dry', [700, 900, 800].map(createAimedClicks))
   await advanceTime(MAX_DURATION_MS)
 
-  expect(reports.at(-1)).toMatchObject({ phase: 'saved', runStates: ['heard', 'heard', 'heard'] })
+  expect(reports.at(-1)).toMatchObject({ phase: 'saved', runStates: ['detected', 'detected', 'detected'] })
   expect(await getStoredCalibration()).toEqual({ sensitivity: reports.at(-1).sensitivity, profile: expect.anything() })
   expect(await database.query('SELECT entity FROM outbox')).toEqual([{ entity: 'session' }])
 })
 
-test('a live calibration tolerates an extra shot and an unanswered beep, and rejects a weaker neighbor', async () => {
+test('a live calibration tolerates an extra shot and a run without shots, and rejects a weaker source', async () => {
   const [neighbor, shot] = [{ timeMs: 600, peakDb: -19 }, { timeMs: 1200, peakDb: -4 }]
   const { advanceTime, reports } =
     await startCalibration('live', [[neighbor, shot], [], [neighbor, shot, { ...shot, timeMs: 1600 }]])
   await advanceTime(MAX_DURATION_MS)
 
   const { runStates, sensitivity } = reports.at(-1)
-  expect(runStates).toEqual(['heard', 'unheard', 'heard'])
+  expect(runStates).toEqual(['detected', 'undetected', 'detected'])
   expect(getThresholdDb(sensitivity)).toBeGreaterThan(neighbor.peakDb)
   expect(getThresholdDb(sensitivity)).toBeLessThan(shot.peakDb)
 })

@@ -33,7 +33,7 @@ describe('a run', () => {
     expect((await getRunEnvelope(timer.database, run.id)).levels[130]).toBeGreaterThan(200)
   })
 
-  test('draws a new delay in the configured range each time, and waits that long', async () => {
+  test('uses a new random startDelayMs within the configured range for each run', async () => {
     const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [500] })
     const delaysMs = []
     for (let index = 0; index < 6; index++) {
@@ -47,7 +47,7 @@ describe('a run', () => {
     expect(delaysMs.filter(delayMs => delayMs < 1500 || delayMs > 3000)).toEqual([])
   })
 
-  test('with no delay waits for the microphone, so that the beep is heard', async () => {
+  test('with startDelayMs=0 plays the beep only after the first microphone buffer', async () => {
     const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [900], openDelayMs: 600 })
     timer.dispatch(updateSettings({ delayMaxMs: 0 }))
     timer.pressStart()
@@ -55,7 +55,7 @@ describe('a run', () => {
     expect([run.isStartEstimated, ...formatShotTimes(run)]).toEqual([false, '0.90'])
   })
 
-  test('whose beep is inaudible starts at the last measured latency and is marked', async () => {
+  test('without a detected beep uses the last measured latency and sets isStartEstimated', async () => {
     const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [500], speakerLatencyMs: 240 })
     timer.pressStart()
     await timer.waitForRuns()
@@ -150,7 +150,7 @@ describe('Stop', () => {
 })
 
 describe('an interruption', () => {
-  const loseAudio = durationMs => async timer => {
+  const dropBuffers = durationMs => async timer => {
     timer.audio.inputState = 'stalled'
     await timer.advanceTime(durationMs)
     timer.audio.inputState = 'normal'
@@ -160,8 +160,8 @@ describe('an interruption', () => {
     ['backgrounding', timer => timer.platform.appState.setActive(false)],
     ['a stream that stops', timer => (timer.audio.inputState = 'stalled')],
     ['a stream of zeros', timer => (timer.audio.inputState = 'zeros')],
-    ['one lost buffer', loseAudio(100)]
-  ])('by %s saves the run as aborted with its shots, and the next run works', async (name, interruptRun) => {
+    ['one lost buffer', dropBuffers(100)]
+  ])('by %s saves the run as aborted with its shots, and allows the next run', async (name, interruptRun) => {
     const timer = await createTestTimer({ shotTimesMs: [800, 1100] })
     timer.pressStart()
     await timer.advanceUntil(state => state.shots.length === 2)
@@ -178,12 +178,12 @@ describe('an interruption', () => {
     expect(timer.audio.openStreamCount).toBe(1)
   })
 
-  test('just before the only shot is noticed, because the lost audio would shorten the draw', async () => {
+  test('just before the only shot is detected, because the gap would shorten firstShotMs', async () => {
     const timer = await createTestTimer({ setup: SINGLE_SHOT, shotTimesMs: [1400] })
     timer.pressStart()
     await timer.advanceUntil(state => state.phase === 'running')
     await timer.advanceTime(600)
-    await loseAudio(400)(timer)
+    await dropBuffers(400)(timer)
     expect(await timer.waitForRuns()).toMatchObject([{ status: 'aborted' }])
   })
 
@@ -289,7 +289,7 @@ describe('the microphone', () => {
     expect(timer.statuses).toEqual(['denied', 'open'])
   })
 
-  test('is requested if the shooter has not been asked yet', async () => {
+  test('permission is requested if it is undetermined', async () => {
     expect((await createTestTimer({ permission: 'undetermined' })).statuses).toEqual(['open'])
   })
 
@@ -317,7 +317,7 @@ describe('a failed save', () => {
     return timer
   }
 
-  test('keeps the run for another try, also after leaving the Timer', async () => {
+  test('keeps the run for a retry, also after leaving the Timer', async () => {
     const timer = await createTimerWithFailedSave()
     timer.controller.close()
     await Promise.all([timer.dispatch(retryFailedSaves()), timer.dispatch(retryFailedSaves())])
@@ -325,12 +325,12 @@ describe('a failed save', () => {
     expect(selectPendingSaves(timer.store.getState())).toEqual([])
   })
 
-  test('is repeated at the next launch', async () => {
+  test('is retried at the next launch', async () => {
     const timer = await createTimerWithFailedSave()
     expect((await restartApp(timer, '"pendingSaves":"[{')).map(formatShotTimes)).toEqual([['1.20']])
   })
 
-  test('is kept after an expired sign-in, and never reaches another account', async () => {
+  test('is kept after an expired sign-in, and is never saved to another account', async () => {
     const { dispatch, store } = await createTimerWithFailedSave()
     const owner = selectUser(store.getState())
     const failedSaveCounts = [owner, { ...owner, id: 'another-user' }].map(user => {
@@ -341,7 +341,7 @@ describe('a failed save', () => {
     expect(failedSaveCounts).toEqual([1, 0])
   })
 
-  test('is tried again with the next run', async () => {
+  test('is retried with the next run', async () => {
     const timer = await createTimerWithFailedSave()
     timer.pressStart()
     expect(await timer.waitForRuns()).toHaveLength(2)

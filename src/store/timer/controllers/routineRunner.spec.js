@@ -69,7 +69,7 @@ test('a stopped step resumes after its saved runs', async () => {
   expect(await timer.waitForRunCounts()).toEqual([3, 1])
 })
 
-test('a failed write at the end of a break is reported, and the step stays', async () => {
+test('a failed write at the end of a break is reported, and stepIndex is unchanged', async () => {
   const timer = await startTestRoutine('dry', [1, 1])
   await timer.advanceUntil(state => state.phase === 'break')
   timer.platform.sqlite.onStatement = () => {

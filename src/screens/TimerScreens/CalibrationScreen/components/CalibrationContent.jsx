@@ -7,8 +7,8 @@ import { CALIBRATION_RUN_COUNT } from '../../../../timer/index.js'
 import { Card, Icon, IconText, Text } from '../../../../ui/index.js'
 
 const RUN_STATE_ICONS = {
-  heard: { name: 'check-bold', color: 'onAccent' },
-  unheard: { name: 'close', color: 'danger' }
+  detected: { name: 'check-bold', color: 'onAccent' },
+  undetected: { name: 'close', color: 'danger' }
 }
 const FAILURE_ICONS = {
   tooFewShots: 'ear-hearing-off',
@@ -19,7 +19,7 @@ const FAILURE_ICONS = {
   saveFailed: 'content-save-alert-outline'
 }
 
-function Instructions ({ mode }) {
+function CalibrationInstructions ({ mode }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   return (
@@ -34,7 +34,7 @@ function Instructions ({ mode }) {
   )
 }
 
-/** `state` is 'pending', 'current', 'heard' or 'unheard'. */
+/** `state` is 'pending', 'current', 'detected' or 'undetected'. */
 function RunMarker ({ number, state }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -51,7 +51,7 @@ function RunMarker ({ number, state }) {
 function RunPrompt ({ mode, progress: { phase, runStates } }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const states = [...runStates, phase === 'heard' ? 'heard' : 'current']
+  const states = [...runStates, phase === 'detected' ? 'detected' : 'current']
   return (
     <View style={styles.centered}>
       <View style={styles.markers}>
@@ -67,7 +67,7 @@ function RunPrompt ({ mode, progress: { phase, runStates } }) {
   )
 }
 
-function Outcome ({ role, icon, color, title, message, note }) {
+function CalibrationResult ({ role, icon, color, title, message, note }) {
   const styles = useStyles(createStyles)
   return (
     <View role={role} style={styles.centered}>
@@ -82,11 +82,11 @@ function Outcome ({ role, icon, color, title, message, note }) {
 /** The instructions, the prompt of the run in progress, or the outcome. `progress` is that of openCalibration. */
 export function CalibrationContent ({ session: { mode }, progress, hasCalibration }) {
   const { t } = useTranslation()
-  if (!progress) return <Instructions mode={mode} />
+  if (!progress) return <CalibrationInstructions mode={mode} />
   const { phase, reason, sensitivity } = progress
   if (phase === 'saved') {
     return (
-      <Outcome
+      <CalibrationResult
         role="status"
         icon="check-circle-outline"
         color="success"
@@ -98,7 +98,7 @@ export function CalibrationContent ({ session: { mode }, progress, hasCalibratio
   }
   if (phase !== 'failed') return <RunPrompt mode={mode} progress={progress} />
   return (
-    <Outcome
+    <CalibrationResult
       role="alert"
       icon={FAILURE_ICONS[reason]}
       color="danger"
@@ -124,7 +124,7 @@ function createStyles ({ colors, unit }) {
       borderColor: colors.divider
     },
     current: { borderColor: colors.highlight },
-    heard: { borderColor: colors.accent, backgroundColor: colors.accent },
-    unheard: { borderColor: colors.danger }
+    detected: { borderColor: colors.accent, backgroundColor: colors.accent },
+    undetected: { borderColor: colors.danger }
   }
 }

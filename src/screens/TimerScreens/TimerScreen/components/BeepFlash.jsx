@@ -24,7 +24,7 @@ function selectParTimeMs (state) {
 
 function showFlash (opacity, { durationMs }) {
   opacity.set(1)
-  // The flash is a signal, so it must also show when the system reduces motion.
+  // The flash is a start and par signal, so it uses ReduceMotion.Never.
   opacity.set(withDelay(durationMs, withTiming(0, { duration: FADE_MS }), ReduceMotion.Never))
 }
 

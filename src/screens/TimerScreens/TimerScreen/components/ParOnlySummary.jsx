@@ -9,15 +9,14 @@ import { reportParMadeCount } from '../../../../store/runs/index.js'
 import { useEarlierParQuery } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { formatSeconds } from '../../../../tools/time.js'
-import { Card, IconButton, Text, showToast } from '../../../../ui/index.js'
-import { TrendText } from '../../../components/TrendText.jsx'
+import { Card, IconButton, IconText, Text, showToast } from '../../../../ui/index.js'
 
-/** Until it is answered, + reports every run as made, and − all but one. */
+/** While madeCount is null, + sets it to the run count and − to the run count minus 1. */
 function MadeCountQuestion ({ runs }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
-  // The state leads the database, so that consecutive taps all count.
+  // madeCount is updated optimistically, so that each of several consecutive taps applies.
   const [madeCount, setMadeCount] = useState(null)
   const label = t('timer.summary.madeCount')
 
@@ -66,12 +65,12 @@ export function ParOnlySummary ({ sessionId, runs }) {
       <MadeCountQuestion runs={runs} />
       {changeMs < 0 && (
         <View style={styles.trend}>
-          <TrendText isImprovement change={changeMs}>
+          <IconText icon="trending-down" color="success">
             {t('timer.summary.parLower', {
               seconds: formatSeconds(-changeMs),
               month: format(getWallClockDate(earlierPar), 'MMMM')
             })}
-          </TrendText>
+          </IconText>
         </View>
       )}
     </>

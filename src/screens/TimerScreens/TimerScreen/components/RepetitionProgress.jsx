@@ -15,7 +15,7 @@ export function RepetitionProgress ({ session, runs, set, isLarge }) {
   const count = getSetProgress(session, runs, set?.runIds ?? []).finishedCount + Number(hasActiveRun)
   return (
     <View role="group" aria-label={t('timer.repetition')} style={isLarge ? styles.column : styles.row}>
-      <View style={[styles.figures, isLarge && styles.largeFigures]}>
+      <View style={[styles.counts, isLarge && styles.largeCounts]}>
         <Text variant={isLarge ? 'hero' : 'time'}>{count}</Text>
         <Text variant={isLarge ? 'time' : 'title'} color="secondary">{` / ${repetitionCount}`}</Text>
       </View>
@@ -30,8 +30,8 @@ function createStyles ({ unit }) {
   return {
     column: { paddingBottom: unit },
     row: { flexDirection: 'row', alignItems: 'center', gap: unit * 1.5 },
-    figures: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', marginVertical: -unit },
-    largeFigures: { marginTop: -unit * 2.5 },
+    counts: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', marginVertical: -unit },
+    largeCounts: { marginTop: -unit * 2.5 },
     bar: { flex: 1 }
   }
 }

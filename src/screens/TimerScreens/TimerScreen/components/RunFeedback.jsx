@@ -16,7 +16,7 @@ function getNote ({ result, ignoredSounds, isStartEstimated, needsShotConfirmati
   return hasExtraShots ? t('timer.unexpectedShotCount', { count: result.requiredShotCount }) : null
 }
 
-/** The par result of `run` and, once `isEnded`, its personal bests or why its time is in doubt. */
+/** The par result of `run` and, once `isEnded`, its personal bests or the reason that its time is unreliable. */
 export function RunFeedback ({ run, isEnded }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)

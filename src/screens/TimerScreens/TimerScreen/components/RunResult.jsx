@@ -41,8 +41,8 @@ function describeScore (score, t) {
 }
 
 /**
- * The figures of an ended run, below `children`. Once `isSaved`, it opens Run Detail. On a short screen, a long string
- * takes the height of `children`, and the question about an unconfirmed run that of the tiles.
+ * The result of an ended run, below `children`. Once `isSaved`, it opens Run Detail. On a short screen, a long string's
+ * splits replace `children`, and an unconfirmed run's prompt replaces the tiles.
  */
 export function RunResult ({ run, isSaved, children }) {
   const { t } = useTranslation()

@@ -12,7 +12,7 @@ import { BackButton, SetupButton } from './HeaderButtons.jsx'
 import { TimerActions } from './TimerActions.jsx'
 import { TimerContent } from './TimerContent.jsx'
 
-/** The Timer of a loaded session. Its parts select the state of a run themselves, so a shot does not render it. */
+/** The Timer of a loaded session. Its children select the run state themselves, so a shot does not re-render it. */
 export function SessionTimer ({ session, runs: savedRuns, routineProgress, shouldStart }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

@@ -25,8 +25,8 @@ function TimedSummary ({ sessionId, runs, summary }) {
   const metrics = METRICS.filter(metric => summary[metric])
   const unconfirmedRuns = runs.filter(isUnconfirmed)
   const unconfirmedCount = unconfirmedRuns.length
-  // An unconfirmed run without shots has sounds, so it is not reported as unheard.
-  const unheardCount = summary.unheardCount - unconfirmedRuns.filter(run => run.result.kind === 'noShots').length
+  // An unconfirmed run without shots has ignored sounds, so noShotsCount excludes it.
+  const noShotsCount = summary.noShotsCount - unconfirmedRuns.filter(run => run.result.kind === 'noShots').length
   const color = unconfirmedCount > 0 ? 'secondary' : 'highlight'
   return (
     <>
@@ -39,7 +39,7 @@ function TimedSummary ({ sessionId, runs, summary }) {
         {joinPhrases([
           t('timer.summary.repetitionCount', { count: finishedCount }),
           shortCount > 0 && t('timer.summary.short', { count: shortCount }),
-          unheardCount > 0 && t('timer.summary.unheard', { count: unheardCount }),
+          noShotsCount > 0 && t('timer.summary.noShots', { count: noShotsCount }),
           unconfirmedCount > 0
             ? t('timer.summary.unconfirmed', { count: unconfirmedCount })
             : describeIgnoredSounds(sum(runs, run => run.ignoredSounds.length), t)
@@ -58,7 +58,7 @@ function TimedSummary ({ sessionId, runs, summary }) {
   )
 }
 
-/** A routine does not wait for an answer, so each of its summaries also asks about the earlier steps. */
+/** A routine continues without confirmation, so each summary also prompts for the runs of earlier steps. */
 function RoutineShotQuestion ({ sessionId, onOpen }) {
   const { currentData: runId = null } = useLastUnconfirmedRunIdQuery(sessionId)
   const { currentData: run } = useRunQuery(runId)

@@ -33,12 +33,12 @@ function Countdown ({ phase }) {
   const { t } = useTranslation()
   const { clock, timers } = usePlatform()
   const endTimeMs = useSelector(state => selectTimer(state).countdownEndTimeMs)
-  const [, renderAgain] = useReducer(renderCount => renderCount + 1, 0)
+  const [, forceRender] = useReducer(renderCount => renderCount + 1, 0)
   const remainingMs = Math.max(1, endTimeMs - clock.getMonotonicTime())
 
   useEffect(() => {
     if (remainingMs <= 1000) return undefined
-    const timerId = timers.setTimeout(renderAgain, Math.ceil(remainingMs % 1000) || 1000)
+    const timerId = timers.setTimeout(forceRender, Math.ceil(remainingMs % 1000) || 1000)
     return () => timers.clearTimeout(timerId)
   })
 

@@ -9,7 +9,7 @@ import { Button } from '../../../../ui/index.js'
 import { describeStep } from '../../../components/describeSetup.js'
 import { useAction } from '../../../hooks/useAction.js'
 
-/** Every main button has one height, so that a late tap on Stop cannot reach the row that appears above it. */
+/** All main buttons have the same height, so that a late tap on Stop cannot hit the row that mounts above it. */
 export function MainButton ({ variant = 'primary', ...buttonProps }) {
   const styles = useStyles(createStyles)
   const style = [styles.button, variant === 'danger' && styles.danger]

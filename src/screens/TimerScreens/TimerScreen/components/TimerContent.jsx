@@ -19,7 +19,7 @@ import { SetSummary } from './SetSummary.jsx'
 import { TimerPrompt } from './TimerPrompt.jsx'
 
 // New runs are prepended, and keeping the old rows in position would scroll the time off the screen.
-const POSITION_OPTIONS = { disabled: true }
+const SCROLL_ANCHORING = { disabled: true }
 
 /** A tap that misses Stop must not open an earlier run. */
 function InertDuringRun ({ children }) {
@@ -57,7 +57,7 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
       data={rows}
       keyExtractor={getRunKey}
       renderItem={renderRun}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={(
         <View style={rows.length > 0 && styles.divider}>

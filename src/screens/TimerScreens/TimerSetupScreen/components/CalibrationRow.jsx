@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useCalibrationStatusQuery } from '../../../../store/calibrations/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { ListRow } from '../../../../ui/index.js'
 
 export function CalibrationRow ({ sessionId }) {
@@ -12,7 +13,7 @@ export function CalibrationRow ({ sessionId }) {
   return (
     <ListRow
       title={t('setup.calibrate')}
-      subtitle={phrases.filter(Boolean).join(' · ') || t('setup.calibrateHint')}
+      subtitle={joinDetails(phrases) || t('setup.calibrateHint')}
       onPress={() => navigation.replace('Calibration', { sessionId })}
     />
   )

@@ -7,7 +7,7 @@ import { Field } from '../../../../ui/index.js'
 import { ModeControl } from '../../../components/SessionFields.jsx'
 import { useAction } from '../../../hooks/useAction.js'
 
-/** Changes the mode of the runs to come. After the first run, that calls `onSessionChange(id)` with a new session. */
+/** Changes the mode of subsequent runs. If the session has runs, it calls `onSessionChange(id)` with a new session. */
 export function SessionModeField ({ session, onSessionChange }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
