@@ -66,10 +66,10 @@ export function createShotClassifier ({ mode, profile, network }) {
     if (sounds.length === 0) return []
     const previousStrongestSound = strongestSound
     strongestSound = greatest(sounds, getSalience)
-    const rescoredSounds = strongestSound === previousStrongestSound ? sounds.slice(-RESCORED_SOUND_COUNT) : sounds
-    getNeighborInputs(rescoredSounds, strongestSound).forEach((inputs, index) =>
-      updateScore(rescoredSounds[index], inputs)
-    )
+    const count = strongestSound === previousStrongestSound ? RESCORED_SOUND_COUNT : sounds.length
+    // The oldest of these sounds needs its earlier neighbors too.
+    const neighborInputs = getNeighborInputs(sounds.slice(-2 * count), strongestSound).slice(-count)
+    sounds.slice(-count).forEach((sound, index) => updateScore(sound, neighborInputs[index]))
     return applyRefractoryWindow(
       sounds.filter(isShot),
       mode,
