@@ -46,6 +46,7 @@ ALTER TABLE runs
   ADD COLUMN reported_points smallint CHECK (reported_points >= 0),
   ADD COLUMN is_par_only boolean,
   ADD COLUMN needs_shot_confirmation boolean DEFAULT false,
+  ADD COLUMN has_undetected_shots boolean DEFAULT false,
   ADD COLUMN course jsonb,
   ADD COLUMN shot_labels jsonb DEFAULT '{}',
   ADD COLUMN ignored_sounds jsonb DEFAULT '[]',
@@ -53,9 +54,9 @@ ALTER TABLE runs
     THEN num_nonnulls(
       attempt_id, reported_par_result, nullif(distance_unit, 'yd'), distance, string_index, reported_points,
       is_par_only, nullif(needs_shot_confirmation, false), course, nullif(shot_labels, '{}'),
-      nullif(ignored_sounds, '[]')
+      nullif(ignored_sounds, '[]'), nullif(has_undetected_shots, false)
     ) = 0
-    ELSE num_nulls(distance_unit, needs_shot_confirmation, shot_labels, ignored_sounds) = 0 END);
+    ELSE num_nulls(distance_unit, needs_shot_confirmation, has_undetected_shots, shot_labels, ignored_sounds) = 0 END);
 
 -- changed_at stays: the app's own migration resets its pull cursor.
 UPDATE runs

@@ -102,6 +102,7 @@ export const EXPORT_COLUMNS = [
   defineExportColumn('labelsByShotNumber', 'Shot labels', shotLabelsType),
   defineExportColumn('ignoredSoundTimesMs', 'Ignored sound times', shotTimesType),
   defineExportColumn('needsShotConfirmation', 'Shots unconfirmed', flagType),
+  defineExportColumn('hasUndetectedShots', 'Shots undetected', flagType),
   defineExportColumn('isParOnly', 'Par only', booleanType),
   defineExportColumn('reportedParResult', 'Reported par result', parResultType),
   defineExportColumn('stringNumber', 'String of course', createIntegerType(1, LIMITS.stringsPerCourse)),

@@ -17,14 +17,18 @@ function measureString (run) {
   const drillShotCount = knownShotCount - shots.filter(shot => isMakeUpShot(run, shot)).length
   const requiredShotCount = run.expectedShotCount ?? (drillShotCount || Number(run.shotMode === 'single'))
   const oneShotMs = requiredShotCount === 1 ? run.firstShotMs ?? run.totalMs : null
+  const missingShotCount = knownShotCount > 0 ? Math.max(0, requiredShotCount - drillShotCount) : 0
+  const undetectedShotCount = run.hasUndetectedShots ? missingShotCount : 0
+  const firedShotCount = knownShotCount + undetectedShotCount
   return {
     run,
     shots,
-    kind: getKind(run, knownShotCount > 0 && drillShotCount < requiredShotCount),
-    shotCount: knownShotCount || (run.status === 'complete' ? requiredShotCount : 0),
+    kind: getKind(run, missingShotCount > undetectedShotCount),
+    shotCount: firedShotCount || (run.status === 'complete' ? requiredShotCount : 0),
     drillShotCount,
     requiredShotCount,
-    extraShotCount: Math.max(0, knownShotCount - requiredShotCount),
+    undetectedShotCount,
+    extraShotCount: Math.max(0, firedShotCount - requiredShotCount),
     firstShotMs: run.firstShotMs ?? oneShotMs,
     totalMs: run.totalMs ?? oneShotMs
   }
@@ -83,6 +87,8 @@ function measureAttempt (string, sessionRuns) {
     const { isStartEstimated, needsShotConfirmation, score } = stringRun ?? {}
     attempt.isFull &&= current?.kind === 'full'
     attempt.isBestEligible &&= !(isStartEstimated || needsShotConfirmation || score?.miss || score?.noShoot)
+    // An undetected shot may have been the last one, which makes totalMs too low.
+    attempt.isBestEligible &&= !current?.undetectedShotCount
     attempt.requiredShotCount += current?.requiredShotCount ?? run.course.stringShotCounts[index]
     attempt.extraShotCount += current?.extraShotCount ?? 0
     const hasTotal = attempt.totalMs !== null && current !== null && current.totalMs !== null
@@ -115,6 +121,7 @@ export function getRunResult (run, sessionRuns = []) {
     shotCount: string.shotCount,
     drillShotCount: string.drillShotCount,
     requiredShotCount: string.requiredShotCount,
+    undetectedShotCount: string.undetectedShotCount,
     extraShotCount: string.extraShotCount,
     firstShotMs: string.firstShotMs,
     totalMs: string.totalMs,

@@ -44,6 +44,21 @@ describe('kind and par', () => {
     })
   })
 
+  it('counts a run with hasUndetectedShots as full, but not as best-eligible until no shot is missing', () => {
+    const fields = { hasUndetectedShots: true, score: { alpha: 12 } }
+    const timesMs = EL_PRESIDENTE_TIMES_MS.filter(timeMs => timeMs !== 2200)
+    expect(getDrillResult('El Presidente', { ...fields, timesMs })).toMatchObject({
+      kind: 'full',
+      shotCount: 12,
+      undetectedShotCount: 1,
+      par: { isMade: true },
+      metrics: { total: 5400, hitFactor: expect.closeTo(11.1111, 4) },
+      isBestEligible: false
+    })
+    expect(getDrillResult('El Presidente', { ...fields, timesMs: EL_PRESIDENTE_TIMES_MS }))
+      .toMatchObject({ shotCount: 12, undetectedShotCount: 0, isBestEligible: true })
+  })
+
   it.each(['firstShotMs', 'totalMs'])('uses a typed %s as both times of a one-shot drill only', fieldName => {
     const fields = { status: 'complete', [fieldName]: 1300 }
     expect(getDrillResult('Draw', fields)).toMatchObject({ firstShotMs: 1300, totalMs: 1300, par: { isMade: true } })

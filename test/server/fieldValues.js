@@ -39,7 +39,8 @@ const OPTIONAL_FIELD_VALUES = {
     reportedPoints: 25,
     shotLabels: { [randomUUID()]: 'makeUp' },
     ignoredSounds: [{ timeMs: 400, peakDb: -30.5 }],
-    needsShotConfirmation: true
+    needsShotConfirmation: true,
+    hasUndetectedShots: true
   }
 }
 

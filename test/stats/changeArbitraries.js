@@ -93,6 +93,7 @@ const run = fc.tuple(
     shotMode: isRare.map(isSingle => isSingle ? 'single' : 'multi'),
     isStartEstimated: isRare,
     needsShotConfirmation: isRare,
+    hasUndetectedShots: isRare,
     reloadShots: shotNumbers,
     transitionShots: shotNumbers,
     distance: isRare.map(isUnknown => isUnknown ? null : 7),

@@ -14,14 +14,17 @@ function getDrillShotCount (run) {
 }
 
 const getRequiredCount = run => run.expectedShotCount ?? getDrillShotCount(run) ?? (run.shotMode === 'single' ? 1 : 0)
-const isShort = run => (getDrillShotCount(run) ?? Infinity) < getRequiredCount(run)
+const getMissingCount = run => Math.max(0, getRequiredCount(run) - (getDrillShotCount(run) ?? Infinity))
+const getUndetectedCount = run => run.hasUndetectedShots ? getMissingCount(run) : 0
+const isShort = run => getMissingCount(run) > 0 && !run.hasUndetectedShots
 const getTime = (run, name) => run[name] ?? (getRequiredCount(run) === 1 ? run.firstShotMs ?? run.totalMs : null)
 
 export const isParOnly = run => run.status === 'noShots' && run.parMs !== null && run.isParOnly !== false
 export const getSplits = run => pairs(getShots(run), (a, b) => roundTime(b.timeMs) - roundTime(a.timeMs))
 
 export function getRoundCount (run) {
-  return getShots(run).length || (run.status === 'complete' ? getDrillShotCount(run) ?? getRequiredCount(run) : 0)
+  const typedCount = run.status === 'complete' ? getDrillShotCount(run) ?? getRequiredCount(run) : 0
+  return (getShots(run).length || typedCount) + getUndetectedCount(run)
 }
 
 /** For a complete run: true, false, or null if it is not judged. */
@@ -46,7 +49,8 @@ export function getComparison (run, runs) {
 }
 
 export function isBestEligible (run, runs) {
-  return getStrings(run, runs).filter(Boolean).every(({ isStartEstimated, needsShotConfirmation, score }) =>
+  const strings = getStrings(run, runs).filter(Boolean)
+  return !strings.some(getUndetectedCount) && strings.every(({ isStartEstimated, needsShotConfirmation, score }) =>
     !isStartEstimated && !needsShotConfirmation && (score === null || score.miss + score.noShoot === 0))
 }
 

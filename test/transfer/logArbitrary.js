@@ -110,7 +110,8 @@ const run = fc.tuple(fc.oneof(timedResult, timedResult, typedResult), scoreField
   attemptId: fc.constantFrom(null, createId(2000), createId(2001)),
   stringIndex: fc.option(createIntegerArbitrary(0, 2)),
   ignoredSounds: fc.array(fc.record({ timeMs }), { maxLength: 2 }),
-  needsShotConfirmation: fc.boolean()
+  needsShotConfirmation: fc.boolean(),
+  hasUndetectedShots: fc.boolean()
 })).map(fieldSets => Object.assign({}, ...fieldSets))
 
 const session = fc.record({

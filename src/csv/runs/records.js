@@ -77,6 +77,7 @@ export function createRunRecord (run, { id, sessionId, drill = run.context.drill
       Object.entries(values.labelsByShotNumber).map(([number, label]) => [SHOT_IDS[number - 1], label])
     ),
     ignoredSounds: values.ignoredSoundTimesMs?.map(timeMs => ({ timeMs })),
-    needsShotConfirmation: values.needsShotConfirmation
+    needsShotConfirmation: values.needsShotConfirmation,
+    hasUndetectedShots: values.hasUndetectedShots
   }
 }

@@ -1,14 +1,5 @@
 import { formatSeconds } from '../../tools/time.js'
 
-/** Why the run with this result, or its total and hit factor, is left out of the statistics; null if it is not. */
-export function describeExclusion ({ kind, drillShotCount, requiredShotCount, attempt }, t) {
-  if (attempt.isFull || kind === 'parOnly') return null
-  return t(`run.notice.${kind === 'full' ? 'incompleteAttempt' : kind}`, {
-    expected: t('common.shotCount', { count: requiredShotCount }),
-    actual: drillShotCount
-  })
-}
-
 /** How the hit factor of `run` (from useRunQuery) is computed, one line for each rule that applies. */
 export function describeScoring ({ course, attemptRuns }, { attempt, score }, t) {
   return [

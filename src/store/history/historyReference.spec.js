@@ -64,7 +64,7 @@ test('day totals, dates, leading results and changes equal the reference under e
         [session.id, dayTotals.find(({ day }) => day === session.day) ?? null, computeLeadingValue(session.runs)]))
       for (const row of rows) leadingNames.add(getLeadingValue(row.stats)?.[0] ?? null)
     }
-  }), { seed: 5, numRuns: 50, endOnFailure: true })
+  }), { seed: 5, numRuns: 80, endOnFailure: true })
 
   expect(leadingNames)
     .toEqual(new Set(['bestHitFactor', 'par', 'lowestPar', 'bestTotal', 'averageTotal', 'bestFirstShot', null]))

@@ -44,7 +44,7 @@ test('a make-up shot is marked, a false shot removed and an ignored sound counte
 test('Run Detail counts an aborted run, and rejects a duplicate time or tap', async ({ device, page }) => {
   await openSession(device, { runs: [{ timesMs: [2376, 2634, 2896], status: 'aborted' }] })
   await pressButton(page, /^Run 1/)
-  await expect(getShotRows(page)).toHaveText([/2\.38/, /2\.63 s0\.25/, /2\.90 s0\.27/])
+  await expect(getShotRows(page)).toHaveText([/2\.38/, /2\.63\ss0\.25/, /2\.90\ss0\.27/])
   await pressButton(page, 'Count this run')
 
   await pressButton(page, /^Shot 3/)
@@ -125,4 +125,22 @@ test.describe('in Berlin', () => {
     await pressButton(page, /^Bill Drill/)
     await expect(getVisibleText(page, 'Mar 2, 2026, 7:30 PM')).toBeVisible()
   })
+})
+
+test('a run with an undetected shot leads its session once the shooter counts it', async ({ device, page }) => {
+  await openSession(device, { setup: EL_PRESIDENTE, runs: [{ timesMs: TIMES_MS.toSpliced(3, 1) }] })
+  await pressButton(page, /^Run 1.*Short run: 11 of 12 shots/)
+  await pressButton(page, 'Score hits')
+  await expect(getVisibleText(page, '11 of 12 scored')).toBeVisible()
+  await pressButton(page, 'I fired all 12')
+  await expect(getVisibleText(page, '12 of 12 scored')).toBeVisible()
+  await pressButton(page, 'Save')
+  await expect(getVisibleText(page, '1 shot was not heard.')).toBeVisible()
+  await checkLayout(page, 'run-undetected-shot')
+  await pressButton(page, 'Back')
+  await expect(getTile(page, 'Best hit factor')).toContainText('11.1111')
+
+  await pressButton(page, /^Run 1/)
+  await pressButton(page, 'It was a short run')
+  await expect(getVisibleText(page, 'Short run: 11 of 12 shots')).toBeVisible()
 })

@@ -16,11 +16,12 @@ import {
 import { setRunScore, useDefaultPowerFactorQuery, useRunQuery } from '../../../store/runs/index.js'
 import { useStyles } from '../../../styles/index.js'
 import { joinDetails } from '../../../tools/text.js'
-import { Button, DeleteButton, Notice, Screen, SegmentedControl, Stepper, Text } from '../../../ui/index.js'
+import { Button, DeleteButton, Screen, SegmentedControl, Stepper, Text } from '../../../ui/index.js'
 import { RecordBoundary } from '../../components/RecordBoundary.jsx'
 import { useAction } from '../../hooks/useAction.js'
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.jsx'
-import { describeExclusion, describePercentage, describeScoring } from '../resultText.js'
+import { ExclusionNotice } from '../ExclusionNotice.jsx'
+import { describePercentage, describeScoring } from '../resultText.js'
 
 // The most frequent first, so that a small screen shows them without scrolling.
 const HIT_TYPE_ORDER = ['alpha', 'charlie', 'delta', 'miss', 'steel', 'noShoot', 'procedural']
@@ -51,7 +52,6 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
   const shotCount = sum(run.attemptRuns, string => string?.result.shotCount) || targets.hitCount
   const score = editedScore ?? run.score ?? createDefaultScore(defaultPowerFactor, shotCount, targets)
   const result = getRunResult({ ...run, score }, run.attemptRuns.filter(Boolean))
-  const exclusionMessage = describeExclusion(result, t)
 
   const scoredCount = getScoredHitCount(score)
   const getUpdatedScore = (hitType, count) => setHitCount(score, hitType, count, targets)
@@ -85,7 +85,7 @@ function ScoreForm ({ run, defaultPowerFactor, onClose }) {
 
   return (
     <Screen title={t('run.score.action')} footer={footer}>
-      {exclusionMessage && <Notice message={exclusionMessage} />}
+      <ExclusionNotice run={run} />
       {describeScoring(run, result, t).map(line => <Text key={line} color="secondary">{line}</Text>)}
       <SegmentedControl
         isLabelHidden

@@ -69,6 +69,8 @@ export const confirmShots = (runId, shotTimesMs) => updateRun(runId, (run, creat
 
 export const countAbortedRun = runId => updateRun(runId, run => applyShots({ ...run, status: 'complete' }, run.shots))
 
+export const setHasUndetectedShots = (runId, hasUndetectedShots) => updateRun(runId, () => ({ hasUndetectedShots }))
+
 /** `label` is one of SHOT_LABELS, for the interval that ends at the shot. */
 export const setShotLabel = (runId, shotId, label) =>
   updateRun(runId, run => ({ shotLabels: { ...run.shotLabels, [shotId]: label } }))

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next'
 
 import { isUnconfirmed } from '../../../../domain/shots.js'
-import { countAbortedRun, keepFirstShots } from '../../../../store/runs/index.js'
+import { keepFirstShots, setHasUndetectedShots } from '../../../../store/runs/index.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { DoubleTapGuard } from '../../../../ui/DoubleTapGuard.jsx'
 import { Button, Notice } from '../../../../ui/index.js'
 import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
-import { describeExclusion } from '../../resultText.js'
+import { ExclusionNotice } from '../../ExclusionNotice.jsx'
 
 /** `[{ message, actionLabel, action }]`: what the run is left out of, and the correction that resolves it. */
 function getNotices (run, t) {
-  const { kind, shotCount, drillShotCount, requiredShotCount } = run.result
+  const { kind, shotCount, drillShotCount, requiredShotCount, undetectedShotCount } = run.result
   return [
     kind === 'parOnly' && { message: t('run.notice.parOnly', { seconds: formatSeconds(run.parMs) }) },
-    {
-      message: describeExclusion(run.result, t),
-      actionLabel: t('run.countRun'),
-      action: kind === 'aborted' && shotCount > 0 && countAbortedRun(run.id)
+    undetectedShotCount > 0 && {
+      message: t('run.notice.undetected', { count: undetectedShotCount }),
+      actionLabel: t('run.markShort'),
+      action: setHasUndetectedShots(run.id, false)
     },
     drillShotCount > requiredShotCount && !isUnconfirmed(run) && {
       message: t('run.notice.extraShots', {
@@ -36,6 +36,7 @@ export function RunNotices ({ run, onCorrect }) {
   return (
     <>
       {isUnconfirmed(run) && <ShotQuestion key={run.id} run={run} />}
+      <ExclusionNotice run={run} />
       {getNotices(run, t).map(({ message, actionLabel, action }) => (
         <Notice key={message} message={message}>
           {action && <DoubleTapGuard><Button label={actionLabel} onPress={() => onCorrect(action)} /></DoubleTapGuard>}

@@ -25,11 +25,11 @@ export function ShotRow ({ run, shot, onEdit, onToggleRemoved }) {
   const number = shot.index + 1
   const isFirstShot = shot.index === 0
   const { type, durationMs } = run.result.intervals[shot.index]
-  const intervalName = t(`run.interval.${type}`)
+  const subtitleParts = [type !== 'unlabeled' && t(`run.interval.${type}`), !isFirstShot && t('run.at', { seconds })]
   return (
     <ListRow
       title={t('run.shot', { number })}
-      subtitle={isFirstShot ? intervalName : `${intervalName} ${t('run.at', { seconds })}`}
+      subtitle={subtitleParts.filter(Boolean).join(' ')}
       right={<TimeText timeMs={durationMs} isEstimated={isFirstShot && run.isStartEstimated} />}
       action={(
         <IconButton

@@ -12,7 +12,8 @@ const ADDED_COLUMNS = {
     'reportedPoints INTEGER',
     "shotLabels TEXT NOT NULL DEFAULT '{}'",
     "ignoredSounds TEXT NOT NULL DEFAULT '[]'",
-    'needsShotConfirmation INTEGER NOT NULL DEFAULT 0'
+    'needsShotConfirmation INTEGER NOT NULL DEFAULT 0',
+    'hasUndetectedShots INTEGER NOT NULL DEFAULT 0'
   ]
 }
 
