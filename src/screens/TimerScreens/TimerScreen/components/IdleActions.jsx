@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { getNextString } from '../../../../domain/runFields.js'
+import { getAttemptRuns } from '../../../../domain/runResult.js'
 import { getSetProgress } from '../../../../store/timer/index.js'
 import { Button, ButtonRow } from '../../../../ui/index.js'
 import { describeSetup } from '../../../components/describeSetup.js'
@@ -40,8 +41,8 @@ export function IdleActions ({ session, runs, savedRunCount, routineProgress, co
         {!session.setup.isParOnly && (
           <Button
             label={t('timer.score')}
-            disabled={!attempt || !attempt.isLastString || attempt.totalMs === null}
-            onPress={() => navigation.navigate('ScoreRun', { runId: lastRun.id })}
+            disabled={!attempt || attempt.totalMs === null}
+            onPress={() => navigation.navigate('ScoreRun', { runId: getAttemptRuns(lastRun, runs).at(-1).id })}
           />
         )}
         <Button label={t('timer.deleteLastRun')} disabled={!lastRun} onPress={() => handleDelete(lastRun)} />
