@@ -2,7 +2,7 @@ import { group } from 'd3-array'
 
 import { getDrillKey } from '../../domain/drillNames.js'
 import { getRunResult } from '../../domain/runResult.js'
-import { getSessionDay } from '../../domain/sessionDay.js'
+import { getSessionDay, getUtcOffsetMinutes } from '../../domain/sessionDay.js'
 import { REFRESH_TOTALS_STATEMENTS } from './derivedDataSql.js'
 import { MAX_VARIABLE_COUNT, createPlaceholders, splitIntoChunks } from './sql.js'
 
@@ -42,7 +42,12 @@ function getResultColumns ({ kind, shotCount, intervals, par, metrics, isBestEli
 }
 
 const DERIVED_COLUMN_GETTERS = {
-  session: session => ({ drillKey: getDrillKey(session.drillType), day: getSessionDay(session) }),
+  session: session => ({
+    drillKey: getDrillKey(session.drillType),
+    day: getSessionDay(session),
+    // The offset that `day` was computed with, which the device's time zone no longer gives after a change.
+    dayOffsetMinutes: session.utcOffsetMinutes ?? getUtcOffsetMinutes(session.date)
+  }),
   run: (run, sessionRuns) => getResultColumns(getRunResult(run, sessionRuns))
 }
 

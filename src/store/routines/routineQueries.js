@@ -1,8 +1,7 @@
 import { group } from 'd3-array'
 
 import { BUILT_IN_ROUTINES, applyDrillsToRoutine, createRoutineSteps } from '../../domain/routines.js'
-import { getSessionDay } from '../../domain/sessionDay.js'
-import { createPlaceholders, defineQuery } from '../db/index.js'
+import { defineQuery } from '../db/index.js'
 import { getDrills } from '../drills/index.js'
 import { HAS_RUNS_SQL, ROUTINE_SESSION_PROPERTY } from '../sessions/index.js'
 
@@ -34,16 +33,16 @@ export async function getPastPractices (database) {
   const clause = `isGuest = 0 AND ${HAS_RUNS_SQL} ORDER BY day DESC, date DESC LIMIT ${RECENT_SESSION_COUNT}`
   const sessions = await database.findRecords('session', clause)
   const sessionIds = sessions.map(session => session.id)
-  const countRows = await database.query(`
-    SELECT sessionId, COUNT(*) AS runCount FROM runs
-    WHERE sessionId IN (${createPlaceholders(sessionIds)}) AND deleted = 0 GROUP BY sessionId`, sessionIds)
-  const runCounts = new Map(countRows.map(row => [row.sessionId, row.runCount]))
+  const sql = 'SELECT id, day, savedRunCount FROM sessions JOIN sessionTotals ON sessionId = id WHERE id'
+  const rows = await database.queryByIds(sql, sessionIds)
+  const runCounts = new Map(rows.map(row => [row.id, row.savedRunCount]))
+  const daysById = new Map(rows.map(row => [row.id, row.day]))
 
-  const sessionGroups = [...group(sessions, session => `${getSessionDay(session)} ${session.mode}`).values()]
+  const sessionGroups = [...group(sessions, session => `${daysById.get(session.id)} ${session.mode}`).values()]
   // LIMIT may have truncated the oldest group.
   if (sessions.length === RECENT_SESSION_COUNT && sessionGroups.length > 1) sessionGroups.pop()
   return sessionGroups.slice(0, RECENT_DAY_COUNT).map(daySessions => ({
-    day: getSessionDay(daySessions[0]),
+    day: daysById.get(daySessions[0].id),
     mode: daySessions[0].mode,
     steps: createRoutineSteps(daySessions.reverse(), runCounts)
   }))

@@ -3,13 +3,22 @@ import { defineQuery } from '../db/index.js'
 
 export const HAS_RUNS_SQL = 'EXISTS (SELECT 1 FROM runs WHERE runs.sessionId = sessions.id AND runs.deleted = 0)'
 
-async function attachFirearm (database, session) {
-  return session ? { ...session, firearm: await database.getRecord('firearm', session.firearmId) } : null
+/** The `utcOffsetMinutes` of `session`; if that is null, the device's offset at the time its row was written. */
+export async function resolveUtcOffset (database, { id, utcOffsetMinutes }) {
+  const sql = 'SELECT dayOffsetMinutes FROM sessions WHERE id = ?'
+  return utcOffsetMinutes ?? (await database.query(sql, [id]))[0]?.dayOffsetMinutes ?? null
+}
+
+async function expandSession (database, session) {
+  if (!session) return null
+  const [firearm, utcOffsetMinutes] =
+    await Promise.all([database.getRecord('firearm', session.firearmId), resolveUtcOffset(database, session)])
+  return { ...session, firearm, utcOffsetMinutes }
 }
 
 /** The session with its `firearm` (or null), or null if the session is missing or deleted. */
 export async function getSession (database, sessionId) {
-  return attachFirearm(database, await database.getRecord('session', sessionId))
+  return expandSession(database, await database.getRecord('session', sessionId))
 }
 
 /** `{ runCount, lastBeepAt }` of a session; `lastBeepAt` is null without runs. */
@@ -23,7 +32,7 @@ export async function getLatestSession (database, nowMs, condition = '1', parame
   // The unary plus excludes the index on date, so that SQLite uses the one that matches ORDER BY.
   const clause = `(${condition}) AND isGuest = 0 AND +date <= ? ORDER BY day DESC, date DESC, id DESC LIMIT 1`
   const [session] = await database.findRecords('session', clause, [...parameters, getMaxSessionDate(nowMs)])
-  return attachFirearm(database, session)
+  return expandSession(database, session)
 }
 
 /** The latest session that has runs, so that one opened by mistake does not replace it; else the latest session. */

@@ -4,6 +4,7 @@ import { createRunFields, getNextString } from '../../../domain/runFields.js'
 import { getRunResult } from '../../../domain/runResult.js'
 import { runTransaction } from '../../db/index.js'
 import { findDrill } from '../../drills/index.js'
+import { resolveUtcOffset } from '../sessionQueries.js'
 import { clearProvisionalMark } from './provisionalSession.js'
 
 /** Saves the caller's copy of `session` if it has been deleted meanwhile, so that a new run or photo has a parent. */
@@ -53,6 +54,7 @@ export const updateSession = (sessionId, changes, { shouldApplyDrill } = {}) => 
   clearProvisionalMark(transaction, sessionId)
   const drillChanges = await getDrillChanges(transaction, session, { drillType: changes.drillType, shouldApplyDrill })
   const savedSession = await transaction.saveRecord('session', {
+    utcOffsetMinutes: await resolveUtcOffset(transaction, session),
     ...drillChanges,
     ...changes,
     id: sessionId,

@@ -32,6 +32,7 @@ const REBUILD_STEPS = [
 export const DERIVED_DATA_STEPS = [
   ...Object.entries(VERSION_1_OBJECTS).flatMap(([type, names]) => names.map(name => `DROP ${type} ${name}`)),
   'ALTER TABLE sessions ADD COLUMN day TEXT',
+  'ALTER TABLE sessions ADD COLUMN dayOffsetMinutes INTEGER',
   ...['resultKind TEXT', 'validFirstShotMs INTEGER', 'isBestEligible INTEGER', 'comparedShotCount INTEGER',
     'comparedDistance TEXT'].map(column => `ALTER TABLE runs ADD COLUMN ${column}`),
   `CREATE TABLE sessionTotals (
