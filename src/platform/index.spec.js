@@ -41,7 +41,7 @@ describe('createNativePlatform', () => {
     })
     NativeModules.RNLocalize.uses24HourClock.mockReturnValueOnce(true)
 
-    expect(createNativePlatform().locale).toEqual({ decimalSeparator: ',', uses24HourClock: true })
+    expect(createNativePlatform().locale).toEqual({ countryCode: 'US', decimalSeparator: ',', uses24HourClock: true })
   })
 
   it("opens the app's page in the system settings", async () => {

@@ -1,7 +1,8 @@
-import { getNumberFormatSettings, uses24HourClock } from 'react-native-localize'
+import { getCountry, getNumberFormatSettings, uses24HourClock } from 'react-native-localize'
 
 export function getLocale () {
   return {
+    countryCode: getCountry(),
     decimalSeparator: getNumberFormatSettings().decimalSeparator,
     uses24HourClock: uses24HourClock()
   }

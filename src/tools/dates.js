@@ -3,7 +3,17 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { getDaysInMonth } from 'date-fns/getDaysInMonth'
 import { parseISO } from 'date-fns/parseISO'
-import { startOfISOWeek } from 'date-fns/startOfISOWeek'
+import { startOfWeek } from 'date-fns/startOfWeek'
+
+// Indexed by weekday, Sunday first: the regions whose week does not start on Monday, according to Unicode CLDR 48.
+// react-native-localize reports the region, but not its first weekday.
+const REGIONS_BY_FIRST_WEEKDAY = {
+  0: `AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN IS JM JP KE KH KR LA MH MM MO MT MX MZ NI NP PA PE PH
+    PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW`,
+  5: 'MV',
+  6: 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'
+}
+const MONDAY_INDEX = 1
 
 /** Formats a date in the device's time zone: 'Jan 5, 2027'. */
 export function formatDate (date) {
@@ -31,10 +41,12 @@ export function formatRecentDay (date, now, t) {
   return dayCount > 1 && dayCount < 7 ? format(date, 'EEEE') : `${format(date, 'EEE')}, ${formatDate(date)}`
 }
 
-/** Monday to Sunday of the week that contains `day`. Each day is 'yyyy-MM-dd'. */
-export function getWeekDays (day) {
-  const monday = startOfISOWeek(parseISO(day))
-  return Array.from({ length: 7 }, (_, index) => format(addDays(monday, index), 'yyyy-MM-dd'))
+/** The days, as 'yyyy-MM-dd', of the week that contains `day` in the region `countryCode`. */
+export function getWeekDays (day, countryCode) {
+  const [weekdayIndex = MONDAY_INDEX] =
+    Object.entries(REGIONS_BY_FIRST_WEEKDAY).find(([, codes]) => codes.split(/\s+/).includes(countryCode)) ?? []
+  const firstDate = startOfWeek(parseISO(day), { weekStartsOn: Number(weekdayIndex) })
+  return Array.from({ length: 7 }, (_, index) => format(addDays(firstDate, index), 'yyyy-MM-dd'))
 }
 
 /** The inclusive `{ firstDay, lastDay }` of `month` ('yyyy-MM'). */

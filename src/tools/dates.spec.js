@@ -21,8 +21,16 @@ it('formats the time of day by the clock setting of the device', () => {
 })
 
 it.each(['2026-12-28', '2027-01-03'])('returns Monday to Sunday across New Year for %s', day => {
-  expect(getWeekDays(day))
+  expect(getWeekDays(day, 'DE'))
     .toEqual(['2026-12-28', '2026-12-29', '2026-12-30', '2026-12-31', '2027-01-01', '2027-01-02', '2027-01-03'])
+})
+
+it.each([
+  ['US', '2027-01-03', '2027-01-03'],
+  ['US', '2027-01-02', '2026-12-27'],
+  ['EG', '2027-01-03', '2027-01-02']
+])('starts the week in %s that contains %s on %s', (countryCode, day, expectedDay) => {
+  expect(getWeekDays(day, countryCode)[0]).toBe(expectedDay)
 })
 
 it.each([

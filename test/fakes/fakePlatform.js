@@ -43,7 +43,7 @@ export function createFakePlatform (overrides = {}) {
     fetch: async url => { throw new Error(`Network request to ${url} failed: the fake platform has no server`) },
     createId: randomUUID,
     ...createFakeClock(),
-    locale: { decimalSeparator: '.', uses24HourClock: false },
+    locale: { countryCode: 'US', decimalSeparator: '.', uses24HourClock: false },
     appState: { isActive: activity.getValue, subscribe: activity.subscribe, setActive: activity.setValue },
     connectivity: {
       setOnline: connection.setValue,

@@ -36,6 +36,9 @@ const SESSIONS = [
 const getDayHeader = (page, name) => page.getByRole('heading', { name })
 const getCard = page => page.getByTestId('share-card')
 
+// Weeks start on Monday in this locale.
+test.use({ deviceOptions: { locale: 'en-GB' } })
+
 // The page's clock differs from the server's, so the device stays offline after its first sync.
 test.beforeEach(async ({ device, page }) => {
   await expect(getVisibleText(page, 'Add your first firearm')).toBeVisible()

@@ -30,6 +30,7 @@ export const systemModules = {
   RNCConfigModule: { getConfig: () => ({ config: { API_URL: 'https://api.beepmark.test' } }) },
   RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: WINDOW_METRICS }) },
   RNLocalize: {
+    getCountry: jest.fn(() => 'US'),
     getLocales: jest.fn(() => [{ languageCode: 'en', countryCode: 'US', languageTag: 'en-US', isRTL: false }]),
     getNumberFormatSettings: jest.fn(() => ({ decimalSeparator: '.', groupingSeparator: ',' })),
     uses24HourClock: jest.fn(() => false)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { getSessionDay } from '../../../domain/sessionDay.js'
+import { usePlatform } from '../../../platformContext.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { useDayTotalsQuery } from '../../../store/history/index.js'
 import { useLastSessionQuery } from '../../../store/sessions/index.js'
@@ -19,7 +20,7 @@ export function HomeCards () {
   // While a new device is still fetching the log, an empty table does not mean an empty log.
   const isLogIncomplete = useIsLogIncomplete()
   const today = useToday()
-  const weekDays = getWeekDays(today)
+  const weekDays = getWeekDays(today, usePlatform().locale.countryCode)
   const weekQuery = useDayTotalsQuery({ firstDay: weekDays[0], lastDay: weekDays.at(-1) })
 
   const renderPrompt = (name, icon, routeName) => !isLogIncomplete && (
@@ -35,7 +36,7 @@ export function HomeCards () {
     <QueryBoundary queries={[useLastSessionQuery(), useFirearmsQuery(), weekQuery]}>
       {(session, firearms, dayTotals) => (
         <>
-          {session && !isLogIncomplete && <WeekCard today={today} dayTotals={dayTotals} />}
+          {session && !isLogIncomplete && <WeekCard today={today} weekDays={weekDays} dayTotals={dayTotals} />}
           {session && (
             <LastSessionCard
               session={session}

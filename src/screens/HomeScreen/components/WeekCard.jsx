@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useIsShortScreen, useStyles } from '../../../styles/index.js'
-import { getWeekDays } from '../../../tools/dates.js'
 import { Card, Text } from '../../../ui/index.js'
 
 const formatDay = (day, pattern) => format(parseISO(day), pattern)
 
-/** The week that contains `today`. `dayTotals` are the rows of getDayTotals for that week. */
-export function WeekCard ({ today, dayTotals }) {
+/** `dayTotals` are the rows of getDayTotals for `weekDays`. */
+export function WeekCard ({ today, weekDays, dayTotals }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const styles = useStyles(createStyles)
@@ -47,7 +46,7 @@ export function WeekCard ({ today, dayTotals }) {
       onPress={() => navigation.navigate('History')}
     >
       <Text color="secondary">{summary}</Text>
-      <View style={styles.days}>{getWeekDays(today).map(renderDay)}</View>
+      <View style={styles.days}>{weekDays.map(renderDay)}</View>
     </Card>
   )
 }
