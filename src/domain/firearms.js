@@ -1,4 +1,4 @@
-import { sort } from 'd3-array'
+import { greatest, sort } from 'd3-array'
 
 export const CALIBERS = [
   '9mm',
@@ -46,4 +46,14 @@ export function getFirearmLabel (firearm, firearms) {
   const identicalFirearms =
     sort(findEqualFirearms(['name', 'caliber', 'division']), ({ createdAt, id }) => createdAt + id)
   return identicalFirearms.length > 1 ? `${label} #${identicalFirearms.indexOf(firearm) + 1}` : label
+}
+
+/**
+ * The id that a form preselects for the Quick Start template. If the template has no firearm, it is that of the newest
+ * of `firearms` that was added after `sourceSession`, or null.
+ */
+export function getPreselectedFirearmId ({ firearmId, sourceSession }, firearms) {
+  const newFirearms =
+    firearms.filter(({ archived, createdAt }) => !archived && createdAt > (sourceSession?.createdAt ?? ''))
+  return firearmId ?? greatest(newFirearms, firearm => firearm.createdAt)?.id ?? null
 }

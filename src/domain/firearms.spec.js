@@ -1,5 +1,5 @@
 import { buildFirearm } from '../../test/fakes/recordBuilders.js'
-import { getFirearmLabel } from './firearms.js'
+import { getFirearmLabel, getPreselectedFirearmId } from './firearms.js'
 
 it.each([
   [[{}, { name: 'Shadow 2' }], ['Test Pistol', 'Shadow 2']],
@@ -9,4 +9,18 @@ it.each([
 ])('labels the firearms %j as %j', (fieldSets, expectedLabels) => {
   const firearms = fieldSets.map(buildFirearm)
   expect(firearms.map(firearm => getFirearmLabel(firearm, firearms))).toEqual(expectedLabels)
+})
+
+it.each([
+  [{ firearmId: null, sourceSession: null }, 'new'],
+  [{ firearmId: null, sourceSession: { createdAt: '2025' } }, 'new'],
+  [{ firearmId: null, sourceSession: { createdAt: '2027' } }, null],
+  [{ firearmId: 'old', sourceSession: { createdAt: '2025' } }, 'old']
+])('preselects for the template %j the firearm %s', (template, expectedId) => {
+  const firearms = [
+    { id: 'old', createdAt: '2024' },
+    { id: 'new', createdAt: '2026' },
+    { id: 'archived', createdAt: '2028', archived: true }
+  ]
+  expect(getPreselectedFirearmId(template, firearms)).toBe(expectedId)
 })

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { getPreselectedFirearmId } from '../../../domain/firearms.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { startRoutine, useRoutinesQuery } from '../../../store/routines/index.js'
 import { useQuickStartTemplateQuery } from '../../../store/sessions/index.js'
@@ -25,7 +26,13 @@ export function RoutinesScreen ({ navigation }) {
       <IncompleteLogNotice />
       <RoutineProgressCard />
       <QueryBoundary queries={[useRoutinesQuery(), useQuickStartTemplateQuery(), useFirearmsQuery()]}>
-        {(routines, { firearmId }) => <RoutineList routines={routines} firearmId={firearmId} navigation={navigation} />}
+        {(routines, template, firearms) => (
+          <RoutineList
+            routines={routines}
+            firearmId={getPreselectedFirearmId(template, firearms)}
+            navigation={navigation}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   )

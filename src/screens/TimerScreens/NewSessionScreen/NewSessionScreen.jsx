@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 import { z } from 'zod'
 
+import { getPreselectedFirearmId } from '../../../domain/firearms.js'
 import { useFirearmsQuery } from '../../../store/firearms/index.js'
 import { startSession, useQuickStartTemplateQuery, useRememberedFieldsQuery } from '../../../store/sessions/index.js'
 import { Button, IconButton, Screen } from '../../../ui/index.js'
@@ -33,7 +34,8 @@ export function NewSessionScreen ({ navigation, route }) {
   const { initialValues, pickedDrill } = route.params ?? {}
 
   function getDefaultValues (template, firearms) {
-    const { firearmId, mode, location = '', isGuest = false } = initialValues ?? template
+    const { firearmId, mode, location = '', isGuest = false } =
+      initialValues ?? { ...template, firearmId: getPreselectedFirearmId(template, firearms) }
     return {
       firearmId: firearms.find(({ id, archived }) => id === firearmId && !archived)?.id ?? null,
       drillType: pickedDrill?.name ?? (initialValues ? '' : template.drillType),
