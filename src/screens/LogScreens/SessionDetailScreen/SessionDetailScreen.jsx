@@ -74,13 +74,7 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <ButtonRow>
-        <Button label={t('session.typeRun')} onPress={() => openScreen('ManualRun')} />
-        <Button
-          label={t('session.nextDrill')}
-          onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode, isGuest } })}
-        />
-      </ButtonRow>
+      <Button icon="keyboard-outline" label={t('session.typeRun')} onPress={() => openScreen('ManualRun')} />
       <PhotoSection session={session} photos={photos} />
       <NotesSection session={session} />
       <DeleteButton
@@ -94,13 +88,12 @@ function SessionDetail ({ session, runs, stats, photos, navigation }) {
 
   const footer = (
     <ButtonRow>
-      <Button icon="share-variant-outline" label={t('session.share')} onPress={() => openScreen('ShareCard')} />
+      <Button label={t('session.share')} onPress={() => openScreen('ShareCard')} />
       <Button
-        variant="primary"
-        icon="timer-outline"
-        label={t('session.moreRuns')}
-        onPress={() => openScreen('Timer')}
+        label={t('session.nextDrill')}
+        onPress={() => navigation.navigate('NewSession', { initialValues: { firearmId, location, mode, isGuest } })}
       />
+      <Button variant="primary" label={t('session.moreRuns')} onPress={() => openScreen('Timer')} />
     </ButtonRow>
   )
   const headerButtons = (
