@@ -3,9 +3,12 @@
 import { minIndex } from 'd3-array'
 
 import { formatStatistic, getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
+import { getAttemptRuns } from '../../../domain/runResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { formatDate } from '../../../tools/dates.js'
 import { joinDetails } from '../../../tools/text.js'
+import { isSameDisplayedTime } from '../../../tools/time.js'
+import { describePercentage } from '../../RunScreens/resultText.js'
 
 /** `sourceStatistics` are as in getLeadingResult, and the first is the headline. Falsy `notes` are omitted. */
 function createCommonContent (session, sourceStatistics, notes, t) {
@@ -36,30 +39,51 @@ function getChartValue (run, metric) {
   return run.status === 'aborted' ? null : run.parMs
 }
 
-/** The card of a session, or null if it has no result. */
+/** The intervals of `runs`, or null if a run has none or there is only one in all. */
+function createSplits (runs, t) {
+  const splits = runs.flatMap(run => run.result.intervals.map(({ type, durationMs }) => ({
+    label: t(`run.interval.${type === 'unlabeled' ? 'split' : type}`),
+    value: formatStatistic({ timeMs: durationMs, isEstimated: type === 'draw' && run.isStartEstimated }),
+    isEmphasized: ['draw', 'transition', 'reload'].includes(type)
+  })))
+  return splits.length > 1 && runs.every(run => run.result.intervals.length > 0) ? splits : null
+}
+
+/** The card of a session, or null if it has no result. The `splits` of a run replace a `chart` of that run alone. */
 export function createSessionCardContent ({ session, stats, runs }, t) {
   const { metric, statistics } = getLeadingResult(stats)
-  const values = runs
+  const chartRuns = runs
     .filter(run => metric !== 'total' || run.result.comparison.shotCount === stats.comparedShotCount)
-    .flatMap(run => getChartValue(run, metric) ?? [])
-  if (!session || values.length === 0) return null
+    .filter(run => metric !== null && getChartValue(run, metric) !== null)
+  if (!session || chartRuns.length === 0) return null
 
+  const values = chartRuns.map(run => getChartValue(run, metric))
   const runCount = { name: 'runCount', count: stats.runCount + (metric === 'par' ? stats.parOnlyRunCount : 0) }
   const [headline, ...otherStatistics] = statistics.filter(statistic => statistic.name !== 'repetitionCount')
   const headlineIndex = minIndex(values, value => Math.abs(value - (headline.timeMs ?? headline.hitFactor)))
-  return {
-    ...createCommonContent(session, [headline, runCount, ...otherStatistics], [], t),
-    chart: createChart(metric, values, headline.name === 'averageTotal' ? null : headlineIndex, t)
-  }
+  const headlineRun = chartRuns[headlineIndex]
+  const notes = [metric === 'hitFactor' && describePercentage(headlineRun.result.score, t)]
+  const content = createCommonContent(session, [headline, runCount, ...otherStatistics], notes, t)
+  const hasOneAttempt = chartRuns.length === 1 && headlineRun.result.attempt.isFull
+  const splits = hasOneAttempt && createSplits(getAttemptRuns(headlineRun, runs), t)
+  if (splits) return { ...content, splits }
+  return { ...content, chart: createChart(metric, values, headline.name === 'averageTotal' ? null : headlineIndex, t) }
 }
 
-function getRunStatistics ({ result, isStartEstimated: isEstimated }) {
-  const { kind, score, totalMs, firstShotMs, shotCount, drillShotCount, requiredShotCount } = result
-  const isScored = Boolean(score) && score.hitFactor !== null
+const hasHitFactor = ({ score }) => Boolean(score) && score.hitFactor !== null
+
+/** `cardRuns` is one run, or the strings of a scored attempt. */
+function getRunStatistics (cardRuns) {
+  const { result } = cardRuns.at(-1)
+  const { kind, score, shotCount, drillShotCount, requiredShotCount } = result
+  const isScored = hasHitFactor(result)
+  const { totalMs } = isScored ? result.attempt : result
+  const { firstShotMs } = cardRuns[0].result
+  const isEstimated = cardRuns.some(run => run.isStartEstimated)
   const shots = kind === 'short' ? { count: drillShotCount, totalCount: requiredShotCount } : { count: shotCount }
   return [
     isScored && { name: 'hitFactor', hitFactor: score.hitFactor, isEstimated },
-    totalMs !== null && totalMs !== firstShotMs && { name: 'total', timeMs: totalMs, isEstimated },
+    totalMs !== null && !isSameDisplayedTime(totalMs, firstShotMs) && { name: 'total', timeMs: totalMs, isEstimated },
     firstShotMs !== null && { name: 'firstShot', timeMs: firstShotMs, isEstimated },
     isScored ? { name: 'points', count: score.points } : shotCount > 0 && { name: 'shotCount', ...shots }
   ].filter(Boolean)
@@ -70,28 +94,31 @@ function createRunChart (run, runs, t) {
   const { firstShotMs, totalMs } = run.result
   const metric = totalMs === null || totalMs === firstShotMs ? 'firstShot' : 'total'
   const chartRuns = runs.filter(other => other === run || getChartValue(other, metric) !== null)
-  return createChart(metric, chartRuns.map(({ result }) => result[`${metric}Ms`]), chartRuns.indexOf(run), t)
+  const values = chartRuns.map(other => getChartValue(other, metric) ?? other.result[`${metric}Ms`])
+  return createChart(metric, values, chartRuns.indexOf(run), t)
 }
 
-/** The card of one run, with its `splits` or else a `chart`; null if the run has no time. */
+/**
+ * The card of one run, with its `splits` or else a `chart`; null if the run has no time. A hit factor covers every
+ * string of an attempt, and so does the card of a scored one.
+ */
 export function createRunCardContent ({ session, runs, runId }, t) {
   const run = runs.find(({ id }) => id === runId)
   if (!session || !run || !hasRunCard(run)) return null
 
-  const { kind, intervals, attempt } = run.result
-  const content = createCommonContent(session, getRunStatistics(run), [
-    attempt.stringCount > 1
-      ? t('shareCard.string', { number: run.stringIndex + 1, stringCount: attempt.stringCount })
+  const attemptRuns = getAttemptRuns(run, runs)
+  const { result } = attemptRuns.at(-1) ?? run
+  const isScored = hasHitFactor(result) && (run.status === 'complete' || run === attemptRuns.at(-1))
+  const cardRuns = isScored ? attemptRuns : [run]
+  const excludedKind = cardRuns.find(string => string.result.kind !== 'full')?.result.kind
+  const content = createCommonContent(session, getRunStatistics(cardRuns), [
+    attemptRuns.length > 1
+      ? t(`shareCard.${isScored ? 'strings' : 'string'}`, { number: run.stringIndex + 1, count: attemptRuns.length })
       : t('common.run.title', { number: run.number }),
-    kind !== 'full' && t(`shareCard.runKinds.${kind}`)
+    excludedKind ? t(`shareCard.runKinds.${excludedKind}`) : isScored && describePercentage(result.score, t)
   ], t)
-  if (intervals.length < 2) return { ...content, chart: createRunChart(run, runs, t) }
-  const splits = intervals.map(({ type, durationMs }) => ({
-    label: t(`run.interval.${type === 'unlabeled' ? 'split' : type}`),
-    value: formatStatistic({ timeMs: durationMs, isEstimated: type === 'draw' && run.isStartEstimated }),
-    isEmphasized: ['draw', 'transition', 'reload'].includes(type)
-  }))
-  return { ...content, splits }
+  const splits = createSplits(cardRuns, t)
+  return splits ? { ...content, splits } : { ...content, chart: createRunChart(cardRuns.at(-1), runs, t) }
 }
 
 export const hasRunCard = ({ result }) => (result.totalMs ?? result.firstShotMs) !== null

@@ -39,9 +39,9 @@ describe("a session's card", () => {
     ],
     [
       'estimated starts only',
-      [{ timesMs: [1000, 1200], isStartEstimated: true }],
-      'Avg total ≈1.20, Runs 1, Best first shot ≈1.00, Avg first shot 1.00, Best split 0.20',
-      [1.2]
+      [1200, 1400].map(totalMs => ({ timesMs: [1000, totalMs], isStartEstimated: true })),
+      'Avg total ≈1.30, Runs 2, Best first shot ≈1.00, Avg first shot 1.00, Best split 0.20',
+      [1.2, 1.4]
     ],
     [
       'draws',
@@ -121,4 +121,19 @@ describe("a run's card", () => {
   it('is null for a par-only run', async () => {
     expect(await loadContent(createRunCardContent, { runs: [{ parMs: 1500 }] })).toBeNull()
   })
+})
+
+it.each([createSessionCardContent, createRunCardContent])('%p covers every string of a classifier', async create => {
+  const course = { stringShotCounts: [2, 2], highHitFactor: 8 }
+  const fields = { course, attemptId: '00000000-0000-4000-8000-000000000001', expectedShotCount: 2 }
+  const { note, headline, statistics, splits } = await loadContent(create, {
+    runs: [
+      { ...fields, stringIndex: 0, timesMs: [1200, 1500] },
+      { ...fields, stringIndex: 1, timesMs: [2000, 2500], score: createScore({ alpha: 4 }) }
+    ]
+  })
+  expect(note).toMatch(/62\.50%$/)
+  expect(headline.value).toBe('5.0000')
+  expect(statistics.find(statistic => statistic.isTime).value).toBe('4.00')
+  expect(formatValues(splits)).toBe('Draw 1.20, Split 0.30, Draw 2.00, Split 0.50')
 })
