@@ -97,6 +97,7 @@ function compareRows (rowGroups, metric) {
     metric,
     runCount: countRuns(samples),
     baselineRunCount: countRuns(baselineSamples),
+    firearmIds: listFirearmIds(rowGroups.flat()),
     firstDay: days[0],
     lastDay: days.at(-1)
   }

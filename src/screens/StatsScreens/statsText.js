@@ -16,6 +16,12 @@ export function getFirearmName (firearms, firearmId, t) {
   return firearms.find(firearm => firearm.id === firearmId)?.label ?? t('common.noFirearm')
 }
 
+/** Names the firearm of a comparison, or states that it has several. It is falsy if the comparison has none. */
+export function describeFirearms (firearms, firearmIds, t) {
+  if (firearmIds.length > 1) return t('stats.drill.mixedFirearms')
+  return firearmIds[0] && getFirearmName(firearms, firearmIds[0], t)
+}
+
 /** Rounds down, so that 100% means every one. */
 export function formatPercentage (count, totalCount) {
   return `${Math.floor(100 * count / totalCount)}%`

@@ -2,7 +2,16 @@ import { range } from 'd3-array'
 
 import { describeTypedRun } from '../../stats/sessionBuilders.js'
 import {
-  buildFirearm, checkLayout, chooseOption, expect, getPicker, getTile, getVisibleText, pressButton, test
+  buildFirearm,
+  checkLayout,
+  chooseOption,
+  expect,
+  getPicker,
+  getTile,
+  getVisibleText,
+  openLastSession,
+  pressButton,
+  test
 } from '../support/index.js'
 import { insertSessions } from '../support/statsPage.js'
 
@@ -33,10 +42,10 @@ test('Drill Progress opens in two taps from Home and shows four comparisons', as
   await checkLayout(page, 'stats')
   await pressButton(page, /^Four Aces.*20 sessions/)
 
-  await expect(getTile(page, 'Draw')).toHaveText('Draw0.30 s faster1.20')
-  await expect(getTile(page, 'Reload')).toHaveText('ReloadNo change2.00')
-  await expect(getTile(page, 'Total')).toHaveText('Total0.30 s faster3.60')
-  await expect(page.getByText('Dry fire is 0.25 s faster than live')).toBeVisible()
+  await expect(getTile(page, 'Draw')).toHaveText('Draw · was 1.500.30 s faster1.20')
+  await expect(getTile(page, 'Reload')).toHaveText('Reload · was 2.00No change2.00')
+  await expect(getTile(page, 'Total')).toHaveText('Total · was 3.900.30 s faster3.60')
+  await expect(page.getByText('Dry fire is 0.25 s faster than live (Shadow 2)')).toBeVisible()
   await expect(getTile(page, 'Total time').getByTestId(/^(live|dry)-line$/)).toHaveCount(2)
   await expect(getTile(page, 'Glock 17')).toContainText('3.80')
   await expect(page.getByText('Shadow 2 is 0.20 s faster')).toBeVisible()
@@ -92,4 +101,17 @@ test('the drill list opens the page of a drill without runs', async ({ page }) =
   await pressButton(page, 'Progress in Bill Drill')
   await expect(getVisibleText(page, 'No runs yet')).toBeVisible()
   await checkLayout(page, 'drill-progress-empty')
+})
+
+test('Session Detail opens the page at its distance, which names pooled firearms', async ({ page, device }) => {
+  const firearms = ['Shadow 2', 'Glock 17'].map(name => buildFirearm({ name }))
+  await insertSessions(device, [
+    describeSession(1, 2400, { firearmId: firearms[0].id, distance: 25 }),
+    describeSession(2, 2000, { firearmId: firearms[1].id, distance: 25, mode: 'dry' }),
+    describeSession(3, 1200, { firearmId: firearms[0].id })
+  ], firearms)
+  await openLastSession(page)
+  await pressButton(page, 'Progress in this drill')
+  await expect(getVisibleText(page, 'Live · Shadow 2 · 4 shots · 25 yd')).toBeVisible()
+  await expect(getVisibleText(page, 'Live 4.80 · Dry 4.40 (Different firearms)')).toBeVisible()
 })

@@ -48,9 +48,9 @@ export function DrillProgressScreen ({ navigation, route: { params: { drillType,
     return (
       <>
         {progress.isParOnly && parCard}
-        {timed && <TrendCard {...timed} />}
-        {timed && <PeriodSection {...timed.periods} mode={timed.mode} variant={variant} firearms={firearms} />}
+        {timed && <TrendCard {...timed} firearms={firearms} />}
         {timed?.weakness && <WeaknessCard {...timed.weakness} />}
+        {timed && <PeriodSection {...timed.periods} mode={timed.mode} variant={variant} firearms={firearms} />}
         {!progress.isParOnly && parCard}
         {timed && firearms.length > 1 && <FirearmsSection gaps={timed.firearmGaps} firearms={firearms} />}
         <PersonalBestsSection isAllTime entries={bests} firearms={firearms} />

@@ -6,18 +6,17 @@ import { MIN_RUN_COUNT } from '../../../../domain/progress/compareSamples.js'
 import { useStyles } from '../../../../styles/index.js'
 import { formatMonthDay } from '../../../../tools/dates.js'
 import { joinDetails } from '../../../../tools/text.js'
+import { formatSeconds } from '../../../../tools/time.js'
 import { Text, TimeText } from '../../../../ui/index.js'
 import { ChangeText } from '../../../components/ChangeText.jsx'
-import { describeVariant, getFirearmName } from '../../statsText.js'
+import { describeFirearms, describeVariant } from '../../statsText.js'
 
 /** Shows the result of comparePeriods. */
 export function PeriodSection ({ firstDay, lastDay, firearmIds, changes, mode, variant, firearms }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const formatDay = day => formatMonthDay(parseISO(day)).replace(' ', '\u00a0')
-  const firearmText = firearmIds.length > 1
-    ? t('stats.drill.mixedFirearms')
-    : firearmIds[0] && getFirearmName(firearms, firearmIds[0], t)
+  const firearmText = describeFirearms(firearms, firearmIds, t)
   const title = changes.length > 0
     ? t('stats.drill.periods.title', { firstDay: formatDay(firstDay), lastDay: formatDay(lastDay) })
     : t('stats.drill.periods.empty', { count: MIN_RUN_COUNT })
@@ -33,7 +32,11 @@ export function PeriodSection ({ firstDay, lastDay, firearmIds, changes, mode, v
         return (
           <View key={change.metric} role="group" aria-label={name} style={styles.row}>
             <View style={styles.text}>
-              <Text variant="label">{name}</Text>
+              <Text color="secondary">
+                <Text variant="label">{name}</Text>
+                {change.baselineValue !== null &&
+                  ` · ${t('stats.drill.periods.baseline', { seconds: formatSeconds(change.baselineValue) })}`}
+              </Text>
               <ChangeText change={change} hasIcon={false} />
             </View>
             <TimeText timeMs={change.value} />

@@ -12,7 +12,7 @@ import { MetricValue } from '../../components/MetricValue.jsx'
 import { ParMadeText, ParTrendText } from '../../components/ParTexts.jsx'
 import { TrendChart } from '../../components/TrendChart.jsx'
 import { TrendSummary } from '../../components/TrendSummary.jsx'
-import { describeVariant, formatMetricValue, formatPercentage } from '../../statsText.js'
+import { describeFirearms, describeVariant, formatMetricValue, formatPercentage } from '../../statsText.js'
 
 const CHART_HEIGHT = 180
 
@@ -37,21 +37,24 @@ function SeriesCard ({ metric, points, legend, children }) {
   )
 }
 
-function ModeGapText ({ gap, chartMetric }) {
+function ModeGapText ({ gap, chartMetric, firearms }) {
   const { t } = useTranslation()
   if (!gap) return <Text color="secondary">{t('stats.drill.modeGap.missing')}</Text>
   const prefix = gap.metric === chartMetric ? '' : `${t(`stats.metrics.${gap.metric}.name`)}: `
   const averages = joinDetails(Object.entries({ live: gap.baselineValue, dry: gap.value })
     .map(([mode, value]) => value !== null && `${t(`common.mode.${mode}`)} ${formatMetricValue(gap.metric, value)}`))
-  return <ChangeText isNeutral change={gap} textKey="stats.drill.modeGap" values={{ prefix, averages }} />
+  const firearmText =
+    (firearms.length > 1 || gap.firearmIds.length > 1) && describeFirearms(firearms, gap.firearmIds, t)
+  const suffix = firearmText ? ` (${firearmText})` : ''
+  return <ChangeText isNeutral change={gap} textKey="stats.drill.modeGap" values={{ prefix, averages, suffix }} />
 }
 
-export function TrendCard ({ metric, points, trend, modeGap }) {
+export function TrendCard ({ metric, points, trend, modeGap, firearms }) {
   const isTrendShown = !modeGap && points.length >= MIN_SESSION_COUNT
   return (
     <SeriesCard metric={metric} points={points} legend={<ModeLegend points={points} />}>
       {isTrendShown && <TrendSummary metric={metric} points={points} trend={trend} />}
-      <ModeGapText gap={modeGap} chartMetric={metric} />
+      <ModeGapText gap={modeGap} chartMetric={metric} firearms={firearms} />
     </SeriesCard>
   )
 }
