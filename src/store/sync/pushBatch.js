@@ -1,4 +1,4 @@
-import { createPlaceholders } from '../db/index.js'
+import { createPlaceholders, isUneditedImport } from '../db/index.js'
 import { BACKOFF_CONDITION, DUE_CONDITION } from './retries.js'
 
 export const MAX_BATCH_ITEM_COUNT = 500
@@ -47,5 +47,6 @@ export const preparePushBatch = (database, maxByteCount) => database.runTransact
   // isSent only extends the knownValues of edits.
   const editedIds = items.filter(item => item.hasEdits).map(item => item.id)
   transaction.executeByIds('UPDATE outbox SET isSent = 1 WHERE id', editedIds)
+  if (items.some(isUneditedImport)) transaction.executeSql('UPDATE imports SET isSent = 1 WHERE NOT isSent')
   return { items, byteCount, body: `[${items.map(formatItem).join()}]` }
 })

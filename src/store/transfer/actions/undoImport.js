@@ -1,23 +1,24 @@
 import { ENTITY_DEFINITIONS } from '@beepmark/protocol'
 
-import { isUneditedImport, runTransaction } from '../../db/index.js'
+import { findOutboxItems, isUneditedImport, runTransaction } from '../../db/index.js'
 
-/** The ids in the session `batches` that the account already held, as a pull showed after the import. */
-async function findPreexistingSessionIds (transaction, batches) {
-  const sessionIds = new Set()
-  for (const { ids, createdAt } of batches) {
-    for (const session of await transaction.queryByIds('SELECT id, createdAt FROM sessions WHERE id', ids))
-      if (session.createdAt !== createdAt) sessionIds.add(session.id)
+/** The ids in `batches` that the account already held: a pull after the import replaced their createdAt. */
+async function findPreexistingIds (transaction, batches) {
+  const preexistingIds = new Set()
+  for (const { entity, ids, createdAt } of batches.filter(batch => batch.createdAt)) {
+    const sql = `SELECT id, createdAt FROM ${ENTITY_DEFINITIONS[entity].tableName} WHERE id`
+    for (const row of await transaction.queryByIds(sql, ids))
+      if (row.createdAt !== createdAt) preexistingIds.add(row.id)
   }
-  return sessionIds
+  return preexistingIds
 }
 
 /** Deletes the runs of one batch, and returns `{ deletedRuns, retainedCount }`. */
-async function deleteRuns (transaction, { ids, hasExportedIds }, preexistingSessionIds) {
+async function deleteRuns (transaction, { ids, hasExportedIds }, preexistingIds) {
   const runs = await transaction.queryByIds('SELECT id, sessionId, updatedAt FROM runs WHERE NOT deleted AND id', ids)
-  // A later version of such a run may be the account's original, which a pull brought after the import.
-  const mayBeOriginal = run => hasExportedIds || preexistingSessionIds.has(run.sessionId)
-  const deletedRuns = runs.filter(run => isUneditedImport(run) || !mayBeOriginal(run))
+  // A later version of an exported run may be the account's original, which a pull brought after the import.
+  const deletedRuns =
+    runs.filter(run => !preexistingIds.has(run.sessionId) && (isUneditedImport(run) || !hasExportedIds))
   await transaction.deleteRecordsIndirectly('run', deletedRuns.map(run => run.id))
   transaction.replaceRows('undoneRuns', deletedRuns.filter(run => !isUneditedImport(run)).map(({ id }) => ({ id })))
   return { deletedRuns, retainedCount: runs.length - deletedRuns.length }
@@ -40,6 +41,19 @@ async function deleteUnusedRecords (transaction, entity, ids) {
 }
 
 /**
+ * Purges the deleted records of a batch that the server has never received. Pushing their deletes would remove the
+ * records with the same ids that another device has imported.
+ */
+async function purgeUnsentRecords (transaction, { entity, ids }) {
+  const items = [...(await findOutboxItems(transaction, entity, ids))]
+    .filter(([, item]) => item.op === 'delete' && item.baseUpdatedAt === null)
+  const purgedIds = items.map(([id]) => id)
+  transaction.executeByIds('DELETE FROM outbox WHERE id', items.map(([, item]) => item.id))
+  transaction.executeByIds('DELETE FROM undoneRuns WHERE id', purgedIds)
+  transaction.purgeRecords(entity, purgedIds)
+}
+
+/**
  * Removes the runs that an import added, and its other records that are then unused and unedited. Returns
  * `{ removedRunCount, retainedRunCount }`.
  */
@@ -48,24 +62,28 @@ export const undoImport = importId => runTransaction(async transaction => {
   const batches = rows.map(row => ({ ...row, ids: JSON.parse(row.recordIds) }))
   const getOwnBatches = entity => batches.filter(batch => batch.importId === importId && batch.entity === entity)
   const otherImportIds = new Set(batches.filter(batch => batch.importId !== importId).flatMap(batch => batch.ids))
+  const preexistingIds = await findPreexistingIds(transaction, batches.filter(batch => batch.importId === importId))
 
   // `parentIds` may include records that remain from an import which was undone earlier.
   const deleteUnused = (entity, parentIds = []) => deleteUnusedRecords(transaction, entity, [
     ...getOwnBatches(entity).flatMap(batch => batch.ids),
     ...parentIds.filter(id => !otherImportIds.has(id))
-  ])
+  ].filter(id => !preexistingIds.has(id)))
 
-  const preexistingSessionIds = await findPreexistingSessionIds(transaction, getOwnBatches('session'))
   const sessionIds = []
+  const undoneBatches = ['session', 'firearm', 'drill', 'routine'].flatMap(getOwnBatches)
   let retainedRunCount = 0
   for (const batch of getOwnBatches('run')) {
-    const { deletedRuns, retainedCount } = await deleteRuns(transaction, batch, preexistingSessionIds)
+    const { deletedRuns, retainedCount } = await deleteRuns(transaction, batch, preexistingIds)
     sessionIds.push(...deletedRuns.map(run => run.sessionId))
+    undoneBatches.unshift({ entity: 'run', ids: deletedRuns.map(run => run.id) })
     retainedRunCount += retainedCount
   }
   await deleteUnused('firearm', await deleteUnused('session', sessionIds))
   await deleteUnused('drill')
   await deleteUnused('routine')
+  const unsentImports = await transaction.query('SELECT id FROM imports WHERE id = ? AND NOT isSent', [importId])
+  for (const batch of unsentImports.length > 0 ? undoneBatches : []) await purgeUnsentRecords(transaction, batch)
 
   transaction.executeSql('DELETE FROM importBatches WHERE importId = ?', [importId])
   transaction.executeSql('DELETE FROM imports WHERE id = ?', [importId])
