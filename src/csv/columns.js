@@ -5,9 +5,10 @@ import { z } from 'zod'
 
 import {
   booleanType, createDurationType, createIntegerType, createJsonType, createKeywordType, createTextType, dateType,
-  distanceType, flagType, hitFactorType, idType, powerFactorType, shotNumbersType, shotTimesType, timeOfDayType,
-  timerSetupType, timestampType
+  distanceType, flagType, hitFactorType, idType, shotNumbersType, shotTimesType, timeOfDayType, timerSetupType,
+  timestampType
 } from './cells/cellTypes.js'
+import { ABORTED_NAMES, guestType, powerFactorOrFlagType, statusType, timerEventType } from './cells/keywordTypes.js'
 
 const runTimeType = createDurationType(0, LIMITS.maxRunMs)
 const countType = createIntegerType(0, LIMITS.shotsPerRun)
@@ -21,11 +22,6 @@ const utcOffsetType = createIntegerType(-LIMITS.maxUtcOffsetMinutes, LIMITS.maxU
 const modeType = createKeywordType('invalidMode', {
   live: /^(?:live(?:fire|firing)?|lf?|range)$/,
   dry: /^(?:dry(?:fire|firing|practice)?|df?)$/
-})
-const statusType = createKeywordType('invalidValue', {
-  complete: /^completed?$/,
-  noShots: /^noshots$/,
-  aborted: /^aborted$/
 })
 const sourceType = createKeywordType('invalidValue', { timer: /^timer$/, manual: /^manual$/, import: /^import$/ })
 const shotModeType = createKeywordType('invalidValue', { single: /^single(?:shot)?$/, multi: /^multi(?:shot)?$/ })
@@ -65,7 +61,7 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('drillType', 'Drill', createTextType(LIMITS.drillNameLength),
     'drillname drilltype drills exercise stagename stage classifier courseoffire course scenario ubung'),
   defineUserColumn('firstShotMs', 'First shot', runTimeType, `1stshottime timeto1stshot timeto1st drawto1stshot
-    drawto1st drawtime draw 1st shot1 shot1time reactiontime`),
+    drawto1st drawtime draw 1st shot1 shot1time reactiontime ersterschuss`),
   defineUserColumn('totalMs', 'Total', runTimeType, `totaltime finaltime runtime stringtime stagetime drilltime rawtime
     overalltime elapsedtime actualtime time overall elapsed lastshot lastshottime totalduration duration seconds secs
     sec gesamtzeit zeit tiempo tempo temps`),
@@ -74,11 +70,12 @@ export const EXPORT_COLUMNS = [
     timestamp`),
   defineUserColumn('location', 'Location', createTextType(LIMITS.locationLength), 'venue where club range place'),
   defineUserColumn('notes', 'Notes', createTextType(LIMITS.notesLength, { isMultiline: true }),
-    'note sessionnotes comments comment remarks'),
+    'note sessionnotes comments comment remarks bemerkung'),
   defineUserColumn('caliber', 'Caliber', createTextType(LIMITS.caliberLength), 'calibre cal cartridge kaliber'),
   defineUserColumn('division', 'Division', createTextType(LIMITS.divisionLength), 'div'),
   defineUserColumn('parMs', 'Par', createDurationType(LIMITS.minParMs, LIMITS.maxParMs), 'partime'),
-  defineUserColumn('powerFactor', 'Power factor', powerFactorType, 'pf majorminor minormajor stagepowerfactor'),
+  defineUserColumn('powerFactor', 'Power factor', powerFactorOrFlagType,
+    'pf majorminor minormajor stagepowerfactor major majorpf mademajor minor minorpf'),
   defineUserColumn('alpha', 'A hits', countType, 'alpha alphas a'),
   defineUserColumn('charlie', 'C hits', countType, 'charlie charlies c'),
   defineUserColumn('delta', 'D hits', countType, 'delta deltas d'),
@@ -90,10 +87,11 @@ export const EXPORT_COLUMNS = [
   defineUserColumn('points', 'Points', createIntegerType(0, 20 * LIMITS.shotsPerRun),
     'totalpoints netpoints totalpts pts rawpoints stagepoints totalscore score total'),
   defineUserColumn('hitFactor', 'Hit factor', hitFactorType, 'hf factor'),
-  defineUserColumn('distance', 'Distance', distanceType, 'dist yards yds yd meters metres range'),
+  defineUserColumn('distance', 'Distance', distanceType,
+    'dist yards yds yd meters metres range distanz entfernung'),
   defineExportColumn('distanceUnit', 'Distance unit', distanceUnitType),
-  defineExportColumn('isGuest', 'Guest shooter', flagType),
-  defineExportColumn('status', 'Run status', statusType),
+  defineUserColumn('isGuest', 'Guest shooter', guestType, 'guest guestrun'),
+  defineUserColumn('status', 'Run status', statusType, `valid validrun completed ${ABORTED_NAMES.join(' ')}`),
   defineExportColumn('shotMode', 'Shot mode', shotModeType),
   defineExportColumn('expectedShotCount', 'Expected shots', createIntegerType(1, LIMITS.shotsPerRun)),
   defineExportColumn('reloadShots', 'Reload shots', shotNumbersType),
@@ -131,6 +129,7 @@ export const COLUMNS = [
   defineUserColumn('timeOfDay', 'Time of day', timeOfDayType, 'starttime clock time timestamp uhrzeit'),
   defineUserColumn('isDry', 'Dry fire', booleanType, 'dry drypractice dryrun df'),
   defineUserColumn('isLive', 'Live fire', booleanType, 'live liveammo'),
+  defineUserColumn('timerEvent', 'Event', timerEventType, 'eventtype'),
   defineUserColumn('shotNumber', 'Shot number', shotOrdinalType,
     'shot shotindex shotidx shotseq shotsequence shotorder schuss'),
   defineUserColumn('runNumber', 'Run number', { parse: text => [text] }, `run runid runindex string stringid
@@ -144,7 +143,9 @@ export const COLUMNS = [
 
 export const COLUMNS_BY_KEY = Object.fromEntries(COLUMNS.map(column => [column.key, column]))
 
-export const TIME_COLUMN_KEYS = ['firstShotMs', 'totalMs', 'shotTimesMs', 'splitsMs']
+/** The keys that a table with several runs per row has once for each run. */
+export const RUN_TIME_KEYS = ['firstShotMs', 'totalMs']
+export const TIME_COLUMN_KEYS = [...RUN_TIME_KEYS, 'shotTimesMs', 'splitsMs']
 
 /** The keys that several columns may share. Their cells parse to arrays, which are concatenated. */
 export const LIST_COLUMN_KEYS = ['shotTimesMs', 'splitsMs', 'runNumber']

@@ -1,16 +1,20 @@
-// Step 1 of an import: detects `rowKind`, which is whether a row is a run or a shot.
+// Step 1 of an import: detects `rowKind`, which is whether a row is a run, a shot or a series of runs.
 
 import { groups, mean, pairs as getPairs, range } from 'd3-array'
 
+import { RUN_TIME_KEYS } from './columns.js'
+import { isSummaryLabel } from './table/readTable.js'
 import {
-  getSampleTimes, getSampleValues, hasDecimals, isDittoCell, isDurationColumn, isSameTime
+  getFilledTexts, getSampleTimes, getSampleValues, getSeriesTimes, hasDecimals, isBuiltInDrillName, isDittoCell,
+  isDurationColumn, isSameTime, isTrueOfMostRows
 } from './table/samples.js'
 
-export const ROW_KINDS = ['run', 'shot']
+export const ROW_KINDS = ['run', 'shot', 'series']
 
 // Times in random order increase over this many consecutive pairs with a probability of at most 1/32.
 const MIN_CONCLUSIVE_PAIR_COUNT = 5
 const MIN_CONCLUSIVE_FRACTION = 0.9
+const MIN_SPLIT_MS = 100
 const LABEL_KEYS = ['date', 'runNumber', 'drillType', 'firearmName', 'mode', 'distance']
 
 const isUnknownTextColumn = column => column.ranks.size === 0 && !isDurationColumn(column)
@@ -65,6 +69,18 @@ function createLabelComparer (table, { ignoresTimeOfDay }) {
   )
 }
 
+/** Matches a column that labels some rows as shots and others as timer events, such as "Start" and "Stop". */
+function matchEvents (table) {
+  for (const column of table.columns.filter(({ ranks }) => !ranks.has('notes') && !ranks.has('drillType'))) {
+    const events = getSampleValues(column, 'timerEvent')
+    const hasShotLabel = column.ranks.has('shotNumber') || column.texts.some(text => /^shot/i.test(text))
+    if (!hasShotLabel || !events.includes('shot') || !events.some(event => event && event !== 'shot')) continue
+    const shotPairs = getAdjacentPairs(table).filter(pair => pair.every(index => events[index] === 'shot'))
+    return { shotPairs, isConclusive: true, eventIndex: column.index }
+  }
+  return null
+}
+
 /** Matches a shot number column by its header, or by cells such as "Shot 2". */
 function matchShotNumbers (table) {
   const column = table.columns
@@ -87,8 +103,9 @@ function matchUnnamedCounter (table) {
   const drillColumns = findColumns(table, 'drillType', 'distance')
   const isSameDrill = ([earlier, later]) =>
     drillColumns.every(({ texts }) => !texts[later] || isDittoCell(texts[later]) || texts[later] === texts[earlier])
+  const isCandidate = ({ ranks, texts }) => (ranks.size === 0 || ranks.has('shotCount')) && /^[01]$/.test(texts[0])
 
-  for (const column of table.columns.filter(({ ranks, texts }) => ranks.size === 0 && /^[01]$/.test(texts[0]))) {
+  for (const column of table.columns.filter(isCandidate)) {
     const numbers = getShotNumbers(column)
     const shotPairs = getCountedPairs(table, numbers)
     const isCounter = numbers.every((number, index) => number === numbers[0] || number === numbers[index - 1] + 1)
@@ -97,7 +114,8 @@ function matchUnnamedCounter (table) {
     const isRestarted = numbers.lastIndexOf(numbers[0]) > 1
     const isOneRun =
       shotPairs.length > 1 && getAdjacentPairs(table).every(createLabelComparer(table, { ignoresTimeOfDay: false }))
-    const isConclusive = isRestarted && shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT
+    // Under "Shot count", the rows may be runs of one, two and three shots.
+    const isConclusive = isRestarted && shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT && column.ranks.size === 0
     if (isRestarted || isOneRun) return { shotPairs, isConclusive, shotNumberIndex: column.index }
   }
   return null
@@ -149,8 +167,48 @@ function matchRepeatedLabels (table) {
     (hasRunHeader || (hasShotHeader && (runColumns.length > 0 || shotPairs.length >= MIN_CONCLUSIVE_PAIR_COUNT)))
   const hasRunKey = runColumns.length > 0 ||
     findColumns(table, 'date', 'timeOfDay').some(({ texts }) => texts.some(text => /\d:\d\d:(?!00)\d\d/.test(text)))
-  const isPossible = hasShotHeader || (hasRunKey && isAlwaysRising && shotPairs.length > 1)
+  const startsAtBeep = getSampleTimes(risingColumn)[0] === 0
+  const isPossible = hasShotHeader || startsAtBeep || (hasRunKey && isAlwaysRising && shotPairs.length > 1)
   return isConclusive || isPossible ? { shotPairs, isConclusive } : null
+}
+
+/** The columns that would each hold a run of their row: `Run 1`, `Draw 2`, a list under `Times`, or drill names. */
+export function findSeriesColumns (table) {
+  return [
+    findColumns(table, ...RUN_TIME_KEYS).filter(column => column.number !== null && !column.ranks.has('shotTimesMs')),
+    table.columns.filter(column => column.name === 'times'),
+    table.columns.filter(column => column.ranks.size === 0 && hasDecimals(column) && !isSummaryLabel(column.header))
+  ].find(columns => columns.length > 0) ?? []
+}
+
+/** Whether the sampled `timeLists` are the shots or splits of one run each, as another column or their order shows. */
+function areTimesOfOneRun (table, timeLists) {
+  const isConfirmed = (key, predicate) => findColumns(table, key)
+    .some(column => column.number === null && isTrueOfMostRows([timeLists, getSampleValues(column, key)], predicate))
+  const gapsMs = timeLists.flatMap(timesMs => getPairs(timesMs ?? [], (earlierMs, laterMs) => laterMs - earlierMs))
+  const risingFraction = mean(gapsMs, gapMs => gapMs >= MIN_SPLIT_MS)
+  return isConfirmed('totalMs', (timesMs, totalMs) => isSameTime(timesMs.at(-1), totalMs)) ||
+    isConfirmed('firstShotMs', (timesMs, firstShotMs) => isSameTime(timesMs[0], firstShotMs)) ||
+    isConfirmed('shotCount', (timesMs, shotCount) => timesMs.length === shotCount && risingFraction === 1) ||
+    // Splits are much shorter than the first shot.
+    isTrueOfMostRows([timeLists], timesMs => Math.min(...timesMs) < timesMs[0] / 2) ||
+    (gapsMs.length >= 2 * MIN_CONCLUSIVE_PAIR_COUNT && risingFraction >= MIN_CONCLUSIVE_FRACTION)
+}
+
+/** Matches a table with several runs in a row. */
+function matchSeries (table) {
+  const columns = findSeriesColumns(table)
+  const createMatch = isConclusive => ({ rowKind: 'series', isConclusive })
+  // A hit factor is computed from the sum of a course's strings, which is then the run.
+  const hasHitFactor = findColumns(table, 'hitFactor').some(column => getFilledTexts(column).length > 0)
+  if (columns.length === 0 || hasHitFactor) return null
+  if (columns[0].ranks.size === 0) {
+    const drillCount = columns.filter(column => isBuiltInDrillName(column.header)).length
+    return drillCount > 0 ? createMatch(drillCount === columns.length) : null
+  }
+  if (/run|attempt|try|rep|string|trial|lauf|draw/.test(columns[0].name)) return createMatch(true)
+  const timeLists = getSeriesTimes(columns).map(timesMs => timesMs?.length > 1 ? timesMs : undefined)
+  return timeLists.some(Boolean) && !areTimesOfOneRun(table, timeLists) ? createMatch(false) : null
 }
 
 /** Whether an empty cell follows a value at least as often as the same value does. */
@@ -160,17 +218,19 @@ function isWrittenOncePerBlock ({ texts }) {
 }
 
 /**
- * Returns `{ rowKind, isAmbiguous, shotPairs, shotNumberIndex, blockColumnIndexes }`. `shotPairs` holds the sample row
- * indexes of consecutive shots of one run. In a column of `blockColumnIndexes`, an empty cell repeats the value above.
+ * Returns `{ rowKind, isAmbiguous, shotPairs, shotNumberIndex, eventIndex, blockColumnIndexes }`. `shotPairs` holds the
+ * sample row indexes of consecutive shots of one run. In a column of `blockColumnIndexes`, an empty cell repeats the
+ * value above.
  */
 export function findLayout (table) {
-  const match =
-    matchShotNumbers(table) ?? matchSplitDifferences(table) ?? matchUnnamedCounter(table) ?? matchRepeatedLabels(table)
+  const match = matchEvents(table) ?? matchShotNumbers(table) ?? matchSeries(table) ?? matchSplitDifferences(table) ??
+    matchUnnamedCounter(table) ?? matchRepeatedLabels(table)
   return {
-    rowKind: match?.isConclusive ? 'shot' : 'run',
+    rowKind: match?.rowKind ?? (match?.isConclusive ? 'shot' : 'run'),
     isAmbiguous: match?.isConclusive === false,
     shotPairs: match?.shotPairs ?? [],
     shotNumberIndex: match?.shotNumberIndex ?? null,
+    eventIndex: match?.eventIndex ?? null,
     blockColumnIndexes: table.columns.filter(isWrittenOncePerBlock).map(column => column.index)
   }
 }

@@ -3,13 +3,16 @@
 
 import { HIT_TYPES } from '@beepmark/protocol'
 
-import { COLUMNS, COLUMNS_BY_KEY, LIST_COLUMN_KEYS, TIME_COLUMN_KEYS } from '../columns.js'
-import { getFilledTexts, getSampleValues, isClockColumn, isDurationColumn } from '../table/samples.js'
+import { COLUMNS, COLUMNS_BY_KEY, LIST_COLUMN_KEYS, RUN_TIME_KEYS, TIME_COLUMN_KEYS } from '../columns.js'
+import { findSeriesColumns } from '../findLayout.js'
+import {
+  getFilledTexts, getSampleValues, isBuiltInDrillName, isClockColumn, isDurationColumn, isTrueOfMostRows
+} from '../table/samples.js'
 import { assignRunRowTimes } from './runRowTimes.js'
 import { assignPoints } from './scoreColumns.js'
 import { assignShotRowTimes } from './shotRowTimes.js'
 
-const ARITHMETIC_KEYS = [...TIME_COLUMN_KEYS, 'points', 'shotNumber', 'runNumber']
+const ARITHMETIC_KEYS = [...TIME_COLUMN_KEYS, 'points', 'shotNumber', 'runNumber', 'timerEvent']
 const HEADER_KEYS = COLUMNS.map(column => column.key).filter(key => !ARITHMETIC_KEYS.includes(key))
 
 // By column key, the cell pattern that identifies the column regardless of its header.
@@ -18,7 +21,7 @@ const CONTENT_PATTERNS = {
   mode: /^(?:live|dry)/i,
   powerFactor: /^(?:minor|major)$/i
 }
-const DRY_FIRE_PATTERN = /(?:^|[([])dry(?:\W?(?:fire|firing|practice))?(?:$|[)\]])/i
+const DRY_FIRE_PATTERN = /(?:^|[([])dry(?:$|[)\]])|\bdry\W?(?:fir|practice)/i
 const SHOOTER_NAME_PATTERN = /^(?:shooter|competitor|student|athlete)(?:name)?$|^(?:1st|last)name$/
 
 const isWeatherColumn = column => /weather|condition|ground|surface/.test(column.name)
@@ -88,6 +91,15 @@ function assignByContent ({ getColumns, assignKey }) {
     })
     if (columns.length === 1) assignKey(key, columns[0])
   }
+  const hasDrillNames = column => isTrueOfMostRows([getFilledTexts(column)], isBuiltInDrillName)
+  if (getColumns('drillType').length === 0) assignKey('drillType', getColumns(null).find(hasDrillNames))
+}
+
+/** Assigns the time columns of a table with several runs per row. The row's sum and score belong to none of them. */
+function assignSeriesTimes ({ getColumns, assignKey }, table) {
+  assignKey(null, ...[...HIT_TYPES, 'hitFactor'].flatMap(getColumns))
+  for (const column of findSeriesColumns(table))
+    assignKey(column.ranks.has('firstShotMs') ? 'firstShotMs' : 'totalMs', column)
 }
 
 /** Sets a question for an unassigned mode or shooter column, without which a dry or guest run could be a live best. */
@@ -108,7 +120,11 @@ function checkUnassignedColumns ({ getColumns, setQuestion }, table) {
  */
 export function assignColumns (table, layout) {
   const assignment = createAssignment(table)
-  if (layout.isAmbiguous) assignment.setQuestion('ambiguousLayout')
+  if (layout.isAmbiguous) assignment.setQuestion(layout.rowKind === 'series' ? 'runsOrShots' : 'ambiguousLayout')
+  if (layout.rowKind === 'shot') {
+    assignment.assignKey('shotNumber', table.columns[layout.shotNumberIndex])
+    assignment.assignKey('timerEvent', table.columns[layout.eventIndex])
+  }
   assignByHeader(assignment)
   assignByContent(assignment)
 
@@ -117,18 +133,19 @@ export function assignColumns (table, layout) {
     for (const key of ARITHMETIC_KEYS)
       assignment.assignKey(key, assignment.getColumns(null).find(column => column.ranks.get(key) === 0))
   } else {
-    const scoredTimeColumn = assignPoints(assignment)
-    if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout, scoredTimeColumn)
-    else assignRunRowTimes(assignment, scoredTimeColumn)
+    if (layout.rowKind === 'series') assignSeriesTimes(assignment, table)
+    else if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout, assignPoints(assignment))
+    else assignRunRowTimes(assignment, assignPoints(assignment))
     checkUnassignedColumns(assignment, table)
   }
   return assignment.result
 }
 
 /** Returns `columnKeys` with `key` at `columnIndex`, and removed from other columns unless they can share it. */
-export function reassignColumn (columnKeys, columnIndex, key) {
+export function reassignColumn (columnKeys, columnIndex, key, rowKind) {
+  const isShared = LIST_COLUMN_KEYS.includes(key) || (rowKind === 'series' && RUN_TIME_KEYS.includes(key))
   return columnKeys.map((currentKey, index) => {
     if (index === columnIndex) return key
-    return currentKey === key && !LIST_COLUMN_KEYS.includes(key) ? null : currentKey
+    return currentKey === key && !isShared ? null : currentKey
   })
 }

@@ -2,11 +2,15 @@
 
 import { LIMITS } from '@beepmark/protocol'
 
+import { matchTimeOfDay } from '../cells/dates.js'
 import { convertSplitsToShotTimes } from '../runs/runTimes.js'
-import { getSampleTimeLists, getSampleTimes, hasDecimals, isSameTime, isTrueOfMostRows } from '../table/samples.js'
+import {
+  getFilledTexts, getSampleTimes, getSeriesTimes, hasDecimals, isSameTime, isTrueOfMostRows
+} from '../table/samples.js'
 
 // A whole number from this value up is ambiguous (minutes, rounds or a time of day), since a timer shows hundredths.
 const MIN_AMBIGUOUS_WHOLE_TIME_MS = 10_000
+const MAX_COINCIDENCE_PROBABILITY = 1 / 32
 
 const isNamedInterval = column => /^(?:reload|trans)/.test(column.name)
 const isRisingList = timesMs => timesMs.every((timeMs, index) => index === 0 || timeMs > timesMs[index - 1])
@@ -17,15 +21,6 @@ function selectSeries (candidates) {
   const isComplete =
     columns[0]?.number <= 2 && columns.every(({ number }, index) => number === columns[0].number + index)
   return isComplete ? columns : candidates.filter(column => column.number === null).slice(0, 1)
-}
-
-/** Each sampled row's non-zero times in `columns`, or undefined if it has none. */
-function getSeriesTimes (columns) {
-  const listsByColumn = columns.map(getSampleTimeLists)
-  return listsByColumn[0].map((_, index) => {
-    const timesMs = listsByColumn.flatMap(lists => lists[index]).filter(Boolean)
-    return timesMs.length > 0 ? timesMs : undefined
-  })
 }
 
 /** The total columns that equal the sum of `columns` as splits (`sumColumn`) and their last value (`lastColumn`). */
@@ -110,6 +105,15 @@ function hasOnlyWholeNumbers (column) {
     isTrueOfMostRows([timesMs], timeMs => timeMs >= MIN_AMBIGUOUS_WHOLE_TIME_MS)
 }
 
+/** Whether every cell is valid as a time of day such as 10.30, and run times would rarely be so by chance. */
+function isDecimalClockColumn (column) {
+  const texts = getFilledTexts(column)
+  if (column.unit || !texts.every(matchTimeOfDay) || !texts.some(text => /[.,]\d\d/.test(text))) return false
+  // Of 100 possible hundredths, 60 are minutes, and 12 are minutes in steps of five. A repeated value is as rare.
+  const getProbability = (text, index) => /[.,]\d[^05]/.test(text) && text !== texts[index - 1] ? 0.6 : 0.12
+  return texts.map(getProbability).reduce((product, factor) => product * factor) < MAX_COINCIDENCE_PROBABILITY
+}
+
 export function assignRunRowTimes (assignment, scoredTimeColumn) {
   const { findCandidates, assignKey } = assignment
   assignKey('runNumber', findCandidates('runNumber').find(column => column.name === 'string'))
@@ -133,4 +137,6 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
   if (confirmedColumn || !totalColumn) return
   checkTimeConflict(assignment, totalColumns)
   if (hasOnlyWholeNumbers(totalColumn)) assignment.setQuestion('wholeNumbers', totalColumn)
+  if (totalColumn.ranks.has('timeOfDay') && isDecimalClockColumn(totalColumn))
+    assignment.setQuestion('clockOrSeconds', totalColumn)
 }

@@ -4,7 +4,7 @@ import { getPairTimes, isRisingColumn } from '../findLayout.js'
 import { isDittoCell, isSameTime, isTrueOfMostRows } from '../table/samples.js'
 import { checkTimeConflict } from './runRowTimes.js'
 
-export function assignShotRowTimes (assignment, { shotPairs, shotNumberIndex }, scoredTimeColumn) {
+export function assignShotRowTimes (assignment, { shotPairs }, scoredTimeColumn) {
   const { getColumns, findCandidates, assignKey, setQuestion } = assignment
 
   const isConstantInRuns = ({ texts }) => !isTrueOfMostRows([shotPairs], ([earlier, later]) =>
@@ -14,8 +14,8 @@ export function assignShotRowTimes (assignment, { shotPairs, shotNumberIndex }, 
     (earlierMs, laterMs, splitMs) => isSameTime(laterMs - earlierMs, splitMs, 2)
   )
 
-  const counterColumn = getColumns(null).find(column => column.index === shotNumberIndex)
-  assignKey('shotNumber', counterColumn ?? findCandidates('shotNumber')[0])
+  if (getColumns('shotNumber').length === 0) assignKey('shotNumber', findCandidates('shotNumber')[0])
+  assignKey(null, ...getColumns('shotCount').filter(column => !isConstantInRuns(column)))
   assignKey('runNumber', ...findCandidates('runNumber').filter(isConstantInRuns))
   assignKey('firstShotMs', findCandidates('firstShotMs').find(isConstantInRuns))
 

@@ -19,6 +19,8 @@ const UNIX_EPOCH_SERIAL = 25_569
 const CLOCK = String.raw`(\d{1,2})(?::(\d\d)(?::(\d\d)(?:[.,](\d+))?)?|(?= ?[ap]\.?m))(?: ?([ap])\.?m\.?)?`
 const ZONE = String.raw`(?: ?(z|utc|gmt)?(?:([+-])(\d\d?)(?::?(\d\d))?)?)`
 const TIME_OF_DAY_PATTERN = new RegExp(`^${CLOCK}${ZONE}$`)
+// A spreadsheet saves 10.30 as the number 10.3. A smaller number than 5 is taken for seconds.
+const DECIMAL_CLOCK_PATTERN = /^(0?[5-9]|[12]\d)(?:[.,](\d\d?))?$/
 const TIME_SUFFIX_PATTERN = new RegExp(`(?:[t_]|,? (?:at |- )?)${CLOCK}${ZONE}(?: \\([a-z ]+\\))?$`)
 const WEEKDAY_PATTERN = /\(?\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\)?\.?,?/
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,](\d+))?$/
@@ -45,7 +47,9 @@ function normalizeDateText (text) {
 
 /** Returns `{ clockMs, offsetMs }`, or null. `offsetMs` is null for local time. */
 export function matchTimeOfDay (text) {
-  const match = TIME_OF_DAY_PATTERN.exec(normalizeDateText(text))
+  const clockText = normalizeDateText(text)
+    .replace(DECIMAL_CLOCK_PATTERN, (_, hours, minutes = '') => `${hours}:${minutes.padEnd(2, '0')}`)
+  const match = TIME_OF_DAY_PATTERN.exec(clockText)
   return match && createTimeOfDay(match)
 }
 

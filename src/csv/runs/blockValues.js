@@ -1,9 +1,10 @@
+import { getHeaderPowerFactor } from '../cells/keywordTypes.js'
 import { isFilledCell } from '../table/headerRow.js'
 import { isDittoCell } from '../table/samples.js'
 
 const BLOCK_KEYS = ['mode', 'firearmName', 'drillType', 'powerFactor', 'distance', 'runNumber']
 // In a row with its own date, an empty cell in these columns means "No" or "unknown" and is not inherited.
-const DATELESS_BLOCK_KEYS = ['isDry', 'isLive', 'timeOfDay']
+const DATELESS_BLOCK_KEYS = ['isDry', 'isLive', 'isGuest', 'timeOfDay']
 
 const getDayText = dateCell => dateCell.replace(/\d\d?:\d\d.*/, '').trim()
 
@@ -16,10 +17,10 @@ export function createBlockFiller (columns, { blockColumnIndexes }) {
   const [dateIndex, drillIndex] = ['date', 'drillType'].map(findIndex)
   const blockColumns = columns
     .filter(({ key }) => BLOCK_KEYS.includes(key) || DATELESS_BLOCK_KEYS.includes(key))
-    .map(({ key, index }) => ({
-      key,
-      index,
-      spansDates: BLOCK_KEYS.includes(key) && blockColumnIndexes.includes(index)
+    .map(column => ({
+      ...column,
+      spansDates: BLOCK_KEYS.includes(column.key) && blockColumnIndexes.includes(column.index) &&
+        !getHeaderPowerFactor(column)
     }))
   let previousCells = []
 

@@ -143,6 +143,12 @@ export async function buildRuns (table, options, onProgress) {
       errors.push(rowNumber === row ? { row, code, details } : { row: rowNumber, code: 'sameRun', details: { row } })
   }
 
+  function addSeriesRow ({ runs, ...row }) {
+    if (!runs) return addRow(row)
+    for (const { values, error } of runs)
+      addRow({ ...row, values: { ...row.values, ...values }, error: row.error ?? error })
+  }
+
   function addRow (row) {
     try {
       if (row.error) addRowError(row, row.error)
@@ -162,7 +168,7 @@ export async function buildRuns (table, options, onProgress) {
     await parseRows(table, columns, options, grouper.addRow, scaleProgress(onProgress, 0, 0.7))
     await processItems(grouper.getMergedRows(), addRow, scaleProgress(onProgress, 0.7, 1))
   } else {
-    await parseRows(table, columns, options, addRow, onProgress)
+    await parseRows(table, columns, options, layout.rowKind === 'series' ? addSeriesRow : addRow, onProgress)
   }
 
   const sessions = [...sessionsByKey.values()]

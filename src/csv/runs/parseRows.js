@@ -1,3 +1,4 @@
+import { ABORTED_NAMES } from '../cells/keywordTypes.js'
 import { TIME_COLUMN_KEYS } from '../columns.js'
 import { isHeaderRow } from '../table/headers.js'
 import { isSummaryLabel, readRows } from '../table/readTable.js'
@@ -5,13 +6,14 @@ import { isDurationColumn } from '../table/samples.js'
 import { createBlockFiller } from './blockValues.js'
 import { completeDates, isIncompleteDate } from './dateColumn.js'
 import { createRowParser } from './rowValues.js'
+import { createSeriesParser } from './runSeries.js'
 
 // After this many dated rows, a last row without a date is a summary row (a sum or an average), not a run.
 const MIN_DATED_ROW_COUNT = 3
-const CONTENT_PATTERN = /[^\s\-–—=_*`]/
-const ABORTED_PATTERN = /^\s*(?:dnf|dq|aborted|cancell?ed|incomplete|invalid|void)\s*$/i
+const ABORTED_PATTERN = new RegExp(String.raw`^\s*(?:${ABORTED_NAMES.join('|')})\s*$`, 'i')
+const RUN_VALUE_KEYS = [...TIME_COLUMN_KEYS, 'notes', 'timerEvent']
 
-const hasRunValue = values => TIME_COLUMN_KEYS.some(key => values[key] !== undefined) || values.notes !== undefined
+const hasRunValue = values => RUN_VALUE_KEYS.some(key => values[key] !== undefined)
 
 /** The columns of numbers that another choice of columns could have read as the first shot or the total. */
 function findNumberColumns (table, columns) {
@@ -29,7 +31,8 @@ function findNameColumns (table, columns) {
 
 /**
  * Calls `onRow({ number, values, error, otherNumbers })` for each row that holds anything, with the values of its block
- * filled in and `values.date.day` set. `otherNumbers` holds its numeric cells, separated by tabs.
+ * filled in and `values.date.day` set. `otherNumbers` holds its numeric cells, separated by tabs. A row of several runs
+ * also has the `runs` of `createSeriesParser`.
  */
 export async function parseRows (table, columns, options, onRow, onProgress) {
   const [dateColumn, sessionIdColumn, catalogColumn] = ['date', 'sessionId', 'catalogRecord']
@@ -37,7 +40,7 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
   const numberColumns = findNumberColumns(table, columns)
   const nameColumns = findNameColumns(table, columns)
   const remarkColumns = table.columns.filter(({ index }) => (options.columnKeys[index] ?? 'notes') === 'notes')
-  const parseCells = createRowParser(table, columns)
+  const parseCells = (options.layout.rowKind === 'series' ? createSeriesParser : createRowParser)(table, columns)
   const fillCells = createBlockFiller(columns, options.layout)
   let otherHeaderRow = null
   let daysByRow = null
@@ -52,18 +55,17 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
     if (/^\D+$/.test(cells[dateColumn.index] ?? '') && isHeaderRow(cells)) otherHeaderRow ??= number
     if (otherHeaderRow) return { number, values: {}, error: { code: 'otherTable', details: { row: otherHeaderRow } } }
     const isExported = Boolean(cells[sessionIdColumn?.index] || cells[catalogColumn?.index])
-    if (!isExported && !cells.some(cell => CONTENT_PATTERN.test(cell))) return { values: null }
     if (!isExported && nameColumns.some(({ index }) => isSummaryLabel(cells[index]))) return { values: null }
 
     const continuesBlock = !isExported && fillCells(cells)
-    const { values, error } = parseCells(cells)
+    const { values, error, runs } = parseCells(cells)
     if (!isExported && values && remarkColumns.some(({ index }) => ABORTED_PATTERN.test(cells[index])))
       values.status ??= 'aborted'
     const isHeading = !isExported && !error && values !== null && !hasRunValue(values)
     const otherNumbers = isExported
       ? ''
       : numberColumns.map(({ index, unit }) => (cells[index] ?? '') + (unit === 'ms' ? unit : '')).join('\t')
-    return { number, values, error, otherNumbers, continuesBlock, isHeading }
+    return { number, values, error, runs, otherNumbers, continuesBlock, isHeading }
   }
 
   function setDay (row) {

@@ -13,8 +13,16 @@ const SINGLE_VALUE_KEYS = [
   'firearmId', 'caliber', 'division', 'isFirearmArchived', 'setup', 'sessionCourse', 'isGuest', 'utcOffsetMinutes'
 ]
 const CONTEXT_KEYS = [
-  'date', 'timeOfDay', 'firearmName', 'drillType', 'mode', 'isDry', 'isLive', 'sessionId', 'isGuest'
+  'date', 'timeOfDay', 'firearmName', 'drillType', 'mode', 'isDry', 'isLive', 'sessionId', 'isGuest', 'location',
+  'notes'
 ]
+// A location may be "Dry Creek", and a note "Needs more dry fire".
+const DRY_FIRE_PATTERNS = Object.entries({
+  drillType: /\bdry(?:\b|fir)/i,
+  firearmName: /\bdry(?:\b|fir)/i,
+  location: /\bdry(?:\W?(?:fir|practice)|\)|$)/i,
+  notes: /^dry\W?(?:fire|firing|practice)(?: at| in| only| session| ?[^\w ]|$)|\(dry(?:\W?fire)?\)/i
+})
 
 // The distinct values of a session's rows are joined.
 const LOCATION_FIELD = { key: 'location', separator: ', ', maxLength: LIMITS.locationLength }
@@ -36,7 +44,12 @@ function getStatedMode (values) {
   return 'isLive' in values ? 'dry' : null
 }
 
-function createContext (values, timeMs, utcOffsetMinutes, { defaults, drillsByKey }) {
+/** 'dry' if a text cell of the row says so, else null. */
+function getMentionedMode (values) {
+  return DRY_FIRE_PATTERNS.some(([key, pattern]) => pattern.test(values[key] ?? '')) ? 'dry' : null
+}
+
+function createContext (values, mode, timeMs, utcOffsetMinutes, { defaults, drillsByKey }) {
   const stated = {
     day: values.date.day,
     firearmName: values.firearmName || null,
@@ -46,7 +59,7 @@ function createContext (values, timeMs, utcOffsetMinutes, { defaults, drillsByKe
   const labels = {
     firearmName: stated.firearmName,
     drillType: stated.drillType ?? defaults.drillType,
-    mode: stated.mode ?? defaults.mode
+    mode: mode ?? defaults.mode
   }
   const groupKey = getGroupKey({ ...labels, date: timeMs, utcOffsetMinutes })
   const drill = drillsByKey.get(getDrillKey(labels.drillType)) ?? null
@@ -71,10 +84,12 @@ export function createRowLocator (defaults, drills) {
     // A time in UTC does not say where it was shot.
     const offsetMinutes = timeOfDay?.offsetMs ? timeOfDay.offsetMs / millisecondsInMinute : getUtcOffsetMinutes(timeMs)
     const localDayIndex = Math.floor((timeMs + offsetMinutes * millisecondsInMinute) / millisecondsInDay)
+    const statedMode = getStatedMode(values)
+    const mode = statedMode ?? getMentionedMode(values)
     const key =
-      JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, getStatedMode(values), sessionId, isGuest])
+      JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, statedMode, mode, sessionId, isGuest])
     if (!contextsByKey.has(key))
-      contextsByKey.set(key, createContext(values, timeMs, offsetMinutes, { defaults, drillsByKey }))
+      contextsByKey.set(key, createContext(values, mode, timeMs, offsetMinutes, { defaults, drillsByKey }))
     const minuteOfDay = timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) : null
     return { timeMs, minuteOfDay, context: contextsByKey.get(key) }
   }

@@ -78,8 +78,17 @@ export function createShotRowGrouper ({ shotPairs }) {
   const isLatestShotFirst = shotPairs.some(([earlier, later]) => earlier > later)
   const runs = []
   const openRunsByKey = new Map()
+  let startError = null
+
+  function addEventRow ({ values: { timerEvent, shotTimesMs } }) {
+    if (timerEvent !== 'other') openRunsByKey.clear()
+    // The time of a start row may be the delay before the beep, or an offset that each shot time includes.
+    if (timerEvent === 'start') startError = shotTimesMs?.[0] > 0 ? { code: 'startNotZero', details: {} } : null
+  }
 
   function addRow (row) {
+    if (row.values.timerEvent && row.values.timerEvent !== 'shot') return addEventRow(row)
+    row.error ??= startError
     const { values, error } = row
     const key = getRunKey(values)
     // A mistyped or invalid cell, or midnight, changes the key of a row that belongs to the run above it.

@@ -4,6 +4,7 @@ import Papa from 'papaparse'
 import { matchDate } from '../cells/dates.js'
 import { CSV_LIMITS } from '../limits.js'
 import { describeHeader } from './headers.js'
+import { findHeadingKeys } from './headingRows.js'
 import { escapeStrayQuotes } from './strayQuotes.js'
 
 // A tie goes to the earlier delimiter, because commas also occur inside numbers.
@@ -18,10 +19,10 @@ function describeRow (cells, index) {
   const hasDate = filledCells.some(matchDate)
   const knownHeaderCount = hasDate ? 0 : filledCells.filter(cell => describeHeader(cell).ranks.size > 0).length
   return {
+    cells,
     index,
     hasDate,
     knownHeaderCount,
-    cellCount: cells.length,
     filledCellCount: filledCells.length,
     isPadded: cells.slice(1).every(cell => cell.startsWith(' '))
   }
@@ -35,8 +36,12 @@ function evaluateDelimiter (text, delimiter) {
     .map(([cells, index]) => describeRow(cells, index))
   if (rows.length === 0) return { delimiter, headerIndex: -1, score: 0 }
 
-  const { index, knownHeaderCount, cellCount, isPadded } = greatest(rows, row => row.knownHeaderCount)
-  if (knownHeaderCount > 1) return { delimiter, headerIndex: index, cellCount, isPadded, score: 1 + knownHeaderCount }
+  const { cells, index, knownHeaderCount, isPadded } = greatest(rows, row => row.knownHeaderCount)
+  if (knownHeaderCount > 1) {
+    const headingKeys = findHeadingKeys(rows.map(row => row.cells), cells)
+    const score = 1 + knownHeaderCount
+    return { delimiter, headerIndex: index, cellCount: cells.length, isPadded, headingKeys, score }
+  }
 
   // Without known headers, the header is the last row of several cells above the first date.
   const multiCellRows = rows.filter(row => row.filledCellCount > 1)
@@ -46,9 +51,9 @@ function evaluateDelimiter (text, delimiter) {
 }
 
 /**
- * Finds `{ delimiter, headerIndex, cellCount, isPadded }`. `headerIndex` is -1 without a header, and `isPadded` is set
- * if a space follows each delimiter of the header. The delimiter that gives the most known headers is selected, because
- * Papa Parse's detection compares cell counts and fails on title rows and decimal commas.
+ * Finds `{ delimiter, headerIndex, cellCount, isPadded, headingKeys }`. `headerIndex` is -1 without a header, and
+ * `isPadded` is set if a space follows each delimiter of the header. The delimiter that gives the most known headers is
+ * selected, because Papa Parse's detection compares cell counts and fails on title rows and decimal commas.
  */
 export function findHeaderRow (text) {
   return greatest(

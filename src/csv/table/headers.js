@@ -20,9 +20,14 @@ const UNIT_PATTERNS = {
   unsupported: /^(?:mins?|minutes?|h|hrs?|hours?|cs|hundredths|us|micros|nanos|%|percent|pct|ft|feet)$/
 }
 const FILLER_WORD_PATTERN = /^(?:the|of|is|was|name|used|no|nr|num|number|count|hits?|zone|utc|iso|local|list)$/
+// Forms use questions as headers: `Which gun?`, `What drill did you run?`.
+const QUESTION_WORDS_PATTERN = /^(?:which|what)(?: is| was)?(?: your)? | did you .*/g
+const RUN_WORD = '(?:run|attempt|try|rep|string|trial|lauf|stage|round|time|total|r|t)'
 const SERIES_PATTERNS = {
   shotTimesMs: /^(?:timeto)?(?:(?:shot|schuss)(?:time)?(\d+)|(?!1st)(\d+)(?:st|nd|rd|th)shot)(?:time)?$/,
-  splitsMs: /^(?:(?:split|interval|sp|s)(?:time)?(\d+)|(\d+)(?:st|nd|rd|th)?split)(?:time)?$/
+  splitsMs: /^(?:(?:split|interval|sp|s)(?:time)?(\d+)|(\d+)(?:st|nd|rd|th)?split)(?:time)?$/,
+  firstShotMs: /^draw(?:time)?(\d+)(?:time)?$/,
+  totalMs: new RegExp(String.raw`^(?:${RUN_WORD}(?:time)?(\d\d?)|(\d+)(?:st|nd|rd|th)${RUN_WORD})(?:time)?$`)
 }
 
 function splitWords (header) {
@@ -30,6 +35,7 @@ function splitWords (header) {
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(QUESTION_WORDS_PATTERN, '')
     .replace(/(shot|times?|total|draw|par|splits?)(ms|msecs?|millis|milliseconds|secs?|seconds)\b/, '$1 $2')
     // `Split 1-2` is split 1.
     .replace(/(\d) ?(?:-|–|to|>|→) ?\d+/, '$1')
@@ -70,7 +76,7 @@ function isUnitAllowed (key, { name, unit }) {
 
 /**
  * Returns `{ name, ranks, number, unit }`. `ranks` maps each column key that `header` can name to 0 for that column's
- * own header, or to the position of the synonym. `number` is 2 for `Shot 2` and `Split 2`.
+ * own header, or to the position of the synonym. `number` is 2 for `Shot 2`, `Split 2` and `Run 2`.
  */
 export function describeHeader (header) {
   const text = header.length > MAX_HEADER_LENGTH ? '' : header

@@ -3,15 +3,19 @@ import Papa from 'papaparse'
 
 import { matchDate } from '../cells/dates.js'
 import { collapseSpaces } from '../cells/text.js'
+import { COLUMNS_BY_KEY } from '../columns.js'
 import { CsvError } from '../csvError.js'
 import { CSV_LIMITS, assertByteCount } from '../limits.js'
 import { findHeaderRow, isFilledCell } from './headerRow.js'
 import { describeHeader } from './headers.js'
+import { matchHeading } from './headingRows.js'
 import { escapeStrayQuotes } from './strayQuotes.js'
 
 const CHUNK_LENGTH = 64 * 1024
 const SAMPLE_ROW_COUNT = 300
 const UNIT_CELL_PATTERN = /^\W{0,4}(?:(s|secs?|seconds|ms|milliseconds|yds?|yards|m|[dmy]+\W[dm]+\W[dy]+)\W{0,4})?$/i
+// A separator line, or the result of a formula over empty cells.
+const BLANK_CELL_PATTERN = /^(?:[\s\-–—=_*`]*|0(?:[.,]0+)?%?|#[A-Z/0]+!|#N\/A)$/
 const SUMMARY_LABEL_PATTERN = new RegExp(
   String.raw`^\s*(?:(?:grand|day|daily|session|overall) |sub)?(?:totals?|sum|averages?|avg|mean|median|best|worst|` +
   String.raw`fastest|slowest|min|max|sd|st(?:andar)?d?\.? ?dev(?:iation)?)(?:\.? (?:time|total|draw|split|run)s?)?\W*$`,
@@ -46,9 +50,11 @@ function hasMoreLines (text, maxLineCount) {
 
 /**
  * Calls `onRow({ number, cells })` for each data row, numbered as a spreadsheet shows it, until it returns false. Rows
- * are not retained, because their cells take ten times the memory of the text. Resolves to the header's cells.
+ * are not retained, because their cells take ten times the memory of the text. `cells` starts with the latest heading
+ * for each of `headingKeys`. Resolves to the header's cells.
  */
-export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow, onProgress) {
+export function readRows ({ text, delimiter, headerIndex, headingKeys, unitRowNumber }, onRow, onProgress) {
+  const headingCells = headingKeys.map(() => '')
   let headerCells = []
   let number = 0
   let dataRowCount = 0
@@ -59,7 +65,11 @@ export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow
 
   function handleRow (cells) {
     number++
-    if (number <= headerIndex || number === unitRowNumber || !cells.some(isFilledCell) || isHeader(cells)) return true
+    if (number === unitRowNumber || cells.every(cell => BLANK_CELL_PATTERN.test(cell)) || isHeader(cells)) return true
+    const heading = headingKeys.length > 0 && number !== headerIndex + 1 && matchHeading(cells)
+    const headingIndex = headingKeys.indexOf(heading?.key)
+    if (headingIndex >= 0) headingCells[headingIndex] = heading.text
+    if (headingIndex >= 0 || number <= headerIndex) return true
     if (cells.length > CSV_LIMITS.columnCount && cells.findLastIndex(isFilledCell) >= CSV_LIMITS.columnCount)
       throw new CsvError('tooManyColumns', { max: CSV_LIMITS.columnCount })
     if (number === headerIndex + 1) {
@@ -67,7 +77,8 @@ export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow
       return true
     }
     if (++dataRowCount > CSV_LIMITS.rowCount) throw new CsvError('tooManyRows', { max: CSV_LIMITS.rowCount })
-    return isSummaryRow(cells) || onRow({ number, cells }) !== false
+    if (isSummaryRow(cells)) return true
+    return onRow({ number, cells: headingCells.length > 0 ? [...headingCells, ...cells] : cells }) !== false
   }
 
   async function handleChunk ({ data, meta }, parser) {
@@ -85,7 +96,7 @@ export function readRows ({ text, delimiter, headerIndex, unitRowNumber }, onRow
     newline: '\n',
     chunkSize: CHUNK_LENGTH,
     chunk: (results, parser) => handleChunk(results, parser).catch(reject),
-    complete: () => resolve(headerCells)
+    complete: () => resolve([...headingKeys.map(key => COLUMNS_BY_KEY[key].header), ...headerCells])
   }))
 }
 
@@ -100,10 +111,10 @@ export async function readTable (bytes, onProgress) {
   // UTF-16 without a byte order mark is valid UTF-8 in which every other character is NUL.
   if (fileText.slice(0, 16).includes('\0')) throw new CsvError('notUtf8')
 
-  const { delimiter, headerIndex, cellCount, isPadded } = findHeaderRow(fileText)
+  const { delimiter, headerIndex, cellCount, isPadded, headingKeys = [] } = findHeaderRow(fileText)
   // Papa Parse takes a quotation mark after a space as part of the cell.
   const unpaddedText = isPadded ? fileText.replaceAll(`${delimiter} "`, `${delimiter}"`) : fileText
-  const source = { text: escapeStrayQuotes(unpaddedText, delimiter, cellCount), delimiter, headerIndex }
+  const source = { text: escapeStrayQuotes(unpaddedText, delimiter, cellCount), delimiter, headerIndex, headingKeys }
 
   const rows = []
   const mayExceedRowLimit = hasMoreLines(source.text, CSV_LIMITS.rowCount)

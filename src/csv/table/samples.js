@@ -1,5 +1,6 @@
 // Parses and classifies the sampled cells of a column. Each array has one element per sampled row.
 
+import { BUILT_IN_DRILLS, findDrillByName } from '../../domain/drills.js'
 import { getCellText, shotTimesType } from '../cells/cellTypes.js'
 import { matchDate, matchTimeOfDay } from '../cells/dates.js'
 import { ROUNDING_TOLERANCE_MS, matchDuration, splitDurationList } from '../cells/durations.js'
@@ -45,6 +46,17 @@ export function getSampleTimeLists ({ texts, unit }) {
 export function getSampleTimes (column) {
   return getSampleTimeLists(column).map(timesMs => timesMs.length === 1 ? timesMs[0] : undefined)
 }
+
+/** Each sampled row's non-zero times in `columns`, or undefined if it has none. */
+export function getSeriesTimes (columns) {
+  const listsByColumn = columns.map(getSampleTimeLists)
+  return listsByColumn[0].map((_, index) => {
+    const timesMs = listsByColumn.flatMap(lists => lists[index]).filter(Boolean)
+    return timesMs.length > 0 ? timesMs : undefined
+  })
+}
+
+export const isBuiltInDrillName = text => Boolean(findDrillByName(BUILT_IN_DRILLS, text))
 
 export const hasDecimals = column => getFilledTexts(column).some(text => /[.,]\d*[1-9]/.test(text))
 

@@ -65,6 +65,15 @@ test('the column and year steps, and a preview with several runs in the viewport
   await expect(page.getByText('Hit factor 10.8333')).toBeInViewport({ ratio: 1 })
 })
 
+test('the question for a row of several runs', async ({ page }) => {
+  await openImport(page)
+  await chooseCsvFile(page, 'Date,Drill,Times\n2026-03-14,Bill Drill,"2.41, 2.55, 2.72"')
+  await expect(page.getByText('could be several runs')).toBeVisible()
+  await checkLayout(page, 'import-series')
+  await pressButton(page, 'Continue')
+  await expect(page.getByText('Import 3 runs')).toBeVisible()
+})
+
 test('Export, empty and filtered', async ({ page, device }) => {
   await pressButton(page, 'Settings')
   await pressButton(page, 'Export to CSV')

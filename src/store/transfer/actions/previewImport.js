@@ -14,7 +14,7 @@ export const readImportFile = (document, taskOptions) => async (dispatch, getSta
   return { name: document.name, table, layout, ...assignColumns(table, layout) }
 }
 
-/** The first, the middle and the last run of `sessions`, as `{ rowNumber, session, result }`. */
+/** The first, the middle and the last run of `sessions`, as `{ session, result }`. */
 function selectSamples (sessions) {
   const runs = sessions.flatMap(session => session.runs)
   return [...new Set([runs[0], runs[Math.floor(runs.length / 2)], runs.at(-1)])].filter(Boolean).map(run => {
@@ -22,7 +22,6 @@ function selectSamples (sessions) {
     const { attemptId } = run.values
     const attemptRuns = attemptId ? session.runs.filter(other => other.values.attemptId === attemptId) : []
     return {
-      rowNumber: run.rowNumber,
       session: session.storedSession ?? { ...session, date: session.timeMs },
       result: getRunResult(createRunRecord(run), attemptRuns.map(other => createRunRecord(other)))
     }

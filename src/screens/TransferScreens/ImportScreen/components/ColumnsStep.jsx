@@ -41,6 +41,10 @@ export function ColumnsStep ({ flow }) {
     setChoices({ layout: nextLayout, columnKeys: assignColumns(table, nextLayout).columnKeys })
   }
 
+  function changeColumnKey (columnIndex, key) {
+    setChoices({ layout, columnKeys: reassignColumn(columnKeys, columnIndex, key, layout.rowKind) })
+  }
+
   const continueButton = (
     <Button
       variant="primary"
@@ -70,7 +74,7 @@ export function ColumnsStep ({ flow }) {
           key={column.index}
           column={column}
           value={columnKeys[column.index]}
-          onChange={key => setChoices({ layout, columnKeys: reassignColumn(columnKeys, column.index, key) })}
+          onChange={key => changeColumnKey(column.index, key)}
         />
       ))}
     </StepScreen>

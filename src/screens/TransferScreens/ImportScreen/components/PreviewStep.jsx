@@ -71,7 +71,7 @@ export function PreviewStep ({ flow }) {
           subtitle={describeColumns(skippedColumns, t)}
           onPress={() => flow.showStep('columns')}
         />
-        {samples.map(sample => <SampleRun key={sample.rowNumber} {...sample} />)}
+        {samples.map((sample, index) => <SampleRun key={index} {...sample} />)}
       </View>
       <PreviewSummary summary={summary} />
       <PreviewOptions flow={flow} />
