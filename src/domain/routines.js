@@ -6,6 +6,7 @@ import { BUILT_IN_DRILLS, createDrillFields, createDrillSetup, findDrillByName }
 import { getStringCount } from './runFields.js'
 
 export const DEFAULT_BREAK_MS = 15_000
+const DEFAULT_REPETITION_COUNTS = { live: 5, dry: 10 }
 
 // The terms of the duration estimate. LIVE_RUN_MS includes loading and checking hits, and LIVE_STEP_MS includes pasting
 // targets.
@@ -72,6 +73,14 @@ export const BUILT_IN_ROUTINES = [
   }
 ].map(routine => ({ breakMs: DEFAULT_BREAK_MS, ...routine }))
 
+/** The set-up of a new step. A remembered set is kept; otherwise a dry multi-shot step is par-only, as if built in. */
+export function createStepSetup (setup, mode) {
+  if (setup.repetitionCount > 1) return setup
+  const isDryMultiShot = mode === 'dry' && setup.shotMode === 'multi' && setup.expectedShotCount > 1
+  const isParOnly = setup.isParOnly || (isDryMultiShot && setup.parMs !== null)
+  return { ...setup, isParOnly, repetitionCount: DEFAULT_REPETITION_COUNTS[mode] }
+}
+
 /** The number of runs that finish `step`. Each string of a repetition is a run. */
 export function getStepRunCount (step) {
   return step.setup.repetitionCount * getStringCount(step)
@@ -104,6 +113,16 @@ export function applyDrillsToRoutine (routine, drills) {
     return { ...step, ...createDrillFields(drill, { ...step.setup, shotMode }) }
   })
   return { ...routine, steps }
+}
+
+/**
+ * Orders the steps of `routine` as `finishedSteps`, `currentStep` if it still exists, then the others. Both come from
+ * an earlier version of `routine`; steps of a built-in one have no id.
+ */
+export function moveStartedStepsFirst (routine, { finishedSteps, currentStep }) {
+  const findStep = ({ id, drillType }) => routine.steps.find(step => id ? step.id === id : step.drillType === drillType)
+  const startedSteps = [...finishedSteps.map(step => findStep(step) ?? step), currentStep && findStep(currentStep)]
+  return { ...routine, steps: [...new Set([...startedSteps.filter(Boolean), ...routine.steps])] }
 }
 
 /** The steps that repeat `sessions`. `runCounts` maps each session id to its number of runs. */

@@ -4,6 +4,7 @@ import { buildFirearm, buildRoutine } from '../../../test/fakes/index.js'
 import { createPracticeStore } from '../../../test/fakes/practiceStore.js'
 import {
   BUILT_IN_ROUTINES,
+  createStepSetup,
   estimateRoutineMinutes,
   getRoutineRoundCount,
   getStepRunCount
@@ -36,6 +37,17 @@ it('has built-in routines of 10 and 20 dry minutes and of 150 live rounds', () =
     .toEqual([[10, 0], [20, 0], [50, 150]])
 })
 
+it.each([
+  ['dry', {}, { isParOnly: true, repetitionCount: 10 }],
+  ['dry', { repetitionCount: 6 }, { isParOnly: false, repetitionCount: 6 }],
+  ['dry', { expectedShotCount: 1 }, { isParOnly: false }],
+  ['dry', { parMs: null }, { isParOnly: false }],
+  ['live', {}, { isParOnly: false, repetitionCount: 5 }]
+])('gives a new %s step with %j the set-up %j', (mode, changes, expected) => {
+  const setup = { shotMode: 'multi', expectedShotCount: 6, parMs: 3000, repetitionCount: 1, isParOnly: false }
+  expect(createStepSetup({ ...setup, ...changes }, mode)).toMatchObject(expected)
+})
+
 describe('running a routine', () => {
   it('creates a session for each step and ends after the last', async () => {
     const { database, dispatch, firearm, session, shootRun } = await startTestRoutine()
@@ -64,11 +76,45 @@ describe('running a routine', () => {
     expect([session.setup.repetitionCount, getStepRunCount(getRoutineProgress(database).step)]).toEqual([1, 2])
   })
 
-  it('resumes an unfinished step after a restart, and otherwise the next, even if the routine is deleted', async () => {
-    const { platform, routine, session, shootRun: shootFirstRun } = await startTestRoutine()
+  it('resumes with the later steps as they were edited, without repeating a finished one', async () => {
+    const { database, dispatch, routine, session, shootRun } = await startTestRoutine()
+    await shootRun(session)
+    const pairSession = await dispatch(advanceRoutine())
+    await dispatch(saveRoutine({ id: routine.id, steps: [buildStep('Bill Drill'), ...routine.steps].reverse() }))
+    expect((await dispatch(resumeRoutine())).id).toBe(pairSession.id)
+    expect(getRoutineProgress(database).routine.steps.map(step => step.drillType))
+      .toEqual(['Draw', 'Pair', 'Bill Drill'])
+  })
+
+  it('resumes an edited step with its new set-up, and skips a removed one', async () => {
+    const { dispatch, routine: { id, steps: [drawStep, pairStep] } } = await startTestRoutine()
+    await dispatch(saveRoutine({ id, steps: [{ ...drawStep, setup: { ...drawStep.setup, parMs: 900 } }, pairStep] }))
+    expect(await dispatch(resumeRoutine())).toMatchObject({ drillType: 'Draw', setup: { parMs: 900 } })
+    await dispatch(saveRoutine({ id, steps: [pairStep] }))
+    expect(await dispatch(resumeRoutine())).toMatchObject({ drillType: 'Pair' })
+  })
+
+  it('resumes a built-in routine as its edited copy', async () => {
+    const { database, dispatch } = await createPracticeStore()
+    const [{ name, steps }] = BUILT_IN_ROUTINES
+    const session = await dispatch(startRoutine(BUILT_IN_ROUTINES[0]))
+    expect((await dispatch(resumeRoutine())).id).toBe(session.id)
+    const editedSteps = [steps[0], steps[2]].map(step => ({ ...step, id: randomUUID() }))
+    await dispatch(saveRoutine(buildRoutine({ name, steps: editedSteps })))
+    expect((await dispatch(resumeRoutine())).id).toBe(session.id)
+    expect(getRoutineProgress(database).nextStep.drillType).toBe('Bill Drill')
+  })
+
+  it('ends when it is deleted', async () => {
+    const { database, dispatch, routine } = await startTestRoutine()
+    await dispatch(deleteRoutine(routine.id))
+    expect(getRoutineProgress(database)).toBeNull()
+  })
+
+  it('resumes an unfinished step after a restart, and otherwise the next', async () => {
+    const { platform, session, shootRun: shootFirstRun } = await startTestRoutine()
     await shootFirstRun(session)
     const { dispatch, shootRun } = await createPracticeStore(platform)
-    await dispatch(deleteRoutine(routine.id))
     expect(await dispatch(resumeRoutine())).toEqual(session)
 
     await shootRun(session)

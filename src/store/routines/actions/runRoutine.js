@@ -1,5 +1,5 @@
-import { applyDrillsToRoutine, getStepRunCount } from '../../../domain/routines.js'
-import { runTransaction } from '../../db/index.js'
+import { applyDrillsToRoutine, getStepRunCount, moveStartedStepsFirst } from '../../../domain/routines.js'
+import { isEqualValue, runTransaction } from '../../db/index.js'
 import { getDrills } from '../../drills/index.js'
 import {
   ROUTINE_SESSION_PROPERTY,
@@ -7,7 +7,11 @@ import {
   inheritFlashOption,
   insertProvisionalSession
 } from '../../sessions/index.js'
-import { ROUTINE_PROGRESS_PROPERTY, getRoutineProgress } from '../routineQueries.js'
+import { ROUTINE_PROGRESS_PROPERTY, getRoutineProgress, getRoutines } from '../routineQueries.js'
+
+function storeProgress (transaction, { routine, stepIndex, firearmId }) {
+  transaction.setProperty(ROUTINE_PROGRESS_PROPERTY, { routine, stepIndex, firearmId })
+}
 
 function clearProgress (transaction) {
   transaction.setProperty(ROUTINE_PROGRESS_PROPERTY, null)
@@ -23,7 +27,7 @@ async function startStep (transaction, { routine, stepIndex, firearmId }, nowMs)
   const setup = await inheritFlashOption(transaction, { setup: stepSetup, mode }, nowMs)
   const firearm = await transaction.getRecord('firearm', firearmId)
   const session = await insertProvisionalSession(transaction, { ...step, setup, mode, firearmId: firearm?.id }, nowMs)
-  transaction.setProperty(ROUTINE_PROGRESS_PROPERTY, { routine, stepIndex, firearmId })
+  storeProgress(transaction, { routine, stepIndex, firearmId })
   transaction.setProperty(ROUTINE_SESSION_PROPERTY, session.id)
   return session
 }
@@ -31,6 +35,14 @@ async function startStep (transaction, { routine, stepIndex, firearmId }, nowMs)
 async function startNextStep (transaction, progress, nowMs) {
   const { firearmId } = (await transaction.getRecord('session', progress.sessionId)) ?? progress
   return startStep(transaction, { routine: progress.routine, stepIndex: progress.stepIndex + 1, firearmId }, nowMs)
+}
+
+/** The stored version of `routine`, or `routine` if it is deleted or has another mode. */
+async function getCurrentVersion (transaction, routine) {
+  // A built-in routine has no id, and its edited copy replaces it by name.
+  const key = routine.id ? 'id' : 'name'
+  const routines = await getRoutines(transaction)
+  return routines.find(other => other[key] === routine[key] && other.mode === routine.mode) ?? routine
 }
 
 /** Replaces any routine in progress with `routine`, and resolves with the session of its first step. */
@@ -47,16 +59,27 @@ export const advanceRoutine = () => runTransaction((transaction, { platform }) =
 
 /**
  * Resolves with the session in which the routine continues, or with null if no step is left. `isSetPaused` keeps the
- * current step whatever its run count, which also includes the step's earlier sets.
+ * current step whatever its run count, which also includes the step's earlier sets. Edits of the routine and its
+ * drills apply, and an edited unfinished step restarts in a new session.
  */
 export const resumeRoutine = ({ isSetPaused } = {}) => runTransaction(async (transaction, { platform }) => {
   const progress = getRoutineProgress(transaction)
   if (!progress) return null
-  const session = await transaction.getRecord('session', progress.sessionId)
-  if (!session) return startStep(transaction, progress, platform.clock.getTime())
-  const { runCount } = await getRunActivity(transaction, session.id)
-  const isStepFinished = !isSetPaused && runCount >= getStepRunCount(progress.step)
-  return isStepFinished ? startNextStep(transaction, progress, platform.clock.getTime()) : session
+  const { step, sessionId } = progress
+  const session = await transaction.getRecord('session', sessionId)
+  const { runCount } = await getRunActivity(transaction, sessionId)
+  const isStepFinished = Boolean(session) && !isSetPaused && runCount >= getStepRunCount(step)
+  const stepIndex = progress.stepIndex + Number(isStepFinished)
+  const routine = moveStartedStepsFirst(await getCurrentVersion(transaction, progress.routine), {
+    finishedSteps: progress.routine.steps.slice(0, stepIndex),
+    currentStep: isStepFinished ? null : step
+  })
+  const nextProgress = { routine, stepIndex, firearmId: (session ?? progress).firearmId }
+  const { drillType, setup } = routine.steps[stepIndex] ?? {}
+  const isStepEdited = drillType !== step.drillType || !isEqualValue(setup, step.setup)
+  if (!session || isStepFinished || isStepEdited) return startStep(transaction, nextProgress, platform.clock.getTime())
+  storeProgress(transaction, nextProgress)
+  return session
 })
 
 export const endRoutine = () => runTransaction(clearProgress)

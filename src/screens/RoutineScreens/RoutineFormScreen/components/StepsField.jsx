@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { createStepSetup } from '../../../../domain/routines.js'
 import { usePlatform } from '../../../../platformContext.js'
 import { loadRememberedFields } from '../../../../store/sessions/index.js'
 import { useStyles } from '../../../../styles/index.js'
@@ -14,7 +15,6 @@ import { Button, Field, IconButton, ListRow } from '../../../../ui/index.js'
 import { describeLimits, describeStep } from '../../../components/describeSetup.js'
 import { useAction } from '../../../hooks/useAction.js'
 
-const DEFAULT_REPETITION_COUNTS = { live: 5, dry: 10 }
 const MOVE_OFFSETS = { up: -1, down: 1 }
 
 /**
@@ -32,8 +32,7 @@ export function StepsField ({ control, mode }) {
 
   const [addStep] = useAction(async drillType => {
     const { setup, course } = await dispatch(loadRememberedFields({ drillType, mode }))
-    const repetitionCount = setup.repetitionCount > 1 ? setup.repetitionCount : DEFAULT_REPETITION_COUNTS[mode]
-    onChange([...steps, { id: createId(), drillType, setup: { ...setup, repetitionCount }, course }])
+    onChange([...steps, { id: createId(), drillType, setup: createStepSetup(setup, mode), course }])
   })
 
   const applyPickedDrill = useEffectEvent(drill => addStep(drill.name))
