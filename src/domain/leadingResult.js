@@ -54,6 +54,11 @@ export function getLeadingResult (stats) {
   return { metric, statistics: [...statistics].filter(statistic => statistic.timeMs !== null) }
 }
 
+/** The text that replaces the result of a session that has runs but no leading metric. */
+export function describeMissingResult ({ unconfirmedRunCount }, t) {
+  return t(unconfirmedRunCount > 0 ? 'result.unconfirmed' : 'result.noTimes')
+}
+
 export function getStatisticLabel ({ name, shotCount }, t) {
   return t(`result.${shotCount ? 'statisticsOfShotCount' : 'statistics'}.${name}`, { shotCount })
 }

@@ -77,6 +77,7 @@ function measureAttempt (string, sessionRuns) {
     stringCount: runs.length,
     isLastString: runs.at(-1) === run,
     isFull: true,
+    isConfirmed: true,
     isBestEligible: true,
     requiredShotCount: 0,
     extraShotCount: 0,
@@ -86,6 +87,7 @@ function measureAttempt (string, sessionRuns) {
     const current = stringRun === run ? string : stringRun && measureString(stringRun)
     const { isStartEstimated, needsShotConfirmation, score } = stringRun ?? {}
     attempt.isFull &&= current?.kind === 'full'
+    attempt.isConfirmed &&= !needsShotConfirmation
     attempt.isBestEligible &&= !(isStartEstimated || needsShotConfirmation || score?.miss || score?.noShoot)
     // An undetected shot may have been the last one, which makes totalMs too low.
     attempt.isBestEligible &&= !current?.undetectedShotCount
@@ -114,8 +116,8 @@ export function getRunResult (run, sessionRuns = []) {
   const string = measureString(run)
   const attempt = measureAttempt(string, sessionRuns)
   const score = scoreAttempt(run, attempt)
-  const isCounted = run.status === 'complete'
-  const hasDrillTotal = attempt.isFull && attempt.isLastString
+  const isCounted = run.status === 'complete' && !run.needsShotConfirmation
+  const hasDrillTotal = attempt.isFull && attempt.isConfirmed && attempt.isLastString
   return {
     kind: string.kind,
     shotCount: string.shotCount,

@@ -56,7 +56,8 @@ export function isBestEligible (run, runs) {
 
 function getTotals (run, runs) {
   const strings = getStrings(run, runs)
-  const isFull = strings.every(string => string && !isShort(string) && getTime(string, 'totalMs') !== null)
+  const isFull = strings.every(string =>
+    string && !string.needsShotConfirmation && !isShort(string) && getTime(string, 'totalMs') !== null)
   return isFull && strings.at(-1) === run ? [sum(strings, string => roundTime(getTime(string, 'totalMs')))] : []
 }
 
@@ -85,6 +86,7 @@ function getIntervalTypes (run) {
 
 /** The values that a complete run adds to `metric`. */
 export function getMetricValues (run, runs, metric) {
+  if (run.needsShotConfirmation) return []
   if (metric === 'firstShot') return [getTime(run, 'firstShotMs')].filter(timeMs => timeMs !== null)
   if (metric === 'total') return getTotals(run, runs)
   if (metric !== 'hitFactor') return getSplits(run).filter((splitMs, index) => getIntervalTypes(run)[index] === metric)

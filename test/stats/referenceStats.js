@@ -69,6 +69,7 @@ function summarizeSessions (sessions) {
   const getValues = metric => sessions.flatMap(session => getSamples(session, metric)).flatMap(sample => sample.values)
   const savedRuns = sessions.flatMap(session => session.savedRuns)
   const runs = sessions.flatMap(session => session.runs)
+  const confirmedRuns = runs.filter(run => !run.needsShotConfirmation)
   const totals = sessions.flatMap(session => getModalSamples(session, 'total'))
   const firstShots = sessions.flatMap(session => getSamples(session, 'firstShot'))
   const bestFirstShotMs = min(getValues('firstShot')) ?? null
@@ -77,12 +78,13 @@ function summarizeSessions (sessions) {
     sessionCount: sessions.filter(session => session.runs.length > 0).length,
     savedRunCount: savedRuns.length,
     runCount: runs.length,
+    unconfirmedRunCount: savedRuns.filter(run => run.status !== 'aborted' && run.needsShotConfirmation).length,
     bestFirstShotMs,
     isBestFirstShotEstimated: bestFirstShotMs !== null &&
       firstShots.every(({ run, values }) => values[0] !== bestFirstShotMs || run.isStartEstimated),
     averageFirstShotMs: mean(getValues('firstShot')) ?? null,
-    averageSplitMs: mean(runs.flatMap(getSplits)) ?? null,
-    bestSplitMs: min(runs.flatMap(getSplits)) ?? null,
+    averageSplitMs: mean(confirmedRuns.flatMap(getSplits)) ?? null,
+    bestSplitMs: min(confirmedRuns.flatMap(getSplits)) ?? null,
     totalCount: totals.length,
     bestTotalMs: min(totals.filter(sample => isBestCandidate(sample, 'total')), sample => sample.values[0]) ?? null,
     averageTotalMs: mean(totals, sample => sample.values[0]) ?? null,
@@ -90,8 +92,8 @@ function summarizeSessions (sessions) {
     comparedShotCount: max(sessions, session => getModalComparison(session)?.shotCount) ?? null,
     maxParMs: max(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
     minParMs: min(savedRuns.filter(run => run.status !== 'aborted'), run => run.parMs) ?? null,
-    parRunCount: runs.filter(run => isParMade(run) !== null).length,
-    parMadeCount: runs.filter(isParMade).length,
+    parRunCount: confirmedRuns.filter(run => isParMade(run) !== null).length,
+    parMadeCount: confirmedRuns.filter(isParMade).length,
     parOnlyRunCount: parOnlyRuns.length,
     reportedRunCount: parOnlyRuns.filter(run => run.reportedParResult !== null).length,
     reportedMadeCount: parOnlyRuns.filter(run => run.reportedParResult === 'made').length

@@ -16,10 +16,11 @@ export function ParResult ({ run, variant }) {
     )
   }
   if (kind !== 'full' || !par) return null
+  const parColor = par.isMade ? 'success' : 'danger'
   return (
     <IconText
       icon={par.isMade ? 'check-circle-outline' : 'close-circle-outline'}
-      color={par.isMade ? 'success' : 'danger'}
+      color={run.needsShotConfirmation ? 'secondary' : parColor}
       variant={variant}
     >
       {t(par.isMade ? 'common.run.parMade' : 'common.run.parMissed', { seconds: formatSeconds(par.marginMs) })}

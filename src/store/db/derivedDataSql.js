@@ -10,9 +10,12 @@ export const BEST_CANDIDATE_SQL = {
 
 const INTERVAL_PREFIXES = ['sameTarget', 'transition', 'reload']
 
-const createCompleteSum = sql => `SUM((${sql}) * (status = 'complete'))`
+// The times of an unconfirmed run can be those of handling noise.
+const IS_CONFIRMED = "(status = 'complete' AND NOT needsShotConfirmation)"
+
+const createConfirmedSum = sql => `SUM((${sql}) * ${IS_CONFIRMED})`
 const createIntervalSums = prefixes => Object.fromEntries(
-  prefixes.flatMap(prefix => [`${prefix}Count`, `${prefix}SumMs`]).map(name => [name, createCompleteSum(name)]))
+  prefixes.flatMap(prefix => [`${prefix}Count`, `${prefix}SumMs`]).map(name => [name, createConfirmedSum(name)]))
 
 const COMPARISON_KEY_COLUMNS = {
   sessionId: 'sessionId',
@@ -25,7 +28,7 @@ const SHARED_TOTALS_COLUMNS = {
   firstShotCount: 'COUNT(validFirstShotMs)',
   firstShotSumMs: 'SUM(validFirstShotMs)',
   ...createIntervalSums(INTERVAL_PREFIXES),
-  ...Object.fromEntries(INTERVAL_PREFIXES.map(name => [`${name}RunCount`, createCompleteSum(`${name}Count > 0`)])),
+  ...Object.fromEntries(INTERVAL_PREFIXES.map(name => [`${name}RunCount`, createConfirmedSum(`${name}Count > 0`)])),
   parOnlyRunCount: "SUM(resultKind = 'parOnly')",
   reportedRunCount: "SUM(resultKind = 'parOnly' AND isParMade IS NOT NULL)",
   reportedMadeCount: "SUM(resultKind = 'parOnly' AND isParMade IS 1)"
@@ -46,7 +49,7 @@ const COMPARISON_TOTALS_COLUMNS = {
 }
 
 const createValueList = hundredthsSql =>
-  `GROUP_CONCAT(CASE status WHEN 'complete' THEN CAST(${hundredthsSql} + 0.5 AS INTEGER) END)`
+  `GROUP_CONCAT(CASE WHEN ${IS_CONFIRMED} THEN CAST(${hundredthsSql} + 0.5 AS INTEGER) END)`
 
 // The same rows, with each run's value in hundredths as comma-separated text, for quartiles. A run's intervals of one
 // type count as their mean; SQLite's division by zero is NULL.
@@ -64,16 +67,17 @@ const SESSION_TOTALS_COLUMNS = {
   sessionId: 'sessionId',
   lastBeepAt: 'MAX(beepAt)',
   savedRunCount: 'COUNT(*)',
+  unconfirmedRunCount: "SUM(status <> 'aborted' AND needsShotConfirmation)",
   roundCount: 'SUM(shotCount)',
   minFirstShotMs: 'MIN(validFirstShotMs)',
   minMeasuredFirstShotMs: 'MIN(CASE WHEN NOT isStartEstimated THEN validFirstShotMs END)',
-  minSplitMs: "MIN(CASE status WHEN 'complete' THEN bestSplitMs END)",
+  minSplitMs: `MIN(CASE WHEN ${IS_CONFIRMED} THEN bestSplitMs END)`,
   maxHitFactor: 'MAX(hitFactor)',
   ...createIntervalSums(['split']),
   minParMs: "MIN(CASE WHEN status <> 'aborted' THEN parMs END)",
   maxParMs: "MAX(CASE WHEN status <> 'aborted' THEN parMs END)",
-  parRunCount: "SUM(status = 'complete' AND isParMade IS NOT NULL)",
-  parMadeCount: "SUM(status = 'complete' AND isParMade IS 1)",
+  parRunCount: createConfirmedSum('isParMade IS NOT NULL'),
+  parMadeCount: createConfirmedSum('isParMade IS 1'),
   ...SHARED_TOTALS_COLUMNS
 }
 

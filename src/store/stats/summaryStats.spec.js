@@ -30,6 +30,21 @@ test('averages weigh each run and each split equally, and skip runs that lack th
   })
 })
 
+test('an unconfirmed run counts as practice, and adds no time', async () => {
+  await saveSessions(database, [
+    { runs: [[1200, 1500], { timesMs: [600, 700], parMs: 1000, needsShotConfirmation: true }] }
+  ])
+  expect(await getStats(database)).toMatchObject({
+    runCount: 2,
+    unconfirmedRunCount: 1,
+    bestFirstShotMs: 1200,
+    averageFirstShotMs: 1200,
+    bestSplitMs: 300,
+    averageTotalMs: 1500,
+    parRunCount: 0
+  })
+})
+
 test('par success compares displayed times, among the timed runs that have a par', async () => {
   const parRuns = [
     { timesMs: [1400] },

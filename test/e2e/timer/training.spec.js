@@ -31,6 +31,10 @@ test('one tap runs twenty hands-free draws against a par of 1.25 that was set wi
   while (await timer.stopButton.isVisible()) await page.clock.fastForward(630)
 
   await expect(page.getByText('20 repetitions')).toBeVisible()
+  await expect(timer.getGroup('Best first shot')).toBeHidden()
+  await timer.getButton('Which was the shot?').click()
+  await page.getByRole('radio', { name: 'Sound at 1.38 s' }).click()
+  await timer.getButton('Count 1 shot').click()
   await expect(page.getByText('Par made 13 of 20')).toBeVisible()
   await expect(timer.getGroup('Best first shot')).toContainText('1.00')
   await expect(timer.getGroup('Avg first shot')).toContainText('1.19')

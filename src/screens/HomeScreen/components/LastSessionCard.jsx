@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
+import { describeMissingResult, getStatisticLabel, getLeadingResult } from '../../../domain/leadingResult.js'
 import { getWallClockDate } from '../../../domain/sessionDay.js'
 import { useSessionChangeQuery } from '../../../store/history/index.js'
 import { useSessionStatsQuery } from '../../../store/stats/index.js'
@@ -33,7 +33,8 @@ function SessionResult ({ sessionId, stats }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { metric, statistics } = getLeadingResult(stats)
-  if (metric === null) return stats.savedRunCount > 0 && <Text color="secondary">{t('result.noTimes')}</Text>
+  if (stats.savedRunCount === 0) return null
+  if (metric === null) return <Text color="secondary">{describeMissingResult(stats, t)}</Text>
 
   return (
     <>

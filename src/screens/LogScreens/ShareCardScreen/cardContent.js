@@ -99,7 +99,7 @@ function createRunChart (run, runs, t) {
 }
 
 /**
- * The card of one run, with its `splits` or else a `chart`; null if the run has no time. A hit factor covers every
+ * The card of one run, with its `splits` or else a `chart`; null without a confirmed time. A hit factor covers every
  * string of an attempt, and so does the card of a scored one.
  */
 export function createRunCardContent ({ session, runs, runId }, t) {
@@ -121,7 +121,7 @@ export function createRunCardContent ({ session, runs, runId }, t) {
   return splits ? { ...content, splits } : { ...content, chart: createRunChart(cardRuns.at(-1), runs, t) }
 }
 
-export const hasRunCard = ({ result }) => (result.totalMs ?? result.firstShotMs) !== null
+export const hasRunCard = ({ result }) => result.attempt.isConfirmed && (result.totalMs ?? result.firstShotMs) !== null
 
 /** The card's text for screen readers. */
 export function describeCard ({ drillType, firearmName, mode, date, note, headline, statistics, splits = [] }) {

@@ -16,6 +16,10 @@ async function loadContent (createContent, description) {
   return createContent({ session, runs, stats, runId: runs.at(-1)?.id }, i18n.t)
 }
 
+test.each([createSessionCardContent, createRunCardContent])('%p excludes an unconfirmed run', async createContent => {
+  expect(await loadContent(createContent, { runs: [{ timesMs: [600], needsShotConfirmation: true }] })).toBeNull()
+})
+
 describe("a session's card", () => {
   it.each([
     [

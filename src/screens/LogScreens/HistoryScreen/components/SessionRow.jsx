@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getStatisticLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
+import { describeMissingResult, getStatisticLabel, getLeadingResult } from '../../../../domain/leadingResult.js'
 import { useStyles } from '../../../../styles/index.js'
 import { joinDetails } from '../../../../tools/text.js'
 import { Card, Text } from '../../../../ui/index.js'
@@ -38,7 +38,9 @@ export const SessionRow = memo(function SessionRow ({ session }) {
           )}
           <Text color="secondary">{t(`common.mode.${session.mode}`)} · {runsText}</Text>
           {stats.savedRunCount > 0 && (
-            <Text color="secondary">{statistic ? getStatisticLabel(statistic, t) : t('result.noTimes')}</Text>
+            <Text color="secondary">
+              {statistic ? getStatisticLabel(statistic, t) : describeMissingResult(stats, t)}
+            </Text>
           )}
         </View>
         {statistic && <View style={styles.statistic}><SessionStatistic statistic={statistic} /></View>}

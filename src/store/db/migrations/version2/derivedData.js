@@ -42,7 +42,7 @@ export const DERIVED_DATA_STEPS = [
     sameTargetCount INTEGER, sameTargetSumMs INTEGER, transitionCount INTEGER, transitionSumMs INTEGER,
     reloadCount INTEGER, reloadSumMs INTEGER, minParMs INTEGER, parRunCount INTEGER, parMadeCount INTEGER,
     parOnlyRunCount INTEGER, reportedRunCount INTEGER, reportedMadeCount INTEGER, maxParMs INTEGER,
-    sameTargetRunCount INTEGER, transitionRunCount INTEGER, reloadRunCount INTEGER,
+    sameTargetRunCount INTEGER, transitionRunCount INTEGER, reloadRunCount INTEGER, unconfirmedRunCount INTEGER,
     comparedShotCount INTEGER, comparedDistance TEXT, totalCount INTEGER, totalSumMs INTEGER, bestTotalMs INTEGER
   ) WITHOUT ROWID`,
   `CREATE TABLE comparisonTotals (
