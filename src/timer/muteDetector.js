@@ -6,13 +6,14 @@ const MIN_NOISE_FLOOR_MS = 30_000
 
 /**
  * Detects that the system has muted the microphone, as Android does in a call: it delivers exact zeros and is not known
- * to have a noise gate. One detector must span every reopening of the stream.
+ * to have a noise gate. One detector must span every reopening of the stream. `wasGated` is an earlier detector's
+ * `isGated()`.
  */
-export function createMuteDetector () {
+export function createMuteDetector (wasGated = false) {
   let signalMs = 0
   let zeroMs = 0
   let isSignalAfterZeros = false
-  let isGated = false
+  let isGated = wasGated
 
   function addBuffer (durationMs, peakAmplitude) {
     if (peakAmplitude === 0) {
@@ -29,5 +30,5 @@ export function createMuteDetector () {
     if (signalMs >= MIN_NOISE_FLOOR_MS) isGated = false
   }
 
-  return { addBuffer, isMuted: () => zeroMs >= MIN_ZERO_MS && !isGated }
+  return { addBuffer, isGated: () => isGated, isMuted: () => zeroMs >= MIN_ZERO_MS && !isGated }
 }

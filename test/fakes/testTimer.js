@@ -52,7 +52,7 @@ export async function createTestTimer ({ mode = 'live', setup = {}, course, shot
     sessionIds,
     failures,
     advanceUntil,
-    pressStart: options => controller.startTimer({ session, runs: [], sensitivity: 5, ...options }),
+    pressStart: options => controller.startTimer({ session, sensitivity: 5, ...options }),
     /** Advances time until the Timer is idle, and returns the saved runs of its current session. */
     async waitForRuns () {
       await advanceTime(0)

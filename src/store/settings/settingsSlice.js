@@ -17,7 +17,9 @@ export const settingsSlice = createSlice({
     beepVolume: 1,
     theme: 'dark',
     // Time from the beep request to its onset in the microphone stream, as last measured; null before any run.
-    beepLatencyMs: null
+    beepLatencyMs: null,
+    // Whether the microphone delivers exact zeros in a quiet room, as last detected.
+    hasNoiseGate: false
   },
   reducers: {
     /** Merges `payload`. Moving one end of the delay range past the other moves both. */

@@ -13,7 +13,7 @@ import { useSensitivity } from './useSensitivity.js'
 const getTouchTimeMs = event => event?.nativeEvent?.timestamp
 
 /** Opens the Timer's controller while the screen is focused, and binds its commands to `session`. */
-export function useTimerControls (session, runs) {
+export function useTimerControls (session) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -29,12 +29,11 @@ export function useTimerControls (session, runs) {
 
   const controls = useMemo(() => ({
     isReady: isOpen,
-    startTimer: (currentSession = session) =>
-      controllerRef.current.startTimer({ session: currentSession, runs, sensitivity }),
+    startTimer: () => controllerRef.current.startTimer({ session, sensitivity }),
     startNextStep: () => controllerRef.current.startNextStep({ sensitivity }),
     stopTimer: event => controllerRef.current.stopTimer(getTouchTimeMs(event)),
     pauseTimer: event => controllerRef.current.pauseTimer(getTouchTimeMs(event))
-  }), [controllerRef, isOpen, runs, sensitivity, session])
+  }), [controllerRef, isOpen, sensitivity, session])
 
   return { controls, level, microphoneFault: fault }
 }

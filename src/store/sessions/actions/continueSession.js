@@ -37,7 +37,9 @@ async function isMarkedUsed (transaction, sessionId, nowMs) {
  */
 export const continueSession = session => dispatch => dispatch(runTransaction(async (transaction, { platform }) => {
   const nowMs = platform.clock.getTime()
-  const currentSession = await resolveCurrentSession(transaction, session, nowMs)
+  // The caller's copy can predate an edit in Timer setup.
+  const storedSession = await transaction.getRecord('session', session.id)
+  const currentSession = await resolveCurrentSession(transaction, storedSession ?? session, nowMs)
   if (currentSession.id !== session.id && transaction.getProperty(ROUTINE_SESSION_PROPERTY) === session.id) {
     transaction.setProperty(ROUTINE_SESSION_PROPERTY, currentSession.id)
   }

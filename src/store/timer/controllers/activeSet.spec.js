@@ -1,4 +1,5 @@
 import { createTestTimer } from '../../../../test/fakes/testTimer.js'
+import { getRunSounds } from '../../../domain/shots.js'
 import { TONE_PREROLL_MS, summarizeSeries } from '../../../timer/index.js'
 import { formatSeconds } from '../../../tools/time.js'
 import { updateSettings } from '../../settings/index.js'
@@ -22,6 +23,19 @@ test.each([null, 1500])('a repetition with parMs=%s times out without a shot', a
   timer.pressStart()
   expect(await timer.waitForRuns()).toMatchObject([{ status: 'noShots' }, { status: 'noShots' }])
   expect(timer.platform.clock.getMonotonicTime()).toBeLessThan(20_000)
+})
+
+test.each([
+  [{ repetitionCount: 2 }, 2200]
+])('an uncalibrated dry run with %j detects the holster and a click at %i ms', async (setup, clickTimeMs) => {
+  const timer = await createTestTimer({ mode: 'dry', setup })
+  timer.audio.queueScripts([
+    [{ timeMs: 600, part: 'holster', peakDb: -21 }, { timeMs: clickTimeMs, part: 'hammer', peakDb: -22 }]
+  ])
+  timer.pressStart({ sensitivity: 10 })
+  const [run] = await timer.waitForRuns()
+  expect(getRunSounds(run).map(sound => formatSeconds(sound.timeMs))).toEqual([600, clickTimeMs].map(formatSeconds))
+  if (setup.expectedShotCount) expect(run.needsShotConfirmation).toBe(true)
 })
 
 test('par-only repetitions are saved without times, regardless of the audio input', async () => {
@@ -102,7 +116,8 @@ describe('Pause', () => {
     timer.pressStart()
     await timer.advanceUntil(state => state.phase === phase && state.set.runIds.length === 3)
     timer.controller.pauseTimer()
-    timer.pressStart({ runs: await timer.waitForRuns() })
+    await timer.waitForRuns()
+    timer.pressStart()
     expect((await timer.waitForRuns()).map(run => run.parMs)).toEqual([2000, 1900, 1800, 1700])
   })
 
@@ -113,7 +128,8 @@ describe('Pause', () => {
     await timer.advanceUntil(state => state.shots.length === 1)
     await timer.advanceTime(200)
     timer.controller.pauseTimer()
-    timer.pressStart({ runs: await timer.waitForRuns() })
+    await timer.waitForRuns()
+    timer.pressStart()
     expect((await timer.waitForRuns()).map(run => run.status)).toEqual(['aborted', 'complete', 'complete'])
   })
 })
@@ -122,9 +138,9 @@ test('the end tones follow a set, and are not detected as shots in an overlappin
   const timer = await createTestTimer({ mode: 'dry', setup: { repetitionCount: 2, restMs: 1000 } })
   timer.dispatch(updateSettings({ delayMaxMs: 0 }))
   timer.pressStart({ sensitivity: 10 })
-  const runs = await timer.waitForRuns()
+  await timer.waitForRuns()
   await timer.advanceTime(800)
   expect(timer.audio.playTimesMs).toHaveLength(3)
-  timer.pressStart({ runs, sensitivity: 10 })
+  timer.pressStart({ sensitivity: 10 })
   expect(await timer.waitForRuns()).toMatchObject(Array(4).fill({ status: 'noShots', isStartEstimated: false }))
 })

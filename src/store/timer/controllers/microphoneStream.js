@@ -4,6 +4,7 @@ import {
   createStreamClock,
   getPeakAmplitude
 } from '../../../timer/index.js'
+import { selectSettings, updateSettings } from '../../settings/index.js'
 
 const BUFFER_TIMEOUT_MS = 1000
 const FIRST_BUFFER_TIMEOUT_MS = 3000
@@ -11,15 +12,27 @@ const FIRST_BUFFER_TIMEOUT_MS = 3000
 const TIMEOUT_RECHECK_MS = 200
 const REOPEN_DELAY_MS = 1000
 
+/** Returns a mute detector that keeps `hasNoiseGate` in the settings, so that a device's gate is detected only once. */
+export const createPersistentMuteDetector = () => (dispatch, getState) => {
+  const detector = createMuteDetector(selectSettings(getState()).hasNoiseGate)
+
+  function addBuffer (durationMs, peakAmplitude) {
+    const wasGated = detector.isGated()
+    detector.addBuffer(durationMs, peakAmplitude)
+    if (detector.isGated() !== wasGated) dispatch(updateSettings({ hasNoiseGate: !wasGated }))
+  }
+
+  return { ...detector, addBuffer }
+}
+
 /**
  * Keeps the microphone open and the screen on, in the foreground, until `close()`. It reopens after an interruption.
  *
  * `onStatusChange` receives 'open', 'denied', 'muted' or 'failed'. `onBuffer` receives `{ samples, sampleRate,
  * streamClock }`, `onLevel` the buffer's peak from 0 to 1, and `onInterruption` 'background' or 'noAudio'.
  */
-export function openMicrophoneStream (platform, { onStatusChange, onLevel, onBuffer, onInterruption }) {
+export function openMicrophoneStream (platform, { muteDetector, onStatusChange, onLevel, onBuffer, onInterruption }) {
   const { appState, clock, keepAwake, microphone, timers } = platform
-  const muteDetector = createMuteDetector()
   let connection = null
   let timerId = null
   let hasRequestedPermission = false

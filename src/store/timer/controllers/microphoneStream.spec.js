@@ -1,5 +1,7 @@
-import { createAudioTestStore } from '../../../../test/fakes/testTimer.js'
+import { createAudioTestStore, createTestTimer } from '../../../../test/fakes/testTimer.js'
+import { createMuteDetector } from '../../../timer/index.js'
 import { openMicrophoneStream } from './microphoneStream.js'
+import { openTimer } from './openTimer.js'
 
 test('reports no interruption when a stalled thread runs the timeout before its queued buffers', async () => {
   const { advanceTime, platform } = await createAudioTestStore()
@@ -8,7 +10,7 @@ test('reports no interruption when a stalled thread runs the timeout before its 
   const onInterruption = jest.fn()
   openMicrophoneStream(
     { ...platform, timers, microphone: { ...platform.microphone, open } },
-    { onStatusChange () {}, onLevel () {}, onBuffer () {}, onInterruption }
+    { muteDetector: createMuteDetector(), onStatusChange () {}, onLevel () {}, onBuffer () {}, onInterruption }
   )
   await advanceTime(0)
   const runTimer = () => timers.setTimeout.mock.lastCall[0]()
@@ -24,4 +26,19 @@ test('reports no interruption when a stalled thread runs the timeout before its 
   runTimer()
   runTimer()
   expect(onInterruption).toHaveBeenCalledWith('noAudio')
+})
+
+test('a noise gate that one Timer has detected does not mute the next Timer', async () => {
+  const { advanceTime, audio, controller, dispatch, statuses } = await createTestTimer({ inputState: 'zeros' })
+  for (const [inputState, durationMs] of [['zeros', 1000], ['normal', 200], ['zeros', 5000]]) {
+    audio.inputState = inputState
+    await advanceTime(durationMs)
+  }
+  expect(statuses).toEqual(['open', 'muted', 'open'])
+  controller.close()
+
+  const onStatusChange = jest.fn()
+  dispatch(openTimer({ onStatusChange, onLevel () {} }))
+  await advanceTime(5000)
+  expect(onStatusChange.mock.calls).toEqual([['open']])
 })

@@ -2,7 +2,7 @@ import { CALIBRATION_RUN_COUNT, buildCalibration, getBeepOptions } from '../../.
 import { saveCalibration } from '../../calibrations/index.js'
 import { selectSettings } from '../../settings/index.js'
 import { startActiveRun } from './activeRun.js'
-import { openMicrophoneStream } from './microphoneStream.js'
+import { createPersistentMuteDetector, openMicrophoneStream } from './microphoneStream.js'
 import { createToneCache } from './toneCache.js'
 
 // With CALIBRATION_RUN_MS after each beep, these delays total 25 s. FIRST_START_DELAY_MS includes the time to reach the
@@ -23,6 +23,7 @@ export const openCalibration = ({ onStatusChange, onLevel, onProgress }) => (dis
   let activeRun = null
 
   const stream = openMicrophoneStream(platform, {
+    muteDetector: dispatch(createPersistentMuteDetector()),
     onStatusChange,
     onLevel,
     onBuffer: buffer => activeRun?.processBuffer(buffer),

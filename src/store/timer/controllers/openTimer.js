@@ -1,11 +1,12 @@
 import { getCalibration, getReferenceShots } from '../../calibrations/index.js'
+import { getSessionRuns } from '../../runs/index.js'
 import { continueSession } from '../../sessions/index.js'
 import { selectSettings } from '../../settings/index.js'
 import { preloadTimer } from '../actions/preloadTimer.js'
 import { appendPendingRuns, getSetProgress } from '../setProgress.js'
 import { selectPendingSaves, selectSessionSet, timerSlice } from '../timerSlice.js'
 import { startActiveSet } from './activeSet.js'
-import { openMicrophoneStream } from './microphoneStream.js'
+import { createPersistentMuteDetector, openMicrophoneStream } from './microphoneStream.js'
 import { createRoutineRunner } from './routineRunner.js'
 import { createToneCache } from './toneCache.js'
 
@@ -43,6 +44,7 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
     }))
 
     const stream = openMicrophoneStream(platform, {
+      muteDetector: dispatch(createPersistentMuteDetector()),
       onStatusChange,
       onLevel,
       onBuffer: buffer => activeSet?.processBuffer(buffer),
@@ -96,7 +98,14 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
       activeSet = dispatch(startActiveSet({ session, knownSounds, runs, sensitivity, leadInMs, toneCache, onEnd }))
     }
 
-    /** Shows the session that `resolveSession` gives, and calls `onReady(session, knownSounds)` unless cancelled. */
+    /** Reads the database, because the screen's list lags behind a save or a deletion. */
+    async function loadRuns (database, sessionId) {
+      // pendingSaves is read first, so that a run whose save completes during the query is in one of the two.
+      const pendingSaves = selectPendingSaves(getState())
+      return appendPendingRuns(await getSessionRuns(database, sessionId), pendingSaves, sessionId)
+    }
+
+    /** Shows the session of `resolveSession`, and calls `onReady({ session, knownSounds, runs })` unless cancelled. */
     async function prepareSession (previousSessionId, resolveSession, onReady) {
       if (activeSet || pendingStart || isClosed) return
       cancelScheduledWork()
@@ -107,26 +116,25 @@ export const openTimer = ({ onStatusChange, onLevel, onSessionChange, onFailure 
           await dispatch(preloadTimer(session.id))
           if (!isClosed) onSessionChange(session.id)
         }
-        const knownSounds = await loadKnownSounds(databaseManager.getDatabase(), session)
-        if (!pendingStart.isCancelled) onReady(session, knownSounds)
+        const database = databaseManager.getDatabase()
+        const [knownSounds, runs] =
+          await Promise.all([loadKnownSounds(database, session), loadRuns(database, session.id)])
+        if (!pendingStart.isCancelled) onReady({ session, knownSounds, runs })
       } finally {
         pendingStart = null
       }
     }
 
-    /** Starts a run or a set, or resumes a paused set. `runs` are those of `session`, oldest first. */
-    function startTimer ({ session, runs, sensitivity }) {
-      const allRuns = appendPendingRuns(runs, selectPendingSaves(getState()), session.id)
-      return prepareSession(session.id, () => dispatch(continueSession(session)), (currentSession, knownSounds) => {
-        const currentRuns = currentSession.id === session.id ? allRuns : []
-        runSet({ session: currentSession, knownSounds, runs: currentRuns, sensitivity })
-      })
+    /** Starts a run or a set, or resumes a paused set. */
+    function startTimer ({ session, sensitivity }) {
+      const resolveSession = () => dispatch(continueSession(session))
+      return prepareSession(session.id, resolveSession, sessionData => runSet({ ...sessionData, sensitivity }))
     }
 
     /** Opens the routine's next step, and starts it if the routine is dry. */
     function startNextStep (setOptions) {
-      return prepareSession(null, routineRunner.createNextSession, (session, knownSounds) => {
-        if (routineRunner.isHandsFree(session)) runSet({ ...setOptions, session, knownSounds, runs: [] })
+      return prepareSession(null, routineRunner.createNextSession, sessionData => {
+        if (routineRunner.isHandsFree(sessionData.session)) runSet({ ...setOptions, ...sessionData })
       }).catch(() => onFailure('stepFailed'))
     }
 

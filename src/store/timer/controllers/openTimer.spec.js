@@ -3,7 +3,8 @@ import { createTestStore } from '../../../../test/fakes/testStore.js'
 import { TONE_PREROLL_MS } from '../../../timer/index.js'
 import { formatSeconds } from '../../../tools/time.js'
 import { selectUser, setSignedIn, setSignedOut } from '../../account/accountSlice.js'
-import { getRunEnvelope, getSessionRuns } from '../../runs/index.js'
+import { deleteRun, getRunEnvelope, getSessionRuns } from '../../runs/index.js'
+import { updateSession } from '../../sessions/index.js'
 import { updateSettings } from '../../settings/index.js'
 import { retryFailedSaves, selectFailedSaveCount, selectPendingSaves, selectTimer } from '../index.js'
 
@@ -83,12 +84,22 @@ describe('a run', () => {
     const timer = await createTestTimer({ setup, course: { stringShotCounts: [2, 1] }, shotTimesMs: [900, 1200] })
     let runs = []
     while (runs.length < 3) {
-      timer.pressStart({ runs })
+      timer.pressStart()
       runs = await timer.waitForRuns()
     }
     expect(runs.map(run => [run.stringIndex, run.shots.length, run.attemptId === runs[0].attemptId]))
       .toEqual([[0, 2, true], [1, 1, true], [0, 2, false]])
     expect(runs[1]).toMatchObject({ course: timer.session.course, distance: 10, distanceUnit: 'm', isParOnly: false })
+  })
+
+  test('uses a deletion and a set-up edit that the screen has not rendered yet', async () => {
+    const setup = { expectedShotCount: 2, isAutoStopEnabled: true }
+    const timer = await createTestTimer({ setup, course: { stringShotCounts: [1, 1] }, shotTimesMs: [900] })
+    timer.pressStart()
+    timer.dispatch(deleteRun((await timer.waitForRuns())[0].id))
+    timer.dispatch(updateSession(timer.session.id, { setup: { parMs: 1100 } }))
+    await timer.pressStart()
+    expect(await timer.waitForRuns()).toMatchObject([{ stringIndex: 0, parMs: 1100 }])
   })
 
   test.each([[1, 1], [20, 2]])('%i h after the previous one is in session %i', async (hourCount, sessionCount) => {

@@ -65,7 +65,7 @@ test('a stopped step resumes after its saved runs', async () => {
   await timer.advanceUntil(state => state.phase === 'resting')
   timer.controller.stopTimer()
   timer.dispatch(dismissSetSummary())
-  timer.pressStart({ session: timer.session, runs: await timer.database.findRecords('run', '1') })
+  timer.pressStart({ session: timer.session })
   expect(await timer.waitForRunCounts()).toEqual([3, 1])
 })
 

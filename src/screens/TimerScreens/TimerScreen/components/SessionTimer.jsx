@@ -16,7 +16,7 @@ import { TimerContent } from './TimerContent.jsx'
 export function SessionTimer ({ session, runs: savedRuns, routineProgress, shouldStart }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { controls, level, microphoneFault } = useTimerControls(session, savedRuns)
+  const { controls, level, microphoneFault } = useTimerControls(session)
   const runs = useTimerRuns(session.id, savedRuns)
   const storedSet = useSelector(state => selectSessionSet(state, session.id))
   const isSetEmpty = storedSet?.hasEnded && !runs.some(run => storedSet.runIds.includes(run.id))

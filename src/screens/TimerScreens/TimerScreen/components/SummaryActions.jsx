@@ -41,8 +41,12 @@ export function SummaryActions (props) {
   const dispatch = useDispatch()
   const isShortScreen = useIsShortScreen()
   const lowerParMs = session.setup.parMs - PAR_DECREMENT_MS
-  const [handleLowerPar] = useAction(async () =>
-    controls.startTimer(await dispatch(updateSession(session.id, { setup: { parMs: lowerParMs } }))))
+  const [handleLowerPar] = useAction(async () => {
+    // A break that elapsed during the write would start the next step instead.
+    controls.pauseTimer()
+    await dispatch(updateSession(session.id, { setup: { parMs: lowerParMs } }))
+    await controls.startTimer()
+  })
 
   return (
     <>
