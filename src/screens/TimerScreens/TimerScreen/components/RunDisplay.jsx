@@ -14,11 +14,12 @@ import { describeString } from '../timerText.js'
 import { RepetitionProgress } from './RepetitionProgress.jsx'
 import { RunFeedback } from './RunFeedback.jsx'
 import { RunResult, RunTime } from './RunResult.jsx'
+import { SetupAdvice } from './SetupAdvice.jsx'
 import { Stack } from './Stack.jsx'
 import { ContextLine, PhaseTitle } from './StatusLine.jsx'
 
-function createActiveRun (fields, shots) {
-  const run = applyShots(fields, shots)
+function createActiveRun (fields, shots, checkpoint) {
+  const run = applyShots({ ...fields, needsShotConfirmation: checkpoint?.fields.needsShotConfirmation }, shots)
   return { ...run, result: getRunResult(run) }
 }
 
@@ -27,7 +28,7 @@ export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set
   const { t } = useTranslation()
   const { clock } = usePlatform()
   const styles = useStyles(createStyles)
-  const { phase, runFields, shots, isResultShown, zeroTimeMs } = useSelector(selectTimer)
+  const { phase, runFields, shots, isResultShown, zeroTimeMs, checkpoint } = useSelector(selectTimer)
   const lastRun = runs.at(-1)
 
   if (!set && !runFields && lastRun) {
@@ -39,12 +40,13 @@ export function RunDisplay ({ session, runs, savedRunCount, routineProgress, set
           <ContextLine session={session} routineProgress={routineProgress} position={position} />
         </RunResult>
         {isSaved && isUnconfirmed(lastRun) && <ShotQuestion key={lastRun.id} run={lastRun} />}
+        <SetupAdvice session={session} runs={[lastRun]} />
       </Stack>
     )
   }
 
   const lastRepetition = set?.runIds.includes(lastRun?.id) ? lastRun : null
-  const run = runFields ? createActiveRun(runFields, shots) : lastRepetition
+  const run = runFields ? createActiveRun(runFields, shots, checkpoint) : lastRepetition
   const hasResult = runFields ? shots.length > 0 && (isResultShown || phase === 'finishing') : Boolean(run)
   const intervals = run?.result.intervals ?? []
   const lastSplitMs = intervals.length > 1 ? intervals.at(-1).durationMs : 0

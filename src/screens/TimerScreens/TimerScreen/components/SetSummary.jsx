@@ -1,19 +1,20 @@
 import { sum } from 'd3-array'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { isUnconfirmed } from '../../../../domain/shots.js'
 import { useLastUnconfirmedRunIdQuery } from '../../../../store/calibrations/index.js'
 import { useRunQuery } from '../../../../store/runs/index.js'
 import { selectTimerPhase } from '../../../../store/timer/index.js'
+import { useStyles } from '../../../../styles/index.js'
 import { summarizeSeries } from '../../../../timer/index.js'
-import { Text, Tile, TileGrid } from '../../../../ui/index.js'
+import { Card, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { describeStep } from '../../../components/describeSetup.js'
 import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
 import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
 import { ParOnlySummary } from './ParOnlySummary.jsx'
 import { PersonalBest } from './PersonalBest.jsx'
+import { SetupAdvice } from './SetupAdvice.jsx'
 import { Stack } from './Stack.jsx'
 import { ContextLine, PhaseTitle } from './StatusLine.jsx'
 
@@ -47,7 +48,7 @@ function TimedSummary ({ sessionId, runs, summary }) {
       </Text>
       {metrics.map(metric => (
         <TileGrid key={metric}>
-          <Tile isCompact label={t(`timer.summary.best.${metric}`)} color={color} {...summary[metric].best} />
+          <Tile isCompact label={t(`timer.summary.best.${metric}`)} color="highlight" {...summary[metric].best} />
           <Tile isCompact label={t(`timer.summary.average.${metric}`)} {...summary[metric].average} />
         </TileGrid>
       ))}
@@ -63,6 +64,23 @@ function RoutineShotQuestion ({ sessionId, onOpen }) {
   const { currentData: runId = null } = useLastUnconfirmedRunIdQuery(sessionId)
   const { currentData: run } = useRunQuery(runId)
   return run ? <ShotQuestion key={run.id} run={run} onOpen={onOpen} /> : null
+}
+
+function Heading ({ children }) {
+  return <Text variant="display" align="center" role="heading" aria-level={2} numberOfLines={2}>{children}</Text>
+}
+
+/** The card separates the next drill from the results of the finished one. */
+function NextStepCard ({ step }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  return (
+    <Card style={styles.nextStep}>
+      <PhaseTitle variant="title" />
+      <Heading>{step.drillType}</Heading>
+      <Text variant="title" align="center">{describeStep(step, t)}</Text>
+    </Card>
+  )
 }
 
 function getTitle (set, count, total, t) {
@@ -83,16 +101,11 @@ export function SetSummary ({ session, runs: sessionRuns, routineProgress, set, 
   return (
     <Stack>
       <ContextLine session={session} routineProgress={routineProgress} />
-      <View>
-        {nextStep && <PhaseTitle variant="title" />}
-        <Text variant="display" align="center" role="heading" aria-level={2} numberOfLines={2}>
-          {nextStep?.drillType ?? title}
-        </Text>
-        {nextStep && <Text variant="title" align="center">{describeStep(nextStep, t)}</Text>}
-      </View>
+      {nextStep ? <NextStepCard step={nextStep} /> : <Heading>{title}</Heading>}
       {routineProgress || set.isRoutineEnd
         ? <RoutineShotQuestion sessionId={session.id} onOpen={onPause} />
         : unconfirmedRun && <ShotQuestion key={unconfirmedRun.id} run={unconfirmedRun} />}
+      <SetupAdvice session={session} runs={runs} onOpen={onPause} />
       {parOnlyRuns.length > 0 && !nextStep && (
         <TileGrid>
           <Tile isCompact label={t('timer.par')} color="highlight" timeMs={parOnlyRuns.at(-1).parMs} />
@@ -104,4 +117,8 @@ export function SetSummary ({ session, runs: sessionRuns, routineProgress, set, 
         : <TimedSummary sessionId={session.id} runs={runs} summary={summary} />}
     </Stack>
   )
+}
+
+function createStyles ({ unit }) {
+  return { nextStep: { gap: 0, paddingVertical: unit / 2 } }
 }

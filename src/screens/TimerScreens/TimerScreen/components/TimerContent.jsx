@@ -60,7 +60,7 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={(
-        <View style={rows.length > 0 && styles.divider}>
+        <View style={[rows.length > 0 && styles.divider, Display === SetSummary && styles.summary]}>
           <View style={styles.notices}>
             <MicrophoneNotice fault={microphoneFault} />
             {!isRunActive && <UnsavedRunsNotice />}
@@ -80,5 +80,9 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
 })
 
 function createStyles ({ colors, unit }) {
-  return { notices: { gap: unit }, divider: { borderBottomWidth: 1, borderColor: colors.divider } }
+  return {
+    notices: { gap: unit },
+    divider: { borderBottomWidth: 1, borderColor: colors.divider },
+    summary: { paddingBottom: unit }
+  }
 }
