@@ -10,7 +10,7 @@ import {
   getRememberedFields,
   getSessionTemplate
 } from '../templateQueries.js'
-import { PROVISIONAL_SESSION_PROPERTY, deleteUnusedProvisionalSession } from './provisionalSession.js'
+import { addProvisionalMark, deleteUnusedProvisionalSessions } from './provisionalSession.js'
 
 /** Makes `session` the one that Quick Start repeats, unless it is a guest's. */
 export function markSessionUsed (transaction, session, nowMs) {
@@ -23,18 +23,17 @@ export async function insertProvisionalSession (transaction, template, nowMs) {
   const { firearmId, drillType, mode, setup, course, drillSnapshot, isGuest } = template
   const latestSession = await getLatestSession(transaction, nowMs, 'mode = ?', [mode])
   const location = latestSession && isSessionToday(latestSession, nowMs) ? latestSession.location : ''
-  await deleteUnusedProvisionalSession(transaction)
   const session = await transaction.saveRecord('session', {
     firearmId, drillType, mode, setup, course, drillSnapshot, isGuest, location, ...createDateFields(nowMs)
   })
-  transaction.setProperty(PROVISIONAL_SESSION_PROPERTY, session)
+  addProvisionalMark(transaction, session)
   return session
 }
 
 /** Creates a session. `fields.date` defaults to now, and `fields.setup` overrides the drill's remembered set-up. */
 export const startSession = fields => runTransaction(async (transaction, { platform }) => {
   const nowMs = platform.clock.getTime()
-  await deleteUnusedProvisionalSession(transaction)
+  await deleteUnusedProvisionalSessions(transaction)
   const rememberedFields = await getRememberedFields(transaction, fields, nowMs)
   const session = await transaction.saveRecord('session', {
     ...rememberedFields,
