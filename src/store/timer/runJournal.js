@@ -24,7 +24,7 @@ function mergeJournal (journal, previousState, state) {
     set: set?.hasEnded ? null : set,
     pendingSaves: [...pendingSaves, checkpoint]
       .filter(Boolean)
-      .map(save => ({ ...save, isRecovered: true, isSaving: false, hasFailed: true }))
+      .map(save => ({ ...save, isRecovered: true, isSaving: false, hasFailed: false }))
   }
 }
 

@@ -27,9 +27,9 @@ const attemptSave = pendingSave => async (dispatch, getState, { databaseManager 
   }
 }
 
-/** Retries each failed save, and resolves to whether all succeeded. */
+/** Retries each failed or recovered save, and resolves to whether all succeeded. */
 export const retryFailedSaves = () => async (dispatch, getState) => {
-  const failedSaves = selectPendingSaves(getState()).filter(save => save.hasFailed && !save.isSaving)
+  const failedSaves = selectPendingSaves(getState()).filter(save => !save.isSaving)
   return (await Promise.all(failedSaves.map(save => dispatch(attemptSave(save))))).every(Boolean)
 }
 
