@@ -5,6 +5,7 @@ import { DISTANCE_UNITS, LIMITS, idSchema, timerSetupSchema } from '@beepmark/pr
 import { parseISO } from 'date-fns/parseISO'
 
 import { formatHitFactor } from '../../domain/scoring.js'
+import { compileSchema } from '../../tools/compileSchema.js'
 import { CsvError } from '../csvError.js'
 import { isSupportedTime, matchDate, matchTimeOfDay } from './dates.js'
 import { formatDuration, parseDuration, parseDurationList } from './durations.js'
@@ -102,7 +103,7 @@ export const shotNumbersType = {
 
 export const dateType = createMatchedType('invalidDate', matchDate)
 export const timeOfDayType = createMatchedType('invalidTimeOfDay', matchTimeOfDay)
-export const idType = createMatchedType('invalidValue', text => idSchema.safeParse(text).data)
+export const idType = createMatchedType('invalidValue', text => compileSchema(idSchema).safeParse(text).data)
 
 /** An ISO 8601 timestamp, parsed to `{ timeMs, text }`. The text preserves the local time at which it was exported. */
 export const timestampType = createMatchedType('invalidValue', text => {
@@ -157,7 +158,7 @@ export function createJsonType (schema) {
     isVerbatim: true,
     parse (text) {
       try {
-        return schema.parse(JSON.parse(text))
+        return compileSchema(schema).parse(JSON.parse(text))
       } catch {
         throw new CsvError('invalidValue')
       }
