@@ -9,6 +9,7 @@ export function useTimerRuns (sessionId, savedRuns) {
   const pendingSaves = useSelector(selectPendingSaves)
   return useMemo(() => {
     const runs = appendPendingRuns(savedRuns, pendingSaves, sessionId)
-    return runs === savedRuns ? runs : annotateRuns(runs)
+    // Each saved run keeps its identity, so that its memoized row does not render again.
+    return runs === savedRuns ? runs : [...savedRuns, ...annotateRuns(runs).slice(savedRuns.length)]
   }, [pendingSaves, savedRuns, sessionId])
 }
