@@ -25,12 +25,14 @@ export function createSessionRecord (session) {
 // A shot's id has to be unique within its run only.
 const SHOT_IDS = range(LIMITS.shotsPerRun).map(index => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`)
 
+/** Returns complete shots. They are valid because getRunTimes and the cell types check count, order and range. */
 function createShots ({ shotTimesMs, values: { removedShotTimesMs = [] } }) {
   const shots = Array.from(shotTimesMs).concat(removedShotTimesMs).map((timeMs, index) => ({
     id: SHOT_IDS[index],
     index,
     timeMs,
     splitMs: index > 0 ? timeMs - shotTimesMs[index - 1] : 0,
+    peakDb: null,
     removed: index >= shotTimesMs.length
   }))
   return removedShotTimesMs.length > 0 ? applyShots({}, shots).shots : shots

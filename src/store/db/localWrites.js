@@ -1,9 +1,13 @@
 import { ENTITY_DEFINITIONS, RECORD_SCHEMAS } from '@beepmark/protocol'
+import { z } from 'zod'
 
 import { compileSchema } from '../../tools/compileSchema.js'
 import { createCompleteItem, extendItem, findChangedFields, findOutboxItems } from './outbox.js'
 import { getIdState } from './reader.js'
 import { IMPORT_TIMESTAMP, SERVER_OFFSET_PROPERTY, getLaterTimestamp, incrementTimestamp } from './timestamps.js'
+
+// The importer builds shots from times that it has validated. Parsing them again would double a run's validation.
+const IMPORT_SCHEMAS = { ...RECORD_SCHEMAS, run: RECORD_SCHEMAS.run.extend({ shots: z.any() }) }
 
 /**
  * The transaction methods for changes that originate on this device. Each validates its records, writes them with
@@ -20,9 +24,9 @@ export function createLocalWriter (transaction, { clock, createId }, onWrite) {
     return getLaterTimestamp(serverTimestamp, incrementTimestamp(previousTimestamp))
   }
 
-  function parseRecord (entity, fields, updatedAt, createdAt = updatedAt) {
+  function parseRecord (entity, fields, updatedAt, { createdAt = updatedAt, schemas = RECORD_SCHEMAS } = {}) {
     const id = fields.id ?? createId()
-    return compileSchema(RECORD_SCHEMAS[entity]).parse(Object.assign({ createdAt }, fields, { id, updatedAt }))
+    return compileSchema(schemas[entity]).parse(Object.assign({ createdAt }, fields, { id, updatedAt }))
   }
 
   function writeUpserts (entity, items) {
@@ -68,15 +72,18 @@ export function createLocalWriter (transaction, { clock, createId }, onWrite) {
     }))
   }
 
-  /** Creates records as an indirect write, and returns them. It skips each id whose state is 'stored' or 'deleted'. */
+  /**
+   * Creates records as an indirect write, and returns them. It skips each id whose state is 'stored' or 'deleted'.
+   * A run's `shots` must be complete and valid.
+   */
   async function importRecords (entity, fieldSets) {
     const versions = await transaction.findVersions(entity, fieldSets.map(fields => fields.id))
-    const createdAt = getServerTimestamp()
-    return writeUpserts(entity, fieldSets.flatMap(fields => {
-      const version = versions.get(fields.id)
-      if (version && getIdState(version) !== 'reverted') return []
-      const updatedAt = version ? incrementTimestamp(version.updatedAt) : IMPORT_TIMESTAMP
-      return [createCompleteItem(parseRecord(entity, fields, updatedAt, createdAt), version?.updatedAt)]
+    const parseOptions = { createdAt: getServerTimestamp(), schemas: IMPORT_SCHEMAS }
+    const isWritable = ({ id }) => !versions.has(id) || getIdState(versions.get(id)) === 'reverted'
+    return writeUpserts(entity, fieldSets.filter(isWritable).map(fields => {
+      const baseUpdatedAt = versions.get(fields.id)?.updatedAt
+      const updatedAt = baseUpdatedAt ? incrementTimestamp(baseUpdatedAt) : IMPORT_TIMESTAMP
+      return createCompleteItem(parseRecord(entity, fields, updatedAt, parseOptions), baseUpdatedAt)
     }))
   }
 

@@ -34,11 +34,13 @@ export function createReader ({ userId, query, getProperty }) {
 
   /** Maps each id that has a row or a tombstone to `{ id, deleted, updatedAt }`. Without `ids` it reads all. */
   async function findVersions (entity, ids) {
-    const selectRows = sql => ids ? queryByIds(sql, ids) : query(`${sql} IS NOT NULL`)
-    const tombstones =
-      await selectRows(`SELECT id, 1 AS deleted, updatedAt FROM tombstones WHERE entity = '${entity}' AND id`)
-    const rows = await selectRows(`SELECT id, deleted, updatedAt FROM ${TABLE_NAMES[entity]} WHERE id`)
-    return new Map([...tombstones, ...rows].map(version => [version.id, version]))
+    // The cast gives both branches one affinity, without which SQLite does not flatten the subquery.
+    const sql = `SELECT * FROM (
+      SELECT id, CAST(1 AS INTEGER) AS deleted, updatedAt FROM tombstones WHERE entity = '${entity}'
+      UNION ALL SELECT id, deleted, updatedAt FROM ${TABLE_NAMES[entity]}
+    )`
+    const versions = await (ids ? queryByIds(`${sql} WHERE id`, ids) : query(sql))
+    return new Map(versions.map(version => [version.id, version]))
   }
 
   /** As findVersions, with the result of getIdState as each value. */
