@@ -178,7 +178,7 @@ export const runSchema = z.object({
   ignoredSounds: z.array(ignoredSoundSchema).max(LIMITS.ignoredSoundsPerRun).default(() => []),
   // True until the shooter has confirmed which of the run's sounds are shots.
   needsShotConfirmation: z.boolean().default(false),
-  // The shooter has said that all of expectedShotCount were fired, although `shots` has fewer.
+  // True if the shooter confirmed that expectedShotCount shots were fired, although `shots` has fewer.
   hasUndetectedShots: z.boolean().default(false),
   updatedAt: timestampSchema
 })

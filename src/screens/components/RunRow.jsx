@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatHitFactor } from '../../domain/scoring.js'
 import { isUnconfirmed } from '../../domain/shots.js'
+import { joinDetails } from '../../tools/text.js'
 import { formatSeconds } from '../../tools/time.js'
 import { IconText, ListRow, TimeText } from '../../ui/index.js'
 import { ParResult } from './ParResult.jsx'
@@ -31,7 +32,7 @@ export const RunRow = memo(function RunRow ({ run }) {
   return (
     <ListRow
       title={t('common.run.title', { number: run.number })}
-      subtitle={[stringName, describeRun(run, result, t)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([stringName, describeRun(run, result, t)])}
       right={timeMs !== null && <TimeText timeMs={timeMs} color={timeColor} isEstimated={run.isStartEstimated} />}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >

@@ -1,5 +1,3 @@
-export const joinPhrases = phrases => phrases.filter(Boolean).join(' · ')
-
 /** 'String 1 of 2', or null for a drill of one string. */
 export function describeString ({ course, stringIndex }, t) {
   const total = course?.stringShotCounts.length

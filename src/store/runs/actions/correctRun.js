@@ -25,7 +25,7 @@ const updateRun = (runId, getChanges, { shouldLearn } = {}) => runTransaction(as
   return run
 })
 
-/** A correction that leaves exactly the expected number of shots also answers which sounds were the shots. */
+/** A correction that leaves exactly the expected shot count also clears needsShotConfirmation. */
 function replaceShots (run, shots) {
   const correctedRun = applyShots(run, shots)
   const isCountExpected = getCountedShots(correctedRun).length === getExpectedShotCount(run)

@@ -8,7 +8,7 @@ import { Button, Notice } from '../../../../ui/index.js'
 import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
 import { ExclusionNotice } from '../../ExclusionNotice.jsx'
 
-/** `[{ message, actionLabel, action }]`: what the run is left out of, and the correction that resolves it. */
+/** `[{ message, actionLabel, action }]`: each exclusion of the run, and the correction that resolves it. */
 function getNotices (run, t) {
   const { kind, shotCount, drillShotCount, requiredShotCount, undetectedShotCount } = run.result
   return [

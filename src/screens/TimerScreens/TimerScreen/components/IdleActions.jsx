@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { getNextString } from '../../../../domain/runFields.js'
 import { getAttemptRuns } from '../../../../domain/runResult.js'
 import { getSetProgress } from '../../../../store/timer/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Button, ButtonRow } from '../../../../ui/index.js'
 import { describeSetup } from '../../../components/describeSetup.js'
 import { useRunDeletion } from '../../../hooks/useRunDeletion.js'
-import { describeString, joinPhrases } from '../timerText.js'
+import { describeString } from '../timerText.js'
 import { EndRoutineButton, MainButton, NextStepButton } from './TimerButtons.jsx'
 
 function LeaveButton ({ sessionId, routineProgress, controls }) {
@@ -53,7 +54,7 @@ export function IdleActions ({ session, runs, savedRunCount, routineProgress, co
       {stepProgress?.isFinished ? <NextStepButton routineProgress={routineProgress} controls={controls} /> : (
         <MainButton
           label={t('timer.start')}
-          caption={joinPhrases([plannedRunText, stringText, describeSetup({ parMs, repetitionCount }, t)])}
+          caption={joinDetails([plannedRunText, stringText, describeSetup({ parMs, repetitionCount }, t)])}
           disabled={!controls.isReady}
           onPress={handleStart}
         />

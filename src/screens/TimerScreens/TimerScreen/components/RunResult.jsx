@@ -5,9 +5,10 @@ import { View } from 'react-native'
 import { formatHitFactor } from '../../../../domain/scoring.js'
 import { isUnconfirmed } from '../../../../domain/shots.js'
 import { useIsShortScreen, useStyles } from '../../../../styles/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { Card, HeroTime, Icon, Text, Tile, TileGrid, Touchable } from '../../../../ui/index.js'
-import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
+import { describeIgnoredSounds } from '../timerText.js'
 import { RunFeedback } from './RunFeedback.jsx'
 import { Stack } from './Stack.jsx'
 
@@ -34,7 +35,7 @@ export function RunTime ({ run }) {
 
 function describeScore (score, t) {
   const { hitFactor = null, percentage = null } = score ?? {}
-  return joinPhrases([
+  return joinDetails([
     hitFactor !== null && t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) }),
     percentage !== null && t('run.score.percentage', { percentage: percentage.toFixed(2) })
   ])
@@ -51,7 +52,7 @@ export function RunResult ({ run, isSaved, children }) {
   const { firstShotMs, totalMs, shotCount, intervals, attempt, score } = run.result
   const splitsMs = intervals.slice(1).map(interval => interval.durationMs)
   const hasAttemptTotal = attempt.stringCount > 1 && attempt.isLastString && attempt.totalMs !== null
-  const detailText = joinPhrases([
+  const detailText = joinDetails([
     hasAttemptTotal && t('timer.attemptTotal', { seconds: formatSeconds(attempt.totalMs) }),
     describeIgnoredSounds(run.ignoredSounds.length, t)
   ])

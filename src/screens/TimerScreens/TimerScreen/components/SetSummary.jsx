@@ -8,10 +8,11 @@ import { useRunQuery } from '../../../../store/runs/index.js'
 import { selectTimerPhase } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { summarizeSeries } from '../../../../timer/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Card, Text, Tile, TileGrid } from '../../../../ui/index.js'
 import { describeStep } from '../../../components/describeSetup.js'
 import { ShotQuestion } from '../../../components/ShotQuestion.jsx'
-import { describeIgnoredSounds, joinPhrases } from '../timerText.js'
+import { describeIgnoredSounds } from '../timerText.js'
 import { ParOnlySummary } from './ParOnlySummary.jsx'
 import { PersonalBest } from './PersonalBest.jsx'
 import { SetupAdvice } from './SetupAdvice.jsx'
@@ -37,7 +38,7 @@ function TimedSummary ({ sessionId, runs, summary }) {
         </Text>
       )}
       <Text color="secondary" align="center">
-        {joinPhrases([
+        {joinDetails([
           t('timer.summary.repetitionCount', { count: finishedCount }),
           shortCount > 0 && t('timer.summary.short', { count: shortCount }),
           noShotsCount > 0 && t('timer.summary.noShots', { count: noShotsCount }),

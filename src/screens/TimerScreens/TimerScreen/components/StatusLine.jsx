@@ -5,8 +5,8 @@ import { useSelector } from 'react-redux'
 
 import { usePlatform } from '../../../../platformContext.js'
 import { selectTimer, selectTimerPhase } from '../../../../store/timer/index.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { Text } from '../../../../ui/index.js'
-import { joinPhrases } from '../timerText.js'
 
 const STYLES = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
@@ -19,7 +19,7 @@ const PHASE_KEYS = { idle: 'paused', standby: 'standby', running: 'running', fin
 export function ContextLine ({ session: { mode, firearm }, routineProgress, position }) {
   const { t } = useTranslation()
   const { routine, stepIndex } = routineProgress ?? {}
-  const name = routine?.name ?? joinPhrases([t(`common.mode.${mode}`), firearm?.name])
+  const name = routine?.name ?? joinDetails([t(`common.mode.${mode}`), firearm?.name])
   const suffix = routine ? t('timer.routine.step', { number: stepIndex + 1, total: routine.steps.length }) : position
   return (
     <View style={STYLES.row}>
@@ -51,7 +51,7 @@ export function PhaseTitle ({ variant = 'display', detail }) {
   const phase = useSelector(selectTimerPhase)
   return (
     <Text variant={variant} color="highlight" align="center">
-      {phase in PHASE_KEYS ? joinPhrases([t(`timer.${PHASE_KEYS[phase]}`), detail]) : <Countdown phase={phase} />}
+      {phase in PHASE_KEYS ? joinDetails([t(`timer.${PHASE_KEYS[phase]}`), detail]) : <Countdown phase={phase} />}
     </Text>
   )
 }
