@@ -1,6 +1,6 @@
 import { updateDerivedColumns } from '../../derivedData.js'
 import { REFRESH_TOTALS_STATEMENTS } from '../../derivedDataSql.js'
-import { createReader } from '../../reader.js'
+import { decodeRecord } from '../../recordTables.js'
 
 const PAGE_ROW_COUNT = 1000
 
@@ -13,13 +13,14 @@ const VERSION_1_OBJECTS = {
 // This step calls current code, which writes the current schema's columns. A later version that adds a derived column
 // must therefore move REBUILD_STEPS to the end of its own steps.
 async function rebuildDerivedColumns (transaction) {
-  const { findRecords } = createReader(transaction)
   for (const entity of ['session', 'run']) {
-    let records = []
+    // In rowid order, each database page is read and written once.
+    const sql = `SELECT rowid, * FROM ${entity}s WHERE rowid > ? AND NOT deleted ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`
+    let rows = []
     do {
-      records = await findRecords(entity, `id > ? ORDER BY id LIMIT ${PAGE_ROW_COUNT}`, [records.at(-1)?.id ?? ''])
-      for (const record of records) updateDerivedColumns(transaction, entity, record)
-    } while (records.length === PAGE_ROW_COUNT)
+      rows = await transaction.query(sql, [rows.at(-1)?.rowid ?? 0])
+      for (const row of rows) updateDerivedColumns(transaction, entity, decodeRecord(entity, row))
+    } while (rows.length === PAGE_ROW_COUNT)
   }
 }
 
