@@ -2,11 +2,9 @@
 
 import { groups, mean, pairs as getPairs, range } from 'd3-array'
 
-import { RUN_TIME_KEYS } from './columns.js'
-import { isSummaryLabel } from './table/readTable.js'
+import { matchSeries } from './seriesLayout.js'
 import {
-  getFilledTexts, getSampleTimes, getSampleValues, getSeriesTimes, hasDecimals, isBuiltInDrillName, isDittoCell,
-  isDurationColumn, isSameTime, isTrueOfMostRows
+  findColumns, getSampleTimes, getSampleValues, hasDecimals, isDittoCell, isDurationColumn, isSameTime
 } from './table/samples.js'
 
 export const ROW_KINDS = ['run', 'shot', 'series']
@@ -14,11 +12,9 @@ export const ROW_KINDS = ['run', 'shot', 'series']
 // Times in random order increase over this many consecutive pairs with a probability of at most 1/32.
 const MIN_CONCLUSIVE_PAIR_COUNT = 5
 const MIN_CONCLUSIVE_FRACTION = 0.9
-const MIN_SPLIT_MS = 100
 const LABEL_KEYS = ['date', 'runNumber', 'drillType', 'firearmName', 'mode', 'distance']
 
 const isUnknownTextColumn = column => column.ranks.size === 0 && !isDurationColumn(column)
-const findColumns = (table, ...keys) => table.columns.filter(column => keys.some(key => column.ranks.has(key)))
 const findTimeColumns = table =>
   findColumns(table, 'shotTimesMs', 'totalMs').filter(
     column => !column.ranks.has('shotCount') && isDurationColumn(column)
@@ -170,45 +166,6 @@ function matchRepeatedLabels (table) {
   const startsAtBeep = getSampleTimes(risingColumn)[0] === 0
   const isPossible = hasShotHeader || startsAtBeep || (hasRunKey && isAlwaysRising && shotPairs.length > 1)
   return isConclusive || isPossible ? { shotPairs, isConclusive } : null
-}
-
-/** The columns that would each hold a run of their row: `Run 1`, `Draw 2`, a list under `Times`, or drill names. */
-export function findSeriesColumns (table) {
-  return [
-    findColumns(table, ...RUN_TIME_KEYS).filter(column => column.number !== null && !column.ranks.has('shotTimesMs')),
-    table.columns.filter(column => column.name === 'times'),
-    table.columns.filter(column => column.ranks.size === 0 && hasDecimals(column) && !isSummaryLabel(column.header))
-  ].find(columns => columns.length > 0) ?? []
-}
-
-/** Whether the sampled `timeLists` are the shots or splits of one run each, as another column or their order shows. */
-function areTimesOfOneRun (table, timeLists) {
-  const isConfirmed = (key, predicate) => findColumns(table, key)
-    .some(column => column.number === null && isTrueOfMostRows([timeLists, getSampleValues(column, key)], predicate))
-  const gapsMs = timeLists.flatMap(timesMs => getPairs(timesMs ?? [], (earlierMs, laterMs) => laterMs - earlierMs))
-  const risingFraction = mean(gapsMs, gapMs => gapMs >= MIN_SPLIT_MS)
-  return isConfirmed('totalMs', (timesMs, totalMs) => isSameTime(timesMs.at(-1), totalMs)) ||
-    isConfirmed('firstShotMs', (timesMs, firstShotMs) => isSameTime(timesMs[0], firstShotMs)) ||
-    isConfirmed('shotCount', (timesMs, shotCount) => timesMs.length === shotCount && risingFraction === 1) ||
-    // Splits are much shorter than the first shot.
-    isTrueOfMostRows([timeLists], timesMs => Math.min(...timesMs) < timesMs[0] / 2) ||
-    (gapsMs.length >= 2 * MIN_CONCLUSIVE_PAIR_COUNT && risingFraction >= MIN_CONCLUSIVE_FRACTION)
-}
-
-/** Matches a table with several runs in a row. */
-function matchSeries (table) {
-  const columns = findSeriesColumns(table)
-  const createMatch = isConclusive => ({ rowKind: 'series', isConclusive })
-  // A hit factor is computed from the sum of a course's strings, which is then the run.
-  const hasHitFactor = findColumns(table, 'hitFactor').some(column => getFilledTexts(column).length > 0)
-  if (columns.length === 0 || hasHitFactor) return null
-  if (columns[0].ranks.size === 0) {
-    const drillCount = columns.filter(column => isBuiltInDrillName(column.header)).length
-    return drillCount > 0 ? createMatch(drillCount === columns.length) : null
-  }
-  if (/run|attempt|try|rep|string|trial|lauf|draw/.test(columns[0].name)) return createMatch(true)
-  const timeLists = getSeriesTimes(columns).map(timesMs => timesMs?.length > 1 ? timesMs : undefined)
-  return timeLists.some(Boolean) && !areTimesOfOneRun(table, timeLists) ? createMatch(false) : null
 }
 
 /** Whether an empty cell follows a value at least as often as the same value does. */

@@ -43,6 +43,10 @@ describe('several runs per row', () => {
       [{ drillType: 'Bill Drill', totalMs: 2500 }, { drillType: 'El Presidente', totalMs: 7100 }]
     ],
     ['Date,String 1,String 2,Time,Points,HF⏎@,4.5,3.5,8,56,7', [{ totalMs: 8000, hitFactor: '7.0000' }]],
+    ['Date,Time,String 1,String 2⏎@,12.4,28,30', [{ totalMs: 12_400 }]],
+    ['Date,Draw,T1,T2,Total⏎@,1.2,0.3,0.35,2.8', [{ firstShotMs: 1200, totalMs: 2800 }]],
+    ['Date,Draw,Time 1,Time 2⏎@,1.2,1.2,1.5', [{ shotTimesMs: [1200, 1500] }]],
+    ['Date,Draw 1,Time 1,Time 2⏎@,1.2,2.5,2.4', [{ firstShotMs: 1200 }, { firstShotMs: null }]],
     ['Date,Times,Total⏎@,1.2 1.5 1.8,1.8', [{ shotTimesMs: [1200, 1500, 1800] }]],
     ['Date,Times,Shots⏎@,1.2 1.5 1.8,3', [{ shotTimesMs: [1200, 1500, 1800] }]]
   ])('%s gives %j', (text, runs) => expectRuns(text, runs))
@@ -64,6 +68,9 @@ test.each([
   ['Date,Times⏎@,"2.41, 2.55, 2.72"', 'runsOrShots'],
   [`Date,Times${'⏎@,2.41 2.45 2.52'.repeat(6)}`, 'runsOrShots'],
   ['Date,T1,T2,T3,Total⏎@,2.5,2.4,2.7,7.6', 'runsOrShots'],
+  ['Date,Cold,Warm,Total⏎@,2.5,2.4,4.9', 'runsOrShots'],
+  ['Date,1st,2nd,3rd,Total⏎@,2.5,2.4,2.7,7.6', 'runsOrShots'],
+  ['Date,Time,Shooter⏎@,1.9,Guest⏎@,2.5,', 'severalShooters'],
   ['Date,Time,Draw⏎@,10.30,1.2⏎@,10.35,1.1', 'clockOrSeconds'],
   ['Date,Time,Draw⏎@,18.32,1.2⏎@,18.32,1.1⏎@,18.33,1.3⏎@,18.34,1.2', 'clockOrSeconds'],
   ['Date,Session,Draw⏎@,Tuesday dry fire,0.9', 'unreadMode']
@@ -82,6 +89,8 @@ test.each([
   ['Date,Time⏎@,7.12⏎@,7.31⏎@,7.08', 'totalMs', [7120, 7310, 7080]],
   ['Date,Time,Valid⏎@,1.1,no⏎@,2.5,yes⏎@,2.6,', 'status', ['aborted', 'complete', 'complete']],
   ['Date,Time,DNF?⏎@,1.1,x⏎@,2.5,⏎@,1.2,DNF', 'status', ['aborted', 'complete', 'aborted']],
+  ['Date,Time,Valid,DQ⏎@,1.1,yes,yes⏎@,2.5,yes,no', 'status', ['aborted', 'complete']],
+  ['Drill,Date,Time⏎Pistol,@,⏎,,2.3', 'firearmName', [null]],
   ['Date,Time,A,C,Major?⏎@,2,4,2,Y⏎@,2,4,2,N', 'hitFactor', ['14.0000', '13.0000']],
   ['Date,Time,A,C,Major⏎@,2,4,2,x⏎@,2,4,2,', 'hitFactor', ['14.0000', '13.0000']],
   ['Date,Time,A,C,isMinor⏎@,2,4,2,false', 'hitFactor', ['14.0000']],

@@ -4,7 +4,7 @@
 import { HIT_TYPES } from '@beepmark/protocol'
 
 import { COLUMNS, COLUMNS_BY_KEY, LIST_COLUMN_KEYS, RUN_TIME_KEYS, TIME_COLUMN_KEYS } from '../columns.js'
-import { findSeriesColumns } from '../findLayout.js'
+import { findSeriesColumns } from '../seriesLayout.js'
 import {
   getFilledTexts, getSampleValues, isBuiltInDrillName, isClockColumn, isDurationColumn, isTrueOfMostRows
 } from '../table/samples.js'
@@ -99,7 +99,7 @@ function assignByContent ({ getColumns, assignKey }) {
 function assignSeriesTimes ({ getColumns, assignKey }, table) {
   assignKey(null, ...[...HIT_TYPES, 'hitFactor'].flatMap(getColumns))
   for (const column of findSeriesColumns(table))
-    assignKey(column.ranks.has('firstShotMs') ? 'firstShotMs' : 'totalMs', column)
+    assignKey(column.name.startsWith('draw') ? 'firstShotMs' : 'totalMs', column)
 }
 
 /** Sets a question for an unassigned mode or shooter column, without which a dry or guest run could be a live best. */
@@ -109,8 +109,9 @@ function checkUnassignedColumns ({ getColumns, setQuestion }, table) {
     getColumns(null).find(column => !isWeatherColumn(column) && column.texts.some(text => DRY_FIRE_PATTERN.test(text)))
   if (modeColumn && !hasMode) setQuestion('unreadMode', modeColumn)
 
+  const hasOtherShooter = texts => new Set(texts).size > 1 || /guest/i.test(texts[0])
   const shooterColumn = getColumns(null)
-    .find(column => SHOOTER_NAME_PATTERN.test(column.name) && new Set(getFilledTexts(column)).size > 1)
+    .find(column => SHOOTER_NAME_PATTERN.test(column.name) && hasOtherShooter(getFilledTexts(column)))
   if (shooterColumn) setQuestion('severalShooters', shooterColumn)
 }
 

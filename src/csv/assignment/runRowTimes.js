@@ -28,8 +28,8 @@ function findMatchingTotals ({ getColumns, findCandidates }, columns) {
   const [firstShotTimesMs = []] = getColumns('firstShotMs').map(getSampleTimes)
   const timeLists = getSeriesTimes(columns)
   const rows = timeLists.map((timesMs, index) => timesMs && { timesMs, firstShotMs: firstShotTimesMs[index] })
-  const findTotal = predicate =>
-    findCandidates('totalMs').find(column => isTrueOfMostRows([rows, getSampleTimes(column)], predicate))
+  const findTotal = predicate => findCandidates('totalMs')
+    .find(column => !columns.includes(column) && isTrueOfMostRows([rows, getSampleTimes(column)], predicate))
 
   return {
     rows,
@@ -117,7 +117,10 @@ function isDecimalClockColumn (column) {
 export function assignRunRowTimes (assignment, scoredTimeColumn) {
   const { findCandidates, assignKey } = assignment
   assignKey('runNumber', findCandidates('runNumber').find(column => column.name === 'string'))
-  const series = selectSeries(findCandidates('shotTimesMs'))
+  // Without another total, "Time 1", "Time 2", … are the shots of the row's run.
+  const hasOwnTotal = findCandidates('totalMs').some(column => column.number === null)
+  const numberedTimes = hasOwnTotal || findCandidates('totalMs').length < 2 ? [] : findCandidates('totalMs')
+  const series = selectSeries([findCandidates('shotTimesMs'), numberedTimes].find(list => list.length > 0) ?? [])
   // "Shot 1" alone is the first shot.
   const shotColumns = series.length === 1 && series[0].number === 1 ? [] : series
 
@@ -131,6 +134,7 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
   const confirmedColumn = seriesTotalColumn ?? scoredTimeColumn
   // A "Duration" of whole numbers without a unit is a session's length in minutes.
   const totalColumns = findCandidates('totalMs')
+    .filter(column => column.number === null || !hasOwnTotal)
     .filter(column => column.name !== 'duration' || column.unit || hasDecimals(column))
   const totalColumn = confirmedColumn ?? totalColumns.find(hasDecimals) ?? totalColumns[0]
   assignKey('totalMs', totalColumn)

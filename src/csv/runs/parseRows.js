@@ -13,6 +13,8 @@ const MIN_DATED_ROW_COUNT = 3
 const ABORTED_PATTERN = new RegExp(String.raw`^\s*(?:${ABORTED_NAMES.join('|')})\s*$`, 'i')
 const RUN_VALUE_KEYS = [...TIME_COLUMN_KEYS, 'notes', 'timerEvent']
 
+const isAbortedCell = (cell, { name }) =>
+  ABORTED_PATTERN.test(cell) || (ABORTED_NAMES.includes(name) && /^(?:y|yes|true|1|x)$/i.test(cell))
 const hasRunValue = values => RUN_VALUE_KEYS.some(key => values[key] !== undefined)
 
 /** The columns of numbers that another choice of columns could have read as the first shot or the total. */
@@ -59,8 +61,8 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
 
     const continuesBlock = !isExported && fillCells(cells)
     const { values, error, runs } = parseCells(cells)
-    if (!isExported && values && remarkColumns.some(({ index }) => ABORTED_PATTERN.test(cells[index])))
-      values.status ??= 'aborted'
+    if (!isExported && values && remarkColumns.some(column => isAbortedCell(cells[column.index], column)))
+      values.status = 'aborted'
     const isHeading = !isExported && !error && values !== null && !hasRunValue(values)
     const otherNumbers = isExported
       ? ''

@@ -5,18 +5,22 @@ import { range } from 'd3-array'
 
 import { splitDurationList } from '../cells/durations.js'
 import { RUN_TIME_KEYS } from '../columns.js'
+import { hasOrdinalHeader } from '../seriesLayout.js'
 import { createRowParser } from './rowValues.js'
+
+const NO_TIMES = { firstShotMs: undefined, totalMs: undefined }
 
 /** Returns a function that gives the `{ values, error }` of each run in `timeColumns`, without its row's values. */
 function createRunParser (table, timeColumns, { hasLists, hasDrillColumn }) {
   const parseCells = createRowParser(table, timeColumns)
   const [{ index, unit, ranks, header }] = timeColumns
   // A header that names no kind of time names the drill.
-  const labels = ranks.size === 0 && !hasDrillColumn && { drillType: header.slice(0, LIMITS.drillNameLength) }
+  const isDrillHeader = ranks.size === 0 && !hasDrillColumn && !hasOrdinalHeader(timeColumns[0])
+  const labels = isDrillHeader && { drillType: header.slice(0, LIMITS.drillNameLength) }
   return cells => (hasLists ? splitDurationList(cells[index]?.trim() ?? '', unit) : [cells[index]])
     .map(text => parseCells(Object.assign([...cells], { [index]: text })))
     .filter(run => run.values)
-    .map(({ values, error }) => ({ values: { ...labels, ...values }, error }))
+    .map(({ values, error }) => ({ values: { ...NO_TIMES, ...labels, ...values }, error }))
 }
 
 /**

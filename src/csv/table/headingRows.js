@@ -4,12 +4,16 @@ import { matchDate } from '../cells/dates.js'
 import { describeHeader } from './headers.js'
 
 const LABELED_VALUE_PATTERN = /^([^:\d]+):[: ]*(.+)$/
+const NUMBER_PATTERN = /^\d+[.,]?\d*$/
+
+const getNameCell = text => !NUMBER_PATTERN.test(text) && !matchDate(text) && text
+
 // By column key, a function that gives the cell for a heading's text, or a falsy value if the text is no such value.
 const CELL_GETTERS = {
-  date: text => !/^\d+[.,]?\d*$/.test(text) && matchDate(text) && text,
+  date: text => !NUMBER_PATTERN.test(text) && matchDate(text) && text,
   mode: text => !/live.*dry|dry.*live/i.test(text) && /\b(?:live|dry)\W?fire|^(?:live|dry)$/i.exec(text)?.[0],
-  firearmName: text => text,
-  drillType: text => text
+  firearmName: getNameCell,
+  drillType: getNameCell
 }
 const UNLABELED_KEYS = ['date', 'mode']
 

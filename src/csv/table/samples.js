@@ -12,6 +12,9 @@ const MIN_UNAMBIGUOUS_CLOCK_MS = 3 * 3_600_000
 const MAX_TIME_LIST_LENGTH = 2000
 const DITTO_PATTERN = /^\s*(?:["“”„″〃^]|''|,,|-+ ?(?:"|\|\||\/\/) ?-+|ditto|same|same as above)\s*$/i
 
+/** The columns whose header can name one of `keys`. */
+export const findColumns = (table, ...keys) => table.columns.filter(column => keys.some(key => column.ranks.has(key)))
+
 export const isDittoCell = cell => DITTO_PATTERN.test(cell)
 
 /** The column's cells that hold a value of their own. */
