@@ -5,7 +5,7 @@ import { buildCalibration, createRunEngine } from '../../src/timer/index.js'
 const BUFFER_MS = 100
 
 /** Returns the engine's result for a recording. With `beepRequestMs` null, time zero is the first sample. */
-export function timeRecording ({ samples, sampleRate }, { beepRequestMs = null, ...options }) {
+function timeRecording ({ samples, sampleRate }, { beepRequestMs = null, ...options }) {
   const engine = createRunEngine({ sampleRate, shotMode: 'multi', ...options })
   if (beepRequestMs === null) engine.startWithoutBeep()
   else engine.setBeepRequest(convertMsToSamples(beepRequestMs, sampleRate))

@@ -107,12 +107,12 @@ test.each([
   ['Date,Time,Points,HF⏎@,2.5,28,11.2⏎,,0,#DIV/0!⏎,,0,#DIV/0!', 'hitFactor', ['11.2000']]
 ])('%s gives %s %j', (text, key, values) => expectRuns(text, values.map(value => ({ [key]: value }))))
 
-test('a row with only a date dates the rows below it', async () => {
+test('a row with only a date sets the date of the rows below it', async () => {
   const { sessions } = await parseText('Drill,Time⏎3/14/2026,⏎Pair,1.5⏎Pair,1.6⏎"March 21, 2026",⏎Pair,1.4')
   expect(sessions.map(({ timeMs, runs }) => [new Date(timeMs).getDate(), runs.length])).toEqual([[14, 2], [21, 1]])
 })
 
-test.each(['yes', 'Bob'])("%s under Guest makes a guest's session", async cell => {
+test.each(['yes', 'Bob'])('%s under Guest creates a guest session', async cell => {
   const { sessions } = await parseText(`Date,Time,Guest⏎2026-03-14,2.5,no⏎2026-03-14,1.9,${cell}`)
   expect(sessions.map(session => session.isGuest)).toEqual([false, true])
 })

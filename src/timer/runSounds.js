@@ -8,7 +8,7 @@ import { createShotClassifier, selectDistinctSounds } from './detection/shotClas
 import { getStrengthDb } from './detection/soundFeatures.js'
 import { getShotLimit } from './stopRules.js'
 
-// Only the strongest of the newest shots are the reference, since an earlier run may have counted a false one.
+// The reference is the strongest of the most recent shots, since referenceShots can include a false positive.
 const RECENT_SHOT_COUNT = 6
 const REFERENCE_SHOT_COUNT = 3
 
@@ -17,7 +17,7 @@ function createReferenceProfile (referenceShots) {
   return updateProfile(null, { countedSounds: strongestShots })
 }
 
-function keepIfEqual (previous, next) {
+function reuseEqualArray (previous, next) {
   return previous.length === next.length && previous.every((item, index) => item === next[index]) ? previous : next
 }
 
@@ -28,7 +28,7 @@ export function createRunSounds (
 ) {
   const selectShots = createShotClassifier({
     mode,
-    // The counted sounds of an uncalibrated dry run can be handling, so they are no reference.
+    // In dry fire without a profile, referenceShots can include handling noise, so they are not used.
     profile: profile ?? (mode === 'live' ? createReferenceProfile(referenceShots) : null),
     network: NETWORKS[mode]
   })
@@ -43,8 +43,8 @@ export function createRunSounds (
       shots.length + ignoredSounds.length > expectedCount || shots.some(shot => !isSameSource(shot, shots[0]))
     result = {
       sounds,
-      shots: keepIfEqual(result.shots, shots),
-      ignoredSounds: keepIfEqual(result.ignoredSounds, ignoredSounds),
+      shots: reuseEqualArray(result.shots, shots),
+      ignoredSounds: reuseEqualArray(result.ignoredSounds, ignoredSounds),
       needsShotConfirmation: profile === null && (isEverySoundIgnored || (mode === 'dry' && isAmbiguous())),
       isCalibrationMismatch: profile !== null && isEverySoundIgnored
     }

@@ -22,41 +22,41 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
       expect(timeLiveRun(drawSounds, options)).toMatchObject(drawResult)
     })
 
-    test("with the session's earlier shots as the reference, the draw never shows as a shot", () => {
+    test('with referenceShots, the progress never reports the draw as a shot', () => {
       const referenceShots = timeLiveRun([createBlast(200)]).shots
       const result = timeLiveRun(drawSounds, { shotMode: 'single', referenceShots })
       expect(result).toMatchObject(drawResult)
       expect(result.firstReportMs).toBeGreaterThan(1500)
     })
 
-    test('a run whose sounds are all far weaker than the reference needs confirmation', () => {
+    test('sets needsShotConfirmation if every sound is far weaker than referenceShots', () => {
       const referenceShots = timeLiveRun([createBlast(200, 10)]).shots
       expect(timeLiveRun([createBlast(500, -16)], { referenceShots }))
         .toMatchObject({ ignoredTimesMs: [500], needsShotConfirmation: true, isCalibrationMismatch: false })
     })
 
-    test('a shot that is far stronger than the reference counts', () => {
+    test('detects a shot that is far stronger than referenceShots', () => {
       const referenceShots = timeLiveRun([createBlast(200, -18)]).shots
       expect(timeLiveRun([createBlast(500, 10)], { referenceShots }).shotTimesMs).toEqual([500])
     })
 
-    test('an echo from a tree line, 0.6 s later and 15 dB down, is ignored', () => {
+    test('ignores an echo with a delay of 600 ms and a gain of -15 dB', () => {
       expect(timeLiveRun([createBlast(1000), createBlast(1600, -16)]))
         .toMatchObject({ shotTimesMs: [1000], ignoredTimesMs: [1600] })
     })
 
-    test('a neighbor 20 dB quieter is ignored, although it clips too', () => {
+    test('ignores a source 20 dB below the shots, even if both clip', () => {
       const sounds = [[200, 2], [900, 22], [1200, 22], [2200, 2]]
         .map(([timeMs, peakDb]) => [timeMs, createReverberantShot({ sampleRate, peakDb, rt60Ms: 400, seed: timeMs })])
       expect(timeLiveRun(sounds)).toMatchObject({ shotTimesMs: [900, 1200], ignoredTimesMs: [200, 2200] })
     })
 
-    test('every shot counts while the shooter walks away, 21 dB in all', () => {
+    test('detects every shot of a sequence whose level decreases by 21 dB', () => {
       const sounds = Array.from({ length: 8 }, (_, index) => createBlast(200 + 400 * index, 3 - 3 * index))
       expect(timeLiveRun(sounds).shots).toHaveLength(8)
     })
 
-    test('Single Shot shows its time at once, and ends sooner with a profile', () => {
+    test('Single Shot reports its shot immediately, and ends earlier with a profile', () => {
       const results = [null, profile].map(profile =>
         timeLiveRun([createBlast(200)], { shotMode: 'single', profile, durationMs: 2000, bufferLength: 80 }))
       expect(results).toMatchObject([{ endMs: 1700, hasEnded: true }, { endMs: 400, hasEnded: true }])
@@ -82,7 +82,7 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
       }
     )
 
-    test('a profile counts the click and ignores an equally loud draw and a louder rack', () => {
+    test('a profile accepts the click, and rejects a draw of equal level and a louder slide rack', () => {
       expect(timeDryRun(drawSounds, { profile })).toMatchObject({
         shotTimesMs: [1300],
         ignoredTimesMs: [500, 2100],
@@ -91,7 +91,7 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
       })
     })
 
-    test('a profile that matches no sound is a mismatch, but not in a silent run', () => {
+    test('sets isCalibrationMismatch if the profile matches no sound, except in a silent run', () => {
       expect(timeDryRun([createPart('holster', 500)], { profile }))
         .toMatchObject({ shots: [], ignoredTimesMs: [500], isCalibrationMismatch: true })
       expect(timeDryRun([], { profile }).isCalibrationMismatch).toBe(false)

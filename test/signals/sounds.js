@@ -54,27 +54,27 @@ export const CLICK_RESONANCES_HZ = {
   holster: [600, 1350, 2550, 3050, 5700, 6200]
 }
 
-/** A metal part that is struck: a short impulse that rings at `resonancesHz`. Each `seed` is another take. */
+/** A metallic click: a short impulse with resonances at `resonancesHz`. Each `seed` gives a variation. */
 export function createClick ({ sampleRate, peakDb = -20, resonancesHz = CLICK_RESONANCES_HZ.hammer, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed)
   const modes = resonancesHz.map(frequencyHz => ({ frequencyHz, gain: 0.25 + 0.08 * getNextRandom() }))
   return normalizePeak(generateSamples(sampleRate, 80, timeMs => {
-    const ringing = modes.reduce((sum, mode) => sum + mode.gain * sin(2 * PI * mode.frequencyHz * timeMs / 1000), 0)
-    return getNextRandom() * exp(-timeMs / 2) + ringing * exp(-timeMs / 8)
+    const resonance = modes.reduce((sum, mode) => sum + mode.gain * sin(2 * PI * mode.frequencyHz * timeMs / 1000), 0)
+    return getNextRandom() * exp(-timeMs / 2) + resonance * exp(-timeMs / 8)
   }), peakDb)
 }
 
 /** Generators of impulses with very different shapes. Each takes `sampleRate`, `peakDb`, `seed` and `size`, 1 to 25. */
 export const IMPULSE_GENERATORS = {
   clap: ({ size, ...options }) => createImpulse({ ...options, decayMs: size }),
-  knock: ({ size, ...options }) => createDampedSine({ ...options, frequencyHz: 100 + 200 * size }),
+  dampedSine: ({ size, ...options }) => createDampedSine({ ...options, frequencyHz: 100 + 200 * size }),
   burst: ({ size, ...options }) => normalizePeak(createNoise({ ...options, durationMs: size }), options.peakDb),
   spike: ({ peakDb }) => normalizePeak(Float32Array.of(1), peakDb)
 }
 
 /**
- * A gunshot in a room: an impulse, then a duller tail that starts `tailDb` below it and falls 60 dB in `rt60Ms`.
- * A `peakDb` above 0 overloads the microphone once `mixSignal` clips it.
+ * An indoor shot: an impulse, then a low-pass tail that starts `tailDb` below it and decays by 60 dB in `rt60Ms`.
+ * `mixSignal` clips it if `peakDb` is above 0.
  */
 export function createReverberantShot ({ sampleRate, peakDb = 6, rt60Ms = 1000, tailDb = -10, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed + 1)
@@ -88,11 +88,11 @@ export function createReverberantShot ({ sampleRate, peakDb = 6, rt60Ms = 1000, 
   return normalizePeak(tail.map((sample, index) => sample + (direct[index] ?? 0)), peakDb)
 }
 
-/** A gust on the microphone: rumble below 100 Hz that swells and fades. */
+/** Wind noise: a signal below 100 Hz with a rising and falling envelope. */
 export function createWind ({ sampleRate, durationMs, peakDb = -10, seed = 1 }) {
   const getNextRandom = createRandomGenerator(seed)
-  const gust = generateSamples(sampleRate, durationMs, timeMs => getNextRandom() * sin(PI * timeMs / durationMs))
-  return normalizePeak(applyLowPass(applyLowPass(gust, sampleRate, 100), sampleRate, 100), peakDb)
+  const noise = generateSamples(sampleRate, durationMs, timeMs => getNextRandom() * sin(PI * timeMs / durationMs))
+  return normalizePeak(applyLowPass(applyLowPass(noise, sampleRate, 100), sampleRate, 100), peakDb)
 }
 
 /** A spoken vowel: harmonics of `pitchHz` up to 3 kHz, with a 25 ms attack and a 60 ms release. */

@@ -97,7 +97,7 @@ function analyzeSessions (sessions) {
   }
 }
 
-export const hasClaim = page =>
+export const hasSignificantResult = page =>
   Object.values(page).flat().some(result => ['faster', 'slower', 'found'].includes(result?.status))
 
 /** The share of `logCount` logs of generateSessions whose results of analyzeSessions satisfy `predicate`. */

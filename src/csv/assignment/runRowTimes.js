@@ -105,7 +105,7 @@ function hasOnlyWholeNumbers (column) {
     isTrueOfMostRows([timesMs], timeMs => timeMs >= MIN_AMBIGUOUS_WHOLE_TIME_MS)
 }
 
-/** Whether every cell is valid as a time of day such as 10.30, and run times would rarely be so by chance. */
+/** Whether every cell is a valid time of day, such as 10.30, which run times are with a negligible probability. */
 function isDecimalClockColumn (column) {
   const texts = getFilledTexts(column)
   if (column.unit || !texts.every(matchTimeOfDay) || !texts.some(text => /[.,]\d\d/.test(text))) return false

@@ -1,6 +1,6 @@
 import { mean } from 'd3-array'
 
-import { SCHEDULES, hasClaim, measureRate } from '../../../test/stats/simulatedShooter.js'
+import { SCHEDULES, hasSignificantResult, measureRate } from '../../../test/stats/simulatedShooter.js'
 import { PART_NAMES } from './findWeakness.js'
 
 test('the false-positive rate without a gain or a weakness is at most 5%', () => {
@@ -9,7 +9,7 @@ test('the false-positive rate without a gain or a weakness is at most 5%', () =>
     { ...SCHEDULES['twice a month'], parts: ['firstShot', 'split'] },
     { ...SCHEDULES.weekly, isMixed: true }
   ]
-  expect(mean(shooters, options => measureRate(200, options, hasClaim))).toBeLessThanOrEqual(0.05)
+  expect(mean(shooters, options => measureRate(200, options, hasSignificantResult))).toBeLessThanOrEqual(0.05)
 })
 
 test.each(PART_NAMES)('a simulated weakness of 400 ms in %s has a detection rate of at least 80%', weakPart => {

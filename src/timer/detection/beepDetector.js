@@ -7,7 +7,7 @@ import { createToneDemodulator } from './toneDemodulator.js'
 
 /** Two tones whose powers differ by less than this ratio (12 dB) can come from the same speaker. */
 export const SAME_SOURCE_POWER_RATIO = 16
-/** The maximum time from a tone's onset until it is listed. */
+/** The maximum latency from a tone's onset until `getTones` returns it. */
 export const TONE_CONFIRMATION_MS = 90
 
 // Over one block, the phasor of a tone that is 25 Hz off rotates far enough to fail MIN_COHERENCE.
@@ -18,7 +18,7 @@ const MIN_TONE_MS = TONE_CONFIRMATION_MS - CHECK_INTERVAL_MS
 const MIN_COHERENCE = 0.5
 // tonePower / totalPower, in the best block. It is lower for a harmonic of another tone or of a vowel.
 const MIN_PURITY = 0.4
-// Between the strongest and the weakest block. A steel target's resonance decays faster.
+// The limit of the highest block power / the lowest. A steel target's resonance decays by more.
 const MAX_POWER_RATIO = 4
 // nearbyPower outside an edge / tonePower, above which the edge's position is unreliable.
 const MAX_EDGE_INTERFERENCE = 0.25
@@ -35,9 +35,9 @@ const MIN_TRUNCATION_MS = 6
 const getPower = ({ real, imaginary }) => real * real + imaginary * imaginary
 
 /**
- * Lists the tones of the start beep's frequency in a short stream. Each has a `power` and an `onsetIndex`. Once
- * `isMeasured`, `onsetIndex` is where the tone would have started had the speaker dropped none of it, and
- * `isOnsetUncertain` marks a tone that is too short by an unknown time.
+ * Detects tones of START_TONE.frequencyHz in a short stream. Each has a `power` and an `onsetIndex`. Once `isMeasured`,
+ * `onsetIndex` is corrected for samples that the speaker dropped from the tone's start, and `isOnsetUncertain` marks a
+ * tone that is truncated by an unknown duration.
  */
 export function createBeepDetector ({ sampleRate }) {
   const frameLength = getFrameLength(sampleRate)

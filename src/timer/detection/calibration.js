@@ -7,34 +7,34 @@ import { compareSounds, getSalience, getStrengthDb } from './soundFeatures.js'
 import { getThresholdDb } from './thresholds.js'
 
 export const CALIBRATION_RUN_COUNT = 3
-/** The duration of a calibration run from its beep. It includes a slow shot and the rack after it. */
+/** The duration of a calibration run from its beep. It covers a slow first shot and the slide rack after it. */
 export const CALIBRATION_RUN_MS = 5000
 
 const MIN_SHOT_COUNT = 2
 const MAX_PROFILE_SHOT_COUNT = 8
 const MAX_PROFILE_OTHER_COUNT = 24
 
-// A live sound this much weaker than the strongest of all runs has another source.
+// In live fire, a sound more than this below the maximum strengthDb of all runs is not a shot.
 const MAX_LIVE_SPREAD_DB = 12
-// A sound is the take-up of a later one that is stronger by this much per millisecond between them.
+// A sound is a trigger take-up if a later sound's salience exceeds its own by this many dB per ms of delay.
 const TAKE_UP_DB_PER_MS = 0.04
-// Limits of `compareSounds().distance`: for a sound to recur, and for a run's closest sound to be the same click.
+// Upper limits of `compareSounds().distance`: for a sound that recurs across runs, and for `isSameSource`.
 const MAX_RECURRING_DISTANCE = 1
 const MAX_CLICK_DISTANCE = 2
-// Below this distance from a shot, a sound is certainly one too.
+// A sound within this distance of a profile shot is never stored in `otherSounds`.
 const MAX_REAL_SHOT_DISTANCE = { live: 1.5, dry: -0.5 }
-// A sound whose distance to the shots exceeds their own by less than this may be an extra shot.
+// A sound whose distance to the shots exceeds their mutual distance by less than this may be an extra shot.
 const EXTRA_SHOT_MARGIN = 1
 
-// The least distance of a proposed threshold from the weakest shot and from a quieter source.
+// The minimum margin of the threshold below shotDb, and the minimum shotDb - otherDb for using their midpoint.
 const MIN_MARGIN_DB = 2
 const MIN_SEPARATION_DB = 12
-// Headroom for shots from other positions.
+// Headroom for shots fired farther from the microphone.
 const PREFERRED_MARGIN_DB = 21
 
 const getDistance = (sound, reference) => compareSounds(sound, reference).distance
 
-/** Returns whether two dry sounds can be takes of the same click. */
+/** Returns whether two dry-fire sounds are within MAX_CLICK_DISTANCE of each other. */
 export const isSameSource = (sound, reference) => getDistance(sound, reference) < MAX_CLICK_DISTANCE
 
 function findLiveShots (runs) {
@@ -43,7 +43,7 @@ function findLiveShots (runs) {
   return strongestSounds.filter(sound => getStrengthDb(sound) >= minStrengthDb)
 }
 
-// The rack recurs too and is louder, but the shooter answers the beep with the click, so that recurs first.
+// The slide rack also recurs and is louder, but it follows the click, so the earliest recurring sound is selected.
 function findDryShots (runs) {
   const isTakeUp = (sound, index, sounds) => sounds.slice(index + 1).some(next =>
     getSalience(next) - getSalience(sound) > TAKE_UP_DB_PER_MS * (next.timeMs - sound.timeMs))
@@ -61,13 +61,16 @@ function findDryShots (runs) {
 function findOtherSounds (runs, shots) {
   const getShotDistance = sound => min(shots, shot => shot === sound ? undefined : getDistance(sound, shot))
   const minDistance = max(shots, getShotDistance) + EXTRA_SHOT_MARGIN
-  // The live refractory window is the shorter one, so it keeps more parts of a rack as examples.
+  // REFRACTORY_MS.live is the shorter window, so it keeps more impulses of a slide rack as examples.
   return runs
     .flatMap(sounds => selectDistinctSounds(sounds.filter(sound => !shots.includes(sound)), 'live'))
     .filter(sound => getShotDistance(sound) > minDistance)
 }
 
-/** Returns the sensitivity that leaves the shots their headroom and, in live fire, rejects a far quieter source. */
+/**
+ * Returns the sensitivity whose threshold is nearest to PREFERRED_MARGIN_DB below `shots`, or to the midpoint between
+ * them and `neighborSounds` if that is higher. Returns null if no threshold leaves MIN_MARGIN_DB.
+ */
 function findSensitivity (shots, neighborSounds) {
   const shotDb = min(shots, shot => shot.peakDb)
   const otherDb = max(neighborSounds, sound => sound.peakDb) ?? -Infinity
@@ -97,7 +100,7 @@ function addExamples (profile, countedSounds, removedSounds) {
 export function updateProfile (profile, { countedSounds = [], removedSounds = [] }) {
   const nextProfile = addExamples(profile, countedSounds, removedSounds)
   if (!nextProfile) return null
-  // Shooters also remove real shots, such as a make-up shot.
+  // removedSounds can include real shots, such as a make-up shot.
   const isRealShot = sound => nextProfile.shots.some(shot =>
     getDistance(sound, shot) < MAX_REAL_SHOT_DISTANCE[shot.features.resonancesDb.length > 0 ? 'dry' : 'live'])
   return { ...nextProfile, otherSounds: nextProfile.otherSounds.filter(sound => !isRealShot(sound)) }
@@ -116,7 +119,7 @@ export function buildCalibration ({ mode, runs: results }) {
   const otherSounds = findOtherSounds(runs, shots)
   const sensitivity = findSensitivity(shots, mode === 'live' ? otherSounds : [])
   if (sensitivity === null) return createFailure('tooQuiet')
-  // The profile keeps the last examples, and the strongest are the most useful.
+  // addExamples keeps the last MAX_PROFILE_OTHER_COUNT sounds, so ascending order keeps the strongest.
   const removedSounds = otherSounds.sort((a, b) => getStrengthDb(a) - getStrengthDb(b))
   return { sensitivity, profile: addExamples(null, shots, removedSounds), reason: null }
 }

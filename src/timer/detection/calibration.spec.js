@@ -16,14 +16,14 @@ const createDryRun = (timeMs, options) =>
 const createDraw = options => [createPart('holster', 200, options), ...createDryRun(900, options)]
 const getDrawTimes = profile => timeSounds(createDraw(), { ...DRY_OPTIONS, profile }).shotTimesMs
 
-test('a calibration run ends by itself, whatever the stop options', () => {
+test('a calibration run ends automatically, regardless of the stop options', () => {
   const options = { ...DRY_OPTIONS, isCalibration: true, shotMode: 'single', durationMs: CALIBRATION_RUN_MS + 500 }
   expect(timeSounds(createDryRun(3000), options))
     .toMatchObject({ hasEnded: true, endMs: CALIBRATION_RUN_MS, shotTimesMs: [3000, 3800] })
 })
 
 test.each([0, -7, -13, -22])(
-  'the threshold is 4 dB clear of shots at %i dBFS and of a neighbor 15 dB quieter',
+  'the threshold has a 4 dB margin to shots at %i dBFS and a source 15 dB lower',
   shotDb => {
     const runs = SHOT_TIMES_MS.map((timeMs, index) => [
       createBlast(timeMs, shotDb),
@@ -39,7 +39,7 @@ test.each([
   ['live', 6, 5],
   ['dry', -22, 10],
   ['dry', -38, 10]
-])('in quiet surroundings it leaves headroom: %s shots at %i dBFS give sensitivity %i', (mode, peakDb, sensitivity) => {
+])('without other sounds, %s shots at %i dBFS give sensitivity %i', (mode, peakDb, sensitivity) => {
   const runs = SHOT_TIMES_MS.map(timeMs => [createBlast(timeMs, peakDb)])
   expect(calibrateWithSounds(runs, { sampleRate, mode })).toMatchObject({ sensitivity, reason: null })
 })
@@ -53,7 +53,7 @@ test.each([
   ['a run with only the rack', [createDryRun(500).slice(1), createDryRun(600), createDryRun(700)]],
   ['a slow take-up before every click', SHOT_TIMES_MS.map(timeMs =>
     [createPart('holster', timeMs - 300, { peakDb: -38 }), ...createDryRun(timeMs)])]
-])('%s does not change the learned click', (_, runs) => {
+])('%s does not change the click in the profile', (_, runs) => {
   expect(getDrawTimes(calibrateWithSounds(runs, DRY_OPTIONS).profile)).toEqual([900])
 })
 
@@ -81,21 +81,21 @@ test('a profile is unchanged by JSON, and applies at another sample rate', () =>
 describe('updateProfile', () => {
   const [holster, hammer, slide] = timeSounds(createDraw({ seed: 2 }), DRY_OPTIONS).shots
 
-  test('starts a profile from one answer, and none from removed sounds alone', () => {
+  test('creates a profile from countedSounds, and returns null for removedSounds alone', () => {
     expect(getDrawTimes(updateProfile(null, { countedSounds: [hammer], removedSounds: [holster, slide] }))).toEqual([
       900
     ])
     expect(updateProfile(null, { removedSounds: [holster] })).toBeNull()
   })
 
-  test('counts a kind of sound once it was counted, and ignores it again once it was removed', () => {
+  test('accepts a sound type after countedSounds, and rejects it after removedSounds', () => {
     const { profile } = calibrateWithSounds(SHOT_TIMES_MS.map(timeMs => createDryRun(timeMs)), DRY_OPTIONS)
     const extendedProfile = updateProfile(profile, { countedSounds: [holster] })
     expect(getDrawTimes(extendedProfile)).toEqual([200, 900])
     expect(getDrawTimes(updateProfile(extendedProfile, { removedSounds: [holster] }))).toEqual([900])
   })
 
-  test('does not learn a removed real shot as another sound', () => {
+  test('does not add a removed real shot to otherSounds', () => {
     const { profile } = calibrateWithSounds(SHOT_TIMES_MS.map(timeMs => createDryRun(timeMs)), DRY_OPTIONS)
     expect(updateProfile(profile, { removedSounds: [hammer] })).toEqual(profile)
   })

@@ -44,12 +44,12 @@ function checkProperty (...args) {
   fc.assert(fc.property(...args), { seed: 5, numRuns: 30 })
 }
 
-test('the threshold runs from -6 dBFS at sensitivity 1 to -42 dBFS at 10', () => {
+test('the threshold ranges from -6 dBFS at sensitivity 1 to -42 dBFS at 10', () => {
   expect([1, 5, 10].map(getThresholdDb)).toEqual([-6, -22, -42])
 })
 
 describe('an impulse of any shape', () => {
-  test('counts above the threshold, once, at its onset and with its peak, within the latency limit', () => {
+  test('is detected once above the threshold, with its onset and peakDb, within the latency limit', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, createRange(2, 30), (settings, shape, excessDb) => {
       const sounds = [[200.4, createShape(shape, settings, excessDb)]]
       const { shots, firstReportMs } = timeSounds(sounds, { ...settings, bufferLength: 16 })
@@ -61,7 +61,7 @@ describe('an impulse of any shape', () => {
     })
   })
 
-  test('is a shot 0.1 dB above the threshold, a near miss 0.1 dB below it, and nothing 7 dB below it', () => {
+  test('is a shot 0.1 dB above the threshold, a near miss 0.1 dB below it, and omitted 7 dB below it', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, (settings, shape) => {
       const counts = [0.1, -0.1, -7]
         .map(excessDb =>
@@ -72,7 +72,7 @@ describe('an impulse of any shape', () => {
     })
   })
 
-  test('is counted or listed as ignored, however loud the previous shot was', () => {
+  test('is in shots or ignoredSounds, regardless of the peakDb of the previous shot', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, (settings, shape) => {
       const sounds = [[50, createImpulse({ ...settings, peakDb: 12 })], [1100, createShape(shape, settings, 2)]]
       const { shotTimesMs, ignoredTimesMs } = timeSounds(sounds, settings)
@@ -80,7 +80,7 @@ describe('an impulse of any shape', () => {
     })
   })
 
-  test('counts at its own time after an impulse under the threshold', () => {
+  test('keeps its onset time after an impulse below the threshold', () => {
     checkProperty(settingsArbitrary, shapeArbitrary, createRange(50, 150), (settings, shape, leadMs) => {
       const sounds = [
         [300 - leadMs, createShape({ kind: 'clap', size: 3 }, settings, -3)],
@@ -90,7 +90,7 @@ describe('an impulse of any shape', () => {
     })
   })
 
-  test('does not count inside the refractory window of an equally loud one', () => {
+  test('is rejected inside the refractory window of an impulse with equal peakDb', () => {
     checkProperty(
       settingsArbitrary,
       shapeArbitrary,
@@ -107,7 +107,7 @@ describe('an impulse of any shape', () => {
     )
   })
 
-  test('counts just outside the refractory window if it is equally loud', () => {
+  test('is detected just outside the refractory window of an impulse with equal peakDb', () => {
     checkProperty(
       settingsArbitrary,
       shapeArbitrary,
@@ -148,7 +148,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
   const createClap = (peakDb, seed) => createImpulse({ sampleRate, peakDb, seed })
   const getShotTimes = (sounds, options) => timeSounds(sounds, { sampleRate, ...options }).shotTimesMs
 
-  test.each([-6, 6, 15])('six shots at %i dBFS in long reverberation are six shots', peakDb => {
+  test.each([-6, 6, 15])('detects six shots at %i dBFS in long reverberation', peakDb => {
     const timesMs = [100, 280, 430, 540, 900, 1030]
     const sounds = timesMs.map(timeMs => [
       timeMs,
@@ -172,13 +172,13 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     ).toEqual([100, 500])
   })
 
-  test('an echo is recognized when both it and its shot clip, and is listed as ignored', () => {
+  test('lists an echo in ignoredSounds when both it and its shot clip', () => {
     const createBlast = peakDb => createDampedSine({ sampleRate, peakDb, frequencyHz: 700 })
     expect(timeSounds([[100, createBlast(18)], [250, createBlast(3)]], { sampleRate }))
       .toMatchObject({ shots: [{ peakDb: 0 }], ignoredSounds: [{ peakDb: 0 }] })
   })
 
-  test('a microphone that clips below full scale gives the same shots', () => {
+  test('detects the same shots if the input clips below full scale', () => {
     const timesMs = [100, 280, 430]
     const sounds = timesMs.map(startMs => ({
       startMs,
@@ -187,17 +187,17 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     expect(getShotTimes([[0, normalizePeak(mixSignal({ sampleRate, durationMs: 1200, sounds }), -4)]])).toEqual(timesMs)
   })
 
-  test('a distant shot that does not decay counts at 14 dB above the noise', () => {
+  test('detects a distant shot without decay at 14 dB above the noise floor', () => {
     const shot = createNoise({ sampleRate, durationMs: 80, peakDb: -32, seed: 3 })
     expect(getShotTimes([[1200, shot]], { sensitivity: 8, noiseDb: -46 })).toEqual([1200])
   })
 
-  test('claps that differ by 12 dB all count', () => {
+  test('detects all claps whose peakDb differs by 12 dB', () => {
     const sounds = [-3, -15, -4, -16].map((peakDb, index) => [100 + 300 * index, createClap(peakDb, index)])
     expect(getShotTimes(sounds)).toEqual([100, 400, 700, 1000])
   })
 
-  test('a dry-fire click counts half a second after a much louder sound', () => {
+  test('detects a dry-fire click 500 ms after a much louder impulse', () => {
     expect(
       getShotTimes(
         [
@@ -209,7 +209,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     ).toEqual([100, 600])
   })
 
-  test('wind is not a shot, hides none, and lifts no faint impulse over the threshold', () => {
+  test('wind is not detected, masks no shot, and raises no impulse above the threshold', () => {
     const wind = createWind({ sampleRate, durationMs: 2000, peakDb: -4 })
     expect(getShotTimes([[0, wind], [800, createClap(-28)], [1300, createClap(-12)]])).toEqual([1300])
   })
@@ -226,8 +226,8 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
 
   test('the start and the end of a stream are not shots, but a clap at its first sample is', () => {
     expect(getShotTimes([], { noiseDb: -15, durationMs: 300 })).toEqual([])
-    const cutWind = createWind({ sampleRate, durationMs: 1000, peakDb: -2 }).subarray(0, sampleRate / 2 + 7)
-    expect(getShotTimes([[0, cutWind]], { noiseDb: -Infinity })).toEqual([])
+    const truncatedWind = createWind({ sampleRate, durationMs: 1000, peakDb: -2 }).subarray(0, sampleRate / 2 + 7)
+    expect(getShotTimes([[0, truncatedWind]], { noiseDb: -Infinity })).toEqual([])
     expect(getShotTimes([[0, createClap(-6)]])).toEqual([0])
   })
 })

@@ -48,7 +48,7 @@ export function createFrameHistory ({ sampleRate }) {
     )
   }
 
-  function getUnclippedShare (startFrame, endFrame) {
+  function getUnclippedRatio (startFrame, endFrame) {
     const unclippedCount = unclippedTotals[endFrame & slotMask] - unclippedTotals[startFrame & slotMask]
     return Math.round(unclippedCount) / ((endFrame - Math.max(0, startFrame)) * frameLength) || 1
   }
@@ -88,7 +88,7 @@ export function createFrameHistory ({ sampleRate }) {
     getFrameCount,
     getPeakPower,
     getSlopePower,
-    getUnclippedShare,
+    getUnclippedRatio,
     getPeak,
     getTone,
     getSamples

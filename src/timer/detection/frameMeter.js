@@ -1,19 +1,16 @@
-// A microphone may clip below digital full scale, so the largest magnitude so far, if it is this high, is taken as its
-// limit.
+// A microphone may clip below digital full scale, so the running peak is used as clipAmplitude once it exceeds this.
 const MIN_CLIP_AMPLITUDE = 0.5
-const CLIP_SHARE = 0.98
-// A step into or out of clipping shows the slope for only a part of its sample interval.
+const CLIP_FRACTION = 0.98
+// A step into or out of clipping contains the slope for only this fraction of its sample interval.
 const CLIP_EDGE_WEIGHT = 1 / 3
 // Bounds the overload correction at 17 dB.
-const MIN_UNCLIPPED_SHARE = 0.02
+const MIN_UNCLIPPED_RATIO = 0.02
 
 /**
- * Returns a function that measures consecutive frames of one stream as `{ samples, peak, slopeEnergy, unclippedCount
- * }`.
- *
- * The slope is the first difference. It suppresses wind and favors the high frequencies, which reverberation loses
- * first. An overloaded signal still has its true slope between the clipped samples, so `slopeEnergy / unclippedCount`
- * keeps growing with the sound after the amplitude has stopped at full scale.
+ * Returns a function that measures consecutive frames of one stream as
+ * `{ samples, peak, slopeEnergy, unclippedCount }`. The slope is the first difference, which attenuates wind and
+ * emphasizes the high frequencies that decay first in reverberation. The slope between unclipped samples is exact, so
+ * `slopeEnergy / unclippedCount` still increases with the sound level when `peak` saturates.
  */
 export function createFrameMeter () {
   let lastSample = 0
@@ -30,7 +27,7 @@ export function createFrameMeter () {
       else if (isClipped !== wasClipped || sample * previous < 0) count += CLIP_EDGE_WEIGHT
       previous = sample
     }
-    return count + MIN_UNCLIPPED_SHARE * (samples.length - count)
+    return count + MIN_UNCLIPPED_RATIO * (samples.length - count)
   }
 
   // This loop is most of the engine's CPU time, and Hermes interprets it, so it uses only local variables and no calls.
@@ -49,7 +46,7 @@ export function createFrameMeter () {
       previous = sample
     }
     const peak = max > -min ? max : -min
-    if (CLIP_SHARE * peak > clipAmplitude) clipAmplitude = CLIP_SHARE * peak
+    if (CLIP_FRACTION * peak > clipAmplitude) clipAmplitude = CLIP_FRACTION * peak
     const unclippedCount = peak > clipAmplitude ? countUnclippedSteps(samples) : length
     lastSample = previous
     return { samples, peak, slopeEnergy, unclippedCount }

@@ -7,20 +7,21 @@ import { evaluateNetwork } from './network.js'
 import { createNoiseTracker } from './noiseTracker.js'
 import { ATTACK_MS, ONSET_SEARCH_AFTER_MS, RISE_SEPARATION_MS, createRiseFinder } from './onsetFinder.js'
 import { createParToneFilter } from './parToneFilter.js'
-import { LOOKAHEAD_MS, isSustainedSound, measureRise } from './riseMeter.js'
+import { LOOKAHEAD_MS, measureRise } from './riseMeter.js'
 import { measureFeatures } from './soundFeatures.js'
+import { isSustainedSound } from './sustainedSounds.js'
 import { convertDbToAmplitude, convertMsToSamples, roundToTenth } from './units.js'
 
-/** The most audio that must follow an onset before it is reported. */
+/** The maximum latency from an onset until `processSamples` returns it. */
 export const MAX_DETECTION_LATENCY_MS = 60
 
-/** In log-odds. It is permissive, because the shot network decides again with the whole run as context. */
+/** In log-odds. The limit is low because the shot network classifies each impulse again, with the run as context. */
 export const MIN_IMPULSE_SCORE = -4
 
 // The par tone's filter triples the CPU time, so it runs only during the tone and its reverberation.
 const PAR_FILTER_LEAD_MS = 50
 const PAR_REVERBERATION_MS = 500
-// With no beep heard, a wireless speaker may play the tones this much later than estimated.
+// With beepIndex null, the maximum delay of a wireless speaker beyond the estimated time zero.
 const MAX_START_ERROR_MS = 1000
 
 /** Returns the log-odds that a result of `measureRise` is an impulse. An abrupt rise is never rejected. */

@@ -4,10 +4,10 @@ import { getMaxAttackPower } from './onsetFinder.js'
 
 const BLOCK_MS = 100
 const MAX_BLOCK_COUNT = 20
-// The tail of an impulse or of the beep is not a part of the noise.
+// The duration after an impulse or the beep that is excluded from noisePower.
 const EXCLUDED_MS = 500
 
-/** Tracks the background noise, `delayMs` behind the newest frame so that the sound being measured is left out. */
+/** Estimates the background noise power, lagging the newest frame by `delayMs` to exclude the sound being measured. */
 export function createNoiseTracker (history, { delayMs }) {
   const blockPowers = []
   let noisePower = 0
@@ -27,7 +27,7 @@ export function createNoiseTracker (history, { delayMs }) {
     excludedFrame = onsetIndex / history.frameLength
   }
 
-  /** Returns the median over the recent blocks of their strongest attack. */
+  /** Returns the median of the maximum attack powers of the last MAX_BLOCK_COUNT blocks. */
   const getNoisePower = () => noisePower
 
   return { trackFrame, excludeSound, getNoisePower }

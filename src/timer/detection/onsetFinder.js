@@ -1,22 +1,22 @@
 import { convertDbToPower } from './units.js'
 
-// A rise compares the attack after an instant with the background before it.
+// A rise is the power in the ATTACK_MS after a frame divided by the power in the BACKGROUND_MS before it.
 export const ATTACK_MS = 5
 export const BACKGROUND_MS = 30
 
 const MIN_REPORTED_RISE_DB = 3
-// One frame's peak fluctuates more by chance than the slope power of ATTACK_MS does.
+// Compensates for one frame's peak having a higher variance than the slope power over ATTACK_MS.
 const PEAK_RISE_DIVISOR = 4
-/** A rise is reported once no larger one has followed it for this long. */
+/** A rise is reported if no larger rise follows within RISE_SEPARATION_MS. */
 export const RISE_SEPARATION_MS = 10
 const ONSET_SEARCH_BEFORE_MS = 3
 export const ONSET_SEARCH_AFTER_MS = 12
-// Anything this far below the impulse is a precursor, such as the sear's release, and not its onset.
+// A frame more than this below maxPower is a precursor, such as the sear release, and is not the onset.
 const PRECURSOR_DB = 18
-// The onset frame is the first that has risen this far, or halfway if the whole rise is smaller.
+// onsetFrame is the first frame this far above backgroundPower, or halfway to maxPower in dB if that is lower.
 const ONSET_RISE_DB = 10
-// The onset sample is the first with this share of the frame's steepest slope.
-const ONSET_SLOPE_SHARE = 0.25
+// onsetIndex is the first sample whose slope reaches this fraction of the frame's maximum slope.
+const ONSET_SLOPE_RATIO = 0.25
 
 /** Returns the ratio of the slope power just after `frame` to that of the background before it. */
 export function getSlopeRise ({ getSlopePower }, frame) {
@@ -24,8 +24,8 @@ export function getSlopeRise ({ getSlopePower }, frame) {
 }
 
 /**
- * The same ratio for the peak. It finds the impulses that are too dull or too short to raise the slope power above
- * hiss.
+ * As getSlopeRise, for the peak power. It detects low-frequency or short impulses whose slope power stays below
+ * broadband noise.
  */
 export function getPeakRise ({ getPeakPower }, frame) {
   return getPeakPower(frame, frame + 1) / getPeakPower(frame - BACKGROUND_MS, frame) / PEAK_RISE_DIVISOR
@@ -60,7 +60,7 @@ export function createRiseFinder (history) {
       maxRiseFrame = frame
     }
     if (maxRiseFrame === null || frame < maxRiseFrame + RISE_SEPARATION_MS) return null
-    // The falling side of an earlier rise is not a new one.
+    // Rejects a maximum on the falling edge of an earlier rise.
     const riseFrame = maxRise > getRise(history, maxRiseFrame - RISE_SEPARATION_MS) ? maxRiseFrame : null
     maxRise = minRise
     maxRiseFrame = null
@@ -88,6 +88,6 @@ export function locateOnset (history, getPower, riseFrame) {
   const onsetFrame = findOnsetFrame(getPower, riseFrame)
   const samples = history.getSamples(onsetFrame - 1, onsetFrame + 1).subarray(history.frameLength - 1)
   const slopes = samples.subarray(1).map((sample, index) => Math.abs(sample - samples[index]))
-  const minSlope = ONSET_SLOPE_SHARE * Math.max(...slopes)
+  const minSlope = ONSET_SLOPE_RATIO * Math.max(...slopes)
   return { onsetFrame, onsetIndex: onsetFrame * history.frameLength + slopes.findIndex(slope => slope >= minSlope) }
 }

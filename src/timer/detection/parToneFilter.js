@@ -2,14 +2,13 @@ import { PAR_TONE } from '../tones.js'
 import { createFrameMeter } from './frameMeter.js'
 import { measureTreblePower } from './waveform.js'
 
-// The comb needs a few periods to follow the tone's start and end. These notches cover the strongest harmonics
-// meanwhile.
+// The comb filter takes a few periods to converge at each tone edge. Notch filters attenuate these harmonics meanwhile.
 const NOTCHED_HARMONICS = [1, 3]
 const NOTCH_WIDTH_HZ = 1000
-const COMB_UPDATE_SHARE = 0.3
-// The tone dominates a frame when the filter leaves less than this share of its slope energy or its peak.
-const MAX_RESIDUAL_SHARE = 0.5
-// While a louder sound covers the tone, the tone is assumed to continue for this long.
+const COMB_UPDATE_RATE = 0.3
+// A frame contains the tone if the filtered slopeEnergy or peak is below this fraction of the unfiltered value.
+const MAX_RESIDUAL_RATIO = 0.5
+// The time for which the tone is assumed to continue while a louder sound masks it.
 const TONE_HOLD_MS = 40
 
 function createNotchFilter (frequencyHz, sampleRate) {
@@ -51,7 +50,7 @@ function createCombFilter (frequencyHz, sampleRate) {
       const prediction = delayed + fraction * (previousDelayed - delayed)
       const residual = samples[index] - prediction
       samples[index] = residual
-      delayLine[position] = prediction + COMB_UPDATE_SHARE * residual
+      delayLine[position] = prediction + COMB_UPDATE_RATE * residual
       previousDelayed = delayed
       position = (position + 1) % delayLine.length
     }
@@ -80,8 +79,8 @@ export function createParToneFilter ({ sampleRate }) {
     const filtered = measureFrame(samples)
     const peak = Math.min(frame.peak, filtered.peak)
     if (
-      filtered.slopeEnergy < MAX_RESIDUAL_SHARE * frame.slopeEnergy ||
-      filtered.peak < MAX_RESIDUAL_SHARE * frame.peak
+      filtered.slopeEnergy < MAX_RESIDUAL_RATIO * frame.slopeEnergy ||
+      filtered.peak < MAX_RESIDUAL_RATIO * frame.peak
     ) {
       timeSinceToneMs = 0
       return {

@@ -22,14 +22,14 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     expect(getShotTimes([[PAR_MS + 0.3, createParTone(peakDb, fadeMs)]])).toEqual([])
   })
 
-  test.each([0.5, 1, 2, 4])('the tone from a loudspeaker that is overdriven %d times is not a shot', drive => {
+  test.each([0.5, 1, 2, 4])('the tone from a loudspeaker that is overdriven %d times is not a shot', driveGain => {
     const getTimesAt = peakDb => getShotTimes([
-      [PAR_MS, normalizePeak(createParTone(0).map(sample => Math.tanh(drive * sample)), peakDb)]
+      [PAR_MS, normalizePeak(createParTone(0).map(sample => Math.tanh(driveGain * sample)), peakDb)]
     ])
     expect([-25, -15, -7].flatMap(getTimesAt)).toEqual([])
   })
 
-  test('a click 12 dB below the tone counts wherever it lands', () => {
+  test('detects a click 12 dB below the tone at any offset', () => {
     const timesMs = [-30, -10, 0, 10, 30, 100, 170, 190, 200, 210, 240].map(offsetMs => PAR_MS + offsetMs)
     expect(
       timesMs.flatMap(timeMs =>
@@ -41,11 +41,11 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     ).toEqual(timesMs)
   })
 
-  test.each([450, 500, 570])('a click 30 dB below the steady tone counts at %i ms', timeMs => {
+  test.each([450, 500, 570])('detects a click 30 dB below the steady tone at %i ms', timeMs => {
     expect(getShotTimes([[PAR_MS, createParTone(-6)], [timeMs, createClick(-36)]])).toEqual([timeMs])
   })
 
-  test('the tone lifts no faint click over the threshold', () => {
+  test('the tone does not raise a weak click above the threshold', () => {
     const getTimesAt = peakDb =>
       getShotTimes(
         [
@@ -68,7 +68,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
     }
   )
 
-  test.each([-30, 800])('with an estimated start, the tone may be %i ms off', errorMs => {
+  test.each([-30, 800])('with an estimated start, filters a tone offset by %i ms', errorMs => {
     const toneMs = PAR_MS + errorMs
     expect(
       getShotTimes(

@@ -1,5 +1,3 @@
-import { range, sort } from 'd3-array'
-
 import { clampNumber } from '../../tools/numbers.js'
 import { getPeakAmplitude } from '../levels.js'
 import {
@@ -13,36 +11,26 @@ import {
   locateOnset
 } from './onsetFinder.js'
 import { SOUND_MS } from './soundFeatures.js'
-import { convertAmplitudeToDb, convertDbToPower, convertPowerToDb } from './units.js'
-import { applyHighPass, measurePeriodicity, measureTreblePower } from './waveform.js'
+import { convertAmplitudeToDb, convertPowerToDb } from './units.js'
+import { applyHighPass } from './waveform.js'
 
-/** The audio after `riseFrame` that `measureRise` reads. */
+/** The duration after `riseFrame` that `measureRise` reads. */
 export const LOOKAHEAD_MS = ONSET_SEARCH_AFTER_MS + SOUND_MS
 
-const DIRECT_MS = 12
-// From the onset. The impulse network compares the power in each with that of the attack.
+export const DIRECT_MS = 12
+// [start, end] offsets from onsetFrame. Each window's power / the attack power is an input of the impulse network.
 const WINDOWS_MS = [[-100, -40], [-40, -15], [-15, -2], [0, 2], [ATTACK_MS, DIRECT_MS], [DIRECT_MS, 24], [24, SOUND_MS]]
 const RECENT_ATTACK_SPANS_MS = [50, 190]
-// Ratios are clamped, so that a room quieter than any in the training data is no new input.
+// Ratios are clamped, so that a noise floor below that of the training data gives no out-of-range input.
 const MAX_RATIO_DB = 30
-// Wind does not start this abruptly.
+// Wind noise has a smaller rise than this.
 const ABRUPT_RISE_DB = 20
 // A rise of this size within SOUND_MS starts another sound.
 const NEXT_SOUND_RISE_DB = 10
-// Above this share of a sound's peak, the background has to be separated from it.
-const MAX_BACKGROUND_PEAK_SHARE = 0.3
-// Where a high-pass filter removes more than this of the peak, the background is wind and needs a steeper filter.
+// If backgroundPeak exceeds this fraction of totalPeak, the peak is measured after a high-pass filter.
+const MAX_BACKGROUND_PEAK_RATIO = 0.3
+// If the high-pass filter attenuates the peak by more than this, the background is wind and a third stage is applied.
 const MAX_RUMBLE_DB = 9
-
-const MAX_TONE_DECAY_DB = 5
-const MIN_TONE_PERIODICITY = 0.7
-// What the par tone's filter leaves, relative to the tone's level: while the tone is steady, and at its start or end.
-const STEADY_TONE_RESIDUAL_DB = -28
-const TONE_EDGE_RESIDUAL_DB = -10
-const TONE_EDGE_STEP_DB = 5
-// In the treble, an edge leaves this level plus a multiple of the loudspeaker's distortion.
-const TREBLE_RESIDUAL_DB = -18
-const TREBLE_DISTORTION_GAIN = 3
 
 /** Returns the frame at which the next sound starts, or the end of SOUND_MS. */
 function findEndFrame (history, onsetFrame) {
@@ -58,12 +46,11 @@ function findEndFrame (history, onsetFrame) {
   return isSeparate ? maxRiseFrame : onsetFrame + SOUND_MS
 }
 
-// Wind must not lift a faint sound over the threshold, so on a loud background the peak is taken without low
-// frequencies.
+// Wind must not raise peakDb above the threshold, so with a high backgroundPeak the samples are high-pass filtered.
 function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const totalPeak = history.getPeak(onsetFrame, endFrame)
   const backgroundPeak = history.getPeak(onsetFrame - BACKGROUND_MS, onsetFrame - ATTACK_MS)
-  if (backgroundPeak < MAX_BACKGROUND_PEAK_SHARE * totalPeak)
+  if (backgroundPeak < MAX_BACKGROUND_PEAK_RATIO * totalPeak)
     return { peakDb: convertAmplitudeToDb(totalPeak), rumbleDb: 0 }
 
   const samples = history.getSamples(onsetFrame - ATTACK_MS, endFrame)
@@ -82,7 +69,7 @@ function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
  * describes its envelope for the impulse network, and does not depend on its level unless it clips.
  */
 export function measureRise (history, riseFrame, noisePower) {
-  const { getSlopePower, getPeakPower, getUnclippedShare } = history
+  const { getSlopePower, getPeakPower, getUnclippedRatio } = history
   const slopeRise = getSlopeRise(history, riseFrame)
   const peakRise = getPeakRise(history, riseFrame)
   const onset = locateOnset(history, slopeRise >= peakRise ? getSlopePower : getPeakPower, riseFrame)
@@ -102,37 +89,10 @@ export function measureRise (history, riseFrame, noisePower) {
   const inputs = [
     ...powerRatios.map(ratio => clampNumber(convertPowerToDb(ratio), -MAX_RATIO_DB, MAX_RATIO_DB)),
     clampNumber(rumbleDb, 0, MAX_RATIO_DB),
-    getUnclippedShare(onsetFrame - BACKGROUND_MS, onsetFrame),
-    getUnclippedShare(onsetFrame, onsetFrame + ATTACK_MS),
-    getUnclippedShare(onsetFrame, onsetFrame + SOUND_MS)
+    getUnclippedRatio(onsetFrame - BACKGROUND_MS, onsetFrame),
+    getUnclippedRatio(onsetFrame, onsetFrame + ATTACK_MS),
+    getUnclippedRatio(onsetFrame, onsetFrame + SOUND_MS)
   ]
   const isAbrupt = convertPowerToDb(Math.max(slopeRise, peakRise)) > ABRUPT_RISE_DB
   return { ...onset, peakDb, isAbrupt, inputs }
-}
-
-function isParToneResidual ({ getSlopePower, getTone, getUnclippedShare, getSamples }, onsetFrame) {
-  const attackEndFrame = onsetFrame + ATTACK_MS
-  const before = getTone(onsetFrame - DIRECT_MS, onsetFrame - ATTACK_MS)
-  const after = getTone(onsetFrame + DIRECT_MS, attackEndFrame + DIRECT_MS)
-  const tone = before.power > after.power ? before : after
-  const attackDb = convertPowerToDb(getSlopePower(onsetFrame, attackEndFrame) / tone.power)
-  if (attackDb < STEADY_TONE_RESIDUAL_DB) return true
-  const isEdge = Math.abs(convertPowerToDb(before.power / after.power)) > TONE_EDGE_STEP_DB
-  if (!isEdge || attackDb >= TONE_EDGE_RESIDUAL_DB) return false
-  if (getUnclippedShare(onsetFrame - DIRECT_MS, onsetFrame + DIRECT_MS) < 1) return true
-  // Unless the tone clips, a faint click stands out in the treble. So does an abrupt edge, but only in one frame.
-  const treblePowers = range(onsetFrame, attackEndFrame).map(frame => measureTreblePower(getSamples(frame, frame + 1)))
-  const treblePower = sort(treblePowers).at(-2) - TREBLE_DISTORTION_GAIN * tone.treblePower
-  return treblePower < tone.power * convertDbToPower(TREBLE_RESIDUAL_DB)
-}
-
-/** Returns whether the sound at `onsetFrame` is a tone, a vowel, or noise that precedes the stream's first sample. */
-export function isSustainedSound (history, onsetFrame) {
-  if (isParToneResidual(history, onsetFrame)) return true
-  const endFrame = onsetFrame + SOUND_MS
-  const getDecayDb = getPower =>
-    convertPowerToDb(getPower(onsetFrame, onsetFrame + DIRECT_MS) / getPower(endFrame - SOUND_MS / 2, endFrame))
-  if (Math.max(getDecayDb(history.getSlopePower), getDecayDb(history.getPeakPower)) >= MAX_TONE_DECAY_DB) return false
-  const samples = history.getSamples(onsetFrame + DIRECT_MS, endFrame)
-  return onsetFrame <= 0 || measurePeriodicity(samples, history.sampleRate) > MIN_TONE_PERIODICITY
 }

@@ -7,25 +7,25 @@ import { REFRACTORY_MS } from './thresholds.js'
 
 // Bounds the work per sound. Older sounds are scored again only when the run has a new strongest sound.
 const RESCORED_SOUND_COUNT = 40
-// In log-odds. Below it, a sound that is no shot is more likely a fluctuation of a tail or of noise than an impulse.
+// In log-odds. A non-shot sound with a lower impulseScore is probably a fluctuation of reverberation or noise.
 const MIN_DISTINCT_IMPULSE_SCORE = -1
-// Within a shot's refractory window, a sound that is this much stronger is the shot's main part.
+// Within a shot's refractory window, a later sound can replace the shot only if its gainDb exceeds this.
 const MIN_MAIN_PART_GAIN_DB = 3
 
-function isMuchStronger (sound, reference) {
+function exceedsMinGain (sound, reference) {
   const gainDb = Math.max(sound.peakDb - reference.peakDb, getStrengthDb(sound) - getStrengthDb(reference))
   return gainDb > MIN_MAIN_PART_GAIN_DB
 }
 
 /** Keeps one sound per refractory window: the first, unless `shouldReplace(kept, next)`. */
 function applyRefractoryWindow (sounds, mode, shouldReplace) {
-  const keptSounds = []
+  const selectedSounds = []
   for (const sound of sounds) {
-    const lastSound = keptSounds.at(-1)
-    if (!lastSound || sound.timeMs - lastSound.timeMs >= REFRACTORY_MS[mode]) keptSounds.push(sound)
-    else if (shouldReplace(lastSound, sound)) keptSounds[keptSounds.length - 1] = sound
+    const lastSound = selectedSounds.at(-1)
+    if (!lastSound || sound.timeMs - lastSound.timeMs >= REFRACTORY_MS[mode]) selectedSounds.push(sound)
+    else if (shouldReplace(lastSound, sound)) selectedSounds[selectedSounds.length - 1] = sound
   }
-  return keptSounds
+  return selectedSounds
 }
 
 /** Returns the strongest impulse of each refractory window, without those that are a part of one of `shots`. */
@@ -33,7 +33,7 @@ export function selectDistinctSounds (sounds, mode, shots = []) {
   const isDistinct = sound =>
     sound.features.impulseScore >= MIN_DISTINCT_IMPULSE_SCORE &&
     !shots.some(shot => Math.abs(sound.timeMs - shot.timeMs) < REFRACTORY_MS[mode])
-  return applyRefractoryWindow(sounds.filter(isDistinct), mode, (kept, next) => getSalience(next) > getSalience(kept))
+  return applyRefractoryWindow(sounds.filter(isDistinct), mode, (last, next) => getSalience(next) > getSalience(last))
 }
 
 /**
@@ -58,7 +58,7 @@ export function createShotClassifier ({ mode, profile, network }) {
   }
 
   const getScore = sound => states.get(sound).score
-  // Without a profile, nothing can show that the run's strongest impulse is not a shot.
+  // With profile null there is no reference for rejecting strongestSound, so it counts if its impulseScore >= 0.
   const isShot = sound =>
     getScore(sound) > 0 || (profile === null && sound === strongestSound && sound.features.impulseScore >= 0)
 
@@ -73,7 +73,7 @@ export function createShotClassifier ({ mode, profile, network }) {
     return applyRefractoryWindow(
       sounds.filter(isShot),
       mode,
-      (shot, sound) => isMuchStronger(sound, shot) && getScore(sound) > getScore(shot)
+      (shot, sound) => exceedsMinGain(sound, shot) && getScore(sound) > getScore(shot)
     )
   }
 }

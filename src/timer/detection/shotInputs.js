@@ -1,4 +1,4 @@
-// The inputs of the shot network. None is a sound's time from the beep or its position in the run.
+// The inputs of the shot network. They exclude a sound's timeMs and its index in the run.
 import { least, mean, min, pairs, sort } from 'd3-array'
 
 import { clampNumber } from '../../tools/numbers.js'
@@ -6,14 +6,14 @@ import { MAX_IMPULSE_SCORE, compareSounds, getStrengthDb } from './soundFeatures
 
 const LEVEL_NAMES = ['peakDb', 'energyDb', 'slopeDb', 'attackDb']
 const SHAPE_NAMES = ['bandDeviationDb', 'bandTiltDb', 'envelopeDeviationDb', 'envelopeTiltDb', 'correlation']
-// A profile can hold shots from several rooms, so only its closest ones are compared.
+// A profile can hold shots from several rooms, so only the MATCH_COUNT with the lowest distance are compared.
 const MATCH_COUNT = 3
 const MAX_DISTANCE_MARGIN = 3
 const MAX_DIFFERENCE_DB = 30
-// Negative spans look back. The shortest hold a take-up, the middle ones an echo, and the longest the adjacent shots.
+// Negative spans precede the sound. 75 ms covers a trigger take-up, 250 ms an echo and 2000 ms the adjacent shots.
 const NEIGHBOR_SPANS_MS = [-2000, -250, -75, 75, 2000]
 const MIN_NEIGHBOR_EXCESS_DB = -10
-// Only a near wall returns an echo that is as strong as its shot.
+// Only a reflection with a delay in this range can equal its shot's strengthDb.
 const MIN_ECHO_DELAY_MS = 75
 const MAX_ECHO_DELAY_MS = 200
 
@@ -30,8 +30,8 @@ export function getProfileInputs (sound, profile) {
   const shotMatches = sort(compareAll(profile?.shots), match => match.distance).slice(0, MATCH_COUNT)
   const otherMatch = least(compareAll(profile?.otherSounds), match => match.distance)
   const margin = otherMatch ? otherMatch.distance - shotMatches[0].distance : 0
-  // How repeatable this firearm's sound is, and so how close a match to expect.
-  const takeCorrelations = pairs(shotMatches, (a, b) => compareSounds(a.example, b.example).correlation)
+  // The correlation between the profile's shots, which is the correlation to expect of a match.
+  const shotCorrelations = pairs(shotMatches, (a, b) => compareSounds(a.example, b.example).correlation)
   return [
     Math.min(impulseScore, MAX_IMPULSE_SCORE),
     Math.min(impulseScore, 0),
@@ -39,7 +39,7 @@ export function getProfileInputs (sound, profile) {
     Number(isInParTone),
     Number(profile !== null),
     ...averageComparisons(shotMatches),
-    min(takeCorrelations) ?? 0,
+    min(shotCorrelations) ?? 0,
     Number(otherMatch !== undefined),
     clampNumber(margin, -MAX_DISTANCE_MARGIN, MAX_DISTANCE_MARGIN)
   ]
@@ -51,7 +51,7 @@ export function getStrongestInputs (sound, strongestSound) {
   return [Math.sqrt(strongestSound.features.clippedPercent), ...averageComparisons([comparison]).slice(0, -1)]
 }
 
-/** Returns by how much the strongest other sound within `spanMs` of `sounds[index]` exceeds it. */
+/** Returns the maximum strengthDb within `spanMs` of `sounds[index]`, minus the strengthDb of that sound. */
 function getNeighborExcessDb (sounds, strengthsDb, index, spanMs) {
   const step = Math.sign(spanMs)
   const endMs = sounds[index].timeMs + spanMs
@@ -61,7 +61,9 @@ function getNeighborExcessDb (sounds, strengthsDb, index, spanMs) {
   return clampDifference(excessDb)
 }
 
-/** Returns the time since the last clear impulse that is about as strong as `sounds[index]`, up to a slow split. */
+/**
+ * Returns the time since the last impulse with impulseScore > 0 and a similar strengthDb, at most MAX_ECHO_DELAY_MS.
+ */
 function getSplitMs (sounds, strengthsDb, index) {
   for (let other = index - 1; other >= 0; other--) {
     const splitMs = sounds[index].timeMs - sounds[other].timeMs
@@ -73,8 +75,8 @@ function getSplitMs (sounds, strengthsDb, index) {
 }
 
 /**
- * A wall returns every shot after the same delay, to the millisecond, which no shooter's splits match. Returns for each
- * sound the share of the other sounds that repeat its delay from an earlier one, and its delay to a later one.
+ * A reflection has the same delayMs (±1 ms) after every shot, whereas splits vary. Returns two fractions for each
+ * sound: how often its delay from an earlier sound recurs in `sounds`, and how often its delay to a later one does.
  */
 function getDelayRepetitions (sounds) {
   const echoes = []
@@ -89,16 +91,16 @@ function getDelayRepetitions (sounds) {
   })
   const repetitions = sounds.map(() => [0, 0])
   for (const { source, echo, delayMs } of echoes) {
-    const share = (countsByDelay[delayMs - 1] + countsByDelay[delayMs] + countsByDelay[delayMs + 1] - 1) / sounds.length
-    repetitions[echo][0] = Math.max(repetitions[echo][0], share)
-    repetitions[source][1] = Math.max(repetitions[source][1], share)
+    const ratio = (countsByDelay[delayMs - 1] + countsByDelay[delayMs] + countsByDelay[delayMs + 1] - 1) / sounds.length
+    repetitions[echo][0] = Math.max(repetitions[echo][0], ratio)
+    repetitions[source][1] = Math.max(repetitions[source][1], ratio)
   }
   return repetitions
 }
 
 /**
- * Returns each sound's inputs from the sounds around it. The last is the largest gap in strength between it and the
- * strongest: a shooter who walks away gets weaker in small steps, while another source is one large step weaker.
+ * Returns each sound's inputs from the adjacent sounds. The last input is the largest gap in the sorted strengthsDb
+ * between the sound and `strongestSound`: a moving shooter gives small gaps, and another source one large gap.
  */
 export function getNeighborInputs (sounds, strongestSound) {
   const strengthsDb = sounds.map(getStrengthDb)

@@ -4,52 +4,52 @@ import { pairs } from 'd3-array'
 import { getBandsDb, getResonancesDb, measureSpectrum } from './spectrum.js'
 import { convertPowerToDb, roundToTenth } from './units.js'
 
-/** The audio after an onset that describes a sound. */
+/** The duration after an onset over which the features are measured. */
 export const SOUND_MS = 40
 
-/** In log-odds. Any higher score means the same: an impulse out of silence. */
+/** In log-odds. Scores are clamped to this value, which already indicates an impulse after silence. */
 export const MAX_IMPULSE_SCORE = 10
 
-// A blast is one impact. A click is several within about 15 ms, whose spacing differs from take to take.
+// A muzzle blast is one transient. A click is several within about 15 ms, with variable spacing.
 const SPECTRUM_MS = { live: 20, dry: SOUND_MS }
 const ENVELOPE_EDGES_MS = { live: [0, 4, 10, 20, SOUND_MS], dry: [0, 16, 28, SOUND_MS] }
 const ENERGY_BLOCK_MS = 5
 // Bounds the overload correction of `energyDb` at 20 dB.
-const MIN_UNCLIPPED_SHARE = 0.1
+const MIN_UNCLIPPED_RATIO = 0.1
 const REFERENCE_SAMPLE_RATE = 48_000
 
-// Weights of `distance`: each is about the difference between two takes of one sound.
-const TAKE_STRENGTH_DB = 6
-const TAKE_BAND_DB = 3
-const TAKE_ENVELOPE_DB = 3
-const TAKE_CORRELATION = 0.12
+// Divisors of the terms of `distance`: each is the typical difference between two recordings of one source.
+const STRENGTH_SCALE_DB = 6
+const BAND_SCALE_DB = 3
+const ENVELOPE_SCALE_DB = 3
+const CORRELATION_SCALE = 0.12
 
 // A signal that exceeds full scale n times is unclipped for about 1/n of the time.
-function measureEnergy ({ getPeakPower, getUnclippedShare }, onsetFrame) {
+function measureEnergy ({ getPeakPower, getUnclippedRatio }, onsetFrame) {
   let energy = 0
   for (let frame = onsetFrame; frame < onsetFrame + SOUND_MS; frame += ENERGY_BLOCK_MS) {
-    const unclippedShare = Math.max(MIN_UNCLIPPED_SHARE, getUnclippedShare(frame, frame + ENERGY_BLOCK_MS))
-    energy += getPeakPower(frame, frame + ENERGY_BLOCK_MS) / unclippedShare ** 2
+    const unclippedRatio = Math.max(MIN_UNCLIPPED_RATIO, getUnclippedRatio(frame, frame + ENERGY_BLOCK_MS))
+    energy += getPeakPower(frame, frame + ENERGY_BLOCK_MS) / unclippedRatio ** 2
   }
   return energy * ENERGY_BLOCK_MS / SOUND_MS
 }
 
 /**
- * Describes the sound at `onsetFrame`. `energyDb` follows its low frequencies and `slopeDb` its high ones; both keep
- * growing when the microphone clips. A muzzle blast has no resonances, so only dry fire measures them.
+ * Returns the features of the sound at `onsetFrame`. `energyDb` measures its low frequencies and `slopeDb` its high
+ * ones; both are corrected for clipping. `resonancesDb` is empty in live fire, since a muzzle blast has none.
  */
 export function measureFeatures (history, onsetFrame, mode) {
   const { sampleRate, getSlopePower, getTone } = history
-  const toDb = power => roundToTenth(convertPowerToDb(power))
+  const getRoundedDb = power => roundToTenth(convertPowerToDb(power))
   const slopePower = getSlopePower(onsetFrame, onsetFrame + SOUND_MS)
   const powers = measureSpectrum(history.getSamples(onsetFrame - 1, onsetFrame - 1 + SPECTRUM_MS[mode]), sampleRate)
   return {
-    energyDb: toDb(measureEnergy(history, onsetFrame)),
-    slopeDb: toDb(slopePower * (sampleRate / REFERENCE_SAMPLE_RATE) ** 2),
-    clippedPercent: roundToTenth(100 - 100 * history.getUnclippedShare(onsetFrame, onsetFrame + SOUND_MS)),
+    energyDb: getRoundedDb(measureEnergy(history, onsetFrame)),
+    slopeDb: getRoundedDb(slopePower * (sampleRate / REFERENCE_SAMPLE_RATE) ** 2),
+    clippedPercent: roundToTenth(100 - 100 * history.getUnclippedRatio(onsetFrame, onsetFrame + SOUND_MS)),
     isInParTone: [onsetFrame - 1, onsetFrame + SOUND_MS].some(frame => getTone(frame - 1, frame).power > slopePower),
     envelopeDb: pairs(ENVELOPE_EDGES_MS[mode], (start, end) =>
-      toDb(getSlopePower(onsetFrame + start, onsetFrame + end) / slopePower)),
+      getRoundedDb(getSlopePower(onsetFrame + start, onsetFrame + end) / slopePower)),
     bandsDb: getBandsDb(powers),
     resonancesDb: mode === 'dry' ? getResonancesDb(powers) : []
   }
@@ -64,7 +64,9 @@ export function getSalience (sound) {
   return getStrengthDb(sound) + Math.min(sound.features.impulseScore, MAX_IMPULSE_SCORE) / 2
 }
 
-/** Returns how two curves differ apart from their mean levels: on average, and in the slope from first to last. */
+/**
+ * Returns the mean absolute difference and the tilt between `firstDb` and `secondDb`, after removing their mean offset.
+ */
 function compareShapes (firstDb, secondDb) {
   const length = Math.min(firstDb.length, secondDb.length)
   let offsetDb = 0
@@ -93,7 +95,7 @@ function getCorrelation (first, second) {
   return product / (Math.sqrt(firstEnergy * secondEnergy) || 1)
 }
 
-/** Returns how `sound` differs from `reference`. `distance` combines the other values; a lower one is more alike. */
+/** Returns the feature differences of `sound` from `reference`. `distance` combines them; lower is more similar. */
 export function compareSounds (sound, reference) {
   const { features } = sound
   const bands = compareShapes(features.bandsDb, reference.features.bandsDb)
@@ -110,9 +112,9 @@ export function compareSounds (sound, reference) {
     envelopeTiltDb: envelope.tiltDb,
     correlation,
     distance:
-      Math.abs(getStrengthDb(sound) - getStrengthDb(reference)) / TAKE_STRENGTH_DB +
-      bands.deviationDb / TAKE_BAND_DB +
-      envelope.deviationDb / TAKE_ENVELOPE_DB -
-      correlation / TAKE_CORRELATION
+      Math.abs(getStrengthDb(sound) - getStrengthDb(reference)) / STRENGTH_SCALE_DB +
+      bands.deviationDb / BAND_SCALE_DB +
+      envelope.deviationDb / ENVELOPE_SCALE_DB -
+      correlation / CORRELATION_SCALE
   }
 }

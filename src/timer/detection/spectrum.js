@@ -55,7 +55,7 @@ export function getBandsDb (powers) {
   return bandPowers.map(power => roundToTenth(convertPowerToDb(power + floorPower)))
 }
 
-/** Returns the spectrum's fine structure in whole dB: the frequencies at which the struck part rings. */
+/** Returns the spectrum's fine structure in whole dB, whose peaks are the source's resonant frequencies. */
 export function getResonancesDb (powers) {
   const levelsDb = powers.subarray(MIN_RESONANCE_HZ / BIN_HZ - RESONANCE_RADIUS).map(convertPowerToDb)
   const width = 2 * RESONANCE_RADIUS + 1

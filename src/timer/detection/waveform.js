@@ -1,4 +1,4 @@
-// Measures that need the samples themselves. They are costly, so they run only where a frame measure is not enough.
+// Sample-level measurements. They are expensive, so they run only if the frame-level measurements are inconclusive.
 
 const HIGH_PASS_HZ = 400
 const ANALYSIS_RATE_HZ = 16_000
