@@ -41,7 +41,7 @@ export function createImpulse ({ sampleRate, peakDb = -6, decayMs = 6, seed = 1 
   )
 }
 
-/** A knock or a ringing click: one resonance that decays with the time constant `decayMs`. */
+/** One resonance that decays with the time constant `decayMs`. */
 export function createDampedSine ({ sampleRate, peakDb = -6, frequencyHz = 1000, decayMs = 4 }) {
   const getSample = timeMs => sin(2 * PI * frequencyHz * timeMs / 1000) * exp(-timeMs / decayMs)
   return normalizePeak(generateSamples(sampleRate, 10 * decayMs, getSample), peakDb)
