@@ -27,21 +27,22 @@ export function resolveFirearms (sessions, { storedFirearms, newFirearms, aliase
     const candidates = (firearmsByKey.get(key) ?? []).filter(
       ({ id }) => !firearmId || id === firearmId || storedIds.has(id)
     )
-    const id = getParentId(states, firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key))
     const getMatchScore = firearm =>
       2 * (firearm.caliber === caliber && firearm.division === division) + (firearm.name === firearmName)
-    return candidates.find(firearm => firearm.id === firearmId) ??
+    const knownFirearm = candidates.find(firearm => firearm.id === firearmId) ??
       greatest(candidates, getMatchScore) ??
       // The user has renamed the firearm since an earlier import.
-      firearmsById.get(aliases.get(key)) ??
-      firearmsById.get(id) ??
-      registerFirearm({
-        id,
-        name: firearmName,
-        caliber: caliber || UNKNOWN_VALUE,
-        division: division || UNKNOWN_VALUE,
-        archived: isFirearmArchived
-      })
+      firearmsById.get(aliases.get(key))
+    if (knownFirearm) return knownFirearm
+
+    const id = getParentId(states, firearmId && !firearmsById.has(firearmId) ? firearmId : deriveId('firearm', key))
+    return firearmsById.get(id) ?? registerFirearm({
+      id,
+      name: firearmName,
+      caliber: caliber || UNKNOWN_VALUE,
+      division: division || UNKNOWN_VALUE,
+      archived: isFirearmArchived
+    })
   }
 
   storedFirearms.concat(newFirearms).forEach(registerFirearm)
