@@ -131,7 +131,8 @@ export async function buildRuns (table, options, onProgress) {
     if (!values.sessionId && position.timeMs > nowMs + MAX_DATE_LEAD_MS) throw new CsvError('futureDate')
     const run = createRunDraft(row, position, runOptions)
     addRowToSession(sessionsByKey, values, position, run)
-    shotCount += sum([run?.shotTimesMs, values.removedShotTimesMs, values.ignoredSoundTimesMs], list => list?.length)
+    const { removedShotTimesMs = [], ignoredSoundTimesMs = [] } = values
+    if (run) shotCount += run.shotTimesMs.length + removedShotTimesMs.length + ignoredSoundTimesMs.length
     // The draft retains `values`, so these three fields, which it also stores in a smaller form, are released.
     values.date = undefined
     values.shotTimesMs &&= undefined

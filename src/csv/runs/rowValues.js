@@ -26,6 +26,13 @@ function hasTooManyCells ({ delimiter, headerCellCount }, columns, cells) {
   return (delimiter === ',' && columns.some(isSplitTime)) || cells.slice(headerCellCount).some(isFilledCell)
 }
 
+/** A reader keeps its column's latest result, because most cells repeat the one above. */
+function createColumnReader (column, index, columns) {
+  const { key, index: cellIndex } = column
+  const continuesList = LIST_COLUMN_KEYS.includes(key) && columns[index - 1]?.key === key
+  return { column, key, cellIndex, continuesList, cell: '', value: undefined, error: null }
+}
+
 /** Sets `reader.value` or `reader.error` from `cell`. The value of a cell that holds none is undefined. */
 function parseCell (reader, cell, isExportedRow) {
   const { column } = reader
@@ -51,9 +58,7 @@ function parseCell (reader, cell, isExportedRow) {
 export function createRowParser (table, columns) {
   const sessionIdIndex = columns.find(column => column.key === 'sessionId')?.index
   const emptyValues = Object.fromEntries(columns.map(column => [column.key, undefined]))
-  // A reader keeps its column's latest result, because most cells repeat the one above.
-  const [sheetReaders, exportReaders] = [false, true].map(() => columns.map(column =>
-    ({ column, isList: LIST_COLUMN_KEYS.includes(column.key), cell: '', value: undefined, error: null })))
+  const [sheetReaders, exportReaders] = [false, true].map(() => columns.map(createColumnReader))
 
   return function parseCells (cells) {
     const isExportedRow = sessionIdIndex !== undefined && Boolean(cells[sessionIdIndex])
@@ -64,15 +69,16 @@ export function createRowParser (table, columns) {
 
     for (let index = 0; index < readers.length; index++) {
       const reader = readers[index]
-      const cell = cells[reader.column.index] ?? ''
+      const cell = cells[reader.cellIndex] ?? ''
       if (reader.cell !== cell) parseCell(reader, cell, isExportedRow)
+      if (cell === '') continue
       if (reader.value === undefined) {
         error ??= reader.error
         continue
       }
-      const { key } = reader.column
+      const { key } = reader
       hasValue = true
-      if (!reader.isList || readers[index - 1]?.column.key !== key) {
+      if (!reader.continuesList) {
         values[key] = reader.value
         continue
       }

@@ -114,7 +114,8 @@ function getExportedTimeMs ({ sessionTimestamp, date }) {
 
 function joinText (session, values, { key, separator, maxLength }) {
   const text = values[key]
-  if (!text || (separator + session[key] + separator).includes(separator + text + separator)) return session[key]
+  if (!text || text === session[key]) return session[key]
+  if ((separator + session[key] + separator).includes(separator + text + separator)) return session[key]
   const joinedText = session[key] ? session[key] + separator + text : text
   if (joinedText.length > maxLength)
     throw new CsvError('sessionTextTooLong', { column: COLUMNS_BY_KEY[key].header, max: maxLength })

@@ -39,7 +39,8 @@ export function getSampleValues (column, key) {
 /** The times in each cell, without range checks. An empty or invalid cell gives an empty array. */
 export function getSampleTimeLists ({ texts, unit }) {
   return texts.map(cell => {
-    const items = cell.length > MAX_TIME_LIST_LENGTH ? [] : splitDurationList(getCellText(cell, shotTimesType), unit)
+    if (cell === '' || cell.length > MAX_TIME_LIST_LENGTH) return []
+    const items = splitDurationList(getCellText(cell, shotTimesType), unit)
     const timesMs = items.map(item => matchDuration(item, unit))
     return timesMs.includes(null) ? [] : timesMs
   })
