@@ -12,9 +12,10 @@ import { EndRoutineButton, MainButton, NextStepButton } from './TimerButtons.jsx
 
 const PAR_DECREMENT_MS = 100
 
-function ExitButton ({ routineProgress, isBreak, controls }) {
+function ExitButton ({ set, routineProgress, isBreak, controls }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  if (set.isRoutineEnd) return null
   if (isBreak) return <Button label={t('timer.pause')} onPress={() => controls.pauseTimer()} />
   if (routineProgress?.nextStep) return <EndRoutineButton />
   return <Button label={t('common.close')} onPress={() => dispatch(dismissSetSummary())} />
