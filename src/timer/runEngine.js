@@ -9,11 +9,6 @@ import { createRunSounds } from './runSounds.js'
 import { getDeadlineMs, getShotLimit } from './stopRules.js'
 import { createTimeZeroFinder } from './timeZero.js'
 
-// A run continues this long after its final shot, because a later sound can replace it: the hammer fall after a
-// take-up and, without a profile, the shot after the holster.
-const CALIBRATED_HOLD_MS = 200
-const UNCALIBRATED_HOLD_MS = 1500
-
 function getCalibrationOptions ({ sampleRate, mode, latencyMs }) {
   return { sampleRate, mode, latencyMs, sensitivity: LIMITS.maxSensitivity, shotMode: 'multi', isCalibration: true }
 }
@@ -46,13 +41,7 @@ export function createRunEngine (runOptions) {
   const getEndMs = () => Math.min(getAutomaticEndMs(), getTimeMs(stopIndex))
 
   function getAutomaticEndMs () {
-    if (isCalibration) return CALIBRATION_RUN_MS
-    const { shots } = runSounds.getResult()
-    if (shots.length < shotLimit) return getDeadlineMs(options, shots)
-    return Math.min(
-      shots.at(-1).timeMs + (options.profile ? CALIBRATED_HOLD_MS : UNCALIBRATED_HOLD_MS),
-      LIMITS.maxRunMs
-    )
+    return isCalibration ? CALIBRATION_RUN_MS : getDeadlineMs(options, runSounds.getResult().shots)
   }
 
   function addImpulse ({ onsetIndex, peakDb, features }) {

@@ -99,7 +99,7 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
 
     test('uncalibrated Single Shot lists the sounds after the one that stopped it, and needs confirmation', () => {
       expect(timeDryRun(drawSounds, { shotMode: 'single' }))
-        .toMatchObject({ shotTimesMs: [500], ignoredTimesMs: [1300], needsShotConfirmation: true })
+        .toMatchObject({ shotTimesMs: [500], ignoredTimesMs: [1300, 2100], needsShotConfirmation: true })
     })
 
     test("a later profile finds the click among a run's stored sounds", () => {

@@ -26,6 +26,8 @@ test.each([null, 1500])('a repetition with parMs=%s times out without a shot', a
 })
 
 test.each([
+  [{ shotMode: 'single', expectedShotCount: 1, parMs: 1500 }, 2400],
+  [{ expectedShotCount: 1, repetitionCount: 2, parMs: 900 }, 4500],
   [{ repetitionCount: 2 }, 2200]
 ])('an uncalibrated dry run with %j detects the holster and a click at %i ms', async (setup, clickTimeMs) => {
   const timer = await createTestTimer({ mode: 'dry', setup })
