@@ -103,3 +103,12 @@ test('Session Detail and the card lead with the same result, and a run is shared
   for (const name of ['Back', 'Back', /^Long course/, /^Run 1/, 'Share run']) await pressButton(page, name)
   await expect(getCard(page)).toHaveAccessibleName(/Guest · .*Run 1, Total 19\.81, .*Draw 1\.40(, Split 0\.1[89]){99}$/)
 })
+
+test('the sticky header is right after a change while History is hidden', async ({ device, page }) => {
+  for (const name of ['History', /^Long course/]) await pressButton(page, name)
+  await expect(getTile(page, 'Best total')).toBeVisible()
+  await insertSessions(device, [{ date: '2027-01-10T13:00:00.000Z', drillType: 'Plate Rack', runs: [[1000]] }])
+  await expect(page.getByRole('button', { name: /^Plate Rack/, includeHidden: true })).toBeAttached()
+  await pressButton(page, 'Back')
+  await expect(page.getByTestId('sticky-header')).toHaveText(/^Today/)
+})

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { View } from 'react-native'
@@ -29,13 +30,15 @@ function createItems (sessions) {
 export function SessionList ({ sessions, onEndReached }) {
   const items = useMemo(() => createItems(sessions), [sessions])
   const headerIndices = useMemo(() => items.flatMap((item, index) => item.type === 'day' ? index : []), [items])
+  // Every row of a hidden screen measures 0, so FlashList would select the last header and keep it until a scroll.
+  const isFocused = useIsFocused()
   return (
     <FlashList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      stickyHeaderIndices={headerIndices}
+      stickyHeaderIndices={isFocused ? headerIndices : undefined}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
