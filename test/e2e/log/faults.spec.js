@@ -14,12 +14,12 @@ test('a render error shows the error screen, and the other screens remain usable
   const session = buildSession()
   await device.configure({ isAirplaneMode: true })
   await device.insertRecords({ sessions: [session], runs: [buildRun({ sessionId: session.id })] })
-  // Only Run Detail reads ignoredSounds, and it expects an array.
+  // Only Run Detail iterates over ignoredSounds.
   await page.evaluate(() =>
     window.beepmarkDev.dispatch((dispatch, getState, { databaseManager }) =>
       databaseManager
         .getDatabase()
-        .runTransaction(transaction => transaction.executeSql("UPDATE runs SET ignoredSounds = 'null'"))
+        .runTransaction(transaction => transaction.executeSql("UPDATE runs SET ignoredSounds = '{}'"))
     )
   )
   device.allowConsoleError(/not iterable/)

@@ -69,7 +69,7 @@ test('a corrected run appears on a second device', async ({ device, page, openDe
   await pressButton(page, /^Shot 1/)
   await submitShotTime(page, '.9')
 
-  const expectedRows = [/Draw0\.90/, /at 1\.25 s0\.35/, /at 1\.70 s0\.45/]
+  const expectedRows = [/Draw0\.90/, /at\s1\.25\ss0\.35/, /at\s1\.70\ss0\.45/]
   await expect(getShotRows(page)).toHaveText(expectedRows)
   await expect.poll(() => device.queryDatabase('SELECT id FROM outbox')).toEqual([])
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { buildSession, checkLayout, expect, pressButton, test } from '../support/index.js'
 import { NO_DELAY_SETTINGS, advanceUntilVisible, locateTimer, openTimer } from '../support/timerPage.js'
 
@@ -35,6 +37,15 @@ test('a two-string Virginia Count classifier is scored over both strings, with a
   await fireString(1, 9, 3530)
   await fireString(2, 8, 3800)
   await scoreAttempt('All strings 7.33 sHit factor 9.5498')
+
+  // In an attempt that lacks string 1, the run that ends it is not the one that holds the score.
+  const [lastRun] = await device.findRecords('run', '1 ORDER BY beepAt DESC')
+  const beepAt = new Date(Date.parse(lastRun.beepAt) + 1).toISOString()
+  await device.insertRecords({ runs: [{ ...lastRun, id: randomUUID(), attemptId: randomUUID(), beepAt, score: null }] })
+  await expect(timer.getButton(/^Score$/)).toBeDisabled()
+  await fireString(1, 8, 4200)
+  await pressButton(page, /^Score$/)
+  await expect(timer.getGroup('Hit factor')).toContainText('10.0000')
 })
 
 test('a guest session is marked, and one C hit is scored in three taps', async ({ device, page }) => {
