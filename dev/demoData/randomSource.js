@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid'
 
 import { createRandomGenerator } from '../../test/signals/random.js'
 
-/** A seeded source of random values, for generated logs and the sync simulation. */
+/** A seeded source of random values. */
 export function createRandomSource (seed) {
   const getSigned = createRandomGenerator(seed)
   const getFraction = () => (getSigned() + 1) / 2
@@ -11,6 +11,7 @@ export function createRandomSource (seed) {
 
   return {
     getFraction,
+    getFloat: (min, max) => min + (max - min) * getFraction(),
     getInteger,
     pickItem,
     getBoolean: (probability = 0.5) => getFraction() < probability,

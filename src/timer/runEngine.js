@@ -47,7 +47,7 @@ export function createRunEngine (runOptions) {
   function addImpulse ({ onsetIndex, peakDb, features }) {
     const impulse = { timeMs: getTimeMs(onsetIndex), peakDb: roundToTenth(peakDb) }
     if (impulse.timeMs < 0 || impulse.timeMs > getEndMs()) return
-    // Calibration takes near misses too, so that it can report a click that is too quiet.
+    // With isCalibration, near misses are included, so that buildCalibration can return reason 'tooQuiet'.
     if (peakDb > thresholdDb || isCalibration) runSounds.addSound({ ...impulse, features })
     else envelopeRecorder.addCandidate(impulse)
   }

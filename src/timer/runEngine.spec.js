@@ -43,7 +43,7 @@ describe.each([16_000, 44_100, 48_000])('at %i Hz', sampleRate => {
       )
   })
 
-  test('every shot is within 3 ms of its true time, whatever the speaker latency', () => {
+  test('every shot is within 3 ms of its true time at any speaker latency', () => {
     fc.assert(fc.property(sceneArbitrary, scene => {
       const { shots, latencyMs } = analyzeScene({ ...scene, sampleRate })
       expect(shots).toHaveLength(scene.shotTimesMs.length)
@@ -68,14 +68,14 @@ describe('time zero', () => {
     expect(analyzeScene({ shotTimesMs: [360, 900] }).times).toEqual(['0.36', '0.90'])
   })
 
-  test("is not another timer's beep of the same pitch during the delay", () => {
+  test('ignores a tone of the same frequency during the start delay', () => {
     expect(analyzeScene({ shotTimesMs: [900], extraSounds: [[-550, START_TONE]] })).toMatchObject({
       times: ['0.90'],
       isStartEstimated: false
     })
   })
 
-  test('is the request plus the given latency when no beep is heard, and shots fired meanwhile are kept', () => {
+  test('is the request plus latencyMs if no beep is detected, and shots during the search are kept', () => {
     const result = analyzeScene(
       { isBeepAudible: false, beepDelayMs: 180, shotTimesMs: [450, 700, 1500] },
       { latencyMs: 180 }
@@ -83,7 +83,7 @@ describe('time zero', () => {
     expect(result).toMatchObject({ times: ['0.45', '0.70', '1.50'], isStartEstimated: true, latencyMs: null })
   })
 
-  test('is a beep only within 900 ms of the request', () => {
+  test('is detected only within 900 ms of the beep request', () => {
     expect([880, 920].map(beepDelayMs => analyzeScene({ beepDelayMs }).isStartEstimated)).toEqual([false, true])
   })
 })
@@ -103,7 +103,7 @@ describe('a run ends', () => {
     })
   })
 
-  test('at 120 s when it hears nothing, with an envelope of at most 600 levels', () => {
+  test('at 120 s without a shot, with an envelope of at most 600 levels', () => {
     const result = analyzeScene({ durationMs: 120_200 }, { shotMode: 'single' })
     expect(result).toMatchObject({ times: [], endMs: 120_000, hasEnded: true, envelope: { binMs: 200 } })
     expect(result.envelope.levels).toHaveLength(600)
@@ -153,13 +153,13 @@ describe('Stop', () => {
   })
 })
 
-test('a shot on the par tone counts, and the tone alone does not', () => {
+test('detects a shot during the par tone, and not the tone itself', () => {
   const options = { parMs: 1250, mode: 'dry', sensitivity: 10 }
   expect(analyzeScene({ extraSounds: [[1250, PAR_TONE]], durationMs: 2500 }, options).times).toEqual([])
   expect(analyzeScene({ extraSounds: [[1250, PAR_TONE]], shotTimesMs: [1330] }, options).times).toEqual(['1.33'])
 })
 
-test('holster noise before the minimum first-shot time is not the first shot', () => {
+test('ignores holster noise before minFirstShotMs', () => {
   expect(analyzeScene({ shotTimesMs: [480, 1100] }, { minFirstShotMs: 700 }).times).toEqual(['1.10'])
 })
 

@@ -2,8 +2,9 @@ const hasNoSounds = ({ result, ignoredSounds }) => result.kind === 'noShots' && 
 const hasOnlyFirstShot = ({ result }) => result.kind === 'short' && result.shotCount === 1
 
 /**
- * Returns the change that most of the annotated `runs` of `session` call for, or null: 'calibrate' if a calibrated
- * Timer detected no sound, or 'parOnly' if a dry multi-shot drill had one click, as with a striker-fired pistol.
+ * Returns the set-up change indicated by most of the annotated `runs` of `session`, or null: 'calibrate' if a
+ * calibrated Timer detected no sound, or 'parOnly' if a dry multi-shot drill had one click, as with a striker-fired
+ * pistol.
  */
 export function getSetupAdvice ({ mode, setup }, runs, hasProfile) {
   const endedRuns = runs.filter(run => run.result.kind !== 'aborted')

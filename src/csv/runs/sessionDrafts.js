@@ -44,7 +44,7 @@ function getStatedMode (values) {
   return 'isLive' in values ? 'dry' : null
 }
 
-/** 'dry' if a text cell of the row says so, else null. */
+/** 'dry' if a text cell of the row matches DRY_FIRE_PATTERNS, otherwise null. */
 function getMentionedMode (values) {
   return DRY_FIRE_PATTERNS.some(([key, pattern]) => pattern.test(values[key] ?? '')) ? 'dry' : null
 }
