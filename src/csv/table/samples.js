@@ -37,7 +37,7 @@ export function getSampleValues (column, key) {
 }
 
 /** The times in each cell, without range checks. An empty or invalid cell gives an empty array. */
-export function getSampleTimeLists ({ texts, unit }) {
+function getSampleTimeLists ({ texts, unit }) {
   return texts.map(cell => {
     if (cell === '' || cell.length > MAX_TIME_LIST_LENGTH) return []
     const items = splitDurationList(getCellText(cell, shotTimesType), unit)

@@ -104,7 +104,7 @@ test('Session Detail and the card lead with the same result, and a run is shared
   await expect(getCard(page)).toHaveAccessibleName(/Guest · .*Run 1, Total 19\.81, .*Draw 1\.40(, Split 0\.1[89]){99}$/)
 })
 
-test('the sticky header is right after a change while History is hidden', async ({ device, page }) => {
+test('the sticky header is correct after a change while History is hidden', async ({ device, page }) => {
   for (const name of ['History', /^Long course/]) await pressButton(page, name)
   await expect(getTile(page, 'Best total')).toBeVisible()
   await insertSessions(device, [{ date: '2027-01-10T13:00:00.000Z', drillType: 'Plate Rack', runs: [[1000]] }])
