@@ -141,8 +141,10 @@ test('chart and consistency follow the metric, and a best opens its session', as
     await getPicker(page, 'Chart metric').selectOption({ label: `${name} by session` })
     await expectTile(page, 'Median', median)
   }
+  // Sessions with equal dates would be ordered by their random ids.
+  const date = new Date(Date.parse(getPastDate(1)) + 1).toISOString()
   await insertSessions(device, [
-    { ageInDays: 1, drillType: 'Draw', runs: [{ timesMs: [1000], score: { powerFactor: 'minor', alpha: 1 } }] }
+    { date, drillType: 'Draw', runs: [{ timesMs: [1000], score: { powerFactor: 'minor', alpha: 1 } }] }
   ])
   await expectTile(page, 'Runs', '3')
   await expect(page.getByText('Bill Drill · 4 shots')).toBeVisible()
@@ -153,6 +155,7 @@ test('chart and consistency follow the metric, and a best opens its session', as
   await expectTile(page, 'Par made', '50%')
   await expectTile(page, 'Practice days', '2')
   await expectTile(page, 'Live rounds', 'No firearm9')
+  await pressButton(page, 'Show more')
   await expect(page.getByRole('button', { name: /^Hit factor.*8\.0000/ })).toBeVisible()
   await pressButton(page, /^Total time.*2\.50/)
   await expectOpenSession(page, 'Bay 2')
