@@ -18,7 +18,9 @@ export function createAccountDeletedError () {
 /** Fastify's error handler: sends any error as `{ code, message }`. */
 export function sendError (error, request, reply) {
   const { code, message, statusCode, retryAfterSeconds } = convertError(error, request)
-  if (statusCode >= 500) request.log.error({ err: error }, 'request failed')
+  // The response stream reports this code when the client disconnects before the headers are sent.
+  const isDisconnect = error.code === 'ERR_STREAM_PREMATURE_CLOSE'
+  if (statusCode >= 500 && !isDisconnect) request.log.error({ err: error }, 'request failed')
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer')
   // Fastify would close the connection, and a client that is still sending would see a reset instead of the 413.
   if (statusCode === 413) reply.removeHeader('connection')
