@@ -35,7 +35,8 @@ function decodeValue ({ name, type }, value) {
 
 /** Converts a validated record to the column values of its row, derived columns included. */
 export function encodeRecord (entity, record) {
-  const row = { deleted: 0, ...getDerivedColumns(entity, record) }
+  const row = getDerivedColumns(entity, record)
+  row.deleted = 0
   for (const field of ENTITY_DEFINITIONS[entity].fields) row[field.name] = encodeValue(field, record[field.name])
   return row
 }
