@@ -2,6 +2,7 @@ import { sort } from 'd3-array'
 
 import { LIMITS } from '@beepmark/protocol'
 
+import { getExpectedShotCount } from '../domain/shots.js'
 import { isSameSource, updateProfile } from './detection/calibration.js'
 import { NETWORKS } from './detection/fittedNetworks.js'
 import { createShotClassifier, selectDistinctSounds } from './detection/shotClassifier.js'
@@ -32,7 +33,8 @@ export function createRunSounds (
     profile: profile ?? (mode === 'live' ? createReferenceProfile(referenceShots) : null),
     network: NETWORKS[mode]
   })
-  const expectedCount = (shotMode === 'single' ? 1 : expectedShotCount) ?? Infinity
+  // Without expectedShotCount any second sound is ambiguous, because handling noise can pass isSameSource.
+  const expectedCount = getExpectedShotCount({ shotMode, expectedShotCount }) ?? 1
   let result = { shots: [], ignoredSounds: [] }
 
   function setSounds (sounds) {

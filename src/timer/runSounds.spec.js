@@ -110,7 +110,8 @@ describe.each([16_000, 48_000])('at %i Hz', sampleRate => {
 
     test.each([
       [['hammer', 'hammer'], 2, false],
-      [['hammer', 'hammer'], null, false],
+      [['hammer'], null, false],
+      [['hammer', 'hammer'], null, true],
       [['hammer', 'hammer'], 1, true],
       [['hammer', 'slide'], 2, true],
       [['holster', 'hammer'], null, true]
