@@ -89,6 +89,7 @@ export default defineConfig([
       '@stylistic/operator-linebreak': ['error', 'after', { overrides: { '?': 'before', ':': 'before' } }],
       '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
       '@stylistic/space-before-function-paren': ['error', 'always'],
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'import-x/named': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],

@@ -30,7 +30,7 @@ const PHONE_SPECS = ['**/src/platform/**/*.spec.js', '**/*.spec.jsx']
 
 export default {
   testTimeout: 120_000,
-  // The default leaves one core idle, which on two cores doubles the time.
+  // The default is the core count minus 1, which doubles the duration on two cores.
   maxWorkers: '100%',
   projects: [
     {

@@ -20,8 +20,9 @@ export function readWavFile (path) {
   const interleaved = new ArrayType(bytes.buffer, 0, Math.floor(bytes.length / ArrayType.BYTES_PER_ELEMENT))
   const samples = new Float32Array(Math.floor(interleaved.length / channelCount))
   for (let channel = 0; channel < channelCount; channel++) {
-    for (let index = 0; index < samples.length; index++)
+    for (let index = 0; index < samples.length; index++) {
       samples[index] += interleaved[index * channelCount + channel] / (fullScale * channelCount)
+    }
   }
   return { samples, sampleRate }
 }

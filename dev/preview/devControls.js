@@ -42,8 +42,9 @@ export function createDevControls ({ store, platform, simulation, audioScene, si
     insertRecords: fieldSetsByTable => store.dispatch(runTransaction(transaction => Object.fromEntries(
       Object.entries(fieldSetsByTable).map(([tableName, fieldSets]) => {
         const entity = Object.keys(TABLE_NAMES).find(name => TABLE_NAMES[name] === tableName)
-        if (!entity)
+        if (!entity) {
           throw new Error(`Unknown table "${tableName}"; expected one of ${Object.values(TABLE_NAMES).join(', ')}`)
+        }
         return [tableName, transaction.insertRecords(entity, fieldSets)]
       })
     ))),

@@ -24,10 +24,11 @@ export function createSimulation () {
 
     configure (changes) {
       const unknownName = Object.keys(changes).find(name => !(name in DEFAULT_CONDITIONS))
-      if (unknownName)
+      if (unknownName) {
         throw new Error(
           `Unknown condition "${unknownName}"; expected one of ${Object.keys(DEFAULT_CONDITIONS).join(', ')}`
         )
+      }
       conditions = { ...conditions, ...changes }
       localStorage.setItem(SIMULATION_STORAGE_KEY, JSON.stringify(conditions))
       for (const listener of [...listeners]) listener()

@@ -26,8 +26,9 @@ test('TRUSTED_PROXIES takes addresses and ranges', () => {
 })
 
 test('one error names every required variable that is missing or empty', () => {
-  for (const name of Object.keys(ENVIRONMENT))
+  for (const name of Object.keys(ENVIRONMENT)) {
     assert.throws(() => readConfig({ TOKEN_SECRET: '' }), new RegExp(`${name} is not set`))
+  }
 })
 
 test('an invalid variable is named without its value, which may be a secret', () => {

@@ -92,8 +92,9 @@ async function registerApiRoutes (server, { services }) {
   // A route requires an access token unless it opts out, and the check precedes reading the body.
   server.addHook('preParsing', async (request, reply) => {
     reply.header('cache-control', 'no-store')
-    if (!request.routeOptions.config.isPublic)
+    if (!request.routeOptions.config.isPublic) {
       request.device = await authenticateDevice(services, request.headers.authorization)
+    }
   })
 
   server.get('/health', {

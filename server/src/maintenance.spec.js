@@ -97,8 +97,9 @@ test('expired devices, tokens, challenges and counters are deleted, and unexpire
   await database.query(
     'INSERT INTO throttle_counters SELECT int4send(index), 1, now() FROM generate_series(1, 2500) index'
   )
-  for (const table of ['devices', 'sign_in_challenges', 'throttle_counters'])
+  for (const table of ['devices', 'sign_in_challenges', 'throttle_counters']) {
     await database.query(`UPDATE ${table} SET expires_at = now()`)
+  }
   await createRows()
 
   await runMaintenance(services)

@@ -10,7 +10,8 @@ test('a token with a non-ASCII character in any segment is invalid, and does not
   const segments = (await signer.signToken(tokenType, { sub: 'user' })).split('.')
   assert.equal((await signer.verifyToken(tokenType, segments.join('.'))).sub, 'user')
   for (const [index, segment] of segments.entries()) {
-    for (const character of ['é', '\u00A0', '\uFEFF'])
+    for (const character of ['é', '\u00A0', '\uFEFF']) {
       assert.equal(await signer.verifyToken(tokenType, segments.with(index, segment + character).join('.')), null)
+    }
   }
 })

@@ -7,7 +7,8 @@ export function getApiUrl () {
   if (__DEV__) return apiUrl || DEBUG_API_URL
 
   // Xcode checks .env.production, but react-native-config reads another file if /tmp/envfile names one.
-  if (!apiUrl?.startsWith('https://'))
+  if (!apiUrl?.startsWith('https://')) {
     throw new Error(`API_URL must be an https:// address in a release build, received ${apiUrl}`)
+  }
   return apiUrl
 }

@@ -74,8 +74,9 @@ export function createTimeZeroFinder ({ sampleRate, latencyMs = DEFAULT_LATENCY_
       const blockEndIndex = Math.min(index - index % blockLength + blockLength, searchEndIndex)
       beepDetector.processSamples(samples.subarray(index - startIndex, blockEndIndex - startIndex))
       index = blockEndIndex
-      if (zeroIndex === null && index <= endIndex && index >= minSelectionIndex)
+      if (zeroIndex === null && index <= endIndex && index >= minSelectionIndex) {
         selectBeep(index >= Math.min(searchEndIndex, stopIndex + getSampleCount(START_TONE.durationMs)))
+      }
     }
   }
 

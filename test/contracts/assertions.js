@@ -10,6 +10,7 @@ export async function assertRejects (promise, messagePattern = /./) {
   assertEqual(status, 'rejected')
   // `instanceof` fails for errors from Node's built-in modules, which Jest loads in another realm.
   assertEqual(Object.prototype.toString.call(reason), '[object Error]')
-  if (!messagePattern.test(reason.message))
+  if (!messagePattern.test(reason.message)) {
     throw new Error(`Expected a message matching ${messagePattern}, received "${reason.message}"`)
+  }
 }

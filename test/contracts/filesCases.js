@@ -51,8 +51,9 @@ export const filesCases = [
   {
     title: 'files removes one file, or a directory with its contents',
     async run ({ files }) {
-      for (const path of ['remove/a.bin', 'remove/b.bin', 'remove-sibling/c.bin'])
+      for (const path of ['remove/a.bin', 'remove/b.bin', 'remove-sibling/c.bin']) {
         await files.writeBytes(path, Uint8Array.of(1))
+      }
       await files.remove('remove/a.bin')
       assertEqual(await files.listFiles('remove'), ['b.bin'])
       await files.remove('remove')

@@ -62,8 +62,9 @@ export function createFakeAudio ({ clock, timers }) {
     if (audio.inputState === 'unavailable') throw new Error('The fake microphone has inputState=unavailable')
     let timerId = timers.setTimeout(function deliverBuffer () {
       timerId = timers.setTimeout(deliverBuffer, BUFFER_MS)
-      if (audio.inputState !== 'stalled')
+      if (audio.inputState !== 'stalled') {
         onBuffer({ samples: renderBuffer(clock.getMonotonicTime() - BUFFER_MS), sampleRate: SAMPLE_RATE })
+      }
     }, BUFFER_MS)
     audio.openStreamCount++
     return {
@@ -86,11 +87,12 @@ export function createFakeAudio ({ clock, timers }) {
         if (audio.isSpeakerAudible) sound = addSound(audio.speakerLatencyMs, samples)
       },
       stop () {
-        if (sound)
+        if (sound) {
           sound.samples = samples.subarray(
             0,
             Math.max(0, getSampleCount(clock.getMonotonicTime() - sound.startMs, SAMPLE_RATE))
           )
+        }
         sound = null
       },
       release: () => void audio.loadedPlayerCount--

@@ -9,8 +9,9 @@ function selectRows (database, sql, parameters) {
   try {
     const rows = []
     const columnNames = statement.getColumnNames()
-    while (statement.step())
+    while (statement.step()) {
       rows.push(Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])))
+    }
     return rows
   } finally {
     statement.free()

@@ -38,8 +38,9 @@ export async function createTestTimer ({ mode = 'live', setup = {}, course, shot
 
   async function advanceUntil (isSatisfied) {
     for (let elapsedMs = 0; !isSatisfied(selectTimer(store.getState())); elapsedMs += STEP_MS) {
-      if (elapsedMs > MAX_WAIT_MS)
+      if (elapsedMs > MAX_WAIT_MS) {
         throw new Error(`The condition ${isSatisfied} is still false after ${MAX_WAIT_MS} ms`)
+      }
       await advanceTime(STEP_MS)
     }
   }

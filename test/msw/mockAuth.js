@@ -52,8 +52,9 @@ export function createMockAuth (clock) {
       const { challengeId, code } = await request.json()
       const challenge = challengesById.get(challengeId)
       const isCorrect = challenge?.code === code
-      if (challenge && !isCorrect && ++challenge.attemptCount < SIGN_IN_CODE.maxAttemptCount)
+      if (challenge && !isCorrect && ++challenge.attemptCount < SIGN_IN_CODE.maxAttemptCount) {
         return createErrorResponse('code_incorrect')
+      }
       challengesById.delete(challengeId)
       return isCorrect ? HttpResponse.json(signIn(challenge.email)) : createErrorResponse('code_expired')
     }),

@@ -114,8 +114,9 @@ describe('launch', () => {
     typeText('account.email.label', 'shooter@example.com')
     await pressButton('account.email.submit')
     typeText('account.code.label', '1'.repeat(LIMITS.signInCodeLength))
-    for (const translationKey of ['account.code.submit', 'guide.next', 'guide.next', 'guide.allowMicrophone'])
+    for (const translationKey of ['account.code.submit', 'guide.next', 'guide.next', 'guide.allowMicrophone']) {
       await pressButton(translationKey)
+    }
 
     expect(getText('home.quickStart')).toBeOnTheScreen()
     expect([keychainItems.size, audioDevice.permission.status]).toEqual([1, 'granted'])

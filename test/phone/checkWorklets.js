@@ -3,8 +3,9 @@
 
 function mockAssertTransferable (worklet) {
   for (const [name, value] of Object.entries(worklet?.__closure ?? {})) {
-    if (typeof value === 'function' && !value.__workletHash)
+    if (typeof value === 'function' && !value.__workletHash) {
       throw new Error(`A worklet captures ${name}, which is not a worklet`)
+    }
     if (Object.hasOwn(value ?? {}, 'current')) throw new Error(`A worklet captures the ref ${name}`)
   }
 }

@@ -21,7 +21,9 @@ function removeProperties (object, propertyNames) {
 
 // sql.js, which stands in for the native SQLite, needs WebAssembly.
 removeProperties(globalThis, [...MISSING_GLOBALS.filter(name => name !== 'WebAssembly'), ...MISSING_HOST_GLOBALS])
-for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS))
+for (const [objectName, memberNames] of Object.entries(MISSING_STATIC_MEMBERS)) {
   removeProperties(globalThis[objectName], memberNames)
-for (const [className, methodNames] of Object.entries(MISSING_METHODS))
+}
+for (const [className, methodNames] of Object.entries(MISSING_METHODS)) {
   removeProperties(PROTOTYPES[className], methodNames)
+}

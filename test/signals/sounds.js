@@ -99,8 +99,9 @@ export function createWind ({ sampleRate, durationMs, peakDb = -10, seed = 1 }) 
 export function createVowel ({ sampleRate, durationMs = 220, pitchHz = 140, peakDb = -12 }) {
   return normalizePeak(generateSamples(sampleRate, durationMs, timeMs => {
     let sum = 0
-    for (let harmonic = 1; harmonic * pitchHz < 3000; harmonic++)
+    for (let harmonic = 1; harmonic * pitchHz < 3000; harmonic++) {
       sum += sin((2 * PI * harmonic * pitchHz * timeMs) / 1000) / harmonic
+    }
     return sum * min(1, timeMs / 25, (durationMs - timeMs) / 60)
   }), peakDb)
 }

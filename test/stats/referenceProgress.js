@@ -84,8 +84,9 @@ export function computeTrend (points, metric) {
   const difference = xy / xx * (points.length - 1) * mean(observations, ({ level }) => level)
   const squaredT = degreesOfFreedom * xy ** 2 / Math.max(0, xx * yy - xy ** 2)
   const hundredths = Math.round(difference * (metric === 'hitFactor' ? 100 : 0.1))
-  if (hundredths === 0 || !exceedsNoise(squaredT * (1 + 4 / days.length), degreesOfFreedom + 4))
+  if (hundredths === 0 || !exceedsNoise(squaredT * (1 + 4 / days.length), degreesOfFreedom + 4)) {
     return { status: 'unchanged' }
+  }
   return {
     difference,
     status: exceedsNoise(squaredT, degreesOfFreedom) ? getDirection(metric, hundredths) : 'undecided'

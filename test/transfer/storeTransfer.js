@@ -24,7 +24,8 @@ export async function exportText ({ dispatch, platform }, filter, taskOptions) {
 /** Empties a test store, which is much faster than creating another. */
 export function clearLog ({ database }) {
   return database.runTransaction(transaction => {
-    for (const tableName of database.tableNames.filter(name => name !== 'properties'))
+    for (const tableName of database.tableNames.filter(name => name !== 'properties')) {
       transaction.executeSql(`DELETE FROM ${tableName}`)
+    }
   })
 }

@@ -17,8 +17,9 @@ export function createMicrophone ({ simulation, simulatedMicrophone }) {
         const { call } = simulation.getConditions()
         // On iOS a call or a route change ends a stream's buffers permanently. Android delivers zeros during a call.
         isStalled ||= call === 'ios' || source !== getSource() || isDenied()
-        if (!isStalled)
+        if (!isStalled) {
           onBuffer({ samples: call === 'android' ? new Float32Array(samples.length) : samples, sampleRate })
+        }
       })
     }
   }

@@ -41,8 +41,9 @@ function executeStatement (connection, sql, parameters = []) {
   try {
     if (parameters.length > 0) statement.bind(parameters)
     const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : []
-    while (statement.step())
+    while (statement.step()) {
       rows.push(Object.fromEntries(statement.get([]).map((value, index) => [columnNames[index], value])))
+    }
     statement.reset(true)
     return rows
   } catch (error) {

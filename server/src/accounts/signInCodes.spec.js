@@ -88,6 +88,7 @@ test('the database holds neither a code nor a refresh token in plain text', asyn
   const { refreshToken } = await server.signIn()
   const { code } = await requestChallenge()
   const dump = await dumpDatabase(server)
-  for (const secret of [code, refreshToken])
+  for (const secret of [code, refreshToken]) {
     assert.ok(!dump.includes(secret) && !dump.includes(Buffer.from(secret).toString('hex')))
+  }
 })

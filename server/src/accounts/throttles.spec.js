@@ -37,8 +37,9 @@ test('requests from one network cannot exhaust codesPerMailbox', async () => {
 })
 
 test('+tag variants share the limit per mailbox and network', async () => {
-  for (const email of ['tag@example.com', 'tag+1@example.com'])
+  for (const email of ['tag@example.com', 'tag+1@example.com']) {
     assert.equal((await requestCode(directServer, '', email)).status, 200)
+  }
   assertError(await requestCode(directServer, '', 'tag+2+3@example.com'), 'too_many_requests')
 })
 
@@ -81,8 +82,9 @@ test('code submissions are limited per IP address across challenges', async () =
 
 test('retries during a mail outage do not count against the mailbox', async t => {
   const sendMock = t.mock.method(mailer, 'sendSignInCode', () => Promise.reject(new Error('Connection refused')))
-  for (let attempt = 1; attempt <= 3; attempt++)
+  for (let attempt = 1; attempt <= 3; attempt++) {
     assertError(await requestCode(directServer, '', 'outage@example.com'), 'mail_unavailable')
+  }
 
   sendMock.mock.restore()
   assert.equal((await requestCode(directServer, '', 'outage@example.com')).status, 200)

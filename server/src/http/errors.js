@@ -33,8 +33,9 @@ function convertError (error, request) {
   if (error.statusCode === 413) {
     return new ApiError('payload_too_large', `The request body exceeds ${request.routeOptions.bodyLimit} bytes.`)
   }
-  if (error.statusCode === 415)
+  if (error.statusCode === 415) {
     return new ApiError('unsupported_media_type', "This route does not accept the request's Content-Type.")
+  }
   if (error.statusCode >= 400 && error.statusCode < 500) return new ApiError('invalid_request', error.message)
   return new ApiError('internal_error', `Internal server error in request ${request.id}.`)
 }

@@ -33,11 +33,13 @@ async function* readChunks (message) {
 }
 
 function assertByteCount (byteCount) {
-  if (byteCount > LIMITS.photoByteCount)
+  if (byteCount > LIMITS.photoByteCount) {
     throw new ApiError('payload_too_large', `The photo exceeds ${LIMITS.photoByteCount} bytes.`)
+  }
 }
 
 function assertSignature (prefix) {
-  if (!prefix.equals(JPEG_SIGNATURE))
+  if (!prefix.equals(JPEG_SIGNATURE)) {
     throw new ApiError('invalid_photo', 'The body does not start with the JPEG signature.')
+  }
 }

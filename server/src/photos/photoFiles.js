@@ -48,8 +48,9 @@ async function reserveBytes ({ query, userId }, photoId, byteCount, { photoByteC
     SELECT coalesce(sum(byte_count), 0) AS byte_count FROM photos
     WHERE user_id = $1 AND id <> $2 AND remote_key IS NOT NULL
   `, [userId, photoId])
-  if (Number(usage.byte_count) + byteCount > photoByteCount)
+  if (Number(usage.byte_count) + byteCount > photoByteCount) {
     throw new ApiError('quota_exceeded', `The account has reached its quota of ${photoByteCount} bytes of photos.`)
+  }
   await query('UPDATE photos SET byte_count = $3 WHERE user_id = $1 AND id = $2', [userId, photoId, byteCount])
 }
 

@@ -61,8 +61,9 @@ async function registerUploadRoute (server, { services }) {
     config: { isPublic: true, documentedSchema: { consumes: [PHOTO_CONTENT_TYPE], body: jpegSchema } }
   }, async (request, reply) => {
     const claims = await services.signer.verifyToken(UPLOAD_TOKEN, request.query.token)
-    if (claims?.photoId !== request.params.id)
+    if (claims?.photoId !== request.params.id) {
       throw new ApiError('upload_url_invalid', 'The upload URL is invalid or expired.')
+    }
 
     await savePhotoFile(services, { userId: claims.sub, photoId: claims.photoId }, readJpegChunks(request.raw))
     return reply.code(204).send()

@@ -111,8 +111,9 @@ test('an upload URL is valid for one photo and 15 minutes', async t => {
 test('a body that is not a JPEG or exceeds 10 MB is refused and leaves no file', async () => {
   const { uploadUrl } = await client.requestUploadUrl(photo.payload)
   const oversizedBytes = buildJpegBytes(LIMITS.photoByteCount + 1)
-  for (const body of ['', Buffer.from([0xff, 0xd8]), Buffer.alloc(3_000_000, '<svg>')])
+  for (const body of ['', Buffer.from([0xff, 0xd8]), Buffer.alloc(3_000_000, '<svg>')]) {
     assertError(await sendPhoto(uploadUrl, body), 'invalid_photo')
+  }
   assertError(await sendPhoto(uploadUrl, oversizedBytes), 'payload_too_large')
   assertError(await sendPhoto(uploadUrl, Readable.from([oversizedBytes])), 'payload_too_large')
   assertError(await sendRequest('PUT', uploadUrl, { json: {} }), 'invalid_photo')

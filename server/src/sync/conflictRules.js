@@ -33,8 +33,9 @@ export function resolveUpsert (item, { stored, isNewer }, { serverTime, versions
 export function resolveDelete (item, { stored, isNewer }, { serverTime, referencedIds }) {
   if (!isNewer) return STALE
   const updatedAt = capUpdatedAt(item, stored, serverTime)
-  if (!referencedIds.has(item.entityId))
+  if (!referencedIds.has(item.entityId)) {
     return { record: { id: item.entityId, sessionId: stored?.sessionId, updatedAt, deleted: true } }
+  }
   return item.entity === 'firearm' ? { record: { ...stored, archived: true, updatedAt } } : STALE
 }
 
@@ -52,15 +53,17 @@ function checkParent (reference, record, previous, versions) {
   if (!parentId || parentId === previous?.[reference.field]) return null
 
   const parent = versions[reference.entity].get(parentId)?.record
-  if (!parent)
+  if (!parent) {
     return {
       code: 'parent_unknown',
       message: `${reference.field} ${parentId} is unknown; push that ${reference.entity} first.`
     }
-  if (parent.deleted)
+  }
+  if (parent.deleted) {
     return {
       code: 'parent_deleted',
       message: `${reference.field} ${parentId} is deleted; restore that ${reference.entity} first.`
     }
+  }
   return null
 }

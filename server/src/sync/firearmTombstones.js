@@ -5,8 +5,9 @@
  * Flags the tombstones `ids`, which pushed sessions reference. Their changed_at stays, since no pulled field changes.
  */
 export async function flagRequiredFirearms ({ query, userId }, ids) {
-  if (ids.length > 0)
+  if (ids.length > 0) {
     await query('UPDATE firearms SET archived = true WHERE user_id = $1 AND id = ANY($2)', [userId, ids])
+  }
 }
 
 /** Returns the Set of the ids of the user's flagged tombstones. */

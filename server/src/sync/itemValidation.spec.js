@@ -78,8 +78,9 @@ async function createScenario () {
       const validItems = Object.values(buildLinkedUpserts())
       const results = await client.pushItems([...validItems.slice(0, 2), ...items, ...validItems.slice(2)])
       assert.deepEqual(results.toSpliced(2, items.length).map(result => result.status), validItems.map(() => 'applied'))
-      for (const { status, error } of results)
+      for (const { status, error } of results) {
         assert.equal(Boolean(error?.message), ['rejected', 'retry'].includes(status))
+      }
 
       const page = await client.pullPage(since)
       since = page.nextSince

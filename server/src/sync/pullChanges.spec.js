@@ -75,8 +75,9 @@ test('since is accepted in any ISO 8601 form, percent-encoded or not', async () 
     for (const since of sinceValues) assert.equal((await sendPull(since)).body.changes?.length, expectedCount, since)
   }
   assert.equal((await sendPull('2100-01-02')).body.nextSince, '2100-01-02')
-  for (const since of ['yesterday', '12', '12:30', '1700000000000', '2100-02-30'])
+  for (const since of ['yesterday', '12', '12:30', '1700000000000', '2100-02-30']) {
     assertError(await sendPull(since), 'invalid_request')
+  }
 })
 
 test('changed_at advances 1 ms per row when the database clock has stepped back', async () => {
@@ -118,8 +119,9 @@ test('limit sets the page size, up to 500, and may change between pages', async 
     [[1, true], [500, true], [62, true], [37, false]]
   )
   assert.deepEqual(listIds(pages.flatMap(page => page.changes)).sort(), listIds(items).sort())
-  for (const query of ['limit=0', 'limit=1.5', 'limit=all', 'entities=%00'])
+  for (const query of ['limit=0', 'limit=1.5', 'limit=all', 'entities=%00']) {
     assertError(await client.sendRequest('GET', `/sync/pull?${query}`), 'invalid_request')
+  }
 })
 
 test('pull and push responses are compressed as Accept-Encoding allows', async () => {

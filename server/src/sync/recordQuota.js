@@ -18,8 +18,9 @@ export async function createQuotaTracker ({ query, userId, recordCount: initialR
     },
 
     async saveRecordCount () {
-      if (recordCount > initialRecordCount)
+      if (recordCount > initialRecordCount) {
         await query('UPDATE users SET record_count = $2 WHERE id = $1', [userId, recordCount])
+      }
     }
   }
 }

@@ -98,8 +98,9 @@ function assignByContent ({ getColumns, assignKey }) {
 /** Assigns the time columns of a table with several runs per row. The row's sum and score belong to none of them. */
 function assignSeriesTimes ({ getColumns, assignKey }, table) {
   assignKey(null, ...[...HIT_TYPES, 'hitFactor'].flatMap(getColumns))
-  for (const column of findSeriesColumns(table))
+  for (const column of findSeriesColumns(table)) {
     assignKey(column.name.startsWith('draw') ? 'firstShotMs' : 'totalMs', column)
+  }
 }
 
 /** Sets a question for an unassigned mode or shooter column, without which a dry or guest run could be a live best. */
@@ -131,8 +132,9 @@ export function assignColumns (table, layout) {
 
   if (assignment.getColumns('sessionId').length > 0) {
     // In an export, Hit factor spans all strings of a course, so points ÷ time cannot identify a row's columns.
-    for (const key of ARITHMETIC_KEYS)
+    for (const key of ARITHMETIC_KEYS) {
       assignment.assignKey(key, assignment.getColumns(null).find(column => column.ranks.get(key) === 0))
+    }
   } else {
     if (layout.rowKind === 'series') assignSeriesTimes(assignment, table)
     else if (layout.rowKind === 'shot') assignShotRowTimes(assignment, layout, assignPoints(assignment))

@@ -52,10 +52,12 @@ function assignShotSeries (assignment, columns) {
   const startsAtSecondShot = columns[0].number === 2
   const timeLists = rows.map(row => row && (startsAtSecondShot ? [row.firstShotMs ?? 0, ...row.timesMs] : row.timesMs))
   const hasOwnHeader = columns[0].ranks.get('shotTimesMs') === 0
-  if (!hasOwnHeader && isTrueOfMostRows([timeLists], timesMs => !isRisingList(timesMs)))
+  if (!hasOwnHeader && isTrueOfMostRows([timeLists], timesMs => !isRisingList(timesMs))) {
     assignment.setQuestion('shotsOrSplits', columns.at(-1))
-  if (hasTotal && !timeLists.some(timesMs => timesMs?.length > 1))
+  }
+  if (hasTotal && !timeLists.some(timesMs => timesMs?.length > 1)) {
     assignment.setQuestion('competingColumns', columns[0], assignment.findCandidates('totalMs')[0])
+  }
   return undefined
 }
 
@@ -88,8 +90,9 @@ function assignSplitSeries (assignment) {
   }
   assignment.assignKey('splitsMs', ...intervals)
   if (otherIntervals.length > 0) assignment.setQuestion('extraInterval', otherIntervals[0])
-  if (isTrueOfMostRows([timeLists], timesMs => isRisingList(timesMs.slice(1)) && timesMs[1] >= timesMs[0]))
+  if (isTrueOfMostRows([timeLists], timesMs => isRisingList(timesMs.slice(1)) && timesMs[1] >= timesMs[0])) {
     assignment.setQuestion('shotsOrSplits', series.at(-1))
+  }
   return undefined
 }
 
@@ -141,6 +144,7 @@ export function assignRunRowTimes (assignment, scoredTimeColumn) {
   if (confirmedColumn || !totalColumn) return
   checkTimeConflict(assignment, totalColumns)
   if (hasOnlyWholeNumbers(totalColumn)) assignment.setQuestion('wholeNumbers', totalColumn)
-  if (totalColumn.ranks.has('timeOfDay') && isDecimalClockColumn(totalColumn))
+  if (totalColumn.ranks.has('timeOfDay') && isDecimalClockColumn(totalColumn)) {
     assignment.setQuestion('clockOrSeconds', totalColumn)
+  }
 }

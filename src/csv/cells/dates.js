@@ -72,8 +72,9 @@ function parseMonthName (name) {
 function matchDay (text) {
   const tokens = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+|[a-z]+|[^ ,./'_-]/g) ?? [])
     .filter(token => !/^(?:st|nd|rd|th|of)$/.test(token))
-  if (tokens.length === 2 && YEARLESS_PATTERN.test(text))
+  if (tokens.length === 2 && YEARLESS_PATTERN.test(text)) {
     return { ...matchDay(`${text} ${LEAP_YEAR}`), isYearMissing: true }
+  }
   if (tokens.length !== 3) return { days: [] }
 
   const [first, second, third] = tokens

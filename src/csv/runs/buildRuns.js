@@ -140,14 +140,16 @@ export async function buildRuns (table, options, onProgress) {
   }
 
   function addRowError ({ number, rowNumbers = [number] }, { row = number, code, details }) {
-    for (const rowNumber of rowNumbers)
+    for (const rowNumber of rowNumbers) {
       errors.push(rowNumber === row ? { row, code, details } : { row: rowNumber, code: 'sameRun', details: { row } })
+    }
   }
 
   function addSeriesRow ({ runs, ...row }) {
     if (!runs) return addRow(row)
-    for (const { values, error } of runs)
+    for (const { values, error } of runs) {
       addRow({ ...row, values: { ...row.values, ...values }, error: row.error ?? error })
+    }
   }
 
   function addRow (row) {
@@ -159,8 +161,9 @@ export async function buildRuns (table, options, onProgress) {
       if (!(error instanceof CsvError)) throw error
       addRowError(row, error)
     }
-    if (sessionsByKey.size > CSV_LIMITS.sessionCount)
+    if (sessionsByKey.size > CSV_LIMITS.sessionCount) {
       throw new CsvError('tooManySessions', { max: CSV_LIMITS.sessionCount })
+    }
     if (shotCount > CSV_LIMITS.shotCount) throw new CsvError('tooManyFileShots', { max: CSV_LIMITS.shotCount })
   }
 

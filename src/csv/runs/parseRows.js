@@ -61,8 +61,9 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
 
     const continuesBlock = !isExported && fillCells(cells)
     const { values, error, runs } = parseCells(cells)
-    if (!isExported && values && remarkColumns.some(column => isAbortedCell(cells[column.index], column)))
+    if (!isExported && values && remarkColumns.some(column => isAbortedCell(cells[column.index], column))) {
       values.status = 'aborted'
+    }
     const isHeading = !isExported && !error && values !== null && !hasRunValue(values)
     const otherNumbers = isExported
       ? ''
@@ -106,7 +107,8 @@ export async function parseRows (table, columns, options, onRow, onProgress) {
     addRow(interruptedRow)
     await readRows(table, handleRow, onProgress)
   }
-  if (previousRow?.continuesBlock && !hasBlocks && datedRowCount >= MIN_DATED_ROW_COUNT)
+  if (previousRow?.continuesBlock && !hasBlocks && datedRowCount >= MIN_DATED_ROW_COUNT) {
     previousRow.error ??= { code: 'missingDate', details: {} }
+  }
   if (previousRow) onRow(previousRow)
 }

@@ -83,8 +83,9 @@ export function createRowParser (table, columns) {
         continue
       }
       // Closing a gap would turn a later shot into the first, or two splits into one.
-      if (readers[index - 1].value === undefined && key !== 'runNumber' && reader.value.some(Boolean))
+      if (readers[index - 1].value === undefined && key !== 'runNumber' && reader.value.some(Boolean)) {
         error ??= { code: 'missingShot', details: { column: readers[index - 1].column.header } }
+      }
       values[key] = (values[key] ?? []).concat(reader.value)
     }
     return { values: hasValue || error ? values : null, error }

@@ -27,12 +27,14 @@ function getCompleteHits (values, drillShotCount, timedShotCount) {
   const firedShotCount = values.shotCount || timedShotCount
   // Make-up shots add no hits, and a short run has at most firedShotCount hits.
   const shotCount = Math.min(drillShotCount || firedShotCount, firedShotCount || drillShotCount)
-  if (drillShotCount && hits.miss > Math.max(drillShotCount, firedShotCount))
+  if (drillShotCount && hits.miss > Math.max(drillShotCount, firedShotCount)) {
     throw new CsvError('tooManyMisses', { missCount: hits.miss, shotCount: drillShotCount })
+  }
 
   const hasLowerZones = values.charlie !== undefined || values.delta !== undefined
-  if (!('alpha' in values) && hasLowerZones)
+  if (!('alpha' in values) && hasLowerZones) {
     return shotCount > 0 && shotCount >= otherHitCount ? { ...hits, alpha: shotCount - otherHitCount } : null
+  }
   const hasHitCell = hasLowerZones || values.alpha !== undefined || values.steel !== undefined
   const hitCount = hits.alpha + otherHitCount
   const hasUnknownHits = !('charlie' in values) && hitCount < shotCount
@@ -57,8 +59,9 @@ function createReportedScore (reportedPoints) {
 
 /** As `getSheetScore`, for an exported row. Its Points and Hit factor derive from its hits, if it has any. */
 export function getExportedScore (values, defaultPowerFactor) {
-  if (values.alpha !== undefined || values.steel !== undefined)
+  if (values.alpha !== undefined || values.steel !== undefined) {
     return { score: createScore(values, values.powerFactor ?? defaultPowerFactor), reportedPoints: null }
+  }
   return values.points === undefined ? NO_SCORE : createReportedScore(values.points)
 }
 

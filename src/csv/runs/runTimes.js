@@ -40,11 +40,13 @@ function getShotTimes (values, startsAtSecondShot) {
   if (splitsMs.length === 0) return splitsMs
   const summedTimesMs = convertSplitsToShotTimes({ splitsMs, firstShotMs, totalMs })
   const lastShotMs = summedTimesMs.at(-1)
-  if (firstShotMs === undefined && splitsMs[0] < MIN_FIRST_INTERVAL_MS && lastShotMs !== totalMs)
+  if (firstShotMs === undefined && splitsMs[0] < MIN_FIRST_INTERVAL_MS && lastShotMs !== totalMs) {
     throw new CsvError('missingFirstShot')
+  }
   // Unless its rows number the shots, a run with a longer total may lack an interval, such as its reload.
-  if (totalMs !== undefined && !isSameTime(lastShotMs, totalMs) && values.shotNumber === undefined)
+  if (totalMs !== undefined && !isSameTime(lastShotMs, totalMs) && values.shotNumber === undefined) {
     throw new CsvError('splitsMismatch')
+  }
   if (lastShotMs > LIMITS.maxRunMs) throw new CsvError('runTooLong', { max: LIMITS.maxRunMs / 1000 })
   return summedTimesMs
 }
@@ -57,18 +59,21 @@ export function getRunTimes (values, startsAtSecondShot) {
   const { firstShotMs = null, totalMs = null } = values
   const shotTimesMs = getShotTimes(values, startsAtSecondShot)
   const earliestMs = shotTimesMs[0] ?? firstShotMs ?? totalMs
-  if (earliestMs !== null && earliestMs < MIN_SHEET_TIME_MS && !values.runId)
+  if (earliestMs !== null && earliestMs < MIN_SHEET_TIME_MS && !values.runId) {
     throw new CsvError('timeTooShort', { min: MIN_SHEET_TIME_MS / 1000 })
-  if (shotTimesMs.length + (values.removedShotTimesMs?.length ?? 0) > LIMITS.shotsPerRun)
+  }
+  if (shotTimesMs.length + (values.removedShotTimesMs?.length ?? 0) > LIMITS.shotsPerRun) {
     throw new CsvError('tooManyShots', { max: LIMITS.shotsPerRun })
+  }
 
   if (shotTimesMs.length === 0) {
     if (firstShotMs !== null && totalMs !== null && totalMs < firstShotMs) throw new CsvError('totalBeforeFirstShot')
     return { firstShotMs, totalMs, shotTimesMs }
   }
   const lastShotMs = shotTimesMs.at(-1)
-  if (shotTimesMs.some((timeMs, index) => index > 0 && timeMs < shotTimesMs[index - 1]))
+  if (shotTimesMs.some((timeMs, index) => index > 0 && timeMs < shotTimesMs[index - 1])) {
     throw new CsvError('shotsOutOfOrder')
+  }
   if (firstShotMs !== null && !isSameTime(firstShotMs, shotTimesMs[0])) throw new CsvError('firstShotMismatch')
   // A later total is the time at which the timer was stopped.
   if (totalMs !== null && totalMs < lastShotMs && !isSameTime(totalMs, lastShotMs)) throw new CsvError('totalMismatch')

@@ -88,8 +88,9 @@ export function createRowLocator (defaults, drills) {
     const mode = statedMode ?? getMentionedMode(values)
     const key =
       JSON.stringify([localDayIndex, date.day.day, firearmName, drillType, statedMode, mode, sessionId, isGuest])
-    if (!contextsByKey.has(key))
+    if (!contextsByKey.has(key)) {
       contextsByKey.set(key, createContext(values, mode, timeMs, offsetMinutes, { defaults, drillsByKey }))
+    }
     const minuteOfDay = timeOfDay ? Math.floor(timeOfDay.clockMs / millisecondsInMinute) : null
     return { timeMs, minuteOfDay, context: contextsByKey.get(key) }
   }
@@ -117,8 +118,9 @@ function joinText (session, values, { key, separator, maxLength }) {
   if (!text || text === session[key]) return session[key]
   if ((separator + session[key] + separator).includes(separator + text + separator)) return session[key]
   const joinedText = session[key] ? session[key] + separator + text : text
-  if (joinedText.length > maxLength)
+  if (joinedText.length > maxLength) {
     throw new CsvError('sessionTextTooLong', { column: COLUMNS_BY_KEY[key].header, max: maxLength })
+  }
   return joinedText
 }
 

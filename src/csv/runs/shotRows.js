@@ -17,10 +17,11 @@ const getClockMs = values => (values.timeOfDay ?? values.date?.timeOfDay)?.clock
 /** Whether `values` starts another run after `run`, whose day, run number and labels it shares. */
 function startsRun (run, values, isLatestShotFirst) {
   const previousValues = run.rows.at(-1).values
-  if ('shotNumber' in values)
+  if ('shotNumber' in values) {
     return (
       run.shotNumbers.has(values.shotNumber) || (isLatestShotFirst && values.shotNumber > previousValues.shotNumber)
     )
+  }
   const [timeMs, splitMs] = [values.shotTimesMs?.[0], values.splitsMs?.[0]]
   if ('splitsMs' in values && timeMs !== undefined) return !splitMs || isSameTime(splitMs, timeMs)
   if (timeMs <= previousValues.shotTimesMs?.[0]) return true
@@ -30,8 +31,9 @@ function startsRun (run, values, isLatestShotFirst) {
 /** Hits and points are summed over the rows. Any other field takes its first defined value. */
 function mergeValues (valueList) {
   const mergedValues = { ...valueList[0] }
-  for (const key of Object.keys(mergedValues))
+  for (const key of Object.keys(mergedValues)) {
     mergedValues[key] ??= valueList.find(values => values[key] !== undefined)?.[key]
+  }
   for (const key of ['shotTimesMs', 'splitsMs']) mergedValues[key] &&= valueList.flatMap(values => values[key] ?? 0)
   mergedValues.notes &&= [...new Set(valueList.map(values => values.notes))].filter(Boolean).join('\n')
 
@@ -50,8 +52,9 @@ function findError (rows) {
     const hasTime = 'shotTimesMs' in values ? values.shotTimesMs : values.splitsMs || index === 0
     if (error) return { ...error, row: number }
     if (!hasTime) return { code: 'missingTime', details: {}, row: number }
-    if ('shotNumber' in values && values.shotNumber !== firstNumber + index)
+    if ('shotNumber' in values && values.shotNumber !== firstNumber + index) {
       return { code: 'missingShotRow', details: {}, row: number }
+    }
   }
   return null
 }

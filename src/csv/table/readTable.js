@@ -70,8 +70,9 @@ export function readRows ({ text, delimiter, headerIndex, headingKeys, unitRowNu
     const headingIndex = headingKeys.indexOf(heading?.key)
     if (headingIndex >= 0) headingCells[headingIndex] = heading.text
     if (headingIndex >= 0 || number <= headerIndex) return true
-    if (cells.length > CSV_LIMITS.columnCount && cells.findLastIndex(isFilledCell) >= CSV_LIMITS.columnCount)
+    if (cells.length > CSV_LIMITS.columnCount && cells.findLastIndex(isFilledCell) >= CSV_LIMITS.columnCount) {
       throw new CsvError('tooManyColumns', { max: CSV_LIMITS.columnCount })
+    }
     if (number === headerIndex + 1) {
       headerCells = cells.map(cell => cell.trim())
       return true

@@ -10,8 +10,9 @@ import { Button, EmptyState, LoadingState, Screen } from '../../ui/index.js'
 export function QueryBoundary ({ queries, screenTitle, children }) {
   const { t } = useTranslation()
   const failedQueries = queries.filter(query => query.isError)
-  if (failedQueries.length === 0 && queries.every(query => query.data !== undefined))
+  if (failedQueries.length === 0 && queries.every(query => query.data !== undefined)) {
     return children(...queries.map(query => query.data))
+  }
 
   const state = failedQueries.length === 0 ? <LoadingState /> : (
     <EmptyState

@@ -7,8 +7,9 @@ import { useLeaveGuard } from './useLeaveGuard.jsx'
 
 function describeIssue (issue, t) {
   if (issue.origin === 'string' && issue.code === 'too_small') return t('common.validation.required')
-  if (issue.origin === 'string' && issue.code === 'too_big')
+  if (issue.origin === 'string' && issue.code === 'too_big') {
     return t('common.validation.tooLong', { maximum: issue.maximum })
+  }
   return t('common.validation.invalid')
 }
 

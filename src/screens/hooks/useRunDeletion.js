@@ -14,11 +14,12 @@ export function useRunDeletion (onDeleted) {
   const [handleDelete] = useAction(async ({ id, number }) => {
     const run = await dispatch(deleteRun(id))
     onDeleted?.()
-    if (run)
+    if (run) {
       showToast(t('common.run.deleted', { number }), {
         actionLabel: t('common.undo'),
         onAction: () => undoDeletion(run)
       })
+    }
   })
   return handleDelete
 }

@@ -93,8 +93,9 @@ describe('an uncalibrated dry run with handling sounds', () => {
       await timer.timeScripts([createDrawClicks(1100)])
       const run = await timer.confirmShot(await timer.timeScripts([createDrawClicks(1200)]), 600)
       const corrections = [setShotRemoved(run.id, run.shots[0].id, true), addShot(run.id, findSound(run, 1200))]
-      for (const correction of order === 'before' ? corrections : corrections.reverse())
+      for (const correction of order === 'before' ? corrections : corrections.reverse()) {
         await timer.dispatch(correction)
+      }
       expect((await getSessionRuns(timer.database, timer.session.id)).map(getShotTimes)).toEqual([[1100], [1200]])
     }
   )

@@ -16,7 +16,8 @@ it('blocks deleting a firearm for as long as a session refers to it', async () =
 
 it('lists firearms by name regardless of case, archived ones last', async () => {
   const { database, dispatch } = await createTestStore()
-  for (const fields of [{ name: 'Shadow 2' }, { name: 'Atlas', archived: true }, { name: 'g34' }])
+  for (const fields of [{ name: 'Shadow 2' }, { name: 'Atlas', archived: true }, { name: 'g34' }]) {
     await dispatch(saveFirearm(buildFirearm(fields)))
+  }
   expect((await getFirearms(database)).map(firearm => firearm.name)).toEqual(['g34', 'Shadow 2', 'Atlas'])
 })

@@ -34,6 +34,7 @@ export async function matchOtherYears (allRows, knownRuns, knownRunsByRow, onPro
 
   const proposedRunsByRow = new Map(pairLists.flat())
   const foundCount = sum(rows, row => knownRunsByRow.has(row) || proposedRunsByRow.has(row))
-  if (foundCount >= Math.min(MIN_FOUND_ROW_COUNT, rows.length / 2))
+  if (foundCount >= Math.min(MIN_FOUND_ROW_COUNT, rows.length / 2)) {
     proposedRunsByRow.forEach((run, row) => knownRunsByRow.set(row, run))
+  }
 }

@@ -132,8 +132,9 @@ export async function matchRevisedRows (rows, knownRuns, knownRunsByRow, onProgr
       .map(([row]) => row)
     const dateRows = [...runsByDate.keys()].flatMap(dateKey => rowsByDate.get(dateKey))
     const isPaired = row => proposedRunsByRow.has(row) || knownRunsByRow.has(row)
-    if (relabeledRows.length === 0 || isRelabelingProven(relabeledRows, foundCount, dateRows, isPaired))
+    if (relabeledRows.length === 0 || isRelabelingProven(relabeledRows, foundCount, dateRows, isPaired)) {
       proposedRunsByRow.forEach((run, row) => knownRunsByRow.set(row, run))
+    }
   }
 
   for (const fixedFields of [['minute', ...LABEL_FIELDS], ['minute']]) {

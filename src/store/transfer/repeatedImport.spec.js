@@ -128,8 +128,9 @@ test("a row that was added to an export uses the export's unused firearm", async
 })
 
 test('one equal time with another firearm, or at another time of day, is another run', async () => {
-  for (const row of ['10:00,P320', '10:00,G17', '15:00,P320'])
+  for (const row of ['10:00,P320', '10:00,G17', '15:00,P320']) {
     expect(await countNewRuns(`Date,Gun,Total\n2026-03-25 ${row},2.1`)).toBe(1)
+  }
 })
 
 test('a sheet that release 1.0 imported is not added twice, whether its runs are edited or deleted', async () => {
@@ -141,8 +142,9 @@ test('a sheet that release 1.0 imported is not added twice, whether its runs are
     'bb2815d8-3229-5292-8093-6c613009803d'
   ]
   const session = await device.saveRecord('session', buildSession())
-  for (const id of releasedIds)
+  for (const id of releasedIds) {
     await device.saveRecord('run', buildRun({ id, sessionId: session.id, source: 'import' }))
+  }
   await device.dispatch(deleteRun(releasedIds[0]))
   expect(await importText(device, text)).toMatchObject({ isEmpty: true, existingRunCount: 2, deletedRunCount: 1 })
 })

@@ -155,8 +155,9 @@ export function createBeepDetector ({ sampleRate }) {
       }
     }
     for (const tone of tones) {
-      if (!tone.isMeasured && frameCount > tone.endFrame)
+      if (!tone.isMeasured && frameCount > tone.endFrame) {
         Object.assign(tone, measureOnset(tone, frameCount), { isMeasured: true })
+      }
     }
   }
 

@@ -34,8 +34,9 @@ export function getPeakRise ({ getPeakPower }, frame) {
 /** Returns the highest slope power of any ATTACK_MS block in a range of frames. */
 export function getMaxAttackPower ({ getSlopePower }, startFrame, endFrame) {
   let maxPower = 0
-  for (let frame = startFrame; frame + ATTACK_MS <= endFrame; frame += ATTACK_MS)
+  for (let frame = startFrame; frame + ATTACK_MS <= endFrame; frame += ATTACK_MS) {
     maxPower = Math.max(maxPower, getSlopePower(frame, frame + ATTACK_MS))
+  }
   return maxPower
 }
 
@@ -71,8 +72,9 @@ export function createRiseFinder (history) {
 function findOnsetFrame (getPower, riseFrame) {
   const backgroundPower = getPower(riseFrame - BACKGROUND_MS, riseFrame)
   const powers = []
-  for (let frame = riseFrame - ONSET_SEARCH_BEFORE_MS; frame < riseFrame + ONSET_SEARCH_AFTER_MS; frame++)
+  for (let frame = riseFrame - ONSET_SEARCH_BEFORE_MS; frame < riseFrame + ONSET_SEARCH_AFTER_MS; frame++) {
     powers.push(getPower(frame, frame + 1))
+  }
   const maxPower = Math.max(...powers)
   const risenPower = Math.min(
     backgroundPower * convertDbToPower(ONSET_RISE_DB),

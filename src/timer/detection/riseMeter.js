@@ -50,8 +50,9 @@ function findEndFrame (history, onsetFrame) {
 function measurePeak (history, { onsetFrame, onsetIndex }, endFrame) {
   const totalPeak = history.getPeak(onsetFrame, endFrame)
   const backgroundPeak = history.getPeak(onsetFrame - BACKGROUND_MS, onsetFrame - ATTACK_MS)
-  if (backgroundPeak < MAX_BACKGROUND_PEAK_RATIO * totalPeak)
+  if (backgroundPeak < MAX_BACKGROUND_PEAK_RATIO * totalPeak) {
     return { peakDb: convertAmplitudeToDb(totalPeak), rumbleDb: 0 }
+  }
 
   const samples = history.getSamples(onsetFrame - ATTACK_MS, endFrame)
   const onsetOffset = onsetIndex - (onsetFrame - ATTACK_MS) * history.frameLength

@@ -56,8 +56,9 @@ function getNeighborExcessDb (sounds, strengthsDb, index, spanMs) {
   const step = Math.sign(spanMs)
   const endMs = sounds[index].timeMs + spanMs
   let excessDb = MIN_NEIGHBOR_EXCESS_DB
-  for (let other = index + step; sounds[other] && step * (endMs - sounds[other].timeMs) >= 0; other += step)
+  for (let other = index + step; sounds[other] && step * (endMs - sounds[other].timeMs) >= 0; other += step) {
     excessDb = Math.max(excessDb, strengthsDb[other] - strengthsDb[index])
+  }
   return clampDifference(excessDb)
 }
 
@@ -68,8 +69,9 @@ function getSplitMs (sounds, strengthsDb, index) {
   for (let other = index - 1; other >= 0; other--) {
     const splitMs = sounds[index].timeMs - sounds[other].timeMs
     if (splitMs > MAX_ECHO_DELAY_MS) break
-    if (sounds[other].features.impulseScore > 0 && strengthsDb[other] > strengthsDb[index] + MIN_NEIGHBOR_EXCESS_DB)
+    if (sounds[other].features.impulseScore > 0 && strengthsDb[other] > strengthsDb[index] + MIN_NEIGHBOR_EXCESS_DB) {
       return splitMs
+    }
   }
   return MAX_ECHO_DELAY_MS
 }

@@ -21,8 +21,9 @@ function transformSamples (samples, size) {
   if (!transformsBySize.has(size)) transformsBySize.set(size, new FFT(size))
   const { length } = samples
   const input = new Float64Array(size)
-  for (let index = 0; index < length; index++)
+  for (let index = 0; index < length; index++) {
     input[index] = samples[index] * Math.min(1, 20 * index / length, 3 - 3 * index / length) / length
+  }
   const output = new Float64Array(2 * size)
   transformsBySize.get(size).realTransform(output, input)
   return output

@@ -10,8 +10,9 @@ function findChromium () {
     EXECUTABLE_NAMES.map(name => join(directory, name))
   )
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync)
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`)
+  }
   return executablePath
 }
 

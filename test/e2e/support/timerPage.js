@@ -25,8 +25,9 @@ export function locateTimer (page) {
 
 /** Opens the Timer from Home. Quick Start reuses today's session without runs, which `sessionFields` describes. */
 export async function openTimer (device, sessionFields) {
-  if (sessionFields)
+  if (sessionFields) {
     await device.insertRecords({ sessions: [buildSession({ date: new Date().toISOString(), ...sessionFields })] })
+  }
   const timer = locateTimer(device.page)
   await timer.getButton('Quick Start').click()
   await expect(timer.startButton).toBeVisible()

@@ -59,8 +59,9 @@ test('acceptance 9: offline runs and a photo are pending, sync on reconnect and 
   await expect(secondDevice.page.getByRole('button', { name: /^Run 1/ })).toContainText('0.70')
   await expect(secondDevice.page.getByRole('button', { name: /^Run 2/ })).toContainText('0.50')
   await expectPhotoVisible(secondDevice.page)
-  for (const entity of ['session', 'run', 'photo'])
+  for (const entity of ['session', 'run', 'photo']) {
     expect(await secondDevice.findRecords(entity)).toEqual(await device.findRecords(entity))
+  }
 })
 
 test('a run corrected on one device changes the open screen of another', async ({ device, page, openDevice }) => {

@@ -29,8 +29,9 @@ export function createSimulatedNetwork (server, clock) {
       body,
       headers: isTokenExpired ? { ...headers, Authorization: 'Bearer expired' } : headers
     })
-    if (response.status >= 500)
+    if (response.status >= 500) {
       throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`)
+    }
     const bytes = Buffer.from(await response.arrayBuffer())
     if (response.ok && url.includes('/sync/')) {
       assert.equal(
@@ -53,10 +54,11 @@ export function createSimulatedNetwork (server, clock) {
     }
     exchanges.delete(exchange)
     if (fault === 'loss') exchange.reject(new Error('Network request failed'))
-    else
+    else {
       exchange.resolve(
         fault === 'captivePortal' ? createBufferedResponse(200, Buffer.from('<html>')) : exchange.response
       )
+    }
     await flushPromises()
   }
 

@@ -95,8 +95,9 @@ async function runUntilIdle ({ clock, network, devices }) {
     const summaries = await Promise.all(devices.map(device => device.getSyncSummary()))
     idleMinuteCount = summaries.every(summary => summary.pendingCount === 0) ? idleMinuteCount + 1 : 0
     // Steps shorter than the request timeout.
-    for (let second = 0; second < 60 && idleMinuteCount < 2; second += 10)
+    for (let second = 0; second < 60 && idleMinuteCount < 2; second += 10) {
       await clock.advanceTime(10_000).then(network.drainExchanges)
+    }
   }
 }
 

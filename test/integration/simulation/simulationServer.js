@@ -34,8 +34,9 @@ export async function startSimulationServer ({ dumpSql = '' } = {}) {
       query(`SELECT json_agg(${tableName})::text AS rows_json FROM ${tableName} WHERE user_id = $1`, [userId])))
 
     return async function restoreBackup () {
-      for (const tableName of tableNames.toReversed())
+      for (const tableName of tableNames.toReversed()) {
         await query(`DELETE FROM ${tableName} WHERE user_id = $1`, [userId])
+      }
       for (const [index, tableName] of tableNames.entries()) {
         await query(`INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(null::${tableName}, $1)`, [
           results[index].rows[0].rows_json

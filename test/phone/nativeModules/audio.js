@@ -128,8 +128,9 @@ export const ExpoAudio = {
   }),
   getRecordingPermissionsAsync: async () => audioDevice.permission,
   async requestRecordingPermissionsAsync () {
-    if (audioDevice.permission.status !== 'granted' && audioDevice.permission.canAskAgain)
+    if (audioDevice.permission.status !== 'granted' && audioDevice.permission.canAskAgain) {
       audioDevice.permission = audioDevice.promptResponse
+    }
     return audioDevice.permission
   }
 }

@@ -27,8 +27,9 @@ beforeEach(() => {
 afterAll(() => fs.rmSync(rootDirectory, { recursive: true }))
 
 function assertWritableDestination (path) {
-  if (Platform.OS === 'ios' && fs.existsSync(path))
+  if (Platform.OS === 'ios' && fs.existsSync(path)) {
     throw new Error(`An item with the same name already exists: ${path}`)
+  }
 }
 
 export const RNFSManager = {

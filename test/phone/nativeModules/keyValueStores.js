@@ -11,8 +11,9 @@ beforeEach(() => {
 export const RNKeychainManager = {
   getGenericPasswordForOptions: jest.fn(async ({ service }) => keychainItems.get(service) ?? false),
   async setGenericPasswordForOptions ({ service, accessible, storage }, username, password) {
-    if (!username || !password)
+    if (!username || !password) {
       throw createCodedError('E_EMPTY_PARAMETERS', 'You passed empty or null username/password')
+    }
     keychainItems.set(service, { service, accessible, storage, username, password })
     return { service, storage }
   },

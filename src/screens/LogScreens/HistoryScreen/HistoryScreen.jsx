@@ -28,8 +28,9 @@ export function HistoryScreen ({ navigation }) {
 
   function renderContent () {
     if (isEmpty && isLogIncomplete) return null
-    if (isEmpty && !isFiltered)
+    if (isEmpty && !isFiltered) {
       return <EmptyState icon="history" title={t('history.empty.title')} message={t('history.empty.message')} />
+    }
     if (isEmpty) {
       return (
         <EmptyState icon="filter-off-outline" title={t('history.noMatch.title')} message={t('history.noMatch.message')}>

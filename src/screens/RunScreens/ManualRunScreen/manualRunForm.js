@@ -19,8 +19,9 @@ function getTypedEntries (values) {
 function findIssues (values, t) {
   const isShotList = values.entryType === 'shots'
   const entries = getTypedEntries(values)
-  if (entries.length === 0)
+  if (entries.length === 0) {
     return [{ path: isShotList ? ['shots', 0] : ['firstShot'], message: t('run.manual.missingTime') }]
+  }
 
   const rangeMessage = t('common.secondsDialog.range', {
     min: formatSeconds(MIN_TYPED_TIME_MS),

@@ -39,8 +39,9 @@ export const addPhotos = (session, source) => async (dispatch, getState, { platf
   })
 
   const errors = []
-  for (const image of images)
+  for (const image of images) {
     await attachImage({ database, platform }, session, image).catch(error => errors.push(error))
+  }
   if (errors.length > 0) throw errors[0]
 }
 

@@ -43,8 +43,9 @@ async function uploadPhoto (cycle, upload) {
   const { database, platform } = cycle
   const { photoId } = upload
   const path = getPhotoPath(database.userId, photoId)
-  if (!(await platform.files.getUri(path)))
+  if (!(await platform.files.getUri(path))) {
     return database.runTransaction(transaction => recordMissingFile(transaction, upload))
+  }
 
   await database.runTransaction(transaction => setUploadState(transaction, photoId, 'uploading'))
   try {

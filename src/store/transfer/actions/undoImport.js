@@ -7,8 +7,9 @@ async function findPreexistingIds (transaction, batches) {
   const preexistingIds = new Set()
   for (const { entity, ids, createdAt } of batches.filter(batch => batch.createdAt)) {
     const sql = `SELECT id, createdAt FROM ${ENTITY_DEFINITIONS[entity].tableName} WHERE id`
-    for (const row of await transaction.queryByIds(sql, ids))
+    for (const row of await transaction.queryByIds(sql, ids)) {
       if (row.createdAt !== createdAt) preexistingIds.add(row.id)
+    }
   }
   return preexistingIds
 }

@@ -36,8 +36,9 @@ export function findContrastViolations ({ elements, texts, describeElement, getA
     if (
       layer instanceof SVGGeometryElement &&
       !layer.isPointInFill(center.matrixTransform(layer.getScreenCTM().inverse()))
-    )
+    ) {
       return false
+    }
     return getScroller(layer) === getScroller(element)
   }
 

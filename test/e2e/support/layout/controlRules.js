@@ -26,10 +26,12 @@ export function findControlViolations ({ controls, primaryActions, describeEleme
   for (const control of controls) {
     const bounds = control.getBoundingClientRect()
     const size = [bounds.width, bounds.height].map(Math.round)
-    if (Math.min(...size) < MIN_TARGET_SIZE)
+    if (Math.min(...size) < MIN_TARGET_SIZE) {
       violations.push(`tap-target: ${describeElement(control)} is ${size.join('×')} pt`)
-    if (!hasAccessibleName(control))
+    }
+    if (!hasAccessibleName(control)) {
       violations.push(`accessible-name: ${describeElement(control)} of ${size.join('×')} pt has no name`)
+    }
   }
 
   for (const action of primaryActions) {

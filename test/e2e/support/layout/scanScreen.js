@@ -55,8 +55,9 @@ export async function scanScreen (readScreen, rules) {
   if (screen.texts.length === 0) return ['empty-screen: no text is visible']
   applyRules(screen)
   for (const element of screen.elements) {
-    if (/auto|scroll/.test(getComputedStyle(element).overflowY) && element.scrollHeight > element.clientHeight)
+    if (/auto|scroll/.test(getComputedStyle(element).overflowY) && element.scrollHeight > element.clientHeight) {
       await scanScroller(element)
+    }
   }
   return [...violations]
 }

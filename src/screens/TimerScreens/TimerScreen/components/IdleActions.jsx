@@ -14,8 +14,9 @@ import { EndRoutineButton, MainButton, NextStepButton } from './TimerButtons.jsx
 function LeaveButton ({ sessionId, routineProgress, controls }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  if (!routineProgress)
+  if (!routineProgress) {
     return <Button label={t('timer.endSession')} onPress={() => navigation.popTo('SessionDetail', { sessionId })} />
+  }
   if (!routineProgress.nextStep) return <EndRoutineButton />
   return <Button label={t('timer.routine.nextDrill')} disabled={!controls.isReady} onPress={controls.startNextStep} />
 }
