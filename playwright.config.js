@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
 import { VIEWPORTS, createLaunchOptions } from './test/e2e/support/browser.js'
 
@@ -11,7 +13,7 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
