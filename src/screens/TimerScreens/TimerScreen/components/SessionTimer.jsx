@@ -43,7 +43,13 @@ export function SessionTimer ({ session, runs: savedRuns, routineProgress, shoul
         headerRight={<SetupButton sessionId={session.id} />}
         footer={<TimerActions {...timerProps} controls={controls} />}
       >
-        <TimerContent {...timerProps} level={level} microphoneFault={microphoneFault} onPause={controls.pauseTimer} />
+        <TimerContent
+          {...timerProps}
+          savedRuns={savedRuns}
+          level={level}
+          microphoneFault={microphoneFault}
+          onPause={controls.pauseTimer}
+        />
       </Screen>
       {session.setup.isFlashEnabled && <BeepFlash />}
     </>

@@ -31,7 +31,7 @@ const getRunKey = run => run.id
 const renderRun = ({ item }) => <InertDuringRun><RunRow run={item} /></InertDuringRun>
 
 /** The display and the slider, scrolling together with the session's other runs, newest first. */
-export const TimerContent = memo(function TimerContent ({ level, microphoneFault, ...timerProps }) {
+export const TimerContent = memo(function TimerContent ({ savedRuns, level, microphoneFault, ...timerProps }) {
   const { session, runs, savedRunCount, set } = timerProps
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -45,7 +45,7 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
 
   const isLastRunDisplayed = Display === RunDisplay && !set && !isRunActive
   const rowCount = isParOnly && set ? 0 : Math.min(savedRunCount, runs.length - Number(isLastRunDisplayed))
-  const rows = useMemo(() => runs.slice(0, rowCount).reverse(), [rowCount, runs])
+  const rows = useMemo(() => savedRuns.slice(0, rowCount).reverse(), [rowCount, savedRuns])
 
   useEffect(() => {
     if (isRunActive) listRef.current.scrollToOffset({ offset: 0, animated: false })
@@ -70,7 +70,7 @@ export const TimerContent = memo(function TimerContent ({ level, microphoneFault
             <>
               <SensitivitySlider session={session} level={level} />
               {limitsText !== '' && <Text color="highlight" align="center">{limitsText}</Text>}
-              {!isRunActive && <TimerPrompt {...timerProps} />}
+              <TimerPrompt {...timerProps} />
             </>
           )}
         </View>
