@@ -16,14 +16,16 @@ async function getEarlierPar (database, sessionId) {
     FROM sessions CROSS JOIN runs ON runs.sessionId = sessions.id
     WHERE sessions.deleted = 0 AND sessions.drillKey = ? AND sessions.mode = ? AND sessions.isGuest = 0
       AND sessions.date >= ? AND sessions.date < ?
-      AND runs.deleted = 0 AND runs.isParOnly = 1 AND runs.expectedShotCount IS ? AND runs.distance IS ?
+      AND runs.deleted = 0 AND runs.isParOnly = 1
+      AND IFNULL(runs.expectedShotCount, 0) = CAST(? AS INTEGER) AND IFNULL(runs.distance, 0) = CAST(? AS INTEGER)
     ORDER BY sessions.date, runs.beepAt LIMIT 1`, [
     getDrillKey(drillType),
     mode,
     subMonths(endDate, PAR_HISTORY_MONTH_COUNT).toISOString(),
     endDate.toISOString(),
-    setup.expectedShotCount,
-    setup.distance
+    // Android binds a null SELECT parameter as '', so 0 stands for null.
+    setup.expectedShotCount ?? 0,
+    setup.distance ?? 0
   ])
   return row
 }
