@@ -1,6 +1,7 @@
 import { courseSchema, timerSetupSchema } from '@beepmark/protocol'
 
 import { getDrillKey } from './drillNames.js'
+import { isParOnlySetup } from './runFields.js'
 
 const DRILL_DEFAULTS = {
   reloadShots: [],
@@ -78,7 +79,7 @@ function getEditedSetupFields (drill, { drillSnapshot, createdAt }) {
 export function createDrillFields (drill, setup) {
   const structure = drill && getDrillStructure(drill)
   return {
-    setup: { ...setup, ...structure, isParOnly: setup.isParOnly && setup.parMs !== null },
+    setup: { ...setup, ...structure, isParOnly: isParOnlySetup(setup) },
     course: drill?.course ?? null,
     drillSnapshot: drill && { id: null, ...drill }
   }

@@ -4,6 +4,9 @@ const ONLY_STRING = { attemptId: null, stringIndex: null }
 
 export const getStringCount = ({ course }) => course?.stringShotCounts.length || 1
 
+/** isParOnly applies only while the set-up has a parMs. */
+export const isParOnlySetup = ({ isParOnly, parMs }) => isParOnly && parMs !== null
+
 const isStringFinished = run => run.status === 'complete' || (run.status === 'noShots' && run.isParOnly)
 
 /**
@@ -45,13 +48,13 @@ function getStringStructure ({ setup, course }, stringIndex) {
 
 /** The fields that a new run copies from `session`, so that no later edit of the session or its drill changes it. */
 export function createRunFields (session, { attemptId, stringIndex } = ONLY_STRING) {
-  const { shotMode, parMs, isParOnly, distance, distanceUnit } = session.setup
+  const { shotMode, parMs, distance, distanceUnit } = session.setup
   return {
     sessionId: session.id,
     shotMode,
     ...getStringStructure(session, stringIndex),
     parMs,
-    isParOnly: isParOnly && parMs !== null,
+    isParOnly: isParOnlySetup(session.setup),
     distance,
     distanceUnit,
     course: session.course ?? null,

@@ -1,5 +1,6 @@
 import { rollups, sum } from 'd3-array'
 
+import { roundToCentiseconds } from '../../tools/time.js'
 import { mergeSamples } from './samples.js'
 import { MIN_DEGREES_OF_FREEDOM, findMissingDayCount, getChangeStatus } from './significance.js'
 
@@ -61,7 +62,7 @@ export function compareSamples (samples, baselineSamples, { isTime = true, other
   const groups = [samples, baselineSamples, ...otherGroups].map(summarizeGroup)
   const [current, baseline] = groups
   const noise = estimateNoise(groups)
-  const roundValue = value => isTime ? Math.round(value / 10) * 10 : Math.round(value * 100) / 100
+  const roundValue = value => isTime ? roundToCentiseconds(value) : Math.round(value * 100) / 100
   const hasValues = current.runCount > 0 && baseline.runCount > 0
   const difference = hasValues ? roundValue(current.value) - roundValue(baseline.value) : null
   const createResult = (status, missingRunCount = 0) =>

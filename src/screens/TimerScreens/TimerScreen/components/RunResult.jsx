@@ -8,6 +8,7 @@ import { useIsShortScreen, useStyles } from '../../../../styles/index.js'
 import { joinDetails } from '../../../../tools/text.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { Card, HeroTime, Icon, Text, Tile, TileGrid, Touchable } from '../../../../ui/index.js'
+import { describePercentage } from '../../../RunScreens/resultText.js'
 import { describeIgnoredSounds } from '../timerText.js'
 import { RunFeedback } from './RunFeedback.jsx'
 import { Stack } from './Stack.jsx'
@@ -37,7 +38,7 @@ function describeScore (score, t) {
   const { hitFactor = null, percentage = null } = score ?? {}
   return joinDetails([
     hitFactor !== null && t('common.run.hitFactor', { hitFactor: formatHitFactor(hitFactor) }),
-    percentage !== null && t('run.score.percentage', { percentage: percentage.toFixed(2) })
+    describePercentage({ percentage }, t)
   ])
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { isParOnlySetup } from '../../../../domain/runFields.js'
 import { selectIsRunActive } from '../../../../store/timer/index.js'
 import { useStyles } from '../../../../styles/index.js'
 import { Text } from '../../../../ui/index.js'
@@ -38,7 +39,7 @@ export const TimerContent = memo(function TimerContent ({ savedRuns, level, micr
   const listRef = useRef(null)
   // FlashList mutates its layouts while rendering, so `rows` must not change in a transition.
   const isRunActive = useSelector(selectIsRunActive)
-  const isParOnly = session.setup.isParOnly && session.setup.parMs !== null
+  const isParOnly = isParOnlySetup(session.setup)
   const ActiveDisplay = isParOnly ? ParOnlyDisplay : RunDisplay
   const Display = set?.hasEnded ? SetSummary : ActiveDisplay
   const limitsText = describeLimits({ ...session.setup, isParOnly }, t)

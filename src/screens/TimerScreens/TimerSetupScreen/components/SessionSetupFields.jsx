@@ -2,6 +2,7 @@ import { LIMITS } from '@beepmark/protocol'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getStringCount } from '../../../../domain/runFields.js'
 import { SectionTitle, SwitchRow } from '../../../../ui/index.js'
 import {
   DistanceFields,
@@ -20,7 +21,7 @@ export function SessionSetupFields ({ session, children }) {
   const { t } = useTranslation()
   const [setup, changeSetup] = useSetupEditor(session)
   const fieldProps = { setup, onChange: changeSetup }
-  const hasStrings = session.course?.stringShotCounts.length > 1
+  const hasStrings = getStringCount(session) > 1
 
   return (
     <>

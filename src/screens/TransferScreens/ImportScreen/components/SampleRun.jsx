@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { formatHitFactor } from '../../../../domain/scoring.js'
 import { getWallClockDate } from '../../../../domain/sessionDay.js'
 import { formatDate } from '../../../../tools/dates.js'
+import { joinDetails } from '../../../../tools/text.js'
 import { formatSeconds } from '../../../../tools/time.js'
 import { ListRow, Text, TimeText } from '../../../../ui/index.js'
 
@@ -10,12 +11,12 @@ import { ListRow, Text, TimeText } from '../../../../ui/index.js'
 export function SampleRun ({ session, result: { firstShotMs, totalMs, intervals, score } }) {
   const { t } = useTranslation()
   const hitFactor = score?.hitFactor ?? null
-  const labels = [t(`common.mode.${session.mode}`), session.firearmName].filter(Boolean)
-  const details = [
+  const labels = joinDetails([t(`common.mode.${session.mode}`), session.firearmName])
+  const details = joinDetails([
     intervals.length > 0 && t('common.shotCount', { count: intervals.length }),
     firstShotMs !== null && t('transfer.preview.firstShot', { seconds: formatSeconds(firstShotMs) }),
     hitFactor !== null && t('transfer.preview.hitFactor', { hitFactor: formatHitFactor(hitFactor) })
-  ].filter(Boolean)
+  ])
 
   return (
     <ListRow
@@ -24,8 +25,8 @@ export function SampleRun ({ session, result: { firstShotMs, totalMs, intervals,
       subtitle={formatDate(getWallClockDate(session))}
       right={<TimeText timeMs={totalMs ?? firstShotMs} />}
     >
-      <Text color="secondary" numberOfLines={1}>{labels.join(' · ')}</Text>
-      {details.length > 0 && <Text>{details.join(' · ')}</Text>}
+      <Text color="secondary" numberOfLines={1}>{labels}</Text>
+      {details !== '' && <Text>{details}</Text>}
     </ListRow>
   )
 }
